@@ -1,0 +1,21 @@
+import { boolean, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+export const accountRole = pgEnum('account_role', ['user', 'advocate']);
+export const accountLanguage = pgEnum('account_language', ['en', 'hi']);
+
+export const accounts = pgTable('accounts', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  email: text('email').notNull().unique(),
+  name: text('name').notNull(),
+  passwordHash: text('password_hash').notNull(),
+  role: accountRole('role').notNull(),
+  isEditor: boolean('is_editor').notNull().default(false),
+  deletionRequested: boolean('deletion_requested').notNull().default(false),
+  language: accountLanguage('language').notNull().default('en'),
+  mailNotifications: boolean('mail_notifications').notNull().default(true),
+  /** The version of the privacy notice accepted at `createdAt`. */
+  consentVersion: text('consent_version'),
+  createdAt: timestamp('created_at', { withTimezone: true, precision: 3 }).notNull().defaultNow(),
+});
+
+export type AccountRow = typeof accounts.$inferSelect;

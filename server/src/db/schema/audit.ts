@@ -1,0 +1,43 @@
+import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { accounts } from './accounts.js';
+
+export const AUDIT_ACTIONS = [
+  'profile.approve',
+  'profile.reject',
+  'profile.revoke',
+  'deletion.complete',
+  'report.resolve',
+  'blog.create',
+  'blog.update',
+  'blog.publish',
+  'blog.unpublish',
+  'blog.delete',
+  'form.create',
+  'form.update',
+  'form.publish',
+  'form.unpublish',
+  'form.delete',
+  'act.create',
+  'act.update',
+  'act.publish',
+  'act.unpublish',
+  'act.delete',
+  'act.import',
+  'mappings.import',
+  'mappings.delete',
+  'editor.grant',
+  'editor.revoke',
+] as const;
+
+export const auditEntries = pgTable(
+  'audit_entries',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    editorId: uuid('editor_id').references(() => accounts.id, { onDelete: 'set null' }),
+    action: text('action', { enum: AUDIT_ACTIONS }).notNull(),
+    targetId: text('target_id'),
+    targetTitle: text('target_title'),
+    createdAt: timestamp('created_at', { withTimezone: true, precision: 3 }).notNull().defaultNow(),
+  },
+  (table) => [index().on(table.createdAt, table.id), index().on(table.editorId)],
+);

@@ -1,0 +1,47 @@
+import fastifySwagger, { type SwaggerTransform } from '@fastify/swagger';
+import fastifyPlugin from 'fastify-plugin';
+import { ErrorResponse } from '../lib/schemas.js';
+
+interface ObjectSchema {
+  properties: Record<string, { default?: unknown }>;
+  required?: string[];
+}
+
+/** A parameter with a default is always present for the handler but optional for the client. */
+function makeDefaultsOptional(schema: ObjectSchema): ObjectSchema {
+  const required = schema.required?.filter(
+    (name) => schema.properties[name]?.default === undefined,
+  );
+  return { ...schema, required };
+}
+
+const describeRoute: SwaggerTransform = ({ schema, url, route }) => {
+  const access = route.config?.access;
+  const querystring = schema.querystring as ObjectSchema | undefined;
+  return {
+    url,
+    schema: {
+      ...schema,
+      ...(querystring && { querystring: makeDefaultsOptional(querystring) }),
+      'x-access': access,
+      security: access === 'public' ? [] : [{ session: [] }],
+      response: {
+        ...(schema.response as object),
+        default: { description: 'Error', $ref: 'ErrorResponse#' },
+      },
+    },
+  };
+};
+
+export const openApiPlugin = fastifyPlugin(async (fastify) => {
+  fastify.addSchema(ErrorResponse);
+  await fastify.register(fastifySwagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Pairvi API', version: '1.0.0' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    refResolver: { buildLocalReference: (schema) => schema.$id as string },
+    transform: describeRoute,
+  });
+});

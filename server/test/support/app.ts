@@ -1,0 +1,44 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { FastifyInstance } from 'fastify';
+import { afterAll, inject } from 'vitest';
+import { buildApp } from '../../src/app.js';
+import { loadConfig } from '../../src/config.js';
+import { createDatabase, dropDatabase } from '../../src/db/provision.js';
+
+const cleanups: (() => Promise<void>)[] = [];
+
+afterAll(async () => {
+  for (const cleanUp of cleanups.reverse()) await cleanUp();
+});
+
+/**
+ * Builds the app on an empty database and storage directory, both removed after the test file.
+ * `settings` overrides environment variables.
+ */
+export async function createTestApp(settings: NodeJS.ProcessEnv = {}): Promise<FastifyInstance> {
+  const templateName = inject('templateDatabaseName');
+  const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
+  const databaseUrl = await createDatabase(databaseName, templateName);
+  cleanups.push(() => dropDatabase(databaseName));
+  const storageDirectory = await mkdtemp(join(tmpdir(), 'pairvi-test-'));
+  cleanups.push(() => rm(storageDirectory, { recursive: true, force: true }));
+
+  const config = loadConfig({
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: 'http://localhost',
+    STORAGE_DIRECTORY: storageDirectory,
+    SMTP_URL: 'smtp://127.0.0.1:1',
+    MAIL_FROM: 'Pairvi <no-reply@pairvi.test>',
+    LOG_LEVEL: 'error',
+    RATE_LIMIT_PER_MINUTE: '1000000',
+    AUTH_RATE_LIMIT_PER_MINUTE: '1000000',
+    ...settings,
+  });
+  const app = await buildApp(config);
+  cleanups.push(() => app.close());
+  await app.ready();
+  return app;
+}

@@ -1,0 +1,18 @@
+import { eq } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
+import { mailQueue } from '../../src/db/schema/mail.js';
+
+/** Returns the notifications queued for an account, oldest first. */
+export async function listQueuedMail(
+  app: FastifyInstance,
+  accountId: string,
+): Promise<{ subject: string; body: string }[]> {
+  const rows = await app.db
+    .select()
+    .from(mailQueue)
+    .where(eq(mailQueue.accountId, accountId))
+    .orderBy(mailQueue.createdAt);
+  return rows.flatMap(({ content }) =>
+    content.kind === 'notification' ? { subject: content.subject, body: content.body } : [],
+  );
+}
