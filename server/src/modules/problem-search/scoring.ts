@@ -1,5 +1,5 @@
 import { PhraseIndex, type PhraseMatch } from './phrase-index.js';
-import { NEUTRAL_PHRASES } from './terms/ignored.js';
+import { NEUTRAL_PHRASES } from './terms/exceptions.js';
 import { TERMS_BY_TOPIC } from './terms/index.js';
 import type { TermList, Topic, WeightedTerms } from './terms/types.js';
 import { splitTermList } from './words.js';

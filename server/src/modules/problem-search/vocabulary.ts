@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { stemmer } from 'stemmer';
 
-import { PROPER_NOUNS } from './terms/ignored.js';
+import { PROPER_NOUNS } from './terms/exceptions.js';
 import { getWordKey, isEnglishWord, splitTermList } from './words.js';
 
 /** Shorter words are one edit away from too many personal names (Tilak and "talak"). */
@@ -34,14 +34,18 @@ export class Vocabulary {
     return key;
   }
 
-  /** Returns undefined if `word` is neither in the vocabulary nor a typo of a word in it. */
+  /** Returns undefined for a proper noun and for an unknown word that is not a typo. */
   findKey(word: string): string | undefined {
     if (properNouns.has(word)) {
       return undefined;
     }
-    const key = [getWordKey(word), stemmer(word)].find((candidate) => this.keys.has(candidate));
-    if (key !== undefined || isEnglishWord(word) || /\d/.test(word)) {
+    const key = getWordKey(word);
+    if (this.keys.has(key) || isEnglishWord(word) || /\d/.test(word)) {
       return key;
+    }
+    // Inflections that the dictionary lacks: "freezed", "challans".
+    if (this.keys.has(stemmer(word))) {
+      return stemmer(word);
     }
     const correction = this.correctTypo(word);
     return correction === undefined ? undefined : getWordKey(correction);

@@ -4,9 +4,9 @@ import type { TermList } from './types.js';
 export const STOP_WORDS: TermList = `
   a, an, the, my, his, her, our, their, your, its, is, are, was, were, am, has, had, been, being,
   got, very, also, still, just, any, some, ka, ki, ke, ko, ne, hai, hain, mera, meri, mere, apna,
-  apni, apne, bhi, का, की, के, को, ने, है, हैं, मेरा, मेरी, मेरे, अपना, अपनी, अपने, भी`;
+  apni, apne, का, की, के, को, ने, है, हैं, मेरा, मेरी, मेरे, अपना, अपनी, अपने`;
 
-/** Phrases whose words carry no topic: "will" as an auxiliary verb, and the general courts. */
+/** Phrases whose words carry no topic: auxiliary "will", general courts, Hindi "fir" (then). */
 export const NEUTRAL_PHRASES: TermList = `
   will not, will be, will i, will it, will he, will she, will they, will we, will get, will have,
   will give, will pay, will take, will do, will happen, will come, will go, will file, will this,
@@ -15,8 +15,17 @@ export const NEUTRAL_PHRASES: TermList = `
   when will, this will, there will, free will, own will, against will,
   civil court, civil lines, civil judge, sessions court, high court, supreme court, district court,
   patiala house, small causes court, civil engineer, civil hospital, civil and sessions,
-  in case, in charge, of course, as well, as soon, at home, thank you`;
+  heart attack, of course, fir se, fir bhi, aur fir, to fir, or fir`;
 
 /** Names and places that are within the typo distance of a term. */
 export const PROPER_NOUNS: TermList = `
   bhushan, chandan, darshan, dhawan, gawade, kirloskar, majumdar, pradhan, prasad, sampath`;
+
+/** Words that would otherwise share a key with an unrelated word: probation and probate. */
+export const UNSTEMMED_WORDS: TermList = `
+  apartment, authority, business, caste, consumer, contractual, customer, customs, dating,
+  designation, developer, employer, environmental, fired, firing, generator, important, information,
+  internal, international, liquidation, liquidator, manager, mediator, mining, minority, officer,
+  operation, organisation, organization, parking, patta, phd, phir, physically, posting, probation,
+  production, promoter, relative, secured, servicing, shared, shares, sharing, trading, training,
+  willing`;

@@ -1,0 +1,102 @@
+import {
+  BEATING,
+  CHILD,
+  ELDER,
+  EXPULSION,
+  HARASSMENT,
+  IN_LAWS,
+  RELATIVE,
+  ROMANTIC_PARTNER,
+  SPOUSE,
+  SPOUSE_OR_IN_LAWS,
+  THREAT,
+} from './concepts.js';
+import type { TermsByTopic } from './types.js';
+
+const MARRIAGE = `marriage, marry, wedding, shadi, sadi, vivah, nikah, शादी, विवाह, निकाह`;
+
+export const FAMILY_TERMS = {
+  family: {
+    decisive: `
+      divorce, divorcee, mutual consent, mutual divorce, contested divorce, alimony, annulment,
+      annul, nullity, null and void marriage, void marriage, judicial separation, legal separation,
+      restitution, conjugal, rcr, child custody, custody of child, custody of children,
+      custody of son, custody of daughter, joint custody, sole custody, visitation, child support,
+      guardianship, legal guardian, adoption, adoption deed, cara, surrogacy, paternity,
+      matrimonial, family law, family lawyer, family dispute, family matter, family court,
+      court marriage, marriage registration, register marriage, marriage certificate,
+      special marriage, hindu marriage, hma, 13b, love marriage, intercaste, inter caste,
+      interfaith, inter religion, arya samaj, second marriage, 2nd marriage, remarry, remarriage,
+      bigamy, adultery, extramarital, extra marital, desertion, prenup, prenuptial, child marriage,
+      forced marriage, interim maintenance, maintenance case, 125 crpc, crpc 125, section 125,
+      144 bnss, khula, mubarat, iddat, halala, mehar amount, nikahnama, triple talaq, consummated,
+      impotent, impotency, parents maintenance, senior citizen act, maintenance tribunal,
+      talak, tlak, talaknama, divors, daivors, guzara bhatta, gujara, bharan poshan, kharcha pani,
+      dusri shadi, doosri sadi, court marrige, god lena, god liya, godnama, prem vivah, chutta chheda,
+      तलाक, तलाकनामा, डाइवोर्स, डिवोर्स, विवाह विच्छेद, गुजारा भत्ता, भरण पोषण, भरणपोषण, निर्वाह भत्ता,
+      दूसरी शादी, दूसरा विवाह, पुनर्विवाह, कोर्ट मैरिज, प्रेम विवाह, लव मैरिज, अंतरजातीय, गोद, गोदनामा,
+      दत्तक, कस्टडी, अभिरक्षा, संरक्षकता, दाम्पत्य, दांपत्य, पारिवारिक न्यायालय, परिवार न्यायालय, खुला तलाक,
+      बाल विवाह, विवाह पंजीकरण, वैवाहिक, नपुंसक, धारा 125`,
+    strong: `${MARRIAGE},
+      custody, separation, separated, living separately, living apart, affair, engagement, marital,
+      live in relationship, live in partner, adopt, dna test, illegitimate, stepchild, elope,
+      estranged, unfaithful, infidelity, disown, rishta, sagai, mangni, mayke, maike, mayka, pihar,
+      alag rehte, alag rehna, najayaz sambandh, सगाई, मंगनी, मायके, पीहर, अलग रह, अवैध संबंध, रिश्ता,
+      विवाहित, शादीशुदा`,
+    weak: `${SPOUSE_OR_IN_LAWS}, ${CHILD}, ${ROMANTIC_PARTNER},
+      maintenance, family, relationship, couple, pregnant, counselling, guardian, muslim, love,
+      parivar, kharcha, pyar, परिवार, खर्चा, प्यार`,
+    situations: [
+      [
+        SPOUSE,
+        `left, leave, leaving, deserted, abandoned, ran away, not coming, not returning, come back,
+        not living, not staying, separately, separate, apart, affair, another woman, another man,
+        other woman, cheating, lying, hid, get rid, not talking, fights, quarrel, not happy,
+        parents house, mental illness, false, missing, chhod, chod, chali gayi, chali gai, bhag,
+        alag, mayke, maike, nahi aa, nahi rehna, nahi rakhta, jhagda, ladai, chutkara, jhutha,
+        छोड़, छोड़कर, चली गई, चली गयी, भाग, अलग, मायके, नहीं आ, नहीं रहना, झगड़ा, छुटकारा, झूठा`,
+      ],
+      [SPOUSE, `maintenance, expenses, support, earning, kharcha, kharch, खर्चा, भत्ता, मेंटेनेंस`],
+      [
+        CHILD,
+        `custody, meet, see, visit, took away, taken away, access, adopt, surname, milne, मिलने`,
+      ],
+      [SPOUSE, CHILD],
+      [
+        MARRIAGE,
+        `register, registration, valid, legal, cancel, called off, broke, against, forcing, convert,
+        religion, caste, age, without, zabardasti, tod, khilaf, जबरदस्ती, तोड़, खिलाफ, वैध, उम्र`,
+      ],
+      [
+        `${ELDER}, senior citizen, old age, elderly, budhe, buzurg, बुजुर्ग, वृद्ध, बूढ़े`,
+        `not taking care, not looking after, neglect, abandoned, maintenance, dekhbhal, देखभाल`,
+      ],
+    ],
+  },
+  'domestic-violence': {
+    decisive: `
+      domestic violence, domestic abuse, dv, dvc, dva, pwdva, dv act, dv case, dowry, dowry death,
+      498a, 498, 304b, 85 bns, bns 85, protection order, protection officer, residence order,
+      shared household, matrimonial home, stridhan, streedhan, istridhan, stree dhan, marital rape,
+      women cell, womens cell, caw cell, mahila thana, mahila ayog, women commission, ncw,
+      abusive husband, abusive marriage, abusive relationship, abusive father, abusive parents,
+      wife beating, elder abuse, gharelu hinsa, dahej, घरेलू हिंसा, दहेज, स्त्रीधन, स्त्री धन, महिला थाना,
+      महिला आयोग, 498ए, महिला उत्पीड़न`,
+    strong: `
+      mental torture, mentally torturing, physical abuse, emotional abuse, verbal abuse, sasural,
+      in laws, inlaws, ससुराल, ससुरालवाले`,
+    weak: `${IN_LAWS}, ${BEATING}, ${HARASSMENT},
+      husband, drunk, alcoholic, pati, sharab, daru, पति, शराब, दारू`,
+    situations: [
+      [SPOUSE_OR_IN_LAWS, BEATING],
+      [SPOUSE_OR_IN_LAWS, `${BEATING}, ${HARASSMENT}, mental torture, mentally torturing`],
+      [SPOUSE_OR_IN_LAWS, `${EXPULSION}, locked, starve, no food, khana nahi, खाना नहीं`],
+      [`husband, pati, पति, ${IN_LAWS}`, `${THREAT}, drunk, drinks, sharab, daru, शराब, दारू`],
+      [
+        `husband, pati, पति, ${IN_LAWS}`,
+        `jewellery, jewelry, gold, ornaments, abortion, gehne, jewar, गहने, जेवर, गर्भपात`,
+      ],
+      [`${RELATIVE}, live in partner`, BEATING, `home, daily, everyday, me, roz, ghar, रोज, घर`],
+    ],
+  },
+} satisfies TermsByTopic;
