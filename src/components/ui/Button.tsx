@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { RADII, SPACING, type ColorPair, type Theme } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'tonal' | 'text' | 'danger' | 'dangerTonal';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isLoading?: boolean;
+  disabled?: boolean;
+  /** Disables the button while offline. A primary button then says why. */
+  needsConnection?: boolean;
+  isCompact?: boolean;
+  /** Grows to share the width of a Row. */
+  fill?: boolean;
+  /** Replaces `label` for screen readers when the visible text needs its context. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant): ColorPair {
+  return {
+    primary: { text: colors.onPrimary, tint: colors.primary },
+    tonal: tones.primary,
+    text: { text: colors.primary, tint: 'transparent' },
+    danger: { text: colors.onError, tint: colors.error },
+    dangerTonal: tones.error,
+  }[variant];
+}
+
+export function Button({
+  variant = 'primary',
+  isLoading = false,
+  isCompact = variant === 'text',
+  ...props
+}: ButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { text, tint } = getButtonColors(useTheme(), variant);
+  const isBlocked = !useIsOnline() && Boolean(props.needsConnection);
+  const showsOfflineLabel = isBlocked && variant === 'primary';
+  const label = showsOfflineLabel ? t('common.offline') : props.label;
+  const icon = showsOfflineLabel ? 'cloud-offline-outline' : props.icon;
+
+  return (
+    <Touchable
+      label={props.accessibilityLabel ?? label}
+      aria-busy={isLoading}
+      disabled={props.disabled || isLoading || isBlocked}
+      onPress={() => void props.onPress()}
+      style={[
+        styles.button,
+        !isCompact && styles.regular,
+        props.fill && styles.fill,
+        { backgroundColor: tint },
+        props.style,
+      ]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={text} />}
+      {!isLoading && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={text} />}
+      <AppText variant={isCompact ? 'label' : 'subheading'} isCentered style={{ color: text }}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    maxWidth: '100%',
+    borderRadius: RADII.button,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  regular: { minHeight: 52, paddingHorizontal: SPACING.lg },
+  fill: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,136 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { SPACING, type Tone } from '../../constants/theme';
+import { getServices } from '../../services/registry';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Column, Row } from './Stack';
+import { Touchable } from './Touchable';
+
+interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+function RowContent({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+}: RowContentProps): ReactElement {
+  return (
+    <Row gap="md" style={styles.row}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Column fill>
+        <AppText variant="subheading">{title}</AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  onPress?: () => unknown;
+  /** Shown after `trailing` on a pressable row. */
+  actionIcon?: IconName | null;
+  disabled?: boolean;
+}
+
+/** A row of a RowGroup. */
+export function ListRow({
+  onPress,
+  actionIcon = 'chevron-forward',
+  disabled,
+  ...content
+}: ListRowProps): ReactElement {
+  if (!onPress) return <RowContent {...content} />;
+  const trailing = (
+    <>
+      {content.trailing}
+      {actionIcon && <Icon name={actionIcon} size={18} />}
+    </>
+  );
+  return (
+    <Touchable
+      label={[content.title, content.subtitle].filter(Boolean).join(', ')}
+      onPress={() => void onPress()}
+      disabled={disabled}
+    >
+      <RowContent {...content} trailing={trailing} />
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends Omit<RowContentProps, 'trailing'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the control, because a platform switch is smaller than the minimum target. */
+export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowProps): ReactElement {
+  function toggleValue(): void {
+    getServices().playHaptic('selection');
+    onChange(!value);
+  }
+  const indicator = (
+    <View aria-hidden style={styles.indicator}>
+      <Switch value={value} />
+    </View>
+  );
+  return (
+    <Touchable
+      role="switch"
+      label={content.title}
+      accessibilityHint={content.subtitle}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={toggleValue}
+    >
+      <RowContent {...content} trailing={indicator} />
+    </Touchable>
+  );
+}
+
+interface FactRowProps {
+  icon: IconName;
+  label: string;
+  value: string;
+}
+
+/** A labelled value. */
+export function FactRow({ icon, label, value }: FactRowProps): ReactElement {
+  return (
+    <Row gap="md">
+      <IconTile icon={icon} />
+      <Column fill>
+        <AppText variant="caption" color="textSecondary">
+          {label}
+        </AppText>
+        <AppText variant="label" selectable>
+          {value}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.md },
+  indicator: { pointerEvents: 'none' },
+});

@@ -1,0 +1,79 @@
+import { useMemo, type ReactElement, type Ref } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useScrollEndPadding } from '../../hooks/useInsets';
+import type { ListPage, PagedQuery } from '../../hooks/usePagedQuery';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { QueryPlaceholder } from './QueryPlaceholder';
+
+interface CardListProps<Item> extends Omit<FlatListProps<Item>, 'onRefresh'> {
+  onRefresh?: () => Promise<unknown>;
+  ref?: Ref<FlatList<Item>>;
+}
+
+/** A virtualised list with a screen's padding. */
+export function CardList<Item>({
+  onRefresh,
+  contentContainerStyle,
+  ...props
+}: CardListProps<Item>): ReactElement {
+  const paddingBottom = useScrollEndPadding();
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      windowSize={7}
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
+      {...props}
+    />
+  );
+}
+
+interface PagedListProps<Page extends ListPage> extends Omit<
+  CardListProps<Page['items'][number]>,
+  'data'
+> {
+  query: PagedQuery<Page>;
+  emptyState: ReactElement;
+}
+
+/** A server list with paging, pull to refresh, and its loading, empty, error and offline states. */
+export function PagedList<Page extends ListPage>({
+  query,
+  emptyState,
+  ...props
+}: PagedListProps<Page>): ReactElement {
+  const { data, error, isFetching, hasNextPage, fetchNextPage } = query;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+
+  function loadNextPage(): void {
+    if (hasNextPage && !query.isFetchingNextPage && !error) void fetchNextPage();
+  }
+
+  return (
+    <CardList
+      data={items}
+      onRefresh={query.refetch}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      ListEmptyComponent={
+        data && !query.isPlaceholderData ? emptyState : <QueryPlaceholder query={query} />
+      }
+      ListFooterComponent={
+        hasNextPage ? (
+          <QueryPlaceholder
+            skeletonCount={1}
+            query={{ error, isFetching, refetch: fetchNextPage }}
+          />
+        ) : null
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { RADII, SPACING } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useInsets';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Column, Row } from './Stack';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** Stays below the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Keeps one height while the content changes, as a filtered list needs. */
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet, open for as long as it is rendered. Its content is drawn through a portal, one
+ * render late, so a text field's state must live in the content (FormTextField does that).
+ */
+export function Sheet({
+  title,
+  onClose,
+  header,
+  footer,
+  isTall,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomInset() + SPACING.md;
+  return (
+    <Overlay
+      label={title}
+      position="flex-end"
+      onClose={onClose}
+      panelStyle={[styles.panel, isTall && styles.tall, { paddingBottom }]}
+    >
+      <Row style={styles.titleRow}>
+        <AppText role="heading" variant="heading" style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </Row>
+      {header ? <Column style={styles.section}>{header}</Column> : null}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+        {children}
+      </ScrollView>
+      {footer ? <Column style={styles.section}>{footer}</Column> : null}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderTopLeftRadius: RADII.header, borderTopRightRadius: RADII.header },
+  tall: { height: 640 },
+  titleRow: { paddingTop: SPACING.md, paddingLeft: SPACING.xl, paddingRight: SPACING.sm },
+  title: { flex: 1 },
+  section: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,132 @@
+import { useState, type ReactElement, type RefCallback } from 'react';
+import { useController, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput as NativeTextInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { FieldCaption } from './FieldCaption';
+import type { IconName } from './Icon';
+
+/** The keyboard and autofill settings of each kind of field. */
+const KIND_PROPS = {
+  text: {},
+  name: { autoCapitalize: 'words', autoComplete: 'name', autoCorrect: false },
+  email: {
+    keyboardType: 'email-address',
+    autoCapitalize: 'none',
+    autoComplete: 'email',
+    autoCorrect: false,
+  },
+  phone: { keyboardType: 'phone-pad', autoComplete: 'tel' },
+  number: { keyboardType: 'number-pad' },
+  currentPassword: { autoCapitalize: 'none', autoComplete: 'current-password', autoCorrect: false },
+  newPassword: { autoCapitalize: 'none', autoComplete: 'new-password', autoCorrect: false },
+} as const;
+
+export interface TextFieldProps extends Omit<TextInputProps, 'error' | 'label' | 'ref'> {
+  label: string;
+  kind?: keyof typeof KIND_PROPS;
+  icon?: IconName;
+  error?: string;
+  hint?: string;
+  /** Shows a counter. Unlike `maxLength`, it never cuts pasted text. */
+  characterLimit?: number;
+  ref?: RefCallback<NativeTextInput>;
+}
+
+/** Place it on a surface (a Card or Sheet), whose colour masks the outline behind the label. */
+export function TextField({
+  kind = 'text',
+  icon,
+  error,
+  hint,
+  characterLimit,
+  ...props
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isRevealed, setIsRevealed] = useState(false);
+  const isPassword = kind === 'currentPassword' || kind === 'newPassword';
+
+  return (
+    <View>
+      <TextInput
+        mode="outlined"
+        aria-label={props.label}
+        accessibilityHint={error ?? hint}
+        error={Boolean(error)}
+        maxFontSizeMultiplier={2}
+        secureTextEntry={isPassword && !isRevealed}
+        outlineStyle={styles.outline}
+        contentStyle={props.multiline && styles.multiline}
+        left={icon && <TextInput.Icon icon={icon} size={20} aria-hidden tabIndex={-1} />}
+        right={
+          isPassword && (
+            <TextInput.Icon
+              icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+              accessibilityLabel={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')}
+              forceTextInputFocus={false}
+              onPress={() => setIsRevealed(!isRevealed)}
+              style={styles.toggle}
+            />
+          )
+        }
+        {...KIND_PROPS[kind]}
+        {...props}
+        style={[styles.input, props.style]}
+      />
+      <FieldCaption
+        fieldLabel={props.label}
+        error={error}
+        hint={hint}
+        counter={characterLimit ? `${props.value?.length ?? 0}/${characterLimit}` : undefined}
+      />
+    </View>
+  );
+}
+
+interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
+  form: UseFormReturn<Values>;
+  name: Path<Values>;
+  /** The field that the keyboard's Next key moves to. */
+  nextField?: Path<Values>;
+}
+
+export function FormTextField<Values extends FieldValues>({
+  form,
+  name,
+  nextField,
+  ...props
+}: FormTextFieldProps<Values>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control: form.control, name });
+  const nextKeyProps: Partial<TextFieldProps> = nextField
+    ? {
+        returnKeyType: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => form.setFocus(nextField),
+      }
+    : {};
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...nextKeyProps}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  input: { backgroundColor: colors.surface },
+  outline: { borderRadius: RADII.field },
+  multiline: { minHeight: 132 },
+  toggle: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+}));

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  /** The name that a screen reader speaks. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, a label, the minimum target size and a pressed state. */
+export function Touchable({
+  label,
+  role = 'button',
+  style,
+  ...props
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      {...props}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,37 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+export interface ListPage {
+  items: unknown[];
+  nextCursor: string | null;
+}
+
+export type PagedQuery<Page extends ListPage> = UseInfiniteQueryResult<InfiniteData<Page>>;
+
+interface PagedQueryOptions<Page> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page>;
+  /** Shows the previous key's rows while a new key loads, as a search should. */
+  keepsPreviousRows?: boolean;
+  enabled?: boolean;
+  refetchInterval?: number | false;
+}
+
+export function usePagedQuery<Page extends ListPage>({
+  fetchPage,
+  keepsPreviousRows = false,
+  ...options
+}: PagedQueryOptions<Page>): PagedQuery<Page> {
+  return useInfiniteQuery<Page, Error, InfiniteData<Page>, QueryKey, string | undefined>({
+    ...options,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepsPreviousRows ? keepPreviousData : undefined,
+  });
+}

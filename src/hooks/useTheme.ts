@@ -1,0 +1,21 @@
+import { createContext, useContext } from 'react';
+import type { StyleSheet } from 'react-native';
+
+import { DARK_THEME, LIGHT_THEME, type Theme } from '../constants/theme';
+
+export const ThemeContext = createContext<Theme>(LIGHT_THEME);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** Returns a hook that gives the styles for the current theme, each built once. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const lightStyles = buildStyles(LIGHT_THEME);
+  const darkStyles = buildStyles(DARK_THEME);
+  return function useStyles(): Styles {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}

@@ -1,0 +1,18 @@
+import { AVATAR_COLORS, type ColorPair } from '../constants/theme';
+
+const TITLE_PATTERN = /^(adv|advocate|dr|mr|mrs|ms|shri|smt)[.\s]+/i;
+
+export function getInitials(name: string): string {
+  const words = name.trim().replace(TITLE_PATTERN, '').split(/\s+/);
+  const outerWords = words.filter((_, index) => index === 0 || index === words.length - 1);
+  return outerWords
+    .map((word) => [...word][0])
+    .join('')
+    .toUpperCase();
+}
+
+/** The same name has the same colours on every screen. */
+export function getAvatarColors(name: string): ColorPair {
+  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return AVATAR_COLORS[checksum % AVATAR_COLORS.length] ?? AVATAR_COLORS[0];
+}
