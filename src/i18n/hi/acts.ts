@@ -1,0 +1,3 @@
+import type { acts as english } from '../en/acts';
+
+export const acts: typeof english = {};

@@ -1,0 +1,41 @@
+import type { auth as english } from '../en/auth';
+
+export const auth: typeof english = {
+  tagline: 'जाँचे हुए वकील, कानून और फ़ॉर्म।\nसब एक जगह।',
+  otherLanguage: 'English',
+  signIn: 'साइन इन करें',
+  name: 'पूरा नाम',
+  email: 'ईमेल',
+  password: 'पासवर्ड',
+  passwordHint: 'कम से कम {{min}} अक्षर',
+  forgotPassword: 'पासवर्ड भूल गए',
+  createAccount: 'खाता बनाएँ',
+  helpTitle: 'अभी मदद चाहिए?',
+  helpSubtitle: 'हेल्पलाइन और मुफ़्त कानूनी मदद',
+  sessionEnded: {
+    expired: 'आपका सेशन खत्म हो गया है। फिर से साइन इन करें।',
+    deletionRequested: 'आपका अनुरोध मिल गया। आप साइन आउट हो गए हैं, और एडिटर आपका डेटा मिटा देंगे।',
+  },
+  registerSubtitle: 'मुफ़्त है, बस एक मिनट लगेगा',
+  roleQuestion: 'आप किस रूप में जुड़ रहे हैं?',
+  roles: { user: 'यूज़र', advocate: 'वकील' },
+  roleHints: {
+    user: 'वकील खोजें, और कानून, फ़ॉर्म और लेख पढ़ें।',
+    advocate: 'प्रोफ़ाइल बनाएँ और अनुरोध पाएँ। पहले एडिटर आपका एनरोलमेंट जाँचेंगे।',
+  },
+  privacyNotice:
+    'हम आपका नाम, ईमेल और आपकी भेजी हुई बातें सिर्फ़ पैरवी चलाने के लिए रखते हैं। वकील को आपका ईमेल तभी दिखता है जब वे आपका अनुरोध स्वीकार करें। आप “खाता” में अपना डेटा ले सकते हैं या मिटवा सकते हैं। खाता बनाकर आप इसके लिए सहमति देते हैं।',
+  grievanceContact: 'सवाल या शिकायत: {{contact}}',
+  readPrivacyNotice: 'प्राइवेसी नोटिस पढ़ें',
+  forgotIntroduction: 'अपने खाते का ईमेल लिखें। नया पासवर्ड बनाने के लिए हम आपको एक कोड भेजेंगे।',
+  sendCode: 'कोड भेजें',
+  haveCode: 'मेरे पास कोड है',
+  resetPassword: 'नया पासवर्ड बनाएँ',
+  codeSent: 'अगर {{email}} का खाता है, तो कोड भेज दिया गया है। यह 30 मिनट तक, एक बार चलेगा।',
+  code: 'ईमेल में आया कोड',
+  newPassword: 'नया पासवर्ड',
+  savePassword: 'सेव करके साइन इन करें',
+  resendCode: 'नया कोड भेजें',
+  codeResent: 'नया कोड भेज दिया',
+  passwordChanged: 'पासवर्ड बदल गया',
+};

@@ -1,0 +1,3 @@
+import type { bookmarks as english } from '../en/bookmarks';
+
+export const bookmarks: typeof english = {};

@@ -1,0 +1,3 @@
+import type { directory as english } from '../en/directory';
+
+export const directory: typeof english = {};

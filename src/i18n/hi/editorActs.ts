@@ -1,0 +1,3 @@
+import type { editorActs as english } from '../en/editorActs';
+
+export const editorActs: typeof english = {};

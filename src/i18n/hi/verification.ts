@@ -1,0 +1,3 @@
+import type { verification as english } from '../en/verification';
+
+export const verification: typeof english = {};

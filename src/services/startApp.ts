@@ -1,0 +1,38 @@
+import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
+import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
+import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
+import { SourceSerif4_400Regular } from '@expo-google-fonts/source-serif-4/400Regular';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { loadAsync } from 'expo-font';
+import { AppState } from 'react-native';
+
+import { FONTS } from '../constants/theme';
+import { initializeTranslations } from '../i18n';
+import { restoreSession } from '../stores/sessionStore';
+import type { Services } from './device/types';
+import { installServices } from './registry';
+
+/** Prepares what the first screen needs. Nothing here waits for the network. */
+export async function startApp(services: Services): Promise<void> {
+  installServices(services);
+  onlineManager.setEventListener((setOnline) => services.network.subscribe(setOnline));
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state === 'active'),
+    );
+    return (): void => subscription.remove();
+  });
+
+  await Promise.all([
+    initializeTranslations(),
+    restoreSession(),
+    loadAsync({
+      ...Ionicons.font,
+      [FONTS.regular]: PlusJakartaSans_400Regular,
+      [FONTS.semibold]: PlusJakartaSans_600SemiBold,
+      [FONTS.heavy]: PlusJakartaSans_800ExtraBold,
+      [FONTS.serif]: SourceSerif4_400Regular,
+    }),
+  ]);
+}

@@ -1,0 +1,66 @@
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+import { getErrorMessage } from '../services/api/ApiError';
+import { getServices } from '../services/registry';
+
+export interface SnackbarMessage {
+  kind: 'success' | 'error';
+  text: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface Feedback {
+  snackbar: SnackbarMessage | null;
+  confirmation: (Confirmation & { onAnswer: (isConfirmed: boolean) => void }) | null;
+  /** While a sheet or dialog is open, the screen behind it is hidden from screen readers. */
+  openOverlayCount: number;
+}
+
+export const useFeedbackStore = create<Feedback>(() => ({
+  snackbar: null,
+  confirmation: null,
+  openOverlayCount: 0,
+}));
+
+export function showSnackbar(snackbar: SnackbarMessage): void {
+  getServices().playHaptic(snackbar.kind);
+  AccessibilityInfo.announceForAccessibility(snackbar.text);
+  useFeedbackStore.setState({ snackbar });
+}
+
+export function showSuccess(text: string, action?: SnackbarMessage['action']): void {
+  showSnackbar({ kind: 'success', text, action });
+}
+
+export function showError(error: unknown): void {
+  showSnackbar({ kind: 'error', text: getErrorMessage(error) });
+}
+
+export function dismissSnackbar(): void {
+  useFeedbackStore.setState({ snackbar: null });
+}
+
+/** Opens a dialog and resolves to true if the person confirms. */
+export function askConfirmation(confirmation: Confirmation): Promise<boolean> {
+  Keyboard.dismiss();
+  return new Promise((resolve) => {
+    function onAnswer(isConfirmed: boolean): void {
+      useFeedbackStore.setState({ confirmation: null });
+      resolve(isConfirmed);
+    }
+    useFeedbackStore.setState({ confirmation: { ...confirmation, onAnswer } });
+  });
+}
+
+export function changeOverlayCount(increment: 1 | -1): void {
+  useFeedbackStore.setState((state) => ({ openOverlayCount: state.openOverlayCount + increment }));
+}

@@ -1,0 +1,75 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useSyncExternalStore } from 'react';
+import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { getServices } from '../services/registry';
+
+/** Every file that belongs to the signed-in account is stored under this FileService path. */
+export const ACCOUNT_DIRECTORY = 'account';
+
+const KEY_PREFIX = 'pairvi/';
+const ACCOUNT_NAME_PREFIX = 'account/';
+
+/** `setState` returns the promise of the write to AsyncStorage. */
+export type PersistedStore<State> = UseBoundStore<
+  Mutate<StoreApi<State>, [['zustand/persist', State]]>
+>;
+
+interface StoreDefinition<State> {
+  name: string;
+  /** The stored format's version. A change of format raises it and supplies `migrate`. */
+  version: number;
+  migrate?: (storedState: unknown, storedVersion: number) => State;
+  initialState: State;
+}
+
+const accountStoreResets: (() => unknown)[] = [];
+
+/** Creates a store that belongs to the phone and outlives a sign-out. */
+export function createPersistedStore<State extends object>({
+  name,
+  initialState,
+  ...options
+}: StoreDefinition<State>): PersistedStore<State> {
+  return create<State>()(
+    persist(() => initialState, {
+      ...options,
+      name: KEY_PREFIX + name,
+      storage: createJSONStorage<State>(() => AsyncStorage),
+    }),
+  );
+}
+
+/** Creates a store that belongs to the signed-in account, which `clearAccountData` empties. */
+export function createAccountStore<State extends object>(
+  definition: StoreDefinition<State>,
+): PersistedStore<State> {
+  const store = createPersistedStore({
+    ...definition,
+    name: ACCOUNT_NAME_PREFIX + definition.name,
+  });
+  accountStoreResets.push(() => store.setState(definition.initialState, true));
+  return store;
+}
+
+/** Await this before a write: an earlier write would replace the stored state with a partial one. */
+export async function waitForHydration<State>(store: PersistedStore<State>): Promise<void> {
+  if (store.persist.hasHydrated()) return;
+  await new Promise((resolve) => store.persist.onFinishHydration(resolve));
+}
+
+export function useHasHydrated<State>(store: PersistedStore<State>): boolean {
+  return useSyncExternalStore(store.persist.onFinishHydration, store.persist.hasHydrated);
+}
+
+export async function clearAccountData(): Promise<void> {
+  // Files go first, so that a full disk has room for the stores' writes.
+  await getServices().files.deletePath(ACCOUNT_DIRECTORY);
+  await Promise.allSettled(accountStoreResets.map((resetStore) => resetStore()));
+  // Stores are created on first use, so some have stored state and no reset function.
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => key.startsWith(KEY_PREFIX + ACCOUNT_NAME_PREFIX)),
+  );
+}
