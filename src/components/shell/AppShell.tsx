@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { useTheme } from '../../hooks/useTheme';
+import { useFeedbackStore } from '../../stores/feedbackStore';
+import { Column } from '../ui/Stack';
+import { ConfirmationHost } from './ConfirmationHost';
+import { OfflineBanner } from './OfflineBanner';
+import { SnackbarHost } from './SnackbarHost';
+
+/**
+ * What surrounds every screen. Neither iOS nor edge-to-edge Android resizes the window for the
+ * keyboard, so the shell shrinks itself, and with it every screen, footer and sheet.
+ */
+export function AppShell({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const hasOverlay = useFeedbackStore((feedback) => feedback.openOverlayCount > 0);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: colors.background }}
+    >
+      <Column fill>
+        <Portal.Host>
+          <Column fill aria-hidden={hasOverlay} collapsable={false}>
+            <OfflineBanner />
+            {children}
+          </Column>
+          <ConfirmationHost />
+        </Portal.Host>
+        <SnackbarHost />
+      </Column>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,101 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../components/ui/AppText';
+import { Icon } from '../components/ui/Icon';
+import { Touchable } from '../components/ui/Touchable';
+import { RADII, SPACING } from '../constants/theme';
+import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
+import { createThemedStyles, useTheme } from '../hooks/useTheme';
+import { getServices } from '../services/registry';
+import type { TabParams } from './types';
+
+const TAB_BAR_HEIGHT = 68;
+export const TAB_BAR_CLEARANCE = TAB_BAR_HEIGHT + SPACING.sm;
+
+const TAB_ICONS = {
+  Advocates: 'people',
+  Blogs: 'newspaper',
+  Forms: 'document-text',
+  Acts: 'library',
+  Account: 'person-circle',
+} as const;
+
+export function FloatingTabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  if (useIsKeyboardOpen()) return null;
+
+  function selectTab(route: { key: string; name: string }): void {
+    getServices().playHaptic('selection');
+    // useScrollToTop listens for this event.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { bottom: insets.bottom + SPACING.sm }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParams;
+        const isSelected = index === state.index;
+        const colorName = isSelected ? 'primary' : 'textSecondary';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            label={t(`common.tabs.${name}`)}
+            aria-selected={isSelected}
+            onPress={() => selectTab(route)}
+            style={styles.tab}
+          >
+            <View
+              collapsable={false}
+              style={[styles.indicator, isSelected && styles.selectedIndicator]}
+            >
+              <Icon
+                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+                size={21}
+                color={colors[colorName]}
+              />
+            </View>
+            <AppText variant="tag" color={colorName} maxFontSizeMultiplier={1.15}>
+              {t(`common.tabs.${name}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
+  bar: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    height: TAB_BAR_HEIGHT,
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.pill,
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2 },
+  indicator: {
+    width: 48,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.field,
+  },
+  selectedIndicator: { backgroundColor: colors.primaryTint },
+}));

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GradientHeader } from '../../components/layout/GradientHeader';
+import { Footer, Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { ErrorNotice } from '../../components/ui/Notice';
+import { FormTextField } from '../../components/ui/TextField';
+import { useRequestResetCode } from '../../hooks/useAuth';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import type { ScreenProps } from '../../navigation/types';
+import { forgotPasswordSchema } from '../../validation/auth';
+
+export function ForgotPasswordScreen({
+  navigation,
+  route,
+}: ScreenProps<'ForgotPassword'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useValidatedForm(forgotPasswordSchema, route.params);
+  const requestCode = useRequestResetCode();
+
+  const openCodeForm = form.handleSubmit((values) => navigation.navigate('ResetPassword', values));
+  const sendCode = form.handleSubmit((values) =>
+    requestCode.mutate(values, { onSuccess: () => navigation.navigate('ResetPassword', values) }),
+  );
+
+  return (
+    <Screen>
+      <ScrollBody hero={<GradientHeader isHero hasBackButton title={t('auth.forgotPassword')} />}>
+        <Card>
+          <AppText color="textSecondary">{t('auth.forgotIntroduction')}</AppText>
+          <FormTextField
+            form={form}
+            name="email"
+            kind="email"
+            icon="mail-outline"
+            label={t('auth.email')}
+            returnKeyType="send"
+            onSubmitEditing={() => void sendCode()}
+          />
+        </Card>
+        <Button variant="text" label={t('auth.haveCode')} onPress={openCodeForm} />
+      </ScrollBody>
+      <Footer>
+        <ErrorNotice error={requestCode.error} />
+        <Button
+          label={t('auth.sendCode')}
+          onPress={sendCode}
+          isLoading={requestCode.isPending}
+          needsConnection
+        />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { GradientHeader } from '../../components/layout/GradientHeader';
+import { Footer, Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { ErrorNotice } from '../../components/ui/Notice';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { FormTextField } from '../../components/ui/TextField';
+import { MIN_PASSWORD_LENGTH } from '../../constants/limits';
+import { useRegister } from '../../hooks/useAuth';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
+import { registerSchema, ROLES } from '../../validation/auth';
+import { PrivacySummary } from './PrivacySummary';
+
+const ROLE_ICONS = { user: 'person-outline', advocate: 'briefcase-outline' } as const;
+
+export function RegisterScreen(): ReactElement {
+  const { t } = useTranslation();
+  const form = useValidatedForm(registerSchema, {
+    name: '',
+    email: '',
+    password: '',
+    role: 'user',
+  });
+  const { field: role } = useController({ control: form.control, name: 'role' });
+  const register = useRegister();
+  useDiscardGuard(form.formState.isDirty);
+
+  const submitForm = form.handleSubmit((values) =>
+    register.mutate(values, { onError: (error) => showFieldErrors(form, error) }),
+  );
+
+  return (
+    <Screen>
+      <ScrollBody
+        hero={
+          <GradientHeader
+            isHero
+            hasBackButton
+            title={t('auth.createAccount')}
+            subtitle={t('auth.registerSubtitle')}
+          />
+        }
+      >
+        <Card>
+          <SectionTitle title={t('auth.roleQuestion')} />
+          <SegmentedControl
+            label={t('auth.roleQuestion')}
+            options={ROLES.map((id) => ({
+              id,
+              label: t(`auth.roles.${id}`),
+              icon: ROLE_ICONS[id],
+            }))}
+            value={role.value}
+            onChange={role.onChange}
+          />
+          <AppText variant="caption" color="textSecondary">
+            {t(`auth.roleHints.${role.value}`)}
+          </AppText>
+          <FormTextField
+            form={form}
+            name="name"
+            nextField="email"
+            kind="name"
+            icon="person-outline"
+            label={t('auth.name')}
+          />
+          <FormTextField
+            form={form}
+            name="email"
+            nextField="password"
+            kind="email"
+            icon="mail-outline"
+            label={t('auth.email')}
+          />
+          <FormTextField
+            form={form}
+            name="password"
+            kind="newPassword"
+            icon="lock-closed-outline"
+            label={t('auth.password')}
+            hint={t('auth.passwordHint', { min: MIN_PASSWORD_LENGTH })}
+            returnKeyType="done"
+          />
+        </Card>
+        <PrivacySummary />
+      </ScrollBody>
+      <Footer>
+        <ErrorNotice error={register.error} />
+        <Button
+          label={t('auth.createAccount')}
+          onPress={submitForm}
+          isLoading={register.isPending}
+          needsConnection
+        />
+      </Footer>
+    </Screen>
+  );
+}

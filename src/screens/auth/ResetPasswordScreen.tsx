@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GradientHeader } from '../../components/layout/GradientHeader';
+import { Footer, Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { ErrorNotice } from '../../components/ui/Notice';
+import { FormTextField } from '../../components/ui/TextField';
+import { MIN_PASSWORD_LENGTH } from '../../constants/limits';
+import { useRequestResetCode, useResetPassword, useSignIn } from '../../hooks/useAuth';
+import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
+import type { ScreenProps } from '../../navigation/types';
+import { showError, showSuccess } from '../../stores/feedbackStore';
+import { resetPasswordSchema } from '../../validation/auth';
+
+export function ResetPasswordScreen({
+  navigation,
+  route,
+}: ScreenProps<'ResetPassword'>): ReactElement {
+  const { t } = useTranslation();
+  const { email } = route.params;
+  const form = useValidatedForm(resetPasswordSchema, { code: '', password: '' });
+  const resetPassword = useResetPassword();
+  const requestCode = useRequestResetCode();
+  const signIn = useSignIn();
+
+  function signInWithNewPassword(password: string): void {
+    showSuccess(t('auth.passwordChanged'));
+    // The code is spent, so after a failed sign-in only the Sign in screen can continue.
+    signIn.mutate({ email, password }, { onError: () => navigation.popTo('SignIn') });
+  }
+
+  const submitForm = form.handleSubmit(({ code, password }) =>
+    resetPassword.mutate(
+      { email, code, password },
+      {
+        onSuccess: () => signInWithNewPassword(password),
+        onError: (error) => showFieldErrors(form, error),
+      },
+    ),
+  );
+
+  function resendCode(): void {
+    requestCode.mutate(
+      { email },
+      { onSuccess: () => showSuccess(t('auth.codeResent')), onError: showError },
+    );
+  }
+
+  return (
+    <Screen>
+      <ScrollBody hero={<GradientHeader isHero hasBackButton title={t('auth.resetPassword')} />}>
+        <Card>
+          <AppText color="textSecondary">{t('auth.codeSent', { email })}</AppText>
+          <FormTextField
+            form={form}
+            name="code"
+            nextField="password"
+            kind="number"
+            autoComplete="one-time-code"
+            icon="keypad-outline"
+            label={t('auth.code')}
+          />
+          <FormTextField
+            form={form}
+            name="password"
+            kind="newPassword"
+            icon="lock-closed-outline"
+            label={t('auth.newPassword')}
+            hint={t('auth.passwordHint', { min: MIN_PASSWORD_LENGTH })}
+            returnKeyType="go"
+            onSubmitEditing={() => void submitForm()}
+          />
+        </Card>
+        <Button
+          variant="text"
+          label={t('auth.resendCode')}
+          onPress={resendCode}
+          isLoading={requestCode.isPending}
+          needsConnection
+        />
+      </ScrollBody>
+      <Footer>
+        <ErrorNotice error={resetPassword.error} />
+        <Button
+          label={t('auth.savePassword')}
+          onPress={submitForm}
+          isLoading={resetPassword.isPending || signIn.isPending}
+          needsConnection
+        />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { object, string } from 'yup';
+
+import {
+  createRequiredText,
+  currentPasswordField,
+  emailField,
+  nameField,
+  newPasswordField,
+} from './fields';
+
+export const ROLES = ['user', 'advocate'] as const;
+
+export const signInSchema = object({ email: emailField, password: currentPasswordField });
+
+export const registerSchema = object({
+  name: nameField,
+  email: emailField,
+  password: newPasswordField,
+  role: string().oneOf(ROLES).required(),
+});
+
+export const forgotPasswordSchema = object({ email: emailField });
+
+export const resetPasswordSchema = object({
+  code: createRequiredText(20),
+  password: newPasswordField,
+});
