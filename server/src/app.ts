@@ -2,12 +2,16 @@ import { fileURLToPath } from 'node:url';
 import fastifyAutoload from '@fastify/autoload';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Config } from './config.js';
+import { logSerializers, RedactingLogController, type LogStream } from './lib/logging.js';
 import { authenticationPlugin } from './plugins/authentication.js';
+import { backgroundJobsPlugin } from './plugins/background-jobs.js';
 import { databasePlugin } from './plugins/database.js';
-import { errorsPlugin } from './plugins/errors.js';
+import { errorsPlugin, sendError } from './plugins/errors.js';
 import { httpPlugin } from './plugins/http.js';
 import { languagePlugin } from './plugins/language.js';
+import { loadSheddingPlugin } from './plugins/load-shedding.js';
 import { openApiPlugin } from './plugins/openapi.js';
+import { rateLimitPlugin } from './plugins/rate-limit.js';
 import { storagePlugin } from './plugins/storage.js';
 import { validationPlugin } from './plugins/validation.js';
 
@@ -17,9 +21,18 @@ declare module 'fastify' {
   }
 }
 
+// The time allowed for receiving a request, which may be an upload on a slow connection.
+const REQUEST_TIMEOUT_MS = 300_000;
+
 /** Builds the server without listening or connecting to PostgreSQL. */
-export async function buildApp(config: Config): Promise<FastifyInstance> {
-  const app = Fastify({ logger: { level: config.logLevel } });
+export async function buildApp(config: Config, logStream?: LogStream): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: config.logLevel, serializers: logSerializers, stream: logStream },
+    logController: new RedactingLogController(),
+    trustProxy: config.trustedProxies || false,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  });
   app.decorate('config', config);
 
   await app.register(languagePlugin);
@@ -27,8 +40,11 @@ export async function buildApp(config: Config): Promise<FastifyInstance> {
   await app.register(validationPlugin);
   await app.register(httpPlugin);
   await app.register(databasePlugin);
+  await app.register(loadSheddingPlugin);
   await app.register(storagePlugin);
   await app.register(authenticationPlugin);
+  await app.register(rateLimitPlugin);
+  await app.register(backgroundJobsPlugin);
   await app.register(openApiPlugin);
   await app.register(fastifyAutoload, {
     dir: fileURLToPath(new URL('modules', import.meta.url)),

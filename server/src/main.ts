@@ -1,7 +1,34 @@
+import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app.js';
 import { loadConfig } from './config.js';
+import { withDatabase } from './db/client.js';
+import { assertMigrated } from './db/migrate.js';
+import { reportFatalError } from './lib/fatal-error.js';
 
-const config = loadConfig();
-const app = await buildApp(config);
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
-await app.listen({ host: config.host, port: config.port });
+const DRAIN_TIMEOUT_MS = 30_000;
+const IDLE_CONNECTION_SWEEP_MS = 100;
+
+/** Stops accepting connections and waits for requests in progress. */
+async function drainServer(app: FastifyInstance): Promise<void> {
+  app.log.info('Draining');
+  setTimeout(() => {
+    app.log.error(`Drain exceeded ${DRAIN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, DRAIN_TIMEOUT_MS).unref();
+  // close() ends only the connections that are idle now; the rest would wait out keep-alive.
+  setInterval(() => app.server.closeIdleConnections(), IDLE_CONNECTION_SWEEP_MS).unref();
+  await app.close();
+}
+
+async function startServer(): Promise<void> {
+  const config = loadConfig();
+  await withDatabase(assertMigrated, config.databaseUrl);
+  const app = await buildApp(config);
+  // `on`, not `once`: under npm the signal arrives twice, and a second one would end the drain.
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => drainServer(app).catch(reportFatalError));
+  }
+  await app.listen({ host: config.host, port: config.port });
+}
+
+await startServer().catch(reportFatalError);

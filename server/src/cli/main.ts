@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { parse } from 'node:path';
 import { Command } from 'commander';
+import { reportFatalError } from '../lib/fatal-error.js';
 
 const COMMANDS_DIRECTORY = new URL('commands/', import.meta.url);
 
@@ -26,6 +27,5 @@ process.chdir(process.env.INIT_CWD ?? '.');
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
+  reportFatalError(error);
 }

@@ -39,7 +39,19 @@ export function openDatabase(url: string, options: DatabaseOptions = {}): Databa
   // An unhandled error event ends the process. The pool's event covers idle clients only.
   pool.on('error', onConnectionError);
   pool.on('connect', (client) => client.on('error', onConnectionError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+
+  const db = drizzle({ client: pool, casing: 'snake_case' });
+  // Drizzle 0.45 never releases the client when BEGIN fails, so each PostgreSQL restart would
+  // shrink the pool until no connection is left.
+  db.transaction = async (callback, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing: 'snake_case' }).transaction(callback, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
 async function assertReachable(db: Database, url: string): Promise<void> {

@@ -1,7 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { withDatabase } from './client.js';
+import { withDatabase, type Database } from './client.js';
 
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
@@ -18,4 +19,20 @@ export async function migrateDatabase(
       }),
     url,
   );
+}
+
+async function countAppliedMigrations(db: Database): Promise<number> {
+  const table = await db.execute(
+    sql`select 1 from pg_tables where tablename = '__drizzle_migrations'`,
+  );
+  if (table.rows.length === 0) return 0;
+  return db.$count(sql`drizzle.__drizzle_migrations`);
+}
+
+export async function assertMigrated(db: Database): Promise<void> {
+  const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY });
+  const pendingCount = migrations.length - (await countAppliedMigrations(db));
+  if (pendingCount > 0) {
+    throw new Error(`Pending migrations: ${pendingCount}. Run: npm --prefix server run migrate`);
+  }
 }

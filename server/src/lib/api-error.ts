@@ -1,7 +1,12 @@
 import type { LocalizedText } from './language.js';
+import { commonMessages } from './messages.js';
+
+const UNAVAILABLE_RETRY_SECONDS = 2;
 
 /** A refusal that the error handler sends to the client in the request's language. */
 export class ApiError extends Error {
+  retryAfterSeconds?: number;
+
   constructor(
     readonly status: number,
     readonly code: string,
@@ -11,8 +16,19 @@ export class ApiError extends Error {
     super(localizedMessage.en);
     this.name = 'ApiError';
   }
+
+  withRetryAfter(seconds: number): this {
+    this.retryAfterSeconds = seconds;
+    return this;
+  }
 }
 
 export function createFieldError(field: string, message: LocalizedText): ApiError {
   return new ApiError(400, 'validation_failed', message, { [field]: message });
+}
+
+export function createUnavailableError(): ApiError {
+  return new ApiError(503, 'unavailable', commonMessages.unavailable).withRetryAfter(
+    UNAVAILABLE_RETRY_SECONDS,
+  );
 }

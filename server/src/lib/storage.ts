@@ -12,6 +12,11 @@ export interface SendOptions {
   cacheControl?: string;
 }
 
+/** The directory of a person's files, which erasure removes. */
+export function getAccountDirectoryKey(accountId: string): string {
+  return `accounts/${accountId}`;
+}
+
 /** Files under one root directory, addressed by relative keys such as `forms/<id>.pdf`. */
 export class Storage {
   constructor(private readonly rootDirectory: string) {}

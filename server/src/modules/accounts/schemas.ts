@@ -18,3 +18,15 @@ export const Account = Type.Object({
   createdAt: DateTime,
 });
 export type Account = Static<typeof Account>;
+
+export const UpdateAccountBody = Type.Object({
+  name: Type.Optional(AccountName),
+  language: Type.Optional(StringEnum(LANGUAGES)),
+  mailNotifications: Type.Optional(Type.Boolean()),
+});
+export type UpdateAccountBody = Static<typeof UpdateAccountBody>;
+
+export const PrivacyNotice = Type.Object({
+  version: Type.String(),
+  grievanceContact: Type.String(),
+});

@@ -1,12 +1,40 @@
-import { hash, verify } from '@node-rs/argon2';
+import { randomUUID } from 'node:crypto';
+import { hash, hashSync, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
+import { createFieldError, createUnavailableError } from '../../lib/api-error.js';
+import { messages } from './messages.js';
 
 // OWASP's minimum for Argon2id, which is the library's default algorithm.
 const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+const DECOY_HASH = hashSync(randomUUID(), ARGON2_OPTIONS);
+const MAX_QUEUED_HASHES = 256;
 
-export function hashPassword(password: string): Promise<string> {
-  return hash(password.normalize('NFKC'), ARGON2_OPTIONS);
+// Hashing shares libuv's 4 threads with file reads and gzip, which a burst of sign-ins must not block.
+const hashQueue = pLimit(2);
+
+async function runHashTask<Result>(task: () => Promise<Result>): Promise<Result> {
+  if (hashQueue.pendingCount >= MAX_QUEUED_HASHES) throw createUnavailableError();
+  return hashQueue(task);
 }
 
-export function verifyPassword(passwordHash: string, password: string): Promise<boolean> {
-  return verify(passwordHash, password.normalize('NFKC'));
+/** Keyboards encode the same Devanagari text differently, so it is normalised first. */
+export function hashPassword(password: string): Promise<string> {
+  return runHashTask(() => hash(password.normalize('NFKC'), ARGON2_OPTIONS));
+}
+
+/** Does the same work when there is no hash, so that timing does not reveal which accounts exist. */
+export function verifyPassword(
+  passwordHash: string | undefined,
+  password: string,
+): Promise<boolean> {
+  return runHashTask(() => verify(passwordHash ?? DECOY_HASH, password.normalize('NFKC')));
+}
+
+export async function assertUncommonPassword(field: string, password: string): Promise<void> {
+  const { dictionary } = await import('@zxcvbn-ts/language-common');
+  // zxcvbn leaves repeats such as "aaaaaaaa" out of its list because it matches them by pattern.
+  const isRepetition = /^(.{1,4})\1+$/su.test(password);
+  if (isRepetition || dictionary['passwords-common'].includes(password.toLowerCase())) {
+    throw createFieldError(field, messages.commonPassword);
+  }
 }

@@ -1,42 +1,75 @@
-import { eq } from 'drizzle-orm';
-import type { Database } from '../../db/client.js';
-import { accounts } from '../../db/schema/accounts.js';
+import { and, eq, not } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/client.js';
+import { accounts, type AccountRow } from '../../db/schema/accounts.js';
 import { ApiError } from '../../lib/api-error.js';
 import type { Language } from '../../lib/language.js';
-import { normalizeLine } from '../../lib/text.js';
+import { parseAccountName, PRIVACY_NOTICE_VERSION } from '../accounts/service.js';
+import { normalizeEmail, parseEmail } from './email.js';
 import { messages } from './messages.js';
-import { hashPassword, verifyPassword } from './passwords.js';
+import { assertUncommonPassword, hashPassword, verifyPassword } from './passwords.js';
 import type { LoginBody, RegisterBody, Session } from './schemas.js';
 import { createSession } from './sessions.js';
+import { recordSuccessfulAttempt, throttleAttempt } from './throttles.js';
+
+function createBadCredentialsError(): ApiError {
+  return new ApiError(401, 'bad_credentials', messages.badCredentials);
+}
+
+async function startSession(
+  tx: Transaction,
+  account: AccountRow,
+  address: string,
+): Promise<Session> {
+  await recordSuccessfulAttempt(tx, account.id, { email: account.email, address });
+  return { token: await createSession(tx, account.id), account };
+}
 
 export async function registerAccount(
   db: Database,
   input: RegisterBody,
-  language: Language,
+  { address, language }: { address: string; language: Language },
 ): Promise<Session> {
-  const email = normalizeLine(input.email).toLowerCase();
+  const name = parseAccountName(input.name);
+  const email = parseEmail(input.email);
+  await assertUncommonPassword('password', input.password);
   const passwordHash = await hashPassword(input.password);
+
   return db.transaction(async (tx) => {
     const [account] = await tx
       .insert(accounts)
-      .values({ email, name: normalizeLine(input.name), role: input.role, passwordHash, language })
-      .onConflictDoNothing()
+      .values({
+        name,
+        email,
+        passwordHash,
+        role: input.role,
+        language,
+        consentVersion: PRIVACY_NOTICE_VERSION,
+      })
+      .onConflictDoNothing({ target: accounts.email })
       .returning();
-    if (!account)
+    if (!account) {
       throw new ApiError(409, 'email_taken', messages.emailTaken, { email: messages.emailTaken });
-    return { token: await createSession(tx, account.id), account };
+    }
+    return startSession(tx, account, address);
   });
 }
 
-export async function logIn(db: Database, input: LoginBody): Promise<Session> {
-  const email = normalizeLine(input.email).toLowerCase();
-  const [account] = await db.select().from(accounts).where(eq(accounts.email, email));
-  if (
-    !account ||
-    account.deletionRequested ||
-    !(await verifyPassword(account.passwordHash, input.password))
-  ) {
-    throw new ApiError(401, 'bad_credentials', messages.badCredentials);
-  }
-  return { token: await createSession(db, account.id), account };
+export async function logIn(db: Database, input: LoginBody, address: string): Promise<Session> {
+  const email = normalizeEmail(input.email);
+  await throttleAttempt(db, 'password', { email, address });
+  const isActiveAccount = and(eq(accounts.email, email), not(accounts.deletionRequested));
+  const [account] = await db.select().from(accounts).where(isActiveAccount);
+  const isCorrect = await verifyPassword(account?.passwordHash, input.password);
+  if (!account || !isCorrect) throw createBadCredentialsError();
+
+  return db.transaction(async (tx) => {
+    // A password change or deletion request made during verification must not miss this session.
+    const [unchangedAccount] = await tx
+      .select()
+      .from(accounts)
+      .where(and(isActiveAccount, eq(accounts.passwordHash, account.passwordHash)))
+      .for('share');
+    if (!unchangedAccount) throw createBadCredentialsError();
+    return startSession(tx, unchangedAccount, address);
+  });
 }

@@ -15,13 +15,11 @@ export function hashToken(token: string): string {
 /** Returns the new session's token. Only its hash is stored. */
 export async function createSession(db: Executor, accountId: string): Promise<string> {
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
-  await db
-    .insert(sessions)
-    .values({
-      tokenHash: hashToken(token),
-      accountId,
-      expiresAt: sql`now() + ${SESSION_LIFETIME}`,
-    });
+  await db.insert(sessions).values({
+    tokenHash: hashToken(token),
+    accountId,
+    expiresAt: sql`now() + ${SESSION_LIFETIME}`,
+  });
   return token;
 }
 

@@ -6,7 +6,9 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
   fastify.get(
     '/health',
     {
-      config: { access: 'public' },
+      // Phones probe this route for connectivity, and would read a 429 as being offline.
+      config: { access: 'public', rateLimit: false },
+      logLevel: 'warn',
       schema: {
         summary: 'Check that the server and its database answer',
         response: { 200: Type.Object({ status: StringEnum(['ok']) }) },

@@ -1,0 +1,3 @@
+export const messages = {
+  nameRequired: { en: 'Enter your name.', hi: 'अपना नाम लिखें।' },
+};

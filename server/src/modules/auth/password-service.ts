@@ -1,0 +1,89 @@
+import { eq } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/client.js';
+import { getOnlyRow } from '../../db/rows.js';
+import { accounts } from '../../db/schema/accounts.js';
+import { ApiError } from '../../lib/api-error.js';
+import type { Caller } from '../../lib/caller.js';
+import { getAccount } from '../accounts/service.js';
+import { enqueueMail, enqueueResetMail } from '../mail/queue.js';
+import { normalizeEmail, parseEmail } from './email.js';
+import { messages, passwordChangedMail } from './messages.js';
+import { assertUncommonPassword, hashPassword, verifyPassword } from './passwords.js';
+import { consumeResetCode, revokeResetCode, verifyResetCode } from './reset-codes.js';
+import type { ChangePasswordBody, ResetPasswordBody } from './schemas.js';
+import { endAllSessions, endOtherSessions } from './sessions.js';
+import { recordSuccessfulAttempt, throttleAttempt } from './throttles.js';
+
+function createInvalidCodeError(): ApiError {
+  return new ApiError(400, 'invalid_code', messages.invalidCode, { code: messages.invalidCode });
+}
+
+async function storePasswordHash(
+  tx: Transaction,
+  accountId: string,
+  passwordHash: string,
+): Promise<void> {
+  const account = getOnlyRow(
+    await tx.update(accounts).set({ passwordHash }).where(eq(accounts.id, accountId)).returning(),
+  );
+  await enqueueMail(tx, account, passwordChangedMail);
+}
+
+export async function requestPasswordReset(
+  db: Database,
+  typedEmail: string,
+  address: string,
+): Promise<void> {
+  const email = parseEmail(typedEmail);
+  // One commit for known and unknown emails alike, so that both take the same time.
+  await db.transaction(async (tx) => {
+    await throttleAttempt(tx, 'resetMail', { email, address });
+    await enqueueResetMail(tx, email);
+  });
+}
+
+export async function resetPassword(
+  db: Database,
+  input: ResetPasswordBody,
+  address: string,
+): Promise<void> {
+  const attempt = { email: normalizeEmail(input.email), address };
+  await assertUncommonPassword('password', input.password);
+  await throttleAttempt(db, 'resetCode', attempt);
+  const resetCode = await verifyResetCode(db, attempt.email, input.code);
+  if (!resetCode) throw createInvalidCodeError();
+
+  const passwordHash = await hashPassword(input.password);
+  await db.transaction(async (tx) => {
+    await storePasswordHash(tx, resetCode.accountId, passwordHash);
+    if (!(await consumeResetCode(tx, resetCode))) throw createInvalidCodeError();
+    await endAllSessions(tx, resetCode.accountId);
+    await recordSuccessfulAttempt(tx, resetCode.accountId, attempt);
+  });
+}
+
+export async function changePassword(
+  db: Database,
+  caller: Caller,
+  input: ChangePasswordBody,
+  device: { address: string; sessionTokenHash: string },
+): Promise<void> {
+  const attempt = { email: caller.email, address: device.address };
+  await throttleAttempt(db, 'password', attempt);
+  const account = await getAccount(db, caller);
+  if (!(await verifyPassword(account.passwordHash, input.currentPassword))) {
+    // Not 401, which would make the app sign the user out.
+    throw new ApiError(403, 'wrong_password', messages.wrongPassword, {
+      currentPassword: messages.wrongPassword,
+    });
+  }
+  await assertUncommonPassword('newPassword', input.newPassword);
+
+  const passwordHash = await hashPassword(input.newPassword);
+  await db.transaction(async (tx) => {
+    await storePasswordHash(tx, caller.id, passwordHash);
+    await revokeResetCode(tx, caller.id);
+    await endOtherSessions(tx, caller.id, device.sessionTokenHash);
+    await recordSuccessfulAttempt(tx, caller.id, attempt);
+  });
+}

@@ -1,0 +1,3 @@
+export const messages = {
+  notFound: { en: "We couldn't find this deletion request.", hi: 'डेटा हटाने का यह अनुरोध नहीं मिला।' },
+};
