@@ -1,0 +1,80 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { PracticeAreaId } from '../../modules/reference-data/practice-areas.js';
+import { tsvector } from '../columns.js';
+import { legalForms } from './forms.js';
+
+export const blogs = pgTable(
+  'blogs',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    title: text('title').notNull(),
+    authorName: text('author_name').notNull(),
+    bodyMarkdown: text('body_markdown').notNull(),
+    tags: text('tags').array().notNull(),
+    practiceArea: text('practice_area').$type<PracticeAreaId>(),
+    awaitingReview: boolean('awaiting_review').notNull(),
+    published: boolean('published').notNull(),
+    publishedAt: timestamp('published_at', { withTimezone: true, precision: 3 }),
+    excerpt: text('excerpt').notNull(),
+    readingMinutes: integer('reading_minutes').notNull(),
+    searchVector: tsvector('search_vector').notNull(),
+    revision: integer('revision').notNull().default(1),
+    updatedAt: timestamp('updated_at', { withTimezone: true, precision: 3 }).notNull().defaultNow(),
+  },
+  (table) => [
+    index('blogs_published_at_index')
+      .on(table.publishedAt, table.id)
+      .where(sql`${table.published}`),
+    index('blogs_updated_at_index').on(table.updatedAt, table.id),
+    index('blogs_practice_area_index').on(table.practiceArea),
+    index('blogs_search_vector_index').using('gin', table.searchVector),
+    check(
+      'blogs_published_at_check',
+      sql`not ${table.published} or ${table.publishedAt} is not null`,
+    ),
+  ],
+);
+
+/** A link names its section by key and is resolved on read, so the act may be loaded later. */
+export const blogSectionLinks = pgTable(
+  'blog_section_links',
+  {
+    blogId: uuid('blog_id')
+      .notNull()
+      .references(() => blogs.id, { onDelete: 'cascade' }),
+    order: integer('order').notNull(),
+    actTitle: text('act_title').notNull(),
+    actTitleKey: text('act_title_key').notNull(),
+    actYear: integer('act_year').notNull(),
+    sectionNumber: text('section_number').notNull(),
+    sectionNumberKey: text('section_number_key').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.blogId, table.order] })],
+);
+
+export const blogFormLinks = pgTable(
+  'blog_form_links',
+  {
+    blogId: uuid('blog_id')
+      .notNull()
+      .references(() => blogs.id, { onDelete: 'cascade' }),
+    order: integer('order').notNull(),
+    formId: uuid('form_id')
+      .notNull()
+      .references(() => legalForms.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.blogId, table.order] })],
+);
+
+export type BlogRow = typeof blogs.$inferSelect;

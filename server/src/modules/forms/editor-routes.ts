@@ -1,0 +1,142 @@
+import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import type { FastifyRequest } from 'fastify';
+import { Type, type Static, type TObject } from 'typebox';
+import { Page } from '../../lib/pagination.js';
+import { IdParams, NoContent } from '../../lib/schemas.js';
+import { readUpload } from '../../lib/uploads.js';
+import { parseFields } from '../../lib/validation.js';
+import {
+  createForm,
+  deleteForm,
+  getEditorForm,
+  listAllForms,
+  listCategories,
+  updateForm,
+} from './editor-service.js';
+import { MAX_FORM_BYTES } from './files.js';
+import { EditorForm, FormChanges, FormInput, FormListQuery } from './schemas.js';
+
+const config = { access: 'editor' } as const;
+
+/** Multipart fields are text, so `practiceAreas` arrives comma-separated. */
+async function readFormUpload<Schema extends TObject>(
+  request: FastifyRequest,
+  schema: Schema,
+): Promise<{ bytes: Buffer; input: Static<Schema> }> {
+  const { bytes, fields } = await readUpload(request, { maxBytes: MAX_FORM_BYTES });
+  const practiceAreas = fields.practiceAreas?.split(/[\s,]+/).filter(Boolean);
+  return {
+    bytes,
+    input: parseFields(schema, { ...fields, ...(practiceAreas && { practiceAreas }) }),
+  };
+}
+
+const routes: FastifyPluginAsyncTypebox = async (fastify) => {
+  fastify.get(
+    '/editor/forms',
+    {
+      config,
+      schema: {
+        summary: 'List or search all forms, drafts included',
+        querystring: FormListQuery,
+        response: { 200: Page(EditorForm) },
+      },
+    },
+    (request) => listAllForms(fastify.db, request.query),
+  );
+
+  fastify.get(
+    '/editor/form-categories',
+    {
+      config,
+      schema: {
+        summary: 'List the categories that forms use',
+        response: { 200: Page(Type.String()) },
+      },
+    },
+    async () => ({ items: await listCategories(fastify.db), nextCursor: null }),
+  );
+
+  fastify.post(
+    '/editor/forms',
+    {
+      config,
+      schema: {
+        summary: 'Create a form from a PDF or DOCX file',
+        description:
+          'Multipart fields: `file`, `title`, `category` and, optionally, `description`, ' +
+          '`practiceAreas` (comma-separated), `awaitingReview` and `published` (default true).',
+        consumes: ['multipart/form-data'],
+        response: { 201: EditorForm },
+      },
+    },
+    async (request, reply) => {
+      const { input, bytes } = await readFormUpload(request, FormInput);
+      return reply.code(201).send(await createForm(fastify, request.account.id, input, bytes));
+    },
+  );
+
+  fastify.get(
+    '/editor/forms/:id',
+    {
+      config,
+      schema: {
+        summary: 'Get a form for editing',
+        params: IdParams,
+        response: { 200: EditorForm },
+      },
+    },
+    (request) => getEditorForm(fastify.db, request.params.id),
+  );
+
+  fastify.patch(
+    '/editor/forms/:id',
+    {
+      config,
+      schema: {
+        summary: 'Edit, publish or unpublish a form',
+        params: IdParams,
+        body: FormChanges,
+        response: { 200: EditorForm },
+      },
+    },
+    (request) => updateForm(fastify, request.account.id, request.params.id, request.body),
+  );
+
+  fastify.put(
+    '/editor/forms/:id/file',
+    {
+      config,
+      schema: {
+        summary: "Replace a form's file",
+        description:
+          'Multipart fields: `file`, `revision` and, optionally, any field of POST /editor/forms.',
+        consumes: ['multipart/form-data'],
+        params: IdParams,
+        response: { 200: EditorForm },
+      },
+    },
+    async (request) => {
+      const { input, bytes } = await readFormUpload(request, FormChanges);
+      return updateForm(fastify, request.account.id, request.params.id, input, bytes);
+    },
+  );
+
+  fastify.delete(
+    '/editor/forms/:id',
+    {
+      config,
+      schema: {
+        summary: 'Delete a form and its file',
+        params: IdParams,
+        response: { 204: NoContent },
+      },
+    },
+    async (request, reply) => {
+      await deleteForm(fastify, request.account.id, request.params.id);
+      return reply.code(204).send();
+    },
+  );
+};
+
+export default routes;

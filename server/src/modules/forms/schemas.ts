@@ -1,0 +1,53 @@
+import { Type, type Static } from 'typebox';
+import { PageQuery } from '../../lib/pagination.js';
+import { DateTime, StringEnum, Uuid } from '../../lib/schemas.js';
+import { Revision } from '../editorial/editing.js';
+import { PRACTICE_AREA_IDS } from '../reference-data/practice-areas.js';
+
+const PracticeAreas = Type.Array(StringEnum(PRACTICE_AREA_IDS), {
+  maxItems: PRACTICE_AREA_IDS.length,
+});
+
+export const LegalForm = Type.Object({
+  id: Uuid,
+  title: Type.String(),
+  category: Type.String(),
+  description: Type.String(),
+  fileUrl: Type.String({ description: "Relative to the API's address. Needs the session token." }),
+  fileId: Type.String({ description: 'Changes when an editor replaces the file.' }),
+  fileType: StringEnum(['pdf', 'docx']),
+  sizeBytes: Type.Integer(),
+  awaitingReview: Type.Boolean({ description: 'True if no advocate has reviewed the form yet.' }),
+  updatedAt: DateTime,
+});
+export type LegalForm = Static<typeof LegalForm>;
+
+export const EditorForm = Type.Object({
+  ...LegalForm.properties,
+  practiceAreas: PracticeAreas,
+  published: Type.Boolean(),
+  revision: Revision,
+});
+export type EditorForm = Static<typeof EditorForm>;
+
+export const FormListQuery = Type.Object({
+  ...PageQuery,
+  q: Type.Optional(Type.String({ maxLength: 100 })),
+});
+export type FormListQuery = Static<typeof FormListQuery>;
+
+export const FormInput = Type.Object({
+  title: Type.String({ minLength: 1, maxLength: 150 }),
+  category: Type.String({ minLength: 1, maxLength: 60 }),
+  description: Type.Optional(Type.String({ maxLength: 300 })),
+  practiceAreas: Type.Optional(PracticeAreas),
+  awaitingReview: Type.Optional(Type.Boolean()),
+  published: Type.Optional(Type.Boolean()),
+});
+export type FormInput = Static<typeof FormInput>;
+
+export const FormChanges = Type.Object({
+  ...Type.Partial(FormInput).properties,
+  revision: Revision,
+});
+export type FormChanges = Static<typeof FormChanges>;
