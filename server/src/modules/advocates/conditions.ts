@@ -1,0 +1,67 @@
+import { findKnownCities, normalizeCityName } from '../cities/known-cities.js';
+import { getCurrentYear, MIN_ENROLMENT_YEAR } from '../profiles/calendar.js';
+import type { Condition, Dictionary, TermGroup } from './dictionary.js';
+import type { Filters } from './schemas.js';
+import { toTerm } from './search-terms.js';
+
+export function getMaxEnrolmentYear({ minYears = 0 }: Filters): number {
+  return getCurrentYear() - minYears;
+}
+
+function listCityTerms(city: string): TermGroup {
+  const keys = [normalizeCityName(city), ...findKnownCities(city).map(({ key }) => key)];
+  return [...new Set(keys)].map(toTerm.city);
+}
+
+/** Decades let the index narrow the search. The scan then compares the exact year. */
+function listDecadeTerms(maxEnrolmentYear: number): TermGroup {
+  const terms = [];
+  for (let year = MIN_ENROLMENT_YEAR; year <= maxEnrolmentYear; year += 10) {
+    terms.push(toTerm.enrolmentDecade(year));
+  }
+  return terms;
+}
+
+export function buildFilterCondition(filters: Filters): Condition {
+  const { areas, city, state, lang, minYears } = filters;
+  const condition: Condition = [];
+  if (areas) condition.push(areas.split(',').map((id) => toTerm.practiceArea(id.trim())));
+  if (city) condition.push(listCityTerms(city));
+  if (state) condition.push([toTerm.state(state)]);
+  if (lang) condition.push([toTerm.language(lang)]);
+  if (minYears) condition.push(listDecadeTerms(getMaxEnrolmentYear(filters)));
+  return condition;
+}
+
+/** Returns the relevance tiers, best first. A profile is listed under the first one it matches. */
+export function buildTextTiers(
+  words: string[],
+  dictionary: Dictionary,
+  suggestedArea: string | undefined,
+): Condition[] {
+  if (words.length === 0) return [];
+
+  const matchSimilarName = (word: string): TermGroup => [
+    toTerm.namePrefix(word),
+    toTerm.namePhonetic(word),
+  ];
+  const matchAnyField = (word: string): TermGroup => [
+    ...matchSimilarName(word),
+    ...dictionary.expandTerm(toTerm.textWord(word)),
+    toTerm.locationPrefix(word),
+  ];
+  const matchWithTypo = (word: string): TermGroup => [
+    ...matchAnyField(word),
+    ...dictionary
+      .expandTerm(toTerm.nameWord(word))
+      .filter((term) => term !== toTerm.nameWord(word)),
+  ];
+
+  const exactName = words.map((word) => [toTerm.nameWord(word)]);
+  const anyField = words.map(matchAnyField);
+  if (!suggestedArea) {
+    return [exactName, words.map(matchSimilarName), anyField, words.map(matchWithTypo)];
+  }
+  const area = [toTerm.practiceArea(suggestedArea)];
+  return [exactName, [area, ...anyField], [area], anyField];
+}

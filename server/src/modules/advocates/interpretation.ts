@@ -1,0 +1,37 @@
+import type { Dictionary } from './dictionary.js';
+import { toTerm } from './search-terms.js';
+
+const COURT_NOUNS = new Set([
+  'court',
+  'courts',
+  'tribunal',
+  'forum',
+  'commission',
+  'bench',
+  'कोर्ट',
+  'न्यायालय',
+  'अदालत',
+]);
+
+/** One advocate named Bail must not turn every search for bail into a search for a name. */
+function isName(words: string[], dictionary: Dictionary): boolean {
+  const isMostlyAName = (word: string): boolean =>
+    dictionary.countProfiles(toTerm.nameWord(word)) >=
+    Math.max(1, dictionary.countProfiles(toTerm.textWord(word)));
+  return (
+    words.every((word) => dictionary.hasTerm(toTerm.namePrefix(word))) && words.some(isMostlyAName)
+  );
+}
+
+/** "Family Court Pune" is a court, and "family" is a problem. */
+function isCourt(words: string[], dictionary: Dictionary): boolean {
+  return (
+    words.every((word) => dictionary.hasTerm(toTerm.courtWord(word))) &&
+    words.some((word) => COURT_NOUNS.has(word))
+  );
+}
+
+/** Such a query is not read as a problem, even if it resembles one. */
+export function isNameOrCourt(words: string[], dictionary: Dictionary): boolean {
+  return isName(words, dictionary) || isCourt(words, dictionary);
+}

@@ -1,0 +1,56 @@
+import sanscriptModule from '@indic-transliteration/sanscript';
+
+// The package's types declare a `default` property that its CommonJS build does not have.
+const sanscript = sanscriptModule as unknown as typeof sanscriptModule.default;
+
+const ABBREVIATIONS = new Map([
+  ['md', 'mohammed'],
+  ['mohd', 'mohammed'],
+  ['kr', 'kumar'],
+  ['pd', 'prasad'],
+  ['सिंह', 'singh'],
+]);
+
+/** Applied in order. Each rule merges spellings that Indian names use for one sound. */
+const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
+  [/x/g, 'ks'], // Laxmi, Lakshmi
+  [/q|ck|c(?![ch])/g, 'k'], // Qureshi, Kureshi
+  [/ph/g, 'f'], // Phadke, Fadke
+  [/z/g, 'j'], // Zaheer, Jaheer
+  [/(?<=[^aeiou])h+/g, ''], // Geetha, Geeta
+  [/[ae]y$/, 'e'], // Pandey, Pande
+  [/ee|(?<=[^aeiou])y|iy/g, 'i'], // Banerjee, Banerji
+  [/[ao]u|[ao]w(?![aeiou])|o/g, 'u'], // Chowdhury, Chaudhari
+  [/[vw]/g, 'b'], // Vishwas, Biswas
+  [/[ae]i(?!$)/g, 'e'], // Shaikh, Shekh
+  [/(.)\1+/g, '$1'], // Aggarwal, Agarwal
+  [/e(?!$)/g, 'a'], // Verma, Varma
+  [/(?<=[aiu][^aeiu].*)[aiu]+(?=[^aeiu])/g, ''], // Agarwal, Agrawal
+  [/(?<=.{6})a$/, ''], // Srivastava, Shrivastav
+];
+
+function transliterateDevanagari(word: string): string {
+  return sanscript
+    .t(word, 'devanagari', 'itrans')
+    .replace(/RRi/g, 'ri')
+    .replace(/M(?=[pb])/g, 'm')
+    .replace(/M|~n|~N/g, 'n')
+    .replace(/a$/, '') // Hindi does not pronounce a word's last inherent vowel.
+    .toLowerCase();
+}
+
+/**
+ * Returns a key that is equal for the usual spellings of one name, in Latin letters or Devanagari.
+ * Soundex and Metaphone encode English: they separate Laxmi from Lakshmi and merge Sunil with Sonali.
+ */
+export function getPhoneticKey(word: string): string {
+  const fullWord = ABBREVIATIONS.get(word) ?? word;
+  const latinWord = /\p{Script=Devanagari}/u.test(fullWord)
+    ? transliterateDevanagari(fullWord)
+    : fullWord;
+  if (!/^[a-z]{3,}$/.test(latinWord)) return latinWord;
+  return SPELLING_RULES.reduce(
+    (key, [pattern, replacement]) => key.replace(pattern, replacement),
+    latinWord,
+  );
+}

@@ -1,0 +1,134 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/client.js';
+import type { AdvocateCard } from './schemas.js';
+
+export type CardRow = Pick<
+  AdvocateCard,
+  'accountId' | 'displayName' | 'practiceAreas' | 'languages' | 'city' | 'state'
+> & {
+  photoId: string | null;
+  enrolmentYear: number;
+};
+
+export interface TermRow {
+  /** The requested term that `term` equals, completes or corrects. */
+  source: string;
+  term: string;
+  profileCount: number;
+}
+
+export type TermLookup = { terms: string[]; prefixTerms: string[]; nameTerms: string[] };
+
+export type Scan = {
+  /** Ranges of account ids in result order, each from `afterIds[i]` (exclusive) to `lastIds[i]`. */
+  afterIds: string[];
+  lastIds: string[];
+  matchQuery: string;
+  maxEnrolmentYear: number;
+  rowLimit: number;
+};
+
+export interface SearchQueries {
+  lookUpTerms(lookup: TermLookup): Promise<TermRow[]>;
+  /** Returns the first matches among the next `windowSize` listed profiles. */
+  scanWindow(scan: Scan & { windowSize: number }): Promise<CardRow[]>;
+  /** Returns the first matches. Each term of `indexQuery` starts with `SHARD_MARKER`. */
+  scanShards(scan: Scan & { indexQuery: string }): Promise<CardRow[]>;
+}
+
+export const SHARD_MARKER = '#';
+
+/** The subquery hides the value from the planner, which therefore plans the statement only once. */
+function bindParameter(name: string, type: string): SQL {
+  return sql`(SELECT ${sql.placeholder(name)}::${sql.raw(type)})`;
+}
+
+const TERM_LOOKUP = sql`(
+  SELECT source, term, profile_count
+  FROM unnest(${bindParameter('terms', 'text[]')}) AS source
+  JOIN directory_terms ON term = source
+  UNION ALL
+  SELECT source, term, profile_count
+  FROM unnest(${bindParameter('prefixTerms', 'text[]')}) AS source, LATERAL (
+    SELECT * FROM directory_terms
+    WHERE term ~>~ source AND term ~<~ (source || U&'\\FFFF')
+    ORDER BY profile_count DESC, term LIMIT 5
+  ) AS completions
+  UNION ALL
+  SELECT source, term, profile_count
+  FROM unnest(${bindParameter('nameTerms', 'text[]')}) AS source, LATERAL (
+    SELECT * FROM directory_terms
+    WHERE typo_keys && list_typo_keys(source) AND term <> source
+    ORDER BY profile_count DESC, term LIMIT 5
+  ) AS corrections
+) AS terms`;
+
+const ID_RANGES = sql`
+  unnest(${bindParameter('afterIds', 'uuid[]')}, ${bindParameter('lastIds', 'uuid[]')})
+  AS id_ranges (after_id, last_id)`;
+const IS_IN_RANGE = sql`(account_id > after_id AND account_id <= last_id)`;
+const IS_MATCH = sql`
+  enrolment_year <= ${bindParameter('maxEnrolmentYear', 'integer')}
+  AND search_terms @@ ${bindParameter('matchQuery', 'tsquery')}`;
+const ROW_LIMIT = bindParameter('rowLimit', 'integer');
+const WINDOW_SIZE = bindParameter('windowSize', 'integer');
+
+// A lateral join is a nested loop, which keeps the order of its outer rows. Both scans depend on
+// that: an outer ORDER BY would make PostgreSQL read every range and shard before the LIMIT.
+const WINDOW_SCAN = sql`(
+  SELECT * FROM (
+    SELECT profiles.* FROM ${ID_RANGES}, LATERAL (
+      SELECT * FROM advocate_profiles
+      WHERE visible AND ${IS_IN_RANGE}
+      ORDER BY account_id LIMIT ${WINDOW_SIZE}
+    ) AS profiles
+    LIMIT ${WINDOW_SIZE}
+  ) AS profile_window
+  WHERE ${IS_MATCH}
+  LIMIT ${ROW_LIMIT}
+) AS matches`;
+
+// IS TRUE stops the planner from reading the whole id range from the btree for each shard.
+const SHARD_SCAN = sql`(
+  SELECT profiles.*
+  FROM ${ID_RANGES},
+    generate_series(get_profile_shard(after_id), get_profile_shard(last_id)) AS shard,
+    LATERAL (
+      SELECT * FROM advocate_profiles
+      WHERE visible
+        AND get_sharded_terms(account_id, search_terms)
+          @@ replace(${bindParameter('indexQuery', 'text')}, ${SHARD_MARKER}, shard::text)::tsquery
+        AND ${IS_IN_RANGE} IS TRUE
+        AND ${IS_MATCH}
+      ORDER BY account_id LIMIT ${ROW_LIMIT}
+    ) AS profiles
+  LIMIT ${ROW_LIMIT}
+) AS matches`;
+
+const TERM_COLUMNS = {
+  source: sql<string>`source`,
+  term: sql<string>`term`,
+  profileCount: sql<number>`profile_count`,
+};
+
+const CARD_COLUMNS = {
+  accountId: sql<string>`account_id`,
+  displayName: sql<string>`display_name`,
+  photoId: sql<string | null>`photo_id`,
+  practiceAreas: sql<CardRow['practiceAreas']>`practice_areas`,
+  languages: sql<CardRow['languages']>`languages`,
+  city: sql<string>`city`,
+  state: sql<CardRow['state']>`state`,
+  enrolmentYear: sql<number>`enrolment_year`,
+};
+
+export function prepareSearchQueries(db: Database): SearchQueries {
+  const termLookup = db.select(TERM_COLUMNS).from(TERM_LOOKUP).prepare('look_up_directory_terms');
+  const windowScan = db.select(CARD_COLUMNS).from(WINDOW_SCAN).prepare('scan_directory_window');
+  const shardScan = db.select(CARD_COLUMNS).from(SHARD_SCAN).prepare('scan_directory_shards');
+  return {
+    lookUpTerms: (lookup) => termLookup.execute(lookup),
+    scanWindow: (scan) => windowScan.execute(scan),
+    scanShards: (scan) => shardScan.execute(scan),
+  };
+}

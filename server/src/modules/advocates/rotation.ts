@@ -1,0 +1,26 @@
+import type { Scan } from './queries.js';
+
+const MIN_UUID = '00000000-0000-0000-0000-000000000000';
+const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+/** Its multiples spread evenly over a circle, so consecutive days start far apart. */
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+
+/** Account ids are random, so their order favours nobody. Each day reads it from another start. */
+export function getRotationStartId(dayNumber: number): string {
+  const fraction = (dayNumber * GOLDEN_RATIO) % 1;
+  return (
+    Math.floor(fraction * 2 ** 32)
+      .toString(16)
+      .padStart(8, '0') + MIN_UUID.slice(8)
+  );
+}
+
+/** Returns the ids that follow `afterId` in an order that wraps around and ends at `startId`. */
+export function getRemainingRanges(
+  startId: string,
+  afterId: string = startId,
+): Pick<Scan, 'afterIds' | 'lastIds'> {
+  return afterId < startId
+    ? { afterIds: [afterId], lastIds: [startId] }
+    : { afterIds: [afterId, MIN_UUID], lastIds: [MAX_UUID, startId] };
+}

@@ -1,0 +1,108 @@
+import type { ProfileRow } from '../../db/schema/profiles.js';
+import { findKnownCities, normalizeCityName } from '../cities/known-cities.js';
+import { PRACTICE_AREAS } from '../reference-data/practice-areas.js';
+import type { ReferenceEntry } from '../reference-data/reference-entry.js';
+import { STATES } from '../reference-data/states.js';
+import { getPhoneticKey } from './phonetic-key.js';
+import { splitWords } from './words.js';
+
+type SearchableProfile = Pick<
+  ProfileRow,
+  | 'displayName'
+  | 'bio'
+  | 'courts'
+  | 'practiceAreas'
+  | 'languages'
+  | 'city'
+  | 'state'
+  | 'enrolmentNo'
+  | 'enrolmentYear'
+>;
+
+/** Shorter prefixes have too many completions to look up, so they are stored as terms. */
+export const MIN_COMPLETION_LENGTH = 3;
+
+/** Every profile has this term, so its count is the size of the directory. */
+export const LISTED_TERM = 'listed';
+
+/** A search term is one fact about a profile. Its first letter says which kind of fact. */
+export const toTerm = {
+  nameWord: (word: string): string => `n:${word}`,
+  namePrefix: (prefix: string): string => `p:${prefix}`,
+  namePhonetic: (word: string): string => `k:${getPhoneticKey(word)}`,
+  textWord: (word: string): string => `w:${word.replace(/(?<=.{3})s$/, '')}`,
+  courtWord: (word: string): string => `o:${word}`,
+  locationPrefix: (prefix: string): string => `x:${prefix}`,
+  practiceArea: (id: string): string => `a:${id}`,
+  language: (id: string): string => `l:${id}`,
+  city: (key: string): string => `c:${key}`,
+  /** Carries a city that is not in the known list to the city suggestions. */
+  unknownCity: (...parts: string[]): string => `u:${parts.join(':')}`,
+  state: (id: string): string => `s:${id}`,
+  enrolmentDecade: (year: number): string => `d:${Math.floor(year / 10)}`,
+};
+
+/** Quotes a term for a tsvector or tsquery literal, so that PostgreSQL takes it verbatim. */
+export function quoteTerm(term: string): string {
+  return `'${term.replace(/['\\]/g, '$&$&')}'`;
+}
+
+function listPrefixes(word: string): string[] {
+  const characters = Array.from(word);
+  return characters.map((_, index) => characters.slice(0, index + 1).join(''));
+}
+
+function listLabels(entries: readonly ReferenceEntry[], ids: (string | null)[]): string[] {
+  return entries.filter(({ id }) => ids.includes(id)).map(({ label }) => label.en);
+}
+
+function listNameTerms(displayName: string): string[] {
+  const words = splitWords(displayName);
+  // `Souza` finds D'Souza, and `Ramkumar` finds Ram Kumar.
+  const allWords = [...new Set([...words, ...splitWords(displayName.replaceAll("'", ' '))])];
+  const joinedPairs = words.slice(1).map((_, index) => words.slice(index, index + 2).join(''));
+  return [
+    ...allWords.map(toTerm.nameWord),
+    ...allWords.flatMap(listPrefixes).map(toTerm.namePrefix),
+    ...[...allWords, ...joinedPairs].map(toTerm.namePhonetic),
+  ];
+}
+
+function listLocationTerms({ city, state, courts }: SearchableProfile): string[] {
+  const candidates = findKnownCities(city);
+  const knownCity = candidates.find((candidate) => candidate.state === state) ?? candidates[0];
+  const cityKey = knownCity?.key ?? normalizeCityName(city);
+  const cityNames = knownCity?.names.map(({ name }) => name) ?? [];
+  const courtWords = courts.flatMap(splitWords);
+  const words = [...courtWords, ...splitWords(city)];
+  return [
+    toTerm.city(cityKey),
+    ...(state ? [toTerm.state(state)] : []),
+    ...(state && !knownCity ? [toTerm.unknownCity(cityKey, state, city)] : []),
+    ...courtWords.map(toTerm.courtWord),
+    ...[...words, ...cityNames.flatMap(splitWords)].map(toTerm.textWord),
+    ...words
+      .flatMap((word) => listPrefixes(word).slice(0, MIN_COMPLETION_LENGTH - 1))
+      .map(toTerm.locationPrefix),
+  ];
+}
+
+/** Returns the tsvector literal that holds every term by which the profile can be found. */
+export function buildSearchTerms(profile: SearchableProfile): string {
+  const texts = [
+    profile.bio,
+    profile.enrolmentNo,
+    ...listLabels(PRACTICE_AREAS, profile.practiceAreas),
+    ...listLabels(STATES, [profile.state]),
+  ];
+  const terms = new Set([
+    LISTED_TERM,
+    ...listNameTerms(profile.displayName),
+    ...listLocationTerms(profile),
+    ...splitWords(texts.join(' ')).map(toTerm.textWord),
+    ...profile.practiceAreas.map(toTerm.practiceArea),
+    ...profile.languages.map(toTerm.language),
+    ...(profile.enrolmentYear ? [toTerm.enrolmentDecade(profile.enrolmentYear)] : []),
+  ]);
+  return [...terms].map(quoteTerm).join(' ');
+}

@@ -1,0 +1,31 @@
+import { normalizeSearchText } from '../../lib/text.js';
+
+const MAX_WORD_LENGTH = 40;
+const WORD = new RegExp(`[\\p{L}\\p{M}\\p{N}]{1,${MAX_WORD_LENGTH}}`, 'gu');
+const ACCENT_OR_NUKTA = /[\u0300-\u036f]|\u093c/g;
+// Hindi writes one nasal sound as a dot, a crescent or a half letter: मुंबई and मुम्बई are equal.
+const DEVANAGARI_NASAL = /\u0901|[ङञणन]\u094d(?=[क-घच-झट-ढत-ध])|म\u094d(?=[प-भ])/g;
+const ANUSVARA = '\u0902';
+
+/** Titles and connecting words, which people type but do not expect a profile to contain. */
+const QUERY_STOP_WORDS = new Set(
+  `adv advocate advocates lawyer lawyers vakil vakeel mr mrs ms miss dr shri smt ji
+   in at of for the and near me एडवोकेट अधिवक्ता वकील श्री श्रीमती जी में के का की`.split(/\s+/),
+);
+
+/** Returns lower-case words without accents or apostrophes: `D’Souza` becomes `dsouza`. */
+export function splitWords(text: string): string[] {
+  const folded = normalizeSearchText(text)
+    .normalize('NFD')
+    .replace(ACCENT_OR_NUKTA, '')
+    .replace(DEVANAGARI_NASAL, ANUSVARA)
+    .replaceAll("'", '');
+  return folded.match(WORD) ?? [];
+}
+
+/** Keeps stop words only if the query has nothing else: `Adv` may be the start of `Advait`. */
+export function splitQueryWords(query: string): string[] {
+  const words = [...new Set(splitWords(query))];
+  const significantWords = words.filter((word) => !QUERY_STOP_WORDS.has(word));
+  return significantWords.length > 0 ? significantWords : words;
+}

@@ -1,0 +1,51 @@
+import type { LocalizedText } from '../../lib/language.js';
+import { splitWords } from '../advocates/words.js';
+import { STATE_IDS, type StateId } from '../reference-data/states.js';
+import { CITY_NAMES_BY_STATE, MAJOR_CITY_NAMES } from './city-names.js';
+
+export interface KnownCity {
+  key: string;
+  label: LocalizedText;
+  state: StateId;
+  /** Every name of the city, the current one first. */
+  names: { name: string; key: string; words: string[] }[];
+}
+
+const DEVANAGARI = /\p{Script=Devanagari}/u;
+
+/** Ignores case, accents, spacing and punctuation: `Navi  mumbai` becomes `navimumbai`. */
+export function normalizeCityName(name: string): string {
+  return splitWords(name).join('');
+}
+
+function parseCity(entry: string, state: StateId): KnownCity {
+  const names = entry.split('|');
+  const [currentName = entry] = names;
+  return {
+    key: normalizeCityName(currentName),
+    label: { en: currentName, hi: names.find((name) => DEVANAGARI.test(name)) ?? currentName },
+    state,
+    names: names.map((name) => ({ name, key: normalizeCityName(name), words: splitWords(name) })),
+  };
+}
+
+function getCityRank(city: KnownCity): number {
+  const index = MAJOR_CITY_NAMES.indexOf(city.label.en);
+  return index === -1 ? MAJOR_CITY_NAMES.length : index;
+}
+
+export const KNOWN_CITIES: readonly KnownCity[] = STATE_IDS.flatMap((state) =>
+  CITY_NAMES_BY_STATE[state].map((entry) => parseCity(entry, state)),
+).sort((first, second) => getCityRank(first) - getCityRank(second));
+
+const citiesByNameKey = new Map<string, KnownCity[]>();
+for (const city of KNOWN_CITIES) {
+  for (const { key } of city.names) {
+    citiesByNameKey.set(key, [...(citiesByNameKey.get(key) ?? []), city]);
+  }
+}
+
+/** A name can belong to several cities: Aurangabad is in Maharashtra and in Bihar. */
+export function findKnownCities(name: string): KnownCity[] {
+  return citiesByNameKey.get(normalizeCityName(name)) ?? [];
+}

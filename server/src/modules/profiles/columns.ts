@@ -1,0 +1,14 @@
+import { buildSearchTerms } from '../advocates/search-terms.js';
+import { normalizeEnrolmentNumber } from './enrolment-number.js';
+import type { ProfileFields } from './schemas.js';
+
+export type ProfileColumns = ProfileFields & { enrolmentKey: string; searchTerms: string };
+
+/** Adds the derived columns. Every write of a profile's fields goes through this function. */
+export function toProfileColumns(fields: ProfileFields): ProfileColumns {
+  return {
+    ...fields,
+    enrolmentKey: normalizeEnrolmentNumber(fields.enrolmentNo),
+    searchTerms: buildSearchTerms(fields),
+  };
+}

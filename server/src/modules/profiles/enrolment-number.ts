@@ -1,0 +1,38 @@
+const COUNCIL_PREFIX = /^[^\d/-]*/;
+const FULL_YEAR = /^(19[5-9]|20\d)\d$/;
+
+function splitEnrolmentNumber(enrolmentNo: string): string[] {
+  return (
+    enrolmentNo
+      .normalize('NFKC')
+      .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - '०'.charCodeAt(0)))
+      .replace(COUNCIL_PREFIX, '')
+      .toUpperCase()
+      .match(/\d+|[\p{L}\p{M}]+/gu) ?? []
+  );
+}
+
+/**
+ * Returns a key that is equal for the spellings of one enrolment: `UP01234/21`, `U.P. 1234/2021`
+ * and `1234 of 2021` all give `1234/21`. The council's prefix is left out because it has many
+ * spellings and the council is compared separately. Text without a digit gives an empty key.
+ */
+export function normalizeEnrolmentNumber(enrolmentNo: string): string {
+  const parts = splitEnrolmentNumber(enrolmentNo).filter((part) => part !== 'OF');
+  if (!parts.some((part) => /\d/.test(part))) return '';
+  return parts
+    .map((part, index) => {
+      const isYear = index > 0 && index === parts.length - 1 && FULL_YEAR.test(part);
+      return (isYear ? part.slice(-2) : part).replace(/^0+(?=\d)/, '');
+    })
+    .join('/');
+}
+
+/** Returns the year with which an enrolment number ends, or null if it ends with none. */
+export function parseEnrolmentYear(enrolmentNo: string): number | null {
+  const numbers = splitEnrolmentNumber(enrolmentNo).filter((part) => /\d/.test(part));
+  const lastNumber = numbers.slice(1).at(-1) ?? '';
+  if (FULL_YEAR.test(lastNumber)) return Number(lastNumber);
+  if (lastNumber.length !== 2) return null;
+  return Number(lastNumber) + (Number(lastNumber) >= 50 ? 1900 : 2000);
+}

@@ -1,0 +1,27 @@
+import type { ProfileRow } from '../../db/schema/profiles.js';
+import { getYearsOfPractice } from './calendar.js';
+import type { Profile } from './schemas.js';
+
+export function getPhotoUrls({
+  accountId,
+  photoId,
+}: Pick<ProfileRow, 'accountId' | 'photoId'>): Pick<Profile, 'photoUrl' | 'thumbnailUrl'> {
+  if (!photoId) return { photoUrl: null, thumbnailUrl: null };
+  const baseUrl = `/advocates/${accountId}/photos/${photoId}`;
+  return { photoUrl: `${baseUrl}/full`, thumbnailUrl: `${baseUrl}/thumbnail` };
+}
+
+/** The whole profile, as its owner and editors see it. */
+export function toProfile(row: ProfileRow): Profile {
+  const { searchTerms, enrolmentKey, approvedSnapshot, photoId, certificate, ...fields } = row;
+  return {
+    ...fields,
+    ...getPhotoUrls(row),
+    certificate: certificate && {
+      fileUrl: `/advocates/${row.accountId}/certificates/${certificate.id}`,
+      fileType: certificate.fileType,
+      sizeBytes: certificate.sizeBytes,
+    },
+    yearsOfPractice: row.enrolmentYear === null ? null : getYearsOfPractice(row.enrolmentYear),
+  };
+}

@@ -1,0 +1,107 @@
+import type { Database } from '../../db/client.js';
+import { isUniqueViolation } from '../../db/errors.js';
+import { VERIFIED_ENROLMENT_INDEX, type ProfileRow } from '../../db/schema/profiles.js';
+import { ApiError, createFieldError } from '../../lib/api-error.js';
+import type { Caller } from '../../lib/caller.js';
+import { normalizeMultiline } from '../../lib/text.js';
+import { recordAuditEntry } from '../audit/service.js';
+import { enqueueNotification } from '../mail/queue.js';
+import { lockActiveAccount, lockProfile, updateProfile } from '../profiles/queries.js';
+import { toProfile } from '../profiles/responses.js';
+import type { Profile } from '../profiles/schemas.js';
+import { createProfileNotFoundError } from '../profiles/service.js';
+import { createSnapshot } from './changes.js';
+import { decisionNotifications, verificationMessages } from './messages.js';
+import type { RejectBody } from './schemas.js';
+
+/** Commits the profile's change, its audit entry and the advocate's mail together. */
+function applyDecision(
+  db: Database,
+  editor: Caller,
+  accountId: string,
+  decision: keyof typeof decisionNotifications,
+  getChanges: (profile: ProfileRow) => Partial<ProfileRow>,
+): Promise<Profile> {
+  if (editor.id === accountId) {
+    throw new ApiError(403, 'own_profile', verificationMessages.ownProfile);
+  }
+  return db.transaction(async (tx) => {
+    const profile = (await lockActiveAccount(tx, accountId)) && (await lockProfile(tx, accountId));
+    if (!profile) throw createProfileNotFoundError();
+
+    const updated = await updateProfile(tx, accountId, getChanges(profile));
+    await recordAuditEntry(tx, {
+      editorId: editor.id,
+      action: `profile.${decision}`,
+      targetId: accountId,
+    });
+    await enqueueNotification(tx, accountId, decisionNotifications[decision]);
+    return toProfile(updated);
+  });
+}
+
+function assertPendingRevision(profile: ProfileRow, reviewedRevision: number): void {
+  if (profile.status !== 'pending') {
+    throw new ApiError(409, 'profile_not_pending', verificationMessages.notPending);
+  }
+  if (profile.revision !== reviewedRevision) {
+    throw new ApiError(409, 'stale_revision', verificationMessages.staleRevision);
+  }
+}
+
+function buildRejection(reason: string): Partial<ProfileRow> {
+  const rejectionReason = normalizeMultiline(reason);
+  if (!rejectionReason) throw createFieldError('reason', verificationMessages.reasonRequired);
+  return { status: 'rejected', rejectionReason, visible: false, verifiedAt: null };
+}
+
+/** The profile stays hidden until the advocate makes it visible. */
+export async function approveProfile(
+  db: Database,
+  editor: Caller,
+  accountId: string,
+  revision: number,
+): Promise<Profile> {
+  try {
+    return await applyDecision(db, editor, accountId, 'approve', (profile) => {
+      assertPendingRevision(profile, revision);
+      return {
+        status: 'verified',
+        verifiedAt: new Date(),
+        approvedSnapshot: createSnapshot(profile),
+      };
+    });
+  } catch (error) {
+    if (!isUniqueViolation(error, VERIFIED_ENROLMENT_INDEX)) throw error;
+    throw new ApiError(409, 'enrolment_number_taken', verificationMessages.enrolmentNumberTaken);
+  }
+}
+
+export async function rejectProfile(
+  db: Database,
+  editor: Caller,
+  accountId: string,
+  { revision, reason }: RejectBody,
+): Promise<Profile> {
+  const rejection = buildRejection(reason);
+  return applyDecision(db, editor, accountId, 'reject', (profile) => {
+    assertPendingRevision(profile, revision);
+    return rejection;
+  });
+}
+
+/** Takes no revision: an advocate must not be able to prevent a revocation by saving repeatedly. */
+export async function revokeVerification(
+  db: Database,
+  editor: Caller,
+  accountId: string,
+  reason: string,
+): Promise<Profile> {
+  const rejection = buildRejection(reason);
+  return applyDecision(db, editor, accountId, 'revoke', ({ status }) => {
+    if (status !== 'verified') {
+      throw new ApiError(409, 'profile_not_verified', verificationMessages.notVerified);
+    }
+    return rejection;
+  });
+}
