@@ -1,0 +1,16 @@
+import type { LocalizedText } from '../../lib/language.js';
+
+export const reportMessages = {
+  alreadyReported: {
+    en: "You've already reported this. An editor will look at it.",
+    hi: 'आप इसकी शिकायत कर चुके हैं। एडिटर इसे देखेंगे।',
+  },
+  notFound: {
+    en: 'This report is no longer available.',
+    hi: 'यह शिकायत अब उपलब्ध नहीं है।',
+  },
+  alreadyResolved: {
+    en: 'This report has already been resolved.',
+    hi: 'इस शिकायत पर फ़ैसला हो चुका है।',
+  },
+} satisfies Record<string, LocalizedText>;

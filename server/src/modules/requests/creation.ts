@@ -1,0 +1,148 @@
+import { isDeepStrictEqual } from 'node:util';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/client.js';
+import { getOnlyRow } from '../../db/rows.js';
+import { accounts } from '../../db/schema/accounts.js';
+import { blocks } from '../../db/schema/blocks.js';
+import { advocateProfiles } from '../../db/schema/profiles.js';
+import { contactRequests, type ContactRequestRow } from '../../db/schema/requests.js';
+import { ApiError, createFieldError } from '../../lib/api-error.js';
+import type { Caller } from '../../lib/caller.js';
+import { parsePhone } from '../../lib/contact-details.js';
+import { normalizeLine, normalizeMultiline } from '../../lib/text.js';
+import { enqueueNotification } from '../mail/queue.js';
+import { MAX_SENT_PER_ADVOCATE, MIN_MESSAGE_LENGTH } from './limits.js';
+import { newRequestMail, requestMessages } from './messages.js';
+import type { ContactRequest, NewRequest } from './schemas.js';
+import { getRequest } from './service.js';
+
+type RequestContent = Pick<ContactRequestRow, keyof NewRequest>;
+
+export interface CreationOptions {
+  /** The most requests that one account may send in 24 hours. */
+  dailyLimit: number;
+  idempotencyKey?: string;
+}
+
+function normalizeContent(input: NewRequest): RequestContent {
+  const subject = normalizeLine(input.subject);
+  if (!subject) throw createFieldError('subject', requestMessages.subjectRequired);
+  const message = normalizeMultiline(input.message);
+  if ([...message].length < MIN_MESSAGE_LENGTH) {
+    throw createFieldError('message', requestMessages.messageLength);
+  }
+  const phone = input.preferredMethod === 'phone' ? input.phone?.trim() : undefined;
+  return {
+    advocateId: input.advocateId,
+    subject,
+    message,
+    preferredMethod: input.preferredMethod,
+    phone: phone ? parsePhone(phone, 'phone') : null,
+    practiceArea: input.practiceArea ?? null,
+  };
+}
+
+/** Returns the id of the request that an earlier attempt with `idempotencyKey` created. */
+async function findEarlierAttempt(
+  tx: Transaction,
+  userId: string,
+  idempotencyKey: string,
+  content: RequestContent,
+): Promise<string | undefined> {
+  const [earlierRequest] = await tx
+    .select()
+    .from(contactRequests)
+    .where(
+      and(eq(contactRequests.userId, userId), eq(contactRequests.idempotencyKey, idempotencyKey)),
+    );
+  if (earlierRequest && !isDeepStrictEqual(earlierRequest, { ...earlierRequest, ...content })) {
+    throw new ApiError(409, 'idempotency_key_reused', requestMessages.idempotencyKeyReused);
+  }
+  return earlierRequest?.id;
+}
+
+/** Returns the display name of an advocate who is listed and may be contacted by `userId`. */
+async function getRecipientName(
+  tx: Transaction,
+  userId: string,
+  advocateId: string,
+): Promise<string> {
+  const partyIds = [userId, advocateId];
+  const partyBlocks = await tx
+    .select({ blockerId: blocks.blockerId })
+    .from(blocks)
+    .where(and(inArray(blocks.blockerId, partyIds), inArray(blocks.blockedId, partyIds)));
+  if (partyBlocks.some(({ blockerId }) => blockerId === userId)) {
+    throw new ApiError(403, 'counterpart_blocked', requestMessages.counterpartBlocked);
+  }
+  const [profile] = await tx
+    .select({ displayName: advocateProfiles.displayName })
+    .from(advocateProfiles)
+    .where(and(eq(advocateProfiles.accountId, advocateId), advocateProfiles.visible))
+    .for('share');
+  // One refusal covers unknown, unverified, hidden and blocking advocates, and reveals none of these.
+  if (!profile || partyBlocks.length > 0) {
+    throw new ApiError(403, 'advocate_unavailable', requestMessages.advocateUnavailable);
+  }
+  return profile.displayName;
+}
+
+async function assertWithinLimits(
+  tx: Transaction,
+  userId: string,
+  advocateId: string,
+  dailyLimit: number,
+): Promise<void> {
+  const isFromUser = eq(contactRequests.userId, userId);
+  const unopenedCount = await tx.$count(
+    contactRequests,
+    and(isFromUser, eq(contactRequests.advocateId, advocateId), eq(contactRequests.status, 'sent')),
+  );
+  if (unopenedCount >= MAX_SENT_PER_ADVOCATE) {
+    throw new ApiError(409, 'request_limit', requestMessages.requestLimit);
+  }
+  // Withdrawn requests count, or a loop of send and withdraw could flood an advocate with mail.
+  const dailyCount = await tx.$count(
+    contactRequests,
+    and(isFromUser, sql`${contactRequests.createdAt} > now() - interval '24 hours'`),
+  );
+  if (dailyCount >= dailyLimit) {
+    throw new ApiError(429, 'daily_request_limit', requestMessages.dailyLimit);
+  }
+}
+
+export async function createRequest(
+  db: Database,
+  caller: Caller,
+  input: NewRequest,
+  { dailyLimit, idempotencyKey }: CreationOptions,
+): Promise<ContactRequest> {
+  const content = normalizeContent(input);
+  const { advocateId } = content;
+  const userId = caller.id;
+  if (advocateId === userId) throw new ApiError(403, 'self_request', requestMessages.selfRequest);
+
+  return db.transaction(async (tx) => {
+    // Serializes one sender's requests, so that simultaneous ones cannot all pass the limits.
+    await tx
+      .select({ id: accounts.id })
+      .from(accounts)
+      .where(eq(accounts.id, userId))
+      .for('no key update');
+
+    const earlierId =
+      idempotencyKey && (await findEarlierAttempt(tx, userId, idempotencyKey, content));
+    if (earlierId) return getRequest(tx, caller, earlierId);
+
+    const advocateName = await getRecipientName(tx, userId, advocateId);
+    await assertWithinLimits(tx, userId, advocateId, dailyLimit);
+    const { id } = getOnlyRow(
+      await tx
+        .insert(contactRequests)
+        .values({ ...content, userId, advocateName, idempotencyKey })
+        .returning({ id: contactRequests.id }),
+    );
+    await enqueueNotification(tx, advocateId, newRequestMail);
+    return getRequest(tx, caller, id);
+  });
+}

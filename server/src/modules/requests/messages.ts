@@ -1,0 +1,70 @@
+import type { LocalizedText } from '../../lib/language.js';
+import { MAX_MESSAGE_LENGTH, MAX_SENT_PER_ADVOCATE, MIN_MESSAGE_LENGTH } from './limits.js';
+
+export const requestMessages = {
+  notFound: {
+    en: 'This request is no longer available.',
+    hi: 'यह अनुरोध अब उपलब्ध नहीं है।',
+  },
+  subjectRequired: {
+    en: 'Enter a subject.',
+    hi: 'विषय लिखें।',
+  },
+  messageLength: {
+    en: `Write a message of ${MIN_MESSAGE_LENGTH} to ${MAX_MESSAGE_LENGTH} characters.`,
+    hi: `${MIN_MESSAGE_LENGTH} से ${MAX_MESSAGE_LENGTH} अक्षरों का संदेश लिखें।`,
+  },
+  selfRequest: {
+    en: "You can't send a request to yourself.",
+    hi: 'आप खुद को अनुरोध नहीं भेज सकते।',
+  },
+  advocateUnavailable: {
+    en: "This advocate isn't taking new requests.",
+    hi: 'ये वकील अभी नए अनुरोध नहीं ले रहे हैं।',
+  },
+  requestLimit: {
+    en: `You already have ${MAX_SENT_PER_ADVOCATE} requests that this advocate hasn't opened. Wait for a reply, or withdraw one.`,
+    hi: `इन वकील ने आपके ${MAX_SENT_PER_ADVOCATE} अनुरोध अभी खोले नहीं हैं। जवाब का इंतज़ार करें या कोई अनुरोध वापस लें।`,
+  },
+  dailyLimit: {
+    en: "You've reached the limit of requests for one day. Try again tomorrow.",
+    hi: 'एक दिन में अनुरोध भेजने की सीमा पूरी हो गई है। कल फिर कोशिश करें।',
+  },
+  idempotencyKeyReused: {
+    en: 'Your earlier version of this request was already sent. You can find it in My requests.',
+    hi: 'बदलाव से पहले वाला अनुरोध भेजा जा चुका है। वह "मेरे अनुरोध" में मिलेगा।',
+  },
+  alreadyDecided: {
+    en: "You've already answered this request.",
+    hi: 'आप इस अनुरोध का जवाब दे चुके हैं।',
+  },
+  alreadyOpened: {
+    en: "The advocate has opened this request, so it can't be withdrawn.",
+    hi: 'वकील यह अनुरोध खोल चुके हैं, इसलिए इसे वापस नहीं लिया जा सकता।',
+  },
+  counterpartBlocked: {
+    en: "You've blocked this person. Unblock them first.",
+    hi: 'आपने इन्हें ब्लॉक किया है। पहले इन्हें अनब्लॉक करें।',
+  },
+  counterpartUnavailable: {
+    en: "This person can't be contacted any more.",
+    hi: 'अब इनसे संपर्क नहीं किया जा सकता।',
+  },
+} satisfies Record<string, LocalizedText>;
+
+// Mail may be read on a shared phone, so it names no person and no case detail.
+export const newRequestMail = {
+  subject: { en: 'You have a new request on Pairvi', hi: 'पैरवी पर आपके लिए नया अनुरोध है' },
+  body: {
+    en: 'A new request is waiting in your Inbox. Open Pairvi to read it.',
+    hi: 'आपके इनबॉक्स में नया अनुरोध आया है। पढ़ने के लिए पैरवी खोलें।',
+  },
+} satisfies Record<string, LocalizedText>;
+
+export const newReplyMail = {
+  subject: { en: 'You have a new reply on Pairvi', hi: 'पैरवी पर आपके लिए नया जवाब है' },
+  body: {
+    en: 'A new reply is waiting for you. Open Pairvi to read it.',
+    hi: 'आपके लिए नया जवाब आया है। पढ़ने के लिए पैरवी खोलें।',
+  },
+} satisfies Record<string, LocalizedText>;

@@ -1,0 +1,96 @@
+import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import { Type } from 'typebox';
+import { Page, PageQuery } from '../../lib/pagination.js';
+import { IdParams } from '../../lib/schemas.js';
+import { createRequest } from './creation.js';
+import { ContactRequest, IdempotencyHeaders, NewRequest, UnreadCounts } from './schemas.js';
+import { getRequest, getUnreadCounts, listOwnRequests } from './service.js';
+import { markDecisionRead, withdrawRequest } from './transitions.js';
+
+const routes: FastifyPluginAsyncTypebox = async (fastify) => {
+  fastify.post(
+    '/requests',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'Send a contact request to an advocate',
+        headers: IdempotencyHeaders,
+        body: NewRequest,
+        response: { 201: ContactRequest },
+      },
+    },
+    async (request, reply) => {
+      const contactRequest = await createRequest(fastify.db, request.account, request.body, {
+        dailyLimit: fastify.config.dailyRequestLimit,
+        idempotencyKey: request.headers['idempotency-key'],
+      });
+      return reply.code(201).send(contactRequest);
+    },
+  );
+
+  fastify.get(
+    '/requests/mine',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'List the requests that the caller sent, most recently active first',
+        querystring: Type.Object(PageQuery),
+        response: { 200: Page(ContactRequest) },
+      },
+    },
+    (request) => listOwnRequests(fastify.db, request.account, request.query),
+  );
+
+  fastify.get(
+    '/requests/unread',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'Count unread requests, decisions and messages',
+        response: { 200: UnreadCounts },
+      },
+    },
+    (request) => getUnreadCounts(fastify.db, request.account),
+  );
+
+  fastify.get(
+    '/requests/:id',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'Get a request that the caller sent or received',
+        params: IdParams,
+        response: { 200: ContactRequest },
+      },
+    },
+    (request) => getRequest(fastify.db, request.account, request.params.id),
+  );
+
+  fastify.post(
+    '/requests/:id/read',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: "Mark the advocate's decision on the caller's request as read",
+        params: IdParams,
+        response: { 200: ContactRequest },
+      },
+    },
+    (request) => markDecisionRead(fastify.db, request.account, request.params.id),
+  );
+
+  fastify.post(
+    '/requests/:id/withdraw',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'Withdraw a request that the advocate has not opened',
+        params: IdParams,
+        response: { 200: ContactRequest },
+      },
+    },
+    (request) => withdrawRequest(fastify.db, request.account, request.params.id),
+  );
+};
+
+export default routes;

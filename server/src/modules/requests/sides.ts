@@ -1,0 +1,38 @@
+import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+import { contactRequests, type RequestSide } from '../../db/schema/requests.js';
+
+/** For each side of a request, the keys of its columns in `contactRequests`. */
+export const SIDES = {
+  user: { accountIdKey: 'userId', readSequenceKey: 'userReadSequence', counterpart: 'advocate' },
+  advocate: {
+    accountIdKey: 'advocateId',
+    readSequenceKey: 'advocateReadSequence',
+    counterpart: 'user',
+  },
+} as const;
+
+export function getCounterpartId(
+  request: { userId: string; advocateId: string },
+  side: RequestSide,
+): string {
+  return request[SIDES[SIDES[side].counterpart].accountIdKey];
+}
+
+/**
+ * Matches the requests that `accountId` may open as `side`, or as either side when it is omitted.
+ * A withdrawn request no longer exists for the advocate.
+ */
+export function isAccessibleTo(accountId: string, side?: RequestSide): SQL | undefined {
+  const conditions = {
+    user: eq(contactRequests.userId, accountId),
+    advocate: and(
+      eq(contactRequests.advocateId, accountId),
+      ne(contactRequests.status, 'withdrawn'),
+    ),
+  };
+  return side ? conditions[side] : or(conditions.user, conditions.advocate);
+}
+
+export function isUnreadBy(side: RequestSide): SQL {
+  return sql`${contactRequests[SIDES[side].readSequenceKey]} < ${contactRequests.lastSequence}`;
+}
