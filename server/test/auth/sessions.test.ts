@@ -1,17 +1,68 @@
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { sessions } from '../../src/db/schema/auth.js';
+import { deleteExpiredAuthRows } from '../../src/modules/auth/cleanup.js';
+import { createSession } from '../../src/modules/auth/sessions.js';
 import { createAccount } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
+import { isSessionActive } from '../support/auth.js';
 
 const app = await createTestApp();
 
-test('signing out ends the session', async () => {
-  const { headers } = await createAccount(app);
+async function expireSessions(accountId: string) {
+  await app.db
+    .update(sessions)
+    .set({ expiresAt: new Date(0) })
+    .where(eq(sessions.accountId, accountId));
+}
 
-  await app.inject({
-    method: 'POST',
-    url: '/auth/logout',
-    headers: { ...headers, 'content-type': 'application/json' },
-  });
+test('signing out ends only the current session', async () => {
+  const { id, token, headers } = await createAccount(app);
+  const otherToken = await createSession(app.db, id);
 
-  expect((await app.inject({ url: '/me', headers })).statusCode).toBe(401);
+  await app.inject({ method: 'POST', url: '/auth/logout', headers });
+
+  expect([await isSessionActive(app, token), await isSessionActive(app, otherToken)]).toEqual([
+    false,
+    true,
+  ]);
+});
+
+test('signing out other devices keeps only the current session', async () => {
+  const { id, token, headers } = await createAccount(app);
+  const otherToken = await createSession(app.db, id);
+
+  await app.inject({ method: 'DELETE', url: '/me/sessions/others', headers });
+
+  expect([await isSessionActive(app, token), await isSessionActive(app, otherToken)]).toEqual([
+    true,
+    false,
+  ]);
+});
+
+test('an expired session is answered with 401', async () => {
+  const { id, headers } = await createAccount(app);
+  await expireSessions(id);
+
+  const response = await app.inject({ url: '/me', headers });
+
+  expect(response.statusCode).toBe(401);
+});
+
+test('the stored value of a token does not sign in', async () => {
+  const { id } = await createAccount(app);
+
+  const [session] = await app.db.select().from(sessions).where(eq(sessions.accountId, id));
+
+  expect(await isSessionActive(app, session!.tokenHash)).toBe(false);
+});
+
+test('cleanup deletes expired sessions and keeps the others', async () => {
+  const { id } = await createAccount(app);
+  await expireSessions(id);
+  await createSession(app.db, id);
+
+  await deleteExpiredAuthRows(app.db);
+
+  expect(await app.db.$count(sessions, eq(sessions.accountId, id))).toBe(1);
 });

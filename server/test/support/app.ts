@@ -3,28 +3,27 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
-import { afterAll, inject } from 'vitest';
+import { inject } from 'vitest';
 import { buildApp } from '../../src/app.js';
 import { loadConfig } from '../../src/config.js';
 import { createDatabase, dropDatabase } from '../../src/db/provision.js';
-
-const cleanups: (() => Promise<void>)[] = [];
-
-afterAll(async () => {
-  for (const cleanUp of cleanups.reverse()) await cleanUp();
-});
+import type { LogStream } from '../../src/lib/logging.js';
+import { onFileFinished } from './cleanup.js';
 
 /**
  * Builds the app on an empty database and storage directory, both removed after the test file.
  * `settings` overrides environment variables.
  */
-export async function createTestApp(settings: NodeJS.ProcessEnv = {}): Promise<FastifyInstance> {
+export async function createTestApp(
+  settings: NodeJS.ProcessEnv = {},
+  logStream?: LogStream,
+): Promise<FastifyInstance> {
   const templateName = inject('templateDatabaseName');
   const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
   const databaseUrl = await createDatabase(databaseName, templateName);
-  cleanups.push(() => dropDatabase(databaseName));
+  onFileFinished(() => dropDatabase(databaseName));
   const storageDirectory = await mkdtemp(join(tmpdir(), 'pairvi-test-'));
-  cleanups.push(() => rm(storageDirectory, { recursive: true, force: true }));
+  onFileFinished(() => rm(storageDirectory, { recursive: true, force: true }));
 
   const config = loadConfig({
     DATABASE_URL: databaseUrl,
@@ -37,8 +36,8 @@ export async function createTestApp(settings: NodeJS.ProcessEnv = {}): Promise<F
     AUTH_RATE_LIMIT_PER_MINUTE: '1000000',
     ...settings,
   });
-  const app = await buildApp(config);
-  cleanups.push(() => app.close());
+  const app = await buildApp(config, logStream);
+  onFileFinished(() => app.close());
   await app.ready();
   return app;
 }

@@ -1,0 +1,62 @@
+import { eq } from 'drizzle-orm';
+import { beforeEach, expect, test } from 'vitest';
+import { accounts } from '../../src/db/schema/accounts.js';
+import { auditEntries } from '../../src/db/schema/audit.js';
+import { encodeCursor } from '../../src/lib/pagination.js';
+import { recordAuditEntry } from '../../src/modules/audit/service.js';
+import { createAccount, createEditor } from '../support/accounts.js';
+import { createTestApp } from '../support/app.js';
+
+const app = await createTestApp();
+const editor = await createEditor(app);
+
+beforeEach(async () => {
+  await app.db.delete(auditEntries);
+});
+
+async function getAuditPage(query: Record<string, string> = {}) {
+  return (await app.inject({ url: '/editor/audit', query, headers: editor.headers })).json();
+}
+
+test('an entry names the editor and the account acted on', async () => {
+  const advocate = await createAccount(app, { name: 'Meera Iyer' });
+  await recordAuditEntry(app.db, {
+    editorId: editor.id,
+    action: 'profile.approve',
+    targetId: advocate.id,
+  });
+
+  expect((await getAuditPage()).items).toMatchObject([
+    { action: 'profile.approve', editorName: editor.name, targetTitle: 'Meera Iyer' },
+  ]);
+});
+
+test('an entry outlives an erased account without its name', async () => {
+  const { id } = await createEditor(app);
+  await recordAuditEntry(app.db, { editorId: id, action: 'profile.approve', targetId: id });
+
+  await app.db.delete(accounts).where(eq(accounts.id, id));
+
+  expect((await getAuditPage()).items).toMatchObject([{ editorName: null, targetTitle: null }]);
+});
+
+test('paging returns each entry once when their timestamps are equal', async () => {
+  const titles = ['A', 'B', 'C', 'D'];
+  await app.db
+    .insert(auditEntries)
+    .values(titles.map((targetTitle) => ({ action: 'blog.create' as const, targetTitle })));
+
+  const firstPage = await getAuditPage({ limit: '2' });
+  const lastPage = await getAuditPage({ limit: '2', cursor: firstPage.nextCursor });
+
+  const listedTitles = [...firstPage.items, ...lastPage.items].map((item) => item.targetTitle);
+  expect([listedTitles.sort(), lastPage.nextCursor]).toEqual([titles, null]);
+});
+
+test.each([
+  ['is not JSON', 'garbage'],
+  ['has the wrong shape', encodeCursor({ offset: 3 })],
+  ['has a time out of range', encodeCursor([1e18, editor.id])],
+])('a cursor that %s is refused', async (_description, cursor) => {
+  expect((await getAuditPage({ cursor })).fieldErrors).toHaveProperty('cursor');
+});

@@ -1,0 +1,45 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { expect, test } from 'vitest';
+import { createAccount, createEditor } from '../support/accounts.js';
+import { createTestApp } from '../support/app.js';
+
+const app = await createTestApp();
+
+function runCommand(...commandArguments: string[]) {
+  return promisify(execFile)(
+    process.execPath,
+    ['--import', 'tsx', 'src/cli/main.ts', ...commandArguments],
+    {
+      env: { ...process.env, DATABASE_URL: app.config.databaseUrl },
+    },
+  );
+}
+
+test('grant-editor opens editor routes to a current session and is audited', async () => {
+  const { id, email, headers } = await createAccount(app);
+
+  await runCommand('grant-editor', email.toUpperCase());
+
+  const response = await app.inject({ url: '/editor/audit', headers });
+  expect(response.json().items[0]).toMatchObject({
+    action: 'editor.grant',
+    editorId: null,
+    targetId: id,
+  });
+});
+
+test('revoke-editor closes editor routes to a current session', async () => {
+  const { email, headers } = await createEditor(app);
+
+  await runCommand('revoke-editor', email);
+
+  expect((await app.inject({ url: '/editor/audit', headers })).statusCode).toBe(403);
+});
+
+test('grant-editor fails for an email that is not registered', async () => {
+  await expect(runCommand('grant-editor', 'nobody@example.test')).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('No account has the email "nobody@example.test"'),
+  });
+});
