@@ -1,0 +1,41 @@
+import { warningMessages } from './messages.js';
+import type { ParsedAct, ParseWarning, ParseWarningCode } from './schemas.js';
+
+export type DraftWarning = Omit<ParseWarning, 'message'>;
+
+/** What a format's reader hands to the review stages. */
+export interface ActDraft extends Omit<ParsedAct, 'unitName' | 'noticeHints' | 'warnings'> {
+  /** Null unless the markup declares it. */
+  unitName: ParsedAct['unitName'] | null;
+  /** The numbers in the Arrangement of Sections; empty if the source has none. */
+  listedNumbers: string[];
+  warnings: DraftWarning[];
+}
+
+export function createDraft(fields: Partial<ActDraft>): ActDraft {
+  return {
+    title: null,
+    year: null,
+    actNumber: null,
+    longTitle: null,
+    enactmentDate: null,
+    asOfDate: null,
+    unitName: null,
+    preamble: null,
+    notes: [],
+    statementOfObjects: null,
+    sections: [],
+    schedules: [],
+    listedNumbers: [],
+    warnings: [],
+    ...fields,
+  };
+}
+
+export function createActWarning(code: ParseWarningCode, subject = ''): DraftWarning {
+  return { code, sectionNumber: null, localizedMessage: warningMessages[code](subject) };
+}
+
+export function createSectionWarning(code: ParseWarningCode, sectionNumber: string): DraftWarning {
+  return { ...createActWarning(code, sectionNumber), sectionNumber };
+}

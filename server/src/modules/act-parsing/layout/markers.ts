@@ -1,0 +1,54 @@
+import { cleanText } from './typography.js';
+
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+
+/** A raised number, unless it is a numerator ("66²/3") or the power of a unit ("m²"). */
+const SUPERSCRIPT_MARKER = /(?<!\b[ck]?m)[⁰¹²³⁴-⁹]+(?![⁰¹²³⁴-⁹]| ?[/⁄])/g;
+
+/** Markers that lost their raised position when the text was copied out of a PDF. */
+const FLATTENED_MARKERS = [
+  // "1[inserted words]" and "2***"
+  /(?<!\d|\b(?:sections?|articles?|rules?|Act|of) (?=\d+ ))\d{1,2}(?= ?\[|\* ?\*| \* ?\*)/g,
+  // "such date1 as"
+  /(?<=\b[a-z]{4,})(?<!sections?|articles?|rules?|clauses?|than|from|within)\d(?=[ ,]|$)/g,
+];
+
+export function convertToSuperscript(text: string): string {
+  return text.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit)));
+}
+
+/** Separates a line's footnote markers from its words. */
+export function extractMarkers(line: string): { text: string; markers: string[] } {
+  const markers: string[] = [];
+  let text = line;
+  for (const pattern of [...FLATTENED_MARKERS, SUPERSCRIPT_MARKER]) {
+    text = text.replace(pattern, (marker, offset: number, source: string) => {
+      markers.push(marker.normalize('NFKC'));
+      const separatesWords =
+        /[\w,;.)\]]/.test(source.charAt(offset - 1)) &&
+        /[\w[*]/.test(source.charAt(offset + marker.length));
+      return separatesWords ? ' ' : '';
+    });
+  }
+  return { text: cleanText(text), markers };
+}
+
+/**
+ * Square brackets enclose amended words. A pair that spans paragraphs cannot be followed on a
+ * phone's screen, so only pairs within `text` stay.
+ */
+export function removeUnpairedBrackets(text: string): string {
+  const openOffsets: number[] = [];
+  const strayOffsets: number[] = [];
+  for (const { 0: bracket, index } of text.matchAll(/[[\]]/g)) {
+    if (bracket === '[') openOffsets.push(index);
+    else if (openOffsets.pop() === undefined) strayOffsets.push(index);
+  }
+  const unpairedOffsets = new Set([...openOffsets, ...strayOffsets]);
+  if (unpairedOffsets.size === 0) return text;
+  return cleanText(
+    text.replace(/[[\]]/g, (bracket, offset: number) =>
+      unpairedOffsets.has(offset) ? '' : bracket,
+    ),
+  );
+}

@@ -1,0 +1,119 @@
+import { isEditorialNote } from './footnotes.js';
+import {
+  ACT_NUMBER,
+  DIVISION_HEADING,
+  LONG_TITLE,
+  STATE_AMENDMENT_HEADING,
+  STATE_ATTRIBUTION,
+} from './landmarks.js';
+import { extractMarkers, removeUnpairedBrackets } from './markers.js';
+import { continuesTableRow, formatTableRow, isTableRow } from './tables.js';
+import type { Paragraph, SourceLine } from './types.js';
+import { cleanText, joinLines } from './typography.js';
+
+const CLAUSE_LABEL = String.raw`\((?:\d{1,3}-?[A-Z]{0,3}|[a-z]{1,3}|[ivxl]+[a-z]?|[A-Z]|[IVX]+|[क-ह])\)`;
+const KEYWORD = String.raw`(?:Provided|Explanations?|Illustrations?|Exceptions?|First(?:ly)?(?=[.,]? ?[—–-])|(?:Second|Third|[A-Z][a-z]+th)ly)\b|परंतु|परन्तु|स्पष्टीकरण`;
+
+export const PROVISION_START = new RegExp(String.raw`^[[“"‘ ]*(?:${CLAUSE_LABEL}|${KEYWORD})`);
+export const ILLUSTRATION_HEADING = /^\[?Illustrations?\W*$/;
+const NUMBERED_ITEM = /^[[“"]*\d+[A-Z]*\. /;
+const OMISSION_ROW = /^[[\] ]*\*[*[\] .;]*$/;
+const CLAUSE_END = /(?:[.;:—–―।*]|[,:. -]-|[,;]\]? ?\[?(?:or|and))[\]”’"]*$/;
+const COMMA_END = /(?<!\)),\]*$/;
+
+/** Where a provision starts in the middle of a line, in text that has lost its line breaks. */
+const RUN_ON_BREAK = new RegExp(
+  String.raw`(?<=(?<!\b(?:cls?|ss?|sec|No|Rs|etc))\.|[;:]|[^.](?:[—–]|--)|; (?:or|and)) (?=\[?(?:${CLAUSE_LABEL} |${KEYWORD}))|(?<=\bIllustrations?\.) `,
+);
+
+/** Copied text wraps within this range of line lengths. A longer line is a whole paragraph. */
+const MIN_WRAPPED_LENGTH = 55;
+const MAX_WRAPPED_LENGTH = 160;
+
+function isStandalone({ text }: SourceLine): boolean {
+  return [STATE_AMENDMENT_HEADING, ILLUSTRATION_HEADING, OMISSION_ROW].some((pattern) =>
+    pattern.test(text),
+  );
+}
+
+export function startsParagraph(line: SourceLine, previous: SourceLine | undefined): boolean {
+  if (!previous || isStandalone(line) || isStandalone(previous)) return true;
+  const { text } = line;
+  if (STATE_ATTRIBUTION.test(text) || isEditorialNote(text)) return true;
+
+  const followsClause = CLAUSE_END.test(previous.text);
+  const followsComma = COMMA_END.test(previous.text);
+  const followsBreak = line.hasGapAbove || previous.isShort;
+  if (PROVISION_START.test(text)) return followsClause || followsComma || followsBreak;
+  if (/^\p{Ll}/u.test(text)) {
+    return followsClause || followsComma ? followsBreak : line.hasGapAbove && previous.isShort;
+  }
+  if (
+    [NUMBERED_ITEM, DIVISION_HEADING, LONG_TITLE, ACT_NUMBER].some((pattern) => pattern.test(text))
+  ) {
+    return followsClause || followsBreak;
+  }
+  return followsBreak || (followsClause && line.isCentered);
+}
+
+/** Gives dashes and omission marks one spelling, and puts a provision's label first. */
+export function tidyParagraph(text: string): string {
+  const unbracketed = PROVISION_START.test(text) ? text.replace(/^[[ ]+/, '') : text;
+  return removeUnpairedBrackets(unbracketed)
+    .replace(/[—–―─⎯]{2,}|[―─⎯]|(?<!-)--(?!-)/g, '—')
+    .replace(/\*(?: ?\*)+/g, '* * *')
+    .replace(/(?<=[([]) | (?=[)\],;])/g, '');
+}
+
+/** Joins wrapped lines, so that each provision or table row is one paragraph. */
+export function buildParagraphs(lines: SourceLine[]): Paragraph[] {
+  const groups: [SourceLine, ...SourceLine[]][] = [];
+  for (const line of lines) {
+    const group = groups.at(-1);
+    const continuesGroup =
+      group && isTableRow(group[0])
+        ? continuesTableRow(group[0], line)
+        : !isTableRow(line) && !startsParagraph(line, group?.at(-1));
+    if (group && continuesGroup) group.push(line);
+    else groups.push([line]);
+  }
+  return groups.map((group) => ({
+    text: isTableRow(group[0]) ? formatTableRow(group) : joinLines(group.map((line) => line.text)),
+    notes: group.flatMap((line) => line.notes),
+    isCentered: group.at(-1)?.isCentered ?? false,
+  }));
+}
+
+/** Infers from blank lines, tabs and line lengths what a PDF shows by position. */
+export function convertTextToLines(rawLines: string[]): SourceLine[] {
+  const lines = rawLines.map((rawLine) => extractMarkers(cleanText(rawLine)));
+  const isHardWrapped = lines.every(({ text }) => text.length <= MAX_WRAPPED_LENGTH);
+  return lines
+    .map(({ text, markers }, index) => ({
+      text,
+      markers,
+      notes: [],
+      hasGapAbove: lines[index - 1]?.text === '' || (rawLines[index]?.startsWith('\t') ?? false),
+      isShort: text.length < MIN_WRAPPED_LENGTH || (!isHardWrapped && CLAUSE_END.test(text)),
+      isCentered: false,
+    }))
+    .filter(({ text }) => text !== '');
+}
+
+export function splitRunOnParagraph(text: string): string[] {
+  return text.split(RUN_ON_BREAK);
+}
+
+/** Splits a table cell or JSON value into paragraphs, whether it is wrapped, run on or neither. */
+export function splitTextIntoParagraphs(text: string): string[] {
+  return buildParagraphs(convertTextToLines(text.split(/\r\n?|\n/))).flatMap((paragraph) =>
+    splitRunOnParagraph(paragraph.text),
+  );
+}
+
+export function formatParagraphs(paragraphs: string[]): string {
+  return paragraphs
+    .map(tidyParagraph)
+    .filter((text) => /[^\s.]/.test(text))
+    .join('\n');
+}
