@@ -1,13 +1,19 @@
 import { PhraseIndex, type PhraseMatch } from './phrase-index.js';
-import { NEUTRAL_PHRASES } from './terms/exceptions.js';
+import { NEUTRAL_PHRASES, AMBIGUOUS_TERMS } from './terms/exceptions.js';
 import { TERMS_BY_TOPIC } from './terms/index.js';
 import type { TermList, Topic, WeightedTerms } from './terms/types.js';
 import { splitTermList } from './words.js';
 
-export const WEIGHTS = { decisive: 7, strong: 3, weak: 1, situation: 5 } as const;
+export const WEIGHTS = { decisive: 9, strong: 3, weak: 1, situation: 5 } as const;
+
+/** The situations of one topic share terms, so further matches add no evidence. */
+const MAX_SCORED_SITUATIONS = 2;
 
 /** In descending weight: a term that is listed twice for a topic takes the higher weight. */
 const STRENGTHS = ['decisive', 'strong', 'weak'] as const;
+
+/** Punctuation after a word of three or more letters, so that "N.I. Act" stays one phrase. */
+const CLAUSE_BOUNDARY = /(?<=[\p{L}\p{M}]{3})[.,;?!।]/u;
 
 const topics = Object.entries(TERMS_BY_TOPIC) as [Topic, WeightedTerms][];
 
@@ -18,7 +24,7 @@ function buildTermIndex(): PhraseIndex<TermList> {
     ...(terms.situations ?? []).flat(),
   ]);
   const index = new PhraseIndex<TermList>();
-  for (const termList of new Set([...termLists, NEUTRAL_PHRASES])) {
+  for (const termList of new Set([...termLists, NEUTRAL_PHRASES, AMBIGUOUS_TERMS])) {
     for (const term of splitTermList(termList)) {
       index.addPhrase(term, termList);
     }
@@ -32,14 +38,19 @@ function isOverlapping(first: PhraseMatch<TermList>, second: PhraseMatch<TermLis
   return first.startIndex < second.endIndex && second.startIndex < first.endIndex;
 }
 
-/** Returns, for each distinct term in `text`, the lists that contain the term. */
-function findTerms(text: string): ReadonlySet<TermList>[] {
-  const matches = termIndex.findMatches(text);
+function findTopicalMatches(clause: string): PhraseMatch<TermList>[] {
+  const matches = termIndex.findMatches(clause);
   const neutralMatches = matches.filter((match) => match.values.has(NEUTRAL_PHRASES));
-  const topicalMatches = matches.filter(
+  return matches.filter(
     (match) => !neutralMatches.some((neutralMatch) => isOverlapping(match, neutralMatch)),
   );
-  return [...new Set(topicalMatches.map((match) => match.values))];
+}
+
+/** Returns, for each distinct term in `text`, the lists that contain the term. */
+function findTerms(text: string): ReadonlySet<TermList>[] {
+  const matches = text.split(CLAUSE_BOUNDARY).flatMap(findTopicalMatches);
+  const foundTerms = [...new Set(matches.map((match) => match.values))];
+  return foundTerms.every((termLists) => termLists.has(AMBIGUOUS_TERMS)) ? [] : foundTerms;
 }
 
 function scoreTopic(terms: WeightedTerms, foundTerms: readonly ReadonlySet<TermList>[]): number {
@@ -48,12 +59,10 @@ function scoreTopic(terms: WeightedTerms, foundTerms: readonly ReadonlySet<TermL
     const strength = STRENGTHS.find((candidate) => termLists.has(terms[candidate] ?? ''));
     score += strength ? WEIGHTS[strength] : 0;
   }
-  for (const situation of terms.situations ?? []) {
-    if (situation.every((termList) => foundTerms.some((termLists) => termLists.has(termList)))) {
-      score += WEIGHTS.situation;
-    }
-  }
-  return score;
+  const situations = (terms.situations ?? []).filter((situation) =>
+    situation.every((termList) => foundTerms.some((termLists) => termLists.has(termList))),
+  );
+  return score + Math.min(situations.length, MAX_SCORED_SITUATIONS) * WEIGHTS.situation;
 }
 
 export function scoreTopics(text: string): Map<Topic, number> {

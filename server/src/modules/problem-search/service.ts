@@ -1,6 +1,5 @@
 import type { PracticeAreaId } from '../reference-data/practice-areas.js';
 import { scoreTopics, WEIGHTS } from './scoring.js';
-import { splitWords } from './words.js';
 
 const MAX_SUGGESTIONS = 3;
 /** An area after the first needs this fraction of the first area's score. */
@@ -11,9 +10,7 @@ export function suggestPracticeAreas(text: string): PracticeAreaId[] {
   const ranking = [...scoreTopics(text)]
     .flatMap(([topic, score]) => (topic === 'violence' ? [] : [{ area: topic, score }]))
     .sort((first, second) => second.score - first.score);
-  // One weak term is enough only if it is the whole query: "land", but not "pizza near my house".
-  const minAbsoluteScore = splitWords(text).length === 1 ? WEIGHTS.weak : 2 * WEIGHTS.weak;
-  const minScore = Math.max(minAbsoluteScore, (ranking[0]?.score ?? 0) * MIN_RELATIVE_SCORE);
+  const minScore = Math.max(WEIGHTS.weak, (ranking[0]?.score ?? 0) * MIN_RELATIVE_SCORE);
   return ranking
     .filter(({ score }) => score >= minScore)
     .slice(0, MAX_SUGGESTIONS)

@@ -1,21 +1,20 @@
 import { distance } from 'fastest-levenshtein';
 import { stemmer } from 'stemmer';
 
-import { PROPER_NOUNS } from './terms/exceptions.js';
-import { getWordKey, isEnglishWord, splitTermList } from './words.js';
+import { getWordKey, isEnglishWord } from './words.js';
 
-/** Shorter words are one edit away from too many personal names (Tilak and "talak"). */
+/** Minimum word lengths for a correction. Shorter words are too close to personal names. */
 const MIN_LENGTH_FOR_ONE_EDIT = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
-
-const properNouns = new Set(splitTermList(PROPER_NOUNS));
+/** Hindi terms resemble Indian names more than English terms do: Sharan and "sharab". */
+const MIN_LENGTH_FOR_HINDI_EDIT = 8;
 
 function sortLetters(word: string): string {
   return word.split('').sort().join('');
 }
 
 /** Levenshtein distance, except that two transposed letters count as one edit. */
-function countEdits(word: string, candidate: string): number {
+export function countEdits(word: string, candidate: string): number {
   const editCount = distance(word, candidate);
   return editCount === 2 && sortLetters(word) === sortLetters(candidate) ? 1 : editCount;
 }
@@ -34,14 +33,14 @@ export class Vocabulary {
     return key;
   }
 
-  /** Returns undefined for a proper noun and for an unknown word that is not a typo. */
+  /** Returns undefined for an unknown word that is not a typo. */
   findKey(word: string): string | undefined {
-    if (properNouns.has(word)) {
-      return undefined;
-    }
     const key = getWordKey(word);
     if (this.keys.has(key) || isEnglishWord(word) || /\d/.test(word)) {
       return key;
+    }
+    if (word.length < MIN_LENGTH_FOR_ONE_EDIT) {
+      return undefined;
     }
     // Inflections that the dictionary lacks: "freezed", "challans".
     if (this.keys.has(stemmer(word))) {
@@ -52,16 +51,16 @@ export class Vocabulary {
   }
 
   private correctTypo(word: string): string | undefined {
-    if (word.length < MIN_LENGTH_FOR_ONE_EDIT) {
-      return undefined;
-    }
     let twoEditCorrection: string | undefined;
     for (const candidate of this.wordsByInitial.get(word.charAt(0)) ?? []) {
       if (Math.abs(candidate.length - word.length) > 2) {
         continue;
       }
       const editCount = countEdits(word, candidate);
-      if (editCount === 1) {
+      if (
+        editCount === 1 &&
+        (word.length >= MIN_LENGTH_FOR_HINDI_EDIT || isEnglishWord(candidate))
+      ) {
         return candidate;
       }
       if (editCount === 2 && word.length >= MIN_LENGTH_FOR_TWO_EDITS && isEnglishWord(candidate)) {

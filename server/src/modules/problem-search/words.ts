@@ -72,6 +72,10 @@ export function getWordKey(word: string): string {
   if (isEnglishWord(word)) {
     return stemmer(word);
   }
+  // Short words are mostly abbreviations, in which every letter counts: SSC and SC, PPF and PF.
+  if (/^[a-z]{1,3}$/.test(word)) {
+    return word;
+  }
   return HINDI_SPELLING_RULES.reduce(
     (key, [pattern, replacement]) => key.replace(pattern, replacement),
     word,

@@ -6,15 +6,22 @@ export const CIVIL_TERMS = {
     decisive: `
       civil suit, civil case, civil matter, civil dispute, money recovery, recovery suit,
       recovery of money, summary suit, money suit, promissory note, pronote, hand loan,
-      friendly loan, defamation, libel, slander, specific performance, declaratory, execution petition,
-      name change, change name, change of name, name correction, birth certificate,
-      malicious prosecution, udhar, udhari, manhani, diwani, उधार, उधारी, मानहानि, दीवानी, प्रोनोट,
-      नाम परिवर्तन, नाम बदलना, जन्म प्रमाण, निषेधाज्ञा`,
+      friendly loan, defamation, libel, slander, specific performance, declaratory,
+      execution petition, name change, change name, change of name, name correction,
+      birth certificate, malicious prosecution, udhar, udhari, manhani, diwani, one and same,
+      spreading lies, spreading rumours, false rumours, character assassination, court notice,
+      order 7, order 9, order 21, order 37, order 39, dismissed by default, dismissed in default,
+      restoration, evidence act, date of birth change, place of birth, spelling mistake, two names,
+      gazette notification, bar council complaint, professional misconduct, len den, false news,
+      fake review, negative review, kameti, bishi, committee paise, उधार, उधारी, मानहानि, दीवानी,
+      प्रोनोट, नाम परिवर्तन, नाम बदलना, जन्म प्रमाण, निषेधाज्ञा, लेन देन, लेनदेन, कमेटी पैसे`,
     strong: `
       civil, cpc, injunction, stay order, decree, plaintiff, defendant, plaint, written statement,
       caveat, ex parte, exparte, limitation, second appeal, contempt, lent, lend, borrowed, owes,
       defame, reputation, nuisance, affidavit, gazette, notary, legal notice, court fee, badnam,
-      सिविल, डिक्री, स्टे, वादी, प्रतिवादी, शपथ पत्र, बदनाम, हर्जाना, वसूली, इजराय`,
+      rumours, hearing, jurisdiction, adjournment, judgement, judgment, obeying, stamp paper,
+      aadhaar, aadhar, surname, tarikh, peshi, afwah, सिविल, डिक्री, स्टे, वादी, प्रतिवादी,
+      शपथ पत्र, बदनाम, हर्जाना, वसूली, इजराय, आधार कार्ड, पेशी, सम्मन, समन, अफवाह`,
     weak: `
       suit, sue, damages, compensation, appeal, summons, notice, money, recover, paisa, dava,
       mukadma, पैसा, दावा, वाद, मुकदमा, नोटिस, अपील`,
@@ -28,6 +35,21 @@ export const CIVIL_TERMS = {
         `certificate, aadhaar, aadhar, marksheet, documents, records, आधार, मार्कशीट, प्रमाण`,
       ],
       [NEIGHBOUR, `dog, cctv, camera, water, parking, nuisance, leak, pani, kutta, पानी, कुत्ता`],
+      [`friend, dost, relative, rishtedar, दोस्त, मित्र, रिश्तेदार`, MONEY],
+      [
+        `false allegation, lies, fake, false, jhuthi, झूठी`,
+        `spreading, published, character, image, reputation, society, group, faila, फैला`,
+      ],
+      [
+        `newspaper, channel, reporter, akhbar, अखबार, पत्रकार`,
+        `false, wrong, jhuthi, galat, झूठी, गलत`,
+      ],
+      [
+        `lawyer, advocate, vakil, वकील`,
+        `
+          not appearing, not attending, took fees, cheated, not returning, not responding,
+          misconduct, noc, badalna, बदलना`,
+      ],
     ],
   },
 } satisfies TermsByTopic;

@@ -2,29 +2,31 @@
 
 export const SPOUSE = `
   husband, wife, spouse, hubby, ex wife, ex husband, pati, patni, biwi, bibi, shohar, shauhar,
-  gharwali, gharwala, पति, पत्नी, बीवी, बीबी, शौहर, घरवाली, वाइफ, हसबैंड, धर्मपत्नी`;
+  gharwali, gharwala, aurat, lugai, second wife, first wife, dusri patni, पति, पत्नी, बीवी, बीबी,
+  शौहर, घरवाली, वाइफ, हसबैंड, धर्मपत्नी, औरत, लुगाई, दूसरी पत्नी`;
 
 export const IN_LAWS = `
   in laws, inlaws, inlaw, mother in law, father in law, sister in law, brother in law,
-  daughter in law, son in law, mil, fil, sasural, sasuraal wale, saas, sasu, sasur, nanad, jeth,
-  jethani, devar, devrani, bahu, damad, jija, jiju, ससुराल, ससुरालवाले, सास, सासु, ससुर, ननद, जेठ,
-  जेठानी, देवर, देवरानी, बहू, पुत्रवधू, दामाद, जीजा`;
+  daughter in law, son in law, sasural, saas, sasu, sasur, nanad, jeth, jethani, devar, devrani,
+  bahu, damad, jija, jiju, sasuralwale, ससुराल, ससुरालवाले, सास, सासु, ससुर, ननद, जेठ, जेठानी, देवर,
+  देवरानी, बहू, पुत्रवधू, दामाद, जीजा`;
 
 export const SPOUSE_OR_IN_LAWS = `${SPOUSE}, ${IN_LAWS}`;
 
 export const ELDER = `
   father, mother, parents, dad, mom, mum, mummy, papa, grandfather, grandmother, grandparents,
   grandpa, grandma, forefathers, pita, pitaji, baap, maa, mata, mataji, dada, dadaji, dadi, nana,
-  nanaji, nani, pardada, पिता, पिताजी, पापा, बाप, माँ, माता, माताजी, मम्मी, दादा, दादाजी, दादी, नाना,
-  नानाजी, नानी, परदादा`;
+  nanaji, nani, pardada, पिता, पिताजी, पापा, बाप, माँ, माता, माताजी, मम्मी, दादा, दादाजी, दादी,
+  नाना, नानाजी, नानी, परदादा`;
 
-export const RELATIVE = `${ELDER},
-  brother, sister, siblings, uncle, aunt, aunty, cousin, nephew, niece, son, daughter, grandson,
-  granddaughter, grandchildren, stepmother, stepbrother, stepson, relative, family members, widow,
-  bhai, bhaiyon, behan, bahan, behen, chacha, chachi, tau, tauji, bua, mama, mausi, bhatija,
-  bhanja, bhabhi, beta, bete, beti, betiyon, pota, rishtedar, भाई, भाइयों, बहन, बहिन, चाचा, चाची,
-  ताऊ, बुआ, मामा, मौसी, भतीजा, भांजा, भाभी, बेटा, बेटी, बेटियों, पुत्र, पुत्री, पुत्रियों, पोता, रिश्तेदार,
-  विधवा, सौतेली, संतान`;
+export const RELATIVE = `
+  ${ELDER}, brother, sister, siblings, uncle, aunt, aunty, cousin, nephew, niece, son, daughter,
+  grandson, granddaughter, grandchildren, stepmother, stepbrother, stepson, relative,
+  family members, widow, bhai, bhaiyon, behan, bahan, behen, chacha, chachi, tau, tauji, bua, mama,
+  mausi, bhatija, bhanja, bhabhi, beta, bete, beti, betiyon, pota, rishtedar, pote, poti, bhaiya,
+  didi, behno, bahno, bhaiyo, sautela, sauteli, kaka, fufa, bade papa, भाई, भाइयों, बहन, बहिन, चाचा,
+  चाची, ताऊ, बुआ, मामा, मौसी, भतीजा, भांजा, भाभी, बेटा, बेटी, बेटियों, पुत्र, पुत्री, पुत्रियों,
+  पोता, रिश्तेदार, विधवा, सौतेली, संतान, पोती, बहनों, बहिनों, भैया, काका, फूफा, नाती`;
 
 export const CHILD = `
   child, children, kid, baby, son, daughter, toddler, infant, bacha, bachha, bache, bachche, bachi,
@@ -35,8 +37,8 @@ export const ROMANTIC_PARTNER = `
   premika, mangetar, प्रेमी, प्रेमिका, मंगेतर, बॉयफ्रेंड, गर्लफ्रेंड`;
 
 export const ACQUAINTANCE = `
-  friend, colleague, relative, cousin, acquaintance, someone, somebody, person, guy, roommate,
-  dost, rishtedar, aadmi, vyakti, kisi, दोस्त, मित्र, रिश्तेदार, परिचित, आदमी, व्यक्ति`;
+  friend, colleague, relative, cousin, acquaintance, someone, somebody, person, guy, roommate, dost,
+  rishtedar, aadmi, vyakti, kisi, दोस्त, मित्र, रिश्तेदार, परिचित, आदमी, व्यक्ति`;
 
 export const NEIGHBOUR = `
   neighbour, neighbor, neighbourhood, next door, adjacent, adjoining, padosi, padosan, padosiyon,
@@ -44,8 +46,8 @@ export const NEIGHBOUR = `
 
 export const EMPLOYER = `
   employer, company, boss, manager, hr, office, firm, startup, organisation, organization,
-  management, supervisor, mnc, workplace, ceo, factory, consultancy, compny, kampani, daftar,
-  कंपनी, कम्पनी, ऑफिस, दफ्तर, बॉस, मैनेजर, नियोक्ता, नियोजक, सेठ, फैक्ट्री, संस्थान, प्रबंधन`;
+  management, supervisor, mnc, workplace, ceo, factory, consultancy, compny, kampani, daftar, कंपनी,
+  कम्पनी, ऑफिस, दफ्तर, बॉस, मैनेजर, नियोक्ता, नियोजक, सेठ, फैक्ट्री, संस्थान, प्रबंधन`;
 
 export const GOVERNMENT = `
   government, govt, gov, psu, ministry, department, railway, public sector, sarkar, sarkari, vibhag,
@@ -77,30 +79,39 @@ export const PREMISES = `
   house, home, flat, apartment, shop, room, building, premises, floor, villa, bungalow, godown,
   ghar, makan, dukan, kamra, kothi, घर, मकान, दुकान, कमरा, फ्लैट, भवन, परिसर`;
 
-export const IMMOVABLE_PROPERTY = `${LAND}, ${PREMISES},
-  property, assets, estate, sampatti, jaydad, jaidad, संपत्ति, सम्पत्ति, संपति, जायदाद, प्रॉपर्टी`;
+export const IMMOVABLE_PROPERTY = `
+  ${LAND}, ${PREMISES}, property, assets, estate, sampatti, jaydad, jaidad, संपत्ति, सम्पत्ति,
+  संपति, जायदाद, प्रॉपर्टी`;
 
 export const VEHICLE = `
   car, bike, scooter, scooty, motorcycle, two wheeler, truck, lorry, bus, auto, rickshaw, taxi, cab,
-  tractor, tempo, vehicle, gadi, vahan, गाड़ी, कार, बाइक, स्कूटी, मोटरसाइकिल, ट्रक, ट्रैक्टर, वाहन,
-  ऑटो`;
+  tractor, tempo, vehicle, gadi, vahan, activa, van, jeep, dumper, tanker, e rickshaw, गाड़ी, कार,
+  बाइक, स्कूटी, मोटरसाइकिल, ट्रक, ट्रैक्टर, वाहन, ऑटो, डंपर, जीप, टेंपो`;
 
 export const MONEY = `
   money, amount, cash, rupees, rs, inr, lakh, lac, crore, payment, funds, dues, paisa, paise, pese,
-  pesa, rupaye, rupay, rupya, rakam, पैसा, रुपये, रुपया, रकम, राशि, लाख, भुगतान, धन`;
+  pesa, rupaye, rupay, rupya, rakam, thousand, hazar, hajar, rupiya, rupee, पैसा, रुपये, रुपया, रकम,
+  राशि, लाख, भुगतान, धन, हजार, रुपए, पेमेंट`;
 
 export const NOT_RETURNING = `
   not returning, not giving, not paying, not paid, not given, not refunding, not releasing,
   not received, never paid, didnt pay, didnt return, wont pay, wont return, wont give, hasnt paid,
   refusing, denying, withheld, withholding, holding, kept, unpaid, pending, return, back, recover,
   wapas, wapis, lauta, nahi de, nhi de, nahi diya, nahi di, nahi diye, nahi deta, nahi mila,
-  nahi mili, nahi mil, nhi mila, nhi mili, rok, वापस, वापिस, लौटा, नहीं दे, नहीं दिया, नहीं दी,
-  नहीं दिए, नहीं देता, नहीं मिला, नहीं मिली, रोक, बकाया`;
+  nahi mili, nahi mil, nhi mila, nhi mili, rok, not getting, not credited, not clearing,
+  not cleared, not deposited, not picking, not issuing, not responding, non payment, never gave,
+  never returned, did not pay, did not return, did not give, doesnt pay, stopped paying, avoiding,
+  ignoring, blocked me, mukar, mana kar, inkar, nahi aaya, nahi aayi, nhi diya, nhi di, nhi mil,
+  nahi dete, dene se, atka, daba, hadap, वापस, वापिस, लौटा, नहीं दे, नहीं दिया, नहीं दी, नहीं दिए,
+  नहीं देता, नहीं मिला, नहीं मिली, रोक, बकाया, मुकर, मना, इनकार, इंकार, नहीं आया, नहीं मिल,
+  नहीं देते, देने से, हड़प`;
 
 export const DEATH = `
   died, die, dead, death, expired, passed away, demise, deceased, no more, late father, late mother,
   late husband, maut, mrityu, mratyu, dehant, guzar, nidhan, swargwas, mar gaye, mar gaya, mar gayi,
-  marne baad, मौत, मृत्यु, देहांत, देहान्त, निधन, स्वर्गवास, गुजर, मृतक, स्वर्गीय, मर गए, मरने बाद`;
+  marne baad, jaan gayi, jaan chali, jane baad, chal base, intekal ho, late grandfather, मौत,
+  मृत्यु, देहांत, देहान्त, निधन, स्वर्गवास, गुजर, मृतक, स्वर्गीय, मर गए, मरने बाद, जान गई, जान चली,
+  जाने बाद, चल बसे, इंतकाल हो`;
 
 export const FRAUD = `
   fraud, fraudulent, fraudster, scam, scammed, scammer, cheated, duped, conned, fake, tricked,
@@ -108,25 +119,28 @@ export const FRAUD = `
   ठगी, ठग, फर्जी, नकली, फ्रॉड`;
 
 export const BEATING = `
-  beat, beaten, hit me, slap, kicked, punched, thrashed, strangle, choked, assault, attack,
-  violent, violence, physically, bruises, manhandled, burn me, marta, marti, marte, maara, marpit,
-  maarpeet, mar pit, peeta tha, pitai, peetta, haath uthata, hath uthaya, hamla, मारता, मारती, मारा,
-  मारपीट, पीटा, पीटता, पीटती, पिटाई, हाथ उठाता, हाथ उठाया, हमला, हिंसा`;
+  beat, beaten, hit me, slap, kicked, punched, thrashed, strangle, choked, assault, attack, violent,
+  violence, physically, bruises, manhandled, burn me, marta, marti, marte, maara, marpit, maarpeet,
+  mar pit, peeta tha, pitai, peetta, haath uthata, hath uthaya, hamla, hits us, hitting us, pushed,
+  pulled hair, threw acid, injured me, maarte, peet diya, mar diya, thappad, मारता, मारती, मारा,
+  मारपीट, पीटा, पीटता, पीटती, पिटाई, हाथ उठाता, हाथ उठाया, हमला, हिंसा, थप्पड़, मारते, पीटते, पीट`;
 
 export const HARASSMENT = `
-  harass, harassment, torture, abuse, abusive, taunt, humiliate, insult, ill treat, mistreat,
-  cruel, cruelty, troubling, bad words, pareshan, tang, satate, satati, pratadit, gali, galiyan,
-  gali galoch, taane, atyachar, zulm, परेशान, तंग, सताते, प्रताड़ित, प्रताड़ना, उत्पीड़न, गाली, गालियां,
-  ताने, अत्याचार, जुल्म, टॉर्चर, क्रूरता`;
+  harass, harassment, torture, abuse, abusive, taunt, humiliate, insult, ill treat, mistreat, cruel,
+  cruelty, troubling, bad words, pareshan, tang, satate, satati, pratadit, gali, galiyan,
+  gali galoch, taane, atyachar, zulm, bully, shouting, misbehave, badtamizi, jina haram,
+  jeena mushkil, परेशान, तंग, सताते, प्रताड़ित, प्रताड़ना, उत्पीड़न, गाली, गालियां, ताने, अत्याचार,
+  जुल्म, टॉर्चर, क्रूरता, बदतमीजी, दुर्व्यवहार, जीना हराम`;
 
 export const THREAT = `
-  threat, threaten, intimidate, blackmail, dhamki, dhamka, dhamkiyan, dhamkata, धमकी, धमका,
-  धमकियां, धमकाता, ब्लैकमेल`;
+  threat, threaten, intimidate, blackmail, dhamki, dhamka, dhamkiyan, dhamkata, धमकी, धमका, धमकियां,
+  धमकाता, ब्लैकमेल`;
 
 export const EXPULSION = `
   thrown out, threw me, throw me, threw us, throw us, kicked out, kicked me out, driven out,
   locked out, nikal diya, nikal di, nikala, nikalna, nikal rahe, nikal raha, bhaga diya,
-  निकाल, निकालना`;
+  sent me back, sent back, not allowing me, not letting me, get out, leave house, ghusne nahi,
+  rehne nahi, rahne nahi, निकाल, निकालना, घुसने नहीं, रहने नहीं, भगा`;
 
 export const DELAY = `
   delay, late, stalled, stuck, incomplete, not completed, not started, deri, atka, atki, adhura,

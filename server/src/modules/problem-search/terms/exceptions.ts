@@ -8,18 +8,25 @@ export const STOP_WORDS: TermList = `
 
 /** Phrases whose words carry no topic: auxiliary "will", general courts, Hindi "fir" (then). */
 export const NEUTRAL_PHRASES: TermList = `
-  will not, will be, will i, will it, will he, will she, will they, will we, will get, will have,
-  will give, will pay, will take, will do, will happen, will come, will go, will file, will this,
-  will there, will return, will send, will put, will kill, will never, will make, will lose,
-  i will, he will, she will, they will, we will, it will, you will, what will, how will, who will,
-  when will, this will, there will, free will, own will, against will,
-  civil court, civil lines, civil judge, sessions court, high court, supreme court, district court,
-  patiala house, small causes court, civil engineer, civil hospital, civil and sessions,
-  heart attack, of course, fir se, fir bhi, aur fir, to fir, or fir`;
+  will not, will be, will i, will it, will he, will she, will they, will get, will have, will give,
+  will pay, will take, will do, will happen, will come, will go, will file, will this, will there,
+  will return, will send, will put, will kill, will never, will make, will lose, i will, he will,
+  she will, they will, we will, it will, you will, what will, how will, who will, when will,
+  this will, there will, free will, own will, against will, civil court, civil lines, civil judge,
+  sessions court, high court, supreme court, district court, patiala house, small causes court,
+  civil engineer, civil hospital, civil and sessions, heart attack, of course, fir se, fir bhi,
+  aur fir, to fir, or fir, will you, will help, will need, will apply, will work, will stay,
+  will leave`;
 
-/** Names and places that are within the typo distance of a term. */
-export const PROPER_NOUNS: TermList = `
-  bhushan, chandan, darshan, dhawan, gawade, kirloskar, majumdar, pradhan, prasad, sampath`;
+/** Terms, and near misses of terms, that also occur in names and addresses. One is never enough. */
+export const AMBIGUOUS_TERMS: TermList = `
+  bachan, bharati, bharti, bibi, chatan, contractor, daroga, deewan, dewan, gujar, hooda, kisan,
+  lovely, malik, mehar, muslima, nanda, patwari, premi, samadhan, sarkar, thakkar, viral, waris,
+  bail hongal, bar bigha, bayana, kuda, neem ka thana, patti, thane, road, lake, tower, village,
+  township, project, hotel, school, college, university, office, post, order, service, notice, work,
+  online, muslim, gali, vats, saloni, samman, jethwani, deen, navi, mal, malappuram, banswara,
+  khatauli, renwal, parola, manthani, jining, da, charee, cheete, hardass, sharee, mattur, munder,
+  appar, babi, chalan, neelam, lagan, miss, gaddi, gaon, railway, brahmanan, khali, nepali, गांव`;
 
 /** Words that would otherwise share a key with an unrelated word: probation and probate. */
 export const UNSTEMMED_WORDS: TermList = `
@@ -28,4 +35,7 @@ export const UNSTEMMED_WORDS: TermList = `
   internal, international, liquidation, liquidator, manager, mediator, mining, minority, officer,
   operation, organisation, organization, parking, patta, phd, phir, physically, posting, probation,
   production, promoter, relative, secured, servicing, shared, shares, sharing, trading, training,
-  willing`;
+  willing, senior, maternal, medically, universal, landed, personal, died, severance, succession,
+  nationality, limitation, hearing, financer, financier, vacation, implication, nomination,
+  resident, upgrade, consultant, mechanic, restoration, reservation, publisher, framed, engagement,
+  defendant, constitute, joining, committee, goods, maturity, personally`;

@@ -3,7 +3,8 @@ import type { TermsByTopic } from './types.js';
 
 const OWNER = `owner, malik, malkin, मालिक, मालकिन`;
 const DEPOSIT = `deposit, advance, security, security deposit, एडवांस, डिपॉजिट, सिक्योरिटी, अमानत`;
-const BUILDER = `builder, developer, promoter, realtor, colonizer, bildar, बिल्डर, डेवलपर, कॉलोनाइजर`;
+const BUILDER = `
+  builder, developer, promoter, realtor, colonizer, bildar, बिल्डर, डेवलपर, कॉलोनाइजर`;
 const SOCIETY = `society, association, rwa, committee, secretary, सोसाइटी, सोसायटी, समिति`;
 
 export const HOUSING_TERMS = {
@@ -13,9 +14,9 @@ export const HOUSING_TERMS = {
       lease agreement, lease deed, leave and licence, leave and license, rent control, rent act,
       house owner, pg owner, paying guest, sublet, sublease, subtenant, lessee, lessor, licensee,
       licensor, pagdi, pagadi, pagri, kirayedar, kiraydar, kiraedar, kirayadar, kirayedari, kiraya,
-      kiraye, kirayanama, makan malik, makanmalik, makan malkin, dukan malik, bhadekaru, किरायेदार,
-      किरायदार, किरायेदारी, किराया, किरायानामा, मकान मालिक, मकानमालिक, मकान मालकिन, दुकान मालिक, पगड़ी,
-      रेंट`,
+      kiraye, kirayanama, makan malik, makanmalik, makan malkin, dukan malik, bhadekaru, pugree,
+      pg wale, co living, nobroker, nestaway, room malik, bhadotri, किरायेदार, किरायदार, किरायेदारी,
+      किराया, किरायानामा, मकान मालिक, मकानमालिक, मकान मालकिन, दुकान मालिक, पगड़ी, रेंट, भाड़ेदार`,
     strong: `
       rent, rental, lease, evict, eviction, vacate, security deposit, pg, flatmate, roommate,
       lock in, brokerage, painting charges, bhada, khali, भाड़ा, खाली, बेदखली, लीज`,
@@ -24,12 +25,20 @@ export const HOUSING_TERMS = {
       [OWNER, DEPOSIT],
       [
         OWNER,
-        `${EXPULSION}, rent, vacate, moved out, cut water, cut electricity, locked, repairs,
-        painting, khali, खाली`,
+        `
+          rent, vacate, cut water, cut electricity, locked, repairs, painting, khali, moved out,
+          key, entering, electricity, bijli, खाली, बिजली`,
       ],
       [`${PREMISES}, pg, hostel`, `rent, rental, lease, vacate, evict, khali, खाली`],
       [`deposit, security deposit`, `${NOT_RETURNING}, deducted, refund, vacate, moved out`],
       [`rent, rental`, `${NOT_RETURNING}, increase, hike, arrears, raised, late, receipt`],
+      [
+        `${PREMISES}, pg`,
+        `${NOT_RETURNING}, wont leave, not leaving`,
+        `staying, living, occupant, moved out, rehta, रहता`,
+      ],
+      [`${PREMISES}, pg, hostel`, DEPOSIT, NOT_RETURNING],
+      [OWNER, EXPULSION, `${PREMISES}, saman, belongings, सामान`],
     ],
   },
   'real-estate': {
@@ -40,25 +49,50 @@ export const HOUSING_TERMS = {
       maintenance charges, non occupancy, sinking fund, corpus fund, occupancy certificate,
       occupation certificate, completion certificate, deemed conveyance, redevelopment,
       joint development, jda, under construction, prelaunch, pre launch, delayed possession,
-      possession delay, possession date, allotment letter, carpet area, super built, gated community,
-      assured return, subvention, bye laws, byelaws, bylaws, common area, bildar, बिल्डर, रेरा,
-      हाउसिंग सोसाइटी, कॉलोनाइजर, आवास विकास`,
+      possession delay, possession date, allotment letter, carpet area, super built,
+      gated community, assured return, subvention, bye laws, byelaws, bylaws, common area, bildar,
+      apartment ownership, share certificate, society noc, flat owners, flat booking, plot booking,
+      booking amount, builder buyer, mofa, sale of parking, tripartite, possession letter,
+      society chairman, बिल्डर, रेरा, हाउसिंग सोसाइटी, कॉलोनाइजर, आवास विकास`,
     strong: `
       society, developer, apartment, allotment, allottee, amenities, parking, seepage, leakage,
       waterproofing, oc, fsi, mhada, dda, sra, huda, cidco, housing board, township, clubhouse,
-      सोसाइटी, सोसायटी, अपार्टमेंट, आवंटन, पार्किंग`,
+      flat, upstairs, association, residents, mezzanine, villa, gated, सोसाइटी, सोसायटी, अपार्टमेंट,
+      आवंटन, पार्किंग, फ्लैट`,
     weak: `
-      flat, possession, project, booked, association, committee, maintenance, lift, terrace, tower,
-      residents, noc, agm, फ्लैट`,
+      possession, project, booked, committee, maintenance, lift, terrace, tower, noc, agm,
+      residential, bathroom, balcony, grill, ceiling, watchman`,
     situations: [
-      [BUILDER, `${DELAY}, ${PREMISES}, plot, possession, refund, cancel, booked, project, पजेशन`],
+      [
+        BUILDER,
+        `
+          ${DELAY}, ${PREMISES}, plot, possession, refund, cancel, booked, project, paid, nahi mila,
+          पजेशन, नहीं मिला`,
+      ],
       [
         SOCIETY,
-        `flat, apartment, maintenance, parking, leak, leakage, repair, terrace, lift, noc, member,
-        election, pets, transfer, charges, penalty, water, agm, मेंटेनेंस, पार्किंग`,
+        `
+          flat, apartment, maintenance, parking, leak, leakage, repair, terrace, lift, noc, member,
+          election, pets, transfer, charges, penalty, water, agm, मेंटेनेंस, पार्किंग`,
       ],
       [`flat, apartment, villa, plot, फ्लैट`, `booked, handover, handed over, project, बुक, बुकिंग`],
       [`flat, apartment, फ्लैट`, `possession, leak, leakage, seepage, upstairs, maintenance, पजेशन`],
+      [
+        `rera, maharera, रेरा`,
+        `complaint, order, approved, registered, plot, flat, refund, project`,
+      ],
+      [SOCIETY, `tenant, bachelor, dog, visitors, fine, not allowing`],
+      [
+        `project, construction, प्रोजेक्ट`,
+        `${DELAY}, stopped, abandoned, band, बंद`,
+        `emi, paid, flat, possession, booked, फ्लैट`,
+      ],
+      [
+        `plot, flat, प्लॉट, फ्लैट`,
+        `company, scheme, colony, authority, कंपनी, कॉलोनी`,
+        `kist, kiste, instalment, installment, allotted, registry, किस्त, रजिस्ट्री`,
+      ],
+      [BUILDER, `emi, loan, tax, gst, transfer, ownership, registry, registration, agreement`],
     ],
   },
 } satisfies TermsByTopic;

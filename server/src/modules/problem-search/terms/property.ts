@@ -6,6 +6,7 @@ import {
   IMMOVABLE_PROPERTY,
   LAND,
   LOCAL_AUTHORITY,
+  MONEY,
   NEIGHBOUR,
   RELATIVE,
 } from './concepts.js';
@@ -27,34 +28,52 @@ export const PROPERTY_TERMS = {
       property documents, property papers, title search, clear title, sub registrar, stamp duty,
       freehold, leasehold, undivided share, illegal construction, unauthorised construction,
       unauthorized construction, waqf, kabza, kabja, batwara, bantwara, bainama, benama, bayana,
-      atikraman, registry, rajistri, daan patra, कब्जा, बंटवारा, बटवारा, विभाजन, बैनामा, बयाना,
-      अतिक्रमण, रजिस्ट्री, विक्रय पत्र, विक्रयपत्र, दान पत्र, दानपत्र, हक त्याग, अवैध निर्माण, बेनामी, सुखाधिकार`,
+      atikraman, registry, rajistri, daan patra, agreement to sale, link document, hakka sod,
+      khatha, katha, conveyance deed, property share, joint family property, plan sanction,
+      building plan, plan approval, circle rate, guideline value, lis pendens, pre emption,
+      preemption, illegal encroachment, कब्जा, बंटवारा, बटवारा, विभाजन, बैनामा, बयाना, अतिक्रमण,
+      रजिस्ट्री, विक्रय पत्र, विक्रयपत्र, दान पत्र, दानपत्र, हक त्याग, अवैध निर्माण, बेनामी,
+      सुखाधिकार`,
     strong: `
       property, plot, land, deed, ownership, title, boundary, power of attorney, gpa, poa, resale,
       ancestral, self acquired, setback, passage, pathway, trespass, demolition, token amount,
       khata transfer, a khata certificate, b khata, e khata, immovable, zameen, jamin, sampatti,
-      jaydad, rasta, pushtaini, जमीन, प्लॉट, भूखंड, संपत्ति, सम्पत्ति, संपति, जायदाद, प्रॉपर्टी, रास्ता,
-      पुश्तैनी, पैतृक, मुख्तारनामा, स्वामित्व, मालिकाना`,
-    weak: `${IMMOVABLE_PROPERTY}, ${NEIGHBOUR},
-      possession, registration, seller, buyer, sell, sale, gift, wall, construction, terrace, broker,
-      deewar, kagaz, दीवार, कागज, छत`,
+      jaydad, rasta, pushtaini, token, caretaker, power attorney, site, layout, access road, hissa,
+      chardiwari, makan, buyer, mortgage deed, vacant land, tin shed, chajja, deewar, parnala,
+      kharidar, जमीन, प्लॉट, भूखंड, संपत्ति, सम्पत्ति, संपति, जायदाद, प्रॉपर्टी, रास्ता, पुश्तैनी,
+      पैतृक, मुख्तारनामा, स्वामित्व, मालिकाना, चारदीवारी, हिस्सा, मकान, छज्जा, दीवार, परनाला,
+      खरीदार, क्रेता, विक्रेता`,
+    weak: `
+      ${IMMOVABLE_PROPERTY}, ${NEIGHBOUR}, possession, registration, seller, sell, sale, gift, wall,
+      construction, terrace, broker, kagaz, road, gate, fence, bbmp, gali, कागज, छत, गली`,
     situations: [
       [
         IMMOVABLE_PROPERTY,
-        `sell, sold, sale, buy, bought, purchase, buyer, seller, transfer, gift, register,
-        registration, bech, bechna, bechi, kharid, kharida, kharidi, kharidar, naam, बेच, बेचना,
-        बेची, खरीद, खरीदी, खरीदना, विक्रय, नाम`,
+        `
+          sell, sold, sale, buy, bought, purchase, buyer, seller, transfer, gift, register,
+          registration, bech, bechna, bechi, kharid, kharida, kharidi, kharidar, naam, name,
+          nam karna, बेच, बेचना, बेची, खरीद, खरीदी, खरीदना, विक्रय, नाम`,
       ],
       [
         IMMOVABLE_PROPERTY,
-        `${FRAUD}, occupied, grab, captured, dispute, forged, documents, papers, stay order,
-        injunction, hadap, vivad, kagaz, हड़प, हड़पना, विवाद, कागज, कागजात, स्टे`,
+        `
+          ${FRAUD}, occupied, grab, captured, dispute, forged, documents, papers, stay order,
+          injunction, hadap, vivad, kagaz, taking over, forcibly, taken over, locked, possession,
+          jabardasti, हड़प, हड़पना, विवाद, कागज, कागजात, स्टे, जबरदस्ती`,
       ],
       [IMMOVABLE_PROPERTY, SHARE],
       [
         NEIGHBOUR,
-        `${LAND}, wall, construction, built, building, window, gate, road, drain, fence, tree,
-        blocked, deewar, rasta, nali, khidki, chajja, दीवार, रास्ता, नाली, खिड़की, छज्जा, निर्माण`,
+        `
+          ${LAND}, wall, construction, built, building, window, gate, road, drain, fence, tree,
+          blocked, deewar, rasta, nali, khidki, chajja, दीवार, रास्ता, नाली, खिड़की, छज्जा, निर्माण`,
+      ],
+      [RELATIVE, `sold, sell, bech, bechna, बेच, बेचना`, SHARE],
+      [RELATIVE, `vacate, evict, khali, not leaving, खाली`],
+      [`gift, daan, दान`, `${RELATIVE}, cancel, revoke, take back, radd, रद्द, निरस्त`],
+      [
+        `buyer, seller, purchaser, kharidar, खरीदार`,
+        `agreement, advance, token, balance, registration, backing out, एग्रीमेंट`,
       ],
     ],
   },
@@ -67,17 +86,53 @@ export const PROPERTY_TERMS = {
       through will, by will, per will, in will, of will, fake will, forged will, challenge will,
       contest will, draft will, execute will, will deed, will registration, joint will, living will,
       surviving member, disinherit, vasiyat, wasiyat, vasihat, vasiyatnama, waris, varisan, virasat,
-      varasat, uttaradhikar, uttaradhikari, वसीयत, वसीयतनामा, वारिस, वारिसान, विरासत, वरासत,
-      उत्तराधिकार, उत्तराधिकारी, उत्तराधिकारियों, प्रोबेट, सहदायिक, इच्छापत्र`,
+      varasat, uttaradhikar, uttaradhikari, leave everything, who gets, produced will, will copy,
+      will valid, will property, varisu, warisan, वसीयत, वसीयतनामा, वारिस, वारिसान, विरासत, वरासत,
+      उत्तराधिकार, उत्तराधिकारी, उत्तराधिकारियों, प्रोबेट, सहदायिक, इच्छापत्र, वारिसाना, फौती`,
     strong: `
       nominee, nomination, ancestral, self acquired, huf, family settlement, family tree,
-      beneficiary, pushtaini, paitrik, पुश्तैनी, पैतृक, नॉमिनी, स्वअर्जित`,
+      beneficiary, pushtaini, paitrik, death certificate, passed away, deceased, demise, ancestors,
+      forefathers, wealth, private trust, family trust, second wife, first wife, dusri patni,
+      पुश्तैनी, पैतृक, नॉमिनी, स्वअर्जित, दूसरी पत्नी`,
     weak: `${DEATH}, will, share, widow, grandfather, siblings, hissa, हिस्सा, विधवा`,
     situations: [
       [DEATH, IMMOVABLE_PROPERTY],
-      [DEATH, `${SHARE}, will, bank account, fixed deposit, fd, locker, savings, nominee, gold`],
+      [
+        DEATH,
+        `
+          ${SHARE}, ${MONEY}, will, bank account, fixed deposit, fd, locker, savings, nominee, gold,
+          bank, business, mutual funds, transfer, naam, नाम, बैंक, खाता`,
+      ],
       [RELATIVE, SHARE, `${IMMOVABLE_PROPERTY}, ancestral`],
       [ELDER, `will, left everything, left nothing, bedakhal, बेदखल`],
+      [
+        ELDER,
+        SHARE,
+        `
+          daughter, son, grandson, granddaughter, sister, beti, beta, pota, pote, behan, बेटी, बेटा,
+          पुत्री, पुत्र, पोता, बहन, बहिन`,
+      ],
+      [
+        `will`,
+        `${IMMOVABLE_PROPERTY}, witness, signed, valid, registration, cancel, change`,
+        RELATIVE,
+      ],
+      [
+        `daughter, sister, widow, beti, behan, बेटी, बहन, पुत्री, विधवा`,
+        `share, hissa, haq, हिस्सा, हक`,
+      ],
+      [
+        `
+          grandfather, grandmother, grandparents, dada, dadaji, nana, nanaji, nani, dadi, दादा,
+          दादाजी, नाना, नानाजी, दादी, नानी`,
+        SHARE,
+      ],
+      [
+        `${DEATH}`,
+        `
+          second wife, first wife, adopted, stepmother, unmarried, no children, issueless,
+          childless, dusri patni, दूसरी पत्नी, निःसंतान, निसंतान, अविवाहित`,
+      ],
     ],
   },
   'land-revenue': {
@@ -90,22 +145,34 @@ export const PROPERTY_TERMS = {
       kanungo, assigned land, grant land, inam land, government land, govt land, forest land,
       tribal land, gram sabha land, grazing land, poramboke, gairan, ptcl, non agricultural,
       demarcation, consolidation of holdings, sharecropper, bargadar, dakhil kharij, namantaran,
-      chakbandi, paimaish, seemankan, bhulekh, adhigrahan, sarkari zameen, दाखिल खारिज, नामांतरण,
-      नामान्तरण, इंतकाल, खसरा, खतौनी, खतियान, जमाबंदी, गिरदावरी, पट्टा, तहसीलदार, पटवारी, लेखपाल, चकबंदी,
-      पैमाइश, सीमांकन, भूलेख, अधिग्रहण, अवाप्ति, राजस्व, खातेदार, खातेदारी, सरकारी जमीन, चकरोड, गोचर`,
+      chakbandi, paimaish, seemankan, bhulekh, adhigrahan, sarkari zameen, land reforms, land grant,
+      granted land, nala conversion, na order, na plot, kumki, khesra, dag number, bhumidhar,
+      bhumidhari, sirdar, lagaan, lagan rasid, abadi land, lal dora, nazul, gram samaj,
+      agriculturist, दाखिल खारिज, नामांतरण, नामान्तरण, इंतकाल, खसरा, खतौनी, खतियान, जमाबंदी,
+      गिरदावरी, पट्टा, तहसीलदार, पटवारी, लेखपाल, चकबंदी, पैमाइश, सीमांकन, भूलेख, अधिग्रहण, अवाप्ति,
+      राजस्व, खातेदार, खातेदारी, सरकारी जमीन, चकरोड, गोचर, भूमिधर, लगान, आबादी भूमि, नजूल,
+      ग्राम समाज, भू अभिलेख, म्यूटेशन, रकबा, गाटा, बंदोबस्त, तरमीम`,
     strong: `
       agricultural land, agriculture land, farm land, farmland, survey number, surveyor, tehsil,
-      patwari, sdm, nhai, bigha, guntha, cultivation, khet, medh, batai, खेत, कृषि भूमि, तहसील, मेड़,
-      बीघा, बटाई, एसडीएम, काश्तकार`,
+      patwari, sdm, nhai, bigha, guntha, cultivation, khet, medh, batai, acre, kheti, rakba,
+      farming, irrigation, खेत, कृषि भूमि, तहसील, मेड़, बीघा, बटाई, एसडीएम, काश्तकार, एकड़, खेती`,
     weak: `${LAND}, survey, village, farmer, crop, revenue, gaon, kisan, गांव, किसान, फसल`,
     situations: [
       [
         LAND,
-        `acquired, acquisition, highway, road widening, canal, pipeline, tower, compensation,
-        muavza, muawja, मुआवजा, हाईवे, नहर, सड़क`,
+        `
+          acquired, acquisition, highway, road widening, canal, pipeline, tower, compensation,
+          muavza, muawja, मुआवजा, हाईवे, नहर, सड़क`,
       ],
       [LAND, `records, entry, measurement, map, passbook, naksha, napi, नक्शा, रिकॉर्ड, नाप, दर्ज`],
       [LAND, `${GOVERNMENT}, ${LOCAL_AUTHORITY}`],
+      [LAND, `sc st, tribal, adivasi, convert, granted, allotted, आदिवासी, आवंटित, अनुसूचित`],
+      [
+        `khet, field, farm, agricultural land, agriculture land, farm land, खेत, कृषि भूमि`,
+        `
+          rasta, path, farmer, kisan, water, pani, boundary, jot, fasal, रास्ता, किसान, पानी, जोत,
+          फसल`,
+      ],
     ],
   },
 } satisfies TermsByTopic;

@@ -11,7 +11,7 @@ export interface WeightedTerms {
   decisive?: TermList;
   /** Terms that usually belong to the topic, such as "salary". */
   strong?: TermList;
-  /** Terms that need a second term, such as "wife". */
+  /** Terms that several topics share, such as "wife". */
   weak?: TermList;
   situations?: readonly Situation[];
 }

@@ -22,14 +22,15 @@ export const VIOLENCE_TERMS = {
       kidnap, abduction, trafficking, stalking, death threat, kill me, burn me, life in danger,
       honour killing, forced marriage, dowry death, suicide, gharelu hinsa, marpit, maarpeet,
       mar pit, pitai, balatkar, apharan, chedchad, jaan se marne, jaan khatra, aatmhatya,
-      घरेलू हिंसा, हिंसा, मारपीट, पिटाई, बलात्कार, दुष्कर्म, रेप, अपहरण, छेड़छाड़, जान से मारने, जान खतरा,
-      आत्महत्या, तेजाब`,
+      घरेलू हिंसा, हिंसा, मारपीट, पिटाई, बलात्कार, दुष्कर्म, रेप, अपहरण, छेड़छाड़, जान से मारने,
+      जान खतरा, आत्महत्या, तेजाब`,
     situations: [
       [`${HOUSEHOLD_MEMBER}, ${NEIGHBOUR}, ${POLICE}, goons, landlord, mujhe, मुझे`, BEATING],
       [
         HOUSEHOLD_MEMBER,
-        `abuse, abusive, torture, mental torture, locked me, hurt, unsafe, not safe, scared, afraid,
-        pratadit, jalane, प्रताड़ित, जलाने, टॉर्चर`,
+        `
+          abuse, abusive, torture, mental torture, locked me, hurt, unsafe, not safe, scared,
+          afraid, pratadit, jalane, प्रताड़ित, जलाने, टॉर्चर`,
       ],
       [`dowry, dahej, दहेज`, `${THREAT}, harass, torture, demand, tang, pareshan, तंग, परेशान`],
       [THREAT, `kill, murder, knife, gun, acid, life, harm, jaan, marne, जान, मारने`],
