@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
-  customType,
   index,
   integer,
   jsonb,
@@ -17,6 +16,7 @@ import type { BarCouncilId } from '../../modules/reference-data/bar-councils.js'
 import type { SpokenLanguageId } from '../../modules/reference-data/languages.js';
 import type { PracticeAreaId } from '../../modules/reference-data/practice-areas.js';
 import type { StateId } from '../../modules/reference-data/states.js';
+import { tsvector } from '../columns.js';
 import { accounts } from './accounts.js';
 
 export const PROFILE_STATUSES = ['draft', 'pending', 'verified', 'rejected'] as const;
@@ -24,8 +24,6 @@ export const CERTIFICATE_FILE_TYPES = ['pdf', 'jpg'] as const;
 export const VERIFIED_ENROLMENT_INDEX = 'advocate_profiles_verified_enrolment_index';
 
 export const profileStatus = pgEnum('profile_status', PROFILE_STATUSES);
-
-const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 export interface StoredCertificate {
   id: string;

@@ -1,4 +1,5 @@
-import type { SearchQueries, TermRow } from './queries.js';
+import type { Database } from '../../db/client.js';
+import { lookUpTerms, type TermRow } from './queries.js';
 import { LISTED_TERM, MIN_COMPLETION_LENGTH, toTerm } from './search-terms.js';
 
 /** A profile matches a group if it has one of the group's terms. */
@@ -31,7 +32,7 @@ export class Dictionary {
 }
 
 export async function loadDictionary(
-  queries: SearchQueries,
+  db: Database,
   words: string[],
   filterTerms: string[],
 ): Promise<Dictionary> {
@@ -43,7 +44,7 @@ export async function loadDictionary(
     toTerm.courtWord(word),
     toTerm.locationPrefix(word),
   ]);
-  const rows = await queries.lookUpTerms({
+  const rows = await lookUpTerms(db, {
     terms: [...new Set([LISTED_TERM, ...filterTerms, ...wordTerms])],
     // Only the last word can be unfinished.
     prefixTerms: words

@@ -1,12 +1,12 @@
+import type { Database } from '../../db/client.js';
 import { buildFilterCondition, getMaxEnrolmentYear } from './conditions.js';
 import type { Condition, Dictionary, TermGroup } from './dictionary.js';
-import { SHARD_MARKER, type CardRow, type Scan, type SearchQueries } from './queries.js';
+import { scanShards, scanWindow, SHARD_MARKER, type CardRow, type Scan } from './queries.js';
 import { getRemainingRanges, getRotationStartId } from './rotation.js';
 import type { Filters } from './schemas.js';
 import { LISTED_TERM, quoteTerm } from './search-terms.js';
 
 export interface Search {
-  queries: SearchQueries;
   dictionary: Dictionary;
   filters: Filters;
   textTiers: Condition[];
@@ -37,7 +37,8 @@ function formatTsquery(condition: Condition, termPrefix = ''): string {
 }
 
 async function scanTier(
-  { queries, dictionary }: Search,
+  db: Database,
+  dictionary: Dictionary,
   tier: Condition,
   scan: Scan,
 ): Promise<CardRow[]> {
@@ -48,14 +49,14 @@ async function scanTier(
   const selectivity = tier.reduce((product, group) => product * estimateSelectivity(group), 1);
   if (selectivity >= MIN_WINDOW_SELECTIVITY) {
     const windowSize = scan.rowLimit * WINDOW_ROWS_PER_RESULT;
-    const rows = await queries.scanWindow({ ...scan, windowSize });
+    const rows = await scanWindow(db, scan, windowSize);
     if (rows.length === scan.rowLimit) return rows;
   }
 
   const rarestGroups = tier
     .toSorted((first, second) => estimateSelectivity(first) - estimateSelectivity(second))
     .slice(0, MAX_INDEX_GROUPS);
-  return queries.scanShards({ ...scan, indexQuery: formatTsquery(rarestGroups, SHARD_MARKER) });
+  return scanShards(db, scan, formatTsquery(rarestGroups, SHARD_MARKER));
 }
 
 /** Adds the filters to each tier, and removes the terms that no listed profile has. */
@@ -69,6 +70,7 @@ function buildTiers({ dictionary, filters, textTiers }: Search): Condition[] {
 
 /** Returns up to `matchLimit` listed profiles after `position`, by tier and then by rotation. */
 export async function findMatches(
+  db: Database,
   search: Search,
   position: Position,
   matchLimit: number,
@@ -85,7 +87,7 @@ export async function findMatches(
     if (tierIndex < position.tierIndex) continue;
 
     const afterId = tierIndex === position.tierIndex ? position.accountId : undefined;
-    const rows = await scanTier(search, tier, {
+    const rows = await scanTier(db, search.dictionary, tier, {
       ...getRemainingRanges(startId, afterId),
       matchQuery,
       maxEnrolmentYear: getMaxEnrolmentYear(search.filters),

@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
+import { prepareOnce } from '../../db/prepared.js';
 import type { AdvocateCard } from './schemas.js';
 
 export type CardRow = Pick<
@@ -17,7 +18,7 @@ export interface TermRow {
   profileCount: number;
 }
 
-export type TermLookup = { terms: string[]; prefixTerms: string[]; nameTerms: string[] };
+type TermLookup = { terms: string[]; prefixTerms: string[]; nameTerms: string[] };
 
 export type Scan = {
   /** Ranges of account ids in result order, each from `afterIds[i]` (exclusive) to `lastIds[i]`. */
@@ -27,14 +28,6 @@ export type Scan = {
   maxEnrolmentYear: number;
   rowLimit: number;
 };
-
-export interface SearchQueries {
-  lookUpTerms(lookup: TermLookup): Promise<TermRow[]>;
-  /** Returns the first matches among the next `windowSize` listed profiles. */
-  scanWindow(scan: Scan & { windowSize: number }): Promise<CardRow[]>;
-  /** Returns the first matches. Each term of `indexQuery` starts with `SHARD_MARKER`. */
-  scanShards(scan: Scan & { indexQuery: string }): Promise<CardRow[]>;
-}
 
 export const SHARD_MARKER = '#';
 
@@ -122,13 +115,22 @@ const CARD_COLUMNS = {
   enrolmentYear: sql<number>`enrolment_year`,
 };
 
-export function prepareSearchQueries(db: Database): SearchQueries {
-  const termLookup = db.select(TERM_COLUMNS).from(TERM_LOOKUP).prepare('look_up_directory_terms');
-  const windowScan = db.select(CARD_COLUMNS).from(WINDOW_SCAN).prepare('scan_directory_window');
-  const shardScan = db.select(CARD_COLUMNS).from(SHARD_SCAN).prepare('scan_directory_shards');
-  return {
-    lookUpTerms: (lookup) => termLookup.execute(lookup),
-    scanWindow: (scan) => windowScan.execute(scan),
-    scanShards: (scan) => shardScan.execute(scan),
-  };
+const getStatements = prepareOnce((db) => ({
+  termLookup: db.select(TERM_COLUMNS).from(TERM_LOOKUP).prepare('look_up_directory_terms'),
+  windowScan: db.select(CARD_COLUMNS).from(WINDOW_SCAN).prepare('scan_directory_window'),
+  shardScan: db.select(CARD_COLUMNS).from(SHARD_SCAN).prepare('scan_directory_shards'),
+}));
+
+export function lookUpTerms(db: Database, lookup: TermLookup): Promise<TermRow[]> {
+  return getStatements(db).termLookup.execute(lookup);
+}
+
+/** Returns the first matches among the next `windowSize` listed profiles. */
+export function scanWindow(db: Database, scan: Scan, windowSize: number): Promise<CardRow[]> {
+  return getStatements(db).windowScan.execute({ ...scan, windowSize });
+}
+
+/** Returns the first matches. Each term of `indexQuery` starts with `SHARD_MARKER`. */
+export function scanShards(db: Database, scan: Scan, indexQuery: string): Promise<CardRow[]> {
+  return getStatements(db).shardScan.execute({ ...scan, indexQuery });
 }

@@ -1,7 +1,6 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import type { FastifyRequest } from 'fastify';
 import { AccountIdParams } from '../profiles/schemas.js';
-import { prepareSearchQueries } from './queries.js';
 import { AdvocateDetail, AdvocatePage, AdvocateQuery } from './schemas.js';
 import { searchAdvocates } from './search.js';
 import { getAdvocate } from './service.js';
@@ -14,7 +13,6 @@ async function removeBlankParameters(request: FastifyRequest): Promise<void> {
 
 const routes: FastifyPluginAsyncTypebox = async (fastify) => {
   const { db } = fastify;
-  const searchQueries = prepareSearchQueries(db);
 
   fastify.get(
     '/advocates',
@@ -27,7 +25,7 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
         response: { 200: AdvocatePage },
       },
     },
-    (request) => searchAdvocates(db, searchQueries, request.query),
+    (request) => searchAdvocates(db, request.query),
   );
 
   fastify.get(

@@ -8,7 +8,6 @@ import { buildFilterCondition, buildTextTiers } from './conditions.js';
 import { loadDictionary } from './dictionary.js';
 import { isNameOrCourt } from './interpretation.js';
 import { findMatches, type Position, type Search } from './matching.js';
-import type { SearchQueries } from './queries.js';
 import { findRelaxation } from './relaxation.js';
 import type { AdvocatePage, AdvocateQuery } from './schemas.js';
 import { toTerm } from './search-terms.js';
@@ -28,13 +27,13 @@ const CursorPosition = Type.Object({
 });
 
 async function planSearch(
-  queries: SearchQueries,
+  db: Database,
   query: AdvocateQuery,
 ): Promise<{ search: Search; suggestions: Suggestions }> {
   const { q = '', literal } = query;
   const words = splitQueryWords(q).slice(0, MAX_MATCHED_WORDS);
   const candidateAreas = q && !literal ? suggestPracticeAreas(q) : [];
-  const dictionary = await loadDictionary(queries, words, [
+  const dictionary = await loadDictionary(db, words, [
     ...buildFilterCondition(query).flat(),
     ...candidateAreas.map(toTerm.practiceArea),
   ]);
@@ -45,21 +44,17 @@ async function planSearch(
     if (candidateAreas.length > 0) suggestions.suggestedAreas = candidateAreas;
   }
   const textTiers = buildTextTiers(words, dictionary, suggestions.suggestedAreas?.[0]);
-  return { search: { queries, dictionary, filters: query, textTiers }, suggestions };
+  return { search: { dictionary, filters: query, textTiers }, suggestions };
 }
 
-export async function searchAdvocates(
-  db: Database,
-  queries: SearchQueries,
-  query: AdvocateQuery,
-): Promise<AdvocatePage> {
+export async function searchAdvocates(db: Database, query: AdvocateQuery): Promise<AdvocatePage> {
   const { cursor, limit } = query;
   const position: Position = cursor
     ? decodeCursor(CursorPosition, cursor)
     : { dayNumber: getCurrentDayNumber(), tierIndex: 0 };
-  const { search, suggestions } = await planSearch(queries, query);
+  const { search, suggestions } = await planSearch(db, query);
 
-  const matches = await findMatches(search, position, limit + 1);
+  const matches = await findMatches(db, search, position, limit + 1);
   const { items, nextCursor } = buildPage(matches, limit, ({ row, tierIndex }) => ({
     dayNumber: position.dayNumber,
     tierIndex,
@@ -70,8 +65,8 @@ export async function searchAdvocates(
   if (items.length > 0) return { ...page, ...suggestions };
 
   const relaxation = await findRelaxation(db, query, async (filters) => {
-    const relaxed = await planSearch(queries, { ...query, ...filters });
-    return (await findMatches(relaxed.search, position, 1)).length > 0;
+    const relaxed = await planSearch(db, { ...query, ...filters });
+    return (await findMatches(db, relaxed.search, position, 1)).length > 0;
   });
   return { ...page, ...suggestions, relaxation };
 }
