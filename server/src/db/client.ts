@@ -35,6 +35,8 @@ export function openDatabase(url: string, options: DatabaseOptions = {}): Databa
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // JIT compilation adds hundreds of milliseconds to search queries with a high estimated cost.
+    options: '-c jit=off',
   });
   // An unhandled error event ends the process. The pool's event covers idle clients only.
   pool.on('error', onConnectionError);

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { accounts } from '../../db/schema/accounts.js';
+import { parseEmail } from '../../lib/contact-details.js';
 import { recordAuditEntry } from '../audit/service.js';
-import { normalizeEmail } from '../auth/email.js';
 
 /** For the operator's commands only: no route changes the editor flag. */
 export async function setEditorFlag(db: Database, email: string, isEditor: boolean): Promise<void> {
@@ -10,7 +10,7 @@ export async function setEditorFlag(db: Database, email: string, isEditor: boole
     const [account] = await tx
       .select()
       .from(accounts)
-      .where(eq(accounts.email, normalizeEmail(email)));
+      .where(eq(accounts.email, parseEmail(email, 'email')));
     if (!account)
       throw new Error(`No account has the email "${email}". Register it in the app first.`);
     if (account.isEditor === isEditor) return;

@@ -9,7 +9,6 @@ export const messages = {
     en: 'An account with this email already exists. Try signing in.',
     hi: 'इस ईमेल से खाता पहले से बना है। साइन इन करके देखें।',
   },
-  invalidEmail: { en: 'Enter a valid email address.', hi: 'सही ईमेल पता लिखें।' },
   commonPassword: {
     en: 'This password is too easy to guess. Choose another.',
     hi: 'यह पासवर्ड बहुत आम है। कोई और चुनें।',

@@ -4,9 +4,9 @@ import { getOnlyRow } from '../../db/rows.js';
 import { accounts } from '../../db/schema/accounts.js';
 import { ApiError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
+import { parseEmail } from '../../lib/contact-details.js';
 import { getAccount } from '../accounts/service.js';
 import { enqueueMail, enqueueResetMail } from '../mail/queue.js';
-import { normalizeEmail, parseEmail } from './email.js';
 import { messages, passwordChangedMail } from './messages.js';
 import { assertUncommonPassword, hashPassword, verifyPassword } from './passwords.js';
 import { consumeResetCode, revokeResetCode, verifyResetCode } from './reset-codes.js';
@@ -34,7 +34,7 @@ export async function requestPasswordReset(
   typedEmail: string,
   address: string,
 ): Promise<void> {
-  const email = parseEmail(typedEmail);
+  const email = parseEmail(typedEmail, 'email');
   // One commit for known and unknown emails alike, so that both take the same time.
   await db.transaction(async (tx) => {
     await throttleAttempt(tx, 'resetMail', { email, address });
@@ -47,7 +47,7 @@ export async function resetPassword(
   input: ResetPasswordBody,
   address: string,
 ): Promise<void> {
-  const attempt = { email: normalizeEmail(input.email), address };
+  const attempt = { email: parseEmail(input.email, 'email'), address };
   await assertUncommonPassword('password', input.password);
   await throttleAttempt(db, 'resetCode', attempt);
   const resetCode = await verifyResetCode(db, attempt.email, input.code);

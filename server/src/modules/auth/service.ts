@@ -2,9 +2,9 @@ import { and, eq, not } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client.js';
 import { accounts, type AccountRow } from '../../db/schema/accounts.js';
 import { ApiError } from '../../lib/api-error.js';
+import { parseEmail } from '../../lib/contact-details.js';
 import type { Language } from '../../lib/language.js';
 import { parseAccountName, PRIVACY_NOTICE_VERSION } from '../accounts/service.js';
-import { normalizeEmail, parseEmail } from './email.js';
 import { messages } from './messages.js';
 import { assertUncommonPassword, hashPassword, verifyPassword } from './passwords.js';
 import type { LoginBody, RegisterBody, Session } from './schemas.js';
@@ -30,7 +30,7 @@ export async function registerAccount(
   { address, language }: { address: string; language: Language },
 ): Promise<Session> {
   const name = parseAccountName(input.name);
-  const email = parseEmail(input.email);
+  const email = parseEmail(input.email, 'email');
   await assertUncommonPassword('password', input.password);
   const passwordHash = await hashPassword(input.password);
 
@@ -55,7 +55,7 @@ export async function registerAccount(
 }
 
 export async function logIn(db: Database, input: LoginBody, address: string): Promise<Session> {
-  const email = normalizeEmail(input.email);
+  const email = parseEmail(input.email, 'email');
   await throttleAttempt(db, 'password', { email, address });
   const isActiveAccount = and(eq(accounts.email, email), not(accounts.deletionRequested));
   const [account] = await db.select().from(accounts).where(isActiveAccount);
