@@ -1,0 +1,52 @@
+import { createActWarning, type DraftWarning } from '../draft.js';
+import { ActParseError } from '../errors.js';
+import { errorMessages } from '../messages.js';
+import type { PdfText } from './extract-text.js';
+
+/** A scanned page can still carry a page number or a scanner's stamp as text. */
+const MIN_PAGE_LENGTH = 40;
+const MIN_SAMPLE_WORD_COUNT = 30;
+const MAX_BROKEN_WORD_SHARE = 0.03;
+const MIN_COMMON_WORD_SHARE = 0.02;
+
+const COMMON_WORD = /^(?:the|of|to|or|and|in|for|by|act|के|की|का|को|और|या|में|से|है)$/i;
+
+/** An unmapped glyph, or a Devanagari vowel sign with no consonant to carry it. */
+const BROKEN_WORD =
+  /[\uFFFD\p{Co}\p{Cc}]\S|\S[\uFFFD\p{Co}\p{Cc}]|^\p{M}|[\u093E-\u094D]{2}|\u094D$/u;
+
+function isCorrupt(pageText: string): boolean {
+  const words = pageText.split(/\s+/).filter((word) => /[^\d\p{P}]/u.test(word));
+  if (words.length < MIN_SAMPLE_WORD_COUNT) return false;
+  const getShare = (pattern: RegExp): number =>
+    words.filter((word) => pattern.test(word)).length / words.length;
+  // Fonts that draw Devanagari over Latin codes yield words such as "vf/kfu;e".
+  const isLegacyFont =
+    getShare(COMMON_WORD) < MIN_COMMON_WORD_SHARE &&
+    getShare(/[a-z][/;'[A-Z][a-z]/) > MAX_BROKEN_WORD_SHARE;
+  return isLegacyFont || getShare(BROKEN_WORD) > MAX_BROKEN_WORD_SHARE;
+}
+
+/** Refuses a PDF that is mostly unreadable, and warns of single pages that are. */
+export function checkTextLayer({ pages, isOcrText }: PdfText): DraftWarning[] {
+  const states = pages.map((runs) => {
+    const text = runs.map((run) => run.text).join(' ');
+    if (text.length < MIN_PAGE_LENGTH) return 'blank';
+    return isCorrupt(text) ? 'corrupt' : 'readable';
+  });
+  const isMostly = (state: string): boolean =>
+    states.filter((other) => other === state).length > states.length / 2;
+  if (isMostly('blank')) throw new ActParseError('scanned_pdf', errorMessages.scannedPdf);
+  if (isMostly('corrupt'))
+    throw new ActParseError('corrupt_text_layer', errorMessages.corruptTextLayer);
+
+  const unreadablePages = states.flatMap((state, index) =>
+    state === 'readable' ? [] : [index + 1],
+  );
+  return [
+    ...(isOcrText ? [createActWarning('ocr_text')] : []),
+    ...(unreadablePages.length > 0
+      ? [createActWarning('unreadable_page', unreadablePages.join(', '))]
+      : []),
+  ];
+}

@@ -1,0 +1,90 @@
+import {
+  ACT_NUMBER,
+  ARRANGEMENT_HEADING,
+  ENACTING_FORMULA,
+  LONG_TITLE,
+  SCHEDULE_HEADING,
+  STATEMENT_HEADING,
+} from '../layout/landmarks.js';
+import type { SourceLine } from '../layout/types.js';
+import { getComparisonKey, joinLines } from '../layout/typography.js';
+import { getBaseNumber } from '../section-number.js';
+import { matchNumberedText, type SectionOpening } from './section-openings.js';
+
+export interface Arrangement {
+  /** Each listed section's heading by its number, in the listed order. */
+  headings: Map<string, string>;
+  startIndex: number;
+  endIndex: number;
+}
+
+const MIN_SHARED_WORD_SHARE = 0.6;
+const MAX_COMPARED_WORD_COUNT = 8;
+const END_LANDMARKS = [
+  SCHEDULE_HEADING,
+  STATEMENT_HEADING,
+  ACT_NUMBER,
+  LONG_TITLE,
+  ENACTING_FORMULA,
+];
+
+/** Reads the table of contents from the lines above the first section. It is empty if absent. */
+export function readArrangement(lines: SourceLine[]): Arrangement {
+  const headings = new Map<string, string>();
+  const startIndex = lines.findIndex(
+    ({ text }) => ARRANGEMENT_HEADING.test(text) || /^1\. ?(?:Short )?title/i.test(text),
+  );
+  if (startIndex < 0) return { headings, startIndex: 0, endIndex: 0 };
+
+  let endIndex = startIndex + 1;
+  let lastNumber = '';
+  for (const [offset, { text }] of lines.slice(startIndex).entries()) {
+    const entry =
+      matchNumberedText(text) ??
+      matchNumberedText(text.replace(/^(\d{1,3}[A-Z]{0,3}),? ?(?=\[|[A-Z][a-z])/, '$1. '));
+    const restartsNumbering = entry?.numbers[0] === '1' && getBaseNumber(lastNumber) > 1;
+    if (
+      restartsNumbering ||
+      (lastNumber !== '' &&
+        END_LANDMARKS.some((pattern) => pattern.test(text)) &&
+        !/^\p{Ll}|^Schedule\.$/u.test(text))
+    )
+      break;
+
+    const heading = headings.get(lastNumber) ?? '';
+    const continuesEntry =
+      endIndex === startIndex + offset &&
+      lastNumber !== '' &&
+      !/[.\]]$/.test(heading) &&
+      /\p{Ll}/u.test(text);
+    if (entry) {
+      for (const number of entry.numbers) headings.set(number, entry.text);
+      lastNumber = entry.numbers[0];
+    } else if (continuesEntry) {
+      headings.set(lastNumber, joinLines([heading, text]));
+    }
+    if (entry || continuesEntry) endIndex = startIndex + offset + 1;
+  }
+  return { headings, startIndex, endIndex };
+}
+
+/** True if the Arrangement lists `opening`'s number with much the same heading. */
+export function isListedOpening(
+  opening: SectionOpening,
+  headings: Arrangement['headings'],
+): boolean {
+  const heading = headings.get(opening.numbers[0]);
+  if (heading === undefined) return false;
+  if (/^\W*(?:repealed|omitted)\W*$/i.test(heading))
+    return /\b(?:rep|repealed|omitted)\b/i.test(opening.text) && opening.hasHeading;
+
+  const words = heading
+    .split(' ', MAX_COMPARED_WORD_COUNT)
+    .map(getComparisonKey)
+    .filter((word) => word.length > 2);
+  const openingKey = getComparisonKey(opening.text.slice(0, 2 * heading.length));
+  return (
+    words.length > 0 &&
+    words.filter((word) => openingKey.includes(word)).length >= MIN_SHARED_WORD_SHARE * words.length
+  );
+}

@@ -1,0 +1,58 @@
+import { ENACTING_FORMULA } from '../layout/landmarks.js';
+import type { SourceLine } from '../layout/types.js';
+import { getBaseNumber } from '../section-number.js';
+import { isListedOpening, type Arrangement } from './arrangement.js';
+import { startsBackMatter } from './back-matter.js';
+import type { SectionOpening } from './section-openings.js';
+
+const SHORT_TITLE_CLAUSE = /\b(?:may|shall) ?be ?(?:called|cited)|का संक्षिप्त नाम/;
+const SHORT_TITLE_LINE_COUNT = 5;
+
+/** Returns the index of the line at which the text declares itself an act, or -1. */
+export function findEnactment(lines: SourceLine[], openings: SectionOpening[]): number {
+  const shortTitleOpening = openings.find(({ numbers, lineIndex }, index) => {
+    const endIndex = Math.min(
+      lineIndex + SHORT_TITLE_LINE_COUNT,
+      openings[index + 1]?.lineIndex ?? Infinity,
+    );
+    return (
+      numbers[0] === '1' &&
+      SHORT_TITLE_CLAUSE.test(
+        lines
+          .slice(lineIndex, endIndex)
+          .map((line) => line.text)
+          .join(' '),
+      )
+    );
+  });
+  const formulaIndex = lines.findIndex((line) => ENACTING_FORMULA.test(line.text));
+  const formulaOpening = openings.find(
+    ({ numbers, lineIndex }) => formulaIndex >= 0 && lineIndex > formulaIndex && numbers[0] === '1',
+  );
+  return (
+    openings.find((opening) => opening === shortTitleOpening || opening === formulaOpening)
+      ?.lineIndex ?? -1
+  );
+}
+
+/** Returns the index of the first line after the sections. A schedule quoted in a section is passed over. */
+export function findBodyEnd(
+  lines: SourceLine[],
+  openings: SectionOpening[],
+  headings: Arrangement['headings'],
+): number {
+  const firstIndexes = new Map<string, number>();
+  for (const opening of openings.toReversed()) {
+    if (isListedOpening(opening, headings)) firstIndexes.set(opening.numbers[0], opening.lineIndex);
+  }
+  const lastListedIndex = Math.max(0, ...firstIndexes.values());
+  const ownOpenings = openings.filter((opening) => opening.hasHeading && !opening.isQuoted);
+
+  const endIndex = lines.findIndex((_, index) => {
+    if (index <= lastListedIndex || !startsBackMatter(lines, index)) return false;
+    const before = ownOpenings.findLast((opening) => opening.lineIndex < index);
+    const after = ownOpenings.find((opening) => opening.lineIndex > index);
+    return !before || after?.numbers[0] !== String(getBaseNumber(before.numbers[0]) + 1);
+  });
+  return endIndex < 0 ? lines.length : endIndex;
+}

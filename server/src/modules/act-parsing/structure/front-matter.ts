@@ -1,0 +1,91 @@
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import type { ActDraft } from '../draft.js';
+import {
+  ACT_NUMBER,
+  ENACTING_FORMULA,
+  LONG_TITLE,
+  SCHEDULE_HEADING,
+  STATEMENT_HEADING,
+} from '../layout/landmarks.js';
+import { formatParagraphs, tidyParagraph } from '../layout/paragraphs.js';
+
+export type FrontMatter = Pick<
+  ActDraft,
+  | 'title'
+  | 'year'
+  | 'actNumber'
+  | 'longTitle'
+  | 'enactmentDate'
+  | 'asOfDate'
+  | 'preamble'
+  | 'notes'
+  | 'statementOfObjects'
+>;
+
+const TITLE = /^(?:The|THE) [^.]{3,150}?[A-Za-z)],? ?(?<!\bof )\d{4}\.?$/;
+const RECITAL = /^\W*(?:Preamble|Whereas|And whereas|We, the people)/i;
+const DATE = /(\d{1,2}) ?(?:st|nd|rd|th)?(?: day of)?[ ./-]*([A-Za-z]{3,9}|\d{1,2})[ ,./-]+(\d{4})/;
+const ENACTMENT_DATE = new RegExp(String.raw`^\[ ?${DATE.source}[. ]*\]?\.?$`);
+const AS_OF_DATE = /^\W*(?:as on|as (?:modified|amended) up ?to|last updated)\b/i;
+const ABBREVIATIONS_HEADING = /^LIST OF ABBREVIATIONS/;
+const ABBREVIATION_ENTRY = /(?:\. ){2}|\||,,|\bfor\b/;
+
+/** Reads "25th December, 2023" or "25-12-2023". Indian documents put the day first. */
+function findDate(text = ''): string | null {
+  const parts = DATE.exec(text)?.slice(1).join(' ') ?? '';
+  const date = ['d MMMM yyyy', 'd M yyyy'].map((pattern) => parse(parts, pattern, 0)).find(isValid);
+  return date ? format(date, 'yyyy-MM-dd') : null;
+}
+
+/** Removes the paragraphs from the one that matches `heading` up to the first that `isEnd` accepts. */
+function takeBlock(
+  paragraphs: string[],
+  heading: RegExp,
+  isEnd: (text: string) => boolean,
+): string[] {
+  const start = paragraphs.findIndex((text) => heading.test(text));
+  if (start < 0) return [];
+  const end = paragraphs.findIndex((text, index) => index > start && isEnd(text));
+  return paragraphs.splice(start, (end < 0 ? paragraphs.length : end) - start);
+}
+
+/** Sorts the paragraphs above the first section. Whatever has no field of its own becomes a note. */
+export function readFrontMatter(paragraphs: string[]): FrontMatter {
+  const remaining = [...paragraphs];
+  const isActHeading = (text: string): boolean =>
+    [TITLE, ACT_NUMBER, LONG_TITLE].some((pattern) => pattern.test(text));
+  const statement = takeBlock(remaining, STATEMENT_HEADING, isActHeading).slice(1);
+  takeBlock(
+    remaining,
+    ABBREVIATIONS_HEADING,
+    (text) => isActHeading(text) || !ABBREVIATION_ENTRY.test(text),
+  );
+
+  const fieldPatterns = [TITLE, ACT_NUMBER, LONG_TITLE, ENACTMENT_DATE, AS_OF_DATE];
+  const [title, actNumberText, longTitle, enactmentDate, asOfDate] = fieldPatterns.map((pattern) =>
+    remaining.findLast((text) => pattern.test(text)),
+  );
+  const [, number, year] = ACT_NUMBER.exec(actNumberText ?? '') ?? [];
+  const otherTexts = remaining.filter(
+    (text) => !fieldPatterns.some((pattern) => pattern.test(text)),
+  );
+  const preambleStart = otherTexts.findIndex(
+    (text) => RECITAL.test(text) || ENACTING_FORMULA.test(text),
+  );
+  const preamble = preambleStart < 0 ? [] : otherTexts.splice(preambleStart);
+  const note = formatParagraphs(otherTexts.filter((text) => !SCHEDULE_HEADING.test(text)));
+
+  return {
+    title: title?.replace(/\.$/, '') ?? null,
+    year: year ? Number(year) : null,
+    actNumber: number ? `${number} of ${year}` : null,
+    longTitle: longTitle ? tidyParagraph(longTitle) : null,
+    enactmentDate: findDate(enactmentDate),
+    asOfDate: findDate(asOfDate),
+    preamble: formatParagraphs(preamble) || null,
+    notes: note ? [note] : [],
+    statementOfObjects: formatParagraphs(statement) || null,
+  };
+}

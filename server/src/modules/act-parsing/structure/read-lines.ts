@@ -1,0 +1,139 @@
+import { createDraft, type ActDraft } from '../draft.js';
+import { ActParseError } from '../errors.js';
+import { buildParagraphs, splitRunOnParagraph } from '../layout/paragraphs.js';
+import type { Paragraph, SourceLine } from '../layout/types.js';
+import { getComparisonKey } from '../layout/typography.js';
+import { MAX_ACT_SECTIONS } from '../limits.js';
+import { errorMessages } from '../messages.js';
+import type { ParsedSection } from '../schemas.js';
+import { readArrangement, type Arrangement } from './arrangement.js';
+import { readBackMatter } from './back-matter.js';
+import { findBodyEnd, findEnactment } from './body-bounds.js';
+import { buildSection } from './build-section.js';
+import { applyHeadings, EMPTY_OUTLINE, findTrailingHeadings, formatChapter } from './divisions.js';
+import { readFrontMatter } from './front-matter.js';
+import { splitHeading, type HeadingSplit } from './headings.js';
+import { listOpenings, matchNumberedText, type SectionOpening } from './section-openings.js';
+import { selectSections } from './select-sections.js';
+
+interface Body {
+  lines: SourceLine[];
+  openings: SectionOpening[];
+  /** The chapter heading and subheading above the first section. */
+  leadingHeadings: Paragraph[];
+  listedHeadings: Arrangement['headings'];
+  contentsKeys: Set<string>;
+}
+
+/** Contents, lists and schedules are numbered too. */
+const MAX_NUMBERED_LINE_COUNT = 4 * MAX_ACT_SECTIONS;
+
+function readOpeningParagraph(
+  paragraph: string,
+  line: SourceLine,
+  listedHeading?: string,
+): HeadingSplit {
+  const text = matchNumberedText(paragraph)?.text ?? paragraph;
+  return line.marginHeading
+    ? { heading: line.marginHeading, text }
+    : splitHeading(text, listedHeading);
+}
+
+function readSections({
+  lines,
+  openings,
+  leadingHeadings,
+  listedHeadings,
+  contentsKeys,
+}: Body): ParsedSection[] {
+  let outline = EMPTY_OUTLINE;
+  let headingParagraphs = leadingHeadings;
+
+  return openings.flatMap(({ lineIndex, numbers }, index) => {
+    const applied = applyHeadings(outline, headingParagraphs);
+    outline = applied.outline;
+
+    const next = openings[index + 1];
+    const [firstLine, ...otherLines] = lines.slice(lineIndex, next?.lineIndex);
+    if (!firstLine) return [];
+    // Wide spacing after the number must not turn the opening line into a table row.
+    const paragraphs = buildParagraphs([{ ...firstLine, cells: undefined }, ...otherLines]);
+    headingParagraphs = next
+      ? paragraphs.splice(findTrailingHeadings(paragraphs, contentsKeys))
+      : [];
+
+    const [firstText = '', ...otherTexts] = paragraphs.map((paragraph) => paragraph.text);
+    const { heading, text } = readOpeningParagraph(
+      firstText,
+      firstLine,
+      listedHeadings.get(numbers[0]),
+    );
+    return numbers.map((number) =>
+      buildSection({
+        number,
+        heading,
+        paragraphs: [text, ...otherTexts].flatMap(splitRunOnParagraph),
+        notes: [...applied.notes, ...paragraphs.flatMap((paragraph) => paragraph.notes)],
+        chapter: formatChapter(outline),
+        subheading: outline.subheading,
+      }),
+    );
+  });
+}
+
+/** An excerpt has no enacting words, so its headings must show that it is not a judgment or a form. */
+function findBodyStart(lines: SourceLine[]): number {
+  const openings = listOpenings(lines);
+  if (openings.length > MAX_NUMBERED_LINE_COUNT)
+    throw new ActParseError('too_many_sections', errorMessages.tooManySections);
+  const enactmentIndex = findEnactment(lines, openings);
+  if (enactmentIndex >= 0) return enactmentIndex;
+
+  const headedOpenings = openings.filter((opening) => opening.hasHeading);
+  if (!headedOpenings[0] || headedOpenings.length < 0.4 * openings.length)
+    throw new ActParseError('not_an_act', errorMessages.notAnAct);
+  return headedOpenings[0].lineIndex;
+}
+
+/** Finds an act's structure in the lines of a PDF or of plain text. */
+export function readLines(lines: SourceLine[]): ActDraft {
+  const bodyStart = findBodyStart(lines);
+  const [frontLines, actLines] = [lines.slice(0, bodyStart), lines.slice(bodyStart)];
+
+  const { headings: listedHeadings, startIndex, endIndex } = readArrangement(frontLines);
+  const contentsLines = frontLines.splice(startIndex, endIndex - startIndex);
+  const contentsKeys = new Set(contentsLines.map((line) => getComparisonKey(line.text)));
+  const listedNumbers = [...listedHeadings.keys()];
+
+  const frontParagraphs = buildParagraphs(frontLines);
+  const leadingHeadings = frontParagraphs.splice(
+    findTrailingHeadings(frontParagraphs, contentsKeys),
+  );
+  const frontMatter = readFrontMatter(frontParagraphs.map((paragraph) => paragraph.text));
+  const frontFootnotes = [...contentsLines, ...frontParagraphs].flatMap(({ notes }) => notes);
+
+  const numberedLines = listOpenings(actLines, listedNumbers);
+  const bodyEnd = findBodyEnd(actLines, numberedLines, listedHeadings);
+  const openings = selectSections(
+    numberedLines.filter(({ lineIndex }) => lineIndex < bodyEnd),
+    listedHeadings,
+  );
+  const backMatter = readBackMatter(actLines.slice(bodyEnd));
+
+  return createDraft({
+    ...frontMatter,
+    sections: readSections({
+      lines: actLines.slice(0, bodyEnd),
+      openings,
+      leadingHeadings,
+      listedHeadings,
+      contentsKeys,
+    }),
+    schedules: backMatter.schedules,
+    notes: [...new Set([...frontFootnotes, ...frontMatter.notes, ...backMatter.notes])],
+    statementOfObjects:
+      [frontMatter.statementOfObjects, backMatter.statementOfObjects].filter(Boolean).join('\n') ||
+      null,
+    listedNumbers,
+  });
+}

@@ -1,0 +1,113 @@
+import { isEditorialNote } from '../layout/footnotes.js';
+import { STATE_AMENDMENT_HEADING, STATE_ATTRIBUTION, STATE_LABEL } from '../layout/landmarks.js';
+import { PROVISION_START, startsParagraph } from '../layout/paragraphs.js';
+import type { SourceLine } from '../layout/types.js';
+import { joinLines } from '../layout/typography.js';
+import { expandNumberRange, getBaseNumber, normalizeSectionNumber } from '../section-number.js';
+import { REPEAL_STATEMENT, splitMarkedHeading } from './headings.js';
+
+export interface NumberedText {
+  /** More than one if a single stub stands for a range of repealed sections. */
+  numbers: [string, ...string[]];
+  text: string;
+}
+
+/** A numbered line that may open a section. */
+export interface SectionOpening extends NumberedText {
+  lineIndex: number;
+  hasHeading: boolean;
+  startsParagraph: boolean;
+  /** The line stands in a state amendment, or in text that this act inserts into another. */
+  isQuoted: boolean;
+}
+
+const NUMBER = String.raw`\d{1,3}(?:[-– ]?[A-Z]{1,4}(?:-[A-Z])?)?`;
+const PREFIX = String.raw`^[[*†\s]*(?:(?:Sections?|Article|धारा) )?`;
+const NUMBER_RANGE = new RegExp(
+  String.raw`${PREFIX}(${NUMBER})\.?(?:, ?${NUMBER})* ?(?:to|and|&|[-–—,]) ?(${NUMBER})\b\.? ?(?=.*(?:\[|\b(?:Rep\b|[Rr]epealed|[Oo]mitted)))`,
+);
+const SINGLE_NUMBER = new RegExp(
+  String.raw`${PREFIX}(${NUMBER})\]? ?(?:[.:](?!\d)[. ]*(?:[—–-] ?)?| [—–-] (?=[A-Z]))`,
+);
+const UNDOTTED_NUMBER = new RegExp(
+  String.raw`^[[*\s]*(\d{1,3}[A-Z]{0,3}),? ?(?=\[?[A-Z][a-z].*(?:\. ?[—–―]|\] ?(?:Rep|Omitted)))`,
+);
+
+const MAX_HEADING_LINE_COUNT = 5;
+const INSERTION_FORMULA =
+  /\b(?:inserted|substituted|added|insert|substitute)\b.{0,60}(?:namely|[:,] ?[—–-])\W*$/;
+const QUOTATION_END = /[.;\]] ?[”’"']+ ?[.;]?$/;
+
+function createNumberList(
+  first: string,
+  last: string | undefined,
+  listedNumbers: string[],
+): NumberedText['numbers'] {
+  const number = normalizeSectionNumber(first.replace('–', '-'));
+  const range = last ? expandNumberRange(number, normalizeSectionNumber(last), listedNumbers) : [];
+  return [number, ...range.slice(1)];
+}
+
+/** Splits "13B. Divorce by consent" or "5 to 8. [Repealed.]" after the numbers. */
+export function matchNumberedText(text: string, listedNumbers: string[] = []): NumberedText | null {
+  const match = NUMBER_RANGE.exec(text) ?? SINGLE_NUMBER.exec(text) ?? UNDOTTED_NUMBER.exec(text);
+  if (!match?.[1]) return null;
+  return {
+    numbers: createNumberList(match[1], match[2], listedNumbers),
+    text: text.slice(match[0].length),
+  };
+}
+
+/** Joins the line at `index` with those that its heading may wrap onto. */
+function readOpeningText(firstText: string, lines: SourceLine[], index: number): string {
+  const followingTexts = lines
+    .slice(index + 1, index + MAX_HEADING_LINE_COUNT)
+    .map((line) => line.text);
+  const endIndex = followingTexts.findIndex(
+    (text) => PROVISION_START.test(text) || SINGLE_NUMBER.test(text),
+  );
+  return joinLines([firstText, ...followingTexts.slice(0, endIndex < 0 ? undefined : endIndex)]);
+}
+
+function opensQuotation(line: SourceLine, previous: SourceLine | undefined): boolean {
+  if (STATE_AMENDMENT_HEADING.test(line.text)) return true;
+  if (line.isShort && startsParagraph(line, previous) && STATE_LABEL.test(line.text)) return true;
+  return (
+    /[:—–-]$/.test(line.text) && INSERTION_FORMULA.test(`${previous?.text ?? ''} ${line.text}`)
+  );
+}
+
+/** Lists every numbered line, with the evidence for and against its opening a section. */
+export function listOpenings(lines: SourceLine[], listedNumbers: string[] = []): SectionOpening[] {
+  const openings: SectionOpening[] = [];
+  let isQuoted = false;
+  let lastOwnNumber = 0;
+
+  for (const [lineIndex, line] of lines.entries()) {
+    const previous = lines[lineIndex - 1];
+    const numbered = matchNumberedText(line.text, listedNumbers);
+    // "6. Omitted by Act 53 of 1952" may be a footnote or a stub; the numbering decides.
+    const isFootnote = numbered && isEditorialNote(line.text);
+    if (numbered && (!isFootnote || REPEAL_STATEMENT.test(numbered.text))) {
+      const text = readOpeningText(numbered.text, lines, lineIndex);
+      const hasHeading =
+        !isFootnote &&
+        (!!line.marginHeading || (!/^[(\p{Ll}]/u.test(text) && !!splitMarkedHeading(text)));
+      // The closing quotation mark or attribution is often missing, so the act's next number also ends a quotation.
+      if (hasHeading && numbered.numbers[0] === String(lastOwnNumber + 1)) isQuoted = false;
+      if (hasHeading && !isQuoted) lastOwnNumber = getBaseNumber(numbered.numbers.at(-1) ?? '');
+      openings.push({
+        ...numbered,
+        text,
+        lineIndex,
+        hasHeading,
+        isQuoted,
+        startsParagraph: startsParagraph(line, previous),
+      });
+    }
+    if (opensQuotation(line, previous)) isQuoted = true;
+    else if (isQuoted && (STATE_ATTRIBUTION.test(line.text) || QUOTATION_END.test(line.text)))
+      isQuoted = false;
+  }
+  return openings;
+}
