@@ -1,0 +1,46 @@
+import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import { BYTES_PER_MEGABYTE, readUpload } from '../../lib/uploads.js';
+import { MAX_ACT_BYTES } from '../act-parsing/limits.js';
+import { importActSource, readImportFields } from './import-source.js';
+import { EditionPreview, PastedAct } from './schemas.js';
+
+const importRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
+  const { db } = fastify;
+
+  fastify.post(
+    '/editor/acts/import',
+    {
+      config: { access: 'editor' },
+      schema: {
+        summary: 'Import a file as a pending edition. Fields: file, and optionally title and year',
+        consumes: ['multipart/form-data'],
+        response: { 201: EditionPreview },
+      },
+    },
+    async (request, reply) => {
+      const { bytes, fileName, fields } = await readUpload(request, { maxBytes: MAX_ACT_BYTES });
+      const source = { bytes, fileName, ...readImportFields(fields), language: request.language };
+      return reply.code(201).send(await importActSource(db, request.account, source, 'file'));
+    },
+  );
+
+  fastify.post(
+    '/editor/acts/import-text',
+    {
+      config: { access: 'editor' },
+      bodyLimit: 8 * BYTES_PER_MEGABYTE,
+      schema: {
+        summary: 'Import pasted text as a pending edition',
+        body: PastedAct,
+        response: { 201: EditionPreview },
+      },
+    },
+    async ({ account, body, language }, reply) => {
+      const { text, title, year } = body;
+      const source = { bytes: Buffer.from(text), fileName: '', title, year, language };
+      return reply.code(201).send(await importActSource(db, account, source, 'text'));
+    },
+  );
+};
+
+export default importRoutes;

@@ -1,0 +1,159 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { eq } from 'drizzle-orm';
+import type { Database } from '../../db/client.js';
+import { actEditions, acts } from '../../db/schema/acts.js';
+import { ApiError, createFieldError } from '../../lib/api-error.js';
+import type { Language } from '../../lib/language.js';
+import type { ParsedAct } from '../act-parsing/schemas.js';
+import { getEditorAct } from '../acts/editor-queries.js';
+import type { EditorAct, EditorSection } from '../acts/editor-schemas.js';
+import { findActByIdentity, insertDraftAct } from '../acts/editor-service.js';
+import { auditAct, changeAct, writeLibrary, type Editor } from '../acts/library-write.js';
+import { loadActWithSections } from '../acts/queries.js';
+import { hasSameWording, type SectionEdit } from '../acts/section-edits.js';
+import { saveSections } from '../acts/section-service.js';
+import { compareEdition, mergeEdition } from './compare.js';
+import { editionMessages } from './messages.js';
+import { getEditionPreview } from './preview.js';
+import { deleteEdition, findEdition, loadEdition } from './queries.js';
+import type { EditionContent, EditionPreview } from './schemas.js';
+
+function createEditionContent(parsedAct: ParsedAct): EditionContent {
+  const sections = parsedAct.sections.map((section) => ({
+    ...section,
+    id: randomUUID(),
+    notice: null,
+    isCorrected: false,
+  }));
+  return { ...parsedAct, sections, noticeEditedIds: [] };
+}
+
+/** Stores `parsedAct` as the pending edition of the act with its title and year, or of a new draft. */
+export async function importAct(
+  db: Database,
+  editor: Editor,
+  parsedAct: ParsedAct,
+  fileName: string,
+  language: Language = 'en',
+): Promise<EditionPreview> {
+  const { title, year, unitName } = parsedAct;
+  if (!title) throw createFieldError('title', editionMessages.titleMissing);
+  if (!year) throw createFieldError('year', editionMessages.yearMissing);
+
+  return writeLibrary(db, async (tx) => {
+    const existingAct = await findActByIdentity(tx, { title, year });
+    const act = existingAct ?? (await insertDraftAct(tx, { title, year, unitName }));
+    const previousEdition = await findEdition(tx, act.id);
+    if (previousEdition?.isEdited) {
+      throw new ApiError(409, 'edition_pending', editionMessages.editedEditionPending(act.title));
+    }
+    await deleteEdition(tx, act.id);
+    await tx.insert(actEditions).values({
+      actId: act.id,
+      fileName,
+      content: createEditionContent(parsedAct),
+      sectionCount: parsedAct.sections.length,
+      createdAct: previousEdition?.createdAct ?? !existingAct,
+    });
+    await tx.update(acts).set({ updatedAt: new Date() }).where(eq(acts.id, act.id));
+    await auditAct(tx, editor, 'act.import', act);
+    return getEditionPreview(tx, act.id, language);
+  });
+}
+
+function applyEdit(
+  content: EditionContent,
+  previousSections: EditorSection[],
+  { sections, section }: SectionEdit,
+): EditionContent {
+  const before = previousSections.find(({ id }) => id === section.id);
+  const isNoticeEdited = !isDeepStrictEqual(before?.notice ?? null, section.notice);
+  const isWordingEdited =
+    !before || !sections.includes(section) || !hasSameWording(before, section);
+  // Correcting, adding or removing a section settles the parser's warnings about it.
+  const settledNumbers = isWordingEdited ? [before?.number, section.number] : [];
+  return {
+    ...content,
+    sections,
+    noticeEditedIds: content.noticeEditedIds.concat(isNoticeEdited ? section.id : []),
+    warnings: content.warnings.filter(
+      ({ sectionNumber }) => sectionNumber === null || !settledNumbers.includes(sectionNumber),
+    ),
+  };
+}
+
+export function editEditionSections(
+  db: Database,
+  editor: Editor,
+  actId: string,
+  edit: (sections: EditorSection[]) => SectionEdit,
+): Promise<EditorSection> {
+  return writeLibrary(db, async (tx) => {
+    const { content } = await loadEdition(tx, actId);
+    const { act, sections } = await loadActWithSections(tx, actId);
+    const pendingSections = compareEdition(sections, content).flatMap(
+      ({ pending }) => pending ?? [],
+    );
+    const result = edit(pendingSections);
+    await tx
+      .update(actEditions)
+      .set({
+        content: applyEdit(content, pendingSections, result),
+        sectionCount: result.sections.length,
+        revision: randomUUID(),
+        isEdited: true,
+      })
+      .where(eq(actEditions.actId, actId));
+    await auditAct(tx, editor, 'act.update', act);
+    return result.section;
+  });
+}
+
+/** Replaces the act's text with the pending edition at `revision` and publishes it, atomically. */
+export async function publishEdition(
+  db: Database,
+  editor: Editor,
+  actId: string,
+  revision: string,
+): Promise<EditorAct> {
+  await changeAct(db, { editor, actId, action: 'act.publish' }, async (tx, before) => {
+    const { content, revision: currentRevision } = await loadEdition(tx, actId);
+    if (revision !== currentRevision) {
+      throw new ApiError(409, 'edition_changed', editionMessages.editionChanged);
+    }
+    if (content.sections.length === 0) {
+      throw new ApiError(409, 'act_empty', editionMessages.editionEmpty);
+    }
+    const { act } = before;
+    await saveSections(tx, before, mergeEdition(compareEdition(before.sections, content)));
+    await tx
+      .update(acts)
+      .set({
+        published: true,
+        asOfDate: content.asOfDate ?? (before.sections.length === 0 ? act.asOfDate : null),
+        schedules: content.schedules,
+        notes: content.notes,
+        // These are fixed at enactment, so an edition that omits them does not erase them.
+        actNumber: content.actNumber ?? act.actNumber,
+        longTitle: content.longTitle ?? act.longTitle,
+        enactmentDate: content.enactmentDate ?? act.enactmentDate,
+        preamble: content.preamble ?? act.preamble,
+        statementOfObjects: content.statementOfObjects ?? act.statementOfObjects,
+      })
+      .where(eq(acts.id, actId));
+    await deleteEdition(tx, actId);
+  });
+  return getEditorAct(db, actId);
+}
+
+/** Also deletes the act, if the import created it and it has no sections of its own. */
+export function discardEdition(db: Database, editor: Editor, actId: string): Promise<void> {
+  return writeLibrary(db, async (tx) => {
+    const { createdAct } = await loadEdition(tx, actId);
+    const { act, sections } = await loadActWithSections(tx, actId);
+    const deletesAct = createdAct && sections.length === 0;
+    await (deletesAct ? tx.delete(acts).where(eq(acts.id, actId)) : deleteEdition(tx, actId));
+    await auditAct(tx, editor, deletesAct ? 'act.delete' : 'act.update', act);
+  });
+}

@@ -1,0 +1,67 @@
+import { and, asc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Executor } from '../../db/client.js';
+import { actEditions, acts, actSections } from '../../db/schema/acts.js';
+import { createKeyset, type Page } from '../../lib/pagination.js';
+import { splitNameWords } from '../citations/act-names.js';
+import type { EditorAct, EditorActQuery, EditorActSummary } from './editor-schemas.js';
+import { createActNotFoundError, summaryColumns, toActSummary } from './queries.js';
+
+const keyset = createKeyset(acts.updatedAt, acts.id);
+const searchableNames = sql`lower(concat_ws(' ', ${acts.title}, ${acts.year}, ${acts.shortNames}))`;
+
+async function selectActs(
+  db: Executor,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<EditorActSummary[]> {
+  const rows = await db
+    .select({
+      ...summaryColumns,
+      source: acts.source,
+      asOfDate: acts.asOfDate,
+      repealedOn: acts.repealedOn,
+      replacedBy: acts.replacedBy,
+      published: acts.published,
+      updatedAt: acts.updatedAt,
+      pendingEdition: {
+        fileName: actEditions.fileName,
+        sectionCount: actEditions.sectionCount,
+        createdAt: actEditions.createdAt,
+      },
+    })
+    .from(acts)
+    .leftJoin(actEditions, eq(actEditions.actId, acts.id))
+    .where(condition)
+    .orderBy(...keyset.orderBy)
+    .limit(limit);
+  return rows.map(toActSummary);
+}
+
+/** Lists drafts and published acts, most recently changed first. */
+export async function listEditorActs(
+  db: Executor,
+  { q = '', cursor, limit }: EditorActQuery,
+): Promise<Page<EditorActSummary>> {
+  const wordConditions = splitNameWords(q).map(
+    (word) => sql`strpos(${searchableNames}, ${word}) > 0`,
+  );
+  const rows = await selectActs(db, and(...wordConditions, keyset.after(cursor)), limit + 1);
+  return keyset.toPage(rows, limit, (act) => [new Date(act.updatedAt), act.id]);
+}
+
+export async function getEditorActSummary(db: Executor, actId: string): Promise<EditorActSummary> {
+  const [act] = await selectActs(db, eq(acts.id, actId), 1);
+  if (!act) throw createActNotFoundError();
+  return act;
+}
+
+export async function getEditorAct(db: Executor, actId: string): Promise<EditorAct> {
+  const act = await getEditorActSummary(db, actId);
+  const { id, number, heading, isRepealed, notice, isCorrected } = actSections;
+  const sections = await db
+    .select({ id, number, heading, isRepealed, notice, isCorrected })
+    .from(actSections)
+    .where(eq(actSections.actId, actId))
+    .orderBy(asc(actSections.order));
+  return { ...act, sections };
+}

@@ -1,0 +1,103 @@
+import { Type, type Static } from 'typebox';
+import { PageQuery } from '../../lib/pagination.js';
+import { DateTime, Nullable, StringEnum, Uuid } from '../../lib/schemas.js';
+import { ParsedSection } from '../act-parsing/schemas.js';
+import { PRACTICE_AREA_IDS } from '../reference-data/practice-areas.js';
+import {
+  ActStatus,
+  ActSummary,
+  IsoDate,
+  MAX_QUERY_LENGTH,
+  SectionNotice,
+  UnitName,
+} from './schemas.js';
+
+export const MIN_ACT_YEAR = 1600;
+export const MAX_ACT_YEAR = 2099;
+export const MAX_TITLE_LENGTH = 300;
+
+export const ActTitle = Type.String({ minLength: 1, maxLength: MAX_TITLE_LENGTH });
+export const ActYear = Type.Integer({ minimum: MIN_ACT_YEAR, maximum: MAX_ACT_YEAR });
+
+export const SectionParams = Type.Object({ id: Uuid, sectionId: Uuid });
+
+export const EditorActQuery = Type.Object({
+  ...PageQuery,
+  q: Type.Optional(Type.String({ maxLength: MAX_QUERY_LENGTH })),
+});
+export type EditorActQuery = Static<typeof EditorActQuery>;
+
+export const NewAct = Type.Object({
+  title: ActTitle,
+  year: ActYear,
+  shortDescription: Type.Optional(Type.String({ maxLength: 2000 })),
+  shortNames: Type.Optional(Type.Array(Type.String({ maxLength: 100 }), { maxItems: 20 })),
+  source: Type.Optional(Nullable(Type.String({ maxLength: 500 }))),
+  practiceArea: Type.Optional(Nullable(StringEnum(PRACTICE_AREA_IDS))),
+  unitName: Type.Optional(UnitName),
+  asOfDate: Type.Optional(Nullable(IsoDate)),
+  status: Type.Optional(ActStatus),
+  repealedOn: Type.Optional(Nullable(IsoDate)),
+  replacedBy: Type.Optional(Nullable(Type.String({ maxLength: MAX_TITLE_LENGTH }))),
+});
+export type NewAct = Static<typeof NewAct>;
+
+export const ActChanges = Type.Partial(NewAct);
+export type ActChanges = Static<typeof ActChanges>;
+
+export const NewSection = Type.Object({
+  number: Type.String({ minLength: 1, maxLength: 20 }),
+  heading: Type.String({ maxLength: 1000 }),
+  text: Type.String({ maxLength: 200_000 }),
+  chapter: Type.Optional(
+    Nullable(
+      Type.Object({
+        label: Type.String({ minLength: 1, maxLength: 100 }),
+        title: Type.String({ maxLength: 500 }),
+      }),
+    ),
+  ),
+  isRepealed: Type.Optional(Type.Boolean()),
+  notice: Type.Optional(Nullable(SectionNotice)),
+});
+export type NewSection = Static<typeof NewSection>;
+
+export const SectionChanges = Type.Partial(NewSection);
+export type SectionChanges = Static<typeof SectionChanges>;
+
+export const EditorSection = Type.Object({
+  id: Uuid,
+  ...ParsedSection.properties,
+  notice: Nullable(SectionNotice),
+  isCorrected: Type.Boolean(),
+});
+export type EditorSection = Static<typeof EditorSection>;
+
+export const EditorSectionSummary = Type.Pick(EditorSection, [
+  'id',
+  'number',
+  'heading',
+  'isRepealed',
+  'notice',
+  'isCorrected',
+]);
+
+export const EditorActSummary = Type.Object({
+  ...ActSummary.properties,
+  source: Nullable(Type.String()),
+  asOfDate: Nullable(IsoDate),
+  repealedOn: Nullable(IsoDate),
+  replacedBy: Nullable(Type.String()),
+  published: Type.Boolean(),
+  updatedAt: DateTime,
+  pendingEdition: Nullable(
+    Type.Object({ fileName: Type.String(), sectionCount: Type.Integer(), createdAt: DateTime }),
+  ),
+});
+export type EditorActSummary = Static<typeof EditorActSummary>;
+
+export const EditorAct = Type.Object({
+  ...EditorActSummary.properties,
+  sections: Type.Array(EditorSectionSummary),
+});
+export type EditorAct = Static<typeof EditorAct>;

@@ -1,0 +1,37 @@
+import type { LocalizedText } from '../../lib/language.js';
+
+export const actMessages = {
+  actNotFound: {
+    en: 'This act is not in the library.',
+    hi: 'यह कानून लाइब्रेरी में नहीं है।',
+  },
+  sectionNotFound: {
+    en: 'This section is not in the library.',
+    hi: 'यह धारा लाइब्रेरी में नहीं है।',
+  },
+  titleRequired: { en: "Enter the act's title.", hi: 'कानून का नाम लिखें।' },
+  yearDisagrees: (titleYear: number): LocalizedText => ({
+    en: `The title says ${titleYear}. Change the year or the title so that they agree.`,
+    hi: `नाम में ${titleYear} लिखा है। साल या नाम बदलें ताकि दोनों मेल खाएँ।`,
+  }),
+  duplicateAct: {
+    en: 'An act with this title and year already exists. Edit it, or import a new edition.',
+    hi: 'इस नाम और साल का कानून पहले से है। उसे बदलें, या उसका नया संस्करण इम्पोर्ट करें।',
+  },
+  numberRequired: {
+    en: 'Enter a section number, such as 12 or 13B.',
+    hi: 'धारा का नंबर लिखें, जैसे 12 या 13B।',
+  },
+  duplicateSection: (number: string): LocalizedText => ({
+    en: `This act already has a section ${number}.`,
+    hi: `इस कानून में धारा ${number} पहले से है।`,
+  }),
+  noticeTextRequired: {
+    en: 'Write what readers should know about this section.',
+    hi: 'लिखें कि पढ़ने वालों को इस धारा के बारे में क्या पता होना चाहिए।',
+  },
+  nothingToPublish: {
+    en: 'This act has no sections yet. Add one, or review and publish its imported text.',
+    hi: 'इस कानून में अभी कोई धारा नहीं है। धारा जोड़ें, या इम्पोर्ट किया हुआ पाठ जाँचकर प्रकाशित करें।',
+  },
+};

@@ -1,0 +1,86 @@
+import { isDeepStrictEqual } from 'node:util';
+import { and, eq, getTableColumns, notInArray, sql } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/client.js';
+import { acts, actSections } from '../../db/schema/acts.js';
+import { splitIntoBatches } from '../../lib/batches.js';
+import { normalizeSectionNumber } from '../act-parsing/section-number.js';
+import type { EditorSection } from './editor-schemas.js';
+import { changeAct, type Editor } from './library-write.js';
+import { createSectionNotFoundError, type ActWithSections } from './queries.js';
+import type { SectionEdit } from './section-edits.js';
+
+const INSERTED_VALUES = Object.fromEntries(
+  Object.entries(getTableColumns(actSections)).map(([field, column]) => [
+    field,
+    sql`excluded.${sql.identifier(column.name)}`,
+  ]),
+);
+
+/** Makes `sections` the act's sections, in that order. Only rows that differ are written. */
+export async function saveSections(
+  tx: Transaction,
+  { act, sections: storedSections }: ActWithSections,
+  sections: EditorSection[],
+): Promise<void> {
+  const storedById = new Map(storedSections.map((section) => [section.id, section]));
+  const changedRows = sections
+    .map((section, index) => ({
+      ...section,
+      actId: act.id,
+      numberKey: normalizeSectionNumber(section.number),
+      order: index + 1,
+    }))
+    .filter((row) => !isDeepStrictEqual(row, storedById.get(row.id)));
+
+  const keptIds = sections.map(({ id }) => id);
+  await tx
+    .delete(actSections)
+    .where(and(eq(actSections.actId, act.id), notInArray(actSections.id, keptIds)));
+  for (const batch of splitIntoBatches(changedRows)) {
+    await tx
+      .insert(actSections)
+      .values(batch)
+      .onConflictDoUpdate({ target: actSections.id, set: INSERTED_VALUES });
+  }
+}
+
+async function recordDeletedNumbers(
+  tx: Transaction,
+  { act, sections: storedSections }: ActWithSections,
+  sections: EditorSection[],
+): Promise<void> {
+  const keptKeys = new Set(sections.map(({ number }) => normalizeSectionNumber(number)));
+  const deletedNumberKeys = storedSections
+    .map(({ numberKey }) => numberKey)
+    .concat(act.deletedNumberKeys)
+    .filter((numberKey) => !keptKeys.has(numberKey));
+  await tx.update(acts).set({ deletedNumberKeys }).where(eq(acts.id, act.id));
+}
+
+/** Applies `edit` to an act's own sections. Readers see the result at once if the act is published. */
+export function editActSections(
+  db: Database,
+  editor: Editor,
+  actId: string,
+  edit: (sections: EditorSection[]) => SectionEdit,
+): Promise<EditorSection> {
+  return changeAct(db, { editor, actId, action: 'act.update' }, async (tx, before) => {
+    const { sections, section } = edit(before.sections);
+    await saveSections(tx, before, sections);
+    await recordDeletedNumbers(tx, before, sections);
+    return section;
+  });
+}
+
+export async function getActSection(
+  db: Database,
+  actId: string,
+  sectionId: string,
+): Promise<EditorSection> {
+  const [section] = await db
+    .select()
+    .from(actSections)
+    .where(and(eq(actSections.id, sectionId), eq(actSections.actId, actId)));
+  if (!section) throw createSectionNotFoundError();
+  return section;
+}

@@ -1,0 +1,73 @@
+import { normalizeSectionNumber } from '../act-parsing/section-number.js';
+
+export type UnitName = 'section' | 'article';
+
+export interface Provision {
+  numberKey: string;
+  /** Such as "(1)(a)"; empty if the citation names the whole section. */
+  subsection: string;
+  start: number;
+  end: number;
+}
+
+/** A unit word and the list of numbers after it: "sections 4, 5 and 9(2)". */
+export interface Citation {
+  /** Null if the numbers were typed without a unit word. */
+  unitName: UnitName | null;
+  provisions: Provision[];
+  start: number;
+  end: number;
+}
+
+/** Statutes spell out the unit word. People abbreviate it, translate it or leave it out. */
+export type CitationStyle = 'statute' | 'typed';
+
+const WORD_START = String.raw`(?<![\p{L}\p{M}\p{N}])`;
+const WORD_END = String.raw`(?![\p{L}\p{M}\p{N}])`;
+const NUMBER = String.raw`\d{1,4}(?:-?[a-z]{1,3})?${WORD_END}`;
+const SUBSECTION = String.raw`(?:\s?\(\s?(?:\d{1,3}[a-z]{0,2}|[a-z]{1,2}|[ivx]{3,5})\s?\))*`;
+const LIST_SEPARATOR = String.raw`\s?(?:,?\s?(?:and|or|to|read with|r/w)\s|[,/&+]\s?)`;
+const LIST = `${NUMBER}${SUBSECTION}(?:${LIST_SEPARATOR}${NUMBER}${SUBSECTION})*`;
+
+const TYPED_SECTION = String.raw`sections?|secs?|sect|secn|u[/\\.]ss?|us|ss?|§§?|dh?aa?ra|da(?:f|ph)a|धारा|दफ़?ा|सेक्शन`;
+const TYPED_ARTICLE = 'articles?|arts?|anuchh?ed|anucched|अनुच्छेद|आर्टिकल';
+/** "Order 7 Rule 11" and "Chapter 5" are numbered apart from sections. */
+const OTHER_UNIT = String.raw`\b(?:order|rule|chapter|part|schedule|form|clause|sub-?\s?section|o|r)\.?\s?\(?`;
+
+const CITATION_PATTERNS: Record<CitationStyle, RegExp> = {
+  statute: new RegExp(
+    String.raw`${WORD_START}(?<!sub\s?-?\s?)(?:(?<section>sections?)|(?<article>articles?))\s(?<list>${LIST})`,
+    'giu',
+  ),
+  typed: new RegExp(
+    String.raw`${WORD_START}(?:(?<!sub-?\s?)(?:(?<section>${TYPED_SECTION})|(?<article>${TYPED_ARTICLE}))[\s.:-]*(?:(?:no|number)[\s.]*)?|(?<!${OTHER_UNIT}))(?<list>${LIST})`,
+    'giu',
+  ),
+};
+const PROVISION_PATTERN = new RegExp(`(${NUMBER})(${SUBSECTION})`, 'giu');
+
+function readProvisions(list: string, offset: number): Provision[] {
+  return [...list.matchAll(PROVISION_PATTERN)].map((match) => {
+    const [text, number = '', subsection = ''] = match;
+    return {
+      numberKey: normalizeSectionNumber(number),
+      subsection: subsection.replaceAll(' ', ''),
+      start: offset + match.index,
+      end: offset + match.index + text.length,
+    };
+  });
+}
+
+/** Extracts the citations in `text`. It does not decide which act they refer to. */
+export function findCitations(text: string, style: CitationStyle): Citation[] {
+  return [...text.matchAll(CITATION_PATTERNS[style])].map((match) => {
+    const { section, article, list = '' } = match.groups ?? {};
+    const end = match.index + match[0].length;
+    return {
+      unitName: section ? 'section' : article ? 'article' : null,
+      provisions: readProvisions(list, end - list.length),
+      start: match.index,
+      end,
+    };
+  });
+}

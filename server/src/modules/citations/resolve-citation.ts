@@ -1,0 +1,70 @@
+import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
+import { isDistinctiveWord, isStatuteWord, joinNameKey } from './act-names.js';
+import { readTypedCitation, type CitationReading } from './typed-citation.js';
+
+export interface ActMention {
+  acts: CatalogAct[];
+  start: number;
+  end: number;
+}
+
+export interface ResolvedCitation extends Pick<CitationReading, 'unitName' | 'provisions'> {
+  /** Null if the query names no act; empty if it names one that the catalog lacks. */
+  acts: CatalogAct[] | null;
+  /** The words that are neither the citation nor the act's name. */
+  otherWords: string[];
+}
+
+const MAX_NAME_WORDS = 14;
+const MAX_MENTION_SEARCH_WORDS = 24;
+
+/** Finds the longest run of `words` that is exactly an act's title or short name. */
+export function findActMention(catalog: ActCatalog, words: string[]): ActMention | undefined {
+  const wordCount = Math.min(words.length, MAX_MENTION_SEARCH_WORDS);
+  for (let length = Math.min(wordCount, MAX_NAME_WORDS); length > 0; length -= 1) {
+    for (let start = 0; start + length <= wordCount; start += 1) {
+      const acts = catalog.findByNameKey(joinNameKey(words.slice(start, start + length)), null);
+      if (acts.length > 0) return { acts, start, end: start + length };
+    }
+  }
+  return undefined;
+}
+
+function resolveReading(catalog: ActCatalog, reading: CitationReading): ResolvedCitation | null {
+  const { unitName, provisions, year, wordsBefore, wordsAfter } = reading;
+  const words = [...wordsBefore, ...wordsAfter];
+  const resolveTo = (acts: CatalogAct[] | null, otherWords: string[]): ResolvedCitation => ({
+    unitName,
+    provisions,
+    acts:
+      acts?.filter((act) => year === null || act.year === year || unitName === 'article') ?? null,
+    otherWords,
+  });
+
+  const mention = findActMention(catalog, words);
+  const otherWords = mention ? words.toSpliced(mention.start, mention.end - mention.start) : words;
+  if (otherWords.length === 0) return resolveTo(mention?.acts ?? (year ? catalog.acts : null), []);
+
+  const hasStatuteWord = words.some(isStatuteWord);
+  if ((unitName || hasStatuteWord || words.length > 1) && words.length <= MAX_NAME_WORDS) {
+    const similarActs = words.some(isDistinctiveWord)
+      ? catalog.searchNames(words.join(' '), ['title'])
+      : [];
+    if (similarActs.length > 0) return resolveTo(similarActs, []);
+  }
+  // The name must touch the number. "5 Kerala Consumer Act" does not cite the central Consumer Act.
+  if (mention && mention.start <= wordsBefore.length && wordsBefore.length <= mention.end) {
+    return resolveTo(mention.acts, otherWords);
+  }
+  return hasStatuteWord ? null : resolveTo(null, words);
+}
+
+/** Returns the readings of `query` that leave the fewest words unexplained, with their acts. */
+export function resolveTypedCitation(catalog: ActCatalog, query: string): ResolvedCitation[] {
+  const citations = readTypedCitation(query).flatMap(
+    (reading) => resolveReading(catalog, reading) ?? [],
+  );
+  const minWordCount = Math.min(...citations.map(({ otherWords }) => otherWords.length));
+  // The literal reading goes last: "498(A)" more often means section 498A than clause (a) of 498.
+  return citations.filter(({ otherWords }) => otherWords.length === minWordCount).reverse();
+}

@@ -1,0 +1,92 @@
+import { normalizeSearchText } from '../../lib/text.js';
+import { splitNameWords } from './act-names.js';
+import { findCitations, type UnitName } from './find-citations.js';
+
+/** One way to read a query as a citation. The act's name is among the surrounding words. */
+export interface CitationReading {
+  unitName: UnitName | null;
+  provisions: { numberKey: string; subsection: string }[];
+  year: number | null;
+  wordsBefore: string[];
+  wordsAfter: string[];
+}
+
+const DEVANAGARI_ZERO = 0x966;
+const YEAR = /(?<!\d)(?:1[6-9]|20)\d\d(?!\d)/;
+const ACT_NUMBER = /\((?:act )?(?:no\.? ?)?\d+ of \d{4}\)/;
+const LEADING_SUBSECTION = /\b(?:sub-? ?section|clause) ?\(?\w{1,4}\)? of /g;
+const TRAILING_SUBSECTION = /(?<=[\d)][a-z]?),? (?:sub-? ?section|clause) ?\(?(\w{1,3})\b\)?/g;
+
+const FILLER_WORDS = new Set(
+  `of the under in as per and or r w read with what is meaning explain case
+   ki ka ke mein me kya hai tahat की का के में क्या है तहत केस`.split(/\s+/),
+);
+
+/** Each rewrite is a guess at where the section number ends and the act's name begins. */
+const REWRITES: readonly (readonly [RegExp, string])[] = [
+  // "498 A" and "304(B)" mean 498A and 304B.
+  [/(\d)(?: ?- ?| )([a-z]|a[a-e]|d[ab])(?![a-z/])/g, '$1$2'],
+  [/(\d) ?\(([a-z]{1,2})\)/g, '$1$2 '],
+  // "302ipc" and "498aipc" lack the space before the name.
+  [/(\d)-?([a-z]{2,})/g, '$1 $2'],
+  [/(\d[a-z])([a-z]{2,})/g, '$1 $2'],
+  // "B. N. S. 103" has spaces inside the name.
+  [/(?<=\b[a-z])\.? (?=[a-z]\b)/g, ''],
+];
+
+function normalizeQuery(query: string): string {
+  return normalizeSearchText(query)
+    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
+    .replace(ACT_NUMBER, ' ')
+    .replace(LEADING_SUBSECTION, '')
+    .replace(TRAILING_SUBSECTION, '($1)')
+    .replace(/(?<=[\p{L}\p{M}])(?=\d)/gu, ' ');
+}
+
+function splitOtherWords(text: string): string[] {
+  const words = splitNameWords(text);
+  // A single letter can be a filler ("r/w") or part of an abbreviation ("R.T.I.").
+  return words.filter(
+    (word) => !FILLER_WORDS.has(word) || (word.length === 1 && !text.includes('r/w')),
+  );
+}
+
+function readCitation(text: string, year: number | null): CitationReading | null {
+  const citations = findCitations(text, 'typed');
+  const first = citations.find((citation) => citation.unitName !== null) ?? citations[0];
+  if (!first) {
+    return null;
+  }
+  const provisions = [...first.provisions];
+  let end = first.end;
+  for (const next of citations.slice(citations.indexOf(first) + 1)) {
+    if (splitOtherWords(text.slice(end, next.start)).length > 0) {
+      break;
+    }
+    provisions.push(...next.provisions);
+    end = next.end;
+  }
+  return {
+    unitName: first.unitName,
+    provisions: provisions.map(({ numberKey, subsection }) => ({ numberKey, subsection })),
+    year,
+    wordsBefore: splitOtherWords(text.slice(0, first.start)),
+    wordsAfter: splitOtherWords(text.slice(end)),
+  };
+}
+
+/** Returns the ways to read `query` as a citation, literal first; empty if it has no number. */
+export function readTypedCitation(query: string): CitationReading[] {
+  const normalized = normalizeQuery(query)
+    // The last letter of "B.N.S. 103" is not the abbreviation of "section".
+    .replace(/(?<=\b[a-z])\.(?=[a-z]\b)/g, '');
+  const year = YEAR.exec(normalized)?.[0];
+  const text = normalized.replace(YEAR, ' ');
+  const variants = new Set([
+    text,
+    ...REWRITES.map(([pattern, replacement]) => text.replace(pattern, replacement)),
+  ]);
+  return [...variants].flatMap(
+    (variant) => readCitation(variant, year ? Number(year) : null) ?? [],
+  );
+}

@@ -1,0 +1,109 @@
+import type { ActCatalog } from '../acts/catalog.js';
+import type { SectionAddress } from '../acts/queries.js';
+import { findKnownAct, type KnownAct } from '../citations/known-acts.js';
+import { readTypedCitation } from '../citations/typed-citation.js';
+import type { SectionReference } from '../mappings/counterparts.js';
+import { Vocabulary } from '../problem-search/vocabulary.js';
+import { splitTermList, splitWords } from '../problem-search/words.js';
+import { isIndexedWord } from './terms.js';
+import { CIVIL_TOPICS } from './topics/civil.js';
+import { OFFENCE_TOPICS } from './topics/offences.js';
+import { PROCEDURE_TOPICS } from './topics/procedure.js';
+import { QUESTION_WORDS } from './topics/question-words.js';
+
+interface TopicSection {
+  knownAct: KnownAct;
+  numberKey: string;
+  /** True for the first section that a topic lists for an act. */
+  isMain: boolean;
+}
+
+interface Topic {
+  statutoryWording: string;
+  sections: TopicSection[];
+}
+
+export interface TopicMatch extends Topic {
+  /** True if the query has no other word that matters. */
+  isWholeQuery: boolean;
+}
+
+const MAX_TOPICS = 2;
+
+const questionWords = new Set(splitWords(QUESTION_WORDS));
+const vocabulary = new Vocabulary();
+const termsByFirstKey = new Map<string, { keys: string[]; topic: Topic }[]>();
+const topicRanks = new Map<string, number>();
+
+function splitTopicWords(text: string): string[] {
+  return [...new Set(splitWords(text))].filter(
+    (word) => isIndexedWord(word) && !questionWords.has(word),
+  );
+}
+
+function parseSections(citations: string): TopicSection[] {
+  return citations.split('; ').flatMap((citation) => {
+    const [reading] = readTypedCitation(citation);
+    const knownAct = reading && findKnownAct(reading.wordsBefore.join(' '), null);
+    if (!knownAct) throw new Error(`Topic citation "${citation}" does not name a known act`);
+    return reading.provisions.map(({ numberKey }, index) => ({
+      knownAct,
+      numberKey,
+      isMain: index === 0,
+    }));
+  });
+}
+
+for (const [statutoryWording, citations, terms] of [
+  ...OFFENCE_TOPICS,
+  ...PROCEDURE_TOPICS,
+  ...CIVIL_TOPICS,
+]) {
+  const topic = { statutoryWording, sections: citations ? parseSections(citations) : [] };
+  for (const term of splitTermList(terms)) {
+    const keys = splitTopicWords(term).map((word) => vocabulary.addWord(word));
+    const [firstKey] = keys;
+    if (!firstKey) throw new Error(`Topic term "${term}" has only stop words`);
+    termsByFirstKey.set(firstKey, [...(termsByFirstKey.get(firstKey) ?? []), { keys, topic }]);
+  }
+  for (const { knownAct, numberKey, isMain } of topic.sections) {
+    // A number that people quote without its act is most often from the codes replaced in 2024.
+    const rank = isMain ? 2 + Number(knownAct.year < 2023) : 1;
+    const key = knownAct.title + numberKey;
+    topicRanks.set(key, Math.max(rank, topicRanks.get(key) ?? 0));
+  }
+}
+
+/** Returns 0 for a section that no topic lists, and more the better the section is known. */
+export function getTopicRank({ act, numberKey }: SectionReference): number {
+  return (act.knownAct && topicRanks.get(act.knownAct.title + numberKey)) ?? 0;
+}
+
+/** Returns the topics whose terms occur in `query`, in any word order, longest term first. */
+export function findTopics(query: string): TopicMatch[] {
+  const queryKeys = splitTopicWords(query).map((word) => vocabulary.findKey(word) ?? word);
+  const matchingTerms = queryKeys
+    .flatMap((key) => termsByFirstKey.get(key) ?? [])
+    .filter(({ keys }) => keys.every((key) => queryKeys.includes(key)))
+    .sort((a, b) => b.keys.length - a.keys.length);
+
+  const usedKeys = new Set<string>();
+  const matches = new Map<Topic, TopicMatch>();
+  for (const { keys, topic } of matchingTerms) {
+    // "Bail" adds nothing to "anticipatory bail".
+    if (matches.has(topic) || keys.every((key) => usedKeys.has(key))) continue;
+    keys.forEach((key) => usedKeys.add(key));
+    matches.set(topic, { ...topic, isWholeQuery: queryKeys.every((key) => keys.includes(key)) });
+  }
+  return [...matches.values()].slice(0, MAX_TOPICS);
+}
+
+/** Returns the addresses of the topics' sections in published acts. */
+export function listTopicAddresses(catalog: ActCatalog, topics: TopicMatch[]): SectionAddress[] {
+  return topics
+    .flatMap(({ sections }) => sections)
+    .flatMap(({ knownAct, numberKey }) => {
+      const actId = catalog.acts.find((act) => act.knownAct === knownAct)?.summary?.id;
+      return actId ? { actId, numberKey } : [];
+    });
+}

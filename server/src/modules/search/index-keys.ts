@@ -1,0 +1,20 @@
+// A term has only letters and digits, so the punctuation in these keys keeps their kinds apart.
+
+const MAX_WHOLE_HEADING_TERMS = 8;
+
+export function createActKey(actId: string): string {
+  return `@${actId}`;
+}
+
+export function createHeadingKey(term: string): string {
+  return `^${term}`;
+}
+
+export function createWholeHeadingKey(terms: string[]): string {
+  return `=${terms.slice(0, MAX_WHOLE_HEADING_TERMS).join('_')}`;
+}
+
+/** With a key for each pair of adjacent terms, the index finds a phrase without reading any row. */
+export function createPairKeys(terms: string[]): string[] {
+  return terms.slice(1).map((term, index) => `${terms[index]}_${term}`);
+}

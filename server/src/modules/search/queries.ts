@@ -1,0 +1,85 @@
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { prepareOnce } from '../../db/prepared.js';
+import { acts, actSections } from '../../db/schema/acts.js';
+import { sectionSearch, statuteWords } from '../../db/schema/section-search.js';
+import { sectionHeaderColumns } from '../acts/queries.js';
+
+/** These bound the ranking work of a search, whatever the size of the library. */
+const MAX_CANDIDATES_PER_CONDITION = sql.raw('80');
+const MAX_CANDIDATES = sql.raw('160');
+
+const { placeholder } = sql;
+const wordColumns = { word: statuteWords.word, sectionCount: statuteWords.sectionCount };
+
+export const getTermCountsQuery = prepareOnce((db) =>
+  db
+    .select({
+      term: statuteWords.term,
+      sectionCount: sql<number>`sum(${statuteWords.sectionCount})::int`,
+    })
+    .from(statuteWords)
+    .where(sql`${statuteWords.term} = any(${placeholder('terms')}::text[])`)
+    .groupBy(statuteWords.term)
+    .prepare('statute_term_counts'),
+);
+
+export const getSimilarWordsQuery = prepareOnce((db) =>
+  db
+    .select(wordColumns)
+    .from(statuteWords)
+    .where(sql`${statuteWords.deletions} && ${placeholder('deletions')}::text[]`)
+    .prepare('similar_statute_words'),
+);
+
+export const getCompletionQuery = prepareOnce((db) => {
+  const prefix = sql`${placeholder('prefix')}::text`;
+  return db
+    .select(wordColumns)
+    .from(statuteWords)
+    .where(sql`${statuteWords.word} collate "C" between ${prefix} and ${prefix} || chr(65535)`)
+    .orderBy(desc(statuteWords.sectionCount))
+    .limit(1)
+    .prepare('statute_word_completion');
+});
+
+/**
+ * Tries `conditions` (tsqueries, strictest first) until it has enough candidates. `positions` is
+ * reduced to `terms`, by giving them a weight and filtering on it.
+ */
+export const getCandidatesQuery = prepareOnce((db) => {
+  const { sectionId, actId, headingTermCount, termCount, positions, keys } = sectionSearch;
+  return db
+    .select({
+      id: sql<string>`section_id`,
+      actId: sql<string>`act_id`,
+      headingTermCount: sql<number>`heading_term_count`,
+      termCount: sql<number>`term_count`,
+      positions: sql<string>`ts_filter(setweight(positions, 'A', ${placeholder('terms')}::text[]), '{a}')`,
+    })
+    .from(
+      sql`(select matches.* from unnest(${placeholder('conditions')}::tsquery[]) as condition, lateral (
+        select ${sectionId}, ${actId}, ${headingTermCount}, ${termCount}, ${positions}
+        from ${sectionSearch} where ${keys} @@ condition limit ${MAX_CANDIDATES_PER_CONDITION}
+      ) as matches limit ${MAX_CANDIDATES}) as candidates`,
+    )
+    .prepare('section_candidates');
+});
+
+export const getSectionsByNumberQuery = prepareOnce((db) =>
+  db
+    .select(sectionHeaderColumns)
+    .from(actSections)
+    .innerJoin(acts, and(eq(acts.id, actSections.actId), acts.published))
+    .where(sql`${actSections.numberKey} = any(${placeholder('numberKeys')}::text[])`)
+    .limit(50)
+    .prepare('sections_by_number'),
+);
+
+export const getHitSectionsQuery = prepareOnce((db) => {
+  const { id, actId, number, heading, text, notice } = actSections;
+  return db
+    .select({ id, actId, number, heading, text, notice })
+    .from(actSections)
+    .where(sql`${id} = any(${placeholder('ids')}::uuid[])`)
+    .prepare('hit_sections');
+});

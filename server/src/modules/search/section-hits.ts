@@ -1,0 +1,57 @@
+import type { Database } from '../../db/client.js';
+import type { ActCatalog } from '../acts/catalog.js';
+import { getHitSectionsQuery } from './queries.js';
+import type { SectionHit, SectionMatch } from './schemas.js';
+import { createSnippet, createTermFinder } from './snippets.js';
+
+/** Returns the text from the cited sub-section on, so that "318(4)" shows sub-section (4). */
+function skipToSubsection(text: string, provision: string): string {
+  const label = /\(\w+\)/.exec(provision)?.[0];
+  return label && !text.startsWith(label) ? text.slice(text.indexOf(`\n${label}`) + 1) : text;
+}
+
+/** Keeps the first match of each section. */
+export function removeDuplicates(matches: SectionMatch[]): SectionMatch[] {
+  const matchesById = new Map<string, SectionMatch>();
+  for (const match of matches) {
+    if (!matchesById.has(match.id)) matchesById.set(match.id, match);
+  }
+  return [...matchesById.values()];
+}
+
+/** Loads the text of `matches` and makes their snippets. A section of an unpublished act is dropped. */
+export async function loadSectionHits(
+  db: Database,
+  catalog: ActCatalog,
+  matches: SectionMatch[],
+  terms: string[],
+): Promise<SectionHit[]> {
+  if (matches.length === 0) return [];
+  const sections = await getHitSectionsQuery(db).execute({ ids: matches.map(({ id }) => id) });
+  const findTerms = createTermFinder(terms);
+
+  return matches.flatMap((match) => {
+    const section = sections.find(({ id }) => id === match.id);
+    const act = section && catalog.findById(section.actId);
+    if (!section || !act?.summary) return [];
+    const { id, actId, number, heading, text, notice } = section;
+    const { provision = number, isUnambiguous = false, mappedFrom = null } = match;
+    return {
+      id,
+      actId,
+      actTitle: act.title,
+      actShortName: act.shortName,
+      actStatus: act.summary.status,
+      unitName: act.summary.unitName,
+      number,
+      provision,
+      heading,
+      headingHighlights: findTerms(heading),
+      notice,
+      match: match.match,
+      isUnambiguous,
+      mappedFrom,
+      ...createSnippet(skipToSubsection(text, provision), findTerms),
+    };
+  });
+}

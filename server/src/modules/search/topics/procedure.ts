@@ -1,0 +1,3 @@
+import type { TopicEntry } from './topic-entry.js';
+
+export const PROCEDURE_TOPICS: TopicEntry[] = [];

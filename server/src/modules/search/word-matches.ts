@@ -1,0 +1,113 @@
+import type { Database } from '../../db/client.js';
+import type { ActCatalog } from '../acts/catalog.js';
+import { lookUpSections } from '../acts/queries.js';
+import { isDistinctiveWord, isStatuteWord, splitNameWords } from '../citations/act-names.js';
+import { findActMention } from '../citations/resolve-citation.js';
+import { isEnglishWord } from '../problem-search/words.js';
+import { findTopics, listTopicAddresses, type TopicMatch } from './everyday-terms.js';
+import type { SectionMatch } from './schemas.js';
+import { findTextMatches, NO_TEXT_MATCHES } from './text-matches.js';
+
+export interface WordMatches {
+  /** The terms to highlight. */
+  terms: string[];
+  /** Sections that the query quotes. */
+  quoted: SectionMatch[];
+  /** Sections that account for the whole query. */
+  strong: SectionMatch[];
+  /** Sections that share some of its words. */
+  weak: SectionMatch[];
+}
+
+interface ActScope {
+  actId: string;
+  /** The query without the act's name. */
+  text: string;
+  /** False if the name may be meant as ordinary words: "limitation", "domestic violence". */
+  isExplicit: boolean;
+}
+
+/** How many results a doubtful interpretation may take before the next one gets its turn. */
+const LEADING_MATCH_COUNT = 3;
+
+/** Reads "cheating BNS" or "appeal under the RTI Act" as a search within that act. */
+function findActScope(catalog: ActCatalog, query: string): ActScope | undefined {
+  const words = splitNameWords(query);
+  const mention = findActMention(catalog, words);
+  const publishedActs = mention?.acts.filter(({ summary }) => summary) ?? [];
+  const act = publishedActs.find(({ year }) => words.includes(String(year))) ?? publishedActs[0];
+  if (!mention || !act?.summary) return undefined;
+
+  const nameWords = words.splice(mention.start, mention.end - mention.start);
+  const hasStatuteWord = nameWords.some(isStatuteWord);
+  // Among a thousand derived abbreviations, some are ordinary words.
+  if (!act.knownAct && !hasStatuteWord) return undefined;
+  const isAbbreviation = !nameWords
+    .filter(isDistinctiveWord)
+    .some((word) => word.length > 1 && isEnglishWord(word));
+  return {
+    actId: act.summary.id,
+    text: words.filter((word) => word !== String(act.year)).join(' '),
+    isExplicit: hasStatuteWord || isAbbreviation,
+  };
+}
+
+async function findTopicSections(
+  db: Database,
+  catalog: ActCatalog,
+  topics: TopicMatch[],
+  scopeActId: string | undefined,
+): Promise<SectionMatch[]> {
+  const addresses = listTopicAddresses(catalog, topics).filter(
+    ({ actId }) => actId === (scopeActId ?? actId),
+  );
+  const lookup = await lookUpSections(db, addresses);
+  return addresses.flatMap(({ actId, numberKey }) => {
+    const section = lookup.find(actId, numberKey);
+    return section ? { id: section.id, match: 'topic' } : [];
+  });
+}
+
+/** Searches the words of `query` in the statutes' text, in a named act, and as everyday terms. */
+export async function findWordMatches(
+  db: Database,
+  catalog: ActCatalog,
+  query: string,
+): Promise<WordMatches> {
+  const scope = findActScope(catalog, query);
+  const queryTopics = findTopics(query);
+  const topicScope = scope?.isExplicit && !queryTopics[0]?.isWholeQuery ? scope : undefined;
+  const topics = topicScope ? findTopics(topicScope.text) : queryTopics;
+  const [topic] = topics;
+  const isTopicQuery = topic?.isWholeQuery ?? false;
+
+  const [literal, scoped, topicSections] = await Promise.all([
+    findTextMatches(db, catalog, { text: query, isExact: isTopicQuery || scope?.isExplicit }),
+    scope ? findTextMatches(db, catalog, { ...scope, isExact: isTopicQuery }) : NO_TEXT_MATCHES,
+    findTopicSections(db, catalog, topics, topicScope?.actId),
+  ]);
+  // Where a topic's own acts are not in the library, its wording finds the subject in others.
+  const reworded =
+    topic && topicSections.length === 0 && (isTopicQuery || !literal.isComplete)
+      ? await findTextMatches(db, catalog, {
+          text: topic.statutoryWording,
+          actId: topicScope?.actId,
+          isExact: true,
+        })
+      : NO_TEXT_MATCHES;
+
+  const topicMatches = reworded.isComplete
+    ? reworded.all.slice(0, 2 * LEADING_MATCH_COUNT)
+    : topicSections;
+  const textMatches = [
+    ...(scope?.isExplicit ? scoped.all : []),
+    ...(literal.isComplete ? literal.all.slice(0, LEADING_MATCH_COUNT) : []),
+    ...(scoped.isComplete ? scoped.all.slice(0, LEADING_MATCH_COUNT) : []),
+  ];
+  return {
+    terms: [...new Set([...literal.terms, ...scoped.terms, ...reworded.terms])],
+    quoted: isTopicQuery ? [] : literal.quoted,
+    strong: isTopicQuery ? [...topicMatches, ...textMatches] : [...textMatches, ...topicMatches],
+    weak: literal.all,
+  };
+}
