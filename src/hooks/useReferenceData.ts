@@ -5,7 +5,7 @@ import type { ResponseOf } from '../services/api/types';
 
 export type ReferenceData = ResponseOf<'GET /reference-data'>;
 
-type LabelLookup = (listName: keyof ReferenceData, id: string | null) => string;
+type LabelLookup = (listName: keyof ReferenceData, ids: string | string[] | null) => string;
 
 export function useReferenceData(): UseQueryResult<ReferenceData> {
   return useQuery({
@@ -16,8 +16,12 @@ export function useReferenceData(): UseQueryResult<ReferenceData> {
   });
 }
 
-/** Returns a function that gives an id's label, or an empty string until the lists have loaded. */
+/** Returns a function that joins the labels of ids. It gives '' until the lists have loaded. */
 export function useReferenceLabel(): LabelLookup {
   const { data } = useReferenceData();
-  return (listName, id) => data?.[listName].find((entry) => entry.id === id)?.label ?? '';
+  return (listName, ids) =>
+    [ids]
+      .flat()
+      .flatMap((id) => data?.[listName].find((entry) => entry.id === id)?.label ?? [])
+      .join(', ');
 }

@@ -13,22 +13,27 @@ import { ApiError } from '../services/api/ApiError';
 
 export function useValidatedForm<Values extends FieldValues>(
   schema: ObjectSchema<Values>,
-  defaultValues: DefaultValues<Values>,
+  defaultValues: NoInfer<DefaultValues<Values>>,
 ): UseFormReturn<Values> {
   // yup's inferred type equals Values for each concrete schema, which a generic cannot express.
   const resolver = yupResolver(schema) as unknown as Resolver<Values>;
   return useForm<Values>({ resolver, defaultValues });
 }
 
-/** Shows each of the server's `fieldErrors` beside the form field of the same name. */
+/** Shows the server's `fieldErrors` beside the form's fields, and returns those fields' names. */
 export function showFieldErrors<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   error: unknown,
-): void {
-  if (!(error instanceof ApiError)) return;
-  Object.entries(error.fieldErrors)
-    .filter(([name]) => name in form.getValues())
-    .forEach(([name, message], index) =>
-      form.setError(name as Path<Values>, { message }, { shouldFocus: index === 0 }),
-    );
+  { shouldFocus = true } = {},
+): string[] {
+  if (!(error instanceof ApiError)) return [];
+  const names = Object.keys(error.fieldErrors).filter((name) => name in form.getValues());
+  names.forEach((name, index) =>
+    form.setError(
+      name as Path<Values>,
+      { message: error.fieldErrors[name] },
+      { shouldFocus: shouldFocus && index === 0 },
+    ),
+  );
+  return names;
 }

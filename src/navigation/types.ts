@@ -12,8 +12,8 @@ import type { ReaderParams } from './routes/reader';
 import type { RequestParams } from './routes/requests';
 
 export type TabParams = {
-  /** `area` replaces the search with that practice area. */
-  Advocates: { area?: string } | undefined;
+  /** Parameters replace the current search. */
+  Advocates: { area: string; city?: string } | undefined;
   Blogs: undefined;
   Forms: undefined;
   Acts: undefined;

@@ -9,3 +9,12 @@ export function openExternalUrl(url: string): void {
     .sharing.openUrl(url)
     .catch(() => showSnackbar({ kind: 'error', text: t('common.cannotOpenLink') }));
 }
+
+export function dialPhone(phone: string): void {
+  openExternalUrl(`tel:${phone}`);
+}
+
+/** The address is encoded, so that a `?` or `&` in it cannot add recipients or a body. */
+export function composeEmail(address: string): void {
+  openExternalUrl(`mailto:${encodeURIComponent(address).replace('%40', '@')}`);
+}

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
 import { useSyncExternalStore } from 'react';
 import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -65,7 +66,7 @@ export function useHasHydrated<State>(store: PersistedStore<State>): boolean {
 
 export async function clearAccountData(): Promise<void> {
   // Files go first, so that a full disk has room for the stores' writes.
-  await getServices().files.deletePath(ACCOUNT_DIRECTORY);
+  await Promise.all([getServices().files.deletePath(ACCOUNT_DIRECTORY), Image.clearDiskCache()]);
   await Promise.allSettled(accountStoreResets.map((resetStore) => resetStore()));
   // Stores are created on first use, so some have stored state and no reset function.
   const keys = await AsyncStorage.getAllKeys();

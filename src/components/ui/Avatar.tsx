@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LIGHT_THEME, RADII } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { getRequestHeaders, resolveApiUrl } from '../../services/api/client';
 import { getAvatarColors, getInitials } from '../../utils/avatar';
+import { ApiImage } from './ApiImage';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -34,12 +34,7 @@ export function Avatar({
       >
         {getInitials(name)}
       </AppText>
-      {photoUrl ? (
-        <Image
-          source={{ uri: resolveApiUrl(photoUrl), headers: getRequestHeaders() }}
-          style={[StyleSheet.absoluteFill, shape]}
-        />
-      ) : null}
+      {photoUrl ? <ApiImage url={photoUrl} style={[StyleSheet.absoluteFill, shape]} /> : null}
       {isVerified && (
         <View style={styles.check}>
           <Icon name="checkmark-sharp" size={13} color={LIGHT_THEME.colors.onPrimary} />

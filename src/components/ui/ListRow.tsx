@@ -5,6 +5,7 @@ import { Switch } from 'react-native-paper';
 import { SPACING, type Tone } from '../../constants/theme';
 import { getServices } from '../../services/registry';
 import { AppText } from './AppText';
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Row } from './Stack';
@@ -48,6 +49,7 @@ interface ListRowProps extends RowContentProps {
   onPress?: () => unknown;
   /** Shown after `trailing` on a pressable row. */
   actionIcon?: IconName | null;
+  badgeCount?: number;
   disabled?: boolean;
 }
 
@@ -55,6 +57,7 @@ interface ListRowProps extends RowContentProps {
 export function ListRow({
   onPress,
   actionIcon = 'chevron-forward',
+  badgeCount = 0,
   disabled,
   ...content
 }: ListRowProps): ReactElement {
@@ -62,12 +65,13 @@ export function ListRow({
   const trailing = (
     <>
       {content.trailing}
+      <CountBadge count={badgeCount} />
       {actionIcon && <Icon name={actionIcon} size={18} />}
     </>
   );
   return (
     <Touchable
-      label={[content.title, content.subtitle].filter(Boolean).join(', ')}
+      label={[content.title, content.subtitle, badgeCount].filter(Boolean).join(', ')}
       onPress={() => void onPress()}
       disabled={disabled}
     >
@@ -110,11 +114,12 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
 interface FactRowProps {
   icon: IconName;
   label: string;
-  value: string;
+  value: string | null;
 }
 
-/** A labelled value. */
-export function FactRow({ icon, label, value }: FactRowProps): ReactElement {
+/** A labelled value. Renders nothing for an empty one. */
+export function FactRow({ icon, label, value }: FactRowProps): ReactElement | null {
+  if (!value) return null;
   return (
     <Row gap="md">
       <IconTile icon={icon} />

@@ -1,8 +1,14 @@
+import { ProfileEditorScreen } from '../../screens/advocate/ProfileEditorScreen';
+import { VisibilityScreen } from '../../screens/advocate/VisibilityScreen';
+import { EditorHomeScreen } from '../../screens/editor/EditorHomeScreen';
+import { ProfileReviewScreen } from '../../screens/editor/ProfileReviewScreen';
+import { VerificationQueueScreen } from '../../screens/editor/VerificationQueueScreen';
+import { AdvocateDetailScreen } from '../../screens/user/AdvocateDetailScreen';
 import type { ScreenLoaders } from '../types';
 
 export type DirectoryParams = {
-  /** `subject` is the problem that the person searched for. */
-  AdvocateDetail: { accountId: string; subject?: string };
+  /** The optional parameters carry what the person searched for to the request form. */
+  AdvocateDetail: { accountId: string; subject?: string; practiceArea?: string };
   ProfileEditor: undefined;
   Visibility: undefined;
   EditorHome: undefined;
@@ -10,4 +16,11 @@ export type DirectoryParams = {
   ProfileReview: { accountId: string };
 };
 
-export const DIRECTORY_SCREENS: ScreenLoaders<DirectoryParams> = {};
+export const DIRECTORY_SCREENS: ScreenLoaders<DirectoryParams> = {
+  AdvocateDetail: () => AdvocateDetailScreen,
+  ProfileEditor: () => ProfileEditorScreen,
+  Visibility: () => VisibilityScreen,
+  EditorHome: () => EditorHomeScreen,
+  VerificationQueue: () => VerificationQueueScreen,
+  ProfileReview: () => ProfileReviewScreen,
+};

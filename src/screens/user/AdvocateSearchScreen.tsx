@@ -1,14 +1,75 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 
+import { AdvocateCard } from '../../components/directory/AdvocateCard';
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
+import { PagedList } from '../../components/ui/PagedList';
+import { SearchField } from '../../components/ui/SearchField';
+import { SPACING } from '../../constants/theme';
+import { useAdvocateFilters } from '../../hooks/useAdvocateFilters';
+import { useAdvocateSearch, type AdvocateSummary } from '../../hooks/useAdvocates';
+import type { TabScreenProps } from '../../navigation/types';
+import { AllFiltersButton } from './search/AllFiltersButton';
+import { FilterBar } from './search/FilterBar';
+import { NoResults } from './search/NoResults';
+import { ResultsHeader } from './search/ResultsHeader';
 
-export function AdvocateSearchScreen(): ReactElement {
+export function AdvocateSearchScreen({
+  navigation,
+  route,
+}: TabScreenProps<'Advocates'>): ReactElement {
   const { t } = useTranslation();
+  const controls = useAdvocateFilters(route.params);
+  const search = useAdvocateSearch(controls.filters, controls.isReady);
+  const firstPage = search.data?.pages[0];
+  const suggestedArea = firstPage?.suggestedAreas?.[0];
+
+  const listRef = useRef<FlatList<AdvocateSummary>>(null);
+  const searchKey = JSON.stringify(controls.filters);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
+
+  function openAdvocate({ accountId }: AdvocateSummary): void {
+    const { q, areas } = controls.filters;
+    navigation.navigate('AdvocateDetail', {
+      accountId,
+      subject: suggestedArea && q,
+      practiceArea: suggestedArea ?? areas?.[0],
+    });
+  }
+
   return (
     <Screen>
-      <GradientHeader title={t('common.tabs.Advocates')} />
+      <GradientHeader title={t('directory.title')} subtitle={t('directory.subtitle')}>
+        <SearchField
+          key={controls.searchFieldKey}
+          needsConnection
+          placeholder={t('directory.searchPlaceholder')}
+          onSearch={controls.setSearchText}
+          trailing={<AllFiltersButton controls={controls} />}
+        />
+      </GradientHeader>
+      <FilterBar controls={controls} suggestedArea={suggestedArea} />
+      <PagedList
+        ref={listRef}
+        query={search}
+        keyExtractor={(advocate) => advocate.accountId}
+        renderItem={({ item }) => (
+          <AdvocateCard advocate={item} onPress={() => openAdvocate(item)} />
+        )}
+        ListHeaderComponent={
+          <ResultsHeader
+            firstPage={firstPage}
+            searchText={controls.filters.q}
+            isUpdating={search.isPlaceholderData && search.isFetching}
+          />
+        }
+        emptyState={<NoResults controls={controls} relaxation={firstPage?.relaxation} />}
+        contentContainerStyle={{ paddingTop: SPACING.xs }}
+      />
     </Screen>
   );
 }

@@ -45,3 +45,7 @@ export function convertAxiosError({ code, response }: AxiosError): ApiError {
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : t('common.unexpectedError');
 }
+
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}

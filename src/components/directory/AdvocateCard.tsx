@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Profile } from '../../hooks/useOwnProfile';
+import { useReferenceLabel } from '../../hooks/useReferenceData';
+import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { Card, PressableCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconLine } from '../ui/IconLine';
+import { Column, Row } from '../ui/Stack';
+import { PracticeAreaPills } from './PracticeAreaPills';
+
+const SHOWN_AREA_COUNT = 2;
+
+interface AdvocateCardProps {
+  advocate: Pick<
+    Profile,
+    | 'displayName'
+    | 'status'
+    | 'thumbnailUrl'
+    | 'practiceAreas'
+    | 'languages'
+    | 'city'
+    | 'yearsOfPractice'
+  >;
+  onPress?: () => void;
+}
+
+export function AdvocateCard({ advocate, onPress }: AdvocateCardProps): ReactElement {
+  const { t } = useTranslation();
+  const getLabel = useReferenceLabel();
+  const { displayName, practiceAreas, yearsOfPractice } = advocate;
+  const isVerified = advocate.status === 'verified';
+  const years =
+    yearsOfPractice !== null && t('directory.yearsOfPractice', { count: yearsOfPractice });
+  const summary = [advocate.city, years].filter(Boolean).join(' · ');
+
+  const content = (
+    <>
+      <Row gap="md">
+        <Avatar name={displayName} photoUrl={advocate.thumbnailUrl} isVerified={isVerified} />
+        <Column fill>
+          <AppText variant="subheading" numberOfLines={2}>
+            {displayName}
+          </AppText>
+          <IconLine icon="location-outline" text={summary} />
+          <IconLine icon="language-outline" text={getLabel('languages', advocate.languages)} />
+        </Column>
+        {onPress && <Icon name="chevron-forward" size={18} />}
+      </Row>
+      <PracticeAreaPills areaIds={practiceAreas} maxCount={SHOWN_AREA_COUNT} />
+    </>
+  );
+  if (!onPress) return <Card>{content}</Card>;
+
+  const label = [
+    displayName,
+    isVerified && t('directory.verified'),
+    summary,
+    getLabel('practiceAreas', practiceAreas),
+  ];
+  return (
+    <PressableCard label={label.filter(Boolean).join(', ')} onPress={onPress}>
+      {content}
+    </PressableCard>
+  );
+}

@@ -1,0 +1,46 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from '../services/api/client';
+import type { ItemOf, QueryOf, ResponseOf } from '../services/api/types';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+export type AdvocatePage = ResponseOf<'GET /advocates'>;
+export type AdvocateSummary = ItemOf<'GET /advocates'>;
+export type Advocate = ResponseOf<'GET /advocates/{accountId}'>;
+
+export interface AdvocateFilters extends Pick<
+  QueryOf<'GET /advocates'>,
+  'q' | 'literal' | 'city' | 'state' | 'lang' | 'minYears'
+> {
+  areas?: string[];
+}
+
+export function useAdvocateSearch(
+  filters: AdvocateFilters,
+  enabled: boolean,
+): PagedQuery<AdvocatePage> {
+  const query = { ...filters, areas: filters.areas?.join(',') || undefined };
+  return usePagedQuery({
+    queryKey: ['advocates', 'search', query],
+    fetchPage: (cursor, signal) =>
+      callApi('GET /advocates', { query: { ...query, cursor }, signal }),
+    keepsPreviousRows: true,
+    enabled,
+  });
+}
+
+export function useAdvocate(accountId: string): UseQueryResult<Advocate> {
+  return useQuery({
+    queryKey: ['advocates', 'detail', accountId],
+    queryFn: ({ signal }) =>
+      callApi('GET /advocates/{accountId}', { params: { accountId }, signal }),
+  });
+}
+
+export function useCitySuggestions(searchText: string): UseQueryResult<ResponseOf<'GET /cities'>> {
+  return useQuery({
+    queryKey: ['cities', searchText],
+    queryFn: ({ signal }) => callApi('GET /cities', { query: { q: searchText }, signal }),
+    placeholderData: keepPreviousData,
+  });
+}

@@ -1,0 +1,92 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { ApiError } from '../services/api/ApiError';
+import { callApi } from '../services/api/client';
+import type { ItemOf, QueryOf, ResponseOf } from '../services/api/types';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+export type QueueStatus = NonNullable<QueryOf<'GET /editor/profiles'>['status']>;
+export type QueuedProfile = ItemOf<'GET /editor/profiles'>;
+export type ProfileReview = ResponseOf<'GET /editor/profiles/{accountId}'>;
+export type Decision = { action: 'approve' } | { action: 'reject' | 'revoke'; reason: string };
+
+export function useEditorSummary(): UseQueryResult<ResponseOf<'GET /editor/summary'>> {
+  return useQuery({
+    queryKey: ['editorSummary'],
+    queryFn: ({ signal }) => callApi('GET /editor/summary', { signal }),
+  });
+}
+
+export function useVerificationQueue(
+  status: QueueStatus,
+  searchText: string,
+): PagedQuery<ResponseOf<'GET /editor/profiles'>> {
+  return usePagedQuery({
+    queryKey: ['verification', 'queue', status, searchText],
+    fetchPage: (cursor, signal) =>
+      callApi('GET /editor/profiles', {
+        query: { status, q: searchText || undefined, cursor },
+        signal,
+      }),
+  });
+}
+
+/** Never refreshes unasked: a decision must carry the revision that the editor has read. */
+export function useProfileReview(accountId: string): UseQueryResult<ProfileReview> {
+  return useQuery({
+    queryKey: ['verification', 'review', accountId],
+    queryFn: ({ signal }) =>
+      callApi('GET /editor/profiles/{accountId}', { params: { accountId }, signal }),
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
+    gcTime: 0,
+  });
+}
+
+function sendDecision(
+  { accountId, revision }: ProfileReview,
+  decision: Decision,
+): Promise<unknown> {
+  const params = { accountId };
+  switch (decision.action) {
+    case 'approve':
+      return callApi('POST /editor/profiles/{accountId}/approve', { params, body: { revision } });
+    case 'reject':
+      return callApi('POST /editor/profiles/{accountId}/reject', {
+        params,
+        body: { revision, reason: decision.reason },
+      });
+    case 'revoke':
+      return callApi('POST /editor/profiles/{accountId}/revoke', {
+        params,
+        body: { reason: decision.reason },
+      });
+  }
+}
+
+export function useDecideProfile(
+  review: ProfileReview,
+): UseMutationResult<unknown, Error, Decision> {
+  const queryClient = useQueryClient();
+  function invalidateQuery(...queryKey: string[]): void {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+  return useMutation({
+    mutationFn: (decision) => sendDecision(review, decision),
+    onSuccess: () => {
+      invalidateQuery('verification', 'queue');
+      invalidateQuery('advocates');
+    },
+    // A conflict tells the editor that the profile changed, so the screen shows the new revision.
+    onError: (error) => {
+      if (error instanceof ApiError && error.status === 409)
+        invalidateQuery('verification', 'review', review.accountId);
+    },
+  });
+}

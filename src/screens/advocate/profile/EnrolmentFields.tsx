@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../components/ui/Card';
+import { SectionTitle } from '../../../components/ui/SectionTitle';
+import { SelectField } from '../../../components/ui/SelectField';
+import { FormTextField } from '../../../components/ui/TextField';
+import { CertificatePicker } from './CertificatePicker';
+import type { FieldGroupProps } from './types';
+
+export function EnrolmentFields({ form, profile, referenceData }: FieldGroupProps): ReactElement {
+  const { t } = useTranslation();
+  const barCouncil = useController({ control: form.control, name: 'barCouncil' });
+  return (
+    <Card>
+      <SectionTitle title={t('profile.sections.enrolment')} />
+      <SelectField
+        label={t('profile.fields.barCouncil')}
+        hint={t('profile.hints.barCouncil')}
+        options={referenceData.barCouncils}
+        selectedIds={barCouncil.field.value ? [barCouncil.field.value] : []}
+        onChange={([id]) => barCouncil.field.onChange(id)}
+        error={barCouncil.fieldState.error?.message}
+      />
+      <FormTextField
+        form={form}
+        name="enrolmentNo"
+        nextField="enrolmentYear"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        label={t('profile.fields.enrolmentNo')}
+        hint={t('profile.hints.enrolmentNo')}
+      />
+      <FormTextField
+        form={form}
+        name="enrolmentYear"
+        nextField="phone"
+        kind="number"
+        maxLength={4}
+        label={t('profile.fields.enrolmentYear')}
+      />
+      <CertificatePicker certificate={profile.certificate} />
+    </Card>
+  );
+}

@@ -1,0 +1,92 @@
+import { useMutation } from '@tanstack/react-query';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useSaveProfile, useSubmitProfile, type Profile } from '../../../hooks/useOwnProfile';
+import { showFieldErrors, useValidatedForm } from '../../../hooks/useValidatedForm';
+import { askConfirmation, showSuccess } from '../../../stores/feedbackStore';
+import {
+  convertProfileToValues,
+  convertValuesToChanges,
+  needsNewVerification,
+  profileSchema,
+  type ProfileValues,
+} from '../../../validation/profile';
+
+type Intent = 'save' | 'submit';
+
+interface ProfileFormOptions {
+  onSubmitted: () => void;
+  /** Receives the names of the fields that the form or the server refused. */
+  onInvalid: (fieldNames: string[]) => void;
+}
+
+interface ProfileForm {
+  form: UseFormReturn<ProfileValues>;
+  pendingIntent: Intent | undefined;
+  error: Error | null;
+  sendForm: (intent: Intent) => Promise<void>;
+}
+
+export function useProfileForm(
+  profile: Profile,
+  { onSubmitted, onInvalid }: ProfileFormOptions,
+): ProfileForm {
+  const { t } = useTranslation();
+  const form = useValidatedForm(profileSchema, convertProfileToValues(profile));
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { mutateAsync: saveProfile } = useSaveProfile();
+  const { mutateAsync: submitProfile } = useSubmitProfile();
+
+  /** Saves first, so that a refused submission still keeps the draft. */
+  async function writeProfile({
+    values,
+    intent,
+  }: {
+    values: ProfileValues;
+    intent: Intent;
+  }): Promise<void> {
+    const typedValues = form.getValues();
+    const { status } = await saveProfile(convertValuesToChanges(values));
+    // Text that was typed while the request was in flight stays, and counts as unsaved.
+    form.reset(typedValues, { keepValues: true });
+    if (intent === 'save')
+      return showSuccess(t(status === 'draft' ? 'profile.draftSaved' : 'profile.changesSaved'));
+
+    await submitProfile();
+    showSuccess(t('profile.submitted'));
+    allowLeave();
+    onSubmitted();
+  }
+
+  const write = useMutation({
+    mutationFn: writeProfile,
+    onError: (error) => onInvalid(showFieldErrors(form, error, { shouldFocus: false })),
+  });
+
+  async function confirmAndWrite(values: ProfileValues, intent: Intent): Promise<void> {
+    const isConfirmed =
+      !needsNewVerification(profile, convertValuesToChanges(values)) ||
+      (await askConfirmation({
+        title: t('profile.identityTitle'),
+        message: t('profile.identityMessage'),
+        confirmLabel: t('profile.identityConfirm'),
+      }));
+    if (isConfirmed) write.mutate({ values, intent });
+  }
+
+  function sendForm(intent: Intent): Promise<void> {
+    return form.handleSubmit(
+      (values) => confirmAndWrite(values, intent),
+      (errors) => onInvalid(Object.keys(errors)),
+    )();
+  }
+
+  return {
+    form,
+    sendForm,
+    error: write.error,
+    pendingIntent: write.isPending ? write.variables.intent : undefined,
+  };
+}

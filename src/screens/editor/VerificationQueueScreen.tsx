@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GradientHeader } from '../../components/layout/GradientHeader';
+import { Screen } from '../../components/layout/Screen';
+import { Chip, ChipBar } from '../../components/ui/Chip';
+import { PagedList } from '../../components/ui/PagedList';
+import { SearchField } from '../../components/ui/SearchField';
+import { StateCard } from '../../components/ui/StateCard';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { useVerificationQueue, type QueueStatus } from '../../hooks/useVerification';
+import type { ScreenProps } from '../../navigation/types';
+import { QueuedProfileCard } from './verification/QueuedProfileCard';
+
+const QUEUE_STATUSES: QueueStatus[] = ['pending', 'verified', 'rejected'];
+
+export function VerificationQueueScreen({
+  navigation,
+}: ScreenProps<'VerificationQueue'>): ReactElement {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<QueueStatus>('pending');
+  const [searchText, setSearchText] = useState('');
+  const queue = useVerificationQueue(status, searchText);
+
+  const emptyState =
+    status === 'pending' && !searchText ? (
+      <StateCard
+        tone="success"
+        icon="checkmark-done"
+        title={t('verification.emptyPendingTitle')}
+        message={t('verification.emptyPendingMessage')}
+      />
+    ) : (
+      <StateCard
+        icon="search-outline"
+        title={t('verification.emptyTitle')}
+        message={t('verification.emptyMessage')}
+      />
+    );
+
+  return (
+    <Screen>
+      <GradientHeader hasBackButton title={t('verification.destinations.VerificationQueue.title')}>
+        <SearchField
+          needsConnection
+          maxLength={MAX_NAME_LENGTH}
+          placeholder={t('verification.searchPlaceholder')}
+          onSearch={setSearchText}
+        />
+      </GradientHeader>
+      <ChipBar>
+        {QUEUE_STATUSES.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            label={t(`profile.status.${option}`)}
+            isSelected={option === status}
+            onPress={() => setStatus(option)}
+          />
+        ))}
+      </ChipBar>
+      <PagedList
+        query={queue}
+        emptyState={emptyState}
+        keyExtractor={(profile) => profile.accountId}
+        renderItem={({ item }) => (
+          <QueuedProfileCard
+            profile={item}
+            onPress={() => navigation.navigate('ProfileReview', { accountId: item.accountId })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

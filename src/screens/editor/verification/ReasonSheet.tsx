@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Chip } from '../../../components/ui/Chip';
+import { ErrorNotice } from '../../../components/ui/Notice';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Row } from '../../../components/ui/Stack';
+import { FormTextField } from '../../../components/ui/TextField';
+import { MAX_REASON_LENGTH } from '../../../constants/profile';
+
+const COMMON_REASONS = ['notFound', 'name', 'certificate'] as const;
+
+interface ReasonSheetProps {
+  action: 'reject' | 'revoke';
+  /** Owned by the caller, so that closing the sheet keeps the typed reason. */
+  form: UseFormReturn<{ reason: string }>;
+  isSending: boolean;
+  error: unknown;
+  onConfirm: (reason: string) => void;
+  onClose: () => void;
+}
+
+export function ReasonSheet({
+  action,
+  form,
+  isSending,
+  error,
+  onConfirm,
+  onClose,
+}: ReasonSheetProps): ReactElement {
+  const { t } = useTranslation();
+
+  function appendReason(text: string): void {
+    form.setValue('reason', `${form.getValues('reason')} ${text}`.trim(), { shouldValidate: true });
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <Button
+        needsConnection
+        variant="danger"
+        label={t(`verification.${action}.confirm`)}
+        isLoading={isSending}
+        onPress={form.handleSubmit(({ reason }) => onConfirm(reason))}
+      />
+    </>
+  );
+
+  return (
+    <Sheet title={t(`verification.${action}.action`)} footer={footer} onClose={onClose}>
+      <FormTextField
+        form={form}
+        name="reason"
+        multiline
+        label={t('verification.reason')}
+        hint={t('verification.reasonHint')}
+        characterLimit={MAX_REASON_LENGTH}
+      />
+      <Row wrap style={{ rowGap: 0 }}>
+        {COMMON_REASONS.map((id) => (
+          <Chip
+            key={id}
+            icon="add"
+            label={t(`verification.commonReasons.${id}.label`)}
+            onPress={() => appendReason(t(`verification.commonReasons.${id}.text`))}
+          />
+        ))}
+      </Row>
+      <AppText variant="caption" color="textSecondary">
+        {t(`verification.${action}.explanation`)}
+      </AppText>
+    </Sheet>
+  );
+}

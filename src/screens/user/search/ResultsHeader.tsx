@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { AppText } from '../../../components/ui/AppText';
+import { Notice } from '../../../components/ui/Notice';
+import { Column, Row } from '../../../components/ui/Stack';
+import type { AdvocatePage } from '../../../hooks/useAdvocates';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useTheme } from '../../../hooks/useTheme';
+import { ProfileBanner } from './ProfileBanner';
+
+interface ResultsHeaderProps {
+  firstPage: AdvocatePage | undefined;
+  searchText: string | undefined;
+  /** True while the rows on screen belong to the previous search. */
+  isUpdating: boolean;
+}
+
+export function ResultsHeader({
+  firstPage,
+  searchText,
+  isUpdating,
+}: ResultsHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const count = firstPage?.items.length ?? 0;
+  const countText = t(
+    firstPage?.nextCursor ? 'directory.resultCountAtLeast' : 'directory.resultCount',
+    { count },
+  );
+  const isProblem = Boolean(firstPage?.suggestedAreas?.length);
+  useAnnouncement(count > 0 && !isUpdating ? countText : undefined);
+
+  return (
+    <Column gap="md">
+      {firstPage?.suggestsViolence && (
+        <Notice
+          tone="error"
+          icon="call"
+          title={t('directory.violenceTitle')}
+          message={t('directory.violenceMessage')}
+          onPress={() => navigation.navigate('HelpNow')}
+        />
+      )}
+      <ProfileBanner />
+      {count > 0 && (
+        <Row wrap style={{ justifyContent: 'space-between' }}>
+          <AppText variant="label">{countText}</AppText>
+          {isUpdating ? (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+          ) : (
+            <AppText variant="caption" color="textSecondary">
+              {t(searchText && !isProblem ? 'directory.bestMatchFirst' : 'directory.dailyOrder')}
+            </AppText>
+          )}
+        </Row>
+      )}
+    </Column>
+  );
+}
