@@ -1,3 +1,15 @@
 import type { bookmarks as english } from '../en/bookmarks';
 
-export const bookmarks: typeof english = {};
+export const bookmarks: typeof english = {
+  title: 'बुकमार्क',
+  add: 'बुकमार्क करें',
+  remove: 'बुकमार्क हटाएँ',
+  added: 'बुकमार्क जुड़ गया',
+  removed: 'बुकमार्क हटा दिया',
+  undo: 'वापस लाएँ',
+  emptyTitle: 'अभी कोई बुकमार्क नहीं है',
+  emptyHint: 'किसी धारा या लेख पर बुकमार्क दबाएँ, वह यहाँ मिलेगा।',
+  browseActs: 'कानून देखें',
+  pending: 'आपके नए बदलाव इस फ़ोन में सेव हैं। इंटरनेट आते ही वे आपके खाते में पहुँच जाएँगे।',
+  units: { section: 'धारा {{number}}', article: 'अनुच्छेद {{number}}' },
+};

@@ -1,14 +1,114 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
+import { BlogCard } from '../../components/publishing/BlogCard';
+import { Chip, ChipBar } from '../../components/ui/Chip';
+import { IconButton } from '../../components/ui/IconButton';
+import { CardList, PagedList } from '../../components/ui/PagedList';
+import { QueryPlaceholder } from '../../components/ui/QueryPlaceholder';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { StateCard } from '../../components/ui/StateCard';
+import { useBlogList, useSavedBlogs } from '../../hooks/useBlogs';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import type { TabScreenProps } from '../../navigation/types';
+import type { BlogSummary } from '../../stores/savedBlogStore';
 
-export function BlogsScreen(): ReactElement {
+interface TagFilterProps {
+  tags: string[];
+  selectedTag: string | undefined;
+  onSelect: (tag: string | undefined) => void;
+}
+
+function TagFilter({ tags, selectedTag, onSelect }: TagFilterProps): ReactElement | null {
   const { t } = useTranslation();
+  // The selected tag stays removable when its request fails or its last blog is unpublished.
+  const shownTags = selectedTag && !tags.includes(selectedTag) ? [selectedTag, ...tags] : tags;
+  if (shownTags.length === 0) return null;
+  return (
+    <ChipBar>
+      <Chip
+        role="radio"
+        label={t('blogs.allTags')}
+        isSelected={!selectedTag}
+        onPress={() => onSelect(undefined)}
+      />
+      {shownTags.map((tag) => (
+        <Chip
+          key={tag}
+          role="radio"
+          label={tag}
+          isSelected={tag === selectedTag}
+          onPress={() => onSelect(tag === selectedTag ? undefined : tag)}
+        />
+      ))}
+    </ChipBar>
+  );
+}
+
+function renderBlog({ item }: { item: BlogSummary }): ReactElement {
+  return <BlogCard blog={item} />;
+}
+
+export function BlogsScreen({ navigation }: TabScreenProps<'Blogs'>): ReactElement {
+  const { t } = useTranslation();
+  const [tag, setTag] = useState<string>();
+  const query = useBlogList(tag);
+  const savedBlogs = useSavedBlogs();
+  const isOnline = useIsOnline();
+  const listRef = useRef<FlatList<BlogSummary>>(null);
+  useScrollToTop(listRef);
+  useRefetchOnFocus(query.refetch);
+
+  function selectTag(nextTag: string | undefined): void {
+    setTag(nextTag);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   return (
     <Screen>
-      <GradientHeader title={t('common.tabs.Blogs')} />
+      <GradientHeader
+        title={t('common.tabs.Blogs')}
+        subtitle={t('blogs.subtitle')}
+        actions={
+          <IconButton
+            variant="onHeader"
+            icon="bookmark-outline"
+            label={t('bookmarks.title')}
+            onPress={() => navigation.navigate('Bookmarks')}
+          />
+        }
+      />
+      {isOnline && (
+        <TagFilter tags={query.data?.pages[0]?.tags ?? []} selectedTag={tag} onSelect={selectTag} />
+      )}
+      {isOnline && !query.isLoadingError ? (
+        <PagedList
+          ref={listRef}
+          query={query}
+          renderItem={renderBlog}
+          emptyState={
+            <StateCard
+              icon="newspaper-outline"
+              title={t('blogs.emptyTitle')}
+              message={t(tag ? 'blogs.emptyTagHint' : 'blogs.emptyHint')}
+            />
+          }
+        />
+      ) : (
+        <CardList
+          data={savedBlogs.map((savedBlog) => savedBlog.summary)}
+          renderItem={renderBlog}
+          ListHeaderComponent={
+            savedBlogs.length > 0 ? <SectionTitle title={t('forms.onThisPhone')} /> : null
+          }
+          ListFooterComponent={<QueryPlaceholder query={query} />}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,14 +1,112 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, type FlatList, type ListRenderItemInfo } from 'react-native';
 
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
+import { IconButton } from '../../components/ui/IconButton';
+import { CardList, PagedList } from '../../components/ui/PagedList';
+import { QueryPlaceholder } from '../../components/ui/QueryPlaceholder';
+import { SearchField } from '../../components/ui/SearchField';
+import { StateCard } from '../../components/ui/StateCard';
+import { MAX_TITLE_SEARCH_LENGTH } from '../../constants/publishing';
+import { SPACING } from '../../constants/theme';
+import { useDownloads, useFormList } from '../../hooks/useForms';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import type { TabScreenProps } from '../../navigation/types';
+import type { LegalForm } from '../../stores/formDownloadStore';
+import { FormListItem } from './forms/FormListItem';
 
-export function FormsScreen(): ReactElement {
+export function FormsScreen({ navigation }: TabScreenProps<'Forms'>): ReactElement {
   const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const query = useFormList(searchText);
+  const forms = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const downloads = useDownloads();
+  const isOnline = useIsOnline();
+  const listRef = useRef<FlatList<LegalForm>>(null);
+  useScrollToTop(listRef);
+  useRefetchOnFocus(query.refetch);
+
+  function searchForms(text: string): void {
+    if (text !== searchText) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setSearchText(text);
+  }
+
+  function renderForm({ item, index }: ListRenderItemInfo<LegalForm>): ReactElement {
+    return (
+      <FormListItem
+        form={item}
+        groupTitle={forms[index - 1]?.category === item.category ? undefined : item.category}
+        isLastInGroup={forms[index + 1]?.category !== item.category}
+      />
+    );
+  }
+
+  function renderDownload({ item, index }: ListRenderItemInfo<LegalForm>): ReactElement {
+    return (
+      <FormListItem
+        form={item}
+        groupTitle={index === 0 ? t('forms.onThisPhone') : undefined}
+        isLastInGroup={index === downloads.length - 1}
+      />
+    );
+  }
+
+  const emptyState = searchText ? (
+    <StateCard
+      icon="search-outline"
+      title={t('forms.noMatchTitle')}
+      message={t('forms.noMatchHint')}
+    />
+  ) : (
+    <StateCard
+      icon="document-text-outline"
+      title={t('forms.emptyTitle')}
+      message={t('forms.emptyHint')}
+    />
+  );
+
   return (
     <Screen>
-      <GradientHeader title={t('common.tabs.Forms')} />
+      <GradientHeader
+        title={t('common.tabs.Forms')}
+        actions={
+          <IconButton
+            variant="onHeader"
+            icon="folder-open-outline"
+            label={t('forms.downloads.title')}
+            onPress={() => navigation.navigate('Downloads')}
+          />
+        }
+      >
+        <SearchField
+          needsConnection
+          placeholder={t('forms.search')}
+          maxLength={MAX_TITLE_SEARCH_LENGTH}
+          onSearch={searchForms}
+        />
+      </GradientHeader>
+      {isOnline && !query.isLoadingError ? (
+        <PagedList
+          ref={listRef}
+          query={query}
+          renderItem={renderForm}
+          emptyState={emptyState}
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <CardList
+          data={downloads.map((download) => download.form)}
+          renderItem={renderDownload}
+          ListFooterComponent={<QueryPlaceholder query={query} />}
+          contentContainerStyle={styles.list}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: 0, paddingTop: SPACING.lg } });

@@ -3,12 +3,11 @@ import { Page, PageQuery } from '../../lib/pagination.js';
 import { DateTime, Nullable, StringEnum, Uuid } from '../../lib/schemas.js';
 import { Revision } from '../editorial/editing.js';
 import { EditorForm, LegalForm } from '../forms/schemas.js';
-import { PRACTICE_AREA_IDS } from '../reference-data/practice-areas.js';
+import { PracticeArea } from '../reference-data/schemas.js';
 
 const MAX_LINK_COUNT = 20;
 
 const Tag = Type.String({ maxLength: 40 });
-const PracticeArea = Nullable(StringEnum(PRACTICE_AREA_IDS));
 
 export const SectionLink = Type.Object({
   actTitle: Type.String({ minLength: 1, maxLength: 300 }),
@@ -50,7 +49,7 @@ export type BlogSummary = Static<typeof BlogSummary>;
 export const Blog = Type.Object({
   ...BlogSummary.properties,
   bodyMarkdown: Type.String(),
-  practiceArea: PracticeArea,
+  practiceArea: Nullable(PracticeArea),
   sectionLinks: Type.Array(ResolvedSectionLink),
   forms: Type.Array(LegalForm),
 });
@@ -87,7 +86,7 @@ export const BlogInput = Type.Object({
   authorName: Type.String({ minLength: 1, maxLength: 100 }),
   bodyMarkdown: Type.String({ minLength: 1, maxLength: 50_000 }),
   tags: Type.Optional(Type.Array(Tag, { maxItems: 8 })),
-  practiceArea: Type.Optional(PracticeArea),
+  practiceArea: Type.Optional(Nullable(PracticeArea)),
   sectionLinks: Type.Optional(Type.Array(SectionLink, { maxItems: MAX_LINK_COUNT })),
   formIds: Type.Optional(Type.Array(Uuid, { maxItems: MAX_LINK_COUNT })),
   awaitingReview: Type.Optional(Type.Boolean()),

@@ -13,7 +13,7 @@ const { searchVector, ...storedColumns } = getTableColumns(legalForms);
 
 export const formColumns = {
   ...storedColumns,
-  fileUrl: sql<string>`'/forms/' || ${legalForms.id} || '/file'`,
+  fileUrl: sql<string>`'/forms/' || ${legalForms.id} || '/file?fileId=' || ${legalForms.fileId}`,
 };
 
 const MIN_WORD_SIMILARITY = 0.6;
@@ -27,7 +27,10 @@ export function requireForm<Form>(form: Form | undefined): Form {
 
 /** Each typed word must begin a word of the form, share its stem, or be a close misspelling. */
 function matchTypedText(typedText: string): SQL | undefined {
-  const words = normalizeSearchText(typedText).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  const words =
+    normalizeSearchText(typedText)
+      .replaceAll('.', '')
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
   const label = sql`lower(' ' || ${legalForms.title} || ' ' || ${legalForms.category})`;
   return and(
     ...words.map(

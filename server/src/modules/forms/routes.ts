@@ -2,7 +2,7 @@ import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
 import { Page } from '../../lib/pagination.js';
 import { IdParams } from '../../lib/schemas.js';
-import { FormListQuery, LegalForm } from './schemas.js';
+import { FormFileQuery, FormListQuery, LegalForm } from './schemas.js';
 import { listForms, locateFormFile } from './service.js';
 
 const routes: FastifyPluginAsyncTypebox = async (fastify) => {
@@ -26,6 +26,7 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
       schema: {
         summary: "Download a form's file. Only editors can download a draft",
         params: IdParams,
+        querystring: FormFileQuery,
         response: { 200: Type.Unsafe({ type: 'string', format: 'binary' }) },
       },
     },
@@ -34,6 +35,7 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
         fastify.db,
         request.account,
         request.params.id,
+        request.query.fileId,
       );
       return fastify.storage.send(reply, key, { fileName });
     },

@@ -3,10 +3,9 @@ import { PageQuery } from '../../lib/pagination.js';
 import { DateTime, StringEnum, Uuid } from '../../lib/schemas.js';
 import { Revision } from '../editorial/editing.js';
 import { PRACTICE_AREA_IDS } from '../reference-data/practice-areas.js';
+import { PracticeArea } from '../reference-data/schemas.js';
 
-const PracticeAreas = Type.Array(StringEnum(PRACTICE_AREA_IDS), {
-  maxItems: PRACTICE_AREA_IDS.length,
-});
+const PracticeAreas = Type.Array(PracticeArea, { maxItems: PRACTICE_AREA_IDS.length });
 
 export const LegalForm = Type.Object({
   id: Uuid,
@@ -35,6 +34,8 @@ export const FormListQuery = Type.Object({
   q: Type.Optional(Type.String({ maxLength: 100 })),
 });
 export type FormListQuery = Static<typeof FormListQuery>;
+
+export const FormFileQuery = Type.Object({ fileId: Type.Optional(Uuid) });
 
 export const FormInput = Type.Object({
   title: Type.String({ minLength: 1, maxLength: 150 }),

@@ -13,15 +13,23 @@ export function listForms(db: Database, query: FormListQuery): Promise<Page<Lega
   return selectFormPage(db, query, isPublished);
 }
 
+/** A replaced file's `fileId` is not found, so a stale list cannot save a DOCX as a PDF. */
 export async function locateFormFile(
   db: Database,
   caller: Caller,
   formId: string,
+  fileId?: string,
 ): Promise<{ key: string; fileName: string }> {
   const [row] = await db
     .select(formColumns)
     .from(legalForms)
-    .where(and(eq(legalForms.id, formId), caller.isEditor ? undefined : isPublished));
+    .where(
+      and(
+        eq(legalForms.id, formId),
+        fileId ? eq(legalForms.fileId, fileId) : undefined,
+        caller.isEditor ? undefined : isPublished,
+      ),
+    );
   const form = requireForm(row);
   // Content-Disposition keeps only what follows the last path separator.
   const baseName = form.title.replace(/[/\\]/g, '-');

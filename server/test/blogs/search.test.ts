@@ -1,0 +1,52 @@
+import { expect, test } from 'vitest';
+import { searchBlogs } from '../../src/modules/blogs/search.js';
+import { createTestApp } from '../support/app.js';
+import { createBlog } from '../support/blogs.js';
+
+const app = await createTestApp();
+await createBlog(app, { title: 'Getting bail', practiceArea: 'criminal' });
+await createBlog(app, {
+  title: 'Filing an FIR',
+  practiceArea: 'criminal',
+  bodyMarkdown: 'Ask whether bail is a right.',
+});
+await createBlog(app, { title: 'Your deposit', practiceArea: 'rent-tenancy' });
+await createBlog(app, { title: 'उपभोक्\u200Dता शिकायत' });
+await createBlog(app, { title: 'Bail draft', practiceArea: 'criminal', published: false });
+
+test.each([
+  {
+    name: 'ranks a title above a body',
+    text: 'bail',
+    practiceAreas: [],
+    expected: ['Getting bail', 'Filing an FIR'],
+  },
+  {
+    name: 'ranks an area by the words of the question',
+    text: 'my brother needs bail today',
+    practiceAreas: ['criminal'],
+    expected: ['Getting bail', 'Filing an FIR'],
+  },
+  {
+    name: 'ranks the first suggested area first',
+    text: 'makan malik',
+    practiceAreas: ['rent-tenancy', 'criminal'],
+    expected: ['Your deposit', 'Filing an FIR', 'Getting bail'],
+  },
+  {
+    name: 'ignores zero-width joiners',
+    text: 'उपभोक्ता',
+    practiceAreas: [],
+    expected: ['उपभोक्\u200Dता शिकायत'],
+  },
+  {
+    name: 'finds nothing for query operators',
+    text: "zzq & ! ' | :*",
+    practiceAreas: [],
+    expected: [],
+  },
+])('blog search $name', async ({ text, practiceAreas, expected }) => {
+  const blogs = await searchBlogs(app.db, { text, practiceAreas, limit: 5 });
+
+  expect(blogs.map((blog) => blog.title)).toEqual(expected);
+});

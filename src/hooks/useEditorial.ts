@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { t } from 'i18next';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { ApiError } from '../services/api/ApiError';
+import { askConfirmation, showError, showSuccess } from '../stores/feedbackStore';
+import { useDiscardGuard } from './useDiscardGuard';
+import { showFieldErrors } from './useValidatedForm';
+
+export interface ItemRevision {
+  id: string;
+  revision: number;
+}
+
+/** An edited item is fetched once per visit, so that its revision is the one that the editor saw. */
+export const EDITED_ITEM_OPTIONS = { gcTime: 0, staleTime: 'static' } as const;
+
+interface EditorialOptions<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  /** Undefined for a new item. */
+  item: (ItemRevision & { title: string; published: boolean }) | undefined;
+  fetchItem: (id: string) => Promise<ItemRevision>;
+  submitItem: (values: Values, published: boolean, base: ItemRevision | undefined) => Promise<void>;
+  deleteItem: (id: string) => Promise<void>;
+  deleteTitle: string;
+  onInvalid?: () => void;
+}
+
+export interface EditorialActions {
+  isPublished: boolean;
+  isBusy: boolean;
+  /** The `published` value of the save that is running. */
+  savingAs: boolean | undefined;
+  saveError: Error | null;
+  saveItem: (published: boolean) => Promise<void>;
+  confirmDeletion: () => Promise<void>;
+}
+
+function confirmOverwrite(): Promise<boolean> {
+  return askConfirmation({
+    title: t('blogs.editorial.conflictTitle'),
+    message: t('blogs.editorial.conflictMessage'),
+    confirmLabel: t('blogs.editorial.overwrite'),
+    cancelLabel: t('common.keepEditing'),
+    isDestructive: true,
+  });
+}
+
+/** Saving, publishing and deleting, as the blog editor and the form editor share them. */
+export function useEditorialActions<Values extends FieldValues>({
+  form,
+  item,
+  ...options
+}: EditorialOptions<Values>): EditorialActions {
+  const navigation = useNavigation();
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+
+  async function submitValues({
+    values,
+    published,
+  }: {
+    values: Values;
+    published: boolean;
+  }): Promise<void> {
+    try {
+      await options.submitItem(values, published, item);
+    } catch (error) {
+      const isConflict = error instanceof ApiError && error.code === 'stale_revision';
+      if (!item || !isConflict || !(await confirmOverwrite())) throw error;
+      await options.submitItem(values, published, await options.fetchItem(item.id));
+    }
+  }
+
+  const submission = useMutation({
+    mutationFn: submitValues,
+    onError: (error) => showFieldErrors(form, error),
+  });
+  const deletion = useMutation({ mutationFn: options.deleteItem, onError: showError });
+
+  function closeEditor(message: string): void {
+    allowLeave();
+    navigation.goBack();
+    showSuccess(message);
+  }
+
+  function saveItem(published: boolean): Promise<void> {
+    const message = t(
+      published ? 'blogs.editorial.savedAsPublished' : 'blogs.editorial.savedAsDraft',
+    );
+    return form.handleSubmit(
+      (values) =>
+        submission.mutate({ values, published }, { onSuccess: () => closeEditor(message) }),
+      options.onInvalid,
+    )();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    if (!item) return;
+    const isConfirmed = await askConfirmation({
+      title: options.deleteTitle,
+      message: t('blogs.editorial.deleteMessage', { title: item.title }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      deletion.mutate(item.id, { onSuccess: () => closeEditor(t('blogs.editorial.deleted')) });
+  }
+
+  return {
+    isPublished: item?.published ?? false,
+    isBusy: submission.isPending || deletion.isPending,
+    savingAs: submission.isPending ? submission.variables.published : undefined,
+    saveError: submission.error,
+    saveItem,
+    confirmDeletion,
+  };
+}

@@ -1,0 +1,75 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScrollBody, type ScrollBodyHandle } from '../../components/layout/ScrollBody';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { deleteForm, fetchEditorForm, submitForm, useEditorForm } from '../../hooks/useEditorForms';
+import { useEditorialActions } from '../../hooks/useEditorial';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import type { ScreenProps } from '../../navigation/types';
+import {
+  legalFormSchema,
+  type EditorForm,
+  type LegalFormValues,
+} from '../../validation/publishing';
+import { EditorialPlaceholder, EditorialScreen } from './publishing/EditorialScreen';
+import { FormDetailFields } from './publishing/FormDetailFields';
+import { FormFileField } from './publishing/FormFileField';
+
+function getInitialValues(storedForm: EditorForm | undefined): LegalFormValues {
+  return {
+    hasStoredFile: storedForm !== undefined,
+    file: null,
+    title: storedForm?.title ?? '',
+    category: storedForm?.category ?? '',
+    description: storedForm?.description ?? '',
+    practiceAreas: storedForm?.practiceAreas ?? [],
+    awaitingReview: storedForm?.awaitingReview ?? false,
+  };
+}
+
+function FormEditor({ storedForm }: { storedForm: EditorForm | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const bodyRef = useRef<ScrollBodyHandle>(null);
+  const [uploadedFraction, setUploadedFraction] = useState<number | null>(null);
+  const form = useValidatedForm<LegalFormValues>(legalFormSchema, getInitialValues(storedForm));
+  const actions = useEditorialActions({
+    form,
+    item: storedForm,
+    fetchItem: fetchEditorForm,
+    submitItem: (values, published, base) =>
+      submitForm(values, published, base, setUploadedFraction).finally(() =>
+        setUploadedFraction(null),
+      ),
+    deleteItem: deleteForm,
+    deleteTitle: t('forms.editor.deleteTitle'),
+    // The file field cannot take focus, so nothing else would bring its error into view.
+    onInvalid: () => bodyRef.current?.scrollToOffset(0),
+  });
+
+  return (
+    <EditorialScreen
+      title={t(storedForm ? 'forms.editor.editTitle' : 'forms.editor.newTitle')}
+      isNew={!storedForm}
+      actions={actions}
+      progress={
+        uploadedFraction !== null && (
+          <ProgressBar fraction={uploadedFraction} label={t('forms.editor.uploading')} />
+        )
+      }
+    >
+      <ScrollBody ref={bodyRef}>
+        <FormFileField form={form} storedForm={storedForm} />
+        <FormDetailFields form={form} />
+      </ScrollBody>
+    </EditorialScreen>
+  );
+}
+
+export function EditorFormScreen({ route }: ScreenProps<'EditorForm'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useEditorForm(route.params?.formId);
+  if (route.params && !query.data)
+    return <EditorialPlaceholder title={t('forms.editor.editTitle')} query={query} />;
+  return <FormEditor storedForm={query.data} />;
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormRow } from '../../../components/publishing/FormRow';
+import { RemovableRow } from '../../../components/publishing/RemovableRow';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { FieldCaption } from '../../../components/ui/FieldCaption';
+import { SectionTitle } from '../../../components/ui/SectionTitle';
+import { Column } from '../../../components/ui/Stack';
+import { FORM_MIME_TYPES, MAX_FORM_MEGABYTES } from '../../../constants/publishing';
+import { getServices } from '../../../services/registry';
+import { showError } from '../../../stores/feedbackStore';
+import { suggestTitle } from '../../../utils/fileNames';
+import { formatFileSize } from '../../../utils/formatFileSize';
+import type { EditorForm, LegalFormValues } from '../../../validation/publishing';
+
+interface FormFileFieldProps {
+  form: UseFormReturn<LegalFormValues>;
+  storedForm: EditorForm | undefined;
+}
+
+export function FormFileField({ form, storedForm }: FormFileFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const {
+    field: { value: file, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'file' });
+
+  async function pickFile(): Promise<void> {
+    const pickedFile = await getServices().pickers.pickDocument(Object.values(FORM_MIME_TYPES));
+    if (!pickedFile) return;
+    onChange(pickedFile);
+    if (form.getValues('title') === '') form.setValue('title', suggestTitle(pickedFile.name));
+    await form.trigger(['file', 'title']);
+  }
+
+  return (
+    <Card>
+      <SectionTitle title={t('forms.editor.file')} />
+      <Column>
+        {file && (
+          <RemovableRow
+            icon="document-attach-outline"
+            title={file.name}
+            subtitle={file.sizeBytes === null ? undefined : formatFileSize(file.sizeBytes)}
+            removeIcon="close"
+            onRemove={() => onChange(null)}
+          />
+        )}
+        {!file && storedForm && <FormRow form={storedForm} />}
+        <Button
+          isCompact
+          variant="tonal"
+          icon="cloud-upload-outline"
+          label={t(file || storedForm ? 'forms.editor.replaceFile' : 'forms.editor.chooseFile')}
+          onPress={() => pickFile().catch(showError)}
+        />
+        <FieldCaption
+          fieldLabel={t('forms.editor.file')}
+          error={fieldState.error?.message}
+          hint={t('forms.editor.fileHint', { max: MAX_FORM_MEGABYTES })}
+        />
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,107 @@
+import { ApiError } from '../services/api/ApiError';
+import { callApi } from '../services/api/client';
+import type { ItemOf } from '../services/api/types';
+import { createAccountStore, waitForHydration } from './persistence';
+import { createSessionCheck } from './sessionCheck';
+
+export type Bookmark = Pick<
+  ItemOf<'GET /bookmarks'>,
+  'kind' | 'targetId' | 'title' | 'source' | 'section'
+>;
+
+interface BookmarkChange {
+  bookmark: Bookmark;
+  isBookmarked: boolean;
+}
+
+interface BookmarkState {
+  /** Newest first, with `pendingChanges` already applied. */
+  bookmarks: Bookmark[];
+  /** Changes that the server has not acknowledged, oldest first, at most one per target. */
+  pendingChanges: BookmarkChange[];
+}
+
+const PAGE_SIZE = 100;
+
+export const useBookmarkStore = createAccountStore<BookmarkState>({
+  name: 'bookmarks',
+  version: 1,
+  initialState: { bookmarks: [], pendingChanges: [] },
+});
+
+let lastJob: Promise<unknown> = Promise.resolve();
+
+/** Runs one job at a time, so that changes reach the server in order and no stale list is stored. */
+function enqueueJob(job: (isSameSession: () => boolean) => Promise<void>): Promise<void> {
+  const isSameSession = createSessionCheck();
+  const result = Promise.allSettled([lastJob, waitForHydration(useBookmarkStore)]).then(() =>
+    job(isSameSession),
+  );
+  lastJob = result;
+  return result;
+}
+
+function applyChange(
+  bookmarks: Bookmark[],
+  { bookmark, isBookmarked }: BookmarkChange,
+): Bookmark[] {
+  const others = bookmarks.filter((other) => other.targetId !== bookmark.targetId);
+  return isBookmarked ? [bookmark, ...others] : others;
+}
+
+/** Records the change on the phone. `uploadBookmarkChanges` sends it. */
+export async function setBookmarked(bookmark: Bookmark, isBookmarked: boolean): Promise<void> {
+  const change = { bookmark, isBookmarked };
+  await waitForHydration(useBookmarkStore);
+  await useBookmarkStore.setState(({ bookmarks, pendingChanges }) => ({
+    bookmarks: applyChange(bookmarks, change),
+    pendingChanges: [
+      ...pendingChanges.filter((other) => other.bookmark.targetId !== bookmark.targetId),
+      change,
+    ],
+  }));
+}
+
+/** Both routes are idempotent, so a change whose response was lost can be sent again. */
+async function sendChange({ bookmark, isBookmarked }: BookmarkChange): Promise<void> {
+  const target = { kind: bookmark.kind, targetId: bookmark.targetId };
+  try {
+    if (isBookmarked) await callApi('POST /bookmarks', { body: target });
+    else await callApi('DELETE /bookmarks', { query: target });
+  } catch (error) {
+    // A target that is no longer published must not block the changes queued after it.
+    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+  }
+}
+
+/** Sends the pending changes. After a failure, the unsent ones stay pending. */
+export function uploadBookmarkChanges(): Promise<void> {
+  return enqueueJob(async (isSameSession) => {
+    for (const change of useBookmarkStore.getState().pendingChanges) {
+      if (!isSameSession()) return;
+      await sendChange(change);
+      await useBookmarkStore.setState(({ pendingChanges }) => ({
+        pendingChanges: pendingChanges.filter((other) => other !== change),
+      }));
+    }
+  });
+}
+
+async function fetchBookmarks(cursor?: string): Promise<Bookmark[]> {
+  const { items, nextCursor } = await callApi('GET /bookmarks', {
+    query: { cursor, limit: PAGE_SIZE },
+  });
+  return nextCursor ? [...items, ...(await fetchBookmarks(nextCursor))] : items;
+}
+
+/** Sends this phone's changes, then takes in those made on other phones. */
+export async function synchronizeBookmarks(): Promise<void> {
+  await uploadBookmarkChanges();
+  await enqueueJob(async (isSameSession) => {
+    const serverBookmarks = await fetchBookmarks();
+    if (!isSameSession()) return;
+    await useBookmarkStore.setState(({ pendingChanges }) => ({
+      bookmarks: pendingChanges.reduce(applyChange, serverBookmarks),
+    }));
+  });
+}

@@ -1,0 +1,74 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { ItemOf, ResponseOf } from '../services/api/types';
+import { getServices } from '../services/registry';
+import { ACCOUNT_DIRECTORY, createAccountStore, waitForHydration } from './persistence';
+import { createSessionCheck } from './sessionCheck';
+
+export type Blog = ResponseOf<'GET /blogs/{id}'>;
+export type BlogSummary = ItemOf<'GET /blogs'>;
+
+export interface SavedBlog {
+  summary: BlogSummary;
+  localPath: string;
+  sizeBytes: number;
+}
+
+/** The index of saved blogs, newest first. Each blog is a file, because AsyncStorage is capped. */
+export const useSavedBlogStore = createAccountStore<{ savedBlogs: SavedBlog[] }>({
+  name: 'savedBlogs',
+  version: 1,
+  initialState: { savedBlogs: [] },
+});
+
+function findSavedBlog(blogId: string): SavedBlog | undefined {
+  return useSavedBlogStore.getState().savedBlogs.find(({ summary }) => summary.id === blogId);
+}
+
+/** Deletes the earlier file only after the index has stopped naming it. */
+async function replaceEntry(blogId: string, entry: SavedBlog | null): Promise<void> {
+  const earlierEntry = findSavedBlog(blogId);
+  await useSavedBlogStore.setState(({ savedBlogs }) => {
+    const others = savedBlogs.filter((other) => other !== earlierEntry);
+    return { savedBlogs: entry ? [entry, ...others] : others };
+  });
+  if (earlierEntry) await getServices().files.deletePath(earlierEntry.localPath);
+}
+
+/** Writes a new file each time, so that a failed save leaves the earlier copy readable. */
+export async function saveBlog(blog: Blog): Promise<void> {
+  const { files } = getServices();
+  const isSameSession = createSessionCheck();
+  const { bodyMarkdown, practiceArea, sectionLinks, forms, ...summary } = blog;
+  const localPath = `${ACCOUNT_DIRECTORY}/blogs/${randomUUID()}.json`;
+  await waitForHydration(useSavedBlogStore);
+  try {
+    await files.writeText(localPath, JSON.stringify(blog));
+    const sizeBytes = await files.getSize(localPath);
+    if (isSameSession()) await replaceEntry(blog.id, { summary, localPath, sizeBytes });
+  } finally {
+    if (findSavedBlog(blog.id)?.localPath !== localPath) await files.deletePath(localPath);
+  }
+}
+
+export function removeSavedBlog(blogId: string): Promise<void> {
+  return replaceEntry(blogId, null);
+}
+
+/** Returns null if the blog is not saved or its file has been deleted. */
+export async function readSavedBlog(blogId: string): Promise<Blog | null> {
+  const { files } = getServices();
+  await waitForHydration(useSavedBlogStore);
+  const entry = findSavedBlog(blogId);
+  if (!entry) return null;
+  if (await files.hasFile(entry.localPath))
+    return JSON.parse(await files.readText(entry.localPath)) as Blog;
+  await removeSavedBlog(blogId);
+  return null;
+}
+
+/** Replaces the saved copy of `blog`, if there is one and it differs. */
+export async function refreshSavedBlog(blog: Blog): Promise<void> {
+  const savedCopy = await readSavedBlog(blog.id);
+  if (savedCopy && JSON.stringify(savedCopy) !== JSON.stringify(blog)) await saveBlog(blog);
+}
