@@ -1,0 +1,63 @@
+import axios from 'axios';
+import { REQUEST_TIMEOUT_MS } from '../../src/constants/limits';
+import type { FileService } from '../../src/services/device/types';
+import { FILE_CACHE_NAME, toFileCacheKey, toFilePath } from './storageKeys';
+
+// Cache Storage holds large binary values and persists across page loads. It is flat, so a
+// directory exists only as a prefix of file paths.
+
+function openCache(): Promise<Cache> {
+  return caches.open(FILE_CACHE_NAME);
+}
+
+async function listTree(rootPath: string): Promise<string[]> {
+  const requests = await (await openCache()).keys();
+  return requests
+    .map(({ url }) => toFilePath(url))
+    .filter((path) => path === rootPath || path.startsWith(`${rootPath}/`));
+}
+
+export async function readBlob(path: string): Promise<Blob> {
+  const response = await (await openCache()).match(toFileCacheKey(path));
+  if (!response) throw new Error(`File "${path}" does not exist`);
+  return response.blob();
+}
+
+async function writeFile(path: string, content: Blob | string): Promise<void> {
+  await (await openCache()).put(toFileCacheKey(path), new Response(content));
+}
+
+export const browserFileService: FileService = {
+  hasFile: async (path) => (await listTree(path)).includes(path),
+  readText: async (path) => (await readBlob(path)).text(),
+  writeText: writeFile,
+
+  async getSize(path) {
+    const blobs = await Promise.all((await listTree(path)).map(readBlob));
+    return blobs.reduce((total, blob) => total + blob.size, 0);
+  },
+
+  async listDirectory(path) {
+    const filePaths = await listTree(path);
+    const names = filePaths.flatMap((filePath) => filePath.slice(path.length + 1).split('/', 1));
+    return [...new Set(names)];
+  },
+
+  async deletePath(path) {
+    const cache = await openCache();
+    await Promise.all(
+      (await listTree(path)).map((filePath) => cache.delete(toFileCacheKey(filePath))),
+    );
+  },
+
+  async downloadFile(url, path, { headers, signal, onProgress }) {
+    const response = await axios.get<Blob>(url, {
+      headers,
+      signal,
+      responseType: 'blob',
+      timeout: REQUEST_TIMEOUT_MS,
+      onDownloadProgress: ({ progress }) => onProgress(progress ?? 0),
+    });
+    await writeFile(path, response.data);
+  },
+};

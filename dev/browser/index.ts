@@ -1,0 +1,34 @@
+import { createNetworkService } from '../../src/services/device/network';
+import type { Services } from '../../src/services/device/types';
+import type { LaunchOptions } from '../launch';
+import { browserFileService } from './files';
+import { browserPickerService } from './pickers';
+import { browserSharingService } from './sharing';
+import { STORAGE_KEYS } from './storageKeys';
+import { browserTokenService, registerImageWorker } from './token';
+
+export function createBrowserServices(defaultApiUrl: string): Services {
+  const apiUrl = localStorage.getItem(STORAGE_KEYS.apiUrl) ?? defaultApiUrl;
+  void registerImageWorker(apiUrl);
+  const network = createNetworkService(apiUrl);
+  // In Chromium, NetInfo listens to `navigator.connection` only and misses these events.
+  window.addEventListener('online', network.refreshState);
+  window.addEventListener('offline', network.refreshState);
+
+  return {
+    apiUrl,
+    network,
+    token: browserTokenService,
+    files: browserFileService,
+    sharing: browserSharingService,
+    pickers: browserPickerService,
+    playHaptic: () => undefined,
+  };
+}
+
+/** Returns the stored launch options and removes them, so that a reload starts normally. */
+export function consumeLaunchOptions(): LaunchOptions | null {
+  const json = localStorage.getItem(STORAGE_KEYS.launchOptions);
+  localStorage.removeItem(STORAGE_KEYS.launchOptions);
+  return json ? JSON.parse(json) : null;
+}

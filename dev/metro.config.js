@@ -1,0 +1,12 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const appConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [appConfig.projectRoot];
+config.resolver.nodeModulesPaths = [path.join(appConfig.projectRoot, 'node_modules')];
+config.resolver.blockList = appConfig.resolver.blockList;
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+
+module.exports = config;

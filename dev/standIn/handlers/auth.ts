@@ -1,0 +1,123 @@
+import { messages } from '../../../server/src/modules/auth/messages';
+import type { BodyOf } from '../../../src/services/api/types';
+import type { Session } from '../../launch';
+import { createId } from '../createId';
+import { createFieldError, StandInError } from '../errors';
+import type { StandInState } from '../state';
+import type { Account, Handlers } from '../types';
+
+/** The in-memory API sends no mail, so every reset code is this one. */
+export const STAND_IN_RESET_CODE = '12345678';
+
+const MIN_PASSWORD_LENGTH = 8;
+
+function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase();
+}
+
+function findAccount(state: StandInState, email: string): Account | undefined {
+  return state.accounts.find((account) => account.email === normalizeEmail(email));
+}
+
+function setPassword(
+  state: StandInState,
+  accountId: string,
+  password: string,
+  field = 'password',
+): void {
+  if (password.length < MIN_PASSWORD_LENGTH)
+    throw createFieldError(field, `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
+  state.passwordsByAccountId.set(accountId, password);
+}
+
+function startSession(state: StandInState, account: Account): Session {
+  const token = createId();
+  state.sessions.push({ token, accountId: account.id });
+  return { token, account: { ...account } };
+}
+
+export function endSessions(state: StandInState, accountId: string, keptToken?: string): void {
+  state.sessions = state.sessions.filter(
+    (session) => session.accountId !== accountId || session.token === keptToken,
+  );
+}
+
+export function registerAccount(
+  state: StandInState,
+  { name, email, password, role }: BodyOf<'POST /auth/register'>,
+  isEditor = false,
+): Session {
+  if (!email.includes('@')) throw createFieldError('email', 'Enter a valid email address.');
+  if (findAccount(state, email)) {
+    throw new StandInError(409, 'email_taken', messages.emailTaken.en, {
+      email: messages.emailTaken.en,
+    });
+  }
+  const account: Account = {
+    id: createId(),
+    email: normalizeEmail(email),
+    name: name.trim(),
+    role,
+    isEditor,
+    deletionRequested: false,
+    language: 'en',
+    mailNotifications: true,
+    createdAt: new Date().toISOString(),
+  };
+  setPassword(state, account.id, password);
+  state.accounts.push(account);
+  return startSession(state, account);
+}
+
+export const authHandlers: Handlers = {
+  'POST /auth/register': ({ state, body }) => registerAccount(state, body),
+
+  'POST /auth/login': ({ state, body }) => {
+    const account = findAccount(state, body.email);
+    if (
+      !account ||
+      account.deletionRequested ||
+      state.passwordsByAccountId.get(account.id) !== body.password
+    ) {
+      throw new StandInError(401, 'bad_credentials', messages.badCredentials.en);
+    }
+    return startSession(state, account);
+  },
+
+  'POST /auth/logout': ({ state, token }) => {
+    state.sessions = state.sessions.filter((session) => session.token !== token);
+  },
+
+  'POST /auth/password/forgot': ({ state, body }) => {
+    const account = findAccount(state, body.email);
+    if (account) state.resetCodesByAccountId.set(account.id, STAND_IN_RESET_CODE);
+  },
+
+  'POST /auth/password/reset': ({ state, body }) => {
+    const account = findAccount(state, body.email);
+    if (!account || state.resetCodesByAccountId.get(account.id) !== body.code) {
+      throw new StandInError(400, 'invalid_code', messages.invalidCode.en, {
+        code: messages.invalidCode.en,
+      });
+    }
+    setPassword(state, account.id, body.password);
+    state.resetCodesByAccountId.delete(account.id);
+    endSessions(state, account.id);
+  },
+
+  'PUT /me/password': ({ state, account, token, body }) => {
+    if (state.passwordsByAccountId.get(account.id) !== body.currentPassword) {
+      throw new StandInError(403, 'wrong_password', messages.wrongPassword.en, {
+        currentPassword: messages.wrongPassword.en,
+      });
+    }
+    setPassword(state, account.id, body.newPassword, 'newPassword');
+    endSessions(state, account.id, token);
+  },
+
+  'DELETE /me/sessions/others': ({ state, account, token }) =>
+    endSessions(state, account.id, token),
+  'GET /me': ({ account }) => account,
+  'PATCH /me': ({ account, body }) => Object.assign(account, body),
+  'GET /privacy': () => ({ version: '1', grievanceContact: 'grievance@example.com' }),
+};

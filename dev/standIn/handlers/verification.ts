@@ -1,0 +1,108 @@
+import {
+  normalizeEnrolmentNumber,
+  parseEnrolmentYear,
+} from '../../../server/src/modules/profiles/enrolment-number';
+import { verificationMessages } from '../../../server/src/modules/verification/messages';
+import { createFieldError, requireFound, StandInError } from '../errors';
+import { paginate } from '../paginate';
+import type { StandInState } from '../state';
+import { containsText } from '../text';
+import type { Account, Handlers, Profile } from '../types';
+import { findProfile, IDENTITY_FIELDS, updateProfile } from './profiles';
+
+function getProfileToDecide(state: StandInState, editor: Account, accountId: string): Profile {
+  if (editor.id === accountId)
+    throw new StandInError(403, 'own_profile', verificationMessages.ownProfile.en);
+  return requireFound(findProfile(state, accountId));
+}
+
+function assertPendingRevision(profile: Profile, reviewedRevision: number): void {
+  if (profile.status !== 'pending')
+    throw new StandInError(409, 'profile_not_pending', verificationMessages.notPending.en);
+  if (profile.revision !== reviewedRevision)
+    throw new StandInError(409, 'stale_revision', verificationMessages.staleRevision.en);
+}
+
+function listDuplicates(state: StandInState, profile: Profile): Profile[] {
+  const enrolmentKey = normalizeEnrolmentNumber(profile.enrolmentNo);
+  return state.profiles.filter(
+    (other) =>
+      other !== profile &&
+      other.barCouncil === profile.barCouncil &&
+      normalizeEnrolmentNumber(other.enrolmentNo) === enrolmentKey,
+  );
+}
+
+export function approveProfile(state: StandInState, profile: Profile): Profile {
+  if (listDuplicates(state, profile).some(({ status }) => status === 'verified')) {
+    throw new StandInError(
+      409,
+      'enrolment_number_taken',
+      verificationMessages.enrolmentNumberTaken.en,
+    );
+  }
+  state.approvedProfilesByAccountId.set(profile.accountId, { ...profile });
+  return updateProfile(profile, { status: 'verified', verifiedAt: new Date().toISOString() });
+}
+
+export function rejectProfile(profile: Profile, reason: string): Profile {
+  const rejectionReason = reason.trim();
+  if (!rejectionReason) throw createFieldError('reason', verificationMessages.reasonRequired.en);
+  return updateProfile(profile, {
+    status: 'rejected',
+    rejectionReason,
+    visible: false,
+    verifiedAt: null,
+  });
+}
+
+export const verificationHandlers: Handlers = {
+  'GET /editor/profiles': ({ state, query }) => {
+    const profiles = state.profiles.filter(
+      ({ status, displayName, enrolmentNo }) =>
+        status === (query.status ?? 'pending') && containsText([displayName, enrolmentNo], query.q),
+    );
+    return paginate(profiles, query);
+  },
+
+  'GET /editor/profiles/{accountId}': ({ state, params: { accountId } }) => {
+    const profile = requireFound(findProfile(state, accountId));
+    const owner = requireFound(state.accounts.find(({ id }) => id === accountId));
+    const approved = state.approvedProfilesByAccountId.get(accountId);
+    const changes =
+      approved &&
+      IDENTITY_FIELDS.filter((field) => approved[field] !== profile[field]).map((field) => ({
+        field,
+        before: [String(approved[field])],
+        after: [String(profile[field])],
+      }));
+    const yearInNumber = parseEnrolmentYear(profile.enrolmentNo);
+    return {
+      ...profile,
+      accountName: owner.name,
+      accountEmail: owner.email,
+      changes: changes ?? null,
+      duplicates: listDuplicates(state, profile),
+      conflictingYear: yearInNumber === profile.enrolmentYear ? null : yearInNumber,
+    };
+  },
+
+  'POST /editor/profiles/{accountId}/approve': ({ state, account, params, body }) => {
+    const profile = getProfileToDecide(state, account, params.accountId);
+    assertPendingRevision(profile, body.revision);
+    return approveProfile(state, profile);
+  },
+
+  'POST /editor/profiles/{accountId}/reject': ({ state, account, params, body }) => {
+    const profile = getProfileToDecide(state, account, params.accountId);
+    assertPendingRevision(profile, body.revision);
+    return rejectProfile(profile, body.reason);
+  },
+
+  'POST /editor/profiles/{accountId}/revoke': ({ state, account, params, body }) => {
+    const profile = getProfileToDecide(state, account, params.accountId);
+    if (profile.status !== 'verified')
+      throw new StandInError(409, 'profile_not_verified', verificationMessages.notVerified.en);
+    return rejectProfile(profile, body.reason);
+  },
+};

@@ -1,0 +1,15 @@
+import type { ResponseOf } from '../../src/services/api/types';
+import type { Account, Profile } from './types';
+
+/** The in-memory API's database. */
+export class StandInState {
+  accounts: Account[] = [];
+  passwordsByAccountId = new Map<string, string>();
+  sessions: { token: string; accountId: string }[] = [];
+  resetCodesByAccountId = new Map<string, string>();
+  deletionRequests: ResponseOf<'POST /me/deletion'>[] = [];
+
+  profiles: Profile[] = [];
+  /** Each profile as it was at its last approval. */
+  approvedProfilesByAccountId = new Map<string, Profile>();
+}
