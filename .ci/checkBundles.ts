@@ -1,0 +1,38 @@
+// Fails if a release export holds development code. Usage: checkBundles.ts EXPORT_DIRECTORY
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { TEST_LOGINS } from '../dev/seed/logins';
+
+// Source map paths start at the project root.
+const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|e2e|test|server)\//;
+
+const exportDirectory = process.argv[2];
+assert(exportDirectory, 'Usage: checkBundles.ts EXPORT_DIRECTORY');
+
+for (const platform of ['android', 'ios']) {
+  const bundleDirectory = path.join(exportDirectory, '_expo/static/js', platform);
+  const mapName = readdirSync(bundleDirectory).find((name) => name.endsWith('.map'));
+  assert(mapName, `${bundleDirectory} has no source map. Export with --source-maps.`);
+
+  const mapPath = path.join(bundleDirectory, mapName);
+  const sources: string[] = JSON.parse(readFileSync(mapPath, 'utf8')).sources;
+  assert(
+    sources.includes('/App.tsx'),
+    `${mapPath} does not list /App.tsx: its path format is not the expected one`,
+  );
+  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
+  assert.equal(
+    forbiddenSources.length,
+    0,
+    `The ${platform} bundle holds ${forbiddenSources.join(', ')}`,
+  );
+
+  const bundle = readFileSync(mapPath.replace(/\.map$/, ''));
+  for (const { email } of Object.values(TEST_LOGINS)) {
+    assert(!bundle.includes(email), `The ${platform} bundle holds the test login ${email}`);
+  }
+  console.log(
+    `${platform}: ${sources.length} modules, ${bundle.length} bytes, no development code`,
+  );
+}
