@@ -1,0 +1,13 @@
+import type { SectionLink } from '../../blogs/schemas.js';
+import type { PracticeAreaId } from '../../reference-data/practice-areas.js';
+import type { FormDefinition } from '../forms/types.js';
+
+/** docs/starter-library.md lists the sources of each guide. Check any change against them. */
+export interface GuideDefinition {
+  title: string;
+  practiceArea: PracticeAreaId;
+  tags: string[];
+  forms: FormDefinition[];
+  sectionLinks: SectionLink[];
+  bodyMarkdown: string;
+}
