@@ -25,3 +25,10 @@ export const resetPasswordSchema = object({
   code: createRequiredText(20),
   password: newPasswordField,
 });
+
+export const editNameSchema = object({ name: nameField });
+
+export const changePasswordSchema = object({
+  currentPassword: currentPasswordField,
+  newPassword: newPasswordField,
+});

@@ -50,6 +50,8 @@ interface ListRowProps extends RowContentProps {
   /** Shown after `trailing` on a pressable row. */
   actionIcon?: IconName | null;
   badgeCount?: number;
+  /** Set on a row that shows or hides the rows below it. */
+  isExpanded?: boolean;
   disabled?: boolean;
 }
 
@@ -58,6 +60,7 @@ export function ListRow({
   onPress,
   actionIcon = 'chevron-forward',
   badgeCount = 0,
+  isExpanded,
   disabled,
   ...content
 }: ListRowProps): ReactElement {
@@ -72,6 +75,7 @@ export function ListRow({
   return (
     <Touchable
       label={[content.title, content.subtitle, badgeCount].filter(Boolean).join(', ')}
+      aria-expanded={isExpanded}
       onPress={() => void onPress()}
       disabled={disabled}
     >

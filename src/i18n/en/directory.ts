@@ -37,14 +37,10 @@ export const directory = {
     lang: 'Search every language',
     minYears: 'Search any years of practice',
   },
-  otherAreas: 'Or is it about',
   violenceTitle: 'In danger? Get help now',
   violenceMessage: 'Free helplines, day and night',
   guide: 'Guide: what to do first',
   relatedLaw: 'Sections and forms',
-  relatedSections: 'What the law says',
-  relatedForms: 'Forms',
-  sectionTitle: '{{number}}. {{heading}}',
   banner: {
     draft: {
       title: 'Finish your profile',

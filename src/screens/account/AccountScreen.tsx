@@ -3,12 +3,95 @@ import { useTranslation } from 'react-i18next';
 
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Button } from '../../components/ui/Button';
+import { RowGroup } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { signOut, useAccount } from '../../hooks/useAuth';
+import { useUnreadCounts } from '../../hooks/useUnreadCounts';
+import type { TabScreenProps } from '../../navigation/types';
+import { askConfirmation, showError } from '../../stores/feedbackStore';
+import { IdentityCard } from './settings/IdentityCard';
+import { PracticeLinks } from './settings/PracticeLinks';
+import { PreferenceSettings } from './settings/PreferenceSettings';
+import { PrivacyActions } from './settings/PrivacyActions';
 
-export function AccountScreen(): ReactElement {
+export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactElement | null {
   const { t } = useTranslation();
+  const account = useAccount();
+  const unreadCounts = useUnreadCounts();
+  // The screen stays mounted during the transition to Sign in.
+  if (!account) return null;
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('account.signOutTitle'),
+      message: t('account.signOutMessage'),
+      confirmLabel: t('account.signOut'),
+    });
+    if (isConfirmed) await signOut().catch(showError);
+  }
+
   return (
     <Screen>
-      <GradientHeader title={t('common.tabs.Account')} />
+      <ScrollBody hero={<GradientHeader isHero title={t('common.tabs.Account')} />}>
+        <IdentityCard account={account} />
+        {account.isEditor && (
+          <RowGroup>
+            <ListRow
+              icon="construct-outline"
+              tone="pending"
+              title={t('verification.editorTitle')}
+              subtitle={t('verification.editorSubtitle')}
+              onPress={() => navigation.navigate('EditorHome')}
+            />
+          </RowGroup>
+        )}
+        {account.role === 'advocate' && <PracticeLinks unreadCount={unreadCounts.inbox} />}
+        <SectionTitle title={t('account.groups.activity')} />
+        <RowGroup>
+          <ListRow
+            icon="chatbubbles-outline"
+            title={t('account.links.MyRequests')}
+            badgeCount={unreadCounts.mine}
+            onPress={() => navigation.navigate('MyRequests')}
+          />
+          <ListRow
+            icon="bookmark-outline"
+            title={t('account.links.Bookmarks')}
+            onPress={() => navigation.navigate('Bookmarks')}
+          />
+          <ListRow
+            icon="download-outline"
+            title={t('account.links.Downloads')}
+            subtitle={t('account.downloadsHint')}
+            onPress={() => navigation.navigate('Downloads')}
+          />
+        </RowGroup>
+        <PreferenceSettings account={account} />
+        <PrivacyActions />
+        <RowGroup>
+          <ListRow
+            icon="call"
+            tone="warning"
+            title={t('help.title')}
+            subtitle={t('auth.helpSubtitle')}
+            onPress={() => navigation.navigate('HelpNow')}
+          />
+          <ListRow
+            icon="information-circle-outline"
+            title={t('account.about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
+        <Button
+          variant="tonal"
+          icon="log-out-outline"
+          label={t('account.signOut')}
+          onPress={confirmSignOut}
+        />
+      </ScrollBody>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Footer, Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { NewPasswordField } from '../../components/NewPasswordField';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -12,7 +13,6 @@ import { ErrorNotice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { FormTextField } from '../../components/ui/TextField';
-import { MIN_PASSWORD_LENGTH } from '../../constants/limits';
 import { useRegister } from '../../hooks/useAuth';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
@@ -80,15 +80,7 @@ export function RegisterScreen(): ReactElement {
             icon="mail-outline"
             label={t('auth.email')}
           />
-          <FormTextField
-            form={form}
-            name="password"
-            kind="newPassword"
-            icon="lock-closed-outline"
-            label={t('auth.password')}
-            hint={t('auth.passwordHint', { min: MIN_PASSWORD_LENGTH })}
-            returnKeyType="done"
-          />
+          <NewPasswordField form={form} name="password" label={t('auth.password')} />
         </Card>
         <PrivacySummary />
       </ScrollBody>

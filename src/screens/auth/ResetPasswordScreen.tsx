@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Footer, Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { NewPasswordField } from '../../components/NewPasswordField';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ErrorNotice } from '../../components/ui/Notice';
 import { FormTextField } from '../../components/ui/TextField';
-import { MIN_PASSWORD_LENGTH } from '../../constants/limits';
 import { useRequestResetCode, useResetPassword, useSignIn } from '../../hooks/useAuth';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
@@ -64,15 +64,11 @@ export function ResetPasswordScreen({
             icon="keypad-outline"
             label={t('auth.code')}
           />
-          <FormTextField
+          <NewPasswordField
             form={form}
             name="password"
-            kind="newPassword"
-            icon="lock-closed-outline"
             label={t('auth.newPassword')}
-            hint={t('auth.passwordHint', { min: MIN_PASSWORD_LENGTH })}
-            returnKeyType="go"
-            onSubmitEditing={() => void submitForm()}
+            onSubmit={submitForm}
           />
         </Card>
         <Button

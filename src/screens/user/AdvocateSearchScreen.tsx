@@ -6,6 +6,7 @@ import type { FlatList } from 'react-native';
 import { AdvocateCard } from '../../components/directory/AdvocateCard';
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
+import { RequestsButton } from '../../components/requests/RequestsButton';
 import { PagedList } from '../../components/ui/PagedList';
 import { SearchField } from '../../components/ui/SearchField';
 import { SPACING } from '../../constants/theme';
@@ -43,7 +44,11 @@ export function AdvocateSearchScreen({
 
   return (
     <Screen>
-      <GradientHeader title={t('directory.title')} subtitle={t('directory.subtitle')}>
+      <GradientHeader
+        title={t('directory.title')}
+        subtitle={t('directory.subtitle')}
+        actions={<RequestsButton />}
+      >
         <SearchField
           key={controls.searchFieldKey}
           needsConnection

@@ -9,6 +9,7 @@ import { Column, Row } from '../../../components/ui/Stack';
 import type { AdvocatePage } from '../../../hooks/useAdvocates';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTheme } from '../../../hooks/useTheme';
+import { ProblemResources } from './ProblemResources';
 import { ProfileBanner } from './ProfileBanner';
 
 interface ResultsHeaderProps {
@@ -45,7 +46,7 @@ export function ResultsHeader({
           onPress={() => navigation.navigate('HelpNow')}
         />
       )}
-      <ProfileBanner />
+      {isProblem && searchText ? <ProblemResources problem={searchText} /> : <ProfileBanner />}
       {count > 0 && (
         <Row wrap style={{ justifyContent: 'space-between' }}>
           <AppText variant="label">{countText}</AppText>

@@ -1,0 +1,55 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { t } from 'i18next';
+
+import { callApi } from '../services/api/client';
+import type { BodyOf } from '../services/api/types';
+import { getServices } from '../services/registry';
+import { ACCOUNT_DIRECTORY } from '../stores/persistence';
+import { endSession, updateAccount, useSessionStore, type Account } from '../stores/sessionStore';
+
+const EXPORT_PATH = `${ACCOUNT_DIRECTORY}/pairvi-data.json`;
+
+export function useUpdateAccount(): UseMutationResult<Account, Error, BodyOf<'PATCH /me'>> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => callApi('PATCH /me', { body }),
+    onSuccess: (account) => {
+      updateAccount(account);
+      void queryClient.invalidateQueries({ queryKey: ['account'] });
+    },
+  });
+}
+
+export function useChangePassword(): UseMutationResult<unknown, Error, BodyOf<'PUT /me/password'>> {
+  return useMutation({ mutationFn: (body) => callApi('PUT /me/password', { body }) });
+}
+
+export function useSignOutOtherDevices(): UseMutationResult<unknown, Error, void> {
+  return useMutation({ mutationFn: () => callApi('DELETE /me/sessions/others') });
+}
+
+async function exportAccountData(): Promise<void> {
+  const { token } = useSessionStore.getState();
+  const accountData = await callApi('GET /me/export');
+  // Nothing of an account may reach the phone after its sign-out.
+  if (useSessionStore.getState().token !== token) return;
+  const { files, sharing } = getServices();
+  await files.writeText(EXPORT_PATH, JSON.stringify(accountData, null, 2));
+  await sharing.shareFile(EXPORT_PATH, {
+    mimeType: 'application/json',
+    title: t('account.exportData'),
+  });
+}
+
+export function useExportAccountData(): UseMutationResult<void, Error, void> {
+  return useMutation({ mutationFn: exportAccountData });
+}
+
+export function useRequestDeletion(): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: async () => {
+      await callApi('POST /me/deletion');
+      await endSession('deletionRequested');
+    },
+  });
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/ui/Button';
+import { ErrorNotice } from '../../../components/ui/Notice';
+import { Sheet } from '../../../components/ui/Sheet';
+import { FormTextField } from '../../../components/ui/TextField';
+import { useUpdateAccount } from '../../../hooks/useAccountSettings';
+import { confirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { showSuccess } from '../../../stores/feedbackStore';
+import type { Account } from '../../../stores/sessionStore';
+import { editNameSchema } from '../../../validation/auth';
+
+export function EditNameSheet({
+  account,
+  onClose,
+}: {
+  account: Account;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const form = useValidatedForm(editNameSchema, { name: account.name });
+  const { isDirty } = form.formState;
+  const update = useUpdateAccount();
+
+  function handleSaved(): void {
+    showSuccess(t('account.nameSaved'));
+    onClose();
+  }
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  const submitForm = form.handleSubmit((values) =>
+    update.mutate(values, { onSuccess: handleSaved }),
+  );
+
+  return (
+    <Sheet
+      title={t('account.editName')}
+      onClose={() => void requestClose()}
+      footer={
+        <Button
+          needsConnection
+          label={t('common.save')}
+          isLoading={update.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormTextField
+        autoFocus
+        form={form}
+        name="name"
+        kind="name"
+        label={t('auth.name')}
+        hint={account.role === 'advocate' ? t('account.advocateNameHint') : undefined}
+        returnKeyType="done"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <ErrorNotice error={update.error} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/ui/AppText';
+import { Avatar } from '../../../components/ui/Avatar';
+import { Card } from '../../../components/ui/Card';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Pill } from '../../../components/ui/Pill';
+import { Column, Row } from '../../../components/ui/Stack';
+import { useOwnProfile } from '../../../hooks/useOwnProfile';
+import type { Account } from '../../../stores/sessionStore';
+import { EditNameSheet } from './EditNameSheet';
+
+export function IdentityCard({ account }: { account: Account }): ReactElement {
+  const { t } = useTranslation();
+  const profile = useOwnProfile().data;
+  const [isEditingName, setIsEditingName] = useState(false);
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={account.name} photoUrl={profile?.thumbnailUrl} />
+        <Column fill gap="xs">
+          <Column>
+            <AppText variant="heading">{account.name}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {account.email}
+            </AppText>
+          </Column>
+          <Row wrap>
+            <Pill label={t(`auth.roles.${account.role}`)} />
+            {account.isEditor && <Pill tone="pending" label={t('account.editorBadge')} />}
+          </Row>
+        </Column>
+        <IconButton
+          variant="tinted"
+          icon="create-outline"
+          label={t('account.editName')}
+          onPress={() => setIsEditingName(true)}
+        />
+      </Row>
+      {isEditingName && <EditNameSheet account={account} onClose={() => setIsEditingName(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
+import { SectionTitle } from '../../../components/ui/SectionTitle';
+import {
+  useExportAccountData,
+  useRequestDeletion,
+  useSignOutOtherDevices,
+} from '../../../hooks/useAccountSettings';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { askConfirmation, showError, showSuccess } from '../../../stores/feedbackStore';
+
+export function PrivacyActions(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const signOutOthers = useSignOutOtherDevices();
+  const exportData = useExportAccountData();
+  const requestDeletion = useRequestDeletion();
+
+  async function confirmSignOutOthers(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('account.signOutOthers'),
+      message: t('account.signOutOthersMessage'),
+      confirmLabel: t('account.signOut'),
+    });
+    if (isConfirmed)
+      signOutOthers.mutate(undefined, {
+        onSuccess: () => showSuccess(t('account.signedOutOthers')),
+        onError: showError,
+      });
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('account.deletionTitle'),
+      message: t('account.deletionMessage'),
+      confirmLabel: t('account.deletionConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) requestDeletion.mutate(undefined, { onError: showError });
+  }
+
+  return (
+    <>
+      <SectionTitle title={t('account.groups.privacy')} />
+      <RowGroup>
+        <ListRow
+          icon="key-outline"
+          title={t('account.changePassword')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <ListRow
+          icon="ban-outline"
+          title={t('account.links.BlockedPeople')}
+          onPress={() => navigation.navigate('BlockedPeople')}
+        />
+        <ListRow
+          icon="phone-portrait-outline"
+          title={t('account.signOutOthers')}
+          actionIcon={null}
+          disabled={!isOnline || signOutOthers.isPending}
+          onPress={confirmSignOutOthers}
+        />
+        <ListRow
+          icon="share-outline"
+          title={t('account.exportData')}
+          subtitle={t(exportData.isPending ? 'account.exporting' : 'account.exportDataHint')}
+          actionIcon={null}
+          disabled={!isOnline || exportData.isPending}
+          onPress={() => exportData.mutate(undefined, { onError: showError })}
+        />
+        <ListRow
+          icon="trash-outline"
+          tone="error"
+          title={t('account.requestDeletion')}
+          actionIcon={null}
+          disabled={!isOnline || requestDeletion.isPending}
+          onPress={confirmDeletion}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/layout/Screen';
+import { TopBar } from '../../components/layout/TopBar';
+import { AppText } from '../../components/ui/AppText';
+import { Avatar } from '../../components/ui/Avatar';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Chip, ChipBar } from '../../components/ui/Chip';
+import { IconLine } from '../../components/ui/IconLine';
+import { IconTile } from '../../components/ui/IconTile';
+import { PagedList } from '../../components/ui/PagedList';
+import { Column, Row } from '../../components/ui/Stack';
+import { StateCard } from '../../components/ui/StateCard';
+import {
+  useCompleteDeletion,
+  useDeletionQueue,
+  type DeletionRequest,
+} from '../../hooks/useDeletions';
+import { askConfirmation, showError, showSuccess } from '../../stores/feedbackStore';
+import { formatDate } from '../../utils/formatDate';
+
+const STATUSES = ['open', 'done'] as const;
+
+function DeletionCard({ id, account, createdAt, completedAt }: DeletionRequest): ReactElement {
+  const { t } = useTranslation();
+  const completeDeletion = useCompleteDeletion();
+  const name = account?.name ?? t('account.deletions.erasedAccount');
+
+  async function confirmErasure(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('account.deletions.eraseTitle', { name }),
+      message: t('account.deletions.eraseMessage'),
+      confirmLabel: t('account.deletions.erase'),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      completeDeletion.mutate(id, {
+        onSuccess: () => showSuccess(t('account.deletions.erased')),
+        onError: showError,
+      });
+  }
+
+  return (
+    <Card>
+      <Row gap="md">
+        {account ? <Avatar name={name} /> : <IconTile icon="checkmark-done" tone="success" />}
+        <Column fill>
+          <AppText variant="subheading">{name}</AppText>
+          <IconLine icon="mail-outline" text={account?.email ?? ''} />
+          <IconLine
+            icon="calendar-outline"
+            text={t('account.deletions.requestedOn', { date: formatDate(createdAt) })}
+          />
+          {completedAt ? (
+            <IconLine
+              icon="trash-outline"
+              text={t('account.deletions.erasedOn', { date: formatDate(completedAt) })}
+            />
+          ) : null}
+        </Column>
+      </Row>
+      {!completedAt && (
+        <Button
+          isCompact
+          needsConnection
+          variant="dangerTonal"
+          icon="trash-outline"
+          label={t('account.deletions.erase')}
+          accessibilityLabel={t('account.deletions.eraseLabel', { name })}
+          isLoading={completeDeletion.isPending}
+          onPress={confirmErasure}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function DeletionQueueScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<DeletionRequest['status']>('open');
+  const queue = useDeletionQueue(status);
+
+  return (
+    <Screen>
+      <TopBar title={t('verification.destinations.DeletionQueue.title')} />
+      <ChipBar>
+        {STATUSES.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            label={t(`account.deletions.statuses.${option}`)}
+            isSelected={option === status}
+            onPress={() => setStatus(option)}
+          />
+        ))}
+      </ChipBar>
+      <PagedList
+        query={queue}
+        renderItem={({ item }) => <DeletionCard {...item} />}
+        emptyState={
+          <StateCard
+            tone="success"
+            icon="checkmark-done"
+            title={t('account.deletions.emptyTitle')}
+            message={t('account.deletions.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
