@@ -1,3 +1,4 @@
+import { findKnownCities } from '../cities/known-cities.js';
 import type { Dictionary } from './dictionary.js';
 import { toTerm } from './search-terms.js';
 
@@ -25,10 +26,9 @@ function isName(words: string[], dictionary: Dictionary): boolean {
 
 /** "Family Court Pune" is a court, and "family" is a problem. */
 function isCourt(words: string[], dictionary: Dictionary): boolean {
-  return (
-    words.every((word) => dictionary.hasTerm(toTerm.courtWord(word))) &&
-    words.some((word) => COURT_NOUNS.has(word))
-  );
+  const isCourtOrCityWord = (word: string): boolean =>
+    dictionary.hasTerm(toTerm.courtWord(word)) || findKnownCities(word).length > 0;
+  return words.some((word) => COURT_NOUNS.has(word)) && words.every(isCourtOrCityWord);
 }
 
 /** Such a query is not read as a problem, even if it resembles one. */

@@ -3,22 +3,26 @@ import sanscriptModule from '@indic-transliteration/sanscript';
 // The package's types declare a `default` property that its CommonJS build does not have.
 const sanscript = sanscriptModule as unknown as typeof sanscriptModule.default;
 
-const ABBREVIATIONS = new Map([
+/** Abbreviations and spellings that follow no rule. */
+const IRREGULAR_SPELLINGS = new Map([
   ['md', 'mohammed'],
   ['mohd', 'mohammed'],
   ['kr', 'kumar'],
   ['pd', 'prasad'],
+  ['syed', 'sayed'],
   ['सिंह', 'singh'],
 ]);
 
 /** Applied in order. Each rule merges spellings that Indian names use for one sound. */
 const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
   [/x/g, 'ks'], // Laxmi, Lakshmi
+  [/qu[ie]$/, 'ki'], // Siddiqui, Siddiqi
   [/q|ck|c(?![ch])/g, 'k'], // Qureshi, Kureshi
   [/ph/g, 'f'], // Phadke, Fadke
   [/z/g, 'j'], // Zaheer, Jaheer
   [/(?<=[^aeiou])h+/g, ''], // Geetha, Geeta
-  [/[ae]y$/, 'e'], // Pandey, Pande
+  [/(ey|ay|ai)$/, 'e'], // Pandey, Pande
+  [/ai?y+[ae](?!$)/g, 'ai'], // Nayyar, Nair
   [/ee|(?<=[^aeiou])y|iy/g, 'i'], // Banerjee, Banerji
   [/[ao]u|[ao]w(?![aeiou])|o/g, 'u'], // Chowdhury, Chaudhari
   [/[vw]/g, 'b'], // Vishwas, Biswas
@@ -44,7 +48,7 @@ function transliterateDevanagari(word: string): string {
  * Soundex and Metaphone encode English: they separate Laxmi from Lakshmi and merge Sunil with Sonali.
  */
 export function getPhoneticKey(word: string): string {
-  const fullWord = ABBREVIATIONS.get(word) ?? word;
+  const fullWord = IRREGULAR_SPELLINGS.get(word) ?? word;
   const latinWord = /\p{Script=Devanagari}/u.test(fullWord)
     ? transliterateDevanagari(fullWord)
     : fullWord;

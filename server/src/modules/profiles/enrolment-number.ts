@@ -19,10 +19,11 @@ function splitEnrolmentNumber(enrolmentNo: string): string[] {
  */
 export function normalizeEnrolmentNumber(enrolmentNo: string): string {
   const parts = splitEnrolmentNumber(enrolmentNo).filter((part) => part !== 'OF');
-  if (!parts.some((part) => /\d/.test(part))) return '';
+  const lastNumberIndex = parts.findLastIndex((part) => /\d/.test(part));
+  if (lastNumberIndex === -1) return '';
   return parts
     .map((part, index) => {
-      const isYear = index > 0 && index === parts.length - 1 && FULL_YEAR.test(part);
+      const isYear = index > 0 && index === lastNumberIndex && FULL_YEAR.test(part);
       return (isYear ? part.slice(-2) : part).replace(/^0+(?=\d)/, '');
     })
     .join('/');

@@ -1,0 +1,51 @@
+import { expect, it } from 'vitest';
+import { getPhoneticKey } from '../../src/modules/advocates/phonetic-key.js';
+import { splitWords } from '../../src/modules/advocates/words.js';
+
+function listDistinctKeys(names: string): string[] {
+  return [...new Set(splitWords(names).map(getPhoneticKey))];
+}
+
+it.each([
+  'Choudhary Chowdhury Chaudhari Chaudhry Chowdary चौधरी',
+  'Laxmi Lakshmi Lakshmy लक्ष्मी',
+  'Mohd Md Mohammed Muhammad Mohamad मोहम्मद',
+  'Agarwal Agrawal Aggarwal अग्रवाल',
+  'Srivastava Shrivastav Shriwastava श्रीवास्तव',
+  'Banerjee Banerji Bannerjee',
+  'Mukherjee Mookerjee Mukharji',
+  'Chakraborty Chakravarty Chakrabarti',
+  'Shaikh Sheikh Shaik शेख',
+  'Siddiqui Siddiqi Siddique सिद्दीकी',
+  'Qureshi Kureshi Quraishi',
+  'Hussain Husain Hussein Hossain',
+  'Syed Sayyed Saiyed Sayed',
+  'Pandey Pande Panday पांडे',
+  'Tiwari Tiwary Tivari तिवारी',
+  'Geeta Gita Geetha गीता',
+  'Pooja Puja पूजा',
+  'Priya Pria प्रिया',
+  'Vijay Bijay Vijai विजय',
+  'Sanjay Sanjai संजय',
+  'Gaurav Gourav Gourab',
+  'Verma Varma वर्मा',
+  'Krishna कृष्णा',
+  'Singh सिंह',
+  'Sharma शर्मा',
+  'Nair Nayar Nayyar',
+])('gives one key to %s', (names) => {
+  expect(listDistinctKeys(names)).toHaveLength(1);
+});
+
+it.each([
+  'Sunil Sonali',
+  'Karan Kiran',
+  'Amit Amita',
+  'Shah Saha',
+  'Sharma Verma',
+  'Das Desai',
+  'Roy Rao',
+  'Jain John',
+])('gives different keys to %s', (names) => {
+  expect(listDistinctKeys(names)).toHaveLength(2);
+});

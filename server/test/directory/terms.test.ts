@@ -1,0 +1,40 @@
+import { eq, sql } from 'drizzle-orm';
+import { expect, it } from 'vitest';
+import { accounts } from '../../src/db/schema/accounts.js';
+import { directoryTerms } from '../../src/db/schema/directory-terms.js';
+import { createTestApp } from '../support/app.js';
+import { createListedAdvocate } from '../support/profiles.js';
+import { createClient } from './support.js';
+
+it("removes a profile's terms when its account is erased", async () => {
+  const app = await createTestApp();
+  const { id } = await createListedAdvocate(app, { city: 'Wai' });
+
+  await app.db.delete(accounts).where(eq(accounts.id, id));
+
+  expect(await app.db.select().from(directoryTerms)).toEqual([]);
+});
+
+it('keeps exact counts through simultaneous edits and visibility changes', async () => {
+  const app = await createTestApp();
+  const advocates = await Promise.all(Array.from({ length: 8 }, () => createListedAdvocate(app)));
+
+  const responses = await Promise.all(
+    advocates.flatMap((advocate, index) => {
+      const client = createClient(app, advocate);
+      return [
+        client.put('/me/profile', { bio: `Chamber ${index % 3}`, city: 'Nagpur' }),
+        client.put('/me/profile/visibility', { visible: index % 2 === 0 }),
+      ];
+    }),
+  );
+
+  const actual = await app.db.execute(
+    sql`SELECT term, profile_count FROM directory_terms ORDER BY 1`,
+  );
+  const expected = await app.db.execute(sql`
+    SELECT word AS term, ndoc AS profile_count
+    FROM ts_stat('SELECT search_terms FROM advocate_profiles WHERE visible') ORDER BY 1`);
+  expect(responses.filter(({ statusCode }) => statusCode !== 200)).toEqual([]);
+  expect(actual.rows).toEqual(expected.rows);
+});
