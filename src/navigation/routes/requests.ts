@@ -1,11 +1,32 @@
+import { BlockedPeopleScreen } from '../../screens/account/BlockedPeopleScreen';
+import { InboxScreen } from '../../screens/advocate/InboxScreen';
+import { ReportDetailScreen } from '../../screens/editor/ReportDetailScreen';
+import { ReportQueueScreen } from '../../screens/editor/ReportQueueScreen';
+import { ContactRequestScreen } from '../../screens/user/ContactRequestScreen';
+import { ConversationScreen } from '../../screens/user/ConversationScreen';
+import { MyRequestsScreen } from '../../screens/user/MyRequestsScreen';
+import { RequestDetailScreen } from '../../screens/user/RequestDetailScreen';
 import type { ScreenLoaders } from '../types';
 
 export type RequestParams = {
-  ContactRequest: { advocateId: string; subject?: string };
+  /** `subject` and `practiceArea` come from the search that led to the advocate. */
+  ContactRequest: { advocateId: string; subject?: string; practiceArea?: string };
   MyRequests: undefined;
   Inbox: undefined;
+  RequestDetail: { requestId: string };
+  Conversation: { requestId: string };
   BlockedPeople: undefined;
   ReportQueue: undefined;
+  ReportDetail: { reportId: string };
 };
 
-export const REQUEST_SCREENS: ScreenLoaders<RequestParams> = {};
+export const REQUEST_SCREENS: ScreenLoaders<RequestParams> = {
+  ContactRequest: () => ContactRequestScreen,
+  MyRequests: () => MyRequestsScreen,
+  Inbox: () => InboxScreen,
+  RequestDetail: () => RequestDetailScreen,
+  Conversation: () => ConversationScreen,
+  BlockedPeople: () => BlockedPeopleScreen,
+  ReportQueue: () => ReportQueueScreen,
+  ReportDetail: () => ReportDetailScreen,
+};

@@ -1,0 +1,50 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { callApi } from '../services/api/client';
+import { queryClient } from '../services/api/queryClient';
+import type { BodyOf, ItemOf, ResponseOf } from '../services/api/types';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+export type QueuedReport = ItemOf<'GET /editor/reports'>;
+export type ReportDetail = ResponseOf<'GET /editor/reports/{id}'>;
+export type ReportOutcome = BodyOf<'POST /editor/reports/{id}/resolve'>['status'];
+
+export function useReportCounterpart(
+  requestId: string,
+): UseMutationResult<unknown, Error, BodyOf<'POST /requests/{id}/report'>> {
+  return useMutation({
+    mutationFn: (body) =>
+      callApi('POST /requests/{id}/report', { params: { id: requestId }, body }),
+  });
+}
+
+export function useReportQueue(
+  status: QueuedReport['status'],
+): PagedQuery<ResponseOf<'GET /editor/reports'>> {
+  return usePagedQuery({
+    queryKey: ['reports', 'queue', status],
+    fetchPage: (cursor, signal) =>
+      callApi('GET /editor/reports', { query: { status, cursor }, signal }),
+  });
+}
+
+export function useReport(id: string): UseQueryResult<ReportDetail> {
+  return useQuery({
+    queryKey: ['reports', 'detail', id],
+    queryFn: ({ signal }) => callApi('GET /editor/reports/{id}', { params: { id }, signal }),
+  });
+}
+
+export function useResolveReport(id: string): UseMutationResult<unknown, Error, ReportOutcome> {
+  return useMutation({
+    mutationFn: (status) =>
+      callApi('POST /editor/reports/{id}/resolve', { params: { id }, body: { status } }),
+    // A refusal means that another editor decided first, which changes the queue too.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['reports'] }),
+  });
+}

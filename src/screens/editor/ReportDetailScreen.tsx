@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
+import { Footer, Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { TopBar } from '../../components/layout/TopBar';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
+import { Pill } from '../../components/ui/Pill';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { Row } from '../../components/ui/Stack';
+import { REPORT_STATUS_TONES } from '../../constants/requests';
+import { useReport, useResolveReport, type ReportOutcome } from '../../hooks/useReports';
+import type { ScreenProps } from '../../navigation/types';
+import { isNotFoundError } from '../../services/api/ApiError';
+import { showError, showSuccess } from '../../stores/feedbackStore';
+import { formatDateTime } from '../../utils/formatDate';
+import { EvidenceCard } from './report/EvidenceCard';
+import { ReportParties } from './report/ReportParties';
+
+const OUTCOMES: ReportOutcome[] = ['dismissed', 'upheld'];
+
+export function ReportDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReportDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useReport(route.params.reportId);
+  const resolution = useResolveReport(route.params.reportId);
+  const title = t('requests.reportQueue.detailTitle');
+
+  if (!query.data || isNotFoundError(query.error))
+    return <PlaceholderScreen title={title} query={query} />;
+  const report = query.data;
+
+  function resolveReport(outcome: ReportOutcome): void {
+    resolution.mutate(outcome, {
+      onSuccess: () => {
+        showSuccess(t(`requests.reportQueue.results.${outcome}`));
+        navigation.goBack();
+      },
+      onError: showError,
+    });
+  }
+
+  return (
+    <Screen>
+      <TopBar title={title} subtitle={formatDateTime(report.createdAt)} />
+      <ScrollBody onRefresh={query.refetch}>
+        <Card>
+          <SectionTitle
+            title={t(`requests.report.reasons.${report.reason}`)}
+            trailing={
+              <Pill
+                tone={REPORT_STATUS_TONES[report.status]}
+                label={t(`requests.reportQueue.statuses.${report.status}`)}
+              />
+            }
+          />
+          {report.details ? <AppText selectable>{report.details}</AppText> : null}
+        </Card>
+        <ReportParties report={report} />
+        <EvidenceCard report={report} />
+        {report.status === 'open' && <Notice message={t('requests.reportQueue.decisionHint')} />}
+      </ScrollBody>
+      {report.status === 'open' && (
+        <Footer>
+          <Row wrap>
+            {OUTCOMES.map((outcome) => (
+              <Button
+                key={outcome}
+                fill
+                needsConnection
+                variant={outcome === 'upheld' ? 'primary' : 'tonal'}
+                label={t(`requests.reportQueue.actions.${outcome}`)}
+                disabled={resolution.isPending}
+                isLoading={resolution.isPending && resolution.variables === outcome}
+                onPress={() => resolveReport(outcome)}
+              />
+            ))}
+          </Row>
+        </Footer>
+      )}
+    </Screen>
+  );
+}

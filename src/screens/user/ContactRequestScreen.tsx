@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Footer, Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { TopBar } from '../../components/layout/TopBar';
+import { Avatar } from '../../components/ui/Avatar';
+import { Button } from '../../components/ui/Button';
+import { Card, RowGroup } from '../../components/ui/Card';
+import { ListRow } from '../../components/ui/ListRow';
+import { ErrorNotice, Notice } from '../../components/ui/Notice';
+import { FormTextField } from '../../components/ui/TextField';
+import { MAX_REQUEST_MESSAGE_LENGTH } from '../../constants/requests';
+import { useAdvocate } from '../../hooks/useAdvocates';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSendRequest } from '../../hooks/useRequests';
+import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
+import type { ScreenProps } from '../../navigation/types';
+import { getServices } from '../../services/registry';
+import { contactRequestSchema } from '../../validation/requests';
+import { ContactMethodCard } from './contactRequest/ContactMethodCard';
+import { RequestConfirmation } from './contactRequest/RequestConfirmation';
+
+export function ContactRequestScreen({ route }: ScreenProps<'ContactRequest'>): ReactElement {
+  const { t } = useTranslation();
+  const { advocateId, subject = '' } = route.params;
+  const { data: advocate } = useAdvocate(advocateId);
+  const practiceArea = advocate?.practiceAreas.find((id) => id === route.params.practiceArea);
+  const form = useValidatedForm(contactRequestSchema, {
+    subject,
+    message: '',
+    preferredMethod: 'in_app',
+    phone: '',
+  });
+  const sendRequest = useSendRequest();
+  useDiscardGuard(form.formState.isDirty && !sendRequest.isSuccess);
+
+  const submitForm = form.handleSubmit(({ phone, ...values }) =>
+    sendRequest.mutate(
+      {
+        ...values,
+        advocateId,
+        practiceArea,
+        phone: values.preferredMethod === 'phone' ? phone : null,
+      },
+      {
+        onSuccess: () => getServices().playHaptic('success'),
+        onError: (error) => showFieldErrors(form, error),
+      },
+    ),
+  );
+
+  if (sendRequest.isSuccess) return <RequestConfirmation request={sendRequest.data} />;
+
+  return (
+    <Screen>
+      <TopBar title={t('requests.form.title')} />
+      <ScrollBody>
+        {advocate && (
+          <RowGroup>
+            <ListRow
+              leading={
+                <Avatar
+                  isVerified
+                  size={44}
+                  name={advocate.displayName}
+                  photoUrl={advocate.thumbnailUrl}
+                />
+              }
+              title={advocate.displayName}
+              subtitle={advocate.city}
+            />
+          </RowGroup>
+        )}
+        <Card>
+          <FormTextField
+            form={form}
+            name="subject"
+            nextField="message"
+            label={t('requests.form.subject')}
+            autoFocus={!subject}
+          />
+          <FormTextField
+            multiline
+            form={form}
+            name="message"
+            label={t('requests.form.message')}
+            hint={t('requests.form.messageHint')}
+            characterLimit={MAX_REQUEST_MESSAGE_LENGTH}
+            autoFocus={Boolean(subject)}
+          />
+          <Notice
+            tone="warning"
+            icon="lock-closed-outline"
+            message={t('requests.form.confidentiality')}
+          />
+        </Card>
+        <ContactMethodCard form={form} />
+      </ScrollBody>
+      <Footer>
+        <ErrorNotice error={sendRequest.error} />
+        <Button
+          needsConnection
+          label={t('requests.form.send')}
+          isLoading={sendRequest.isPending}
+          onPress={submitForm}
+        />
+      </Footer>
+    </Screen>
+  );
+}

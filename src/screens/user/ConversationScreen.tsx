@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
+import { Screen } from '../../components/layout/Screen';
+import { TopBar } from '../../components/layout/TopBar';
+import { ClosedContactFooter } from '../../components/requests/ClosedContactFooter';
+import { Divider } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
+import { useMessages } from '../../hooks/useConversation';
+import { useRequest } from '../../hooks/useRequests';
+import type { ScreenProps } from '../../navigation/types';
+import { isNotFoundError } from '../../services/api/ApiError';
+import { getCounterpart } from '../../utils/counterpart';
+import { Composer } from './conversation/Composer';
+import { MessageList } from './conversation/MessageList';
+
+export function ConversationScreen({
+  navigation,
+  route,
+}: ScreenProps<'Conversation'>): ReactElement {
+  const { t } = useTranslation();
+  const { requestId } = route.params;
+  const requestQuery = useRequest(requestId);
+  const messageQuery = useMessages(requestId);
+
+  if (!requestQuery.data || isNotFoundError(requestQuery.error)) {
+    return <PlaceholderScreen title={t('requests.conversation.title')} query={requestQuery} />;
+  }
+  const request = requestQuery.data;
+
+  return (
+    <Screen>
+      <TopBar
+        title={getCounterpart(request).name}
+        subtitle={request.subject}
+        actions={
+          <IconButton
+            icon="information-circle-outline"
+            label={t('requests.conversation.details')}
+            onPress={() => navigation.navigate('RequestDetail', { requestId }, { pop: true })}
+          />
+        }
+      />
+      <Divider />
+      <MessageList request={request} query={messageQuery} />
+      {request.contactState === 'open' ? (
+        <Composer requestId={requestId} />
+      ) : (
+        <ClosedContactFooter request={request} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+
+import { Footer } from '../../../components/layout/Screen';
+import { FieldCaption } from '../../../components/ui/FieldCaption';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Row } from '../../../components/ui/Stack';
+import { MAX_CONVERSATION_MESSAGE_LENGTH } from '../../../constants/requests';
+import { MIN_TOUCH_SIZE, RADII, SPACING, TEXT_VARIANTS } from '../../../constants/theme';
+import { useOutboxActions } from '../../../hooks/useConversation';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
+
+/** Owns the draft, so that a keystroke does not re-render the message list. */
+export function Composer({ requestId }: { requestId: string }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { sendMessage } = useOutboxActions(requestId);
+  const [draft, setDraft] = useState('');
+  const text = draft.trim();
+  const isTooLong = text.length > MAX_CONVERSATION_MESSAGE_LENGTH;
+  const label = t('requests.conversation.placeholder');
+  useDiscardGuard(text !== '');
+
+  function sendDraft(): void {
+    sendMessage(text);
+    setDraft('');
+  }
+
+  return (
+    <Footer>
+      <Row style={styles.row}>
+        <TextInput
+          multiline
+          aria-label={label}
+          placeholder={label}
+          placeholderTextColor={colors.textSecondary}
+          maxFontSizeMultiplier={2}
+          value={draft}
+          onChangeText={setDraft}
+          style={styles.input}
+        />
+        <IconButton
+          variant="filled"
+          icon="arrow-up"
+          label={t('requests.conversation.send')}
+          disabled={text === '' || isTooLong}
+          onPress={sendDraft}
+        />
+      </Row>
+      {isTooLong && (
+        <FieldCaption
+          fieldLabel={label}
+          error={t('common.tooLong', { max: MAX_CONVERSATION_MESSAGE_LENGTH })}
+        />
+      )}
+    </Footer>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { alignItems: 'flex-end' },
+  input: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    maxHeight: 132,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: colors.inset,
+    color: colors.text,
+    fontFamily: TEXT_VARIANTS.body.fontFamily,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+  },
+}));

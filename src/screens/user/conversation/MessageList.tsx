@@ -1,0 +1,128 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/ui/AppText';
+import { Pill } from '../../../components/ui/Pill';
+import { QueryPlaceholder } from '../../../components/ui/QueryPlaceholder';
+import { Column } from '../../../components/ui/Stack';
+import { SPACING } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import {
+  useMarkMessagesRead,
+  useUnsentMessages,
+  type MessageQuery,
+} from '../../../hooks/useConversation';
+import type { ContactRequest } from '../../../hooks/useRequests';
+import { formatDate } from '../../../utils/formatDate';
+import { MessageRow } from './MessageRow';
+import { UnsentMessageRow } from './UnsentMessageRow';
+
+interface MessageListProps {
+  request: ContactRequest;
+  query: MessageQuery;
+}
+
+/** The request's own text is the first entry of its conversation. */
+function ConversationStart({
+  request,
+  isEmpty,
+}: {
+  request: ContactRequest;
+  isEmpty: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { message: text, createdAt, decidedAt } = request;
+  return (
+    <Column gap="sm">
+      <MessageRow showsDate request={request} message={{ senderSide: 'user', text, createdAt }} />
+      <Column gap="md" style={styles.notes}>
+        {decidedAt && (
+          <Pill
+            tone="success"
+            icon="checkmark-circle-outline"
+            label={t('requests.conversation.accepted', { date: formatDate(decidedAt) })}
+          />
+        )}
+        {isEmpty && (
+          <AppText isCentered variant="caption" color="textSecondary">
+            {t('requests.conversation.noMessages')}
+          </AppText>
+        )}
+      </Column>
+    </Column>
+  );
+}
+
+/** The list is inverted: its header is at the bottom of the screen, and its footer at the top. */
+export function MessageList({ request, query }: MessageListProps): ReactElement {
+  const { data, hasNextPage } = query;
+  const messages = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const unsentMessages = useUnsentMessages(request.id, messages);
+  const [newestMessage] = messages;
+  const unansweredMessage =
+    newestMessage?.senderSide === request.callerSide ? undefined : newestMessage;
+  useMarkMessagesRead(request.id, unansweredMessage?.id);
+  useAnnouncement(unansweredMessage?.text);
+
+  function loadOlderMessages(): void {
+    if (hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  return (
+    <FlatList
+      inverted
+      data={messages}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onEndReached={loadOlderMessages}
+      renderItem={({ item, index }) => {
+        const previousDate = messages[index + 1]?.createdAt ?? request.createdAt;
+        return (
+          <MessageRow
+            request={request}
+            message={item}
+            showsDate={!isSameDay(item.createdAt, previousDate)}
+          />
+        );
+      }}
+      ListHeaderComponent={
+        <Column gap="sm">
+          {unsentMessages.map((message) => (
+            <UnsentMessageRow key={message.id} message={message} />
+          ))}
+        </Column>
+      }
+      ListFooterComponent={
+        data && !hasNextPage ? (
+          <ConversationStart
+            request={request}
+            isEmpty={messages.length + unsentMessages.length === 0}
+          />
+        ) : (
+          <QueryPlaceholder
+            skeletonCount={1}
+            query={{
+              error: query.error,
+              isFetching: query.isFetching,
+              refetch: query.fetchNextPage,
+            }}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // In an inverted list, flex-end places a short conversation at the top.
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  notes: { alignItems: 'center', paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Footer } from '../../../components/layout/Screen';
+import { ClosedContactFooter } from '../../../components/requests/ClosedContactFooter';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { ErrorNotice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Stack';
+import { useAcceptRequest, type ContactRequest } from '../../../hooks/useRequests';
+import { DeclineSheet } from './DeclineSheet';
+
+export function DecisionFooter({ request }: { request: ContactRequest }): ReactElement {
+  const { t } = useTranslation();
+  const acceptance = useAcceptRequest(request.id);
+  const [isDeclining, setIsDeclining] = useState(false);
+
+  const declineButton = (
+    <Button
+      fill
+      needsConnection
+      variant="tonal"
+      label={t('requests.decline.action')}
+      disabled={acceptance.isPending}
+      onPress={() => setIsDeclining(true)}
+    />
+  );
+
+  return (
+    <>
+      {request.contactState === 'open' ? (
+        <Footer>
+          <ErrorNotice error={acceptance.error} />
+          <AppText isCentered variant="caption" color="textSecondary">
+            {t('requests.detail.acceptHint')}
+          </AppText>
+          <Row wrap>
+            {declineButton}
+            <Button
+              fill
+              needsConnection
+              label={t('requests.detail.accept')}
+              isLoading={acceptance.isPending}
+              onPress={acceptance.mutate}
+            />
+          </Row>
+        </Footer>
+      ) : (
+        <ClosedContactFooter request={request}>{declineButton}</ClosedContactFooter>
+      )}
+      {isDeclining && <DeclineSheet request={request} onClose={() => setIsDeclining(false)} />}
+    </>
+  );
+}

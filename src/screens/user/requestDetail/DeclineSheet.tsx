@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/ui/Button';
+import { ErrorNotice } from '../../../components/ui/Notice';
+import { Sheet } from '../../../components/ui/Sheet';
+import { FormTextField } from '../../../components/ui/TextField';
+import { MAX_DECLINE_NOTE_LENGTH } from '../../../constants/requests';
+import { confirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useDeclineRequest, type ContactRequest } from '../../../hooks/useRequests';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { declineSchema } from '../../../validation/requests';
+
+interface DeclineSheetProps {
+  request: ContactRequest;
+  onClose: () => void;
+}
+
+export function DeclineSheet({ request, onClose }: DeclineSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useValidatedForm(declineSchema, { note: '' });
+  const decline = useDeclineRequest(request.id);
+  const submitForm = form.handleSubmit((values) => decline.mutate(values, { onSuccess: onClose }));
+
+  async function closeSheet(): Promise<void> {
+    if (!form.getValues('note') || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('requests.decline.title')}
+      onClose={closeSheet}
+      footer={
+        <>
+          <ErrorNotice error={decline.error} />
+          <Button
+            needsConnection
+            label={t('requests.decline.confirm')}
+            isLoading={decline.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      {request.contactState === 'open' && (
+        <FormTextField
+          multiline
+          form={form}
+          name="note"
+          label={t('requests.decline.note')}
+          hint={t('requests.decline.noteHint')}
+          characterLimit={MAX_DECLINE_NOTE_LENGTH}
+        />
+      )}
+    </Sheet>
+  );
+}

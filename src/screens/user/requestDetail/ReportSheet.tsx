@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/ui/Button';
+import { FieldCaption } from '../../../components/ui/FieldCaption';
+import { ErrorNotice, Notice } from '../../../components/ui/Notice';
+import { OptionRow } from '../../../components/ui/OptionSheet';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Column } from '../../../components/ui/Stack';
+import { FormTextField } from '../../../components/ui/TextField';
+import { MAX_REPORT_DETAILS_LENGTH, REPORT_REASONS } from '../../../constants/requests';
+import { confirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useReportCounterpart } from '../../../hooks/useReports';
+import type { ContactRequest } from '../../../hooks/useRequests';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { showSuccess } from '../../../stores/feedbackStore';
+import { getCounterpart } from '../../../utils/counterpart';
+import { reportSchema } from '../../../validation/requests';
+
+interface ReportSheetProps {
+  request: ContactRequest;
+  onClose: () => void;
+}
+
+export function ReportSheet({ request, onClose }: ReportSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useValidatedForm(reportSchema, { details: '' });
+  const { field: reason, fieldState } = useController({ control: form.control, name: 'reason' });
+  const report = useReportCounterpart(request.id);
+
+  function handleSuccess(): void {
+    showSuccess(t('requests.report.sent'));
+    onClose();
+  }
+  const submitForm = form.handleSubmit((values) =>
+    report.mutate(values, { onSuccess: handleSuccess }),
+  );
+
+  async function closeSheet(): Promise<void> {
+    if (!form.getValues('details') || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('requests.report.title', { name: getCounterpart(request).name })}
+      onClose={closeSheet}
+      footer={
+        <>
+          <ErrorNotice error={report.error} />
+          <Button
+            needsConnection
+            label={t('requests.report.send')}
+            isLoading={report.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <Notice icon="eye-outline" message={t('requests.report.disclosure')} />
+      <Column role="radiogroup" aria-label={t('requests.report.reason')}>
+        <FieldCaption fieldLabel={t('requests.report.reason')} error={fieldState.error?.message} />
+        {REPORT_REASONS.map((id) => (
+          <OptionRow
+            key={id}
+            role="radio"
+            label={t(`requests.report.reasons.${id}`)}
+            isSelected={id === reason.value}
+            onPress={() => reason.onChange(id)}
+          />
+        ))}
+      </Column>
+      <FormTextField
+        multiline
+        form={form}
+        name="details"
+        label={t('requests.report.details')}
+        characterLimit={MAX_REPORT_DETAILS_LENGTH}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
+import { useBlockCounterpart } from '../../../hooks/useBlocks';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { ContactRequest } from '../../../hooks/useRequests';
+import { askConfirmation } from '../../../stores/feedbackStore';
+import { getCounterpart } from '../../../utils/counterpart';
+import { ReportSheet } from './ReportSheet';
+
+export function SafetyActions({ request }: { request: ContactRequest }): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const block = useBlockCounterpart(request.id);
+  const [isReporting, setIsReporting] = useState(false);
+
+  async function confirmBlock(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('requests.block.title', { name: getCounterpart(request).name }),
+      message: t('requests.block.message'),
+      confirmLabel: t('requests.block.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) block.mutate();
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="flag-outline"
+          tone="neutral"
+          title={t('requests.report.action')}
+          subtitle={t('requests.report.hint')}
+          disabled={!isOnline}
+          onPress={() => setIsReporting(true)}
+        />
+        {request.contactState !== 'blocked' && (
+          <ListRow
+            icon="ban-outline"
+            tone="neutral"
+            title={t('requests.block.action')}
+            subtitle={t('requests.block.hint')}
+            disabled={!isOnline || block.isPending}
+            onPress={confirmBlock}
+          />
+        )}
+      </RowGroup>
+      {isReporting && <ReportSheet request={request} onClose={() => setIsReporting(false)} />}
+    </>
+  );
+}

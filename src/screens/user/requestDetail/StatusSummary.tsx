@@ -1,0 +1,45 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { STATUS_APPEARANCE } from '../../../components/requests/RequestStatusPill';
+import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
+import { Notice } from '../../../components/ui/Notice';
+import { SectionTitle } from '../../../components/ui/SectionTitle';
+import { Column } from '../../../components/ui/Stack';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import type { ContactRequest } from '../../../hooks/useRequests';
+import { formatDate } from '../../../utils/formatDate';
+
+function describeStatus(
+  { callerSide, contactState, status, decidedAt }: ContactRequest,
+  t: TFunction,
+): string | undefined {
+  // The footer explains a closed contact.
+  if (contactState !== 'open') return undefined;
+  if (callerSide === 'user') return t(`requests.detail.userStatuses.${status}`);
+  if (!decidedAt) return undefined;
+  const decision = status === 'accepted' ? 'accepted' : 'declined';
+  return t(`requests.detail.advocateStatuses.${decision}`, { date: formatDate(decidedAt) });
+}
+
+/** Says what the status means for the caller, and shows the advocate's note. */
+export function StatusSummary({ request }: { request: ContactRequest }): ReactElement {
+  const { t } = useTranslation();
+  const description = describeStatus(request, t);
+  useAnnouncement(description);
+  return (
+    <>
+      {description ? <Notice message={description} {...STATUS_APPEARANCE[request.status]} /> : null}
+      {request.declineNote ? (
+        <Card>
+          <Column gap="xs">
+            <SectionTitle title={t('requests.detail.declineNote')} />
+            <AppText selectable>{request.declineNote}</AppText>
+          </Column>
+        </Card>
+      ) : null}
+    </>
+  );
+}
