@@ -6,8 +6,6 @@ export default defineConfig({
     globalSetup: 'test/support/global-setup.ts',
     // Each worker opens pools of 10 connections; PostgreSQL allows 100 by default.
     maxWorkers: 4,
-    // Inlined so that Vitest, not Node, imports the TypeScript route files.
-    server: { deps: { inline: ['@fastify/autoload'] } },
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,5 +1,3 @@
-import { fileURLToPath } from 'node:url';
-import fastifyAutoload from '@fastify/autoload';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Config } from './config.js';
 import { logSerializers, RedactingLogController, type LogStream } from './lib/logging.js';
@@ -12,6 +10,7 @@ import { languagePlugin } from './plugins/language.js';
 import { loadSheddingPlugin } from './plugins/load-shedding.js';
 import { openApiPlugin } from './plugins/openapi.js';
 import { rateLimitPlugin } from './plugins/rate-limit.js';
+import { importRoutePlugins } from './plugins/routes.js';
 import { storagePlugin } from './plugins/storage.js';
 import { validationPlugin } from './plugins/validation.js';
 
@@ -46,10 +45,6 @@ export async function buildApp(config: Config, logStream?: LogStream): Promise<F
   await app.register(rateLimitPlugin);
   await app.register(backgroundJobsPlugin);
   await app.register(openApiPlugin);
-  await app.register(fastifyAutoload, {
-    dir: fileURLToPath(new URL('modules', import.meta.url)),
-    matchFilter: /routes\.[jt]s$/,
-    dirNameRoutePrefix: false,
-  });
+  for (const routePlugin of await importRoutePlugins()) await app.register(routePlugin);
   return app;
 }

@@ -45,7 +45,9 @@ export class Storage {
     const sendOptions = { cacheControl: false, contentType: contentType === undefined };
     reply.header('cache-control', cacheControl);
     if (contentType) reply.type(contentType);
-    return fileName ? reply.download(key, fileName, sendOptions) : reply.sendFile(key, sendOptions);
+    return fileName
+      ? reply.download(key, fileName, { ...sendOptions, root: this.rootDirectory })
+      : reply.sendFile(key, sendOptions);
   }
 
   private resolvePath(key: string): string {

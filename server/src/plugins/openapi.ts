@@ -7,6 +7,14 @@ interface ObjectSchema {
   required?: string[];
 }
 
+/** Upload routes declare no body schema, because `readUpload` parses the body in the handler. */
+const UPLOAD_BODY = {
+  type: 'object',
+  required: ['file'],
+  properties: { file: { type: 'string', format: 'binary' } },
+  additionalProperties: { type: 'string' },
+};
+
 /** A parameter with a default is always present for the handler but optional for the client. */
 function makeDefaultsOptional(schema: ObjectSchema): ObjectSchema {
   const required = schema.required?.filter(
@@ -23,6 +31,7 @@ const describeRoute: SwaggerTransform = ({ schema, url, route }) => {
     schema: {
       ...schema,
       ...(querystring && { querystring: makeDefaultsOptional(querystring) }),
+      ...(schema.consumes?.includes('multipart/form-data') && { body: UPLOAD_BODY }),
       'x-access': access,
       security: access === 'public' ? [] : [{ session: [] }],
       response: {

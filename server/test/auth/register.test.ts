@@ -87,6 +87,7 @@ test.each([
   ['password', 'seven77'],
   ['password', 'Password123'],
   ['password', 'aaaaaaaa'],
+  ['password', 'Pairvi@2027'],
   ['role', 'editor'],
 ])('the %s %j is refused with a field error', async (field, value) => {
   const response = await postRegistration(app, { [field]: value });

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { sessions } from '../../src/db/schema/auth.js';
 import { deleteExpiredAuthRows } from '../../src/modules/auth/cleanup.js';
@@ -65,4 +65,25 @@ test('cleanup deletes expired sessions and keeps the others', async () => {
   await deleteExpiredAuthRows(app.db);
 
   expect(await app.db.$count(sessions, eq(sessions.accountId, id))).toBe(1);
+});
+
+test.each([
+  [25, 30],
+  [85, 5],
+])('use of a session that is %i days old leaves it %i days', async (ageDays, expectedDays) => {
+  const { id, headers } = await createAccount(app);
+  await app.db
+    .update(sessions)
+    .set({
+      createdAt: sql`now() - make_interval(days => ${ageDays})`,
+      expiresAt: sql`now() + interval '1 day'`,
+    })
+    .where(eq(sessions.accountId, id));
+
+  await app.inject({ url: '/me', headers });
+
+  const remainingDays = sql`(extract(epoch from ${sessions.expiresAt} - now()) / 86400)::int`;
+  expect(
+    await app.db.select({ remainingDays }).from(sessions).where(eq(sessions.accountId, id)),
+  ).toEqual([{ remainingDays: expectedDays }]);
 });

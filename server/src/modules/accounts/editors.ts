@@ -1,18 +1,13 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { accounts } from '../../db/schema/accounts.js';
-import { parseEmail } from '../../lib/contact-details.js';
 import { recordAuditEntry } from '../audit/service.js';
+import { getAccountByEmail } from './service.js';
 
 /** For the operator's commands only: no route changes the editor flag. */
 export async function setEditorFlag(db: Database, email: string, isEditor: boolean): Promise<void> {
   await db.transaction(async (tx) => {
-    const [account] = await tx
-      .select()
-      .from(accounts)
-      .where(eq(accounts.email, parseEmail(email, 'email')));
-    if (!account)
-      throw new Error(`No account has the email "${email}". Register it in the app first.`);
+    const account = await getAccountByEmail(tx, email);
     if (account.isEditor === isEditor) return;
 
     await tx.update(accounts).set({ isEditor }).where(eq(accounts.id, account.id));

@@ -4,6 +4,7 @@ import { getOnlyRow } from '../../db/rows.js';
 import { accounts, type AccountRow } from '../../db/schema/accounts.js';
 import { createFieldError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
+import { parseEmail } from '../../lib/contact-details.js';
 import { normalizeLine } from '../../lib/text.js';
 import { messages } from './messages.js';
 import type { UpdateAccountBody } from './schemas.js';
@@ -36,4 +37,15 @@ export async function updateAccount(
       .where(eq(accounts.id, caller.id))
       .returning(),
   );
+}
+
+/** For the operator's commands only: its error reveals whether the account exists. */
+export async function getAccountByEmail(db: Executor, email: string): Promise<AccountRow> {
+  const [account] = await db
+    .select()
+    .from(accounts)
+    .where(eq(accounts.email, parseEmail(email, 'email')));
+  if (!account)
+    throw new Error(`No account has the email "${email}". Accounts are registered in the app.`);
+  return account;
 }

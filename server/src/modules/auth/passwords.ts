@@ -34,7 +34,12 @@ export async function assertUncommonPassword(field: string, password: string): P
   const { dictionary } = await import('@zxcvbn-ts/language-common');
   // zxcvbn leaves repeats such as "aaaaaaaa" out of its list because it matches them by pattern.
   const isRepetition = /^(.{1,4})\1+$/su.test(password);
-  if (isRepetition || dictionary['passwords-common'].includes(password.toLowerCase())) {
+  const isProductName = /^\P{Letter}*(pairvi|पैरवी)\P{Letter}*$/iu.test(password);
+  if (
+    isRepetition ||
+    isProductName ||
+    dictionary['passwords-common'].includes(password.toLowerCase())
+  ) {
     throw createFieldError(field, messages.commonPassword);
   }
 }

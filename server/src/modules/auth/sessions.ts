@@ -6,7 +6,8 @@ import { sessions } from '../../db/schema/auth.js';
 import type { Caller } from '../../lib/caller.js';
 
 const TOKEN_BYTES = 32;
-const SESSION_LIFETIME = sql`interval '30 days'`;
+const INACTIVITY_TIMEOUT = sql`interval '30 days'`;
+const MAX_LIFETIME = sql`interval '90 days'`;
 
 export function hashToken(token: string): string {
   return hash('sha256', token);
@@ -18,7 +19,7 @@ export async function createSession(db: Executor, accountId: string): Promise<st
   await db.insert(sessions).values({
     tokenHash: hashToken(token),
     accountId,
-    expiresAt: sql`now() + ${SESSION_LIFETIME}`,
+    expiresAt: sql`now() + ${INACTIVITY_TIMEOUT}`,
   });
   return token;
 }
@@ -28,8 +29,11 @@ export function prepareSessionLookup(
   db: Database,
 ): (tokenHash: string) => Promise<Caller | undefined> {
   const { id, email, name, role, isEditor } = accounts;
+  const renewedExpiry = sql`least(now() + ${INACTIVITY_TIMEOUT}, ${sessions.createdAt} + ${MAX_LIFETIME})`;
+  // Renewing at most once a day keeps reads free of writes.
+  const isRenewalDue = sql<boolean>`${sessions.expiresAt} < ${renewedExpiry} - interval '1 day'`;
   const query = db
-    .select({ id, email, name, role, isEditor })
+    .select({ account: { id, email, name, role, isEditor }, isRenewalDue })
     .from(sessions)
     .innerJoin(accounts, eq(accounts.id, sessions.accountId))
     .where(
@@ -40,7 +44,17 @@ export function prepareSessionLookup(
       ),
     )
     .prepare('find_session_account');
-  return async (tokenHash) => (await query.execute({ tokenHash }))[0];
+
+  return async (tokenHash) => {
+    const [session] = await query.execute({ tokenHash });
+    if (session?.isRenewalDue) {
+      await db
+        .update(sessions)
+        .set({ expiresAt: renewedExpiry })
+        .where(eq(sessions.tokenHash, tokenHash));
+    }
+    return session?.account;
+  };
 }
 
 export async function endSession(db: Executor, tokenHash: string): Promise<void> {
@@ -59,4 +73,8 @@ export async function endOtherSessions(
   await db
     .delete(sessions)
     .where(and(eq(sessions.accountId, accountId), ne(sessions.tokenHash, currentTokenHash)));
+}
+
+export async function endSessionsOfAllAccounts(db: Executor): Promise<void> {
+  await db.delete(sessions);
 }

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import { createAccount, createEditor } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
+import { isSessionActive } from '../support/auth.js';
 
 const app = await createTestApp();
 
@@ -42,4 +43,23 @@ test('grant-editor fails for an email that is not registered', async () => {
     code: 1,
     stderr: expect.stringContaining('No account has the email "nobody@example.test"'),
   });
+});
+
+test('end-sessions signs out only the named account', async () => {
+  const [named, other] = [await createAccount(app), await createAccount(app)];
+
+  await runCommand('end-sessions', named.email);
+
+  expect([
+    await isSessionActive(app, named.token),
+    await isSessionActive(app, other.token),
+  ]).toEqual([false, true]);
+});
+
+test('end-sessions --all signs out every account', async () => {
+  const { token } = await createAccount(app);
+
+  await runCommand('end-sessions', '--all');
+
+  expect(await isSessionActive(app, token)).toBe(false);
 });
