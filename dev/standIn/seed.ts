@@ -1,6 +1,8 @@
 import { TEST_LOGINS } from '../seed/logins';
 import type { ProfileInput } from '../testInputs';
 import { addAccount, addAdvocate, addEditor } from './factories';
+import { addBlog, addForm } from './publishingFactories';
+import { addAcceptedRequest, addRequest } from './requestFactories';
 import type { StandInState } from './state';
 
 const OTHER_ADVOCATES: ProfileInput[] = [
@@ -28,10 +30,17 @@ const ADVOCATE_LOGINS = [
 ] as const;
 
 export function seedStandIn(state: StandInState): void {
-  addAccount(state, TEST_LOGINS.user);
+  const user = addAccount(state, TEST_LOGINS.user);
   addEditor(state, TEST_LOGINS.editor);
   for (const [account, status] of ADVOCATE_LOGINS) {
-    addAdvocate(state, { account, status, displayName: account.name });
+    const advocate = addAdvocate(state, { account, status, displayName: account.name });
+    if (status !== 'verified') continue;
+    addAcceptedRequest(state, { user, advocate });
+    addRequest(state, { user, advocate, subject: 'Legal notice to my landlord' });
   }
   for (const profile of OTHER_ADVOCATES) addAdvocate(state, profile);
+
+  addForm(state);
+  const notice = addForm(state, { title: 'Notice to return a deposit', category: 'Property' });
+  addBlog(state, { practiceArea: 'rent-tenancy', forms: [notice] });
 }

@@ -1,4 +1,5 @@
 import type { ResponseOf } from '../../src/services/api/types';
+import type { StoredBlock, StoredRequest } from './requestTypes';
 import type { Account, Profile } from './types';
 
 /** The in-memory API's database. */
@@ -12,4 +13,13 @@ export class StandInState {
   profiles: Profile[] = [];
   /** Each profile as it was at its last approval. */
   approvedProfilesByAccountId = new Map<string, Profile>();
+
+  /** Most recently active first. */
+  requests: StoredRequest[] = [];
+  blocks: StoredBlock[] = [];
+  reports: ResponseOf<'GET /editor/reports/{id}'>[] = [];
+
+  blogs: ResponseOf<'GET /editor/blogs/{id}'>[] = [];
+  forms: ResponseOf<'GET /editor/forms/{id}'>[] = [];
+  bookmarks: ResponseOf<'POST /bookmarks'>[] = [];
 }

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { ApiError } from '../services/api/ApiError';
+import { isNotFoundError } from '../services/api/ApiError';
 import { callApi } from '../services/api/client';
 import type { ResponseOf } from '../services/api/types';
 import {
@@ -48,7 +48,7 @@ export function useBlog(blogId: string): BlogResult {
     staleTime: Infinity,
     gcTime: 0,
   });
-  const isWithdrawn = query.error instanceof ApiError && query.error.code === 'not_found';
+  const isWithdrawn = isNotFoundError(query.error);
   const serverCopy = isWithdrawn ? undefined : query.data;
   return {
     blog: serverCopy ?? savedCopy.data ?? null,

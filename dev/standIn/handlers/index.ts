@@ -1,16 +1,30 @@
 import type { Handlers } from '../types';
 import { advocateHandlers } from './advocates';
 import { authHandlers } from './auth';
+import { blogHandlers } from './blogs';
+import { bookmarkHandlers } from './bookmarks';
+import { blockHandlers } from './blocks';
+import { conversationHandlers } from './conversations';
 import { deletionHandlers } from './deletions';
+import { formHandlers } from './forms';
 import { profileHandlers } from './profiles';
 import { referenceDataHandlers } from './referenceData';
+import { reportHandlers } from './reports';
+import { requestHandlers } from './requests';
 import { verificationHandlers } from './verification';
 
 export const HANDLERS: Handlers = {
   ...advocateHandlers,
   ...authHandlers,
+  ...blogHandlers,
+  ...bookmarkHandlers,
+  ...blockHandlers,
+  ...conversationHandlers,
   ...deletionHandlers,
+  ...formHandlers,
   ...profileHandlers,
   ...referenceDataHandlers,
+  ...reportHandlers,
+  ...requestHandlers,
   ...verificationHandlers,
 };

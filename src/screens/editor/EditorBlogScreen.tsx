@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Article } from '../../components/publishing/Article';
 import { Card } from '../../components/ui/Card';
@@ -18,7 +19,7 @@ import {
   type EditorBlog,
 } from '../../validation/publishing';
 import { BlogFields } from './publishing/BlogFields';
-import { EditorialPlaceholder, EditorialScreen } from './publishing/EditorialScreen';
+import { EditorialScreen } from './publishing/EditorialScreen';
 
 function getInitialValues(blog: EditorBlog | undefined, editorName = ''): BlogValues {
   return {
@@ -94,6 +95,6 @@ export function EditorBlogScreen({ route }: ScreenProps<'EditorBlog'>): ReactEle
   const { t } = useTranslation();
   const query = useEditorBlog(route.params?.blogId);
   if (route.params && !query.data)
-    return <EditorialPlaceholder title={t('blogs.editor.editTitle')} query={query} />;
+    return <PlaceholderScreen title={t('blogs.editor.editTitle')} query={query} />;
   return <BlogEditor blog={query.data} />;
 }

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { ScrollBody, type ScrollBodyHandle } from '../../components/layout/ScrollBody';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { deleteForm, fetchEditorForm, submitForm, useEditorForm } from '../../hooks/useEditorForms';
@@ -12,7 +13,7 @@ import {
   type EditorForm,
   type LegalFormValues,
 } from '../../validation/publishing';
-import { EditorialPlaceholder, EditorialScreen } from './publishing/EditorialScreen';
+import { EditorialScreen } from './publishing/EditorialScreen';
 import { FormDetailFields } from './publishing/FormDetailFields';
 import { FormFileField } from './publishing/FormFileField';
 
@@ -70,6 +71,6 @@ export function EditorFormScreen({ route }: ScreenProps<'EditorForm'>): ReactEle
   const { t } = useTranslation();
   const query = useEditorForm(route.params?.formId);
   if (route.params && !query.data)
-    return <EditorialPlaceholder title={t('forms.editor.editTitle')} query={query} />;
+    return <PlaceholderScreen title={t('forms.editor.editTitle')} query={query} />;
   return <FormEditor storedForm={query.data} />;
 }

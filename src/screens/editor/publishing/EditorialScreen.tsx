@@ -1,13 +1,11 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Footer, Screen } from '../../../components/layout/Screen';
-import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { TopBar } from '../../../components/layout/TopBar';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ErrorNotice } from '../../../components/ui/Notice';
-import { QueryPlaceholder } from '../../../components/ui/QueryPlaceholder';
 import { Row } from '../../../components/ui/Stack';
 import type { EditorialActions } from '../../../hooks/useEditorial';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -74,21 +72,6 @@ export function EditorialScreen({
           />
         </Row>
       </Footer>
-    </Screen>
-  );
-}
-
-/** Stands for an editor whose item has not loaded. */
-export function EditorialPlaceholder({
-  title,
-  query,
-}: { title: string } & ComponentProps<typeof QueryPlaceholder>): ReactElement {
-  return (
-    <Screen>
-      <TopBar title={title} />
-      <ScrollBody>
-        <QueryPlaceholder query={query} />
-      </ScrollBody>
     </Screen>
   );
 }

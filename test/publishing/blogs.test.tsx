@@ -1,0 +1,182 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
+import { addAccount, addAdvocate } from '../../dev/standIn/factories';
+import { addBlog, addForm } from '../../dev/standIn/publishingFactories';
+import { queryClient } from '../../src/services/api/queryClient';
+import type { EditorBlog } from '../../src/validation/publishing';
+import { expectAccessibleControls } from '../support/accessibility';
+import { failRoute, renderApp, services, setSwitches, standIn } from '../support/renderApp';
+import { pressButton, pressControl } from './interactions';
+
+const FIRST_PARAGRAPH = 'Ask for the deposit in writing.';
+
+async function openReader(overrides: Partial<EditorBlog> = {}): Promise<EditorBlog> {
+  const blog = addBlog(standIn.state, overrides);
+  await renderApp({
+    signedInAs: addAccount(standIn.state),
+    screen: 'BlogReader',
+    params: { blogId: blog.id },
+  });
+  await screen.findByText(blog.title);
+  return blog;
+}
+
+describe('list', () => {
+  test('a tag narrows the list', async () => {
+    addBlog(standIn.state, { title: 'Deposit', tags: ['Rent'] });
+    addBlog(standIn.state, { title: 'Bail', tags: ['Police'] });
+    await renderApp({ signedInAs: addAccount(standIn.state), screen: 'Blogs' });
+
+    await pressControl('radio', 'Police');
+
+    await waitFor(() => expect(screen.queryByText('Deposit')).not.toBeOnTheScreen());
+    expect(screen.getByText('Bail')).toBeOnTheScreen();
+    expectAccessibleControls();
+  });
+
+  test('Retry loads the list after a server error', async () => {
+    const { title } = addBlog(standIn.state);
+    const restoreRoute = failRoute('GET /blogs');
+    await renderApp({ signedInAs: addAccount(standIn.state), screen: 'Blogs' });
+    await screen.findByText('This did not load');
+    restoreRoute();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  });
+});
+
+describe('reader', () => {
+  test('only web, mail, phone and Pairvi links can be opened', async () => {
+    const urls = {
+      web: 'https://example.com',
+      mail: 'mailto:a@example.com',
+      phone: 'tel:112',
+      own: 'pairvi://blogs/abc',
+      sms: 'sms:112',
+      payment: 'upi://pay',
+      relative: '/blogs/abc',
+    };
+
+    await openReader({
+      bodyMarkdown: Object.entries(urls)
+        .map(([text, url]) => `[${text}](${url})`)
+        .join(' '),
+    });
+
+    expect(screen.getAllByRole('link').flatMap((link) => link.props.children)).toEqual([
+      'web',
+      'mail',
+      'phone',
+      'own',
+    ]);
+  });
+
+  test('a link opens in the app that handles it', async () => {
+    await openReader({ bodyMarkdown: 'Call [112](tel:112).' });
+
+    await pressControl('link', '112');
+
+    expect(services.sharing.openUrl).toHaveBeenCalledWith('tel:112');
+  });
+
+  test('an image is replaced by its description', async () => {
+    await openReader({ bodyMarkdown: '![A sample cheque](https://example.com/cheque.png)' });
+
+    expect(screen.getByText('A sample cheque')).toBeOnTheScreen();
+    expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(0);
+  });
+
+  test('clause (c) is not printed as a copyright sign', async () => {
+    await openReader({ bodyMarkdown: 'See section 138(c).' });
+
+    expect(screen.getByText('See section 138(c).')).toBeOnTheScreen();
+  });
+
+  test('an unreviewed article says so and offers its forms', async () => {
+    await openReader({ awaitingReview: true, forms: [addForm(standIn.state)] });
+
+    expect(screen.getByText('Not yet reviewed by an advocate')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Download Vakalatnama, PDF' })).toBeOnTheScreen();
+    expectAccessibleControls();
+  });
+
+  test("Find advocates lists those in the article's area", async () => {
+    addAdvocate(standIn.state, { displayName: 'Tara Menon', practiceAreas: ['rent-tenancy'] });
+    addAdvocate(standIn.state, { displayName: 'Kabir Sethi', practiceAreas: ['tax'] });
+    await openReader({ practiceArea: 'rent-tenancy' });
+
+    await pressButton('Find advocates');
+
+    await waitFor(() => expect(screen.queryByText('Kabir Sethi')).not.toBeOnTheScreen());
+    expect(await screen.findByText('Tara Menon')).toBeOnTheScreen();
+  });
+
+  test('Share sends a link to the article', async () => {
+    const { id } = await openReader();
+
+    await pressButton('Share');
+
+    expect(services.sharing.shareText).toHaveBeenCalledWith(
+      expect.stringContaining(`pairvi://blogs/${id}`),
+    );
+  });
+
+  test.each(['Save for offline', 'Bookmark'])(
+    'after "%s" the article opens offline',
+    async (buttonName) => {
+      await openReader();
+      await pressButton(buttonName);
+      await screen.findByText('Saved on this phone');
+      await setSwitches({ offline: true });
+      screen.unmount();
+      queryClient.clear();
+
+      await renderApp({ screen: 'Blogs' });
+      await pressButton(/Getting your deposit back/);
+
+      expect(await screen.findByText(FIRST_PARAGRAPH)).toBeOnTheScreen();
+    },
+  );
+
+  test('the saved copy of an unpublished article carries a warning', async () => {
+    const blog = await openReader();
+    await pressButton('Save for offline');
+    blog.published = false;
+    screen.unmount();
+    queryClient.clear();
+
+    await renderApp({ screen: 'BlogReader', params: { blogId: blog.id } });
+
+    expect(await screen.findByText('This article is no longer published')).toBeOnTheScreen();
+    expect(screen.getByText(FIRST_PARAGRAPH)).toBeOnTheScreen();
+  });
+});
+
+describe('bookmarks', () => {
+  test('a bookmark made offline is sent on reconnection, after the reader has closed', async () => {
+    const { id } = await openReader();
+    await setSwitches({ offline: true });
+    await pressButton('Bookmark');
+    await pressButton('Back');
+
+    await setSwitches({ offline: false });
+
+    await waitFor(() => expect(standIn.state.bookmarks).toMatchObject([{ targetId: id }]));
+  });
+
+  test('Undo restores a removed bookmark', async () => {
+    const { title } = await openReader();
+    await pressButton('Bookmark');
+    screen.unmount();
+    await renderApp({ screen: 'Bookmarks' });
+    await pressButton(`Remove ${title}`);
+    await screen.findByText('No bookmarks yet');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+    expectAccessibleControls();
+  });
+});

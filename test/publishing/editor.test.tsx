@@ -1,0 +1,180 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { addEditor } from '../../dev/standIn/factories';
+import { addBlog, addForm } from '../../dev/standIn/publishingFactories';
+import { expectAccessibleControls } from '../support/accessibility';
+import { createPickedFile } from '../support/deviceServices';
+import { renderApp, services, setSwitches, standIn } from '../support/renderApp';
+import { pressButton, pressControl } from './interactions';
+
+async function openEditor(
+  list: 'EditorBlogs' | 'EditorForms',
+  buttonName: string | RegExp,
+): Promise<void> {
+  await renderApp({ signedInAs: addEditor(standIn.state), screen: list });
+  await pressButton(buttonName);
+  await screen.findByLabelText('Title');
+}
+
+function fillFields(textsByLabel: Record<string, string>): void {
+  for (const [label, text] of Object.entries(textsByLabel))
+    fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+async function pickFile(name: string, sizeBytes?: number): Promise<void> {
+  jest
+    .mocked(services.pickers.pickDocument)
+    .mockResolvedValue(createPickedFile(name, 'application/octet-stream', sizeBytes));
+  await pressButton(/(Choose|Replace) file/);
+}
+
+describe('articles', () => {
+  test('a new article is published with its tags, area and forms', async () => {
+    const form = addForm(standIn.state);
+    await openEditor('EditorBlogs', 'New article');
+    fillFields({ Title: 'Bail', Text: 'Apply early.', Tags: 'Police, Court ,' });
+    await pressButton('Area of practice');
+    await pressControl('radio', 'Criminal');
+    await pressButton('Link forms');
+    await pressControl('checkbox', 'Vakalatnama, PDF');
+    await pressButton('Done');
+    expectAccessibleControls();
+
+    await pressButton('Publish');
+
+    expect(await screen.findByRole('button', { name: /^Bail.*Published/ })).toBeOnTheScreen();
+    expect(standIn.state.blogs).toMatchObject([
+      {
+        authorName: 'Devika Rao',
+        tags: ['Police', 'Court'],
+        practiceArea: 'criminal',
+        forms: [form],
+      },
+    ]);
+  });
+
+  test('the preview renders the typed Markdown', async () => {
+    await openEditor('EditorBlogs', 'New article');
+    fillFields({ Text: '## First steps' });
+
+    await pressControl('radio', 'Preview');
+
+    expect(screen.getByRole('heading', { name: 'First steps' })).toBeOnTheScreen();
+  });
+
+  test('publishing from the preview returns to a field that needs correcting', async () => {
+    await openEditor('EditorBlogs', 'New article');
+    fillFields({ Text: 'Apply early.' });
+    await pressControl('radio', 'Preview');
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
+  });
+
+  test('a refused save keeps what was typed', async () => {
+    await openEditor('EditorBlogs', 'New article');
+    fillFields({ Title: 'Bail', Text: 'Apply early.' });
+    await setSwitches({ refusal: true });
+
+    await pressButton('Save draft');
+
+    expect(await screen.findByText("This can't be done right now.")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue('Apply early.');
+  });
+
+  test('leaving with unsaved text asks first', async () => {
+    await openEditor('EditorBlogs', 'New article');
+    fillFields({ Text: 'Apply early.' });
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test.each([
+    { answer: 'Keep editing', outcome: /were not saved/, expectedTitle: 'Their title' },
+    { answer: 'Replace with mine', outcome: /Everyone can see it/, expectedTitle: 'My title' },
+  ])(
+    'after another editor has saved, "$answer" leaves "$expectedTitle"',
+    async ({ answer, outcome, expectedTitle }) => {
+      const blog = addBlog(standIn.state);
+      await openEditor('EditorBlogs', /Getting your deposit back/);
+      Object.assign(blog, { title: 'Their title', revision: 2 });
+      fillFields({ Title: 'My title' });
+      await pressButton('Save');
+
+      await pressButton(answer);
+
+      await screen.findByText(outcome);
+      expect(blog.title).toBe(expectedTitle);
+    },
+  );
+
+  test('Unpublish turns an article into a draft', async () => {
+    addBlog(standIn.state);
+    await openEditor('EditorBlogs', /Getting your deposit back/);
+
+    await pressButton('Unpublish');
+
+    expect(
+      await screen.findByRole('button', { name: /^Getting your deposit back.*Draft/ }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('forms', () => {
+  test('an upload takes its title from the file name and its category from a suggestion', async () => {
+    addForm(standIn.state, { category: 'Property' });
+    await openEditor('EditorForms', 'New form');
+    await pickFile('lease-deed.docx');
+    await pressButton('Property');
+    expectAccessibleControls();
+
+    await pressButton('Publish');
+
+    expect(
+      await screen.findByRole('button', { name: /^Lease deed, Property · DOCX.*Published/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('a new form needs a file', async () => {
+    await openEditor('EditorForms', 'New form');
+    fillFields({ Title: 'Lease deed', Category: 'Property' });
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText('Choose a file.')).toBeOnTheScreen();
+  });
+
+  test('an oversized file is refused before the upload', async () => {
+    await openEditor('EditorForms', 'New form');
+
+    await pickFile('scan.pdf', 21 * 1024 * 1024);
+
+    expect(
+      await screen.findByText('This file is too large. The limit is 20 MB.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('replacing the file keeps the title', async () => {
+    addForm(standIn.state);
+    await openEditor('EditorForms', /^Vakalatnama/);
+    await pickFile('revised.docx');
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByRole('button', { name: /^Vakalatnama, Court · DOCX/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('a form is deleted after a confirmation', async () => {
+    addForm(standIn.state);
+    await openEditor('EditorForms', /^Vakalatnama/);
+    await pressButton('Delete');
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No forms yet')).toBeOnTheScreen();
+  });
+});
