@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { useAccountSync, useAdvocateOnboarding } from '../hooks/useAuth';
+import { usePendingBookmarkUpload } from '../hooks/useBookmarks';
 import { TabBarClearanceContext } from '../hooks/useInsets';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { ActsScreen } from '../screens/library/ActsScreen';
@@ -15,6 +16,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 export function HomeTabs(): ReactElement {
   useAccountSync();
+  usePendingBookmarkUpload();
   useAdvocateOnboarding();
   return (
     <TabBarClearanceContext value={TAB_BAR_CLEARANCE}>

@@ -3,6 +3,7 @@ import { Component, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { queryClient } from '../../services/api/queryClient';
 import { Screen } from '../layout/Screen';
 import { Column } from '../ui/Stack';
 import { StateCard } from '../ui/StateCard';
@@ -19,6 +20,12 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
     return { hasFailed: true };
   }
 
+  /** Cached data may have caused the crash, so the new tree fetches its own. */
+  private restartTree(): void {
+    queryClient.clear();
+    this.setState({ hasFailed: false });
+  }
+
   override render(): ReactNode {
     if (!this.state.hasFailed) return this.props.children;
     return (
@@ -31,7 +38,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
             message={t('common.crashMessage')}
             action={{
               label: t('common.crashAction'),
-              onPress: () => this.setState({ hasFailed: false }),
+              onPress: () => this.restartTree(),
             }}
           />
         </Column>

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { FieldCaption } from './FieldCaption';
 import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
 
 /** The keyboard and autofill settings of each kind of field. */
 const KIND_PROPS = {
@@ -60,23 +61,21 @@ export function TextField({
         maxFontSizeMultiplier={2}
         secureTextEntry={isPassword && !isRevealed}
         outlineStyle={styles.outline}
-        contentStyle={props.multiline && styles.multiline}
+        contentStyle={[props.multiline && styles.multiline, isPassword && styles.password]}
         left={icon && <TextInput.Icon icon={icon} size={20} aria-hidden tabIndex={-1} />}
-        right={
-          isPassword && (
-            <TextInput.Icon
-              icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-              accessibilityLabel={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')}
-              forceTextInputFocus={false}
-              onPress={() => setIsRevealed(!isRevealed)}
-              style={styles.toggle}
-            />
-          )
-        }
         {...KIND_PROPS[kind]}
         {...props}
         style={[styles.input, props.style]}
       />
+      {isPassword && (
+        <View style={styles.toggle}>
+          <IconButton
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        </View>
+      )}
       <FieldCaption
         fieldLabel={props.label}
         error={error}
@@ -128,5 +127,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   input: { backgroundColor: colors.surface },
   outline: { borderRadius: RADII.field },
   multiline: { minHeight: 132 },
-  toggle: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+  password: { marginRight: MIN_TOUCH_SIZE - SPACING.md },
+  // Paper's own trailing button is smaller than the minimum target.
+  toggle: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 }));

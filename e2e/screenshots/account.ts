@@ -1,0 +1,31 @@
+import { expect, scenario } from '../support/scenario';
+
+scenario('account', async ({ app, page, logins, capture }) => {
+  await app.open({ signedInAs: logins.editor, screen: 'Account', language: 'hi' });
+  await capture('account-editor-hindi');
+  await app.open({ signedInAs: logins.advocate, screen: 'Account' });
+  await capture('account-advocate', { small: true, largeText: true });
+  await app.open({ signedInAs: logins.user, screen: 'Account' });
+  await capture('account');
+  await page.getByRole('button', { name: 'Edit name' }).click();
+  await capture('edit-name');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Request data deletion' }).click();
+  await capture('deletion-dialog', { small: true, largeText: true });
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'About Pairvi' }).click();
+  await capture('about');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await app.goOffline();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).scrollIntoViewIfNeeded();
+  await capture('account-offline');
+});
+
+scenario('change password', async ({ app, page, logins, capture }) => {
+  await app.open({ signedInAs: logins.user, screen: 'ChangePassword' });
+  await page.getByRole('textbox', { name: 'Current password' }).fill('wrong-password');
+  await page.getByRole('textbox', { name: 'New password' }).fill('harbour-lantern-5521');
+  await page.getByRole('button', { name: 'Change password' }).click();
+  await expect(page.getByText(/incorrect/).first()).toBeVisible();
+  await capture('change-password-refused');
+});

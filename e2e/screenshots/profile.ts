@@ -1,0 +1,43 @@
+import { captureQueryStates } from '../support/queryStates';
+import { expect, scenario } from '../support/scenario';
+
+scenario('draft profile', async ({ app, page, logins, capture }) => {
+  await app.open({ signedInAs: logins.newAdvocate });
+  await expect(page.getByText('Finish your profile')).toBeVisible();
+  await capture('banner', { small: true });
+  await page.getByRole('button', { name: 'Finish your profile' }).click();
+  await app.denyPhotoPermission();
+  await page.getByRole('button', { name: 'Add photo' }).click();
+  await capture('editor-photo-denied', { small: true, largeText: true });
+  await page.getByRole('button', { name: 'Submit for verification' }).click();
+  await expect(page.getByText('Your draft is saved.')).toBeVisible();
+  await capture('editor-incomplete');
+  await app.goOffline();
+  await page.getByRole('switch', { name: 'Show my email' }).click();
+  await capture('editor-offline');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await capture('editor-discard');
+});
+
+scenario('verified profile', async ({ app, page, logins, capture }) => {
+  await app.open({ signedInAs: logins.advocate, screen: 'ProfileEditor', language: 'hi' });
+  await expect(page.getByRole('textbox', { name: 'परिचय' })).toBeVisible();
+  await capture('editor-hindi');
+  await app.open({ signedInAs: logins.advocate, screen: 'ProfileEditor' });
+  await page.getByRole('textbox', { name: 'Enrolment number' }).fill('MAH/1/2013');
+  await capture('editor-enrolment');
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await capture('editor-identity-warning');
+});
+
+scenario('visibility', async ({ app, page, logins, capture }) => {
+  for (const login of ['newAdvocate', 'pendingAdvocate', 'rejectedAdvocate', 'advocate'] as const) {
+    await app.open({ signedInAs: logins[login], screen: 'Visibility' });
+    await expect(page.getByRole('switch')).toBeVisible();
+    await capture(`visibility-${login}`);
+  }
+  await captureQueryStates({ app, page, capture }, 'visibility', 'GET /me/profile', {
+    signedInAs: logins.advocate,
+    screen: 'Visibility',
+  });
+});

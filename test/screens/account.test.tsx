@@ -1,0 +1,106 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addAccount, addEditor } from '../../dev/standIn/factories';
+import { TEST_PASSWORD } from '../../dev/testInputs';
+import { DARK_THEME } from '../../src/constants/theme';
+import { expectAccessibleControls } from '../support/accessibility';
+import { fillFields, pressControl } from '../support/interactions';
+import { renderApp, services, standIn } from '../support/renderApp';
+
+function renderAccount(signedInAs = addAccount(standIn.state)) {
+  return renderApp({ signedInAs, screen: 'Account' });
+}
+
+test('an edited name is shown after saving', async () => {
+  await renderAccount();
+  expectAccessibleControls();
+
+  await pressControl('Edit name');
+  await fillFields({ 'Full name': 'Asha Rao' });
+  await pressControl('Save');
+
+  expect(await screen.findByText('Asha Rao')).toBeVisible();
+});
+
+test('the dark theme applies at once', async () => {
+  await renderAccount();
+
+  await pressControl('Dark', 'radio');
+
+  expect(screen.getByText('Settings')).toHaveStyle({ color: DARK_THEME.colors.text });
+});
+
+test('email updates can be turned off', async () => {
+  await renderAccount();
+
+  await pressControl('Email updates', 'switch');
+
+  await waitFor(() => expect(screen.getByRole('switch')).not.toBeChecked());
+});
+
+test('a wrong current password does not sign the person out', async () => {
+  await renderAccount();
+  await pressControl('Change password');
+  expectAccessibleControls();
+
+  await fillFields({ 'Current password': 'wrong-password', 'New password': TEST_PASSWORD });
+  await pressControl('Change password');
+
+  expect(await screen.findAllByText(/incorrect/)).not.toHaveLength(0);
+  expect(await services.token.readToken()).not.toBeNull();
+});
+
+test('the Editor area is absent for an account without the editor flag', async () => {
+  await renderAccount();
+
+  expect(screen.queryByText('Editor area')).toBeNull();
+});
+
+test('an editor erases the data of an account that asked for deletion', async () => {
+  await renderAccount();
+  await pressControl('Request data deletion');
+  await pressControl('Delete my data');
+  await screen.findByText(/We have your request/);
+  screen.unmount();
+  await renderAccount(addEditor(standIn.state));
+  await pressControl(/^Editor area/);
+  expectAccessibleControls();
+  await pressControl(/^Deletion requests/);
+
+  await pressControl('Erase the data of Asha Verma');
+  await pressControl('Erase data');
+
+  expect(await screen.findByText('No deletion requests')).toBeVisible();
+  expectAccessibleControls();
+});
+
+test('the audit log names the action, its target and its editor', async () => {
+  const entry = {
+    id: '1',
+    action: 'profile.revoke',
+    editorId: '2',
+    editorName: 'Devika Rao',
+    targetId: '3',
+    targetTitle: 'Meera Kulkarni',
+    createdAt: '2027-01-04T10:00:00Z',
+  } as const;
+  standIn.handlers['GET /editor/audit'] = () => ({ items: [entry], nextCursor: null });
+
+  await renderApp({ signedInAs: addEditor(standIn.state), screen: 'AuditLog' });
+
+  expect(await screen.findByText('Profile revoked')).toBeVisible();
+  expect(screen.getByText('Meera Kulkarni')).toBeVisible();
+  expect(screen.getByText(/^Devika Rao · 4 Jan 2027/)).toBeVisible();
+  expectAccessibleControls();
+});
+
+test("About shows the operator's grievance contact", async () => {
+  standIn.handlers['GET /privacy'] = () => ({
+    version: '1',
+    grievanceContact: 'officer@example.com',
+  });
+
+  await renderApp({ signedInAs: addAccount(standIn.state), screen: 'About' });
+
+  expect(await screen.findByText('officer@example.com')).toBeVisible();
+  expectAccessibleControls();
+});

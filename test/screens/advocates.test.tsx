@@ -1,0 +1,166 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { addAccount, addAdvocate } from '../../dev/standIn/factories';
+import { expectAccessibleControls } from '../support/accessibility';
+import { fillFields, pressControl } from '../support/interactions';
+import { failRoute, renderApp, services, setSwitches, standIn } from '../support/renderApp';
+
+const SEARCH_FIELD = 'Name, court or your problem';
+
+describe('Advocate Search', () => {
+  beforeEach(() => {
+    addAdvocate(standIn.state, {
+      displayName: 'Meera Kulkarni',
+      enrolmentYear: new Date().getFullYear(),
+    });
+    addAdvocate(standIn.state, {
+      displayName: 'Imran Shaikh',
+      city: 'Mumbai',
+      practiceAreas: ['criminal'],
+      languages: ['ur'],
+      enrolmentYear: 1990,
+    });
+  });
+
+  test.each([
+    { filter: 'City', option: /^Mumbai/, role: 'button' },
+    { filter: 'Language', option: 'Urdu', role: 'radio' },
+    { filter: 'Years of practice', option: '20+ years', role: 'radio' },
+  ])('the $filter filter narrows the list', async ({ filter, option, role }) => {
+    await renderApp({ signedInAs: addAccount(standIn.state) });
+
+    await pressControl(filter);
+    expectAccessibleControls();
+    await pressControl(option, role);
+
+    expect(await screen.findByText('1 advocate')).toBeVisible();
+    expect(screen.getByText('Imran Shaikh')).toBeVisible();
+  });
+
+  test('the practice area filter narrows the list', async () => {
+    await renderApp({ signedInAs: addAccount(standIn.state) });
+
+    await pressControl('Area of practice');
+    await pressControl('Criminal', 'checkbox');
+    await pressControl('Done');
+
+    expect(await screen.findByText('1 advocate')).toBeVisible();
+    expect(screen.getByText('Imran Shaikh')).toBeVisible();
+  });
+
+  test('the last city is applied after a relaunch', async () => {
+    await renderApp({ signedInAs: addAccount(standIn.state) });
+    await pressControl('City');
+    await pressControl(/^Mumbai/);
+
+    screen.unmount();
+    await renderApp();
+
+    expect(await screen.findByRole('button', { name: 'Remove Mumbai' })).toBeVisible();
+  });
+
+  test('Clear filters empties the search field and restores the list', async () => {
+    await renderApp({ signedInAs: addAccount(standIn.state) });
+    await fillFields({ [SEARCH_FIELD]: 'Nobody' });
+
+    await pressControl('Clear filters');
+
+    expect(await screen.findByText('2 advocates')).toBeVisible();
+    expect(screen.getByLabelText(SEARCH_FIELD)).toHaveDisplayValue('');
+  });
+
+  test("the server's relaxation widens the search to the state", async () => {
+    const searchAdvocates = standIn.handlers['GET /advocates']!;
+    standIn.handlers['GET /advocates'] = (request) =>
+      request.query.state
+        ? searchAdvocates(request)
+        : { items: [], nextCursor: null, relaxation: { filter: 'city', state: 'maharashtra' } };
+    await renderApp({ signedInAs: addAccount(standIn.state) });
+
+    await pressControl('Search all of Maharashtra');
+
+    expect(await screen.findByText('2 advocates')).toBeVisible();
+  });
+
+  test('a search that suggests violence offers the helplines', async () => {
+    standIn.handlers['GET /advocates'] = ({ query }) => ({
+      items: [],
+      nextCursor: null,
+      suggestsViolence: Boolean(query.q),
+    });
+    await renderApp({ signedInAs: addAccount(standIn.state) });
+
+    await fillFields({ [SEARCH_FIELD]: 'husband beats me' });
+    await pressControl(/In danger/);
+
+    expect(await screen.findByText('Women’s helpline')).toBeVisible();
+  });
+
+  test('Retry loads the list after a server error', async () => {
+    const restoreRoute = failRoute('GET /advocates');
+    await renderApp({ signedInAs: addAccount(standIn.state) });
+    await screen.findByText('This did not load');
+
+    restoreRoute();
+    await pressControl('Retry');
+
+    expect(await screen.findByText('Meera Kulkarni')).toBeVisible();
+  });
+
+  test('search is disabled offline', async () => {
+    await renderApp({ signedInAs: addAccount(standIn.state) });
+
+    await setSwitches({ offline: true });
+
+    expect(screen.getByPlaceholderText("You're offline.")).toBeDisabled();
+  });
+
+  test("Android's back button closes a sheet", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderApp({ signedInAs: addAccount(standIn.state) });
+    await pressControl('Filters');
+    await screen.findByText('Show advocates');
+
+    act(() => void addListener.mock.lastCall?.[1]());
+
+    await waitFor(() => expect(screen.queryByText('Show advocates')).toBeNull());
+  });
+
+  test('the banner leads an advocate with a draft to the Profile Editor', async () => {
+    await renderApp({ signedInAs: addAdvocate(standIn.state, { status: 'draft' }) });
+
+    await pressControl(/Finish your profile/);
+
+    expect(await screen.findByText('Your profile')).toBeVisible();
+  });
+});
+
+describe('Advocate Detail', () => {
+  function renderDetail(options: Parameters<typeof addAdvocate>[1]) {
+    const params = { accountId: addAdvocate(standIn.state, options).account.id };
+    return renderApp({ signedInAs: addAccount(standIn.state), screen: 'AdvocateDetail', params });
+  }
+
+  test("Call dials the advocate's number", async () => {
+    await renderDetail({ phone: '+919812345678' });
+
+    await pressControl('Call');
+
+    expect(services.sharing.openUrl).toHaveBeenCalledWith('tel:+919812345678');
+    expectAccessibleControls();
+  });
+
+  test('an office email cannot add parameters to the mailto link', async () => {
+    await renderDetail({ officeEmail: 'a?bcc=b@example.com' });
+
+    await pressControl('Email');
+
+    expect(services.sharing.openUrl).toHaveBeenCalledWith('mailto:a%3Fbcc%3Db@example.com');
+  });
+
+  test('a hidden profile reads as not available', async () => {
+    await renderDetail({ visible: false });
+
+    expect(await screen.findByText('Not available')).toBeVisible();
+  });
+});

@@ -1,0 +1,13 @@
+import { en } from '../src/i18n/en';
+import { hi } from '../src/i18n/hi';
+
+/** Replaces each text with the sorted names of its placeholders. */
+function mapToPlaceholders(resource: object): unknown {
+  return JSON.parse(JSON.stringify(resource), (_key, value) =>
+    typeof value === 'string' ? [...new Set(value.match(/{{\w+}}/g))].sort().join() : value,
+  );
+}
+
+test('Hindi has the keys and placeholders of English', () => {
+  expect(mapToPlaceholders(hi)).toEqual(mapToPlaceholders(en));
+});
