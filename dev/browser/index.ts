@@ -5,11 +5,9 @@ import { browserFileService } from './files';
 import { browserPickerService } from './pickers';
 import { browserSharingService } from './sharing';
 import { STORAGE_KEYS } from './storageKeys';
-import { browserTokenService, registerImageWorker } from './token';
 
 export function createBrowserServices(defaultApiUrl: string): Services {
   const apiUrl = localStorage.getItem(STORAGE_KEYS.apiUrl) ?? defaultApiUrl;
-  void registerImageWorker(apiUrl);
   const network = createNetworkService(apiUrl);
   // In Chromium, NetInfo listens to `navigator.connection` only and misses these events.
   window.addEventListener('online', network.refreshState);
@@ -18,7 +16,11 @@ export function createBrowserServices(defaultApiUrl: string): Services {
   return {
     apiUrl,
     network,
-    token: browserTokenService,
+    token: {
+      readToken: async () => localStorage.getItem(STORAGE_KEYS.token),
+      writeToken: async (token) => localStorage.setItem(STORAGE_KEYS.token, token),
+      deleteToken: async () => localStorage.removeItem(STORAGE_KEYS.token),
+    },
     files: browserFileService,
     sharing: browserSharingService,
     pickers: browserPickerService,

@@ -1,5 +1,6 @@
 /** The localStorage keys that the dev entry reads in a browser. End-to-end tests set them. */
 export const STORAGE_KEYS = {
+  token: 'pairvi.dev.token',
   apiUrl: 'pairvi.dev.apiUrl',
   /** LaunchOptions as JSON. They apply to the next page load only. */
   launchOptions: 'pairvi.dev.launchOptions',

@@ -29,7 +29,6 @@ export function spawnExpo(
   return spawnNode([require.resolve('expo/bin/cli'), ...expoArguments], {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT, ...environment },
-    // Expo prints its QR code only if it inherits the terminal.
     stdio: 'inherit',
   });
 }

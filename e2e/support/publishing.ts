@@ -1,9 +1,12 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { SAMPLE_PDF } from '../../dev/standIn/sampleFiles';
 import type { BodyOf } from '../../src/services/api/types';
 import type { TestApi } from './api';
 
 export const PDF_BYTES = Buffer.from(SAMPLE_PDF);
+export const DOCX_BYTES = readFileSync(path.join(__dirname, 'blank-form.docx'));
 
 /** Creates a blog, by default published. */
 export async function createBlog(api: TestApi, overrides: Partial<BodyOf<'POST /editor/blogs'>>) {

@@ -29,13 +29,19 @@ beforeEach(() => {
   });
 });
 
-/** Renders the whole app on the in-memory API and waits for its first screen. */
+afterEach(() => jest.useRealTimers());
+
+/**
+ * Renders the whole app on the in-memory API and waits for its first screen. Timers are fake from
+ * here on: `findBy` and `waitFor` advance them, so no result depends on the machine's speed.
+ */
 export async function renderApp({
   language = 'en',
   ...launchOptions
 }: LaunchOptions & { language?: Language } = {}): Promise<void> {
   const initialState = await prepareLaunch(services, launchOptions);
   setLanguage(language);
+  jest.useFakeTimers();
   render(<App services={services} initialState={initialState} />);
   await waitFor(() => expect(screen.queryAllByText(/\S/)).not.toHaveLength(0));
 }

@@ -23,7 +23,7 @@ jest.mock('zustand/vanilla', () => ({
   },
 }));
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 5000 });
 
 beforeEach(async () => {
   for (const store of mockCreatedStores) store.setState(store.getInitialState(), true);

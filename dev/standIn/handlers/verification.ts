@@ -57,6 +57,12 @@ export function rejectProfile(profile: Profile, reason: string): Profile {
 }
 
 export const verificationHandlers: Handlers = {
+  'GET /editor/summary': ({ state }) => ({
+    pendingProfiles: state.profiles.filter(({ status }) => status === 'pending').length,
+    openDeletions: state.deletionRequests.filter(({ status }) => status === 'open').length,
+    openReports: state.reports.filter(({ status }) => status === 'open').length,
+  }),
+
   'GET /editor/profiles': ({ state, query }) => {
     const profiles = state.profiles.filter(
       ({ status, displayName, enrolmentNo }) =>
