@@ -29,7 +29,7 @@ function normalizeContent(input: NewRequest): RequestContent {
   if (!subject) throw createFieldError('subject', requestMessages.subjectRequired);
   const message = normalizeMultiline(input.message);
   if ([...message].length < MIN_MESSAGE_LENGTH) {
-    throw createFieldError('message', requestMessages.messageLength);
+    throw createFieldError('message', requestMessages.messageTooShort(MIN_MESSAGE_LENGTH));
   }
   const phone = input.preferredMethod === 'phone' ? input.phone?.trim() : undefined;
   return {
@@ -99,7 +99,7 @@ async function assertWithinLimits(
     and(isFromUser, eq(contactRequests.advocateId, advocateId), eq(contactRequests.status, 'sent')),
   );
   if (unopenedCount >= MAX_SENT_PER_ADVOCATE) {
-    throw new ApiError(409, 'request_limit', requestMessages.requestLimit);
+    throw new ApiError(409, 'request_limit', requestMessages.requestLimit(MAX_SENT_PER_ADVOCATE));
   }
   // Withdrawn requests count, or a loop of send and withdraw could flood an advocate with mail.
   const dailyCount = await tx.$count(

@@ -1,5 +1,4 @@
 import type { LocalizedText } from '../../lib/language.js';
-import { MAX_MESSAGE_LENGTH, MAX_SENT_PER_ADVOCATE, MIN_MESSAGE_LENGTH } from './limits.js';
 
 export const requestMessages = {
   notFound: {
@@ -10,10 +9,10 @@ export const requestMessages = {
     en: 'Enter a subject.',
     hi: 'विषय लिखें।',
   },
-  messageLength: {
-    en: `Write a message of ${MIN_MESSAGE_LENGTH} to ${MAX_MESSAGE_LENGTH} characters.`,
-    hi: `${MIN_MESSAGE_LENGTH} से ${MAX_MESSAGE_LENGTH} अक्षरों का संदेश लिखें।`,
-  },
+  messageTooShort: (minLength: number): LocalizedText => ({
+    en: `Write at least ${minLength} characters.`,
+    hi: `कम से कम ${minLength} अक्षर लिखें।`,
+  }),
   selfRequest: {
     en: "You can't send a request to yourself.",
     hi: 'आप खुद को अनुरोध नहीं भेज सकते।',
@@ -22,10 +21,10 @@ export const requestMessages = {
     en: "This advocate isn't taking new requests.",
     hi: 'ये वकील अभी नए अनुरोध नहीं ले रहे हैं।',
   },
-  requestLimit: {
-    en: `You already have ${MAX_SENT_PER_ADVOCATE} requests that this advocate hasn't opened. Wait for a reply, or withdraw one.`,
-    hi: `इन वकील ने आपके ${MAX_SENT_PER_ADVOCATE} अनुरोध अभी खोले नहीं हैं। जवाब का इंतज़ार करें या कोई अनुरोध वापस लें।`,
-  },
+  requestLimit: (limit: number): LocalizedText => ({
+    en: `You already have ${limit} requests that this advocate hasn't opened. Wait for a reply, or withdraw one.`,
+    hi: `इन वकील ने आपके ${limit} अनुरोध अभी खोले नहीं हैं। जवाब का इंतज़ार करें या कोई अनुरोध वापस लें।`,
+  }),
   dailyLimit: {
     en: "You've reached the limit of requests for one day. Try again tomorrow.",
     hi: 'एक दिन में अनुरोध भेजने की सीमा पूरी हो गई है। कल फिर कोशिश करें।',
@@ -50,7 +49,7 @@ export const requestMessages = {
     en: "This person can't be contacted any more.",
     hi: 'अब इनसे संपर्क नहीं किया जा सकता।',
   },
-} satisfies Record<string, LocalizedText>;
+};
 
 // Mail may be read on a shared phone, so it names no person and no case detail.
 export const newRequestMail = {
@@ -59,7 +58,7 @@ export const newRequestMail = {
     en: 'A new request is waiting in your Inbox. Open Pairvi to read it.',
     hi: 'आपके इनबॉक्स में नया अनुरोध आया है। पढ़ने के लिए पैरवी खोलें।',
   },
-} satisfies Record<string, LocalizedText>;
+};
 
 export const newReplyMail = {
   subject: { en: 'You have a new reply on Pairvi', hi: 'पैरवी पर आपके लिए नया जवाब है' },
@@ -67,4 +66,4 @@ export const newReplyMail = {
     en: 'A new reply is waiting for you. Open Pairvi to read it.',
     hi: 'आपके लिए नया जवाब आया है। पढ़ने के लिए पैरवी खोलें।',
   },
-} satisfies Record<string, LocalizedText>;
+};
