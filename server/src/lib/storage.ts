@@ -42,12 +42,14 @@ export class Storage {
   /** Streams a file with ETag and Range support, or answers 404. Return the result from the handler. */
   send(reply: FastifyReply, key: string, options: SendOptions = {}): FastifyReply {
     const { contentType, fileName, cacheControl = 'private, no-store' } = options;
-    const sendOptions = { cacheControl: false, contentType: contentType === undefined };
+    const sendOptions = {
+      root: this.rootDirectory,
+      cacheControl: false,
+      contentType: contentType === undefined,
+    };
     reply.header('cache-control', cacheControl);
     if (contentType) reply.type(contentType);
-    return fileName
-      ? reply.download(key, fileName, { ...sendOptions, root: this.rootDirectory })
-      : reply.sendFile(key, sendOptions);
+    return fileName ? reply.download(key, fileName, sendOptions) : reply.sendFile(key, sendOptions);
   }
 
   private resolvePath(key: string): string {

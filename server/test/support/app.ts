@@ -10,6 +10,13 @@ import { createDatabase, dropDatabase } from '../../src/db/provision.js';
 import type { LogStream } from '../../src/lib/logging.js';
 import { onFileFinished } from './cleanup.js';
 
+/** Returns the URL of a new database, without a schema unless it has a template. */
+export async function createTestDatabase(templateName?: string): Promise<string> {
+  const name = `${inject('templateDatabaseName')}_${randomBytes(4).toString('hex')}`;
+  onFileFinished(() => dropDatabase(name));
+  return createDatabase(name, templateName);
+}
+
 /**
  * Builds the app on an empty database and storage directory, both removed after the test file.
  * `settings` overrides environment variables.
@@ -18,10 +25,8 @@ export async function createTestApp(
   settings: NodeJS.ProcessEnv = {},
   logStream?: LogStream,
 ): Promise<FastifyInstance> {
-  const templateName = inject('templateDatabaseName');
-  const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
-  const databaseUrl = await createDatabase(databaseName, templateName);
-  onFileFinished(() => dropDatabase(databaseName));
+  const databaseUrl =
+    settings.DATABASE_URL ?? (await createTestDatabase(inject('templateDatabaseName')));
   const storageDirectory = await mkdtemp(join(tmpdir(), 'pairvi-test-'));
   onFileFinished(() => rm(storageDirectory, { recursive: true, force: true }));
 

@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto';
+import type { FastifyInstance } from 'fastify';
+import { mappingTables } from '../../src/db/schema/mappings.js';
+import { importAct } from '../../src/modules/act-editions/service.js';
+import { findProfile } from '../../src/modules/profiles/queries.js';
+import {
+  createAccount,
+  createEditor,
+  TEST_PASSWORD,
+  type TestAccount,
+} from '../support/accounts.js';
+import { buildParsedAct, createAct, createMappings } from '../support/acts.js';
+import { createBlog } from '../support/blogs.js';
+import { createForm, createPdfBytes } from '../support/forms.js';
+import { createAdvocate, createListedAdvocate, type TestAdvocate } from '../support/profiles.js';
+import { createAcceptedRequest, createSentRequest, postMessage } from '../support/requests.js';
+import { sendAs } from '../support/send.js';
+import { createPngBytes, postFile } from '../support/uploads.js';
+import type { Input, JsonSchema, Operation } from './operations.js';
+
+/** `user` and `advocate` own the scenario's private resources. */
+export interface Actors {
+  anonymous: undefined;
+  user: TestAccount;
+  otherUser: TestAccount;
+  advocate: TestAdvocate;
+  otherAdvocate: TestAccount;
+  editor: TestAccount;
+}
+
+/** Values, by field name, that refer to stored resources. */
+type References = Record<string, unknown>;
+type ResourceFactory = (app: FastifyInstance, actors: Actors) => Promise<References>;
+
+export interface Scenario {
+  actors: Actors;
+  references: References;
+}
+
+/** The first factory whose key starts the route's path creates the resources that it needs. */
+const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
+  '/advocates/{accountId}/': async (app, { advocate }) => {
+    await postFile(app, advocate, '/me/photo', await createPngBytes());
+    await postFile(app, advocate, '/me/certificate', createPdfBytes());
+    const profile = await findProfile(app.db, advocate.id);
+    return { photoId: profile?.photoId, certificateId: profile?.certificate?.id };
+  },
+  '/requests/{id}/messages': async (app, actors) => {
+    const { id } = await createAcceptedRequest(app, {}, actors);
+    return { id, messageId: (await postMessage(app, actors.user, id)).json().id };
+  },
+  '/requests/{id}': async (app, actors) => ({ id: (await createSentRequest(app, {}, actors)).id }),
+  '/inbox': async (app, actors) => ({ id: (await createSentRequest(app, {}, actors)).id }),
+  '/blocks': async (app, actors) => {
+    const { id } = await createSentRequest(app, {}, actors);
+    await sendAs(app, actors.user, `POST /requests/${id}/block`);
+    return {};
+  },
+  '/bookmarks': async (app) => ({ kind: 'blog', targetId: (await createBlog(app)).id }),
+  '/blogs': async (app) => {
+    const { id, revision } = await createBlog(app);
+    return { id, revision };
+  },
+  '/forms': async (app) => {
+    const { id, revision } = await createForm(app);
+    return { id, revision };
+  },
+  '/acts/{id}/edition': async (app) => {
+    const {
+      actId: id,
+      revision,
+      sections,
+    } = await importAct(app.db, null, buildParsedAct(), 'sample.csv');
+    return { id, revision, sectionId: sections[0]?.id };
+  },
+  '/acts': async (app) => {
+    const { id, sections } = await createAct(app.db);
+    return { id, sectionId: sections[0]?.id };
+  },
+  '/sections': async (app) => ({ id: (await createAct(app.db)).sections[0]?.id }),
+  '/mappings': async (app) => {
+    await createMappings(app.db, ['IPC,302,BNS,103,']);
+    const [table] = await app.db.select().from(mappingTables);
+    return { id: table?.id };
+  },
+  '/profiles/{accountId}/revoke': async () => ({}),
+  '/profiles': async (app) => {
+    const { id, profile } = await createAdvocate(app, { status: 'pending' });
+    return { accountId: id, revision: profile.revision };
+  },
+  '/reports': async (app, actors) => {
+    const { id } = await createSentRequest(app, {}, actors);
+    return {
+      id: (await sendAs(app, actors.user, `POST /requests/${id}/report`, { reason: 'spam' })).id,
+    };
+  },
+  '/deletions': async (app) => ({
+    id: (await sendAs(app, await createAccount(app), 'POST /me/deletion')).id,
+  }),
+};
+
+/** Creates new accounts and the resources on which `operation` acts. */
+export async function createScenario(
+  app: FastifyInstance,
+  operation: Operation,
+): Promise<Scenario> {
+  const actors: Actors = {
+    anonymous: undefined,
+    user: await createAccount(app),
+    otherUser: await createAccount(app),
+    advocate: await createListedAdvocate(app),
+    otherAdvocate: await createListedAdvocate(app),
+    editor: await createEditor(app),
+  };
+  const resourcePath = operation.path.replace(/^\/editor/, '');
+  const factory = Object.entries(RESOURCE_FACTORIES).find(([prefix]) =>
+    resourcePath.startsWith(prefix),
+  )?.[1];
+  const references = {
+    accountId: actors.advocate.id,
+    advocateId: actors.advocate.id,
+    email: operation.path === '/auth/register' ? `${randomUUID()}@example.test` : actors.user.email,
+    password: TEST_PASSWORD,
+    currentPassword: TEST_PASSWORD,
+    ...(await factory?.(app, actors)),
+  };
+  return { actors, references };
+}
+
+/** Points the fields of `input` at the scenario's resources, so that a request reaches them. */
+export function applyReferences(
+  { fields }: Operation,
+  input: Input,
+  { references }: Scenario,
+): Input {
+  const result = structuredClone(input);
+  for (const { location, name } of fields) {
+    if (name in references) result[location][name] = references[name];
+  }
+  return result;
+}
+
+function createPlainValue({ enum: options, type, minimum }: JsonSchema): unknown {
+  if (options) return options[0];
+  if (type === 'integer') return minimum;
+  return type === 'boolean' ? true : '12';
+}
+
+/** Returns a valid input with only the required fields. */
+export function createPlainInput(operation: Operation, scenario: Scenario): Input {
+  const input: Input = { path: {}, query: {}, header: {}, body: {} };
+  for (const { location, name, schema } of operation.fields.filter(
+    ({ isRequired }) => isRequired,
+  )) {
+    const value = createPlainValue(schema);
+    input[location][name] =
+      typeof value === 'string' ? value.padEnd(schema.minLength ?? 0, ' plain text') : value;
+  }
+  return applyReferences(operation, input, scenario);
+}
