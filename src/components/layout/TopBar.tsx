@@ -11,15 +11,18 @@ import { ScreenStatusBar } from './ScreenStatusBar';
 interface TopBarProps {
   title: string;
   subtitle?: string;
+  /** Shown before the title, such as an avatar. */
+  leading?: ReactNode;
   actions?: ReactNode;
 }
 
 /** The plain header of a stacked screen. */
-export function TopBar({ title, subtitle, actions }: TopBarProps): ReactElement {
+export function TopBar({ title, subtitle, leading, actions }: TopBarProps): ReactElement {
   return (
     <Row style={[styles.bar, { paddingTop: useTopInset() + SPACING.xs }]}>
       <ScreenStatusBar />
       <BackButton />
+      {leading ? <Column style={styles.leading}>{leading}</Column> : null}
       <Column fill style={styles.titles}>
         <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {title}
@@ -42,5 +45,6 @@ export function TopBar({ title, subtitle, actions }: TopBarProps): ReactElement 
 
 const styles = StyleSheet.create({
   bar: { gap: 0, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
+  leading: { paddingRight: SPACING.sm },
   titles: { paddingHorizontal: SPACING.xs },
 });
