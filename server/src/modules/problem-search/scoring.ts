@@ -4,6 +4,9 @@ import { TERMS_BY_TOPIC } from './terms/index.js';
 import type { TermList, Topic, WeightedTerms } from './terms/types.js';
 import { splitTermList } from './words.js';
 
+/** A term of the query, represented by the lists that contain it. */
+type FoundTerm = ReadonlySet<TermList>;
+
 export const WEIGHTS = { decisive: 9, strong: 3, weak: 1, situation: 5 } as const;
 
 /** The situations of one topic share terms, so further matches add no evidence. */
@@ -14,6 +17,9 @@ const STRENGTHS = ['decisive', 'strong', 'weak'] as const;
 
 /** Punctuation after a word of three or more letters, so that "N.I. Act" stays one phrase. */
 const CLAUSE_BOUNDARY = /(?<=[\p{L}\p{M}]{3})[.,;?!।]/u;
+
+/** People write sums without a currency: "50,000", "50k". */
+const ROUND_AMOUNT = /\b\d[\d,]{0,12}(000|k)\b/gi;
 
 const topics = Object.entries(TERMS_BY_TOPIC) as [Topic, WeightedTerms][];
 
@@ -46,26 +52,36 @@ function findTopicalMatches(clause: string): PhraseMatch<TermList>[] {
   );
 }
 
-/** Returns, for each distinct term in `text`, the lists that contain the term. */
-function findTerms(text: string): ReadonlySet<TermList>[] {
-  const matches = text.split(CLAUSE_BOUNDARY).flatMap(findTopicalMatches);
-  const foundTerms = [...new Set(matches.map((match) => match.values))];
-  return foundTerms.every((termLists) => termLists.has(AMBIGUOUS_TERMS)) ? [] : foundTerms;
+function findDistinctTerms(text: string): FoundTerm[] {
+  const clauses = text.replace(ROUND_AMOUNT, 'rupees').split(CLAUSE_BOUNDARY);
+  const matches = clauses.flatMap(findTopicalMatches);
+  return [...new Set(matches.map((match) => match.values))];
 }
 
-function scoreTopic(terms: WeightedTerms, foundTerms: readonly ReadonlySet<TermList>[]): number {
+function sumTermWeights(terms: WeightedTerms, foundTerms: FoundTerm[]): number {
   let score = 0;
   for (const termLists of foundTerms) {
     const strength = STRENGTHS.find((candidate) => termLists.has(terms[candidate] ?? ''));
     score += strength ? WEIGHTS[strength] : 0;
   }
-  const situations = (terms.situations ?? []).filter((situation) =>
+  return score;
+}
+
+function scoreSituations({ situations }: WeightedTerms, foundTerms: FoundTerm[]): number {
+  const matchingSituations = situations.filter((situation) =>
     situation.every((termList) => foundTerms.some((termLists) => termLists.has(termList))),
   );
-  return score + Math.min(situations.length, MAX_SCORED_SITUATIONS) * WEIGHTS.situation;
+  return Math.min(matchingSituations.length, MAX_SCORED_SITUATIONS) * WEIGHTS.situation;
+}
+
+function scoreTopic(terms: WeightedTerms, foundTerms: FoundTerm[]): number {
+  const situationScore = scoreSituations(terms, foundTerms);
+  const unambiguousTerms = foundTerms.filter((termLists) => !termLists.has(AMBIGUOUS_TERMS));
+  if (situationScore + sumTermWeights(terms, unambiguousTerms) === 0) return 0;
+  return situationScore + sumTermWeights(terms, foundTerms);
 }
 
 export function scoreTopics(text: string): Map<Topic, number> {
-  const foundTerms = findTerms(text);
+  const foundTerms = findDistinctTerms(text);
   return new Map(topics.map(([topic, terms]) => [topic, scoreTopic(terms, foundTerms)]));
 }

@@ -12,14 +12,17 @@ export const BUSINESS_TERMS = {
       business dispute, purchase order, work order, service agreement, vendor agreement, franchise,
       franchisee, dealership, distributorship, mou, nda, non disclosure, indemnity, force majeure,
       liquidated damages, bank guarantee, letter of credit, msme, msmed, samadhaan, freelancer,
-      freelance, unpaid invoice, goods supplied, supplied goods, terms of service, anubandh, अनुबंध,
-      कॉन्ट्रैक्ट, फ्रेंचाइजी`,
+      freelance, unpaid invoice, goods supplied, supplied goods, terms of service, anubandh,
+      demurrage, charter party, bill of lading, workmanship, अनुबंध, कॉन्ट्रैक्ट, फ्रेंचाइजी`,
     strong: `
       contract, contractor, vendor, supplier, distributor, client, invoice, tender, breach,
       consignment, export, business partner, partnership, thekedar, theka, ikrarnama, vyapar,
       vyapari, agreement, quotation, shipment, commission agent, consultant, customer, goods,
-      carpenter, fabricator, wholesaler, transporter, interior designer, ठेकेदार, ठेका, इकरारनामा,
-      करार, व्यापार, व्यापारी, टेंडर, सप्लायर, एग्रीमेंट`,
+      carpenter, fabricator, wholesaler, transporter, interior designer, influencer, collaboration,
+      retainer, milestone, deliverables, sla, purchase agreement, supply agreement,
+      consultancy fees, professional fees, importer, exporter, indiamart, stockist, arhtiya,
+      earnest money, emd, blacklisted, blacklisting, ठेकेदार, ठेका, इकरारनामा, करार, व्यापार,
+      व्यापारी, टेंडर, सप्लायर, एग्रीमेंट, सप्लाई, पार्टी पेमेंट, डीलरशिप, एजेंसी, आढ़ती`,
     weak: `
       business, clause, supply, commercial, payment, deal, order, material, maal, व्यवसाय, सौदा,
       माल`,
@@ -46,7 +49,8 @@ export const BUSINESS_TERMS = {
       articles of association, iepf, sajhedari, sole proprietor, proprietor, partnership act, csr,
       public trust, trust deed, trust registration, society registration, fcra, 12a, 80g,
       trade licence, trade license, fssai, udyam, shop act, joint venture, deadlock, vesting,
-      annual filing, साझेदारी, भागीदारी फर्म, पार्टनरशिप, शेयरधारक, कंपनी रजिस्ट्रेशन`,
+      annual filing, stock option, sweat equity, साझेदारी, भागीदारी फर्म, पार्टनरशिप, शेयरधारक,
+      कंपनी रजिस्ट्रेशन`,
     strong: `
       director, private limited, pvt ltd, partnership, business partner, equity, founder, investor,
       dividend, demat, subsidiary, startup, corporate, ngo, sajhedar, partner, trustee, stake,
@@ -57,7 +61,8 @@ export const BUSINESS_TERMS = {
         `company, firm, business, startup, ngo, trust, private limited, pvt ltd, कंपनी, फर्म`,
         `
           start, set up, open, register, registration, dissolve, dissolution, licence, license,
-          kholna, shuru, खोलना, शुरू, पंजीकरण`,
+          kholna, shuru, khole, kholni, banaye, form, convert, खोलना, शुरू, पंजीकरण, खोलें, खोलनी,
+          बनाएं, बनानी, रजिस्ट्रेशन, रजिस्टर`,
       ],
       [
         `director, partner, business partner, founder, डायरेक्टर, पार्टनर, साझेदार`,
@@ -81,7 +86,8 @@ export const BUSINESS_TERMS = {
     strong: `
       royalty, brand, invention, domain name, lyrics, publisher, label, tagline, slogan, manuscript,
       screenplay, source code, open source, getty, shutterstock, iprs, cover song, remix, torrent,
-      ब्रांड, रॉयल्टी, आविष्कार`,
+      inventor, creator, artwork, watermark, ip rights, ip, celebrity, novel, fictional,
+      personality rights, ब्रांड, रॉयल्टी, आविष्कार`,
     weak: `copied, song, music, film, movie, design, content, software, author, idea`,
     situations: [
       [
@@ -115,7 +121,7 @@ export const BUSINESS_TERMS = {
       adr, madhyasthata, without court, bina court, out of court, outside court,
       without going to court, मध्यस्थता, मध्यस्थ, लोक अदालत, आर्बिट्रेशन, पंचाट, बिना कोर्ट`,
     strong: `mediation, amicably, samjhauta, sulah, rajinama, समझौता, सुलह, राजीनामा`,
-    weak: `award, settle, compromise, negotiate`,
+    weak: `award, settle, compromise, negotiate, settlement`,
     situations: [
       [
         `arbitration, arbitrator, arbitral`,

@@ -2,8 +2,9 @@
 
 export const SPOUSE = `
   husband, wife, spouse, hubby, ex wife, ex husband, pati, patni, biwi, bibi, shohar, shauhar,
-  gharwali, gharwala, aurat, lugai, second wife, first wife, dusri patni, पति, पत्नी, बीवी, बीबी,
-  शौहर, घरवाली, वाइफ, हसबैंड, धर्मपत्नी, औरत, लुगाई, दूसरी पत्नी`;
+  gharwali, gharwala, aurat, lugai, second wife, first wife, dusri patni, husbend, hasband, husbnd,
+  wyf, waif, bivi, पति, पत्नी, बीवी, बीबी, शौहर, घरवाली, वाइफ, हसबैंड, धर्मपत्नी, औरत, लुगाई,
+  दूसरी पत्नी, पत्नि, हस्बैंड, पतिदेव`;
 
 export const IN_LAWS = `
   in laws, inlaws, inlaw, mother in law, father in law, sister in law, brother in law,
@@ -16,8 +17,8 @@ export const SPOUSE_OR_IN_LAWS = `${SPOUSE}, ${IN_LAWS}`;
 export const ELDER = `
   father, mother, parents, dad, mom, mum, mummy, papa, grandfather, grandmother, grandparents,
   grandpa, grandma, forefathers, pita, pitaji, baap, maa, mata, mataji, dada, dadaji, dadi, nana,
-  nanaji, nani, pardada, पिता, पिताजी, पापा, बाप, माँ, माता, माताजी, मम्मी, दादा, दादाजी, दादी,
-  नाना, नानाजी, नानी, परदादा`;
+  nanaji, nani, pardada, abbu, ammi, walid, baba, purvaj, पिता, पिताजी, पापा, बाप, माँ, माता,
+  माताजी, मम्मी, दादा, दादाजी, दादी, नाना, नानाजी, नानी, परदादा, अब्बू, वालिद, बाबा, पूर्वज`;
 
 export const RELATIVE = `
   ${ELDER}, brother, sister, siblings, uncle, aunt, aunty, cousin, nephew, niece, son, daughter,
@@ -72,8 +73,8 @@ export const EDUCATION_PROVIDER = `
 
 export const LAND = `
   land, plot, site, acre, farm, farmland, field, agricultural land, agriculture land, farm land,
-  bigha, guntha, zameen, jameen, jamin, khet, kheti, जमीन, भूमि, खेत, खेती, प्लॉट, भूखंड, बीघा,
-  एकड़, कृषि भूमि`;
+  bigha, guntha, zameen, jameen, jamin, khet, kheti, jagah, bhumi, jmin, zamin, जमीन, भूमि, खेत,
+  खेती, प्लॉट, भूखंड, बीघा, एकड़, कृषि भूमि, जगह, बाड़ा`;
 
 export const PREMISES = `
   house, home, flat, apartment, shop, room, building, premises, floor, villa, bungalow, godown,
@@ -97,14 +98,14 @@ export const NOT_RETURNING = `
   not returning, not giving, not paying, not paid, not given, not refunding, not releasing,
   not received, never paid, didnt pay, didnt return, wont pay, wont return, wont give, hasnt paid,
   refusing, denying, withheld, withholding, holding, kept, unpaid, pending, return, back, recover,
-  wapas, wapis, lauta, nahi de, nhi de, nahi diya, nahi di, nahi diye, nahi deta, nahi mila,
-  nahi mili, nahi mil, nhi mila, nhi mili, rok, not getting, not credited, not clearing,
-  not cleared, not deposited, not picking, not issuing, not responding, non payment, never gave,
-  never returned, did not pay, did not return, did not give, doesnt pay, stopped paying, avoiding,
-  ignoring, blocked me, mukar, mana kar, inkar, nahi aaya, nahi aayi, nhi diya, nhi di, nhi mil,
-  nahi dete, dene se, atka, daba, hadap, वापस, वापिस, लौटा, नहीं दे, नहीं दिया, नहीं दी, नहीं दिए,
-  नहीं देता, नहीं मिला, नहीं मिली, रोक, बकाया, मुकर, मना, इनकार, इंकार, नहीं आया, नहीं मिल,
-  नहीं देते, देने से, हड़प`;
+  wapas, wapis, lauta, nahi de, nahi diya, nahi di, nahi diye, nahi deta, nahi mila, nahi mili,
+  nahi mil, rok, not getting, not credited, not clearing, not cleared, not deposited, not picking,
+  not issuing, not responding, non payment, never gave, never returned, did not pay, did not return,
+  did not give, doesnt pay, stopped paying, avoiding, ignoring, blocked me, mukar, mana kar, inkar,
+  nahi aaya, nahi aayi, nahi dete, dene se, atka, daba, hadap, lautaya, lotaya, wapasi, baki, stuck,
+  वापस, वापिस, लौटा, नहीं दे, नहीं दिया, नहीं दी, नहीं दिए, नहीं देता, नहीं मिला, नहीं मिली, रोक,
+  बकाया, मुकर, मना, इनकार, इंकार, नहीं आया, नहीं मिल, नहीं देते, देने से, हड़प, लौटाया, लौटाए,
+  वापसी, बाकी`;
 
 export const DEATH = `
   died, die, dead, death, expired, passed away, demise, deceased, no more, late father, late mother,
@@ -115,8 +116,9 @@ export const DEATH = `
 
 export const FRAUD = `
   fraud, fraudulent, fraudster, scam, scammed, scammer, cheated, duped, conned, fake, tricked,
-  defrauded, froud, frod, dhokha, dhoka, dhokhadhadi, thagi, thag, farzi, nakli, धोखा, धोखाधड़ी,
-  ठगी, ठग, फर्जी, नकली, फ्रॉड`;
+  defrauded, froud, frod, dhokha, dhoka, dhokhadhadi, thagi, thag, farzi, nakli, froad, fraad,
+  chiting, ghotala, bogus, misled, cheat, धोखा, धोखाधड़ी, ठगी, ठग, फर्जी, नकली, फ्रॉड, घोटाला,
+  फ्राड, चीटिंग`;
 
 export const BEATING = `
   beat, beaten, hit me, slap, kicked, punched, thrashed, strangle, choked, assault, attack, violent,
@@ -129,12 +131,15 @@ export const HARASSMENT = `
   harass, harassment, torture, abuse, abusive, taunt, humiliate, insult, ill treat, mistreat, cruel,
   cruelty, troubling, bad words, pareshan, tang, satate, satati, pratadit, gali, galiyan,
   gali galoch, taane, atyachar, zulm, bully, shouting, misbehave, badtamizi, jina haram,
-  jeena mushkil, परेशान, तंग, सताते, प्रताड़ित, प्रताड़ना, उत्पीड़न, गाली, गालियां, ताने, अत्याचार,
-  जुल्म, टॉर्चर, क्रूरता, बदतमीजी, दुर्व्यवहार, जीना हराम`;
+  jeena mushkil, galiya, galiyon, dukh, paresan, preshan, presan, torcher, tourcher, pratadna,
+  utpidan, beijjat, jalil, mistreated, mocking, yelling, परेशान, तंग, सताते, प्रताड़ित, प्रताड़ना,
+  उत्पीड़न, गाली, गालियां, ताने, अत्याचार, जुल्म, टॉर्चर, क्रूरता, बदतमीजी, दुर्व्यवहार, जीना हराम,
+  दुख, दुखी, गालियों, बेइज्जत, जलील`;
 
 export const THREAT = `
-  threat, threaten, intimidate, blackmail, dhamki, dhamka, dhamkiyan, dhamkata, धमकी, धमका, धमकियां,
-  धमकाता, ब्लैकमेल`;
+  threat, threaten, intimidate, blackmail, dhamki, dhamka, dhamkiyan, dhamkata, dhmki, damki,
+  dhamaki, dhamkate, dhamkati, darata, darate, धमकी, धमका, धमकियां, धमकाता, ब्लैकमेल, धमकाते,
+  धमकाती, डराता, डराते`;
 
 export const EXPULSION = `
   thrown out, threw me, throw me, threw us, throw us, kicked out, kicked me out, driven out,

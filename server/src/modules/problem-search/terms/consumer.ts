@@ -41,12 +41,18 @@ export const CONSUMER_TERMS = {
       caterer, banquet, mechanic, garage, workshop, jeweller, hallmark, insect, cockroach,
       adulterated, milawat, matrimony site, samsung, oneplus, xiaomi, fedex, dtdc, bluedart,
       delhivery, speed post, post office, water bill, fridge, laptop, washing machine, product,
-      ordered online, mangaya, mangwaya, रिफंड, शोरूम, कूरियर, फ्लाइट, बिजली, विद्युत, मीटर, गारंटी,
-      कोचिंग, मिलावट, मंगाया, मंगवाया, फ्रिज`,
+      ordered online, mangaya, mangwaya, kharab, beej, seeds, fertiliser, pesticide, course,
+      classes, ielts, tuition fees, mangaye, order kiya, delivery boy, cashback, voucher, gift card,
+      guarantee, garanti, exchange offer, bill jyada, overbilling, smart meter, bescom, discom, dth,
+      set top, sim port, wifi, water purifier, furniture, sofa, mattress, iphone, television,
+      air conditioner, refrigerator, tyre, resort, pnr, tatkal, boarding, cinema, multiplex, spa,
+      parlour, dry cleaning, tuta, रिफंड, शोरूम, कूरियर, फ्लाइट, बिजली, विद्युत, मीटर, गारंटी,
+      कोचिंग, मिलावट, मंगाया, मंगवाया, फ्रिज, खराब, बीज, मंगाए, ऑर्डर, डिलीवरी बॉय, कस्टमर केयर,
+      रिप्लेस, रिपेयर, टूटा`,
     weak: `
       ${PRODUCT}, ${EDUCATION_PROVIDER}, delivery, order, bill, bought, purchase, service, ticket,
-      hotel, train, fees, booked, charged, electricity, connection, guarantee, parcel, seller, bag,
-      packed, juice, ruined, quality, cancellation, बिल, टिकट, फीस, ऑर्डर, कनेक्शन`,
+      hotel, train, fees, booked, charged, electricity, connection, parcel, seller, bag, packed,
+      juice, ruined, quality, cancellation, बिल, टिकट, फीस, कनेक्शन`,
     situations: [
       [PRODUCT, DEFECT],
       [VEHICLE, `defect, faulty, dealer, showroom, engine, mileage, servicing, new, kharab, खराब`],
@@ -73,7 +79,10 @@ export const CONSUMER_TERMS = {
     strong: `
       doctor, hospital, surgeon, surgery, dentist, nursing home, aspatal, operation, ilaj, icu,
       caesarean, c section, clinic, gynaecologist, stitches, ventilator, cataract, root canal,
-      nasbandi, डॉक्टर, अस्पताल, ऑपरेशन, इलाज, हॉस्पिटल, नसबंदी`,
+      nasbandi, lab, pathology, diagnostic, patient, mareez, injection, anaesthesia, dialysis,
+      chemotherapy, mri, biopsy, vaccine, side effects, overdose, pharmacy, chemist, nurse,
+      ambulance, daktar, dawai, stillbirth, amputation, डॉक्टर, अस्पताल, ऑपरेशन, इलाज, हॉस्पिटल,
+      नसबंदी, मरीज, इंजेक्शन, दवाई, सर्जरी, चिकित्सक, प्रसव`,
     weak: `
       ${TREATMENT}, negligence, medical, laparwahi, stomach, kidney, eye, blood, cancer, scan,
       ultrasound, cotton, infection, newborn, लापरवाही, आंख, पेट`,
@@ -82,8 +91,8 @@ export const CONSUMER_TERMS = {
         `${CARE_PROVIDER}, ${TREATMENT}`,
         `
           negligence, negligent, careless, mistake, wrong, error, infection, complication,
-          paralysed, blind, failed, worse, damaged, inside, laparwahi, galat, galti, bigad,
-          लापरवाही, गलत, गलती, बिगड़`,
+          paralysed, blind, failed, worse, damaged, inside, laparwahi, galat, galti, bigad, false,
+          reaction, expired, लापरवाही, गलत, गलती, बिगड़, रिएक्शन`,
       ],
       [CARE_PROVIDER, `${DEATH}, lost baby, coma, overbilling, inflated, records, discharge`],
       [CARE_PROVIDER, TREATMENT],
@@ -102,9 +111,11 @@ export const CONSUMER_TERMS = {
       एक्सिडेंट, गाड़ी जब्त`,
     strong: `
       driving licence, driving license, rto, challan, traffic, pedestrian, crash, overspeeding,
-      helmet, rc transfer, vehicle, truck, lorry, bike, number plate, dl, fastag, toll, puc,
-      ड्राइविंग लाइसेंस, आरटीओ, चालान, ट्रक`,
-    weak: `${VEHICLE}, driver, driving, injured, injury, fracture, road, ghayal, chot, घायल, चोट`,
+      helmet, rc transfer, vehicle, truck, lorry, bike, number plate, dl, fastag, toll, puc, driver,
+      driving, scooty, tractor, gadi, rc, overtaking, wrong side, red light, seat belt, tinted,
+      breathalyser, pothole, ड्राइविंग लाइसेंस, आरटीओ, चालान, ट्रक, ड्राइवर, ट्रैक्टर, गाड़ी, बाइक,
+      आरसी`,
+    weak: `${VEHICLE}, injured, injury, fracture, road, ghayal, chot, घायल, चोट`,
     situations: [
       [
         VEHICLE,
@@ -121,9 +132,11 @@ export const CONSUMER_TERMS = {
       ],
       [
         VEHICLE,
-        `sold, bechi, bech, बेची, बेच`,
-        `name, change name, transfer, fines, naam, नाम, ट्रांसफर`,
+        `sold, bechi, bech, transfer, बेची, बेच`,
+        `name, change name, transfer, fines, naam, ownership, नाम, ट्रांसफर`,
       ],
+      [VEHICLE, `ownership, registration, second hand, noc`],
+      [VEHICLE, `came in front, in front, samne aa, brake, skid, dent, सामने आ`],
     ],
   },
   insurance: {
@@ -134,7 +147,9 @@ export const CONSUMER_TERMS = {
       policy ka paisa, survey report, no claim bonus, total loss, idv, ayushman, death claim,
       claim settlement, claim pass, pmjjby, pmfby, बीमा, इंश्योरेंस, मेडिक्लेम, एलआईसी, पॉलिसी,
       आयुष्मान`,
-    strong: `premium, policy, maturity, प्रीमियम, क्लेम`,
+    strong: `
+      premium, policy, maturity, underwriter, endowment, annuity, waiting period, co pay,
+      network hospital, प्रीमियम, क्लेम, इन्शुरन्स, इंश्योरेन्स`,
     weak: `claim, nominee, surveyor, ombudsman, lapsed, reimbursement`,
     situations: [
       [

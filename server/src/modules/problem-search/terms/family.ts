@@ -39,23 +39,28 @@ export const FAMILY_TERMS = {
       muslim personal law, sautan, cant live together, separate from husband, separate from wife,
       end marriage, saath nahi rehna, teen talak, paternity test, step parent adoption,
       marriage fraud, nri marriage, same sex marriage, live in agreement, vivah vichhed,
-      panchayati talak, bidai, तलाक, तलाकनामा, डाइवोर्स, डिवोर्स, विवाह विच्छेद, गुजारा भत्ता,
-      भरण पोषण, भरणपोषण, निर्वाह भत्ता, दूसरी शादी, दूसरा विवाह, पुनर्विवाह, कोर्ट मैरिज,
-      प्रेम विवाह, लव मैरिज, अंतरजातीय, गोद, गोदनामा, दत्तक, कस्टडी, अभिरक्षा, संरक्षकता, दाम्पत्य,
-      दांपत्य, पारिवारिक न्यायालय, परिवार न्यायालय, खुला तलाक, बाल विवाह, विवाह पंजीकरण, वैवाहिक,
-      नपुंसक, धारा 125, सौतन, विवाह शून्य, भरण पोषण भत्ता, साथ नहीं रहना, विदाई, नाता प्रथा`,
+      panchayati talak, bidai, khulanama, sapinda, child maintenance, break engagement, alag hona,
+      rishta todna, shadi todna, pehli patni, dhara 9, dhara 13, तलाक, तलाकनामा, डाइवोर्स, डिवोर्स,
+      विवाह विच्छेद, गुजारा भत्ता, भरण पोषण, भरणपोषण, निर्वाह भत्ता, दूसरी शादी, दूसरा विवाह,
+      पुनर्विवाह, कोर्ट मैरिज, प्रेम विवाह, लव मैरिज, अंतरजातीय, गोद, गोदनामा, दत्तक, कस्टडी,
+      अभिरक्षा, संरक्षकता, दाम्पत्य, दांपत्य, पारिवारिक न्यायालय, परिवार न्यायालय, खुला तलाक,
+      बाल विवाह, विवाह पंजीकरण, वैवाहिक, नपुंसक, धारा 125, सौतन, विवाह शून्य, भरण पोषण भत्ता,
+      साथ नहीं रहना, विदाई, नाता प्रथा, अलग होना, रिश्ता तोड़ना, शादी तोड़ना, पहली पत्नी, धारा 9,
+      धारा 13, लिव इन`,
     strong: `
       ${MARRIAGE}, custody, separation, separated, living separately, living apart, affair,
       engagement, marital, live in relationship, live in partner, adopt, dna test, illegitimate,
       stepchild, elope, estranged, unfaithful, infidelity, disown, rishta, sagai, mangni, mayke,
       maike, mayka, pihar, alag rehte, alag rehna, najayaz sambandh, bride, groom, fiance, fiancee,
       maintenance amount, wife maintenance, old age parents, dulha, dulhan, ladki wale, ladke wale,
-      balig, kharcha, second wife, first wife, dusri patni, सगाई, मंगनी, मायके, पीहर, अलग रह,
-      अवैध संबंध, रिश्ता, विवाहित, शादीशुदा, दूल्हा, दुल्हन, बालिग, खर्चा, मंगेतर, दूसरी पत्नी`,
+      balig, kharcha, second wife, first wife, dusri patni, breakup, break up, honeymoon,
+      newly married, surrogate, foster, orphan, parenting, co parenting, सगाई, मंगनी, मायके, पीहर,
+      अलग रह, अवैध संबंध, रिश्ता, विवाहित, शादीशुदा, दूल्हा, दुल्हन, बालिग, खर्चा, मंगेतर,
+      दूसरी पत्नी, लड़की वाले, लड़के वाले, मैरिज, अफेयर`,
     weak: `
       ${SPOUSE_OR_IN_LAWS}, ${CHILD}, ${ROMANTIC_PARTNER}, maintenance, family, relationship,
       couple, pregnant, counselling, guardian, muslim, love, parivar, pyar, marry, wedding,
-      pregnancy, biological, single mother, unmarried, परिवार, प्यार`,
+      pregnancy, biological, single mother, unmarried, family members, परिवार, प्यार`,
     situations: [
       [
         SPOUSE,
@@ -98,6 +103,15 @@ export const FAMILY_TERMS = {
       ],
       [SPOUSE, `case, notice, petition, settlement, केस, मुकदमा, नोटिस`],
       [`he, she`, `${MARRIAGE}, wont come, not coming`, `left, went, gone, deserted`],
+      [
+        `wife, patni, biwi, पत्नी, बीवी, वाइफ`,
+        `${THREAT}, ${HARASSMENT}, suicide, aatmhatya, आत्महत्या`,
+      ],
+      [
+        SPOUSE,
+        `${MONEY}, salary, pension, pf, income`,
+        `not giving, refusing, claim, demanding, nahi deta, नहीं देता`,
+      ],
     ],
   },
   'domestic-violence': {
@@ -112,7 +126,8 @@ export const FAMILY_TERMS = {
       498ए, महिला उत्पीड़न, भ्रूण हत्या`,
     strong: `
       mental torture, mentally torturing, physical abuse, emotional abuse, verbal abuse, sasural,
-      in laws, inlaws, ससुराल, ससुरालवाले`,
+      in laws, inlaws, sasuralwale, mahila helpline, marital abuse, toxic family, toxic parents,
+      ससुराल, ससुरालवाले, महिला हेल्पलाइन`,
     weak: `
       ${IN_LAWS}, ${BEATING}, ${HARASSMENT}, husband, drunk, alcoholic, pati, sharab, daru, पति,
       शराब, दारू`,

@@ -1,4 +1,4 @@
-import { BANK, HARASSMENT, THREAT, VEHICLE } from './concepts.js';
+import { BANK, HARASSMENT, MONEY, THREAT, VEHICLE } from './concepts.js';
 import type { TermsByTopic } from './types.js';
 
 export const FINANCE_TERMS = {
@@ -40,12 +40,18 @@ export const FINANCE_TERMS = {
       wilful defaulter, banking ombudsman, bank wale, mudra loan, finance wale, kurki, kiste,
       kisten, loan waiver, karj mafi, pledged gold, minimum balance, no dues certificate,
       floating rate, prepayment, 13 2 notice, possession notice, kreditbee, moneyview, payday loan,
-      pay later, लोन, ऋण, किस्त, किश्त, ईएमआई, क्रेडिट कार्ड, सिबिल, गारंटर, साहूकार, सूदखोर,
-      रिकवरी एजेंट, बैंक वाले, फाइनेंस वाले, कुर्की, किस्तें, कर्ज माफी`,
+      pay later, credit history, written off, write off, experian, crif, sahara refund,
+      nidhi company, credit society, cooperative bank, samuh loan, लोन, ऋण, किस्त, किश्त, ईएमआई,
+      क्रेडिट कार्ड, सिबिल, गारंटर, साहूकार, सूदखोर, रिकवरी एजेंट, बैंक वाले, फाइनेंस वाले, कुर्की,
+      किस्तें, कर्ज माफी, किश्तें, लोन ऐप, होम लोन, पर्सनल लोन, गोल्ड लोन, केसीसी, एनपीए, सरफेसी,
+      ऋण वसूली, स्वयं सहायता`,
     strong: `
       ${BANK}, loan, debt, mortgage, rbi, fixed deposit, fd, locker, bank account, interest rate,
       chit fund, atm, neft, ecs, nach, karz, karja, byaj, girvi, surety, fema, nilam, nilami,
-      auction, repay, mutual funds, कर्ज, ब्याज, गिरवी, बंधक, नीलाम, नीलामी, सहारा इंडिया`,
+      auction, repay, mutual funds, lon, sahara, passbook, savings account, current account,
+      dormant, overdue, bounce charges, processing fee, sanction letter, disbursed, collateral,
+      pledge, repossessed, defaulted, karzdar, samuh, recurring deposit, कर्ज, ब्याज, गिरवी, बंधक,
+      नीलाम, नीलामी, सहारा इंडिया, सहारा, पासबुक, कर्जदार, एफडी, चिटफंड, चिट फंड, समूह`,
     weak: `account, interest, borrower, instalment, outstanding, kyc`,
     situations: [
       [
@@ -98,7 +104,9 @@ export const FINANCE_TERMS = {
       148 notice, section 148, cash deposit, advance tax, professional tax, dtaa, form 15ca, hra,
       faceless, टैक्स, आयकर, इनकम टैक्स, जीएसटी, टीडीएस, गृहकर, संपत्ति कर, सीमा शुल्क`,
     strong: `
-      customs, pan card, scrutiny, assessment, exemption, indexation, black money, पैन कार्ड`,
+      customs, pan card, scrutiny, assessment, exemption, indexation, black money, ais,
+      chartered accountant, ca, return filing, file return, cash transaction, cash limit,
+      remittance, hsn, पैन कार्ड, सीए, रिटर्न, आईटीआर`,
     weak: `income, deduction, audit, invoice, turnover, penalty`,
     situations: [
       [
@@ -107,6 +115,7 @@ export const FINANCE_TERMS = {
           notice, refund, demand, pay, paid, file, save, implications, liability, applicable,
           exemption, registration, sale, sell, sold, gift, नोटिस, रिफंड`,
       ],
+      [`show, declare, disclose, report`, `${MONEY}, income`, `return, government`],
     ],
   },
 } satisfies TermsByTopic;

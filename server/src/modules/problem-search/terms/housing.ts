@@ -1,4 +1,4 @@
-import { DELAY, EXPULSION, NOT_RETURNING, PREMISES } from './concepts.js';
+import { DELAY, EXPULSION, HARASSMENT, NOT_RETURNING, PREMISES, THREAT } from './concepts.js';
 import type { TermsByTopic } from './types.js';
 
 const OWNER = `owner, malik, malkin, मालिक, मालकिन`;
@@ -15,11 +15,15 @@ export const HOUSING_TERMS = {
       house owner, pg owner, paying guest, sublet, sublease, subtenant, lessee, lessor, licensee,
       licensor, pagdi, pagadi, pagri, kirayedar, kiraydar, kiraedar, kirayadar, kirayedari, kiraya,
       kiraye, kirayanama, makan malik, makanmalik, makan malkin, dukan malik, bhadekaru, pugree,
-      pg wale, co living, nobroker, nestaway, room malik, bhadotri, किरायेदार, किरायदार, किरायेदारी,
-      किराया, किरायानामा, मकान मालिक, मकानमालिक, मकान मालकिन, दुकान मालिक, पगड़ी, रेंट, भाड़ेदार`,
+      pg wale, co living, nobroker, nestaway, bhadotri, rented out, renting out, rent out, let out,
+      eviction notice, eviction suit, eviction case, bonafide requirement, किरायेदार, किरायदार,
+      किरायेदारी, किराया, किरायानामा, मकान मालिक, मकानमालिक, मकान मालकिन, दुकान मालिक, पगड़ी, रेंट,
+      भाड़ेदार`,
     strong: `
       rent, rental, lease, evict, eviction, vacate, security deposit, pg, flatmate, roommate,
-      lock in, brokerage, painting charges, bhada, khali, भाड़ा, खाली, बेदखली, लीज`,
+      lock in, brokerage, painting charges, bhada, khali, room owner, flat owner, shop owner,
+      room malik, occupant, notice to vacate, move out, moved out, 11 months, भाड़ा, खाली, बेदखली,
+      लीज, रूम`,
     weak: `${DEPOSIT}, owner, room, hostel, premises, bachelor, kamra, कमरा, मालिक`,
     situations: [
       [OWNER, DEPOSIT],
@@ -39,6 +43,10 @@ export const HOUSING_TERMS = {
       ],
       [`${PREMISES}, pg, hostel`, DEPOSIT, NOT_RETURNING],
       [OWNER, EXPULSION, `${PREMISES}, saman, belongings, सामान`],
+      [
+        `landlord, landlady, tenant, makan malik, kirayedar, मकान मालिक, किरायेदार`,
+        `${THREAT}, ${HARASSMENT}, ${DEPOSIT}, evict, vacate, khali, property, false case, खाली`,
+      ],
     ],
   },
   'real-estate': {
@@ -53,12 +61,14 @@ export const HOUSING_TERMS = {
       gated community, assured return, subvention, bye laws, byelaws, bylaws, common area, bildar,
       apartment ownership, share certificate, society noc, flat owners, flat booking, plot booking,
       booking amount, builder buyer, mofa, sale of parking, tripartite, possession letter,
-      society chairman, बिल्डर, रेरा, हाउसिंग सोसाइटी, कॉलोनाइजर, आवास विकास`,
+      society chairman, construction company, बिल्डर, रेरा, हाउसिंग सोसाइटी, कॉलोनाइजर, आवास विकास`,
     strong: `
       society, developer, apartment, allotment, allottee, amenities, parking, seepage, leakage,
       waterproofing, oc, fsi, mhada, dda, sra, huda, cidco, housing board, township, clubhouse,
-      flat, upstairs, association, residents, mezzanine, villa, gated, सोसाइटी, सोसायटी, अपार्टमेंट,
-      आवंटन, पार्किंग, फ्लैट`,
+      flat, upstairs, association, residents, mezzanine, villa, gated, sq ft, sqft, bhk, 2bhk, 3bhk,
+      uds, bda, gda, lda, hmda, cmda, dtcp, bba, pajeshan, high rise, brochure, sample flat, carpet,
+      floor plan, plc charges, godrej properties, dlf, supertech, jaypee, unitech, prestige group,
+      सोसाइटी, सोसायटी, अपार्टमेंट, आवंटन, पार्किंग, फ्लैट, पजेशन, मेंटेनेंस`,
     weak: `
       possession, project, booked, committee, maintenance, lift, terrace, tower, noc, agm,
       residential, bathroom, balcony, grill, ceiling, watchman`,
@@ -93,6 +103,10 @@ export const HOUSING_TERMS = {
         `kist, kiste, instalment, installment, allotted, registry, किस्त, रजिस्ट्री`,
       ],
       [BUILDER, `emi, loan, tax, gst, transfer, ownership, registry, registration, agreement`],
+      [
+        `flat, apartment, villa, फ्लैट`,
+        `${DELAY}, delivery, construction stopped, promised, supposed`,
+      ],
     ],
   },
 } satisfies TermsByTopic;

@@ -40,12 +40,14 @@ export const PROPERTY_TERMS = {
       khata transfer, a khata certificate, b khata, e khata, immovable, zameen, jamin, sampatti,
       jaydad, rasta, pushtaini, token, caretaker, power attorney, site, layout, access road, hissa,
       chardiwari, makan, buyer, mortgage deed, vacant land, tin shed, chajja, deewar, parnala,
-      kharidar, जमीन, प्लॉट, भूखंड, संपत्ति, सम्पत्ति, संपति, जायदाद, प्रॉपर्टी, रास्ता, पुश्तैनी,
-      पैतृक, मुख्तारनामा, स्वामित्व, मालिकाना, चारदीवारी, हिस्सा, मकान, छज्जा, दीवार, परनाला,
-      खरीदार, क्रेता, विक्रेता`,
+      kharidar, naksha, nali, khidki, staircase, roof rights, terrace rights, malikana, swamitva,
+      mukhtarnama, bechan, जमीन, प्लॉट, भूखंड, संपत्ति, सम्पत्ति, संपति, जायदाद, प्रॉपर्टी, रास्ता,
+      पुश्तैनी, पैतृक, मुख्तारनामा, स्वामित्व, मालिकाना, चारदीवारी, हिस्सा, मकान, छज्जा, दीवार,
+      परनाला, खरीदार, क्रेता, विक्रेता, कागजात, स्टाम्प, स्टांप, नक्शा, नाली, खिड़की, सीढ़ी,
+      पावर ऑफ अटॉर्नी, गिफ्ट डीड, सेल डीड, बेचान`,
     weak: `
       ${IMMOVABLE_PROPERTY}, ${NEIGHBOUR}, possession, registration, seller, sell, sale, gift, wall,
-      construction, terrace, broker, kagaz, road, gate, fence, bbmp, gali, कागज, छत, गली`,
+      construction, terrace, broker, road, gate, fence, bbmp, gali, छत, गली`,
     situations: [
       [
         IMMOVABLE_PROPERTY,
@@ -87,13 +89,16 @@ export const PROPERTY_TERMS = {
       contest will, draft will, execute will, will deed, will registration, joint will, living will,
       surviving member, disinherit, vasiyat, wasiyat, vasihat, vasiyatnama, waris, varisan, virasat,
       varasat, uttaradhikar, uttaradhikari, leave everything, who gets, produced will, will copy,
-      will valid, will property, varisu, warisan, वसीयत, वसीयतनामा, वारिस, वारिसान, विरासत, वरासत,
-      उत्तराधिकार, उत्तराधिकारी, उत्तराधिकारियों, प्रोबेट, सहदायिक, इच्छापत्र, वारिसाना, फौती`,
+      will valid, will property, varisu, warisan, vashiyat, vanshavali, unclaimed deposit,
+      transmission of shares, predeceased, give everything, class 1 heir, वसीयत, वसीयतनामा, वारिस,
+      वारिसान, विरासत, वरासत, उत्तराधिकार, उत्तराधिकारी, उत्तराधिकारियों, प्रोबेट, सहदायिक,
+      इच्छापत्र, वारिसाना, फौती, विल, मृत्यु प्रमाण, वंशावली, कुर्सीनामा`,
     strong: `
       nominee, nomination, ancestral, self acquired, huf, family settlement, family tree,
       beneficiary, pushtaini, paitrik, death certificate, passed away, deceased, demise, ancestors,
       forefathers, wealth, private trust, family trust, second wife, first wife, dusri patni,
-      पुश्तैनी, पैतृक, नॉमिनी, स्वअर्जित, दूसरी पत्नी`,
+      dementia, undue influence, deathbed, estate, heirs, पुश्तैनी, पैतृक, नॉमिनी, स्वअर्जित,
+      दूसरी पत्नी`,
     weak: `${DEATH}, will, share, widow, grandfather, siblings, hissa, हिस्सा, विधवा`,
     situations: [
       [DEATH, IMMOVABLE_PROPERTY],
@@ -133,6 +138,12 @@ export const PROPERTY_TERMS = {
           second wife, first wife, adopted, stepmother, unmarried, no children, issueless,
           childless, dusri patni, दूसरी पत्नी, निःसंतान, निसंतान, अविवाहित`,
       ],
+      [RELATIVE, `hissa, hakdar, entitled, share, हिस्सा, हकदार`],
+      [
+        `god liya, god liye, adopted, illegitimate, sautela, stepson, गोद, दत्तक, नाजायज, सौतेला`,
+        SHARE,
+        IMMOVABLE_PROPERTY,
+      ],
     ],
   },
   'land-revenue': {
@@ -148,15 +159,23 @@ export const PROPERTY_TERMS = {
       chakbandi, paimaish, seemankan, bhulekh, adhigrahan, sarkari zameen, land reforms, land grant,
       granted land, nala conversion, na order, na plot, kumki, khesra, dag number, bhumidhar,
       bhumidhari, sirdar, lagaan, lagan rasid, abadi land, lal dora, nazul, gram samaj,
-      agriculturist, दाखिल खारिज, नामांतरण, नामान्तरण, इंतकाल, खसरा, खतौनी, खतियान, जमाबंदी,
-      गिरदावरी, पट्टा, तहसीलदार, पटवारी, लेखपाल, चकबंदी, पैमाइश, सीमांकन, भूलेख, अधिग्रहण, अवाप्ति,
-      राजस्व, खातेदार, खातेदारी, सरकारी जमीन, चकरोड, गोचर, भूमिधर, लगान, आबादी भूमि, नजूल,
-      ग्राम समाज, भू अभिलेख, म्यूटेशन, रकबा, गाटा, बंदोबस्त, तरमीम`,
+      agriculturist, gomala, bagar hukum, kiadb, mplrc, property card, sc jameen, sc land, st land,
+      harijan jameen, adivasi jameen, jamin survey, kanoongo, circle officer, parimarjan,
+      pathargadi, hadbandi, chakrod, khatedar, rajasva, gair majrua, sivay chak, kul kayda,
+      दाखिल खारिज, नामांतरण, नामान्तरण, इंतकाल, खसरा, खतौनी, खतियान, जमाबंदी, गिरदावरी, पट्टा,
+      तहसीलदार, पटवारी, लेखपाल, चकबंदी, पैमाइश, सीमांकन, भूलेख, अधिग्रहण, अवाप्ति, राजस्व, खातेदार,
+      खातेदारी, सरकारी जमीन, चकरोड, गोचर, भूमिधर, लगान, आबादी भूमि, नजूल, ग्राम समाज, भू अभिलेख,
+      म्यूटेशन, रकबा, गाटा, बंदोबस्त, तरमीम, आदिवासी जमीन, चकबन्दी, नामांतरकरण, नामान्तरकरण,
+      खाता संख्या, खाता विभाजन, राजस्व रिकॉर्ड, भूमि सर्वे, जमीन सर्वे, कानूनगो, परिमार्जन,
+      पत्थरगढ़ी, हदबंदी, गैरमजरूआ, सिवायचक`,
     strong: `
       agricultural land, agriculture land, farm land, farmland, survey number, surveyor, tehsil,
       patwari, sdm, nhai, bigha, guntha, cultivation, khet, medh, batai, acre, kheti, rakba,
-      farming, irrigation, खेत, कृषि भूमि, तहसील, मेड़, बीघा, बटाई, एसडीएम, काश्तकार, एकड़, खेती`,
-    weak: `${LAND}, survey, village, farmer, crop, revenue, gaon, kisan, गांव, किसान, फसल`,
+      farming, irrigation, napi, खेत, कृषि भूमि, तहसील, मेड़, बीघा, बटाई, एसडीएम, काश्तकार, एकड़,
+      खेती, नापी, नाप, नहर`,
+    weak: `
+      ${LAND}, survey, village, farmer, crop, revenue, gaon, kisan, record, muavza, fasal, गांव,
+      किसान, फसल, रिकॉर्ड, मुआवजा`,
     situations: [
       [
         LAND,
@@ -173,6 +192,11 @@ export const PROPERTY_TERMS = {
           rasta, path, farmer, kisan, water, pani, boundary, jot, fasal, रास्ता, किसान, पानी, जोत,
           फसल`,
       ],
+      [
+        `agricultural land, agriculture land, farm land, कृषि भूमि`,
+        `buy, purchase, nri, oci, construction, house, rules, limit`,
+      ],
+      [`patwari, पटवारी`, `${LAND}, naam, record, report, entry, नाम, रिपोर्ट`],
     ],
   },
 } satisfies TermsByTopic;

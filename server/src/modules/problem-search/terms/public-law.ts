@@ -19,15 +19,20 @@ export const PUBLIC_LAW_TERMS = {
       sc status, caste validity, benchmark disability, disability certificate, pwd quota,
       voter list, freedom of expression, internet shutdown, scheduled caste, scheduled tribe,
       niwas praman, untouchability, temple entry, social boycott, manual scavenging, hukka pani,
-      paper leak, answer key, right to equality, right to life, anti conversion, hijab, संविधान,
-      संवैधानिक, मौलिक अधिकार, मूल अधिकार, मानवाधिकार, रिट, जनहित, जाति प्रमाण, निवास प्रमाण,
-      आय प्रमाण, छुआछूत, सामाजिक बहिष्कार, हुक्का पानी, पेपर लीक`,
+      paper leak, answer key, right to equality, right to life, anti conversion, hijab, ghotala,
+      lokayukta, lokpal, cpgrams, jansunwai, cm helpline, anuchhed, no confidence, disqualification,
+      habeas, संविधान, संवैधानिक, मौलिक अधिकार, मूल अधिकार, मानवाधिकार, रिट, जनहित, जाति प्रमाण,
+      निवास प्रमाण, आय प्रमाण, छुआछूत, सामाजिक बहिष्कार, हुक्का पानी, पेपर लीक, घोटाला, लोकायुक्त,
+      जनसुनवाई, सीएम हेल्पलाइन, अनुच्छेद, अविश्वास प्रस्ताव`,
     strong: `
       reservation, quota, discrimination, obc, ews, domicile, censorship, protest, voter, election,
       transgender, minority, slp, ration card, scholarship, neet, revaluation, bulldozer, arakshan,
       bhedbhav, chunav, disability, divyang, viklang, notification, ordinance, category certificate,
-      dalit, exam, admission, pm awas, awas yojana, subsidy, आरक्षण, भेदभाव, चुनाव, राशन,
-      छात्रवृत्ति, बुलडोजर, मतदाता, दिव्यांग, विकलांग, दलित, परीक्षा, दाखिला, आवास योजना`,
+      dalit, exam, admission, pm awas, awas yojana, subsidy, pradhan, sarpanch, mla, bhrashtachar,
+      yachika, street light, public road, government scheme, sarkari yojana, rasan, ration, kotedar,
+      vridha pension, hostel curfew, dress code, आरक्षण, भेदभाव, चुनाव, राशन, छात्रवृत्ति, बुलडोजर,
+      मतदाता, दिव्यांग, विकलांग, दलित, परीक्षा, दाखिला, आवास योजना, प्रधान, सरपंच, विधायक,
+      भ्रष्टाचार, याचिका, सरकारी योजना, कोटेदार, वृद्धा पेंशन`,
     weak: `
       ${PUBLIC_AUTHORITY}, caste, religion, ban, scheme, university, yojana, student, योजना, छात्र`,
     situations: [
@@ -55,7 +60,7 @@ export const PUBLIC_LAW_TERMS = {
       suchna adhikar, soochna adhikar, answer sheet, answer script, file notings,
       applied for information, आरटीआई, आर टी आई, सूचना अधिकार, सूचना आयोग, सूचना अधिकारी, जन सूचना,
       उत्तर पुस्तिका`,
-    strong: `suchna, सूचना`,
+    strong: `suchna, first appeal, public authority, public records, सूचना`,
     weak: `information`,
     situations: [
       [
@@ -82,12 +87,13 @@ export const PUBLIC_LAW_TERMS = {
       immigration, emigration, visa, passport, citizenship, oci, frro, deportation, deported,
       overstay, overstayed, asylum, refugee, work permit, green card, permanent residency, h1b,
       naturalisation, nationality, police clearance, pcc, rpo, nagrikta, become indian, exit permit,
-      residence permit, pio card, caa, nrc, foreigners tribunal, apostille, ecr, iqama, वीजा,
-      पासपोर्ट, नागरिकता, शरणार्थी`,
+      residence permit, pio card, caa, nrc, foreigners tribunal, apostille, ecr, iqama, born in us,
+      born abroad, dual citizenship, paspot, study permit, schengen, pr application, uscis, ircc,
+      वीजा, पासपोर्ट, नागरिकता, शरणार्थी, इमिग्रेशन`,
     strong: `
       embassy, consulate, foreigner, foreign national, travel ban, nepali, bangladeshi, pakistani,
-      afghan, tibetan, migrate, sponsor, दूतावास`,
-    weak: `abroad, nri, foreign, overseas, citizen, canada, usa, dubai, gulf, videsh, विदेश`,
+      afghan, tibetan, migrate, sponsor, videsh, saudi, kuwait, qatar, दूतावास, विदेश, सऊदी, दुबई`,
+    weak: `nri, foreign, overseas, citizen, canada, usa, dubai, gulf, abroad`,
     situations: [
       [
         `passport, visa, पासपोर्ट, वीजा`,
@@ -110,9 +116,11 @@ export const PUBLIC_LAW_TERMS = {
       environment, noise, garbage, sewage, dumping, smoke, fumes, quarry, mining, forest, radiation,
       contaminated, lake, river, pond, borewell, kachra, kuda, dhuan, badbu, talab, shor, dj, loud,
       smell, plastic, barking, firecrackers, drainage, sewer, gandagi, ped, stink, flies,
-      slaughterhouse, tannery, fly ash, chimney, open drain, septic, कचरा, कूड़ा, धुआं, बदबू, तालाब,
-      नदी, जंगल, शोर, गंदगी, डीजे, सीवर, पेड़, चिमनी`,
-    weak: `${NUISANCE}, tree, drain, animal, नाला`,
+      slaughterhouse, tannery, fly ash, chimney, open drain, septic, dhool, ganda pani, dust,
+      chemical, hazardous, industrial waste, biomedical, e waste, construction debris, honking,
+      forest department, van vibhag, monkeys, cattle, कचरा, कूड़ा, धुआं, बदबू, तालाब, नदी, जंगल,
+      शोर, गंदगी, डीजे, सीवर, पेड़, चिमनी, धूल, गंदा पानी, आवाज, वन विभाग, ध्वनि`,
+    weak: `${NUISANCE}, tree, drain, animal, awaz, नाला`,
     situations: [
       [
         `

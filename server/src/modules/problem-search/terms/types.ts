@@ -8,12 +8,12 @@ export type Situation = readonly [TermList, TermList, ...TermList[]];
 
 export interface WeightedTerms {
   /** Terms that identify the topic without context, such as "divorce". */
-  decisive?: TermList;
+  decisive: TermList;
   /** Terms that usually belong to the topic, such as "salary". */
   strong?: TermList;
   /** Terms that several topics share, such as "wife". */
   weak?: TermList;
-  situations?: readonly Situation[];
+  situations: readonly Situation[];
 }
 
 export type Topic = PracticeAreaId | 'violence';

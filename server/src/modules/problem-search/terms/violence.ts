@@ -25,7 +25,12 @@ export const VIOLENCE_TERMS = {
       घरेलू हिंसा, हिंसा, मारपीट, पिटाई, बलात्कार, दुष्कर्म, रेप, अपहरण, छेड़छाड़, जान से मारने,
       जान खतरा, आत्महत्या, तेजाब`,
     situations: [
-      [`${HOUSEHOLD_MEMBER}, ${NEIGHBOUR}, ${POLICE}, goons, landlord, mujhe, मुझे`, BEATING],
+      [
+        `
+          ${HOUSEHOLD_MEMBER}, ${NEIGHBOUR}, ${POLICE}, goons, landlord, mujhe, he, she, they, usne,
+          मुझे, उसने`,
+        BEATING,
+      ],
       [
         HOUSEHOLD_MEMBER,
         `

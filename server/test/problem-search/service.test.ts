@@ -1,0 +1,148 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import {
+  suggestPracticeAreas,
+  suggestsViolence,
+} from '../../src/modules/problem-search/service.js';
+import type { PracticeAreaId } from '../../src/modules/reference-data/practice-areas.js';
+
+const QUERIES_BY_AREA: Record<PracticeAreaId, [english: string, romanised: string, hindi: string]> =
+  {
+    family: ['my wife left and will not come back', 'biwi se talak lena hai', 'पत्नी से तलाक चाहिए'],
+    'domestic-violence': ['my husband hits me', 'saas tang karti hai', 'ससुराल वाले दहेज मांगते हैं'],
+    criminal: ['police picked up my brother', 'bhai ki zamanat karani hai', 'बाइक चोरी हो गई'],
+    'cheque-dishonour': ['his check bounced', 'chek bounce ho gaya', 'चेक बाउंस हो गया'],
+    cyber: ['someone posted my photos', 'otp lekar paise nikal liye', 'फेसबुक हैक हो गया'],
+    property: ['neighbour built a wall on our side', 'plot par kabza', 'भाई बंटवारा नहीं कर रहा'],
+    'rent-tenancy': [
+      'owner kept the deposit',
+      'kirayedar nahi ja raha',
+      'मकान मालिक किराया बढ़ा रहा',
+    ],
+    'real-estate': ['builder has not given my flat', 'society noc nahi de rahi', 'बिल्डर ने देरी की'],
+    'land-revenue': ['our farm was acquired for a highway', 'khatauni me galti', 'खेत की पैमाइश'],
+    'wills-succession': ['father died without a will', 'vasiyat banani hai', 'पिता के वारिस कौन'],
+    consumer: ['new fridge is not working', 'saman kharab nikla', 'दुकानदार रिफंड नहीं दे रहा'],
+    'medical-negligence': ['surgery went wrong', 'doctor ki laparwahi', 'अस्पताल में गलत इलाज'],
+    'motor-accident': ['a truck hit my father', 'bike se takkar ho gayi', 'सड़क दुर्घटना का मुआवजा'],
+    insurance: ['mediclaim was rejected', 'bima ka paisa nahi mila', 'बीमा क्लेम खारिज'],
+    'banking-debt': ['cannot pay my EMIs', 'karz ki kist', 'लोन की किस्त नहीं भर पा रहा'],
+    'labour-employment': ['boss fired me', 'tankhwah nahi mili', 'कंपनी वेतन नहीं दे रही'],
+    'government-service': ['my pension has stopped', 'sarkari naukri me tabadla', 'अनुकंपा नियुक्ति'],
+    civil: ['friend is not returning 50,000', 'udhar diya tha', 'मानहानि का दावा'],
+    'contract-commercial': [
+      'client is not paying my invoice',
+      'thekedar ne advance liya',
+      'अनुबंध तोड़ा',
+    ],
+    company: ['remove a director', 'sajhedari khatam karni hai', 'कंपनी कैसे खोलें'],
+    insolvency: ['supplier went bankrupt', 'diwaliya ghoshit hona hai', 'दिवालिया कैसे घोषित हों'],
+    tax: ['got a GST notice', 'aaykar ka notice', 'इनकम टैक्स का नोटिस'],
+    'intellectual-property': ['they copied my design', 'mera gana chura liya', 'ट्रेडमार्क लेना है'],
+    'arbitration-mediation': ['settle out of court', 'samjhauta karna hai', 'लोक अदालत में समझौता'],
+    constitutional: ['challenge a new rule', 'janhit yachika', 'मौलिक अधिकार का हनन'],
+    'right-to-information': ['no reply to my R.T.I.', 'suchna ka adhikar', 'आरटीआई कैसे लगाएं'],
+    immigration: ['visa was refused', 'nagrikta kaise milegi', 'पासपोर्ट नहीं बन रहा'],
+    environment: ['smoke from the factory', 'talab me kachra', 'फैक्ट्री से प्रदूषण'],
+  };
+
+describe('suggestPracticeAreas', () => {
+  const cases = Object.entries(QUERIES_BY_AREA).flatMap(([area, queries]) =>
+    queries.map((query) => [area, query]),
+  );
+
+  it.each(cases)('suggests %s first for "%s"', (expectedArea, query) => {
+    expect(suggestPracticeAreas(query)[0]).toBe(expectedArea);
+  });
+
+  it.each([
+    ['a doubled letter', 'tennant', 'tenant'],
+    ['transposed letters', 'divroce', 'divorce'],
+    ['two edits in a long word', 'arbetrasion', 'arbitration'],
+    ['an inflection', 'evicting', 'evict'],
+    ['another romanisation', 'talaaq', 'talak'],
+    ['a nukta', 'ज़मानत', 'जमानत'],
+    ['a zero-width joiner', 'कब्\u200Dजा', 'कब्जा'],
+    ['a chat spelling', 'dost paise nhi de rha', 'dost paise nahi de raha'],
+    ['capitals and a curly apostrophe', 'LANDLORD’S  NOTICE', 'landlord notice'],
+  ])('tolerates %s', (_description, typedQuery, cleanQuery) => {
+    const [expectedArea = 'no suggestion for the clean query'] = suggestPracticeAreas(cleanQuery);
+
+    expect(suggestPracticeAreas(typedQuery)[0]).toBe(expectedArea);
+  });
+
+  it.each([
+    'Priya Sharma',
+    'Tilak Patil',
+    'Dr Sarkar',
+    'Adv. Rahul Malik',
+    'Neelam Bharti',
+    'Sharan Bimal',
+    'सीमा यादव',
+    'Delhi High Court',
+    'City Civil Court',
+    'Saket Court, New Delhi',
+    'senior advocate in Thane',
+    'Salt Lake',
+    'asdfgh qwerty',
+    '?!',
+    '',
+  ])('suggests nothing for "%s"', (query) => {
+    expect(suggestPracticeAreas(query)).toEqual([]);
+  });
+
+  it('scores a phrase instead of the words in it', () => {
+    expect(suggestPracticeAreas('property tax')).toEqual(['tax']);
+  });
+
+  it('ignores "will" as an auxiliary verb', () => {
+    expect(suggestPracticeAreas('my father will not agree')).toEqual([]);
+  });
+
+  it('distinguishes unrelated words that have one stem', () => {
+    expect(['probate', 'probation'].map(suggestPracticeAreas)).toEqual([
+      ['wills-succession'],
+      ['labour-employment'],
+    ]);
+  });
+
+  it('counts a repeated term once', () => {
+    expect(suggestPracticeAreas('job job job job job divorce')[0]).toBe('family');
+  });
+
+  it('suggests at most three areas', () => {
+    expect(suggestPracticeAreas('divorce bail passport trademark GST')).toHaveLength(3);
+  });
+
+  it('accepts any Unicode text', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'binary', maxLength: 200 }), (text) => {
+        expect(() => suggestPracticeAreas(text)).not.toThrow();
+      }),
+      { seed: 1 },
+    );
+  });
+});
+
+describe('suggestsViolence', () => {
+  it.each([
+    'my husband beats me',
+    'he hit me again',
+    'ex is threatening to kill me',
+    'in-laws harass me for dowry',
+    'pati roz marta hai',
+    'जान से मारने की धमकी',
+    'ससुराल में मारपीट',
+  ])('is true for "%s"', (query) => {
+    expect(suggestsViolence(query)).toBe(true);
+  });
+
+  it.each([
+    'mutual divorce',
+    'a car hit me',
+    'father had a heart attack',
+    'bank is threatening legal action',
+  ])('is false for "%s"', (query) => {
+    expect(suggestsViolence(query)).toBe(false);
+  });
+});
