@@ -114,7 +114,9 @@ function addBodyContent(
 
 function readMetadata(act: XmlElement, noteIndex: NoteIndex): ActDraft {
   const frontElements = ['coverPage', 'preface', 'preamble'].map((name) => findChild(act, name));
-  const frontMatter = readFrontMatter(frontElements.flatMap((element) => readParagraphs(element)));
+  const title = readText(findDescendant(findChild(act, 'preface'), 'shortTitle', 'docTitle'));
+  const frontParagraphs = frontElements.flatMap((element) => readParagraphs(element));
+  const frontMatter = readFrontMatter(frontParagraphs.filter((text) => text !== title));
   const work = findDescendant(act, 'FRBRWork');
   const workUri = findChild(work, 'FRBRuri')?.attributes.value ?? '';
   const [, year, number] = /\/(\d{4})(?:-\d\d-\d\d)?\/0*([1-9]\d*)?/.exec(workUri) ?? [];
@@ -123,7 +125,6 @@ function readMetadata(act: XmlElement, noteIndex: NoteIndex): ActDraft {
     date !== PLACEHOLDER_DATE &&
     date.length === PLACEHOLDER_DATE.length &&
     isMatch(date, 'yyyy-MM-dd');
-  const title = readText(findDescendant(findChild(act, 'preface'), 'shortTitle', 'docTitle'));
 
   return createDraft({
     ...frontMatter,
@@ -133,7 +134,7 @@ function readMetadata(act: XmlElement, noteIndex: NoteIndex): ActDraft {
     actNumber: number ? `${number} of ${year}` : frontMatter.actNumber,
     asOfDate: isRealDate ? date : frontMatter.asOfDate,
     notes: [
-      ...frontMatter.notes.filter((note) => note !== title),
+      ...frontMatter.notes,
       ...frontElements.flatMap((element) => readNotes(element, noteIndex)),
       formatParagraphs(readParagraphs(findChild(act, 'conclusions'))),
     ],

@@ -17,9 +17,10 @@ const FOOTNOTE_START =
 /** How the Legislative Department's footnotes begin. */
 const EDITORIAL_OPENING = new RegExp(
   '^(?:(?:Subs|Ins|Rep)\\b[.,]? ?(?:by|ibid|,|vide)|Vide\\b|See (?:now|Gazette|[Nn]otif)|' +
-    '(?:Substituted|Inserted|Added|Omitted|Repealed|Deleted|Re-?numbered),? (?:by|ibid|vide|as|and)|' +
+    '(?:Substituted|Inserted|Added|Ad[ao]pted|Omitted|Repealed|Deleted|Re-?numbered),? (?:by|ibid|vide|as|and|Act)|(?:Act c|C)ame into force|' +
     '(?:The|Certain|These?|This) (?:\\S+ ){0,2}?(?:words?|brackets|figures?|provisos?|Explanation)\\b.*\\b(?:omitted|rep|ins|subs|added|(?:was|were) \\w+)\\b[.,]* (?:by|ibid|for)|' +
     '(?:Cls?\\.|Ss?\\.|Clauses?|Sub-\\w+|Sections?|Proviso|Explanation) .{0,40}\\b(?:omitted|rep\\.|ins\\.|subs\\.|re-?numbered|re-?lettered|(?:was|were) \\w+ed)|' +
+    '[^[\\]—–]{0,80}(?<!\\.-.*)\\bby Act \\d+ of \\d{4},? w\\.e\\.f|' +
     '\\d{1,2}(?:st|nd|rd|th) .{0,20}\\d{4}.*\\bvide\\b)',
 );
 const EDITORIAL_WORDING =

@@ -93,6 +93,9 @@ export const LONG_TITLE =
 export const ACT_NUMBER =
   /^[[(]?(?:(?:[A-Z]+ ){0,3}ACT,? ?(?:NO\b\.?)?|NO\b\.?) ?(\d+|[IVXLC]+) ?OF ?(\d{4})\W*$/i;
 
+export const AS_OF_DATE =
+  /^(?:[[(] ?as (?:on|(?:modified|amended) up ?to)|last updated?)\b.{0,30}\d{4}\W*$/i;
+
 /** Wrapped prose can also leave "the First Schedule." alone on a line, but not in a heading's case. */
 export function isScheduleHeading(text: string): boolean {
   return (

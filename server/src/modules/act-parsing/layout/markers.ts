@@ -9,8 +9,10 @@ const SUPERSCRIPT_MARKER = /(?<!\b[ck]?m)[⁰¹²³⁴-⁹]+(?![⁰¹²³⁴-⁹
 const FLATTENED_MARKERS = [
   // "1[inserted words]" and "2***"
   /(?<!\d|\b(?:sections?|articles?|rules?|Act|of) (?=\d+ ))\d{1,2}(?= ?\[|\* ?\*| \* ?\*)/g,
+  // "inserted words]1", as state publishers close them
+  /(?<=\])\d{1,2}(?=[\s\],;]|\.?$)/g,
   // "such date1 as"
-  /(?<=\b[a-z]{4,})(?<!sections?|articles?|rules?|clauses?|than|from|within)\d(?=[ ,]|$)/g,
+  /\d(?=[ ,]|$)(?<=\b[a-z]{4,}\d)(?<!(?:sections?|articles?|rules?|clauses?|than|from|within)\d)/g,
 ];
 
 export function convertToSuperscript(text: string): string {

@@ -1,29 +1,40 @@
 import { isEditorialNote } from './footnotes.js';
 import {
   ACT_NUMBER,
+  AS_OF_DATE,
   DIVISION_HEADING,
   LONG_TITLE,
+  SCHEDULE_HEADING,
   STATE_AMENDMENT_HEADING,
   STATE_ATTRIBUTION,
 } from './landmarks.js';
 import { extractMarkers, removeUnpairedBrackets } from './markers.js';
 import { continuesTableRow, formatTableRow, isTableRow } from './tables.js';
 import type { Paragraph, SourceLine } from './types.js';
-import { cleanText, joinLines } from './typography.js';
+import { cleanText, isUpperCase, joinLines } from './typography.js';
 
 const CLAUSE_LABEL = String.raw`\((?:\d{1,3}-?[A-Z]{0,3}|[a-z]{1,3}|[ivxl]+[a-z]?|[A-Z]|[IVX]+|[क-ह])\)`;
-const KEYWORD = String.raw`(?:Provided|Explanations?|Illustrations?|Exceptions?|First(?:ly)?(?=[.,]? ?[—–-])|(?:Second|Third|[A-Z][a-z]+th)ly)\b|परंतु|परन्तु|स्पष्टीकरण`;
+const KEYWORD = String.raw`(?:Provided|Explanation[s\d]?|Illustrations?|Exceptions?|First(?:ly)?(?=[.,]? ?[—–-])|(?:Second|Third|[A-Z][a-z]+th)ly)\b|परंतु|परन्तु|स्पष्टीकरण`;
 
 export const PROVISION_START = new RegExp(String.raw`^[[“"‘ ]*(?:${CLAUSE_LABEL}|${KEYWORD})`);
-export const ILLUSTRATION_HEADING = /^\[?Illustrations?\W*$/;
+export const ILLUSTRATION_HEADING = /^\[?[Il]{3}ustrations?\W*$/;
+/** Tells a sentence from a heading. */
+export const OPERATIVE_VERB = /\b(?:shall|may|means|is|are|has|was)\b/;
 const NUMBERED_ITEM = /^[[“"]*\d+[A-Z]*\. /;
+const NUMBERED_HEADING = /^\[?\d.*\. ?[—–]/;
 const OMISSION_ROW = /^[[\] ]*\*[*[\] .;]*$/;
+const STANDALONE_LINES = [STATE_AMENDMENT_HEADING, ILLUSTRATION_HEADING, OMISSION_ROW, AS_OF_DATE];
 const CLAUSE_END = /(?:[.;:—–―।*]|[,:. -]-|[,;]\]? ?\[?(?:or|and))[\]”’"]*$/;
+const DANGLING_WORD = /\b(?:the|an?|(?:sub-)?(?:section|clause|article)s?|Chapter)$/;
 const COMMA_END = /(?<!\)),\]*$/;
 
 /** Where a provision starts in the middle of a line, in text that has lost its line breaks. */
 const RUN_ON_BREAK = new RegExp(
-  String.raw`(?<=(?<!\b(?:cls?|ss?|sec|No|Rs|etc))\.|[;:]|[^.](?:[—–]|--)|; (?:or|and)) (?=\[?(?:${CLAUSE_LABEL} |${KEYWORD}))|(?<=\bIllustrations?\.) `,
+  [
+    String.raw`(?<=(?<!\b(?:cls?|ss?|sec|No|Rs|etc|Explanation.{0,4}))\.\]?|[;:]\]?|[^.—–-](?:[—–]+|--)|; (?:or|and)) ?(?=\[?(?:${CLAUSE_LABEL}|${KEYWORD}))`,
+    String.raw`(?<=[a-z],)(?=${CLAUSE_LABEL}\S)`,
+    String.raw`(?<=\bIllustrations?\.) `,
+  ].join('|'),
 );
 
 /** Copied text wraps within this range of line lengths. A longer line is a whole paragraph. */
@@ -31,8 +42,9 @@ const MIN_WRAPPED_LENGTH = 55;
 const MAX_WRAPPED_LENGTH = 160;
 
 function isStandalone({ text }: SourceLine): boolean {
-  return [STATE_AMENDMENT_HEADING, ILLUSTRATION_HEADING, OMISSION_ROW].some((pattern) =>
-    pattern.test(text),
+  return (
+    STANDALONE_LINES.some((pattern) => pattern.test(text)) ||
+    ((ACT_NUMBER.test(text) || SCHEDULE_HEADING.test(text)) && isUpperCase(text))
   );
 }
 
@@ -41,6 +53,8 @@ export function startsParagraph(line: SourceLine, previous: SourceLine | undefin
   const { text } = line;
   if (STATE_ATTRIBUTION.test(text) || isEditorialNote(text)) return true;
 
+  if (DANGLING_WORD.test(previous.text) && !NUMBERED_HEADING.test(text)) return false;
+
   const followsClause = CLAUSE_END.test(previous.text);
   const followsComma = COMMA_END.test(previous.text);
   const followsBreak = line.hasGapAbove || previous.isShort;
@@ -48,9 +62,7 @@ export function startsParagraph(line: SourceLine, previous: SourceLine | undefin
   if (/^\p{Ll}/u.test(text)) {
     return followsClause || followsComma ? followsBreak : line.hasGapAbove && previous.isShort;
   }
-  if (
-    [NUMBERED_ITEM, DIVISION_HEADING, LONG_TITLE, ACT_NUMBER].some((pattern) => pattern.test(text))
-  ) {
+  if ([NUMBERED_ITEM, DIVISION_HEADING, LONG_TITLE].some((pattern) => pattern.test(text))) {
     return followsClause || followsBreak;
   }
   return followsBreak || (followsClause && line.isCentered);

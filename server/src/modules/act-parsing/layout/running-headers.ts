@@ -1,36 +1,60 @@
 import { hasEditorialWording } from './footnotes.js';
-import { DIVISION_HEADING, SCHEDULE_HEADING } from './landmarks.js';
+import {
+  DIVISION_HEADING,
+  SCHEDULE_HEADING,
+  STATE_AMENDMENT_HEADING,
+  STATE_LABEL,
+} from './landmarks.js';
 
 const EDGE_LINE_COUNT = 3;
 const MIN_PAGE_SHARE = 0.4;
+const MIN_PAGE_COUNT = 4;
 const NEIGHBOUR_OFFSETS = [-2, -1, 1, 2];
 
-export const PAGE_NUMBER = /^[-– ]*(?:page )?\d{1,4}(?: ?(?:of|\/) ?\d{1,3})?[-– ]*$|^\([ivx]+\)$/i;
-const GAZETTE_HEADER = /^.{0,25}GAZETTE\b.{0,15}EXTRA ?ORDINARY/;
+const ACT_HEADINGS = [
+  DIVISION_HEADING,
+  SCHEDULE_HEADING,
+  STATE_AMENDMENT_HEADING,
+  STATE_LABEL,
+  /^FORM\b/,
+];
+const PAGE_NUMBER = /^[-– ]*(?:page )?\d{1,4}(?: ?(?:of|\/) ?\d{1,3})?[-– ]*$|^\([ivx]+\)$/i;
+
+/** Headers that are known without repetition: the Gazette's, and "(Part III.—Fundamental Rights)". */
+const PUBLISHER_HEADER =
+  /^.{0,25}GAZETTE\b.{0,15}EXTRA ?ORDINARY|^\((?:Part [IVX]+[A-C]?\.? ?[—–-].*|\w+ Schedule\.?)\)$/;
 
 /** Reduces a line to what stays the same from page to page. The act's own lines reduce to "". */
 function getHeaderKey(text = ''): string {
   if (PAGE_NUMBER.test(text)) return 'page number';
-  if (hasEditorialWording(text) || DIVISION_HEADING.test(text) || SCHEDULE_HEADING.test(text))
-    return '';
+  if (hasEditorialWording(text) || ACT_HEADINGS.some((pattern) => pattern.test(text))) return '';
   return text.replace(/\P{L}/gu, '');
 }
 
-/** Removes the line at one edge of each page, if it repeats on nearby pages throughout the document. */
+/** Finds the keys that repeat on nearby pages, throughout the document or through one part of it. */
+function findRunningKeys(keys: string[]): Set<string> {
+  const repeatedKeys = keys.filter(
+    (key, index) => key !== '' && NEIGHBOUR_OFFSETS.some((offset) => keys[index + offset] === key),
+  );
+  if (repeatedKeys.length >= MIN_PAGE_SHARE * keys.length) return new Set(repeatedKeys);
+  return new Set(
+    repeatedKeys.filter(
+      (key) => repeatedKeys.filter((other) => other === key).length >= MIN_PAGE_COUNT,
+    ),
+  );
+}
+
 function removeEdgeLines<Line extends { text: string }>(
   pages: Line[][],
   edgeIndex: 0 | -1,
 ): Line[][] {
-  const keys = pages.map((lines) => getHeaderKey(lines.at(edgeIndex)?.text));
-  const repeats = keys.map(
-    (key, index) => key !== '' && NEIGHBOUR_OFFSETS.some((offset) => keys[index + offset] === key),
+  const runningKeys = findRunningKeys(
+    pages.map((lines) => getHeaderKey(lines.at(edgeIndex)?.text)),
   );
-  const hasRunningLine = repeats.filter(Boolean).length >= MIN_PAGE_SHARE * pages.length;
-
-  return pages.map((lines, index) => {
+  return pages.map((lines) => {
     const text = lines.at(edgeIndex)?.text ?? '';
     const isRunningLine =
-      (hasRunningLine && repeats[index]) || PAGE_NUMBER.test(text) || GAZETTE_HEADER.test(text);
+      runningKeys.has(getHeaderKey(text)) || PAGE_NUMBER.test(text) || PUBLISHER_HEADER.test(text);
     return isRunningLine ? lines.toSpliced(edgeIndex, 1) : lines;
   });
 }

@@ -1,9 +1,11 @@
+import { DIVISION_HEADING } from './landmarks.js';
+import { extractMarkers } from './markers.js';
 import type { Cell, SourceLine } from './types.js';
 import { joinLines } from './typography.js';
 
 export const CELL_SEPARATOR = ' | ';
 
-const ENTRY_NUMBER = /^\[?\d+[A-Z]{0,2}(?:\.|$| ?\(| [A-Z])/;
+const ENTRY_NUMBER = /^[⁰¹²³⁴-⁹ ]*\[?\d+[A-Z]{0,2}(?:\.|$| ?\(| [A-Z])/;
 
 function measureOverlap(first: Cell, second: Cell): number {
   return Math.min(first.right, second.right) - Math.max(first.left, second.left);
@@ -26,7 +28,7 @@ export function continuesTableRow(firstLine: SourceLine, line: SourceLine): bool
     (cell) => columns.filter((column) => measureOverlap(column, cell) > 0).length > 1,
   );
   const [firstCell] = cells;
-  if (!firstCell || spansColumns) return false;
+  if (!firstCell || spansColumns || DIVISION_HEADING.test(line.text)) return false;
   if (findColumnIndex(columns, firstCell) === 0 && ENTRY_NUMBER.test(firstCell.text)) return false;
 
   const hasSentenceRemainder = cells.some((cell) => /^\p{Ll}/u.test(cell.text));
@@ -38,7 +40,7 @@ export function formatTableRow(lines: SourceLine[]): string {
   const columns = lines[0]?.cells ?? [];
   const columnLines = columns.map((): string[] => []);
   for (const cell of lines.flatMap((line) => line.cells ?? [])) {
-    columnLines[findColumnIndex(columns, cell)]?.push(cell.text);
+    columnLines[findColumnIndex(columns, cell)]?.push(extractMarkers(cell.text).text);
   }
   return columnLines.map(joinLines).join(CELL_SEPARATOR);
 }

@@ -1,6 +1,7 @@
 export interface Cell {
   left: number;
   right: number;
+  /** Still holds its footnote markers. */
   text: string;
 }
 

@@ -10,8 +10,8 @@ const ROMAN_NUMERAL = /^(?=[ivx])x{0,3}(?:ix|iv|v?i{0,3})$/;
 export function cleanText(text: string): string {
   return text
     .replace(/[\uFB00-\uFB06]/g, (ligature) => ligature.normalize('NFKC'))
-    .replace(/(?!\s)[\p{Cc}\p{Cs}\u00AD\u200B]/gu, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\p{Cc}\p{Cs}\u00AD\u200B](?<!\s)/gu, '')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim()
     .normalize('NFC');
 }

@@ -1,10 +1,18 @@
 import { hasEditorialWording, isEditorialNote, matchFootnoteStart } from '../layout/footnotes.js';
 import { extractMarkers } from '../layout/markers.js';
+import { findMainFontSize } from './geometry.js';
 import type { Row } from './rows.js';
 
 const MAX_FOOTNOTE_SCALE = 0.95;
 /** Footnotes stand at least this many font sizes below the body's last baseline. */
 const MIN_SEPARATION = 1.9;
+
+/** Schedules in small type can outweigh the sections, so the size comes from operative lines. */
+export function findBodyFontSize(rows: Row[]): number {
+  return (
+    findMainFontSize(rows.filter((row) => row.text.includes(' shall '))) || findMainFontSize(rows)
+  );
+}
 
 function isSeparated(rows: Row[], index: number): boolean {
   const [above, row] = [rows[index - 1], rows[index]];

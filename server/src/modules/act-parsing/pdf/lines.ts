@@ -1,11 +1,11 @@
 import { extractMarkers } from '../layout/markers.js';
-import type { Cell, SourceLine } from '../layout/types.js';
-import { findMainFontSize, findMode, findQuantile, type Column } from './geometry.js';
+import type { SourceLine } from '../layout/types.js';
+import { splitIntoCells } from './cells.js';
+import { findMode, findQuantile, type Column } from './geometry.js';
 import { NUMBERED_ROW, type MarginNote } from './margins.js';
 import type { Row } from './rows.js';
 
 export interface BodyStyle {
-  fontSize: number;
   /** The distance between baselines within a paragraph, as a multiple of the font size. */
   lineSpacing: number;
   column: Column;
@@ -14,17 +14,12 @@ export interface BodyStyle {
 const MIN_FULL_ROW_LENGTH = 50;
 const MIN_FULL_ROW_COUNT = 5;
 const PARAGRAPH_GAP_RATIO = 1.15;
-const MIN_ALIGNED_CELL_COUNT = 3;
 
 // Distances are multiples of the font size.
 const MIN_SHORTFALL = 6;
 const MIN_CENTERED_INDENT = 3;
 const CENTERING_TOLERANCE = 2.2;
-const MIN_UNALIGNED_CELL_GAP = 3;
 const MAX_HEADING_OFFSET = 2.5;
-
-/** A hanging clause number or an omission mark stands apart from its text without being a cell. */
-const HANGING_LABEL = /^[^\p{L}\d]*(?:\(\w{1,5}\)|\w{1,5}\.|\d+\. ?\(\w+\))?[^\p{L}\d]*$/u;
 
 function listFullRows(rows: Row[]): Row[] {
   return rows.filter((row) => row.text.length >= MIN_FULL_ROW_LENGTH);
@@ -52,30 +47,9 @@ export function measureBodyStyle(rows: Row[]): BodyStyle {
       : [];
   });
   return {
-    // Schedules in small type can outweigh the sections, so the size comes from operative lines.
-    fontSize:
-      findMainFontSize(rows.filter((row) => row.text.includes(' shall '))) ||
-      findMainFontSize(rows),
     lineSpacing: findMode(spacings.map((spacing) => [spacing, 1])),
     column: measureColumn(listFullRows(rows)),
   };
-}
-
-function splitIntoCells(row: Row, phraseStarts: number[]): Cell[] {
-  const cells: Cell[] = [];
-  for (const { left, right, text } of row.phrases) {
-    const previous = cells.at(-1);
-    const startsCell =
-      !previous ||
-      (!HANGING_LABEL.test(previous.text) &&
-        /[\p{L}\d]/u.test(text) &&
-        (left - previous.right > MIN_UNALIGNED_CELL_GAP * row.fontSize ||
-          phraseStarts.filter((start) => Math.abs(start - left) < 1).length >=
-            MIN_ALIGNED_CELL_COUNT));
-    if (startsCell) cells.push({ left, right, text });
-    else Object.assign(previous, { right, text: `${previous.text} ${text}` });
-  }
-  return cells.map((cell) => ({ ...cell, text: extractMarkers(cell.text).text }));
 }
 
 /** A heading belongs to the nearest numbered row; any other note, to the row beside it. */
@@ -106,26 +80,26 @@ export function convertRowsToLines(
 ): SourceLine[] {
   const fullRows = listFullRows(rows);
   const column = fullRows.length >= MIN_FULL_ROW_COUNT ? measureColumn(fullRows) : style.column;
-  const phraseStarts = rows.flatMap((row) => row.phrases.slice(1).map((phrase) => phrase.left));
+  const cells = splitIntoCells(rows);
 
   const lines = rows.map((row, index): SourceLine => {
     const above = rows[index - 1] ?? row;
     const spacing = (row.baseline - above.baseline) / Math.max(row.fontSize, above.fontSize);
     const indent = (row.left - column.left) / row.fontSize;
     const shortfall = (column.right - row.right) / row.fontSize;
+    // Line spacing varies within a page, so a gap after a full line in mid-sentence means nothing.
+    const isWrapped =
+      column.right - above.right < row.fontSize && /\p{Ll}(?<!\bor|\band)$/u.test(above.text);
     const { text, markers } = extractMarkers(row.text);
     return {
       text,
       markers,
       notes: [],
-      hasGapAbove: spacing > PARAGRAPH_GAP_RATIO * style.lineSpacing,
+      hasGapAbove: !isWrapped && spacing > PARAGRAPH_GAP_RATIO * style.lineSpacing,
       isShort: shortfall > MIN_SHORTFALL,
       isCentered:
         indent > MIN_CENTERED_INDENT && Math.abs(indent - shortfall) < CENTERING_TOLERANCE,
-      cells:
-        row.phrases.length > 1
-          ? splitIntoCells(row, phraseStarts)
-          : [{ left: row.left, right: row.right, text }],
+      cells: cells[index],
     };
   });
   for (const note of marginNotes) attachMarginNote(note, rows, lines);

@@ -13,10 +13,13 @@ const MIN_WORD_GAP = 0.12;
 const MAX_WORD_GAP = 0.65;
 const MIN_SUPERSCRIPT_RISE = 0.15;
 
+/** Words outweigh numbers, so that a footnote marker never sets the baseline. */
+function weighRun(run: TextRun): number {
+  return (/\p{L}/u.test(run.text) ? run.text.length : 0) + run.fontSize;
+}
+
 function findLongestRun(runs: TextRun[]): TextRun {
-  const countLetters = (run: TextRun): number =>
-    (/\p{L}/u.test(run.text) ? run.text.length : 0) + run.fontSize;
-  return runs.reduce((longest, run) => (countLetters(run) > countLetters(longest) ? run : longest));
+  return runs.reduce((longest, run) => (weighRun(run) > weighRun(longest) ? run : longest));
 }
 
 function isOnSameBaseline(first: TextRun, second: TextRun): boolean {
@@ -28,7 +31,10 @@ function isOnSameBaseline(first: TextRun, second: TextRun): boolean {
 
 /** Joins runs from left to right. Raised numbers become superscript digits. */
 function mergeRuns(runs: TextRun[]): TextRun {
-  const { baseline, fontSize } = findLongestRun(runs);
+  const longestRun = findLongestRun(runs);
+  if (runs.length === 1) return longestRun;
+
+  const { baseline, fontSize } = longestRun;
   const pieces = runs.map((run, index) => {
     const gap = run.left - (runs[index - 1]?.right ?? run.left);
     const isMarker =
@@ -74,13 +80,21 @@ function removeOverprints(phrases: TextRun[]): TextRun[] {
   });
 }
 
+function isInSameRow(upper: TextRun, lower: TextRun): boolean {
+  const isHighMarker =
+    /^\d{1,2}$/.test(upper.text) &&
+    lower.text.startsWith('[') &&
+    Math.abs(lower.left - upper.right) < lower.fontSize;
+  return isHighMarker || isOnSameBaseline(upper, lower);
+}
+
 /** Orders phrases into rows from top to bottom, leaving out ruled lines. */
 export function buildRows(phrases: TextRun[]): Row[] {
   const groups: TextRun[][] = [];
   const textPhrases = phrases.filter((phrase) => !/^[_—–―\s-]{3,}$/.test(phrase.text));
   for (const phrase of textPhrases.sort((first, second) => first.baseline - second.baseline)) {
     const group = groups.at(-1);
-    if (group && isOnSameBaseline(findLongestRun(group), phrase)) group.push(phrase);
+    if (group && isInSameRow(findLongestRun(group), phrase)) group.push(phrase);
     else groups.push([phrase]);
   }
   return groups.map((group) => {

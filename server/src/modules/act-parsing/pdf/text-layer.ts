@@ -50,3 +50,18 @@ export function checkTextLayer({ pages, isOcrText }: PdfText): DraftWarning[] {
       : []),
   ];
 }
+
+/** Some versions of Word export curly quotation marks as other characters: ―so‖. */
+export function repairQuotationMarks(pages: PdfText['pages']): PdfText['pages'] {
+  const countRuns = (character: string): number =>
+    pages.flat().filter((run) => run.text.includes(character)).length;
+  const replacements: Record<string, string> = { '‗': '‘', '„': '‘', '‟': '’', '‖': '”' };
+  // Other documents use the same bar as the dash after a heading.
+  if (countRuns('‖') > countRuns('―') / 2) replacements['―'] = '“';
+  return pages.map((runs) =>
+    runs.map((run) => ({
+      ...run,
+      text: run.text.replace(/[‗„‟‖―]/g, (character) => replacements[character] ?? character),
+    })),
+  );
+}

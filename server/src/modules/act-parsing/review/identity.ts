@@ -52,7 +52,8 @@ export function resolveIdentity(
     null;
   if (givenTitle) return { title: givenTitle, year, unitName };
 
-  const name = (contentTitle ?? fileTitle)?.replace(TRAILING_YEAR, '') ?? null;
+  const name =
+    (contentTitle ?? fileTitle)?.replace(TRAILING_YEAR, '').replaceAll(' Of ', ' of ') ?? null;
   // An act is cited with its year; a constitution is not.
   const title = name && year && unitName === 'section' ? `${name}, ${year}` : name;
   return { title, year, unitName };

@@ -25,13 +25,29 @@ function findCitedNumbers(text: string, actNumbers: string[]): string[] {
     .filter((number) => actNumbers.includes(number));
 }
 
-/** The sections that a commencement note excepts, unless the note also gives them a date. */
-function findExceptedNumbers(note: string, actNumbers: string[]): string[] {
-  if (!COMMENCEMENT_NOTE.test(note) || /\b(?:subs\.|ins\.|omitted) by/i.test(note)) return [];
-  const commencedNumbers = findCitedNumbers(note.replace(EXCEPTION, ''), actNumbers);
-  return [...note.matchAll(EXCEPTION)]
-    .flatMap(([, exception = '']) => findCitedNumbers(exception, actNumbers))
-    .filter((number) => !commencedNumbers.includes(number));
+function createHints(kind: NoticeHint['kind'], numbers: string[], note: string): NoticeHint[] {
+  return [...new Set(numbers)].map((sectionNumber) => ({ sectionNumber, kind, note }));
+}
+
+function isCommencementNote(note: string): boolean {
+  return (
+    COMMENCEMENT_NOTE.test(note) && !/\b(?:subs\.|ins\.|omitted) by|\bthe State of\b/i.test(note)
+  );
+}
+
+/** Acts come into force in stages, so an exception counts only if no note gives the section a date. */
+function findCommencementHints(notes: string[], actNumbers: string[]): NoticeHint[] {
+  const commencementNotes = notes.filter(isCommencementNote);
+  const commencedNumbers = commencementNotes.flatMap((note) =>
+    findCitedNumbers(note.replace(EXCEPTION, ''), actNumbers),
+  );
+  return commencementNotes.flatMap((note) => {
+    const exceptedNumbers = [...note.matchAll(EXCEPTION)]
+      .filter(([exception]) => !/\bschedule\b/i.test(exception))
+      .flatMap(([exception]) => findCitedNumbers(exception, actNumbers))
+      .filter((number) => !commencedNumbers.includes(number));
+    return createHints('not_in_force', exceptedNumbers, note);
+  });
 }
 
 function findHintsInNote(
@@ -39,11 +55,6 @@ function findHintsInNote(
   ownNumber: string | null,
   actNumbers: string[],
 ): NoticeHint[] {
-  const createHints = (kind: NoticeHint['kind'], numbers: string[]): NoticeHint[] =>
-    [...new Set(numbers)].map((sectionNumber) => ({ sectionNumber, kind, note }));
-
-  const exceptedNumbers = findExceptedNumbers(note, actNumbers);
-  if (exceptedNumbers.length > 0) return createHints('not_in_force', exceptedNumbers);
   if (!STRUCK_DOWN.test(note) && !NOT_IN_FORCE.test(note)) return [];
 
   // In "Ins. by Act 10 of 2009, s. 32", the section is the amending act's.
@@ -56,6 +67,7 @@ function findHintsInNote(
   return createHints(
     STRUCK_DOWN.test(note) ? 'struck_down' : 'not_in_force',
     isGeneralNote ? citedNumbers : [ownNumber],
+    note,
   );
 }
 
@@ -63,6 +75,7 @@ function findHintsInNote(
 export function findNoticeHints({ sections, notes }: ActDraft): NoticeHint[] {
   const actNumbers = sections.map((section) => section.number);
   return [
+    ...findCommencementHints([...notes, ...(sections[0]?.amendmentNotes ?? [])], actNumbers),
     ...notes.flatMap((note) => findHintsInNote(note, null, actNumbers)),
     ...sections.flatMap(({ number, amendmentNotes }) =>
       amendmentNotes.flatMap((note) => findHintsInNote(note, number, actNumbers)),

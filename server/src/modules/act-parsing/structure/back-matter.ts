@@ -1,5 +1,10 @@
 import type { ActDraft } from '../draft.js';
-import { isScheduleHeading, SCHEDULE_HEADING, STATEMENT_HEADING } from '../layout/landmarks.js';
+import {
+  ACT_NUMBER,
+  isScheduleHeading,
+  SCHEDULE_HEADING,
+  STATEMENT_HEADING,
+} from '../layout/landmarks.js';
 import { buildParagraphs, formatParagraphs, startsParagraph } from '../layout/paragraphs.js';
 import type { SourceLine } from '../layout/types.js';
 import { isUpperCase } from '../layout/typography.js';
@@ -7,17 +12,33 @@ import { formatTitle } from './divisions.js';
 
 export type BackMatter = Pick<ActDraft, 'schedules' | 'statementOfObjects' | 'notes'>;
 
+const NOTIFICATION_HEADING = /^NOTIFICATIONS?\W*(?:[IVX]+)?$/;
+const PRESS_IMPRINT = /^(?:UPLOADED|PRINTED) ?BY ?THE .*PRESS/;
+const MAX_IMPRINT_LINE_COUNT = 15;
 const SIGNATORY_NAME = /^(?:Dr\. )?[A-Z. ]{5,40},$/;
 const SIGNATORY_OFFICE = /\b(?:Secretary|Secy\.|Counsel) to (?:the )?Gov/;
 
-/** True at a schedule, the Statement of Objects and Reasons, or the Gazette's closing signature. */
+/** True at a schedule, the Statement of Objects, the signature, or an appended act or notification. */
 export function startsBackMatter(lines: SourceLine[], index: number): boolean {
   const line = lines[index];
   if (!line) return false;
   if (SIGNATORY_NAME.test(line.text) && SIGNATORY_OFFICE.test(lines[index + 1]?.text ?? ''))
     return true;
+  if (
+    isUpperCase(line.text) &&
+    (ACT_NUMBER.test(line.text) || NOTIFICATION_HEADING.test(line.text))
+  )
+    return true;
   if (!isScheduleHeading(line.text) && !STATEMENT_HEADING.test(line.text)) return false;
   return isUpperCase(line.text) || line.isCentered || startsParagraph(line, lines[index - 1]);
+}
+
+/** The Gazette closes with the press's imprint and the stamp of its digital signature. */
+function removeImprint(lines: SourceLine[]): SourceLine[] {
+  const index = lines.findIndex((line) => PRESS_IMPRINT.test(line.text));
+  return index >= 0 && lines.length - index <= MAX_IMPRINT_LINE_COUNT
+    ? lines.slice(0, index)
+    : lines;
 }
 
 /** Reads the lines below the last section. */
@@ -26,7 +47,7 @@ export function readBackMatter(lines: SourceLine[]): BackMatter {
   const starts = [...lines.keys()].filter((index) => startsBackMatter(lines, index));
 
   for (const [position, start] of starts.entries()) {
-    const blockLines = lines.slice(start, starts[position + 1]);
+    const blockLines = removeImprint(lines.slice(start, starts[position + 1]));
     const heading = blockLines[0]?.text ?? '';
     const texts = buildParagraphs(blockLines.slice(1)).map((paragraph) => paragraph.text);
     const notes = [...new Set(blockLines.flatMap((line) => line.notes))];

@@ -7,32 +7,29 @@ import type { SectionOpening } from './section-openings.js';
 
 const SHORT_TITLE_CLAUSE = /\b(?:may|shall) ?be ?(?:called|cited)|का संक्षिप्त नाम/;
 const SHORT_TITLE_LINE_COUNT = 5;
+const MAX_FORMULA_DISTANCE = 12;
 
-/** Returns the index of the line at which the text declares itself an act, or -1. */
-export function findEnactment(lines: SourceLine[], openings: SectionOpening[]): number {
-  const shortTitleOpening = openings.find(({ numbers, lineIndex }, index) => {
+/** Finds the section 1 that names the act or follows the enacting formula. */
+export function findFirstSection(
+  lines: SourceLine[],
+  openings: SectionOpening[],
+): SectionOpening | undefined {
+  const readText = (start: number, end: number): string =>
+    lines
+      .slice(Math.max(start, 0), end)
+      .map((line) => line.text)
+      .join(' ');
+  return openings.find(({ numbers, lineIndex, hasHeading }, index) => {
+    if (numbers[0] !== '1') return false;
     const endIndex = Math.min(
       lineIndex + SHORT_TITLE_LINE_COUNT,
       openings[index + 1]?.lineIndex ?? Infinity,
     );
     return (
-      numbers[0] === '1' &&
-      SHORT_TITLE_CLAUSE.test(
-        lines
-          .slice(lineIndex, endIndex)
-          .map((line) => line.text)
-          .join(' '),
-      )
+      SHORT_TITLE_CLAUSE.test(readText(lineIndex, endIndex)) ||
+      (hasHeading && ENACTING_FORMULA.test(readText(lineIndex - MAX_FORMULA_DISTANCE, lineIndex)))
     );
   });
-  const formulaIndex = lines.findIndex((line) => ENACTING_FORMULA.test(line.text));
-  const formulaOpening = openings.find(
-    ({ numbers, lineIndex }) => formulaIndex >= 0 && lineIndex > formulaIndex && numbers[0] === '1',
-  );
-  return (
-    openings.find((opening) => opening === shortTitleOpening || opening === formulaOpening)
-      ?.lineIndex ?? -1
-  );
 }
 
 /** Returns the index of the first line after the sections. A schedule quoted in a section is passed over. */

@@ -3,7 +3,12 @@ import {
   STATE_AMENDMENT_HEADING,
   STATE_ATTRIBUTION,
 } from '../layout/landmarks.js';
-import { ILLUSTRATION_HEADING, PROVISION_START, tidyParagraph } from '../layout/paragraphs.js';
+import {
+  ILLUSTRATION_HEADING,
+  OPERATIVE_VERB,
+  PROVISION_START,
+  tidyParagraph,
+} from '../layout/paragraphs.js';
 import { CELL_SEPARATOR } from '../layout/tables.js';
 import type { Paragraph } from '../layout/types.js';
 import { convertToTitleCase, getComparisonKey, isUpperCase } from '../layout/typography.js';
@@ -28,8 +33,8 @@ export const EMPTY_OUTLINE: Outline = { divisions: [], subheading: null };
 
 const MAX_SUBHEADING_LENGTH = 200;
 const MAX_TITLE_PARAGRAPH_COUNT = 5;
-const REPEAL_NOTE = /\b(?:Rep\.|Repealed|Omitted),? (?:by|ibid)/i;
-const OPERATIVE_VERB = /\b(?:shall|may|means|is|are|has|was)\b/;
+const REPEAL_NOTE = /\b(?:Rep\.|Repealed|Omitted),? ?(?:by|ibid).*/is;
+const LETTERED_SUBHEADING = /^\(\w\) [A-Z][\w ,-]+$/;
 const CLOSING_PUNCTUATION = /[.;:,—–*।-][\])”’"\s]*$/;
 
 function isProvision({ text }: Paragraph): boolean {
@@ -49,6 +54,7 @@ function isSubheading(paragraph: Paragraph, above: Paragraph, contentsKeys: Set<
   )
     return false;
   if (contentsKeys.has(getComparisonKey(text)) && !/^\p{Ll}/u.test(text)) return true;
+  if (isCentered && LETTERED_SUBHEADING.test(text) && above.text.endsWith('.')) return true;
   if (
     isProvision(paragraph) ||
     !/^\[?\p{Lu}/u.test(text) ||
@@ -109,11 +115,9 @@ export function applyHeadings(
 
   let current = outline;
   const notes = paragraphs.flatMap((paragraph) => paragraph.notes);
-  for (const group of groups) {
-    if (REPEAL_NOTE.test(group.join(' '))) {
-      notes.push(tidyParagraph(group.join(' ')));
-      continue;
-    }
+  for (const groupTexts of groups) {
+    if (REPEAL_NOTE.test(groupTexts.join(' '))) notes.push(tidyParagraph(groupTexts.join(' ')));
+    const group = groupTexts.join('\n').replace(REPEAL_NOTE, '').split('\n').filter(Boolean);
     const [, kind, number = '', inlineTitle] = DIVISION_HEADING.exec(group[0] ?? '') ?? [];
     const texts = kind ? [...(inlineTitle ? [inlineTitle] : []), ...group.slice(1)] : group;
     if (kind) {

@@ -4,12 +4,15 @@ import { parse } from 'date-fns/parse';
 import type { ActDraft } from '../draft.js';
 import {
   ACT_NUMBER,
+  AS_OF_DATE,
   ENACTING_FORMULA,
   LONG_TITLE,
   SCHEDULE_HEADING,
   STATEMENT_HEADING,
 } from '../layout/landmarks.js';
-import { formatParagraphs, tidyParagraph } from '../layout/paragraphs.js';
+import { buildParagraphs, formatParagraphs, tidyParagraph } from '../layout/paragraphs.js';
+import type { Paragraph, SourceLine } from '../layout/types.js';
+import { findTrailingHeadings } from './divisions.js';
 
 export type FrontMatter = Pick<
   ActDraft,
@@ -24,13 +27,18 @@ export type FrontMatter = Pick<
   | 'statementOfObjects'
 >;
 
-const TITLE = /^(?:The|THE) [^.]{3,150}?[A-Za-z)],? ?(?<!\bof )\d{4}\.?$/;
+const TITLE =
+  /^(?:The|THE) (?:[^.]{3,150}?[A-Za-z)],? ?(?<!\bof )\d{4}|[A-Z ]*\b(?:ACT|CODE|CONSTITUTION)\b[A-Z ]*)\.?$/;
 const RECITAL = /^\W*(?:Preamble|Whereas|And whereas|We, the people)/i;
 const DATE = /(\d{1,2}) ?(?:st|nd|rd|th)?(?: day of)?[ ./-]*([A-Za-z]{3,9}|\d{1,2})[ ,./-]+(\d{4})/;
 const ENACTMENT_DATE = new RegExp(String.raw`^\[ ?${DATE.source}[. ]*\]?\.?$`);
-const AS_OF_DATE = /^\W*(?:as on|as (?:modified|amended) up ?to|last updated)\b/i;
+const MASTHEAD_END = /^Separate paging is given/;
 const ABBREVIATIONS_HEADING = /^LIST OF ABBREVIATIONS/;
 const ABBREVIATION_ENTRY = /(?:\. ){2}|\||,,|\bfor\b/;
+
+function isPreamble(text: string): boolean {
+  return RECITAL.test(text) || ENACTING_FORMULA.test(text);
+}
 
 /** Reads "25th December, 2023" or "25-12-2023". Indian documents put the day first. */
 function findDate(text = ''): string | null {
@@ -71,9 +79,7 @@ export function readFrontMatter(paragraphs: string[]): FrontMatter {
   const otherTexts = remaining.filter(
     (text) => !fieldPatterns.some((pattern) => pattern.test(text)),
   );
-  const preambleStart = otherTexts.findIndex(
-    (text) => RECITAL.test(text) || ENACTING_FORMULA.test(text),
-  );
+  const preambleStart = otherTexts.findIndex(isPreamble);
   const preamble = preambleStart < 0 ? [] : otherTexts.splice(preambleStart);
   const note = formatParagraphs(otherTexts.filter((text) => !SCHEDULE_HEADING.test(text)));
 
@@ -88,4 +94,23 @@ export function readFrontMatter(paragraphs: string[]): FrontMatter {
     notes: note ? [note] : [],
     statementOfObjects: formatParagraphs(statement) || null,
   };
+}
+
+/** Reads the lines above the first section, and returns that section's chapter headings apart. */
+export function readFrontLines(
+  lines: SourceLine[],
+  contentsKeys: Set<string>,
+): { frontMatter: FrontMatter; leadingHeadings: Paragraph[] } {
+  const paragraphs = buildParagraphs(
+    lines.slice(lines.findIndex((line) => MASTHEAD_END.test(line.text)) + 1),
+  );
+  // Older acts print the preamble below the first chapter's heading.
+  const leadingHeadings = paragraphs
+    .slice(findTrailingHeadings(paragraphs, contentsKeys))
+    .filter(({ text }) => !isPreamble(text));
+  const frontParagraphs = paragraphs.filter((paragraph) => !leadingHeadings.includes(paragraph));
+
+  const frontMatter = readFrontMatter(frontParagraphs.map((paragraph) => paragraph.text));
+  const notes = [...frontParagraphs.flatMap((paragraph) => paragraph.notes), ...frontMatter.notes];
+  return { frontMatter: { ...frontMatter, notes }, leadingHeadings };
 }

@@ -9,7 +9,7 @@ const MAX_HEADING_LENGTH = 400;
 const REPEAL_WORD = String.raw`(?:Rep\b|Repealed\b|Omitted\b|Deleted\b|निरसित)`;
 
 export const REPEAL_STATEMENT = new RegExp(
-  String.raw`^[^\p{L}]*${REPEAL_WORD}(?:[^\p{L}]*$|[^\p{L}]*(?:by|ibid|vide|w\.e\.f)\b)`,
+  String.raw`^[^\p{L}]*${REPEAL_WORD}(?:[^\p{L}]*$|[^\p{L}]*(?:by|ibid|vide|w\.e\.f))`,
   'iu',
 );
 
@@ -19,7 +19,10 @@ const STUB_SEPARATOR = new RegExp(
   'gi',
 );
 const STOP_AND_DASH = new RegExp(String.raw`[.:][\]”’" ]*(?:${DASH}|-)`, 'g');
-const BARE_DASH = new RegExp(String.raw`(?<![,;—–] ?)(?:${DASH}| - |- ?(?=\(1\)))`, 'g');
+const BARE_DASH = new RegExp(
+  String.raw`(?<![,;—–] ?)(?:${DASH}| - |- (?=[A-Z])|- ?(?=\(1\)))`,
+  'g',
+);
 const SENTENCE_END =
   /(?<!\b(?:etc|[A-Z]|No|ss?))\.\]? ?(?=[[(A-Z“])|\.? (?=\[?\(1\) ?[A-Z])|\.\]?$/g;
 
@@ -54,7 +57,8 @@ export function splitHeading(paragraph: string, listedHeading = ''): HeadingSpli
   const unmarkedSplits = [...dashSplits, ...listSplits(paragraph, SENTENCE_END)].sort(
     (first, second) => first.heading.length - second.heading.length,
   );
-  const isHeadingOnly = paragraph.length < MAX_HEADING_LENGTH && /[\p{L}\p{M})”]$/u.test(paragraph);
+  const isHeadingOnly =
+    paragraph.length < MAX_HEADING_LENGTH && /[\p{L}\p{M}\d)”]$/u.test(paragraph);
   return (
     dashSplits.find(isListed) ??
     splitMarkedHeading(paragraph) ??
@@ -64,9 +68,9 @@ export function splitHeading(paragraph: string, listedHeading = ''): HeadingSpli
   );
 }
 
-/** Removes amendment brackets and the closing punctuation. "etc." keeps its full stop. */
+/** Removes amendment marks and the closing punctuation. "etc." keeps its full stop. */
 export function tidyHeading(heading: string): string {
-  return cleanText(heading.replace(/[[\]]/g, ''))
+  return cleanText(heading.replace(/[[\]]/g, '').replace(/(?<=\p{L}.*)\*|\*(?=.*\p{L})/gu, ' '))
     .replace(/^[\s.:—–―-]+|[\s.:,—–―─_-]+$/g, '')
     .replace(/ (?=[,;])/g, '')
     .replace(/\betc$/i, '$&.');

@@ -8,10 +8,10 @@ import { errorMessages } from '../messages.js';
 import type { ParsedSection } from '../schemas.js';
 import { readArrangement, type Arrangement } from './arrangement.js';
 import { readBackMatter } from './back-matter.js';
-import { findBodyEnd, findEnactment } from './body-bounds.js';
+import { findBodyEnd, findFirstSection } from './body-bounds.js';
 import { buildSection } from './build-section.js';
 import { applyHeadings, EMPTY_OUTLINE, findTrailingHeadings, formatChapter } from './divisions.js';
-import { readFrontMatter } from './front-matter.js';
+import { readFrontLines } from './front-matter.js';
 import { splitHeading, type HeadingSplit } from './headings.js';
 import { listOpenings, matchNumberedText, type SectionOpening } from './section-openings.js';
 import { selectSections } from './select-sections.js';
@@ -86,8 +86,8 @@ function findBodyStart(lines: SourceLine[]): number {
   const openings = listOpenings(lines);
   if (openings.length > MAX_NUMBERED_LINE_COUNT)
     throw new ActParseError('too_many_sections', errorMessages.tooManySections);
-  const enactmentIndex = findEnactment(lines, openings);
-  if (enactmentIndex >= 0) return enactmentIndex;
+  const firstSection = findFirstSection(lines, openings);
+  if (firstSection) return firstSection.lineIndex;
 
   const headedOpenings = openings.filter((opening) => opening.hasHeading);
   if (!headedOpenings[0] || headedOpenings.length < 0.4 * openings.length)
@@ -105,12 +105,7 @@ export function readLines(lines: SourceLine[]): ActDraft {
   const contentsKeys = new Set(contentsLines.map((line) => getComparisonKey(line.text)));
   const listedNumbers = [...listedHeadings.keys()];
 
-  const frontParagraphs = buildParagraphs(frontLines);
-  const leadingHeadings = frontParagraphs.splice(
-    findTrailingHeadings(frontParagraphs, contentsKeys),
-  );
-  const frontMatter = readFrontMatter(frontParagraphs.map((paragraph) => paragraph.text));
-  const frontFootnotes = [...contentsLines, ...frontParagraphs].flatMap(({ notes }) => notes);
+  const { frontMatter, leadingHeadings } = readFrontLines(frontLines, contentsKeys);
 
   const numberedLines = listOpenings(actLines, listedNumbers);
   const bodyEnd = findBodyEnd(actLines, numberedLines, listedHeadings);
@@ -130,7 +125,13 @@ export function readLines(lines: SourceLine[]): ActDraft {
       contentsKeys,
     }),
     schedules: backMatter.schedules,
-    notes: [...new Set([...frontFootnotes, ...frontMatter.notes, ...backMatter.notes])],
+    notes: [
+      ...new Set([
+        ...contentsLines.flatMap((line) => line.notes),
+        ...frontMatter.notes,
+        ...backMatter.notes,
+      ]),
+    ],
     statementOfObjects:
       [frontMatter.statementOfObjects, backMatter.statementOfObjects].filter(Boolean).join('\n') ||
       null,

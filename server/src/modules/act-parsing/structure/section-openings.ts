@@ -1,8 +1,9 @@
 import { isEditorialNote } from '../layout/footnotes.js';
 import { STATE_AMENDMENT_HEADING, STATE_ATTRIBUTION, STATE_LABEL } from '../layout/landmarks.js';
-import { PROVISION_START, startsParagraph } from '../layout/paragraphs.js';
+import { OPERATIVE_VERB, PROVISION_START, startsParagraph } from '../layout/paragraphs.js';
+import { isTableRow } from '../layout/tables.js';
 import type { SourceLine } from '../layout/types.js';
-import { joinLines } from '../layout/typography.js';
+import { isUpperCase, joinLines } from '../layout/typography.js';
 import { expandNumberRange, getBaseNumber, normalizeSectionNumber } from '../section-number.js';
 import { REPEAL_STATEMENT, splitMarkedHeading } from './headings.js';
 
@@ -24,13 +25,13 @@ export interface SectionOpening extends NumberedText {
 const NUMBER = String.raw`\d{1,3}(?:[-– ]?[A-Z]{1,4}(?:-[A-Z])?)?`;
 const PREFIX = String.raw`^[[*†\s]*(?:(?:Sections?|Article|धारा) )?`;
 const NUMBER_RANGE = new RegExp(
-  String.raw`${PREFIX}(${NUMBER})\.?(?:, ?${NUMBER})* ?(?:to|and|&|[-–—,]) ?(${NUMBER})\b\.? ?(?=.*(?:\[|\b(?:Rep\b|[Rr]epealed|[Oo]mitted)))`,
+  String.raw`${PREFIX}(${NUMBER})\.?(?:, ?${NUMBER})* ?(?:to|and|&|[-–—,]) ?(${NUMBER})\b\.? ?(?=[x*] ?[x*]|(?<=to \w+\.)$|.*(?:\[|\b(?:Rep\b|[Rr]epealed|[Oo]mitted)))`,
 );
 const SINGLE_NUMBER = new RegExp(
   String.raw`${PREFIX}(${NUMBER})\]? ?(?:[.:](?!\d)[. ]*(?:[—–-] ?)?| [—–-] (?=[A-Z]))`,
 );
 const UNDOTTED_NUMBER = new RegExp(
-  String.raw`^[[*\s]*(\d{1,3}[A-Z]{0,3}),? ?(?=\[?[A-Z][a-z].*(?:\. ?[—–―]|\] ?(?:Rep|Omitted)))`,
+  String.raw`^[[*\s]*(\d{1,3}(?:-?[A-Z]{1,3})?),? ?(?=[[“]?[A-Z][a-z].*(?:\. ?[—–―-]|\] ?(?:Rep|Omitted)))`,
 );
 
 const MAX_HEADING_LINE_COUNT = 5;
@@ -69,12 +70,51 @@ function readOpeningText(firstText: string, lines: SourceLine[], index: number):
   return joinLines([firstText, ...followingTexts.slice(0, endIndex < 0 ? undefined : endIndex)]);
 }
 
+/** Web pages and state publishers set the heading on a line of its own, with no dash. */
+function isHeadingLine(text: string, line: SourceLine, next: SourceLine | undefined): boolean {
+  const isPhrase =
+    /^\[? ?[“"]?\p{Lu}.*[^,;:]$/u.test(text) && !OPERATIVE_VERB.test(text) && !isTableRow(line);
+  if (!isPhrase || !next || isTableRow(next) || !startsParagraph(next, line)) return false;
+  if (PROVISION_START.test(next.text)) return next.text.startsWith('(1)');
+  return (
+    /^\p{Lu}/u.test(next.text) &&
+    !isUpperCase(next.text) &&
+    (OPERATIVE_VERB.test(next.text) || !next.isShort)
+  );
+}
+
 function opensQuotation(line: SourceLine, previous: SourceLine | undefined): boolean {
   if (STATE_AMENDMENT_HEADING.test(line.text)) return true;
   if (line.isShort && startsParagraph(line, previous) && STATE_LABEL.test(line.text)) return true;
   return (
     /[:—–-]$/.test(line.text) && INSERTION_FORMULA.test(`${previous?.text ?? ''} ${line.text}`)
   );
+}
+
+function readOpening(
+  lines: SourceLine[],
+  lineIndex: number,
+  listedNumbers: string[],
+): Omit<SectionOpening, 'isQuoted'> | null {
+  const line = lines[lineIndex];
+  const numbered = line && matchNumberedText(line.text, listedNumbers);
+  if (!numbered) return null;
+  // "6. Omitted by Act 53 of 1952" may be a footnote or a stub; the numbering decides.
+  const isFootnote = isEditorialNote(line.text);
+  if (isFootnote && !REPEAL_STATEMENT.test(numbered.text)) return null;
+
+  const text = readOpeningText(numbered.text, lines, lineIndex);
+  const hasHeading =
+    !!line.marginHeading ||
+    (!/^[(\p{Ll}]/u.test(text) && !!splitMarkedHeading(text)) ||
+    isHeadingLine(numbered.text, line, lines[lineIndex + 1]);
+  return {
+    numbers: numbered.numbers,
+    text,
+    lineIndex,
+    hasHeading: hasHeading && !isFootnote,
+    startsParagraph: startsParagraph(line, lines[lineIndex - 1]),
+  };
 }
 
 /** Lists every numbered line, with the evidence for and against its opening a section. */
@@ -84,30 +124,18 @@ export function listOpenings(lines: SourceLine[], listedNumbers: string[] = []):
   let lastOwnNumber = 0;
 
   for (const [lineIndex, line] of lines.entries()) {
-    const previous = lines[lineIndex - 1];
-    const numbered = matchNumberedText(line.text, listedNumbers);
-    // "6. Omitted by Act 53 of 1952" may be a footnote or a stub; the numbering decides.
-    const isFootnote = numbered && isEditorialNote(line.text);
-    if (numbered && (!isFootnote || REPEAL_STATEMENT.test(numbered.text))) {
-      const text = readOpeningText(numbered.text, lines, lineIndex);
-      const hasHeading =
-        !isFootnote &&
-        (!!line.marginHeading || (!/^[(\p{Ll}]/u.test(text) && !!splitMarkedHeading(text)));
-      // The closing quotation mark or attribution is often missing, so the act's next number also ends a quotation.
-      if (hasHeading && numbered.numbers[0] === String(lastOwnNumber + 1)) isQuoted = false;
-      if (hasHeading && !isQuoted) lastOwnNumber = getBaseNumber(numbered.numbers.at(-1) ?? '');
-      openings.push({
-        ...numbered,
-        text,
-        lineIndex,
-        hasHeading,
-        isQuoted,
-        startsParagraph: startsParagraph(line, previous),
-      });
+    const opening = readOpening(lines, lineIndex, listedNumbers);
+    if (opening) {
+      // The closing quotation mark is often missing, so the act's next number also ends a quotation.
+      const isNextNumber =
+        opening.startsParagraph && opening.numbers[0] === String(lastOwnNumber + 1);
+      if (isNextNumber) isQuoted = false;
+      if (isNextNumber || (opening.hasHeading && !isQuoted))
+        lastOwnNumber = getBaseNumber(opening.numbers.at(-1) ?? '');
+      openings.push({ ...opening, isQuoted });
     }
-    if (opensQuotation(line, previous)) isQuoted = true;
-    else if (isQuoted && (STATE_ATTRIBUTION.test(line.text) || QUOTATION_END.test(line.text)))
-      isQuoted = false;
+    if (opensQuotation(line, lines[lineIndex - 1])) isQuoted = true;
+    else if (STATE_ATTRIBUTION.test(line.text) || QUOTATION_END.test(line.text)) isQuoted = false;
   }
   return openings;
 }

@@ -16,7 +16,7 @@ const WEIGHTS = {
   quoted: -6,
   skippedNumber: -1,
 };
-const MAX_COUNTED_SKIPS = 3;
+const MAX_COUNTED_SKIPS = 10;
 
 interface Chain {
   opening: SectionOpening;
