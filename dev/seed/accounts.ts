@@ -1,4 +1,4 @@
-import type { TestApi } from '../../e2e/support/api';
+import type { TestApi } from '../testApi';
 import type { Session } from '../launch';
 import { SEED_PASSWORD, TEST_LOGINS } from './logins';
 

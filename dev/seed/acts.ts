@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { TestApi } from '../../e2e/support/api';
+import type { TestApi } from '../testApi';
 import type { BodyOf } from '../../src/services/api/types';
 import { createUpload } from './uploads';
 

@@ -1,4 +1,4 @@
-import type { TestApi } from '../../e2e/support/api';
+import type { TestApi } from '../testApi';
 import type { BodyOf } from '../../src/services/api/types';
 import type { Session } from '../launch';
 import { registerAccount } from './accounts';

@@ -3,7 +3,15 @@ import { createUpload } from './uploads';
 
 export type HairLength = 'long' | 'short';
 
-const BACKGROUND_COLORS = ['#CFE6EE', '#F6E3C5', '#DCE3F7', '#D8EBD9', '#F1DAD7'];
+const BACKGROUND_COLORS = [
+  '#CFE6EE',
+  '#F6E3C5',
+  '#DCE3F7',
+  '#D8EBD9',
+  '#F1DAD7',
+  '#E6DCF2',
+  '#EFEBD2',
+];
 const SKIN_COLORS = ['#C98E62', '#A96F47', '#DBA579', '#8F5A38'];
 const HAIR_COLORS = ['#1F1A1C', '#33241E', '#56545A'];
 
@@ -42,7 +50,7 @@ export function createPortraitUpload(hairLength: HairLength, variant: number): P
       <circle cx="43" cy="43" r="1.5" fill="#26222B" />
       <circle cx="57" cy="43" r="1.5" fill="#26222B" />
       <path d="M45 54q5 4 10 0M49 49h2" fill="none" stroke="#5E3023" stroke-linecap="round" />
-      ${variant % 7 < 2 ? GLASSES : ''}
+      ${variant % 11 < 3 ? GLASSES : ''}
     </svg>`;
   return renderPngUpload(svg, 'portrait.png');
 }

@@ -1,4 +1,4 @@
-import { TestApi } from '../../e2e/support/api';
+import { TestApi } from '../testApi';
 import type { Session } from '../launch';
 import { registerAccount } from './accounts';
 import { seedActs } from './acts';

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import type { TestApi } from '../../e2e/support/api';
+import type { TestApi } from '../testApi';
 import { SAMPLE_ARTICLES } from './data/articles';
 
 const DAYS_BETWEEN_ARTICLES = 4;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { TestApi } from '../../e2e/support/api';
+import type { TestApi } from '../testApi';
 import type { Session } from '../launch';
 import { registerAccount } from './accounts';
 import { SAMPLE_REQUESTS, type SampleRequest } from './data/requests';

@@ -59,7 +59,7 @@ function renderText(text: string): TextRun[] {
 function renderCaption(parts: string[]): Paragraph {
   return new Paragraph({
     alignment: 'center',
-    children: [new TextRun({ children: parts, ...SMALL_TEXT })],
+    children: parts.map((part) => new TextRun({ children: [part], ...SMALL_TEXT })),
   });
 }
 

@@ -123,7 +123,7 @@ export function renderPdf(form: FormDefinition): Promise<Buffer> {
         style: 'caption',
         marginTop: LAYOUT.rowHeight,
       }),
-      defaultStyle: { font: 'Times', fontSize: FONT_SIZES.body, lineHeight: 1.5 },
+      defaultStyle: { font: 'Times', fontSize: FONT_SIZES.body, lineHeight: 1.7 },
       styles: {
         title: { fontSize: FONT_SIZES.title, bold: true, alignment: 'center' },
         centered: { italics: true, alignment: 'center' },
