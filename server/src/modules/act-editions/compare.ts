@@ -38,14 +38,12 @@ export function compareEdition(
       current && !content.noticeEditedIds.includes(section.id) ? current.notice : section.notice;
     return compareSection(current, { ...section, notice });
   });
-  const removedSections = [...unpairedByNumber.values()]
-    .flat()
-    .map((current): ComparedSection => ({
-      change: 'removed',
-      current,
-      pending: null,
-      section: current,
-    }));
+  const removedSections = [...unpairedByNumber.values()].flat().map((current): ComparedSection => ({
+    change: 'removed',
+    current,
+    pending: null,
+    section: current,
+  }));
   return [...pendingSections, ...removedSections];
 }
 

@@ -20,17 +20,21 @@ const STATUTE = '(?:Act|Code|Sanhita|Adhiniyam|Ordinance|Regulations?|Constituti
 const NAME_WORD = String.raw`(?:\(?[A-Z][\w’'.-]*\)?,?|of|and|for|from|to|on|at|the)`;
 const ACT_NAME = String.raw`Code of (?:Criminal|Civil) Procedure|(?:${NAME_WORD} ){1,16}?(?:Act|Code|Sanhita|Adhiniyam)\b|Constitution(?! ?\()`;
 
-/** Matches the start of "(both inclusive) of the …". */
-const QUALIFIER = /^,?\s?(?:\([^()]*\)|both inclusive|as the case may be)?,?\s?(of|in)\s/;
+/** "and Chapter XXVI", "or the First Schedule". */
+const OTHER_PART = String.raw`(?:and|or) (?:the )?(?:\w+ )?(?:Chapter|Part|Schedule|Order)s?(?: [\dIVXL]+[A-Z]?)?`;
+/** Matches up to the preposition in "(both inclusive) of the …". */
+const QUALIFIER = new RegExp(
+  String.raw`^[\],]*\s?(?:\([^()]*\)|both inclusive|as the case may be|${OTHER_PART})?[\],]*\s?\[?(of|in)\s\[?`,
+);
 const THIS_ACT = /^this\s/i;
-const NAMED_ACT = new RegExp(String.raw`^(?:[Tt]he )?(${ACT_NAME})(?:,? ?(\d{4}))?`);
+const NAMED_ACT = new RegExp(String.raw`^(?:[Tt]he \[?)?(${ACT_NAME})(?:,? ?(\d{4}))?`);
 const OTHER_ACT = new RegExp(String.raw`^(?:\S+ ){0,4}${STATUTE}`, 'i');
 const PROPER_NAME = /^(?:the )?[A-Z]/;
 const THEREOF = /^,? ?there(?:of|in|to)\b/;
 
 /** What stands between the members of one list: "section 4, or clause (a) of section 9". */
 const LIST_GAP =
-  /^(?:[\s,;]|\([^()]*\)|[()]|\b(?:and|or|to|of|the|read with|sub-? ?sections?|(?:sub-)?clauses?|provisos?|first|second|explanation|both inclusive|but excluding|as the case may be)\b)*$/i;
+  /^(?:[\s,;()[\]]|(?<=\()\w{1,4}\)|\b(?:and|or|to|of|the|read with|sub-? ?sections?|(?:sub-)?clauses?|provisos?|first|second|explanation|both inclusive|but excluding|as the case may be)\b)*$/i;
 /** In "under section 4 or under section 9 of the X Act", section 4 may belong to either act. */
 const REPEATED_PREPOSITION_GAP = /^,? (?:or|and) (?:under|in|by) (?:\S+ \(\w+\) of )*$/i;
 const MAX_GAP_LENGTH = 120;

@@ -6,7 +6,7 @@ import { findCounterparts, type SectionReference } from '../mappings/counterpart
 import { getTopicRank } from './everyday-terms.js';
 import { getSectionsByNumberQuery } from './queries.js';
 import type { MappingNote, SectionMatch } from './schemas.js';
-import { splitIndexedWords, toTerm } from './terms.js';
+import { tokenizeText, toTerm } from './terms.js';
 
 export interface CitationMatches {
   matches: SectionMatch[];
@@ -75,7 +75,7 @@ async function findInAnyAct(
       topicRank: getTopicRank(cited),
       isDescribed:
         otherTerms.length > 0 &&
-        splitIndexedWords(cited.section?.heading ?? '').some((word) =>
+        tokenizeText(cited.section?.heading ?? '').some((word) =>
           otherTerms.includes(toTerm(word)),
         ),
       hasUnit: (cited.act.summary?.unitName ?? 'section') === (unitName ?? 'section'),

@@ -5,6 +5,7 @@ import {
   createWholeHeadingKey,
 } from './index-keys.js';
 import type { QueryTerm } from './query-terms.js';
+import { isContentTerm } from './terms.js';
 
 /** Beyond the rarest few, a required term costs an index scan and excludes almost nothing. */
 const MAX_REQUIRED_TERMS = 6;
@@ -14,7 +15,7 @@ function listRarestTerms(queryTerms: QueryTerm[], count: number): string[] {
   const terms = queryTerms
     .toSorted((a, b) => a.sectionCount - b.sectionCount)
     .map(({ term }) => term);
-  return [...new Set(terms)].slice(0, count);
+  return [...new Set(terms)].filter(isContentTerm).slice(0, count);
 }
 
 function listCombinations(keys: string[], size: number): string[][] {
@@ -33,9 +34,9 @@ function requireKeys(keys: string[], count: number): string {
 
 /** The tsqueries that need every term: as the heading, in the heading, as a phrase, anywhere. */
 export function listStrictConditions(queryTerms: QueryTerm[]): string[] {
-  if (queryTerms.length === 0) return [];
   const terms = queryTerms.map(({ term }) => term);
   const requiredTerms = listRarestTerms(queryTerms, MAX_REQUIRED_TERMS);
+  if (requiredTerms.length === 0) return [];
   return [
     createWholeHeadingKey(terms),
     requiredTerms.map(createHeadingKey).join(' & '),

@@ -5,7 +5,7 @@ import { readTypedCitation } from '../citations/typed-citation.js';
 import type { SectionReference } from '../mappings/counterparts.js';
 import { Vocabulary } from '../problem-search/vocabulary.js';
 import { splitTermList, splitWords } from '../problem-search/words.js';
-import { isIndexedWord } from './terms.js';
+import { isContentTerm } from './terms.js';
 import { CIVIL_TOPICS } from './topics/civil.js';
 import { OFFENCE_TOPICS } from './topics/offences.js';
 import { PROCEDURE_TOPICS } from './topics/procedure.js';
@@ -36,9 +36,7 @@ const termsByFirstKey = new Map<string, { keys: string[]; topic: Topic }[]>();
 const topicRanks = new Map<string, number>();
 
 function splitTopicWords(text: string): string[] {
-  return [...new Set(splitWords(text))].filter(
-    (word) => isIndexedWord(word) && !questionWords.has(word),
-  );
+  return [...new Set(splitWords(text))].filter(isContentTerm);
 }
 
 function parseSections(citations: string): TopicSection[] {
@@ -81,7 +79,9 @@ export function getTopicRank({ act, numberKey }: SectionReference): number {
 
 /** Returns the topics whose terms occur in `query`, in any word order, longest term first. */
 export function findTopics(query: string): TopicMatch[] {
-  const queryKeys = splitTopicWords(query).map((word) => vocabulary.findKey(word) ?? word);
+  const words = splitTopicWords(query);
+  const queryKeys = words.map((word) => vocabulary.findKey(word) ?? word);
+  const subjectKeys = queryKeys.filter((_, index) => !questionWords.has(words[index] ?? ''));
   const matchingTerms = queryKeys
     .flatMap((key) => termsByFirstKey.get(key) ?? [])
     .filter(({ keys }) => keys.every((key) => queryKeys.includes(key)))
@@ -93,7 +93,7 @@ export function findTopics(query: string): TopicMatch[] {
     // "Bail" adds nothing to "anticipatory bail".
     if (matches.has(topic) || keys.every((key) => usedKeys.has(key))) continue;
     keys.forEach((key) => usedKeys.add(key));
-    matches.set(topic, { ...topic, isWholeQuery: queryKeys.every((key) => keys.includes(key)) });
+    matches.set(topic, { ...topic, isWholeQuery: subjectKeys.every((key) => keys.includes(key)) });
   }
   return [...matches.values()].slice(0, MAX_TOPICS);
 }

@@ -25,6 +25,7 @@ export const SectionHit = Type.Object({
   actId: Uuid,
   actTitle: Type.String(),
   actShortName: Type.String(),
+  actYear: Type.Integer(),
   actStatus: ActStatus,
   unitName: UnitName,
   number: Type.String(),

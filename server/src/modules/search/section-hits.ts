@@ -41,6 +41,7 @@ export async function loadSectionHits(
       actId,
       actTitle: act.title,
       actShortName: act.shortName,
+      actYear: act.year,
       actStatus: act.summary.status,
       unitName: act.summary.unitName,
       number,

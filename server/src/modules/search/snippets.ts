@@ -20,13 +20,11 @@ export function createTermFinder(terms: string[]): TermFinder {
     String.raw`(?<![\w\u0900-\u0963])(?:${prefixes.join('|')})[\w\u0900-\u0963]*`,
     'gi',
   );
-  const termsByWord = new Map<string, string>();
 
   return (text) => {
     const occurrences: TermOccurrence[] = [];
     for (const { 0: word, index } of text.matchAll(pattern)) {
-      const term = termsByWord.get(word) ?? toTerm(word.toLowerCase());
-      termsByWord.set(word, term);
+      const term = toTerm(word.toLowerCase());
       if (terms.includes(term)) occurrences.push({ term, start: index, end: index + word.length });
     }
     return occurrences;

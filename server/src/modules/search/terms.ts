@@ -1,12 +1,13 @@
+import { LRUCache } from 'lru-cache';
 import { stemmer } from 'stemmer';
 import { normalizeSearchText } from '../../lib/text.js';
 
-export const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
+const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 
 const MAX_WORD_LENGTH = 40;
 
-/** Negations are not here: they decide what a provision means. */
-const STOP_WORDS = new Set(
+/** These count only within a phrase. Negations are not here: they decide what a provision means. */
+export const STOP_WORDS = new Set(
   `a am an and any are as at be been being by can do does for from has have he her him his how i if
    in into is it its may me my of on or our s shall she so such than that the their them then there
    these they this those to under upon was we were what when where which who whom whose with you`.split(
@@ -23,28 +24,33 @@ const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
   [/^enquir/, 'inquir'],
 ];
 
-export function splitAllWords(text: string): string[] {
-  return normalizeSearchText(text).match(WORD_PATTERN) ?? [];
-}
+/** Stemming is most of the cost of indexing an act and of highlighting a page of results. */
+const termsByWord = new LRUCache<string, string>({ max: 20_000 });
 
-export function isIndexedWord(word: string): boolean {
-  return !STOP_WORDS.has(word) && word.length <= MAX_WORD_LENGTH;
-}
-
-/** Returns the lower-case words of `text` that the index holds, in order. */
-export function splitIndexedWords(text: string): string[] {
-  return splitAllWords(text).filter(isIndexedWord);
+/** Returns the lower-case words of `text`, stop words included. */
+export function tokenizeText(text: string): string[] {
+  const words = normalizeSearchText(text).match(WORD_PATTERN) ?? [];
+  return words.filter((word) => word.length <= MAX_WORD_LENGTH);
 }
 
 /** Returns the term that the inflections and spellings of `word` share. */
 export function toTerm(word: string): string {
-  return stemmer(
-    SPELLING_RULES.reduce((text, [pattern, spelling]) => text.replace(pattern, spelling), word),
-  );
+  const cachedTerm = termsByWord.get(word);
+  if (cachedTerm !== undefined) return cachedTerm;
+  const spelling = SPELLING_RULES.reduce((text, [from, to]) => text.replace(from, to), word);
+  const stem = stemmer(spelling);
+  // The stem of "one" is the stop word "on".
+  const term = STOP_WORDS.has(word) || STOP_WORDS.has(stem) ? word : stem;
+  termsByWord.set(word, term);
+  return term;
 }
 
 /** Returns `word` and each result of deleting one of its letters. */
 export function listDeletions(word: string): string[] {
   const letters = Array.from(word);
   return [...new Set([word, ...letters.map((_, index) => letters.toSpliced(index, 1).join(''))])];
+}
+
+export function isContentTerm(term: string): boolean {
+  return !STOP_WORDS.has(term);
 }

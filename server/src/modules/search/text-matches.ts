@@ -5,7 +5,7 @@ import { getCandidatesQuery } from './queries.js';
 import { resolveQueryTerms } from './query-terms.js';
 import { scoreCandidate, weighTerm, type Relevance, type WeightedTerm } from './ranking.js';
 import type { SectionMatch } from './schemas.js';
-import { splitIndexedWords } from './terms.js';
+import { isContentTerm, tokenizeText } from './terms.js';
 
 export interface TextSearch {
   text: string;
@@ -30,8 +30,8 @@ type RankedMatch = SectionMatch & Relevance;
 
 export const NO_TEXT_MATCHES: TextMatches = { terms: [], all: [], quoted: [], isComplete: false };
 
-const MAX_QUERY_WORDS = 24;
-const MIN_QUOTED_TERMS = 3;
+const MAX_QUERY_WORDS = 32;
+const MIN_QUOTED_TERMS = 4;
 const MIN_STRICT_MATCHES = 5;
 const MAJOR_ACT_BONUS = 0.3;
 const IN_FORCE_BONUS = 0.15;
@@ -66,15 +66,16 @@ export async function findTextMatches(
   catalog: ActCatalog,
   { text, actId, isExact = false }: TextSearch,
 ): Promise<TextMatches> {
-  const words = splitIndexedWords(text).slice(0, MAX_QUERY_WORDS);
-  if (words.length === 0) return NO_TEXT_MATCHES;
+  const words = tokenizeText(text).slice(0, MAX_QUERY_WORDS);
+  if (!words.some(isContentTerm)) return NO_TEXT_MATCHES;
   const queryTerms = await resolveQueryTerms(db, words, isExact);
+  const terms = queryTerms.map(({ term }) => term).filter(isContentTerm);
   // With most words unknown, the rest would match by accident.
-  if (queryTerms.length * 2 < words.length) return NO_TEXT_MATCHES;
+  if (words.length - queryTerms.length > terms.length) return NO_TEXT_MATCHES;
 
   const weightedTerms = queryTerms.map(({ term, sectionCount }) => ({
     term,
-    weight: weighTerm(sectionCount, catalog.sectionCount),
+    weight: isContentTerm(term) ? weighTerm(sectionCount, catalog.sectionCount) : 0,
   }));
   const rank = (conditions: string[]): Promise<RankedMatch[]> =>
     rankCandidates(
@@ -91,7 +92,7 @@ export async function findTextMatches(
   }
   matches.sort((a, b) => b.score - a.score);
   return {
-    terms: queryTerms.map(({ term }) => term),
+    terms,
     all: matches,
     quoted: queryTerms.length >= MIN_QUOTED_TERMS ? matches.filter(({ isPhrase }) => isPhrase) : [],
     isComplete:

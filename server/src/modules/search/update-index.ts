@@ -9,25 +9,30 @@ import {
   createPairKeys,
   createWholeHeadingKey,
 } from './index-keys.js';
-import { listDeletions, splitIndexedWords, toTerm } from './terms.js';
+import { isContentTerm, listDeletions, tokenizeText, toTerm } from './terms.js';
 
 type IndexedSection = Pick<SectionRow, 'id' | 'actId' | 'heading' | 'text'>;
 
 /** Keeps a section within a tsvector's limits of 1 MB and 16,383 positions. */
 const MAX_INDEXED_CHARACTERS = 80_000;
+/** Other requests run between batches. */
+const SECTIONS_PER_BATCH = 25;
 
 function listWords({ heading, text }: IndexedSection): string[] {
-  return splitIndexedWords(`${heading} ${text}`.slice(0, MAX_INDEXED_CHARACTERS));
+  return tokenizeText(`${heading} ${text}`.slice(0, MAX_INDEXED_CHARACTERS));
 }
 
-function createIndexRow(section: IndexedSection): typeof sectionSearch.$inferInsert {
-  const terms = listWords(section).map(toTerm);
-  const headingTerms = terms.slice(0, splitIndexedWords(section.heading).length);
+function createIndexRow(
+  section: IndexedSection,
+  words: string[],
+): typeof sectionSearch.$inferInsert {
+  const terms = words.map(toTerm);
+  const headingTerms = terms.slice(0, tokenizeText(section.heading).length);
   const keys = new Set([
     createActKey(section.actId),
     createWholeHeadingKey(headingTerms),
-    ...headingTerms.map(createHeadingKey),
-    ...terms,
+    ...headingTerms.filter(isContentTerm).map(createHeadingKey),
+    ...terms.filter(isContentTerm),
     ...createPairKeys(terms),
   ]);
   return {
@@ -40,37 +45,23 @@ function createIndexRow(section: IndexedSection): typeof sectionSearch.$inferIns
   };
 }
 
-async function updateWordCounts(
-  tx: Transaction,
-  removed: IndexedSection[],
-  added: IndexedSection[],
-): Promise<void> {
-  const deltas = new Map<string, number>();
-  const countWords = (sections: IndexedSection[], delta: number): void => {
-    for (const word of sections.flatMap((section) => [...new Set(listWords(section))])) {
-      deltas.set(word, (deltas.get(word) ?? 0) + delta);
-    }
-  };
-  countWords(removed, -1);
-  countWords(added, 1);
-
-  const rows = [...deltas]
-    .filter(([, delta]) => delta !== 0)
-    .map(([word, delta]) => ({
+async function updateWordCounts(tx: Transaction, countDeltas: Map<string, number>): Promise<void> {
+  const changes = [...countDeltas].filter(([, delta]) => delta !== 0);
+  for (const batch of splitIntoBatches(changes)) {
+    const rows = batch.map(([word, sectionCount]) => ({
       word,
+      sectionCount,
       term: toTerm(word),
-      sectionCount: delta,
       deletions: listDeletions(word),
     }));
-  for (const batch of splitIntoBatches(rows)) {
     await tx
       .insert(statuteWords)
-      .values(batch)
+      .values(rows)
       .onConflictDoUpdate({
         target: statuteWords.word,
         set: { sectionCount: sql`${statuteWords.sectionCount} + excluded.section_count` },
       });
-    const reducedWords = batch.filter((row) => row.sectionCount < 0).map(({ word }) => word);
+    const reducedWords = rows.filter((row) => row.sectionCount < 0).map(({ word }) => word);
     await tx
       .delete(statuteWords)
       .where(and(inArray(statuteWords.word, reducedWords), lte(statuteWords.sectionCount, 0)));
@@ -91,13 +82,23 @@ export async function updateSearchIndex(
   previous: IndexedSection[],
   current: IndexedSection[],
 ): Promise<void> {
+  const countDeltas = new Map<string, number>();
+  const countWords = (words: string[], delta: number): void => {
+    for (const word of new Set(words)) countDeltas.set(word, (countDeltas.get(word) ?? 0) + delta);
+  };
+
   const removed = listDifference(previous, current);
-  const added = listDifference(current, previous);
+  for (const section of removed) countWords(listWords(section), -1);
   const removedIds = removed.map(({ id }) => id);
   await tx.delete(sectionSearch).where(inArray(sectionSearch.sectionId, removedIds));
-  // Small batches let other requests run between them.
-  for (const batch of splitIntoBatches(added, 25)) {
-    await tx.insert(sectionSearch).values(batch.map(createIndexRow));
+
+  for (const batch of splitIntoBatches(listDifference(current, previous), SECTIONS_PER_BATCH)) {
+    const rows = batch.map((section) => {
+      const words = listWords(section);
+      countWords(words, 1);
+      return createIndexRow(section, words);
+    });
+    await tx.insert(sectionSearch).values(rows);
   }
-  await updateWordCounts(tx, removed, added);
+  await updateWordCounts(tx, countDeltas);
 }

@@ -82,7 +82,7 @@ export async function findWordMatches(
   const isTopicQuery = topic?.isWholeQuery ?? false;
 
   const [literal, scoped, topicSections] = await Promise.all([
-    findTextMatches(db, catalog, { text: query, isExact: isTopicQuery || scope?.isExplicit }),
+    findTextMatches(db, catalog, { text: query, isExact: isTopicQuery }),
     scope ? findTextMatches(db, catalog, { ...scope, isExact: isTopicQuery }) : NO_TEXT_MATCHES,
     findTopicSections(db, catalog, topics, topicScope?.actId),
   ]);

@@ -1,0 +1,263 @@
+import { sql } from 'drizzle-orm';
+import { describe, expect, test } from 'vitest';
+import type { EditionPreview } from '../../src/modules/act-editions/schemas.js';
+import { importAct, publishEdition } from '../../src/modules/act-editions/service.js';
+import { buildParsedAct, createAct, getSectionId, type ActOverrides } from '../support/acts.js';
+import { createMultipartBody } from '../support/uploads.js';
+import { createLibraryClient } from './client.js';
+
+const { app, readAct, edit, postAsEditor } = await createLibraryClient();
+const CSV = 'section,heading,text\n1,Short title,This is the title.\n2,Tolls,A toll is payable.';
+const notice = { kind: 'not_in_force', text: 'Not yet notified.' };
+
+function uploadFile(fileName: string, content = CSV, fields = {}, language = 'en') {
+  return postAsEditor(
+    '/editor/acts/import',
+    createMultipartBody(Buffer.from(content), fields, fileName),
+    language,
+  );
+}
+
+function importEdition(
+  { title }: { title: string },
+  overrides: ActOverrides = {},
+): Promise<EditionPreview> {
+  return importAct(
+    app.db,
+    null,
+    buildParsedAct({ title, asOfDate: '2025-01-01', ...overrides }),
+    'edition.csv',
+  );
+}
+
+async function publishPendingEdition(actId: string): Promise<void> {
+  const { revision } = await edit(`GET /editor/acts/${actId}/edition`);
+  await edit(`POST /editor/acts/${actId}/edition/publish`, { revision });
+}
+
+function editPendingSection(preview: EditionPreview, number: string, changes: object) {
+  return edit(
+    `PATCH /editor/acts/${preview.actId}/edition/sections/${getSectionId(preview, number)}`,
+    changes,
+  );
+}
+
+function listWarningCodes({ warnings }: EditionPreview): string[] {
+  return warnings.map(({ code }) => code);
+}
+
+describe('a first import', () => {
+  test('of a file makes a draft with a preview', async () => {
+    const response = await uploadFile('road-tolls-act-1999.csv');
+
+    expect(response.json()).toMatchObject({
+      act: { fullTitle: 'Road Tolls Act, 1999', published: false },
+      isFirstEdition: true,
+      warnings: [],
+      counts: { added: 2 },
+    });
+  });
+
+  test('of pasted text is readable once published', async () => {
+    const text = '1. Short title.—This is the title.\n2. Tolls.—A toll is payable.';
+    const { actId } = await edit('POST /editor/acts/import-text', {
+      text,
+      title: 'Pasted Act',
+      year: 2001,
+    });
+
+    await publishPendingEdition(actId);
+
+    expect((await readAct(actId)).items[1]).toMatchObject({
+      heading: 'Tolls',
+      text: 'A toll is payable.',
+    });
+  });
+
+  test('asks in Hindi for a year that the file lacks', async () => {
+    const response = await uploadFile('bridge-act.csv', CSV, {}, 'hi');
+
+    expect(response.json().fieldErrors).toEqual({ year: expect.stringContaining('साल') });
+  });
+
+  test('of a file that is not an act stores nothing', async () => {
+    const response = await uploadFile('recipes-act-2000.csv', 'dish,price\nPoha,40');
+
+    expect([response.statusCode, (await edit('GET /editor/acts?q=recipes')).items]).toEqual([
+      422,
+      [],
+    ]);
+  });
+
+  test('leaves no act behind when it is discarded', async () => {
+    const { actId } = await importEdition({ title: 'Discarded Act' });
+
+    await edit(`DELETE /editor/acts/${actId}/edition`);
+
+    expect((await edit('GET /editor/acts?q=discarded')).items).toEqual([]);
+  });
+
+  test('loses a warning when the editor supplies the missing section', async () => {
+    const localizedMessage = { en: 'Missing', hi: 'गायब' };
+    const warnings = [
+      {
+        code: 'missing_section' as const,
+        sectionNumber: '3',
+        message: 'Missing',
+        localizedMessage,
+      },
+    ];
+    const { actId } = await importEdition({ title: 'Gap Act' }, { warnings });
+
+    await edit(`POST /editor/acts/${actId}/edition/sections`, {
+      number: '3',
+      heading: 'Fees',
+      text: 'Text.',
+    });
+
+    expect(await edit(`GET /editor/acts/${actId}/edition`)).toMatchObject({
+      warnings: [],
+      counts: { added: 3 },
+    });
+  });
+
+  test('marks a notice hint once the notice is set', async () => {
+    const noticeHints = [
+      { sectionNumber: '2', kind: 'not_in_force' as const, note: 'Except section 2.' },
+    ];
+    const preview = await importEdition({ title: 'Hinted Act' }, { noticeHints });
+
+    await editPendingSection(preview, '2', { notice });
+
+    expect((await edit(`GET /editor/acts/${preview.actId}/edition`)).noticeHints).toMatchObject([
+      { hasNotice: true },
+    ]);
+  });
+});
+
+describe('a later edition', () => {
+  const sections = [{ number: '2', text: 'Amended.' }, { number: '3' }];
+
+  test('leaves the published text as it is', async () => {
+    const act = await createAct(app.db);
+    const publishedAct = await readAct(act.id);
+
+    await importEdition(act, { sections });
+
+    expect(await readAct(act.id)).toEqual(publishedAct);
+  });
+
+  test('lists what is changed, added and removed', async () => {
+    const preview = await importEdition(await createAct(app.db), { sections });
+
+    expect(preview.sections.map(({ number, change }) => `${number} ${change}`)).toEqual([
+      '2 changed',
+      '3 added',
+      '1 removed',
+    ]);
+  });
+
+  test("shows a section's old and new text", async () => {
+    const preview = await importEdition(await createAct(app.db), { sections });
+
+    expect(
+      await edit(
+        `GET /editor/acts/${preview.actId}/edition/sections/${getSectionId(preview, '2')}`,
+      ),
+    ).toMatchObject({
+      current: { text: 'Sample text.' },
+      pending: { text: 'Amended.' },
+    });
+  });
+
+  test('keeps section ids and notices, even a notice set while it was pending', async () => {
+    const act = await createAct(app.db);
+    const id = getSectionId(act, '2');
+    await editPendingSection(await importEdition(act, { sections }), '2', { heading: 'Corrected' });
+    await edit(`PATCH /editor/acts/${act.id}/sections/${id}`, { notice });
+
+    await publishPendingEdition(act.id);
+
+    expect((await readAct(act.id)).items[0]).toMatchObject({
+      id,
+      notice,
+      heading: 'Corrected',
+      text: 'Amended.',
+    });
+  });
+
+  test('clears a notice that the editor removes in the preview', async () => {
+    const act = await createAct(app.db);
+    await edit(`PATCH /editor/acts/${act.id}/sections/${getSectionId(act, '1')}`, { notice });
+    await editPendingSection(await importEdition(act), '1', { notice: null });
+
+    await publishPendingEdition(act.id);
+
+    expect((await readAct(act.id)).items[0]?.notice).toBeNull();
+  });
+
+  test.each<[string, ActOverrides]>([
+    ['older_edition', { asOfDate: '2019-01-01' }],
+    ['undated_edition', { asOfDate: null }],
+    ['sections_removed', { sections: [{ number: '1' }] }],
+    ['schedules_removed', { schedules: [] }],
+  ])('warns with %s', async (code, overrides) => {
+    const schedules = [{ title: 'The Schedule', text: 'Fees.', amendmentNotes: [] }];
+    const act = await createAct(app.db, { asOfDate: '2024-01-01', schedules });
+
+    expect(listWarningCodes(await importEdition(act, { schedules, ...overrides }))).toEqual([code]);
+  });
+
+  test.each([
+    ['PATCH', { text: 'Corrected.' }],
+    ['DELETE', undefined],
+  ])('warns that it would undo a %s of a section', async (method, body) => {
+    const act = await createAct(app.db);
+    await edit(`${method} /editor/acts/${act.id}/sections/${getSectionId(act, '2')}`, body);
+
+    expect((await importEdition(act)).warnings).toMatchObject([
+      { code: 'undoes_correction', sectionNumber: '2' },
+    ]);
+  });
+
+  test('with the same content keeps the content version', async () => {
+    const act = await createAct(app.db, { asOfDate: '2025-01-01' });
+    await importEdition(act);
+
+    await publishPendingEdition(act.id);
+
+    expect((await readAct(act.id)).act.contentVersion).toBe(act.contentVersion);
+  });
+
+  test('is not published from an outdated preview', async () => {
+    const act = await createAct(app.db);
+    const { revision } = await importEdition(act);
+    await importEdition(act, { sections });
+
+    const response = await postAsEditor(`/editor/acts/${act.id}/edition/publish`, { revision });
+
+    expect(response.json().code).toBe('edition_changed');
+  });
+
+  test('does not replace a pending edition that has corrections', async () => {
+    const act = await createAct(app.db);
+    await editPendingSection(await importEdition(act), '1', { text: 'Corrected.' });
+
+    await expect(importEdition(act)).rejects.toMatchObject({ code: 'edition_pending' });
+  });
+
+  test('changes nothing if publishing fails part way', async () => {
+    const act = await createAct(app.db);
+    const { revision } = await importEdition(act, {
+      sections: [{ number: '9', text: 'Unindexable' }],
+    });
+    await app.db.execute(sql`ALTER TABLE statute_words ADD CHECK (word <> 'unindexable')`);
+
+    await expect(publishEdition(app.db, null, act.id, revision)).rejects.toThrow();
+
+    expect(await edit(`GET /editor/acts/${act.id}`)).toMatchObject({
+      sections: [{ number: '1' }, { number: '2' }],
+      pendingEdition: { sectionCount: 1 },
+    });
+  });
+});

@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { describeParagraphs } from '../../src/modules/acts/paragraphs.js';
+
+test.each([
+  ['nested lists', '(1) (a) (i) (ii) (A) (b) (2)', '0 1 2 2 3 1 0'],
+  ['(i) as the letter after (h)', 'Text (g) (h) (i) (j)', '0 1 1 1 1'],
+  ['(i) as a numeral under (h)', 'Text (h) (i) (ii) (i)', '0 1 2 2 1'],
+  ['letters under numerals', '(1) (i) (ia) (a) (b) (ii)', '0 1 1 2 2 1'],
+  ['a proviso between clauses', 'Text (a) Provided (b) Provided', '0 1 1 1 0'],
+  ["a proviso's own list", 'Text (a) (b) Provided (i) (ii)', '0 1 1 0 1 1'],
+])('indents %s', (_name, lines, expectedDepths) => {
+  const depths = describeParagraphs(lines.split(' ')).map(({ depth }) => depth);
+
+  expect(depths.join(' ')).toBe(expectedDepths);
+});
+
+test('names the kind of each paragraph', () => {
+  const kindsByLine = {
+    'Whoever takes property—': 'text',
+    '(a) without consent;': 'clause',
+    'Provided that it is movable.': 'proviso',
+    'Explanation 1.—A tree is not movable.': 'explanation',
+    'Illustrations.': 'caption',
+    '(a) A cuts down a tree.': 'illustration',
+    'First Exception.—Good faith.': 'exception',
+    '(2) The offender shall be fined.': 'subsection',
+  };
+
+  const kinds = describeParagraphs(Object.keys(kindsByLine)).map(({ kind }) => kind);
+
+  expect(kinds).toEqual(Object.values(kindsByLine));
+});

@@ -1,0 +1,216 @@
+import { eq } from 'drizzle-orm';
+import { describe, expect, test } from 'vitest';
+import { statuteWords } from '../../src/db/schema/section-search.js';
+import { createAct, getSectionId } from '../support/acts.js';
+import { createBlog } from '../support/blogs.js';
+import { createForm } from '../support/forms.js';
+import { createLibraryClient } from './client.js';
+
+const { app, reader, search, edit } = await createLibraryClient();
+const FILLER = 'The register shall be kept at the office. '.repeat(10);
+
+await createAct(app.db, {
+  title: 'Negotiable Instruments Act',
+  year: 1881,
+  sections: [
+    { number: '21', heading: 'At sight', text: 'A cheque is payable on demand.' },
+    {
+      number: '138',
+      heading: 'Dishonour of cheque',
+      text: `${FILLER}A cheque returned unpaid is an offence. ${FILLER}`,
+    },
+  ],
+});
+await createAct(app.db, {
+  title: 'Bharatiya Nyaya Sanhita',
+  year: 2023,
+  sections: [
+    { number: '138', heading: 'Abduction', text: 'Whoever compels a person to go from a place.' },
+    {
+      number: '303',
+      heading: 'Theft',
+      text: '(1) Whoever takes movable property.\n(2) The penalty is a fine.',
+    },
+  ],
+});
+await createAct(app.db, {
+  title: 'Constitution of India',
+  year: 1950,
+  unitName: 'article',
+  sections: [{ number: '21', heading: 'Protection of life' }],
+});
+await createAct(app.db, {
+  title: 'Model Tenancy Act',
+  sections: [
+    {
+      number: '4',
+      heading: 'Records',
+      text: 'A penalty is entered in the register, and the notice is given in writing.',
+    },
+    {
+      number: '5',
+      heading: 'Penalty',
+      text: 'The landlord pays a fine after notice in writing is given.',
+    },
+    { number: '6', heading: 'Eviction of tenant', text: 'किरायेदार को सूचना दी जाएगी।' },
+    { number: '7', heading: 'Advance', text: 'An advance is refundable.' },
+  ],
+});
+
+async function listHits(query: string): Promise<string[]> {
+  return (await search(query)).sections.map(
+    ({ actShortName, number }) => `${actShortName} ${number}`,
+  );
+}
+
+describe('a citation', () => {
+  test('goes straight to its section, and shows the cited sub-section', async () => {
+    expect((await search('BNS 303(2)')).sections).toMatchObject([
+      {
+        number: '303',
+        provision: '303(2)',
+        snippet: '(2) The penalty is a fine.',
+        isUnambiguous: true,
+      },
+    ]);
+  });
+
+  test('of an article means the Constitution', async () => {
+    expect((await search('Article 21')).sections).toMatchObject([
+      { actTitle: 'Constitution of India', isUnambiguous: true },
+    ]);
+  });
+
+  test('with no act lists its candidates, best known first', async () => {
+    expect((await search('section 138')).sections).toMatchObject([
+      { actShortName: 'NI Act', isUnambiguous: false },
+      { actShortName: 'BNS', isUnambiguous: false },
+    ]);
+  });
+
+  test('of an act that is not loaded offers no other act', async () => {
+    expect(await listHits('section 138 of the Companies Act')).toEqual([]);
+  });
+});
+
+describe('words', () => {
+  test.each([
+    ['a heading before a mention', 'penalty', 'MTA 5'],
+    ['the exact phrase before scattered words', 'notice is given in writing', 'MTA 4'],
+    ['another inflection', 'compelling persons', 'BNS 138'],
+    ['American spelling', 'dishonor', 'NI Act 138'],
+    ['transposed letters', 'movalbe property', 'BNS 303'],
+    ['a missing letter', 'abdction', 'BNS 138'],
+    ['an unfinished word', 'refund', 'MTA 7'],
+    ['most of the words', 'landlord pays enormous fine', 'MTA 5'],
+    ['words within a named act', 'penalty BNS', 'BNS 303'],
+    ['Hindi text', 'सूचना', 'MTA 6'],
+    ['an everyday term', 'cheque bounce', 'NI Act 138'],
+    ['a misspelt everyday term', 'cheqeu bounced case', 'NI Act 138'],
+    ['a Hindi term', 'चोरी की सज़ा', 'BNS 303'],
+    ['a romanised Hindi term', 'chori', 'BNS 303'],
+    ['a term for a subject of state law', 'makan khali', 'MTA 6'],
+  ])('match %s', async (_name, query, expectedHit) => {
+    expect((await listHits(query))[0]).toBe(expectedHit);
+  });
+
+  test('are highlighted in a snippet cut around them', async () => {
+    const [hit] = (await search('returning unpaid')).sections;
+
+    expect(hit?.snippetHighlights.map(({ start, end }) => hit.snippet.slice(start, end))).toEqual([
+      'returned',
+      'unpaid',
+    ]);
+  });
+
+  test('find a phrase although hundreds of sections have its words', async () => {
+    const sections = Array.from({ length: 300 }, (_, index) => ({
+      number: String(index + 1),
+      text: index === 299 ? 'The master of the vessel.' : 'The vessel and its master.',
+    }));
+    const act = await createAct(app.db, { sections });
+
+    expect((await search('master of the vessel')).sections[0]?.id).toBe(getSectionId(act, '300'));
+  });
+
+  test.each(['', 'zxqv wkjh', 'the of', "'&|!:*()<->\\", '😀'])(
+    '"%s" matches nothing',
+    async (query) => {
+      expect(await listHits(query)).toEqual([]);
+    },
+  );
+});
+
+describe('the index', () => {
+  test('follows a correction', async () => {
+    const act = await createAct(app.db, {
+      title: 'Wild Fauna Act',
+      sections: [{ number: '1', text: 'Pangolin.' }],
+    });
+
+    await edit(`PATCH /editor/acts/${act.id}/sections/${getSectionId(act, '1')}`, {
+      text: 'Rhinoceros.',
+    });
+
+    expect([await listHits('pangolin'), await listHits('rhinoceros')]).toEqual([[], ['WFA 1']]);
+  });
+
+  test("holds nothing of a draft's text, number or title", async () => {
+    await createAct(app.db, {
+      title: 'Secret Spice Act',
+      published: false,
+      sections: [{ number: '777', text: 'Saffron.' }],
+    });
+
+    const results = await Promise.all(
+      ['saffron', 'section 777', '777 SSA', 'secret spice'].map(search),
+    );
+
+    expect(results.flatMap(({ acts, sections }) => [...acts, ...sections])).toEqual([]);
+  });
+
+  test('forgets the words of a deleted act', async () => {
+    const { id } = await createAct(app.db, { sections: [{ number: '1', text: 'Cardamom.' }] });
+
+    await edit(`DELETE /editor/acts/${id}`);
+
+    expect(await app.db.$count(statuteWords, eq(statuteWords.word, 'cardamom'))).toBe(0);
+  });
+
+  test('takes a section of the greatest length', async () => {
+    const text = Array.from({ length: 40_000 }, (_, index) => `w${index.toString(36)}`).join(' ');
+    const act = await createAct(app.db, { sections: [{ number: '1', heading: 'Glossary', text }] });
+
+    expect((await search('glossary')).sections[0]?.actId).toBe(act.id);
+  });
+});
+
+describe('other results', () => {
+  test('include acts by year', async () => {
+    expect((await search('1881')).acts).toMatchObject([{ name: 'Negotiable Instruments Act' }]);
+  });
+
+  test("for a problem are its guide, the guide's sections and its forms", async () => {
+    const sectionLinks = [{ actTitle: 'Model Tenancy Act', actYear: 2020, sectionNumber: '7' }];
+    const guide = await createBlog(app, { practiceArea: 'rent-tenancy', sectionLinks });
+    const form = await createForm(app, { practiceAreas: ['rent-tenancy'] });
+
+    expect(await search('owner kept my security deposit')).toMatchObject({
+      blogs: [{ id: guide.id }],
+      forms: [{ id: form.id }],
+      sections: [{ number: '7', match: 'topic' }],
+    });
+  });
+
+  test("label a practice area in the reader's language", async () => {
+    const response = await app.inject({
+      url: '/search?q=divorce',
+      headers: { ...reader.headers, 'accept-language': 'hi' },
+    });
+
+    expect(response.json().practiceAreas[0]).toEqual({
+      id: 'family',
+      label: expect.stringMatching(/\p{Script=Devanagari}/u),
+    });
+  });
+});
