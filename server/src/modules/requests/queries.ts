@@ -1,5 +1,5 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { alias, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../db/client.js';
 import { getOnlyRow } from '../../db/rows.js';
 import { accounts, type AccountRow } from '../../db/schema/accounts.js';
@@ -37,13 +37,11 @@ export interface RequestRecord {
 export const userAccounts = alias(accounts, 'user_accounts');
 export const advocateAccounts = alias(accounts, 'advocate_accounts');
 
-export const requestKeyset = createKeyset(contactRequests.lastActivityAt, contactRequests.id);
+// Blocks are joined: given EXISTS and a large inbox, the planner hashes the whole blocks table.
+const userBlocks = alias(blocks, 'user_blocks');
+const advocateBlocks = alias(blocks, 'advocate_blocks');
 
-function hasBlocked(blockerId: AnyPgColumn, blockedId: AnyPgColumn): SQL<boolean> {
-  return sql`exists (
-    select from ${blocks}
-    where ${blocks.blockerId} = ${blockerId} and ${blocks.blockedId} = ${blockedId})`;
-}
+export const requestKeyset = createKeyset(contactRequests.lastActivityAt, contactRequests.id);
 
 /** Returns the matching requests, most recently active first, in one query. */
 export function selectRequestRecords(
@@ -58,11 +56,11 @@ export function selectRequestRecords(
         name: userAccounts.name,
         email: userAccounts.email,
         deletionRequested: userAccounts.deletionRequested,
-        hasBlockedCounterpart: hasBlocked(contactRequests.userId, contactRequests.advocateId),
+        hasBlockedCounterpart: isNotNull(userBlocks.blockerId).mapWith(Boolean),
       },
       advocate: {
         deletionRequested: advocateAccounts.deletionRequested,
-        hasBlockedCounterpart: hasBlocked(contactRequests.advocateId, contactRequests.userId),
+        hasBlockedCounterpart: isNotNull(advocateBlocks.blockerId).mapWith(Boolean),
       },
       listedProfile: {
         accountId: advocateProfiles.accountId,
@@ -79,6 +77,20 @@ export function selectRequestRecords(
     .from(contactRequests)
     .innerJoin(userAccounts, eq(userAccounts.id, contactRequests.userId))
     .innerJoin(advocateAccounts, eq(advocateAccounts.id, contactRequests.advocateId))
+    .leftJoin(
+      userBlocks,
+      and(
+        eq(userBlocks.blockerId, contactRequests.userId),
+        eq(userBlocks.blockedId, contactRequests.advocateId),
+      ),
+    )
+    .leftJoin(
+      advocateBlocks,
+      and(
+        eq(advocateBlocks.blockerId, contactRequests.advocateId),
+        eq(advocateBlocks.blockedId, contactRequests.userId),
+      ),
+    )
     .leftJoin(
       advocateProfiles,
       and(eq(advocateProfiles.accountId, contactRequests.advocateId), advocateProfiles.visible),
