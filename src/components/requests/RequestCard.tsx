@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { cacheRequest, type ContactRequest } from '../../hooks/useRequests';
+import { useOutboxStore } from '../../stores/outboxStore';
 import { getCounterpart } from '../../utils/counterpart';
 import { formatRecentDate } from '../../utils/formatDate';
 import { AppText } from '../ui/AppText';
@@ -20,11 +21,21 @@ export function RequestCard({ request }: { request: ContactRequest }): ReactElem
   const navigation = useNavigation();
   const { subject, status, unreadCount, lastMessage } = request;
   const { name, listing } = getCounterpart(request);
+  const hasUnsentMessage = useOutboxStore(({ messages }) =>
+    messages.some(({ requestId }) => requestId === request.id),
+  );
   const date = formatRecentDate(request.lastActivityAt);
   const text = (lastMessage?.excerpt ?? request.message).replace(/\s+/g, ' ');
   const isOwnMessage = lastMessage?.senderSide === request.callerSide;
   const unreadLabel = unreadCount > 0 && t('common.unreadCount', { count: unreadCount });
-  const labelParts = [name, subject, t(`requests.statuses.${status}`), unreadLabel, date];
+  const labelParts = [
+    name,
+    subject,
+    t(`requests.statuses.${status}`),
+    unreadLabel,
+    hasUnsentMessage && t('requests.list.unsentMessage'),
+    date,
+  ];
 
   function openRequest(): void {
     cacheRequest(request);
@@ -50,19 +61,22 @@ export function RequestCard({ request }: { request: ContactRequest }): ReactElem
             {isOwnMessage ? t('requests.list.ownMessage', { text }) : text}
           </AppText>
         </Column>
-        <CountBadge count={unreadCount} />
       </Row>
       <Row wrap>
         <RequestStatusPill status={status} />
         {request.contactState === 'blocked' && (
           <Pill tone="error" label={t('requests.block.status')} />
         )}
-        <AppText variant="caption" color="textSecondary" style={styles.date}>
-          {date}
-        </AppText>
+        {hasUnsentMessage && <Pill tone="error" label={t('requests.list.unsentMessage')} />}
+        <Row style={styles.activity}>
+          <AppText variant="caption" color="textSecondary">
+            {date}
+          </AppText>
+          <CountBadge count={unreadCount} />
+        </Row>
       </Row>
     </PressableCard>
   );
 }
 
-const styles = StyleSheet.create({ date: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({ activity: { marginLeft: 'auto' } });

@@ -17,8 +17,7 @@ export const requests = {
     message: 'Message',
     messageHint: 'What happened, and what do you need?',
     messageTooShort: 'Write at least {{min}} characters.',
-    confidentiality:
-      'Leave out confidential details for now. Sending a request does not make them your advocate.',
+    confidentiality: 'Leave out confidential details for now. They are not your advocate yet.',
     methodQuestion: 'How should they reply?',
     phone: 'Your phone number',
     revealsEmail: 'They see your name now. If they accept, they also see {{email}}.',
@@ -30,6 +29,7 @@ export const requests = {
   },
   list: {
     ownMessage: 'You: {{text}}',
+    unsentMessage: 'Message not sent',
     noRequestsTitle: 'No requests yet',
     noRequestsMessage: 'Requests that you send to advocates appear here, with their replies.',
     emptyInboxTitle: 'Your inbox is empty',
@@ -102,7 +102,7 @@ export const requests = {
   },
   block: {
     action: 'Block',
-    hint: 'Stop requests and messages between you',
+    hint: 'Stop requests and messages',
     title: 'Block {{name}}?',
     message:
       'Neither of you can send the other requests or messages until you unblock them. They are not notified.',
@@ -119,7 +119,7 @@ export const requests = {
   },
   report: {
     action: 'Report',
-    hint: 'Ask an editor to look into their conduct',
+    hint: 'Ask an editor to look into this',
     title: 'Report {{name}}',
     reason: 'Reason',
     reasonRequired: 'Choose a reason.',

@@ -30,6 +30,7 @@ export const requests: typeof english = {
   },
   list: {
     ownMessage: 'आप: {{text}}',
+    unsentMessage: 'संदेश नहीं गया',
     noRequestsTitle: 'अभी कोई अनुरोध नहीं',
     noRequestsMessage: 'वकीलों को भेजे गए आपके अनुरोध और उनके जवाब यहाँ दिखेंगे।',
     emptyInboxTitle: 'आपका इनबॉक्स खाली है',

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
 import { TopBar } from '../../components/layout/TopBar';
+import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
-import { RowGroup } from '../../components/ui/Card';
-import { ListRow } from '../../components/ui/ListRow';
+import { Card } from '../../components/ui/Card';
 import { PagedList } from '../../components/ui/PagedList';
+import { Column, Row } from '../../components/ui/Stack';
 import { StateCard } from '../../components/ui/StateCard';
 import { useBlocks, useUnblock, type Block } from '../../hooks/useBlocks';
 import { formatDate } from '../../utils/formatDate';
@@ -17,24 +19,26 @@ function BlockedPersonCard({ block }: { block: Block }): ReactElement {
   const unblock = useUnblock(block);
   const { name } = block;
   return (
-    <RowGroup>
-      <ListRow
-        leading={<Avatar name={name} size={44} />}
-        title={name}
-        subtitle={t('requests.block.blockedOn', { date: formatDate(block.createdAt) })}
-        trailing={
-          <Button
-            isCompact
-            needsConnection
-            variant="tonal"
-            label={t('requests.block.unblock')}
-            accessibilityLabel={t('requests.block.unblockPerson', { name })}
-            isLoading={unblock.isPending}
-            onPress={unblock.mutate}
-          />
-        }
-      />
-    </RowGroup>
+    <Card>
+      <Row wrap gap="md">
+        <Avatar name={name} size={44} />
+        <Column style={styles.person}>
+          <AppText variant="subheading">{name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('requests.block.blockedOn', { date: formatDate(block.createdAt) })}
+          </AppText>
+        </Column>
+        <Button
+          isCompact
+          needsConnection
+          variant="tonal"
+          label={t('requests.block.unblock')}
+          accessibilityLabel={t('requests.block.unblockPerson', { name })}
+          isLoading={unblock.isPending}
+          onPress={unblock.mutate}
+        />
+      </Row>
+    </Card>
   );
 }
 
@@ -59,3 +63,5 @@ export function BlockedPeopleScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ person: { flexGrow: 1, flexShrink: 1 } });

@@ -6,8 +6,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TopBar } from '../../components/layout/TopBar';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
-import { Card, RowGroup } from '../../components/ui/Card';
-import { ListRow } from '../../components/ui/ListRow';
+import { Card } from '../../components/ui/Card';
 import { ErrorNotice, Notice } from '../../components/ui/Notice';
 import { FormTextField } from '../../components/ui/TextField';
 import { MAX_REQUEST_MESSAGE_LENGTH } from '../../constants/requests';
@@ -54,24 +53,21 @@ export function ContactRequestScreen({ route }: ScreenProps<'ContactRequest'>): 
 
   return (
     <Screen>
-      <TopBar title={t('requests.form.title')} />
+      <TopBar
+        title={t('requests.form.title')}
+        subtitle={advocate?.displayName}
+        leading={
+          advocate && (
+            <Avatar size={40} name={advocate.displayName} photoUrl={advocate.thumbnailUrl} />
+          )
+        }
+      />
       <ScrollBody>
-        {advocate && (
-          <RowGroup>
-            <ListRow
-              leading={
-                <Avatar
-                  isVerified
-                  size={44}
-                  name={advocate.displayName}
-                  photoUrl={advocate.thumbnailUrl}
-                />
-              }
-              title={advocate.displayName}
-              subtitle={advocate.city}
-            />
-          </RowGroup>
-        )}
+        <Notice
+          tone="warning"
+          icon="lock-closed-outline"
+          message={t('requests.form.confidentiality')}
+        />
         <Card>
           <FormTextField
             form={form}
@@ -88,11 +84,6 @@ export function ContactRequestScreen({ route }: ScreenProps<'ContactRequest'>): 
             hint={t('requests.form.messageHint')}
             characterLimit={MAX_REQUEST_MESSAGE_LENGTH}
             autoFocus={Boolean(subject)}
-          />
-          <Notice
-            tone="warning"
-            icon="lock-closed-outline"
-            message={t('requests.form.confidentiality')}
           />
         </Card>
         <ContactMethodCard form={form} />

@@ -5,6 +5,7 @@ import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { Screen } from '../../components/layout/Screen';
 import { TopBar } from '../../components/layout/TopBar';
 import { ClosedContactFooter } from '../../components/requests/ClosedContactFooter';
+import { Avatar } from '../../components/ui/Avatar';
 import { Divider } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { useMessages } from '../../hooks/useConversation';
@@ -28,11 +29,13 @@ export function ConversationScreen({
     return <PlaceholderScreen title={t('requests.conversation.title')} query={requestQuery} />;
   }
   const request = requestQuery.data;
+  const { name, listing } = getCounterpart(request);
 
   return (
     <Screen>
       <TopBar
-        title={getCounterpart(request).name}
+        leading={<Avatar size={40} name={name} photoUrl={listing?.thumbnailUrl} />}
+        title={name}
         subtitle={request.subject}
         actions={
           <IconButton

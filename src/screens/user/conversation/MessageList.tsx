@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -18,6 +18,9 @@ import type { ContactRequest } from '../../../hooks/useRequests';
 import { formatDate } from '../../../utils/formatDate';
 import { MessageRow } from './MessageRow';
 import { UnsentMessageRow } from './UnsentMessageRow';
+
+/** A new message scrolls into view, unless the person is reading older ones. */
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
 interface MessageListProps {
   request: ContactRequest;
@@ -66,6 +69,12 @@ export function MessageList({ request, query }: MessageListProps): ReactElement 
   useMarkMessagesRead(request.id, unansweredMessage?.id);
   useAnnouncement(unansweredMessage?.text);
 
+  const listRef = useRef<FlatList>(null);
+  const newestUnsentId = unsentMessages.at(-1)?.id;
+  useEffect(() => {
+    if (newestUnsentId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestUnsentId]);
+
   function loadOlderMessages(): void {
     if (hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
@@ -73,6 +82,8 @@ export function MessageList({ request, query }: MessageListProps): ReactElement 
   return (
     <FlatList
       inverted
+      ref={listRef}
+      maintainVisibleContentPosition={SCROLL_ANCHOR}
       data={messages}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,0 +1,194 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { addAccount, addAdvocate, addEditor } from '../../dev/standIn/factories';
+import { createReport } from '../../dev/standIn/handlers/reports';
+import { decideRequest } from '../../dev/standIn/handlers/requests';
+import {
+  addAcceptedRequest,
+  addMessage,
+  addRequest,
+  SAMPLE_REQUEST,
+  type AddedRequest,
+} from '../../dev/standIn/requestFactories';
+import { expectAccessibleControls } from '../support/accessibility';
+import { failRoute, renderApp, services, standIn } from '../support/renderApp';
+
+async function renderDetail(request: AddedRequest, side: 'user' | 'advocate') {
+  await renderApp({
+    signedInAs: request[side],
+    screen: 'RequestDetail',
+    params: { requestId: request.requestId },
+  });
+  await screen.findByText(SAMPLE_REQUEST.message);
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('the advocate', () => {
+  test('sees a request as read in the inbox after opening it', async () => {
+    await renderApp({ signedInAs: addRequest(standIn.state).advocate });
+    await pressButton('Inbox, 1 unread');
+
+    await pressButton(/, Sent,/);
+    await screen.findByText('Read');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /, Read,/ })).toBeOnTheScreen();
+    expectAccessibleControls();
+  });
+
+  test('filters the inbox', async () => {
+    await renderApp({ signedInAs: addAcceptedRequest(standIn.state).advocate, screen: 'Inbox' });
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'To answer' }));
+
+    expect(await screen.findByText('Nothing to answer')).toBeOnTheScreen();
+  });
+
+  test("sees the requester's email only after Accept", async () => {
+    const request = addRequest(standIn.state);
+    await renderDetail(request, 'advocate');
+    expect(screen.queryByText(request.user.account.email)).not.toBeOnTheScreen();
+
+    await pressButton('Accept');
+
+    expect(await screen.findByText(request.user.account.email)).toBeOnTheScreen();
+    expectAccessibleControls();
+  });
+
+  test('calls the number of an accepted request', async () => {
+    await renderDetail(
+      addAcceptedRequest(standIn.state, { preferredMethod: 'phone', phone: '98765 43210' }),
+      'advocate',
+    );
+
+    await pressButton('Call');
+
+    expect(services.sharing.openUrl).toHaveBeenCalledWith('tel:+919876543210');
+  });
+
+  test('declines with a note that a failed attempt kept', async () => {
+    const restoreRoute = failRoute('POST /inbox/{id}/decline', 'Try later.');
+    await renderDetail(addRequest(standIn.state), 'advocate');
+    await pressButton('Decline');
+    fireEvent.changeText(await screen.findByLabelText('Note (optional)'), 'I am away.');
+    await pressButton('Decline request');
+    await screen.findByText('Try later.');
+    restoreRoute();
+
+    await pressButton('Decline request');
+
+    expect(await screen.findByText('Declined')).toBeOnTheScreen();
+    expect(standIn.state.requests).toMatchObject([{ declineNote: 'I am away.' }]);
+  });
+
+  test('no longer sees a request that was erased after the inbox loaded', async () => {
+    await renderApp({ signedInAs: addRequest(standIn.state).advocate, screen: 'Inbox' });
+    const card = await screen.findByRole('button', { name: /, Sent,/ });
+    standIn.state.requests = [];
+
+    fireEvent.press(card);
+
+    expect(await screen.findByText('This request is no longer available.')).toBeOnTheScreen();
+  });
+});
+
+describe('the user', () => {
+  test('is led from an empty list to the directory', async () => {
+    await renderApp({ signedInAs: addAccount(standIn.state), screen: 'MyRequests' });
+
+    await pressButton('Find an advocate');
+
+    expect(await screen.findByRole('tab', { name: 'Advocates' })).toBeSelected();
+  });
+
+  test('withdraws a sent request', async () => {
+    await renderDetail(addRequest(standIn.state), 'user');
+
+    await pressButton('Withdraw request');
+    await pressButton('Withdraw');
+
+    expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
+  });
+
+  test('clears the badge by opening a decided request', async () => {
+    await renderDetail(addAcceptedRequest(standIn.state), 'user');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'My requests' })).toBeOnTheScreen();
+    expect(standIn.state.requests[0]?.internal.unreadIds.user).toEqual([]);
+  });
+
+  test('is offered other advocates in the area after a decline', async () => {
+    const request = addRequest(standIn.state, { practiceArea: 'tax' });
+    decideRequest(standIn.state, request.advocate.account, request.requestId, 'declined');
+    addAdvocate(standIn.state, { displayName: 'Imran Shaikh', practiceAreas: ['tax'] });
+    await renderDetail(request, 'user');
+
+    await pressButton('Tax');
+
+    expect(await screen.findByText('Imran Shaikh')).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Advocates' })).toBeSelected();
+  });
+});
+
+describe('blocking and reporting', () => {
+  test('a block replaces Message with Unblock', async () => {
+    await renderDetail(addAcceptedRequest(standIn.state), 'user');
+
+    await pressButton(/^Block,/);
+    await screen.findByText('Block Meera Kulkarni?');
+    await pressButton('Block');
+
+    expect(await screen.findByRole('button', { name: 'Unblock' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Message' })).not.toBeOnTheScreen();
+  });
+
+  test('Unblock removes a person from the list', async () => {
+    const { user, advocate } = addRequest(standIn.state);
+    const { id: accountId, name, createdAt } = advocate.account;
+    standIn.state.blocks.push({ blockerId: user.account.id, accountId, name, createdAt });
+    await renderApp({ signedInAs: user, screen: 'BlockedPeople' });
+
+    await pressButton(`Unblock ${name}`);
+
+    expect(await screen.findByText('You have not blocked anyone')).toBeOnTheScreen();
+  });
+
+  test('a report needs a reason', async () => {
+    await renderDetail(addRequest(standIn.state), 'user');
+    await pressButton(/^Report,/);
+
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
+    expectAccessibleControls();
+  });
+
+  test('a report is sent with its reason', async () => {
+    await renderDetail(addRequest(standIn.state), 'advocate');
+    await pressButton(/^Report,/);
+    fireEvent.press(await screen.findByRole('radio', { name: 'Spam or advertising' }));
+
+    await pressButton('Send report');
+
+    await screen.findByText('Report sent to the editors');
+    expect(standIn.state.reports).toMatchObject([{ reason: 'spam', reported: { side: 'user' } }]);
+  });
+
+  test('an editor reads the evidence and decides in two taps', async () => {
+    const { requestId, user, advocate } = addAcceptedRequest(standIn.state);
+    addMessage(standIn.state, advocate, requestId, 'Pay me first.');
+    createReport(standIn.state, user.account, requestId, { reason: 'fraud' });
+    await renderApp({ signedInAs: addEditor(standIn.state), screen: 'ReportQueue' });
+
+    await pressButton(/Fraud or a scam/);
+    await screen.findByText('Pay me first.');
+    expectAccessibleControls();
+    await pressButton('Uphold');
+
+    expect(await screen.findByText('No reports to review')).toBeOnTheScreen();
+  });
+});
