@@ -1,4 +1,5 @@
 import type { ResponseOf } from '../../src/services/api/types';
+import type { StoredAct } from './actFactories';
 import type { StoredBlock, StoredRequest } from './requestTypes';
 import type { Account, Profile } from './types';
 
@@ -19,6 +20,7 @@ export class StandInState {
   blocks: StoredBlock[] = [];
   reports: ResponseOf<'GET /editor/reports/{id}'>[] = [];
 
+  acts: StoredAct[] = [];
   blogs: ResponseOf<'GET /editor/blogs/{id}'>[] = [];
   forms: ResponseOf<'GET /editor/forms/{id}'>[] = [];
   bookmarks: ResponseOf<'POST /bookmarks'>[] = [];

@@ -5,7 +5,8 @@ import { callApi } from '../services/api/client';
 import type { BodyOf } from '../services/api/types';
 import { getServices } from '../services/registry';
 import { ACCOUNT_DIRECTORY } from '../stores/persistence';
-import { endSession, updateAccount, useSessionStore, type Account } from '../stores/sessionStore';
+import { createSessionCheck } from '../stores/sessionCheck';
+import { endSession, updateAccount, type Account } from '../stores/sessionStore';
 
 const EXPORT_PATH = `${ACCOUNT_DIRECTORY}/pairvi-data.json`;
 
@@ -29,10 +30,9 @@ export function useSignOutOtherDevices(): UseMutationResult<unknown, Error, void
 }
 
 async function exportAccountData(): Promise<void> {
-  const { token } = useSessionStore.getState();
+  const isSameSession = createSessionCheck();
   const accountData = await callApi('GET /me/export');
-  // Nothing of an account may reach the phone after its sign-out.
-  if (useSessionStore.getState().token !== token) return;
+  if (!isSameSession()) return;
   const { files, sharing } = getServices();
   await files.writeText(EXPORT_PATH, JSON.stringify(accountData, null, 2));
   await sharing.shareFile(EXPORT_PATH, {

@@ -1,9 +1,27 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { callApi } from '../services/api/client';
+import { queryClient } from '../services/api/queryClient';
 import type { ResponseOf } from '../services/api/types';
 
 export type LibraryResults = ResponseOf<'GET /search'>;
+export type SectionHit = LibraryResults['sections'][number];
+
+function getSearchOptions(
+  searchText: string,
+  sectionLimit?: number,
+): UseQueryOptions<LibraryResults> {
+  return {
+    queryKey: ['librarySearch', searchText, sectionLimit],
+    queryFn: ({ signal }) =>
+      callApi('GET /search', { query: { q: searchText, limit: sectionLimit }, signal }),
+  };
+}
 
 /** Stays idle for an empty `searchText`. */
 export function useLibrarySearch(
@@ -11,10 +29,16 @@ export function useLibrarySearch(
   sectionLimit?: number,
 ): UseQueryResult<LibraryResults> {
   return useQuery({
-    queryKey: ['librarySearch', searchText, sectionLimit],
-    queryFn: ({ signal }) =>
-      callApi('GET /search', { query: { q: searchText, limit: sectionLimit }, signal }),
+    ...getSearchOptions(searchText, sectionLimit),
     placeholderData: keepPreviousData,
     enabled: searchText !== '',
   });
+}
+
+/** Returns the one section that `searchText` cites, if any. `useLibrarySearch` shows a failure. */
+export async function findCitedSection(searchText: string): Promise<SectionHit | undefined> {
+  const results = await queryClient
+    .ensureQueryData(getSearchOptions(searchText))
+    .catch(() => undefined);
+  return results?.sections.find(({ isUnambiguous }) => isUnambiguous);
 }

@@ -35,3 +35,8 @@ export function usePagedQuery<Page extends ListPage>({
     placeholderData: keepsPreviousRows ? keepPreviousData : undefined,
   });
 }
+
+/** After a failure, the next page waits for the person's Retry. */
+export function loadNextPage(query: PagedQuery<ListPage>): void {
+  if (query.hasNextPage && !query.isFetchingNextPage && !query.error) void query.fetchNextPage();
+}

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useSavedActRefresh } from '../hooks/useActs';
 import { useAccountSync, useAdvocateOnboarding } from '../hooks/useAuth';
 import { usePendingBookmarkUpload } from '../hooks/useBookmarks';
 import { TabBarClearanceContext } from '../hooks/useInsets';
@@ -16,6 +17,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 export function HomeTabs(): ReactElement {
   useAccountSync();
+  useSavedActRefresh();
   usePendingBookmarkUpload();
   useAdvocateOnboarding();
   return (

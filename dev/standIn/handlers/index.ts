@@ -1,4 +1,5 @@
 import type { Handlers } from '../types';
+import { actHandlers } from './acts';
 import { advocateHandlers } from './advocates';
 import { authHandlers } from './auth';
 import { blogHandlers } from './blogs';
@@ -14,6 +15,7 @@ import { requestHandlers } from './requests';
 import { verificationHandlers } from './verification';
 
 export const HANDLERS: Handlers = {
+  ...actHandlers,
   ...advocateHandlers,
   ...authHandlers,
   ...blogHandlers,

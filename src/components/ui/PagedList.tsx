@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useScrollEndPadding } from '../../hooks/useInsets';
-import type { ListPage, PagedQuery } from '../../hooks/usePagedQuery';
+import { loadNextPage, type ListPage, type PagedQuery } from '../../hooks/usePagedQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { QueryPlaceholder } from './QueryPlaceholder';
 
@@ -48,15 +48,11 @@ export function PagedList<Page extends ListPage>({
   const { data, error, isFetching, hasNextPage, fetchNextPage } = query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
 
-  function loadNextPage(): void {
-    if (hasNextPage && !query.isFetchingNextPage && !error) void fetchNextPage();
-  }
-
   return (
     <CardList
       data={items}
       onRefresh={query.refetch}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       ListEmptyComponent={
         data && !query.isPlaceholderData ? emptyState : <QueryPlaceholder query={query} />

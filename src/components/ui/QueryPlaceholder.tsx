@@ -25,7 +25,8 @@ export function QueryPlaceholder({ query, skeletonCount }: QueryPlaceholderProps
   }
   const action = { label: t('common.retry'), onPress: retryQuery };
 
-  if (!isOnline || apiError?.code === 'unreachable') {
+  // A read from the phone's own storage keeps fetching while offline.
+  if ((!isOnline && !query.isFetching) || apiError?.code === 'unreachable') {
     return (
       <StateCard
         tone="warning"

@@ -129,5 +129,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   multiline: { minHeight: 132 },
   password: { marginRight: MIN_TOUCH_SIZE - SPACING.md },
   // Paper's own trailing button is smaller than the minimum target.
-  toggle: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+  toggle: { position: 'absolute', top: 7, right: SPACING.xs },
 }));

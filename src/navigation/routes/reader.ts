@@ -1,8 +1,25 @@
+import { ActContentsScreen } from '../../screens/library/ActContentsScreen';
+import { CompareSectionsScreen } from '../../screens/library/CompareSectionsScreen';
+import { FindInActsScreen } from '../../screens/library/FindInActsScreen';
+import { ScheduleReaderScreen } from '../../screens/library/ScheduleReaderScreen';
+import { SectionReaderScreen } from '../../screens/library/SectionReaderScreen';
 import type { ScreenLoaders } from '../types';
+
+type SectionAddress = { actId: string; sectionId: string };
 
 export type ReaderParams = {
   ActContents: { actId: string };
-  SectionReader: { actId: string; sectionId: string };
+  SectionReader: SectionAddress;
+  ScheduleReader: { actId: string; scheduleIndex: number };
+  CompareSections: { old: SectionAddress; new: SectionAddress };
+  /** Without `actId`, it finds in every saved act. */
+  FindInActs: { actId?: string; searchText?: string };
 };
 
-export const READER_SCREENS: ScreenLoaders<ReaderParams> = {};
+export const READER_SCREENS: ScreenLoaders<ReaderParams> = {
+  ActContents: () => ActContentsScreen,
+  SectionReader: () => SectionReaderScreen,
+  ScheduleReader: () => ScheduleReaderScreen,
+  CompareSections: () => CompareSectionsScreen,
+  FindInActs: () => FindInActsScreen,
+};

@@ -11,7 +11,7 @@ import { createThemedStyles } from '../../../hooks/useTheme';
 function Fact({ value, label }: { value: string; label: string }): ReactElement {
   return (
     <View accessible style={useStyles().fact}>
-      <AppText variant="heading" isCentered selectable>
+      <AppText variant="heading" isCentered selectable maxFontSizeMultiplier={1.4}>
         {value}
       </AppText>
       <AppText variant="caption" color="textSecondary" isCentered>
@@ -25,7 +25,7 @@ export function FactsStrip({ advocate }: { advocate: Advocate }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
-      <Row wrap>
+      <Row>
         <Fact
           value={t('directory.years', { count: advocate.yearsOfPractice })}
           label={t('directory.ofPractice')}

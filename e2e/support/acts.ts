@@ -1,0 +1,17 @@
+import type { TestApi } from './api';
+
+/** Publishes an act with two sections, of which the second cites the first. */
+export async function publishAct(api: TestApi, title: string, shortNames: string[] = []) {
+  const editor = await api.getEditor();
+  const { id } = await api.call('POST /editor/acts', {
+    as: editor,
+    body: { title, year: 2020, shortNames },
+  });
+  const sections = [
+    { number: '1', heading: 'Licence', text: 'A licence is valid for one year.' },
+    { number: '2', heading: 'Renewal', text: 'A licence under section 1 may be renewed.' },
+  ];
+  for (const body of sections)
+    await api.call('POST /editor/acts/{id}/sections', { as: editor, params: { id }, body });
+  return api.call('POST /editor/acts/{id}/publish', { as: editor, params: { id } });
+}

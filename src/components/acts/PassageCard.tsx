@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SectionHit } from '../../hooks/useLibrarySearch';
+import { AppText } from '../ui/AppText';
+import { PressableCard } from '../ui/Card';
+import { Pill } from '../ui/Pill';
+import { Column, Row } from '../ui/Stack';
+import { HighlightedText } from './HighlightedText';
+import { SectionNoticePill } from './SectionNotice';
+
+type PassageFields =
+  | 'actTitle'
+  | 'actStatus'
+  | 'unitName'
+  | 'provision'
+  | 'heading'
+  | 'snippet'
+  | 'headingHighlights'
+  | 'snippetHighlights'
+  | 'notice';
+
+interface PassageCardProps extends Pick<SectionHit, PassageFields> {
+  mappedFrom?: string | null;
+  onPress: () => void;
+}
+
+/** A search result in an act. A schedule has an empty `provision`. */
+export function PassageCard({ mappedFrom, onPress, ...passage }: PassageCardProps): ReactElement {
+  const { t } = useTranslation();
+  const unitLabel = passage.provision
+    ? t(`acts.unit.${passage.unitName}`, { number: passage.provision })
+    : t('acts.schedules');
+  const repealLabel = passage.actStatus === 'repealed' && t('acts.status.repealed');
+  const label = [unitLabel, passage.actTitle, passage.heading, repealLabel]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <PressableCard label={label} onPress={onPress}>
+      <Column gap="xs">
+        <Row wrap>
+          <AppText variant="label" color="primary">
+            {unitLabel}
+          </AppText>
+          {mappedFrom ? (
+            <Pill
+              tone="info"
+              icon="swap-horizontal"
+              label={t('acts.mappedFrom', { citation: mappedFrom })}
+            />
+          ) : null}
+          {repealLabel ? <Pill tone="warning" label={repealLabel} /> : null}
+          <SectionNoticePill notice={passage.notice} />
+        </Row>
+        <HighlightedText
+          variant="subheading"
+          text={passage.heading}
+          ranges={passage.headingHighlights}
+        />
+        <HighlightedText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={4}
+          text={passage.snippet}
+          ranges={passage.snippetHighlights}
+        />
+        <AppText variant="tag" color="textSecondary">
+          {passage.actTitle}
+        </AppText>
+      </Column>
+    </PressableCard>
+  );
+}

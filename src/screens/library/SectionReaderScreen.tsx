@@ -1,0 +1,84 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
+import { BookmarkButton } from '../../components/publishing/BookmarkButton';
+import { useAct, useSavedActRefresh, useSection } from '../../hooks/useActs';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { ScreenProps } from '../../navigation/types';
+import type { ActOutline, ActSection } from '../../services/acts/types';
+import { recordReadingPosition } from '../../stores/readingStore';
+import { findChapter } from '../../utils/actContents';
+import { MissingText } from './acts/MissingText';
+import { ReaderFrame } from './acts/ReaderFrame';
+import { SectionAppendix } from './acts/SectionAppendix';
+import { SectionHeading } from './acts/SectionHeading';
+import { SectionPager } from './acts/SectionPager';
+
+interface SectionReaderProps extends Pick<ScreenProps<'SectionReader'>, 'navigation'> {
+  outline: ActOutline;
+  section: ActSection;
+}
+
+function SectionReader({ outline, section, navigation }: SectionReaderProps): ReactElement {
+  const { act, sections } = outline;
+  const { id: actId, fullTitle: actTitle, unitName } = act;
+  const { id: sectionId, number, heading } = section;
+  const sectionIndex = sections.findIndex(({ id }) => id === sectionId);
+  const fraction = (sectionIndex + 1) / sections.length;
+
+  useAnnouncement(heading);
+  useEffect(() => {
+    void recordReadingPosition({ actId, actTitle, unitName, sectionId, number, heading, fraction });
+  }, [actId, actTitle, unitName, sectionId, number, heading, fraction]);
+
+  return (
+    <ReaderFrame
+      act={act}
+      textKey={sectionId}
+      fraction={fraction}
+      paragraphs={section.text
+        .split('\n')
+        .map((text, index) => ({ text, ...section.paragraphs[index] }))}
+      heading={
+        <SectionHeading act={act} chapter={findChapter(outline, sectionIndex)} section={section} />
+      }
+      appendix={<SectionAppendix act={act} section={section} />}
+      action={
+        <BookmarkButton
+          bookmark={{
+            kind: 'section',
+            targetId: sectionId,
+            title: heading,
+            source: actTitle,
+            section: { actId, number, unitName },
+          }}
+        />
+      }
+      footer={
+        <SectionPager
+          outline={outline}
+          sectionIndex={sectionIndex}
+          onOpenSection={(nextSectionId) => navigation.setParams({ sectionId: nextSectionId })}
+          onOpenContents={() => navigation.popTo('ActContents', { actId })}
+        />
+      }
+    />
+  );
+}
+
+export function SectionReaderScreen({
+  navigation,
+  route,
+}: ScreenProps<'SectionReader'>): ReactElement {
+  const { t } = useTranslation();
+  const act = useAct(route.params.actId);
+  const section = useSection(act.data, route.params.sectionId);
+  useSavedActRefresh();
+
+  if (!act.data || section.data === undefined) {
+    return <PlaceholderScreen title={t('common.tabs.Acts')} query={act.data ? section : act} />;
+  }
+  if (!section.data) return <MissingText act={act.data.act} />;
+  return <SectionReader outline={act.data} section={section.data} navigation={navigation} />;
+}

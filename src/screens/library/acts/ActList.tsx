@@ -1,0 +1,90 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
+
+import { ActCard } from '../../../components/acts/ActCard';
+import { ContinueReadingCard } from '../../../components/acts/ContinueReadingCard';
+import { Button } from '../../../components/ui/Button';
+import { CardList } from '../../../components/ui/PagedList';
+import { QueryPlaceholder } from '../../../components/ui/QueryPlaceholder';
+import { SectionTitle } from '../../../components/ui/SectionTitle';
+import { Column } from '../../../components/ui/Stack';
+import { StateCard } from '../../../components/ui/StateCard';
+import { useActList, useSavedActs } from '../../../hooks/useActs';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { loadNextPage } from '../../../hooks/usePagedQuery';
+import { useReadingPositionStore } from '../../../stores/readingStore';
+import type { ActListing } from '../../../stores/savedActStore';
+
+/** The last section read, the saved acts, and then the server's other acts. */
+export function ActList(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const query = useActList();
+  const savedActs = useSavedActs();
+  const lastPosition = useReadingPositionStore((state) => state.positions[0]);
+  const listRef = useRef<FlatList<ActListing>>(null);
+  useScrollToTop(listRef);
+
+  const savedIds = new Set(savedActs.map(({ id }) => id));
+  const otherActs =
+    query.data?.pages.flatMap(({ items }) => items).filter(({ id }) => !savedIds.has(id)) ?? [];
+  const onlineTitle = t(savedActs.length > 0 ? 'acts.moreActs' : 'acts.allActs');
+
+  function renderAct({ item, index }: { item: ActListing; index: number }): ReactElement {
+    return (
+      <Column gap="md">
+        {index === 0 && savedActs.length > 0 && (
+          <>
+            <SectionTitle title={t('acts.onThisPhone')} />
+            <Button
+              isCompact
+              variant="tonal"
+              icon="search-outline"
+              label={t('acts.findInSaved')}
+              onPress={() => navigation.navigate('FindInActs', {})}
+            />
+          </>
+        )}
+        {index === savedActs.length && (
+          <SectionTitle title={isOnline ? onlineTitle : t('acts.needsConnection')} />
+        )}
+        <ActCard act={item} />
+      </Column>
+    );
+  }
+
+  return (
+    <CardList
+      ref={listRef}
+      data={[...savedActs, ...otherActs]}
+      renderItem={renderAct}
+      onRefresh={query.refetch}
+      onEndReached={() => loadNextPage(query)}
+      ListHeaderComponent={
+        lastPosition && (
+          <Column gap="md">
+            <SectionTitle title={t('acts.continueReading')} />
+            <ContinueReadingCard position={lastPosition} caption={lastPosition.actTitle} />
+          </Column>
+        )
+      }
+      ListEmptyComponent={
+        query.data && (
+          <StateCard
+            icon="library-outline"
+            title={t('acts.emptyTitle')}
+            message={t('acts.emptyMessage')}
+          />
+        )
+      }
+      ListFooterComponent={
+        (!query.data || query.hasNextPage) && (isOnline || savedActs.length === 0) ? (
+          <QueryPlaceholder query={query} skeletonCount={query.data ? 1 : undefined} />
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActCard } from '../../../components/acts/ActCard';
+import { PassageCard } from '../../../components/acts/PassageCard';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { BlogCard } from '../../../components/publishing/BlogCard';
+import { FormRow } from '../../../components/publishing/FormRow';
+import { RowGroup } from '../../../components/ui/Card';
+import { Notice } from '../../../components/ui/Notice';
+import { QueryPlaceholder } from '../../../components/ui/QueryPlaceholder';
+import { SectionTitle } from '../../../components/ui/SectionTitle';
+import { StateCard } from '../../../components/ui/StateCard';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useLibrarySearch, type LibraryResults } from '../../../hooks/useLibrarySearch';
+
+function MappingNote({
+  mappedFrom,
+  provision,
+  actShortName,
+  actTitle,
+}: LibraryResults['mappingNotes'][number]): ReactElement {
+  const { t } = useTranslation();
+  const message = provision
+    ? t('acts.mappingNote', { from: mappedFrom, to: `${actShortName} ${provision}` })
+    : t('acts.noMappingNote', { from: mappedFrom, act: actTitle });
+  return <Notice tone="info" icon="swap-horizontal" message={message} />;
+}
+
+function ResultGroups({
+  mappingNotes,
+  acts,
+  sections,
+  blogs,
+  forms,
+}: LibraryResults): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = [mappingNotes, acts, sections, blogs, forms].flat().length;
+  useAnnouncement(t('acts.resultCount', { count }));
+  if (count === 0)
+    return (
+      <StateCard
+        icon="search-outline"
+        title={t('acts.noResultsTitle')}
+        message={t('acts.noResultsMessage')}
+      />
+    );
+
+  return (
+    <>
+      {mappingNotes.map((note, index) => (
+        <MappingNote key={index} {...note} />
+      ))}
+      {acts.length > 0 && <SectionTitle title={t('acts.results.acts')} />}
+      {acts.map((act) => (
+        <ActCard key={act.id} act={act} />
+      ))}
+      {sections.length > 0 && <SectionTitle title={t('acts.results.sections')} />}
+      {sections.map((hit) => (
+        <PassageCard
+          key={hit.id}
+          {...hit}
+          onPress={() =>
+            navigation.navigate('SectionReader', { actId: hit.actId, sectionId: hit.id })
+          }
+        />
+      ))}
+      {blogs.length > 0 && <SectionTitle title={t('acts.results.blogs')} />}
+      {blogs.map((blog) => (
+        <BlogCard key={blog.id} blog={blog} />
+      ))}
+      {forms.length > 0 && (
+        <>
+          <SectionTitle title={t('acts.results.forms')} />
+          <RowGroup>
+            {forms.map((form) => (
+              <FormRow key={form.id} form={form} />
+            ))}
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
+}
+
+export function LibraryResultList({ searchText }: { searchText: string }): ReactElement {
+  const search = useLibrarySearch(searchText);
+  return (
+    <ScrollBody key={searchText}>
+      {search.data ? <ResultGroups {...search.data} /> : <QueryPlaceholder query={search} />}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,98 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Screen } from '../../../components/layout/Screen';
+import { TopBar } from '../../../components/layout/TopBar';
+import { IconButton } from '../../../components/ui/IconButton';
+import { CardList } from '../../../components/ui/PagedList';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { Sheet } from '../../../components/ui/Sheet';
+import { SPACING } from '../../../constants/theme';
+import type { Act } from '../../../services/acts/types';
+import { setTextSize, useTextSizeStore, type TextSize } from '../../../stores/readingStore';
+import { FindButton } from './FindButton';
+import { StatuteParagraph, type Paragraph } from './StatuteParagraph';
+
+const TEXT_SIZE_IDS: TextSize[] = ['small', 'medium', 'large', 'largest'];
+
+function TextSizeButton(): ReactElement {
+  const { t } = useTranslation();
+  const textSize = useTextSizeStore((state) => state.textSize);
+  const [isOpen, setIsOpen] = useState(false);
+  const options = TEXT_SIZE_IDS.map((id) => ({ id, label: t(`acts.textSizes.${id}`) }));
+  return (
+    <>
+      <IconButton icon="text-outline" label={t('acts.textSize')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={t('acts.textSize')} onClose={() => setIsOpen(false)}>
+          <SegmentedControl
+            label={t('acts.textSize')}
+            options={options}
+            value={textSize}
+            onChange={setTextSize}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+interface ReaderFrameProps {
+  act: Act;
+  /** Identifies the text. A new one starts at the top. */
+  textKey: string;
+  paragraphs: Paragraph[];
+  /** How far through the act the text is, from 0 to 1. */
+  fraction: number;
+  heading: ReactElement;
+  appendix: ReactElement;
+  action?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** The page on which a section or a schedule is read. */
+export function ReaderFrame({
+  act,
+  textKey,
+  paragraphs,
+  fraction,
+  heading,
+  appendix,
+  action,
+  footer,
+}: ReaderFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const actions = (
+    <>
+      <FindButton actId={act.id} />
+      <TextSizeButton />
+      {action}
+    </>
+  );
+  return (
+    <Screen background="surface">
+      <TopBar title={act.shortNames[0] ?? act.name} subtitle={act.fullTitle} actions={actions} />
+      <ProgressBar
+        color="accent"
+        height={3}
+        fraction={fraction}
+        label={t('acts.readingProgress')}
+      />
+      <CardList
+        key={textKey}
+        data={paragraphs}
+        renderItem={({ item }) => <StatuteParagraph {...item} />}
+        ListHeaderComponent={heading}
+        ListFooterComponent={appendix}
+        contentContainerStyle={styles.page}
+      />
+      {footer}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActPills } from '../../../components/acts/ActPills';
+import { RepealBanner } from '../../../components/acts/RepealBanner';
+import { SectionNotice } from '../../../components/acts/SectionNotice';
+import { AppText } from '../../../components/ui/AppText';
+import { Column } from '../../../components/ui/Stack';
+import type { Act, ActSection } from '../../../services/acts/types';
+import type { Chapter } from '../../../utils/actContents';
+import { CounterpartList } from './CounterpartList';
+
+interface SectionHeadingProps {
+  act: Act;
+  chapter: Chapter | undefined;
+  section: ActSection;
+}
+
+export function SectionHeading({ act, chapter, section }: SectionHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  const context = [chapter?.label, chapter?.title, section.subheading].filter(Boolean).join(' · ');
+  return (
+    <Column gap="md">
+      {context ? (
+        <AppText variant="tag" color="textSecondary" style={{ textTransform: 'uppercase' }}>
+          {context}
+        </AppText>
+      ) : null}
+      <Column>
+        <AppText variant="label" color="primary">
+          {t(`acts.unit.${act.unitName}`, { number: section.number })}
+        </AppText>
+        <AppText role="heading" variant="title">
+          {section.heading}
+        </AppText>
+      </Column>
+      <ActPills act={act} section={section} />
+      <SectionNotice notice={section.notice} />
+      <RepealBanner act={act} />
+      {/* A reader of a repealed section needs today's law before the old text. */}
+      <CounterpartList section={section} direction="new" />
+    </Column>
+  );
+}

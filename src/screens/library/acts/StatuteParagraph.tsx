@@ -1,0 +1,74 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import { AppText } from '../../../components/ui/AppText';
+import { SPACING } from '../../../constants/theme';
+import { useReadingStyle } from '../../../hooks/useReadingStyle';
+import { createThemedStyles } from '../../../hooks/useTheme';
+import type { ActSection } from '../../../services/acts/types';
+import { splitByRanges } from '../../../utils/textRanges';
+
+export type Paragraph = Partial<ActSection['paragraphs'][number]> & {
+  text: string;
+  isTableRow?: boolean;
+};
+
+const ASIDE_KINDS: Paragraph['kind'][] = ['explanation', 'exception', 'illustration'];
+
+export function StatuteParagraph({
+  text,
+  kind,
+  isTableRow,
+  depth = 0,
+  links = [],
+}: Paragraph): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const readingStyle = useReadingStyle();
+
+  if (kind === 'caption') {
+    return (
+      <AppText role="heading" variant="label" color="textSecondary">
+        {text}
+      </AppText>
+    );
+  }
+  return (
+    <View
+      style={[
+        { marginLeft: depth * SPACING.lg },
+        (isTableRow || ASIDE_KINDS.includes(kind)) && styles.aside,
+      ]}
+    >
+      <AppText variant="reading" style={readingStyle}>
+        {splitByRanges(text, links).map(({ text: spanText, range: link }) =>
+          link ? (
+            <Text
+              key={link.start}
+              role="link"
+              style={styles.link}
+              onPress={() =>
+                navigation.dispatch(
+                  StackActions.push('SectionReader', {
+                    actId: link.actId,
+                    sectionId: link.sectionId,
+                  }),
+                )
+              }
+            >
+              {spanText}
+            </Text>
+          ) : (
+            spanText
+          ),
+        )}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  aside: { paddingLeft: SPACING.md, borderLeftWidth: 3, borderLeftColor: colors.divider },
+  link: { color: colors.primary, textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,62 @@
+import { t } from 'i18next';
+
+import { showSnackbar } from '../../stores/feedbackStore';
+import { listSavedActs, openSavedAct, saveAct } from '../../stores/savedActStore';
+import { createSessionCheck } from '../../stores/sessionCheck';
+import { callApi } from '../api/client';
+import { queryClient } from '../api/queryClient';
+import { createMemoryCopy } from './actCopy';
+import type { ActCopy, ActDocument } from './types';
+
+const MAX_IDS_PER_REQUEST = 100;
+
+let lastSave: Promise<void> = Promise.resolve();
+
+/** Saves run one at a time, because each deletes the act's other copies. */
+function enqueueSave(actDocument: ActDocument, isSameSession: () => boolean): Promise<void> {
+  lastSave = lastSave
+    .then(() => (isSameSession() ? saveAct(actDocument) : undefined))
+    .catch(() => showSnackbar({ kind: 'error', text: t('acts.saveFailed') }));
+  return lastSave;
+}
+
+export function getActQueryKey(actId: string): string[] {
+  return ['actCopy', actId];
+}
+
+/** Opens the saved copy, or downloads the act and saves it while the person reads. */
+export async function openAct(actId: string): Promise<ActCopy> {
+  const savedCopy = await openSavedAct(actId);
+  if (savedCopy) return savedCopy;
+
+  const isSameSession = createSessionCheck();
+  const actDocument = await callApi('GET /acts/{id}/sections', { params: { id: actId } });
+  void enqueueSave(actDocument, isSameSession);
+  return createMemoryCopy(actDocument);
+}
+
+async function replaceSavedAct(actId: string): Promise<void> {
+  const isSameSession = createSessionCheck();
+  const actDocument = await callApi('GET /acts/{id}/sections', { params: { id: actId } });
+  // An open screen moves to the new text before the earlier files are deleted.
+  queryClient.setQueryData<ActCopy>(
+    getActQueryKey(actId),
+    (openCopy) => openCopy && createMemoryCopy(actDocument),
+  );
+  await enqueueSave(actDocument, isSameSession);
+}
+
+/** Downloads each saved act that has changed on the server, and returns their count. */
+export async function refreshSavedActs(): Promise<number> {
+  const savedVersions = new Map((await listSavedActs()).map((act) => [act.id, act.contentVersion]));
+  const uncheckedIds = [...savedVersions.keys()];
+  let changedCount = 0;
+  while (uncheckedIds.length > 0) {
+    const ids = uncheckedIds.splice(0, MAX_IDS_PER_REQUEST).join(',');
+    const { items } = await callApi('GET /acts', { query: { ids, limit: MAX_IDS_PER_REQUEST } });
+    const changedActs = items.filter((act) => act.contentVersion !== savedVersions.get(act.id));
+    for (const { id } of changedActs) await replaceSavedAct(id);
+    changedCount += changedActs.length;
+  }
+  return changedCount;
+}

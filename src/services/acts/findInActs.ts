@@ -1,0 +1,121 @@
+import type { TextRange } from '../../utils/textRanges';
+import {
+  createSnippet,
+  createWordStartPattern,
+  findWordRanges,
+  splitWords,
+} from '../../utils/wordMatching';
+import { listChunkIndexes } from './actCopy';
+import type { Act, ActCopy, ActSection } from './types';
+
+export const MAX_FIND_RESULTS = 100;
+
+/** Better matches have lower ranks. */
+const RANKS = { number: 0, heading: 1, phrase: 2, words: 3 };
+
+/** A section or a schedule. */
+interface Passage extends Pick<ActSection, 'number' | 'heading' | 'text' | 'notice'> {
+  location: { sectionId: string } | { scheduleIndex: number };
+}
+
+export interface FindResult extends Omit<Passage, 'text'> {
+  act: Act;
+  snippet: string;
+  headingHighlights: TextRange[];
+  snippetHighlights: TextRange[];
+}
+
+interface Match {
+  act: Act;
+  passage: Passage;
+  rank: number;
+  /** Where the match starts in the passage's text. */
+  offset: number;
+}
+
+/** Drops the act's own short name, so that "BNS 103" looks for 103 in the BNS. */
+function removeActName(words: string[], act: Act): string[] {
+  const nameWords = splitWords(act.shortNames.join(' '));
+  const otherWords = words.filter((word) => !nameWords.includes(word) && word !== act.unitName);
+  return otherWords.length === 1 && /^\d/.test(otherWords.join()) ? otherWords : words;
+}
+
+function createMatcher(act: Act, typedWords: string[]): (passage: Passage) => Match[] {
+  const words = removeActName(typedWords, act);
+  const wordPatterns = words.map((word) => createWordStartPattern(word));
+  const phrasePattern = createWordStartPattern(words.join('\\W+'));
+  const anyWordPattern = createWordStartPattern(words.join('|'));
+
+  function rankPassage({ number, heading, text }: Passage): number | null {
+    if (splitWords(number).join('') === words.join('')) return RANKS.number;
+    if (!wordPatterns.every((pattern) => pattern.test(heading) || pattern.test(text))) return null;
+    if (wordPatterns.every((pattern) => pattern.test(heading))) return RANKS.heading;
+    return phrasePattern.test(text) ? RANKS.phrase : RANKS.words;
+  }
+
+  return (passage) => {
+    const rank = rankPassage(passage);
+    if (rank === null) return [];
+    const offset = passage.text.search(rank === RANKS.words ? anyWordPattern : phrasePattern);
+    return [{ act, passage, rank, offset }];
+  };
+}
+
+/** Each function reads one small batch of the act's passages. */
+function listBatchReaders(copy: ActCopy): (() => Promise<Passage[]>)[] {
+  const sectionReaders = listChunkIndexes(copy).map(
+    (chunkIndex) => async (): Promise<Passage[]> => {
+      const sections = await copy.readChunk(chunkIndex);
+      return sections.map((section) => ({ ...section, location: { sectionId: section.id } }));
+    },
+  );
+  const scheduleReaders = copy.scheduleTitles.map(
+    (heading, scheduleIndex) => async (): Promise<Passage[]> => {
+      const text = (await copy.readSchedule(scheduleIndex))?.text ?? '';
+      return [{ number: '', heading, text, notice: null, location: { scheduleIndex } }];
+    },
+  );
+  return [...sectionReaders, ...scheduleReaders];
+}
+
+function createResult({ act, passage, offset }: Match, words: string[]): FindResult {
+  const { number, heading, notice, location } = passage;
+  const snippet = createSnippet(passage.text, offset);
+  return {
+    act,
+    number,
+    heading,
+    notice,
+    location,
+    snippet,
+    headingHighlights: findWordRanges(heading, words),
+    snippetHighlights: findWordRanges(snippet, words),
+  };
+}
+
+/**
+ * Finds the passages that have every word of `searchText`, best first. It returns to the event
+ * loop after each batch, so typing is never blocked, and stops when `signal` aborts.
+ */
+export async function findInActs(
+  copies: ActCopy[],
+  searchText: string,
+  signal: AbortSignal,
+): Promise<FindResult[]> {
+  const words = splitWords(searchText);
+  if (words.length === 0) return [];
+
+  let bestMatches: Match[] = [];
+  for (const copy of copies) {
+    const matchPassage = createMatcher(copy.act, words);
+    for (const readBatch of listBatchReaders(copy)) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      if (signal.aborted) return [];
+      const matches = (await readBatch()).flatMap(matchPassage);
+      bestMatches = [...bestMatches, ...matches]
+        .sort((first, second) => first.rank - second.rank)
+        .slice(0, MAX_FIND_RESULTS);
+    }
+  }
+  return bestMatches.map((match) => createResult(match, words));
+}

@@ -1,0 +1,63 @@
+import { addAct } from '../dev/standIn/actFactories';
+import { StandInState } from '../dev/standIn/state';
+import { createMemoryCopy } from '../src/services/acts/actCopy';
+import { findInActs } from '../src/services/acts/findInActs';
+import { findSectionByNumber } from '../src/utils/actContents';
+import { findWordDifferences } from '../src/utils/findWordDifferences';
+
+const copy = createMemoryCopy(
+  addAct(new StandInState(), {
+    shortNames: ['STA'],
+    sections: [
+      { number: '1', heading: 'Parents', text: 'A deposit is held as security.' },
+      { number: '2', heading: 'Interest', text: 'The security deposit carries interest.' },
+      { number: '498A', heading: 'Security deposit', text: 'किराया हर महीने देना होगा।' },
+    ],
+    schedules: [{ title: 'The Schedule', text: 'Whitewashing | Landlord', amendmentNotes: [] }],
+  }),
+);
+
+async function findHeadings(searchText: string, signal = new AbortController().signal) {
+  return (await findInActs([copy], searchText, signal)).map(({ heading }) => heading);
+}
+
+describe('findInActs', () => {
+  test('ranks a heading before a phrase before separate words', async () => {
+    expect(await findHeadings('Security deposit')).toEqual([
+      'Security deposit',
+      'Interest',
+      'Parents',
+    ]);
+  });
+
+  test.each([
+    ['498-a', ['Security deposit']],
+    ['STA section 2', ['Interest']],
+    ['किराया', ['Security deposit']],
+    ['whitewash', ['The Schedule']],
+    ['rent', []],
+    ['(.*', []],
+  ])('"%s" finds %j', async (searchText, expected) => {
+    expect(await findHeadings(searchText)).toEqual(expected);
+  });
+
+  test('an abort from a later task stops the search', async () => {
+    const controller = new AbortController();
+    const search = findHeadings('deposit', controller.signal);
+
+    setTimeout(() => controller.abort(), 0);
+
+    expect(await search).toEqual([]);
+  });
+});
+
+test.each(['498a', 's. 498-A(1)', 'धारा 498 A'])('"%s" jumps to section 498A', (text) => {
+  expect(findSectionByNumber(copy, text)?.number).toBe('498A');
+});
+
+test('findWordDifferences gives the ranges of the replaced words', () => {
+  expect(findWordDifferences('for two years', 'for seven years')).toEqual({
+    old: [{ start: 4, end: 7 }],
+    new: [{ start: 4, end: 9 }],
+  });
+});

@@ -1,0 +1,213 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { addAct, type StoredAct } from '../../dev/standIn/actFactories';
+import { addAccount } from '../../dev/standIn/factories';
+import { saveAct } from '../../src/stores/savedActStore';
+import { startSession } from '../../src/stores/sessionStore';
+import { expectAccessibleControls } from '../support/accessibility';
+import { fillFields, pressControl } from '../support/interactions';
+import { renderApp, services, setSwitches, standIn } from '../support/renderApp';
+
+const JUMP_FIELD = 'Go to a number or heading';
+
+const NO_COUNTERPART = {
+  direction: 'new',
+  actId: null,
+  actTitle: 'New Act, 2024',
+  actShortName: 'NA',
+  number: null,
+  provision: null,
+  ownProvision: null,
+  sectionId: null,
+  heading: null,
+} as const;
+
+function renderSection({ act, items }: StoredAct, sectionId = items[0].id) {
+  return renderApp({ screen: 'SectionReader', params: { actId: act.id, sectionId } });
+}
+
+async function saveAndGoOffline(...storedActs: StoredAct[]) {
+  for (const storedAct of storedActs) await saveAct(storedAct);
+  await setSwitches({ offline: true });
+}
+
+beforeEach(() => startSession(addAccount(standIn.state)));
+
+describe('the Acts tab', () => {
+  test('a year finds its acts', async () => {
+    addAct(standIn.state, { name: 'Sample Wage Act', year: 1936 });
+    addAct(standIn.state);
+    await renderApp({ screen: 'Acts' });
+    await screen.findByText('Sample Tenancy Act');
+    expectAccessibleControls();
+
+    await fillFields({ 'Act, year, words or “138 NI Act”': '1936' });
+
+    await waitFor(() => expect(screen.queryByText('Sample Tenancy Act')).toBeNull());
+    expect(await screen.findByText('Sample Wage Act')).toBeVisible();
+  });
+
+  test('Continue reading names the last section read', async () => {
+    await renderSection(addAct(standIn.state));
+    await pressControl('Next: Section 2');
+    await screen.findByText('Return of deposit');
+    screen.unmount();
+
+    await renderApp({ screen: 'Acts' });
+
+    expect(await screen.findByText('Section 2 · Return of deposit')).toBeVisible();
+  });
+
+  test('Find in saved acts works offline', async () => {
+    await saveAndGoOffline(addAct(standIn.state));
+    await renderApp({ screen: 'Acts' });
+
+    await pressControl('Find in saved acts');
+    await fillFields({ 'Words or a number': 'thirty days' });
+
+    expect(
+      await screen.findByRole('button', { name: /^Section 2, Sample Tenancy Act/ }),
+    ).toBeVisible();
+    expectAccessibleControls();
+  });
+});
+
+describe('contents', () => {
+  async function renderLargeAct() {
+    const { act } = addAct(standIn.state, { sections: Array(575).fill({}) });
+    await renderApp({ screen: 'ActContents', params: { actId: act.id } });
+    await screen.findByText('Saved');
+  }
+
+  test('a 575-section act mounts only the first rows', async () => {
+    await renderLargeAct();
+
+    expect(screen.getAllByText(/^Heading \d+$/).length).toBeLessThan(40);
+    expectAccessibleControls();
+  });
+
+  test('submitting a number opens that section', async () => {
+    await renderLargeAct();
+
+    await fillFields({ [JUMP_FIELD]: '420' });
+    await fireEventAsync(screen.getByLabelText(JUMP_FIELD), 'submitEditing');
+
+    expect(await screen.findByRole('heading', { name: 'Heading 420' })).toBeVisible();
+  });
+});
+
+describe('the reader', () => {
+  test('a link opens its section offline', async () => {
+    const storedAct = addAct(standIn.state, {
+      sections: [{ text: 'See section 2.' }, { heading: 'Target' }],
+    });
+    storedAct.items[0].paragraphs[0].links = [
+      { start: 4, end: 13, actId: storedAct.act.id, sectionId: storedAct.items[1].id },
+    ];
+    await saveAndGoOffline(storedAct);
+    await renderSection(storedAct);
+
+    await pressControl('section 2', 'link');
+
+    expect(await screen.findByRole('heading', { name: 'Target' })).toBeVisible();
+    expectAccessibleControls();
+  });
+
+  test('state amendments are folded, and labelled when shown', async () => {
+    await renderSection(
+      addAct(standIn.state, {
+        sections: [{ stateAmendments: [{ state: 'Kerala', text: 'Add a proviso.' }] }],
+      }),
+    );
+    await screen.findByText('Sample text.');
+    expect(screen.queryByText('Add a proviso.')).toBeNull();
+
+    await pressControl('State amendments (1)');
+
+    expect(screen.getByText(/They are not national law/)).toBeVisible();
+  });
+
+  test('a copy carries the citation and the notice', async () => {
+    await renderSection(
+      addAct(standIn.state, {
+        sections: [{ notice: { kind: 'struck_down', text: 'By a court.' } }],
+      }),
+    );
+
+    await pressControl('Copy');
+
+    expect(services.sharing.copyText).toHaveBeenCalledWith(
+      'Section 1, Sample Tenancy Act, 2024: Heading 1\n\nStruck down: By a court.\n\nSample text.',
+    );
+  });
+
+  test('a repealed act names its date and replacement', async () => {
+    await renderSection(
+      addAct(standIn.state, {
+        status: 'repealed',
+        repealedOn: '2024-07-01',
+        replacedBy: 'New Act, 2024',
+      }),
+    );
+
+    expect(await screen.findByText('Repealed on 1 Jul 2024')).toBeVisible();
+    expect(
+      screen.getByText('Replaced by: New Act, 2024. Earlier cases may still fall under it.'),
+    ).toBeVisible();
+  });
+
+  test('a section with no counterpart says so', async () => {
+    await renderSection(addAct(standIn.state, { sections: [{ counterparts: [NO_COUNTERPART] }] }));
+
+    expect(
+      await screen.findByText('The table lists no direct counterpart in the New Act, 2024.'),
+    ).toBeVisible();
+  });
+
+  test('Compare shows both texts offline', async () => {
+    const newAct = addAct(standIn.state, { sections: [{ text: 'A term of seven years.' }] });
+    const counterpart = {
+      ...NO_COUNTERPART,
+      actId: newAct.act.id,
+      sectionId: newAct.items[0].id,
+      number: '1',
+      provision: '1',
+    };
+    const oldAct = addAct(standIn.state, {
+      sections: [{ text: 'A term of two years.', counterparts: [counterpart] }],
+    });
+    await saveAndGoOffline(oldAct, newAct);
+    await renderSection(oldAct);
+
+    await pressControl('Compare with NA 1');
+
+    expect(await screen.findByText('seven')).toBeVisible();
+    expect(screen.getByText('two')).toBeVisible();
+  });
+
+  test('the text size changes the statute text', async () => {
+    await renderSection(addAct(standIn.state, { sections: [{}] }));
+
+    await pressControl('Text size');
+    await pressControl('Largest', 'radio');
+    await pressControl('Close');
+
+    expect(await screen.findByText('Sample text.')).toHaveStyle({ fontSize: 25 });
+  });
+
+  test('an act that cannot be saved is still readable', async () => {
+    jest.spyOn(services.files, 'writeText').mockRejectedValue(new Error('No space left on device'));
+
+    await renderSection(addAct(standIn.state, { sections: [{}] }));
+
+    expect(await screen.findByText(/could not be saved for offline reading/)).toBeVisible();
+    expect(await screen.findByText('Sample text.')).toBeVisible();
+  });
+
+  test('a removed section offers the contents', async () => {
+    await renderSection(addAct(standIn.state), 'removed-section');
+
+    await pressControl('Contents');
+
+    expect(await screen.findByText('Short title')).toBeVisible();
+  });
+});
