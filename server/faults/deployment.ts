@@ -14,6 +14,9 @@ export interface Deployment {
   servers: [ServerProcess, ServerProcess];
 }
 
+// Below the default, so that a burst that overloads a server fits the open-file limit.
+export const MAX_QUEUED_QUERIES = 100;
+
 /** Runs `callback` against two servers, PostgreSQL and SMTP on loopback, then removes them. */
 export async function withDeployment(
   callback: (deployment: Deployment) => Promise<void>,
@@ -27,6 +30,7 @@ export async function withDeployment(
     STORAGE_DIRECTORY: storageDirectory,
     RATE_LIMIT_PER_MINUTE: '1000000',
     DAILY_REQUEST_LIMIT: '1000000',
+    MAX_QUEUED_QUERIES: String(MAX_QUEUED_QUERIES),
   };
   const servers: Deployment['servers'] = [new ServerProcess(settings), new ServerProcess(settings)];
   // The run stops PostgreSQL on purpose, so lost connections are expected.

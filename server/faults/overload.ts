@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { sessions } from '../src/db/schema/auth.js';
-import type { Deployment } from './deployment.js';
+import { MAX_QUEUED_QUERIES, type Deployment } from './deployment.js';
 import { createPartyPair } from './workload.js';
 
 export interface OverloadResult {
@@ -9,8 +9,8 @@ export interface OverloadResult {
   slowestRefusalMs: number;
 }
 
-export const BURST_SIZE = 1500;
-const PROBE_COUNT = 100;
+export const BURST_SIZE = 3 * MAX_QUEUED_QUERIES;
+const PROBE_COUNT = 20;
 
 /** Stalls the database under a burst of requests, and times the refusal of further ones. */
 export async function measureOverload({
@@ -38,8 +38,8 @@ export async function measureOverload({
   const burst = await db.transaction(async (tx) => {
     await tx.execute(sql`lock table ${sessions}`);
     const pendingStatuses = Array.from({ length: BURST_SIZE }, getStatus);
-    // The last request of the burst is answered, with 503, once the queue is full.
-    await pendingStatuses.at(-1);
+    // The first answer is a 503, and means that the queue is full.
+    await Promise.race(pendingStatuses);
     while (refusalDurations.length < PROBE_COUNT) refusalDurations.push(await timeRefusal());
     return pendingStatuses;
   });

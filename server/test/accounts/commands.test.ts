@@ -1,26 +1,15 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import { createAccount, createEditor } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 import { isSessionActive } from '../support/auth.js';
+import { runCommand } from '../support/cli.js';
 
 const app = await createTestApp();
-
-function runCommand(...commandArguments: string[]) {
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'src/cli/main.ts', ...commandArguments],
-    {
-      env: { ...process.env, DATABASE_URL: app.config.databaseUrl },
-    },
-  );
-}
 
 test('grant-editor opens editor routes to a current session and is audited', async () => {
   const { id, email, headers } = await createAccount(app);
 
-  await runCommand('grant-editor', email.toUpperCase());
+  await runCommand(app, 'grant-editor', email.toUpperCase());
 
   const response = await app.inject({ url: '/editor/audit', headers });
   expect(response.json().items[0]).toMatchObject({
@@ -33,13 +22,13 @@ test('grant-editor opens editor routes to a current session and is audited', asy
 test('revoke-editor closes editor routes to a current session', async () => {
   const { email, headers } = await createEditor(app);
 
-  await runCommand('revoke-editor', email);
+  await runCommand(app, 'revoke-editor', email);
 
   expect((await app.inject({ url: '/editor/audit', headers })).statusCode).toBe(403);
 });
 
 test('grant-editor fails for an email that is not registered', async () => {
-  await expect(runCommand('grant-editor', 'nobody@example.test')).rejects.toMatchObject({
+  await expect(runCommand(app, 'grant-editor', 'nobody@example.test')).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringContaining('No account has the email "nobody@example.test"'),
   });
@@ -48,7 +37,7 @@ test('grant-editor fails for an email that is not registered', async () => {
 test('end-sessions signs out only the named account', async () => {
   const [named, other] = [await createAccount(app), await createAccount(app)];
 
-  await runCommand('end-sessions', named.email);
+  await runCommand(app, 'end-sessions', named.email);
 
   expect([
     await isSessionActive(app, named.token),
@@ -59,7 +48,7 @@ test('end-sessions signs out only the named account', async () => {
 test('end-sessions --all signs out every account', async () => {
   const { token } = await createAccount(app);
 
-  await runCommand('end-sessions', '--all');
+  await runCommand(app, 'end-sessions', '--all');
 
   expect(await isSessionActive(app, token)).toBe(false);
 });
