@@ -1,4 +1,5 @@
-import { existsSync } from 'node:fs';
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { getDatabaseUrl, withDatabase } from '../../server/src/db/client';
@@ -9,16 +10,25 @@ import { DATA_DIRECTORY } from './processes';
 
 export const DEV_STORAGE_DIRECTORY = path.join(DATA_DIRECTORY, 'storage');
 
-const DATABASE_NAME = 'pairvi_dev';
+const NAME_FILE_PATH = path.join(DATA_DIRECTORY, 'database-name');
 
 /** The database's comment while the seed runs. It remains only if the seed is interrupted. */
 const SEEDING_COMMENT = 'seeding';
+
+/** Rows refer to files in this checkout's storage directory, so each checkout has its own database. */
+export function getDevDatabaseName(): string {
+  if (!existsSync(NAME_FILE_PATH)) {
+    mkdirSync(DATA_DIRECTORY, { recursive: true });
+    writeFileSync(NAME_FILE_PATH, `pairvi_dev_${randomBytes(4).toString('hex')}`);
+  }
+  return readFileSync(NAME_FILE_PATH, 'utf8');
+}
 
 /** Runs `statement` on the dev database and returns the number of rows in its result. */
 async function executeSql(statement: string): Promise<number> {
   const result = await withDatabase(
     (db) => db.$client.query(statement),
-    getDatabaseUrl(DATABASE_NAME),
+    getDatabaseUrl(getDevDatabaseName()),
   );
   return result.rows.length;
 }
@@ -32,26 +42,19 @@ async function wasSeedInterrupted(): Promise<boolean> {
 
 /** Creates the dev database unless it exists, and returns its URL. */
 export async function prepareDevDatabase(shouldReset: boolean): Promise<string> {
-  const databaseUrl = await createDatabase(DATABASE_NAME);
-  if (shouldReset || (await wasSeedInterrupted())) {
-    await dropDatabase(DATABASE_NAME);
-    await rm(DEV_STORAGE_DIRECTORY, { recursive: true, force: true });
-    return createDatabase(DATABASE_NAME);
-  }
-  const tableCount = await executeSql("SELECT FROM pg_tables WHERE schemaname = 'public'");
-  if (tableCount > 0 && !existsSync(DEV_STORAGE_DIRECTORY)) {
-    console.warn(
-      `Database ${DATABASE_NAME} exists but ${DEV_STORAGE_DIRECTORY} does not, so its photos and ` +
-        'forms are missing. To erase it and seed again, run: npm run dev -- --reset',
-    );
-  }
-  return databaseUrl;
+  const databaseName = getDevDatabaseName();
+  const databaseUrl = await createDatabase(databaseName);
+  if (!shouldReset && !(await wasSeedInterrupted())) return databaseUrl;
+
+  await dropDatabase(databaseName);
+  await rm(DEV_STORAGE_DIRECTORY, { recursive: true, force: true });
+  return createDatabase(databaseName);
 }
 
 export async function seedIfEmpty(server: ApiServer): Promise<void> {
   if ((await executeSql('SELECT FROM accounts LIMIT 1')) > 0) return;
   console.log('Seeding the empty database...');
-  await executeSql(`COMMENT ON DATABASE ${DATABASE_NAME} IS '${SEEDING_COMMENT}'`);
+  await executeSql(`COMMENT ON DATABASE ${getDevDatabaseName()} IS '${SEEDING_COMMENT}'`);
   await seedDatabase(server);
-  await executeSql(`COMMENT ON DATABASE ${DATABASE_NAME} IS NULL`);
+  await executeSql(`COMMENT ON DATABASE ${getDevDatabaseName()} IS NULL`);
 }

@@ -1,7 +1,12 @@
 import { parseArgs } from 'node:util';
 import { TEST_LOGINS } from '../seed/logins';
 import { createApiServer } from './apiServer';
-import { DEV_STORAGE_DIRECTORY, prepareDevDatabase, seedIfEmpty } from './devDatabase';
+import {
+  DEV_STORAGE_DIRECTORY,
+  getDevDatabaseName,
+  prepareDevDatabase,
+  seedIfEmpty,
+} from './devDatabase';
 import { startExpoServer } from './expoServer';
 import { startMailCatcher } from './mailCatcher';
 import { serveMailPage } from './mailPage';
@@ -31,6 +36,7 @@ runCommand(async () => {
   await seedIfEmpty(server);
 
   console.table(TEST_LOGINS, ['email', 'password', 'description']);
+  console.log(`Database         ${getDevDatabaseName()}`);
   console.log(`API              ${server.apiUrl}`);
   console.log(`Mail             http://127.0.0.1:${mailPort}`);
   startExpoServer(expoPort, { EXPO_PUBLIC_DEV_API_PORT: String(apiPort) });

@@ -1,5 +1,5 @@
 import type { QueryOf } from '../../src/services/api/types';
-import type { TestApi } from '../support/api';
+import type { TestApi } from '../../dev/testApi';
 import { expect, test } from './fixtures';
 
 // Tests share one database, so each one lists advocates of a city that no other test uses.

@@ -1,7 +1,7 @@
 import { test as base } from '@playwright/test';
 import { createStandIn } from '../../dev/standIn';
 import { requireFound } from '../../dev/standIn/errors';
-import { TestApi } from '../support/api';
+import { TestApi } from '../../dev/testApi';
 import { withBackend } from '../support/backend';
 
 export { expect } from '@playwright/test';

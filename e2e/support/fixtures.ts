@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { TestApi } from './api';
+import type { TestApi } from '../../dev/testApi';
 import { AppDriver } from './appDriver';
 import { withBackend, type Backend } from './backend';
 import { STANDARD_PHONE } from './phones';

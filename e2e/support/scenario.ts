@@ -1,8 +1,10 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import type { Session } from '../../dev/launch';
+import { DEV_STORAGE_DIRECTORY, getDevDatabaseName } from '../../dev/scripts/devDatabase';
 import { seedDatabase } from '../../dev/seed';
 import { TEST_LOGINS } from '../../dev/seed/logins';
+import { withBackend } from './backend';
 import { test } from './fixtures';
 import { emulateFontScale } from './fontScale';
 import { SMALL_PHONE, STANDARD_PHONE } from './phones';
@@ -26,6 +28,11 @@ const ANIMATION_DURATION_MS = 350;
 
 const SEED_TIMEOUT_MS = 600_000;
 
+/** Copying the dev database is much faster than seeding. */
+const template = process.env.E2E_COPY_DEV_DATA
+  ? { databaseName: getDevDatabaseName(), storageDirectory: DEV_STORAGE_DIRECTORY }
+  : undefined;
+
 async function saveScreenshot(page: Page, filePath: string): Promise<void> {
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -34,9 +41,11 @@ async function saveScreenshot(page: Page, filePath: string): Promise<void> {
 
 /** Declares a screenshot scenario. It runs against the real server with the dev seed. */
 export const scenario = test.extend<{ capture: Capture }, { logins: SeededSessions }>({
+  backend: [({}, provide) => withBackend(provide, template), { scope: 'worker' }],
+
   logins: [
     async ({ backend, api }, provide) => {
-      await seedDatabase(backend);
+      if (!template) await seedDatabase(backend);
       const entries = Object.entries(TEST_LOGINS).map(async ([key, login]) => [
         key,
         await api.signIn(login),
