@@ -1,6 +1,11 @@
-import { createDocxBytes } from '../server/test/support/form-files';
 import { expect, test } from './support/fixtures';
-import { chooseFormFile, createBlog, createForm, PDF_BYTES } from './support/publishing';
+import {
+  chooseFormFile,
+  createBlog,
+  createForm,
+  DOCX_BYTES,
+  PDF_BYTES,
+} from './support/publishing';
 
 test('acceptance 10: a downloaded form has a tick until its file is deleted', async ({
   app,
@@ -26,16 +31,15 @@ test('acceptance 10: a downloaded form has a tick until its file is deleted', as
   await expect(tickedRow).toBeHidden();
 });
 
-for (const { extension, createBytes } of [
-  { extension: 'pdf', createBytes: async () => PDF_BYTES },
-  { extension: 'docx', createBytes: createDocxBytes },
+for (const { extension, bytes } of [
+  { extension: 'pdf', bytes: PDF_BYTES },
+  { extension: 'docx', bytes: DOCX_BYTES },
 ]) {
   test(`an editor uploads a ${extension} and a user downloads the same bytes`, async ({
     app,
     api,
     page,
   }) => {
-    const bytes = await createBytes();
     await app.open({ signedInAs: await api.getEditor(), screen: 'EditorForms' });
     await page.getByRole('button', { name: 'New form' }).click();
     await chooseFormFile(page, `gift-deed.${extension}`, bytes);

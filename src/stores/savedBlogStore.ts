@@ -39,7 +39,7 @@ async function replaceEntry(blogId: string, entry: SavedBlog | null): Promise<vo
 export async function saveBlog(blog: Blog): Promise<void> {
   const { files } = getServices();
   const isSameSession = createSessionCheck();
-  const { bodyMarkdown, practiceArea, sectionLinks, forms, ...summary } = blog;
+  const { bodyMarkdown, sectionLinks, forms, ...summary } = blog;
   const localPath = `${ACCOUNT_DIRECTORY}/blogs/${randomUUID()}.json`;
   await waitForHydration(useSavedBlogStore);
   try {

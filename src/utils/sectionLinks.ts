@@ -13,16 +13,17 @@ export function formatSectionTitle(
   return [t(`bookmarks.units.${unitName}`, { number }), heading].filter(Boolean).join(' · ');
 }
 
-export function describeSectionLink({ actTitle, actYear, sectionNumber, section }: SectionLink): {
-  title: string;
-  subtitle: string;
-} {
-  const unitName = section?.unitName ?? 'section';
-  // By convention, the Constitution is cited without a year.
-  const fullTitle = unitName === 'article' ? actTitle : `${actTitle}, ${actYear}`;
+/** By convention, the Constitution is cited without a year. */
+export function formatActTitle({ actTitle, actYear, section }: SectionLink): string {
+  return section?.unitName === 'article' ? actTitle : `${actTitle}, ${actYear}`;
+}
+
+export function describeSectionLink(link: SectionLink): { title: string; subtitle: string } {
+  const { section, sectionNumber } = link;
+  const actTitle = formatActTitle(link);
   return {
-    title: formatSectionTitle(unitName, sectionNumber, section?.heading),
-    subtitle: section ? fullTitle : `${fullTitle} · ${t('blogs.notInLibrary')}`,
+    title: formatSectionTitle(section?.unitName ?? 'section', sectionNumber, section?.heading),
+    subtitle: section ? actTitle : `${actTitle} · ${t('blogs.notInLibrary')}`,
   };
 }
 

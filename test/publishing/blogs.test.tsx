@@ -1,12 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
+import { addAct } from '../../dev/standIn/actFactories';
 import { addAccount, addAdvocate } from '../../dev/standIn/factories';
 import { addBlog, addForm } from '../../dev/standIn/publishingFactories';
 import { queryClient } from '../../src/services/api/queryClient';
 import type { EditorBlog } from '../../src/validation/publishing';
 import { expectAccessibleControls } from '../support/accessibility';
 import { failRoute, renderApp, services, setSwitches, standIn } from '../support/renderApp';
-import { pressButton, pressControl } from './interactions';
+import { pressControl } from '../support/interactions';
 
 const FIRST_PARAGRAPH = 'Ask for the deposit in writing.';
 
@@ -27,7 +28,7 @@ describe('list', () => {
     addBlog(standIn.state, { title: 'Bail', tags: ['Police'] });
     await renderApp({ signedInAs: addAccount(standIn.state), screen: 'Blogs' });
 
-    await pressControl('radio', 'Police');
+    await pressControl('Police', 'radio');
 
     await waitFor(() => expect(screen.queryByText('Deposit')).not.toBeOnTheScreen());
     expect(screen.getByText('Bail')).toBeOnTheScreen();
@@ -41,7 +42,7 @@ describe('list', () => {
     await screen.findByText('This did not load');
     restoreRoute();
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
   });
@@ -76,7 +77,7 @@ describe('reader', () => {
   test('a link opens in the app that handles it', async () => {
     await openReader({ bodyMarkdown: 'Call [112](tel:112).' });
 
-    await pressControl('link', '112');
+    await pressControl('112', 'link');
 
     expect(services.sharing.openUrl).toHaveBeenCalledWith('tel:112');
   });
@@ -107,16 +108,47 @@ describe('reader', () => {
     addAdvocate(standIn.state, { displayName: 'Kabir Sethi', practiceAreas: ['tax'] });
     await openReader({ practiceArea: 'rent-tenancy' });
 
-    await pressButton('Find advocates');
+    await pressControl('Find advocates');
 
     await waitFor(() => expect(screen.queryByText('Kabir Sethi')).not.toBeOnTheScreen());
     expect(await screen.findByText('Tara Menon')).toBeOnTheScreen();
   });
 
+  test('a linked section opens in the statute reader', async () => {
+    const section = { id: 'section-id', heading: 'Repairs', unitName: 'section' } as const;
+    const { act } = addAct(standIn.state, {
+      sections: [{ ...section, text: 'The landlord repairs the roof.' }],
+    });
+    await openReader({
+      sectionLinks: [
+        {
+          actTitle: act.name,
+          actYear: act.year,
+          sectionNumber: '1',
+          section: { ...section, actId: act.id },
+        },
+      ],
+    });
+
+    await pressControl(/^Section 1 · Repairs/);
+
+    expect(await screen.findByText('The landlord repairs the roof.')).toBeOnTheScreen();
+  });
+
+  test('sections that are not in the library share one row per act', async () => {
+    const link = { actTitle: 'Sample Act', actYear: 2020, section: null };
+
+    await openReader({
+      sectionLinks: ['4', '9'].map((sectionNumber) => ({ ...link, sectionNumber })),
+    });
+
+    expect(screen.getByText('Sections 4, 9 · Not in the library yet')).toBeOnTheScreen();
+  });
+
   test('Share sends a link to the article', async () => {
     const { id } = await openReader();
 
-    await pressButton('Share');
+    await pressControl('Share');
 
     expect(services.sharing.shareText).toHaveBeenCalledWith(
       expect.stringContaining(`pairvi://blogs/${id}`),
@@ -127,14 +159,14 @@ describe('reader', () => {
     'after "%s" the article opens offline',
     async (buttonName) => {
       await openReader();
-      await pressButton(buttonName);
+      await pressControl(buttonName);
       await screen.findByText('Saved on this phone');
       await setSwitches({ offline: true });
       screen.unmount();
       queryClient.clear();
 
       await renderApp({ screen: 'Blogs' });
-      await pressButton(/Getting your deposit back/);
+      await pressControl(/Getting your deposit back/);
 
       expect(await screen.findByText(FIRST_PARAGRAPH)).toBeOnTheScreen();
     },
@@ -142,7 +174,7 @@ describe('reader', () => {
 
   test('the saved copy of an unpublished article carries a warning', async () => {
     const blog = await openReader();
-    await pressButton('Save for offline');
+    await pressControl('Save for offline');
     blog.published = false;
     screen.unmount();
     queryClient.clear();
@@ -158,8 +190,8 @@ describe('bookmarks', () => {
   test('a bookmark made offline is sent on reconnection, after the reader has closed', async () => {
     const { id } = await openReader();
     await setSwitches({ offline: true });
-    await pressButton('Bookmark');
-    await pressButton('Back');
+    await pressControl('Bookmark');
+    await pressControl('Back');
 
     await setSwitches({ offline: false });
 
@@ -168,13 +200,13 @@ describe('bookmarks', () => {
 
   test('Undo restores a removed bookmark', async () => {
     const { title } = await openReader();
-    await pressButton('Bookmark');
+    await pressControl('Bookmark');
     screen.unmount();
     await renderApp({ screen: 'Bookmarks' });
-    await pressButton(`Remove ${title}`);
+    await pressControl(`Remove ${title}`);
     await screen.findByText('No bookmarks yet');
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
     expectAccessibleControls();

@@ -1,17 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { addAct } from '../../dev/standIn/actFactories';
 import { addEditor } from '../../dev/standIn/factories';
 import { addBlog, addForm } from '../../dev/standIn/publishingFactories';
 import { expectAccessibleControls } from '../support/accessibility';
 import { createPickedFile } from '../support/deviceServices';
 import { renderApp, services, setSwitches, standIn } from '../support/renderApp';
-import { pressButton, pressControl } from './interactions';
+import { pressControl } from '../support/interactions';
 
 async function openEditor(
   list: 'EditorBlogs' | 'EditorForms',
   buttonName: string | RegExp,
 ): Promise<void> {
   await renderApp({ signedInAs: addEditor(standIn.state), screen: list });
-  await pressButton(buttonName);
+  await pressControl(buttonName);
   await screen.findByLabelText('Title');
 }
 
@@ -24,7 +25,7 @@ async function pickFile(name: string, sizeBytes?: number): Promise<void> {
   jest
     .mocked(services.pickers.pickDocument)
     .mockResolvedValue(createPickedFile(name, 'application/octet-stream', sizeBytes));
-  await pressButton(/(Choose|Replace) file/);
+  await pressControl(/(Choose|Replace) file/);
 }
 
 describe('articles', () => {
@@ -32,14 +33,14 @@ describe('articles', () => {
     const form = addForm(standIn.state);
     await openEditor('EditorBlogs', 'New article');
     fillFields({ Title: 'Bail', Text: 'Apply early.', Tags: 'Police, Court ,' });
-    await pressButton('Area of practice');
-    await pressControl('radio', 'Criminal');
-    await pressButton('Link forms');
-    await pressControl('checkbox', 'Vakalatnama, PDF');
-    await pressButton('Done');
+    await pressControl('Area of practice');
+    await pressControl('Criminal', 'radio');
+    await pressControl('Link forms');
+    await pressControl('Vakalatnama, PDF', 'checkbox');
+    await pressControl('Done');
     expectAccessibleControls();
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(await screen.findByRole('button', { name: /^Bail.*Published/ })).toBeOnTheScreen();
     expect(standIn.state.blogs).toMatchObject([
@@ -52,11 +53,27 @@ describe('articles', () => {
     ]);
   });
 
+  test('a picked section is linked by act title, year and number', async () => {
+    addAct(standIn.state);
+    const blog = addBlog(standIn.state);
+    await openEditor('EditorBlogs', /Getting your deposit back/);
+    await pressControl('Link a section');
+    fireEvent.changeText(await screen.findByLabelText('Like 138 NI Act'), 'deposit');
+    await pressControl(/^Section 2/);
+
+    await pressControl('Save');
+
+    await screen.findByText(/Everyone can see it/);
+    expect(blog.sectionLinks).toMatchObject([
+      { actTitle: 'Sample Tenancy Act', actYear: 2024, sectionNumber: '2' },
+    ]);
+  });
+
   test('the preview renders the typed Markdown', async () => {
     await openEditor('EditorBlogs', 'New article');
     fillFields({ Text: '## First steps' });
 
-    await pressControl('radio', 'Preview');
+    await pressControl('Preview', 'radio');
 
     expect(screen.getByRole('heading', { name: 'First steps' })).toBeOnTheScreen();
   });
@@ -64,9 +81,9 @@ describe('articles', () => {
   test('publishing from the preview returns to a field that needs correcting', async () => {
     await openEditor('EditorBlogs', 'New article');
     fillFields({ Text: 'Apply early.' });
-    await pressControl('radio', 'Preview');
+    await pressControl('Preview', 'radio');
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
   });
@@ -76,7 +93,7 @@ describe('articles', () => {
     fillFields({ Title: 'Bail', Text: 'Apply early.' });
     await setSwitches({ refusal: true });
 
-    await pressButton('Save draft');
+    await pressControl('Save draft');
 
     expect(await screen.findByText("This can't be done right now.")).toBeOnTheScreen();
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('Apply early.');
@@ -86,7 +103,7 @@ describe('articles', () => {
     await openEditor('EditorBlogs', 'New article');
     fillFields({ Text: 'Apply early.' });
 
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -101,9 +118,9 @@ describe('articles', () => {
       await openEditor('EditorBlogs', /Getting your deposit back/);
       Object.assign(blog, { title: 'Their title', revision: 2 });
       fillFields({ Title: 'My title' });
-      await pressButton('Save');
+      await pressControl('Save');
 
-      await pressButton(answer);
+      await pressControl(answer);
 
       await screen.findByText(outcome);
       expect(blog.title).toBe(expectedTitle);
@@ -114,7 +131,7 @@ describe('articles', () => {
     addBlog(standIn.state);
     await openEditor('EditorBlogs', /Getting your deposit back/);
 
-    await pressButton('Unpublish');
+    await pressControl('Unpublish');
 
     expect(
       await screen.findByRole('button', { name: /^Getting your deposit back.*Draft/ }),
@@ -127,10 +144,10 @@ describe('forms', () => {
     addForm(standIn.state, { category: 'Property' });
     await openEditor('EditorForms', 'New form');
     await pickFile('lease-deed.docx');
-    await pressButton('Property');
+    await pressControl('Property');
     expectAccessibleControls();
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(
       await screen.findByRole('button', { name: /^Lease deed, Property · DOCX.*Published/ }),
@@ -141,7 +158,7 @@ describe('forms', () => {
     await openEditor('EditorForms', 'New form');
     fillFields({ Title: 'Lease deed', Category: 'Property' });
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(await screen.findByText('Choose a file.')).toBeOnTheScreen();
   });
@@ -161,7 +178,7 @@ describe('forms', () => {
     await openEditor('EditorForms', /^Vakalatnama/);
     await pickFile('revised.docx');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(
       await screen.findByRole('button', { name: /^Vakalatnama, Court · DOCX/ }),
@@ -171,9 +188,9 @@ describe('forms', () => {
   test('a form is deleted after a confirmation', async () => {
     addForm(standIn.state);
     await openEditor('EditorForms', /^Vakalatnama/);
-    await pressButton('Delete');
+    await pressControl('Delete');
 
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(await screen.findByText('No forms yet')).toBeOnTheScreen();
   });

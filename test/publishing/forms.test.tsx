@@ -8,7 +8,7 @@ import { formatFileSize } from '../../src/utils/formatFileSize';
 import type { EditorForm } from '../../src/validation/publishing';
 import { expectAccessibleControls } from '../support/accessibility';
 import { failRoute, renderApp, services, setSwitches, standIn } from '../support/renderApp';
-import { pressButton } from './interactions';
+import { pressControl } from '../support/interactions';
 
 jest.mock('../../src/utils/formatFileSize', () => ({
   formatFileSize: jest.fn(jest.requireActual('../../src/utils/formatFileSize').formatFileSize),
@@ -28,7 +28,7 @@ beforeEach(async () => {
 });
 
 async function completeDownload(): Promise<void> {
-  await pressButton(DOWNLOAD_LABEL);
+  await pressControl(DOWNLOAD_LABEL);
   await screen.findByRole('button', { name: OPEN_LABEL });
 }
 
@@ -40,7 +40,7 @@ async function startStalledDownload(): Promise<DownloadOptions | undefined> {
       (_url, _path, { signal }) =>
         new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
     );
-  await pressButton(DOWNLOAD_LABEL);
+  await pressControl(DOWNLOAD_LABEL);
   return downloadFile.mock.lastCall?.[2];
 }
 
@@ -68,8 +68,8 @@ test('a search narrows the list', async () => {
 });
 
 test('one tap saves a form and offers to open or share it', async () => {
-  await pressButton(DOWNLOAD_LABEL);
-  await pressButton('Open or share');
+  await pressControl(DOWNLOAD_LABEL);
+  await pressControl('Open or share');
 
   expect(services.sharing.shareFile).toHaveBeenCalledWith(
     expect.stringMatching(/\/Vakalatnama\.pdf$/),
@@ -91,7 +91,7 @@ test('progress moves the bar without rendering the other rows', async () => {
 test('cancelling aborts the download and offers it again', async () => {
   const options = await startStalledDownload();
 
-  await pressButton('Cancel: Vakalatnama, PDF');
+  await pressControl('Cancel: Vakalatnama, PDF');
 
   expect(options?.signal.aborted).toBe(true);
   expect(screen.getByRole('button', { name: DOWNLOAD_LABEL })).toBeOnTheScreen();
@@ -99,11 +99,11 @@ test('cancelling aborts the download and offers it again', async () => {
 
 test('a failed download can be retried', async () => {
   const restoreRoute = failRoute('GET /forms/{id}/file');
-  await pressButton(DOWNLOAD_LABEL);
+  await pressControl(DOWNLOAD_LABEL);
   await screen.findByText('Download failed');
   restoreRoute();
 
-  await pressButton('Retry: Vakalatnama, PDF');
+  await pressControl('Retry: Vakalatnama, PDF');
 
   expect(await screen.findByRole('button', { name: OPEN_LABEL })).toBeOnTheScreen();
 });
@@ -122,7 +122,7 @@ test('a newer file on the server is offered as an update', async () => {
   Object.assign(form, { fileId: 'newer', updatedAt: '2999-01-01T00:00:00.000Z' });
   await returnToForeground();
 
-  await pressButton('Update: Vakalatnama, PDF');
+  await pressControl('Update: Vakalatnama, PDF');
 
   expect(await services.files.listDirectory(`${ACCOUNT_DIRECTORY}/forms`)).toEqual(['newer']);
 });
@@ -131,7 +131,7 @@ test('offline, a downloaded form opens and search is disabled', async () => {
   await completeDownload();
   await setSwitches({ offline: true });
 
-  await pressButton(OPEN_LABEL);
+  await pressControl(OPEN_LABEL);
 
   expect(services.sharing.shareFile).toHaveBeenCalled();
   expect(screen.getByLabelText('Search forms')).toBeDisabled();
@@ -139,11 +139,11 @@ test('offline, a downloaded form opens and search is disabled', async () => {
 
 test('Downloads removes a form from the phone', async () => {
   await completeDownload();
-  await pressButton('Downloads');
+  await pressControl('Downloads');
   expectAccessibleControls();
 
-  await pressButton('Remove Vakalatnama, PDF');
-  await pressButton('Remove');
+  await pressControl('Remove Vakalatnama, PDF');
+  await pressControl('Remove');
 
   expect(await screen.findByText('No forms downloaded')).toBeOnTheScreen();
   expect(await services.files.listDirectory(`${ACCOUNT_DIRECTORY}/forms`)).toEqual([]);

@@ -11,10 +11,22 @@ type TargetDetails = Pick<ItemOf<'GET /bookmarks'>, 'title' | 'source' | 'sectio
 /** Returns undefined if the target is not published. */
 function describeTarget(
   state: StandInState,
-  { targetId }: BodyOf<'POST /bookmarks'>,
+  { kind, targetId }: BodyOf<'POST /bookmarks'>,
 ): TargetDetails | undefined {
-  const blog = filterPublished(state.blogs).find(({ id }) => id === targetId);
-  return blog && { title: blog.title, source: blog.authorName, section: null };
+  if (kind === 'blog') {
+    const blog = filterPublished(state.blogs).find(({ id }) => id === targetId);
+    return blog && { title: blog.title, source: blog.authorName, section: null };
+  }
+  for (const { act, items } of filterPublished(state.acts)) {
+    const section = items.find(({ id }) => id === targetId);
+    if (!section) continue;
+    return {
+      title: section.heading,
+      source: act.fullTitle,
+      section: { actId: act.id, number: section.number, unitName: act.unitName },
+    };
+  }
+  return undefined;
 }
 
 export const bookmarkHandlers: Handlers = {

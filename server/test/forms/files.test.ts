@@ -9,19 +9,13 @@ import { formMessages } from '../../src/modules/forms/messages.js';
 import { createAccount, createEditor } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 import { createDocxBytes, createForm, createPdfBytes } from '../support/forms.js';
+import { createMultipartBody } from '../support/uploads.js';
 
 const app = await createTestApp();
 const user = await createAccount(app);
 const editor = await createEditor(app);
 const pdfBytes = createPdfBytes();
 const docxBytes = await createDocxBytes();
-
-function createMultipartBody(bytes: Buffer, fields: Record<string, string>): FormData {
-  const body = new FormData();
-  body.append('file', new Blob([new Uint8Array(bytes)], { type: 'application/pdf' }), 'form.pdf');
-  for (const [name, value] of Object.entries(fields)) body.append(name, value);
-  return body;
-}
 
 function uploadForm(
   bytes: Buffer,

@@ -7,9 +7,9 @@ import type { BlogSummary } from '../../stores/savedBlogStore';
 import { formatDate } from '../../utils/formatDate';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
 import { Pill } from '../ui/Pill';
 import { Column, Row } from '../ui/Stack';
+import { BlogTile } from './BlogTile';
 
 export const BlogCard = memo(function BlogCard({ blog }: { blog: BlogSummary }): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export const BlogCard = memo(function BlogCard({ blog }: { blog: BlogSummary }):
       onPress={() => navigation.navigate('BlogReader', { blogId: blog.id })}
     >
       <Row gap="md">
-        <IconTile icon="newspaper-outline" />
+        <BlogTile practiceArea={blog.practiceArea} />
         <Column fill>
           <AppText variant="heading">{blog.title}</AppText>
           <AppText variant="caption" color="textSecondary">

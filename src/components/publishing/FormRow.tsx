@@ -18,6 +18,9 @@ import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { FileTypeTile, getFormLabel } from './FileTypeTile';
 
+/** Shows that a download has started before its first bytes arrive. */
+const MIN_SHOWN_FRACTION = 0.05;
+
 interface FormRowProps {
   form: LegalForm;
 }
@@ -28,7 +31,6 @@ interface RowLayoutProps extends FormRowProps {
 }
 
 function RowLayout({ form, trailing, children }: RowLayoutProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Row gap="md" style={styles.row}>
@@ -36,14 +38,23 @@ function RowLayout({ form, trailing, children }: RowLayoutProps): ReactElement {
       <Column fill>
         <AppText variant="subheading">{form.title}</AppText>
         {children}
-        {form.awaitingReview && (
-          <AppText variant="caption" style={styles.reviewNote}>
-            {t('forms.awaitingReview')}
-          </AppText>
-        )}
       </Column>
       {trailing}
     </Row>
+  );
+}
+
+function DetailCaption({ form, status }: FormRowProps & { status?: string }): ReactElement {
+  const { t } = useTranslation();
+  const details = [
+    formatFileSize(form.sizeBytes),
+    status,
+    form.awaitingReview && t('forms.unreviewed'),
+  ];
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {details.filter(Boolean).join(' · ')}
+    </AppText>
   );
 }
 
@@ -80,9 +91,7 @@ function AvailableRow({ form }: FormRowProps): ReactElement {
       onPress={() => void startDownload(form)}
     >
       <RowLayout form={form} trailing={icon}>
-        <AppText variant="caption" color="textSecondary">
-          {size}
-        </AppText>
+        <DetailCaption form={form} />
       </RowLayout>
     </Touchable>
   );
@@ -102,7 +111,10 @@ function DownloadingRow({ form, fraction }: FormRowProps & { fraction: number })
   return (
     <RowLayout form={form} trailing={cancelButton}>
       <View style={styles.progress}>
-        <ProgressBar fraction={fraction} label={t('forms.downloading', { name })} />
+        <ProgressBar
+          fraction={Math.max(fraction, MIN_SHOWN_FRACTION)}
+          label={t('forms.downloading', { name })}
+        />
       </View>
     </RowLayout>
   );
@@ -145,10 +157,7 @@ function DownloadedRow({ form }: FormRowProps): ReactElement {
       onPress={() => openDownload(form.id)}
     >
       <RowLayout form={form} trailing={tick}>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-        >{`${formatFileSize(form.sizeBytes)} · ${t('forms.onThisPhone')}`}</AppText>
+        <DetailCaption form={form} status={t('forms.onThisPhone')} />
       </RowLayout>
     </Touchable>
   );
@@ -194,9 +203,8 @@ export const FormRow = memo(function FormRow({ form }: FormRowProps): ReactEleme
   );
 });
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { paddingVertical: SPACING.md },
-  reviewNote: { color: tones.warning.text },
   indicator: {
     width: MIN_TOUCH_SIZE - 6,
     height: MIN_TOUCH_SIZE - 6,

@@ -70,14 +70,14 @@ function renderTextGroup(node: ASTNode, children: ReactNode[], parents: ASTNode[
   );
 }
 
-/** The serif face is bundled in one weight, so bold text takes the semibold sans face. */
+/** The serif face is bundled in one weight, so bold text takes the heavy sans face. */
 function renderStrong(node: ASTNode, children: ReactNode[], parents: ASTNode[]): ReactNode {
   const variant = getVariant(parents);
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
   return (
     <AppText
       key={node.key}
-      variant="subheading"
+      variant="heading"
       color={hasParents(parents, 'link') ? 'primary' : 'text'}
       style={[{ lineHeight }, variant !== 'reading' && { fontSize }]}
     >

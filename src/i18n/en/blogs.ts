@@ -19,6 +19,8 @@ export const blogs = {
   withdrawnHint: 'You are reading your saved copy, which may be wrong or out of date.',
   linkedForms: 'Forms you may need',
   linkedSections: 'Read the law',
+  sectionNumbers_one: 'Section {{numbers}}',
+  sectionNumbers_other: 'Sections {{numbers}}',
   notInLibrary: 'Not in the library yet',
   findAdvocates: 'Find advocates',
   disclaimer:

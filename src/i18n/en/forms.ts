@@ -17,6 +17,9 @@ export const forms = {
   update: 'Update',
   fileMissing: 'This file is no longer on your phone. Download it again.',
   awaitingReview: 'Not yet reviewed by an advocate',
+  unreviewed: 'Unreviewed',
+  disclaimer:
+    'These are templates, and a court or office may ask for its own format. Those marked "Unreviewed" have not yet been reviewed by an advocate.',
   downloads: {
     title: 'Downloads',
     articles: 'Articles',

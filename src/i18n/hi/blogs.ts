@@ -21,6 +21,8 @@ export const blogs: typeof english = {
   withdrawnHint: 'आप अपनी सेव की हुई कॉपी पढ़ रहे हैं, जो गलत या पुरानी हो सकती है।',
   linkedForms: 'काम आने वाले फ़ॉर्म',
   linkedSections: 'कानून पढ़ें',
+  sectionNumbers_one: 'धारा {{numbers}}',
+  sectionNumbers_other: 'धाराएँ {{numbers}}',
   notInLibrary: 'अभी लाइब्रेरी में नहीं है',
   findAdvocates: 'वकील खोजें',
   disclaimer: 'यह लेख सिर्फ़ आम जानकारी के लिए है। यह न कानून का मूल पाठ है, न आपके मामले पर सलाह।',

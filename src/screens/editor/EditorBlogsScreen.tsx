@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Footer, Screen } from '../../components/layout/Screen';
+import { BlogTile } from '../../components/publishing/BlogTile';
 import { Button } from '../../components/ui/Button';
-import { IconTile } from '../../components/ui/IconTile';
 import { PagedList } from '../../components/ui/PagedList';
 import { SearchField } from '../../components/ui/SearchField';
 import { StateCard } from '../../components/ui/StateCard';
@@ -49,7 +49,7 @@ export function EditorBlogsScreen({ navigation }: ScreenProps<'EditorBlogs'>): R
         renderItem={({ item }) => (
           <EditorialCard
             item={item}
-            tile={<IconTile icon="newspaper-outline" />}
+            tile={<BlogTile practiceArea={item.practiceArea} />}
             caption={`${item.authorName} · ${t('blogs.editor.edited', { date: formatRecentDate(item.updatedAt) })}`}
             onPress={() => navigation.navigate('EditorBlog', { blogId: item.id })}
           />

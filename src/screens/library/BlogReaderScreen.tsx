@@ -7,6 +7,7 @@ import { TopBar } from '../../components/layout/TopBar';
 import { Article } from '../../components/publishing/Article';
 import { BookmarkButton } from '../../components/publishing/BookmarkButton';
 import { Button } from '../../components/ui/Button';
+import { Divider } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
 import { QueryPlaceholder } from '../../components/ui/QueryPlaceholder';
@@ -73,6 +74,7 @@ export function BlogReaderScreen({ route }: ScreenProps<'BlogReader'>): ReactEle
         title={getLabel('practiceAreas', area) || t('blogs.article')}
         actions={<BlogActions blog={blog} />}
       />
+      <Divider />
       <ScrollBody onRefresh={query.refetch}>
         {isWithdrawn && (
           <Notice tone="warning" title={t('blogs.withdrawn')} message={t('blogs.withdrawnHint')} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SavedActsSection } from '../../components/acts/SavedActsSection';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TopBar } from '../../components/layout/TopBar';
@@ -43,6 +44,7 @@ export function DownloadsScreen({ navigation }: ScreenProps<'Downloads'>): React
     <Screen>
       <TopBar title={t('forms.downloads.title')} subtitle={t('forms.onThisPhone')} />
       <ScrollBody>
+        <SavedActsSection />
         <SavedItemGroup
           title={t('common.tabs.Forms')}
           itemSizes={downloads.map(({ form }) => form.sizeBytes)}

@@ -6,6 +6,7 @@ import { StyleSheet, type FlatList, type ListRenderItemInfo } from 'react-native
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
 import { IconButton } from '../../components/ui/IconButton';
+import { Notice } from '../../components/ui/Notice';
 import { CardList, PagedList } from '../../components/ui/PagedList';
 import { QueryPlaceholder } from '../../components/ui/QueryPlaceholder';
 import { SearchField } from '../../components/ui/SearchField';
@@ -55,6 +56,7 @@ export function FormsScreen({ navigation }: TabScreenProps<'Forms'>): ReactEleme
     );
   }
 
+  const disclaimer = <Notice tone="neutral" message={t('forms.disclaimer')} />;
   const emptyState = searchText ? (
     <StateCard
       icon="search-outline"
@@ -95,6 +97,7 @@ export function FormsScreen({ navigation }: TabScreenProps<'Forms'>): ReactEleme
           query={query}
           renderItem={renderForm}
           emptyState={emptyState}
+          {...(forms.length > 0 && !query.hasNextPage && { ListFooterComponent: disclaimer })}
           contentContainerStyle={styles.list}
         />
       ) : (

@@ -8,6 +8,7 @@ export const blogSummaryColumns = {
   authorName: blogs.authorName,
   excerpt: blogs.excerpt,
   tags: blogs.tags,
+  practiceArea: blogs.practiceArea,
   readingMinutes: blogs.readingMinutes,
   awaitingReview: blogs.awaitingReview,
   published: blogs.published,
@@ -18,7 +19,6 @@ export const blogSummaryColumns = {
 export const blogColumns = {
   ...blogSummaryColumns,
   bodyMarkdown: blogs.bodyMarkdown,
-  practiceArea: blogs.practiceArea,
   revision: blogs.revision,
 };
 

@@ -38,6 +38,7 @@ export const BlogSummary = Type.Object({
   authorName: Type.String(),
   excerpt: Type.String(),
   tags: Type.Array(Type.String()),
+  practiceArea: Nullable(PracticeArea),
   readingMinutes: Type.Integer(),
   awaitingReview: Type.Boolean({ description: 'True if no advocate has reviewed the text yet.' }),
   published: Type.Boolean(),
@@ -49,7 +50,6 @@ export type BlogSummary = Static<typeof BlogSummary>;
 export const Blog = Type.Object({
   ...BlogSummary.properties,
   bodyMarkdown: Type.String(),
-  practiceArea: Nullable(PracticeArea),
   sectionLinks: Type.Array(ResolvedSectionLink),
   forms: Type.Array(LegalForm),
 });

@@ -7,7 +7,7 @@ import { buildPage, decodeCursor, type Page } from '../../lib/pagination.js';
 import { Uuid } from '../../lib/schemas.js';
 import { normalizeSearchText } from '../../lib/text.js';
 import { formMessages } from './messages.js';
-import type { EditorForm, FormListQuery } from './schemas.js';
+import { FileType, type EditorForm, type FormListQuery } from './schemas.js';
 
 const { searchVector, ...storedColumns } = getTableColumns(legalForms);
 
@@ -16,9 +16,10 @@ export const formColumns = {
   fileUrl: sql<string>`'/forms/' || ${legalForms.id} || '/file?fileId=' || ${legalForms.fileId}`,
 };
 
+const DOT_BETWEEN_INITIALS = /(?<=\b[a-z])\.(?=[a-z]\b)/g;
 const MIN_WORD_SIMILARITY = 0.6;
-const ListPosition = Type.Tuple([Type.String(), Type.String(), Uuid]);
-const listOrder = sql`lower(${legalForms.category}), lower(${legalForms.title}), ${legalForms.id}`;
+const ListPosition = Type.Tuple([Type.String(), Type.String(), FileType, Uuid]);
+const listOrder = sql`lower(${legalForms.category}), lower(${legalForms.title}), ${legalForms.fileType}, ${legalForms.id}`;
 
 export function requireForm<Form>(form: Form | undefined): Form {
   if (!form) throw new ApiError(404, 'not_found', formMessages.notFound);
@@ -27,10 +28,8 @@ export function requireForm<Form>(form: Form | undefined): Form {
 
 /** Each typed word must begin a word of the form, share its stem, or be a close misspelling. */
 function matchTypedText(typedText: string): SQL | undefined {
-  const words =
-    normalizeSearchText(typedText)
-      .replaceAll('.', '')
-      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  const text = normalizeSearchText(typedText).replace(DOT_BETWEEN_INITIALS, '');
+  const words = text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
   const label = sql`lower(' ' || ${legalForms.title} || ' ' || ${legalForms.category})`;
   return and(
     ...words.map(
@@ -43,8 +42,8 @@ function matchTypedText(typedText: string): SQL | undefined {
 
 function matchAfterCursor(cursor: string | undefined): SQL | undefined {
   if (!cursor) return undefined;
-  const [category, title, id] = decodeCursor(ListPosition, cursor);
-  return sql`(${listOrder}) > (lower(${category}), lower(${title}), ${id})`;
+  const [category, title, fileType, id] = decodeCursor(ListPosition, cursor);
+  return sql`(${listOrder}) > (lower(${category}), lower(${title}), ${fileType}, ${id})`;
 }
 
 export async function selectFormPage(
@@ -58,5 +57,5 @@ export async function selectFormPage(
     .where(and(condition, matchTypedText(q), matchAfterCursor(cursor)))
     .orderBy(listOrder)
     .limit(limit + 1);
-  return buildPage(rows, limit, ({ category, title, id }) => [category, title, id]);
+  return buildPage(rows, limit, (row) => [row.category, row.title, row.fileType, row.id]);
 }

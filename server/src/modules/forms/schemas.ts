@@ -7,6 +7,8 @@ import { PracticeArea } from '../reference-data/schemas.js';
 
 const PracticeAreas = Type.Array(PracticeArea, { maxItems: PRACTICE_AREA_IDS.length });
 
+export const FileType = StringEnum(['pdf', 'docx']);
+
 export const LegalForm = Type.Object({
   id: Uuid,
   title: Type.String(),
@@ -14,7 +16,7 @@ export const LegalForm = Type.Object({
   description: Type.String(),
   fileUrl: Type.String({ description: "Relative to the API's address. Needs the session token." }),
   fileId: Type.String({ description: 'Changes when an editor replaces the file.' }),
-  fileType: StringEnum(['pdf', 'docx']),
+  fileType: FileType,
   sizeBytes: Type.Integer(),
   awaitingReview: Type.Boolean({ description: 'True if no advocate has reviewed the form yet.' }),
   updatedAt: DateTime,

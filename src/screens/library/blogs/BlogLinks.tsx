@@ -8,32 +8,37 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import type { Blog } from '../../../stores/savedBlogStore';
-import {
-  describeSectionLink,
-  getSectionLinkKey,
-  type SectionLink,
-} from '../../../utils/sectionLinks';
+import { describeSectionLink, formatActTitle, type SectionLink } from '../../../utils/sectionLinks';
 
-function SectionLinkRow({ link }: { link: SectionLink }): ReactElement {
-  const navigation = useNavigation();
-  const { section } = link;
-  if (!section)
-    return <ListRow icon="library-outline" tone="neutral" {...describeSectionLink(link)} />;
-  return (
-    <ListRow
-      icon="library-outline"
-      {...describeSectionLink(link)}
-      onPress={() =>
-        navigation.navigate('SectionReader', { actId: section.actId, sectionId: section.id })
-      }
-    />
-  );
+/** Groups the numbers of the sections that are not in the library under their act's title. */
+function groupUnresolvedLinks(links: SectionLink[]): [string, string[]][] {
+  const numbersByTitle = new Map<string, string[]>();
+  for (const link of links.filter(({ section }) => !section)) {
+    const title = formatActTitle(link);
+    numbersByTitle.set(title, [...(numbersByTitle.get(title) ?? []), link.sectionNumber]);
+  }
+  return [...numbersByTitle];
 }
 
 /** The forms and sections that an editor has linked to a blog. */
 export function BlogLinks({ blog }: { blog: Blog }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const styles = useStyles();
+
+  function renderResolvedLink(link: SectionLink): ReactElement | null {
+    if (!link.section) return null;
+    const { id: sectionId, actId } = link.section;
+    return (
+      <ListRow
+        key={sectionId}
+        icon="library-outline"
+        {...describeSectionLink(link)}
+        onPress={() => navigation.navigate('SectionReader', { actId, sectionId })}
+      />
+    );
+  }
+
   return (
     <>
       {blog.forms.length > 0 && (
@@ -50,8 +55,15 @@ export function BlogLinks({ blog }: { blog: Blog }): ReactElement {
         <>
           <SectionTitle title={t('blogs.linkedSections')} />
           <RowGroup style={styles.group}>
-            {blog.sectionLinks.map((link) => (
-              <SectionLinkRow key={getSectionLinkKey(link)} link={link} />
+            {blog.sectionLinks.map(renderResolvedLink)}
+            {groupUnresolvedLinks(blog.sectionLinks).map(([title, numbers]) => (
+              <ListRow
+                key={title}
+                icon="library-outline"
+                tone="neutral"
+                title={title}
+                subtitle={`${t('blogs.sectionNumbers', { count: numbers.length, numbers: numbers.join(', ') })} · ${t('blogs.notInLibrary')}`}
+              />
             ))}
           </RowGroup>
         </>
