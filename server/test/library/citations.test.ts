@@ -62,12 +62,22 @@ describe('typed citations', () => {
   test.each([
     'cheque bounce',
     '2005',
+    '7 years imprisonment',
     'Order 7 Rule 11 CPC',
     'section 8 of the Lighthouse Act',
     'section 12 Consumer Protection Act, 1986',
     'section 5 of the Kerala Consumer Protection Act',
   ])('"%s" cites nothing', (query) => {
     expect(readCitations(query)).toEqual([]);
+  });
+
+  test('a list may cite several acts', () => {
+    expect(readCitations('u/s 498A, 406 I.P.C. and 3/4 DP Act')).toEqual([
+      'IPC 498A',
+      'IPC 406',
+      'DP Act 3',
+      'DP Act 4',
+    ]);
   });
 
   test('any number, name and layout of a citation is read back', () => {

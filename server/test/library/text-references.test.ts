@@ -32,6 +32,8 @@ test.each([
   ],
   ['section 4 applies to an offence under section 9 of the Arms Act', 'this 4; Arms Act 9'],
   ['under section 4 or under section 9 of the Arms Act', 'Arms Act 9'],
+  ['insult under section 4, and threats under section 9 of the Arms Act', 'Arms Act 9'],
+  ['section 3, clause (43), of the General Clauses Act', 'General Clauses Act 3'],
   ['article 356 of the Constitution', 'Constitution 356'],
 ])('"%s" refers to %s', (text, expected) => {
   expect(readReferences(text)).toBe(expected);
@@ -47,6 +49,9 @@ test.each([
   'the Limitation Act, 1877 (15 of 1877), section 22',
   'the following sections of the Arms Act, namely:\nsections 3 and 4',
   'In the Arms Act, 1959, after section 3, insert',
+  'section 233 and section 340 (read with section 337) of that Sanhita',
+  'section 302 I.P.C.',
+  'section 302, Indian Penal Code',
   'article 21 applies',
 ])('"%s" is not linked', (text) => {
   expect(readReferences(text)).toBe('');

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
+import { Value } from 'typebox/value';
 import type { Database } from '../../db/client.js';
 import { actEditions, acts } from '../../db/schema/acts.js';
 import { ApiError, createFieldError } from '../../lib/api-error.js';
 import type { Language } from '../../lib/language.js';
 import type { ParsedAct } from '../act-parsing/schemas.js';
 import { getEditorAct } from '../acts/editor-queries.js';
-import type { EditorAct, EditorSection } from '../acts/editor-schemas.js';
+import { ActTitle, ActYear, type EditorAct, type EditorSection } from '../acts/editor-schemas.js';
 import { findActByIdentity, insertDraftAct } from '../acts/editor-service.js';
 import { auditAct, changeAct, writeLibrary, type Editor } from '../acts/library-write.js';
 import { loadActWithSections } from '../acts/queries.js';
@@ -38,8 +39,8 @@ export async function importAct(
   language: Language = 'en',
 ): Promise<EditionPreview> {
   const { title, year, unitName } = parsedAct;
-  if (!title) throw createFieldError('title', editionMessages.titleMissing);
-  if (!year) throw createFieldError('year', editionMessages.yearMissing);
+  if (!Value.Check(ActTitle, title)) throw createFieldError('title', editionMessages.titleMissing);
+  if (!Value.Check(ActYear, year)) throw createFieldError('year', editionMessages.yearMissing);
 
   return writeLibrary(db, async (tx) => {
     const existingAct = await findActByIdentity(tx, { title, year });

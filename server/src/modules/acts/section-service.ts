@@ -9,6 +9,9 @@ import { changeAct, type Editor } from './library-write.js';
 import { createSectionNotFoundError, type ActWithSections } from './queries.js';
 import type { SectionEdit } from './section-edits.js';
 
+/** A malformed file can have a paragraph in place of a number, which a B-tree entry cannot hold. */
+const MAX_NUMBER_KEY_LENGTH = 100;
+
 const INSERTED_VALUES = Object.fromEntries(
   Object.entries(getTableColumns(actSections)).map(([field, column]) => [
     field,
@@ -27,7 +30,7 @@ export async function saveSections(
     .map((section, index) => ({
       ...section,
       actId: act.id,
-      numberKey: normalizeSectionNumber(section.number),
+      numberKey: normalizeSectionNumber(section.number).slice(0, MAX_NUMBER_KEY_LENGTH),
       order: index + 1,
     }))
     .filter((row) => !isDeepStrictEqual(row, storedById.get(row.id)));

@@ -15,6 +15,10 @@ export interface ResolvedCitation extends Pick<CitationReading, 'unitName' | 'pr
   otherWords: string[];
 }
 
+/** What separates the citations of two acts, as an FIR lists them: "498A IPC and 3/4 DP Act". */
+const ACT_SEPARATOR =
+  /(?<=[a-z.]{3})(?:[,;]| and| &| r\/w| read with) (?=(?:u\/s|s|sec|sections?)?\.? ?\d{1,3}(?!\d))/i;
+const MAX_CITED_ACTS = 5;
 const MAX_NAME_WORDS = 14;
 const MAX_MENTION_SEARCH_WORDS = 24;
 
@@ -60,11 +64,21 @@ function resolveReading(catalog: ActCatalog, reading: CitationReading): Resolved
 }
 
 /** Returns the readings of `query` that leave the fewest words unexplained, with their acts. */
-export function resolveTypedCitation(catalog: ActCatalog, query: string): ResolvedCitation[] {
+function resolveBestReadings(catalog: ActCatalog, query: string): ResolvedCitation[] {
   const citations = readTypedCitation(query).flatMap(
     (reading) => resolveReading(catalog, reading) ?? [],
   );
   const minWordCount = Math.min(...citations.map(({ otherWords }) => otherWords.length));
   // The literal reading goes last: "498(A)" more often means section 498A than clause (a) of 498.
   return citations.filter(({ otherWords }) => otherWords.length === minWordCount).reverse();
+}
+
+/** Returns the citations that `query` may mean, most likely first; empty if it is not a citation. */
+export function resolveTypedCitation(catalog: ActCatalog, query: string): ResolvedCitation[] {
+  const parts = query
+    .split(ACT_SEPARATOR, MAX_CITED_ACTS)
+    .map((part) => resolveBestReadings(catalog, part));
+  const isList =
+    parts.length === 1 || parts.every((citations) => citations.some(({ acts }) => acts));
+  return isList ? parts.flat() : resolveBestReadings(catalog, query);
 }

@@ -22,22 +22,24 @@ const ACT_NAME = String.raw`Code of (?:Criminal|Civil) Procedure|(?:${NAME_WORD}
 
 /** "and Chapter XXVI", "or the First Schedule". */
 const OTHER_PART = String.raw`(?:and|or) (?:the )?(?:\w+ )?(?:Chapter|Part|Schedule|Order)s?(?: [\dIVXL]+[A-Z]?)?`;
+const ASIDE = String.raw`(?:\S+ )?\([^()]*\)|both inclusive|as the case may be|${OTHER_PART}`;
 /** Matches up to the preposition in "(both inclusive) of the …". */
-const QUALIFIER = new RegExp(
-  String.raw`^[\],]*\s?(?:\([^()]*\)|both inclusive|as the case may be|${OTHER_PART})?[\],]*\s?\[?(of|in)\s\[?`,
-);
+const QUALIFIER = new RegExp(String.raw`^[)\],]*\s?(?:${ASIDE})?[\],]*\s?\[?(of|in)\s\[?`);
 const THIS_ACT = /^this\s/i;
 const NAMED_ACT = new RegExp(String.raw`^(?:[Tt]he \[?)?(${ACT_NAME})(?:,? ?(\d{4}))?`);
 const OTHER_ACT = new RegExp(String.raw`^(?:\S+ ){0,4}${STATUTE}`, 'i');
 const PROPER_NAME = /^(?:the )?[A-Z]/;
-const THEREOF = /^,? ?there(?:of|in|to)\b/;
+/** "section 4 thereof", "section 302 IPC", "section 302, Indian Penal Code". */
+const OTHER_ACT_WITHOUT_PREPOSITION = new RegExp(
+  String.raw`^,? ?(?:there(?:of|in|to)\b|[A-Z]r?\.? ?[A-Z]|(?:[A-Z]\w+ ){0,4}${STATUTE}\b)`,
+);
 
 /** What stands between the members of one list: "section 4, or clause (a) of section 9". */
 const LIST_GAP =
-  /^(?:[\s,;()[\]]|(?<=\()\w{1,4}\)|\b(?:and|or|to|of|the|read with|sub-? ?sections?|(?:sub-)?clauses?|provisos?|first|second|explanation|both inclusive|but excluding|as the case may be)\b)*$/i;
-/** In "under section 4 or under section 9 of the X Act", section 4 may belong to either act. */
-const REPEATED_PREPOSITION_GAP = /^,? (?:or|and) (?:under|in|by) (?:\S+ \(\w+\) of )*$/i;
-const MAX_GAP_LENGTH = 120;
+  /^(?:[\s,;()[\]]|(?<=\()\w{1,4}\)|\b(?:and|or|to|of|the|read with|sub-? ?sections?|(?:sub-)?clauses?|provisos?|first|second|explanation|both|inclusive|but excluding|as the case may be)\b)*$/i;
+const CLAUSE_BOUNDARY = /[.;:]|\b(?:shall|may|is|are|appl(?:y|ies))\b/;
+const MAX_LIST_GAP_LENGTH = 120;
+const MAX_DOUBTFUL_GAP_LENGTH = 80;
 
 /** "the Limitation Act, 1877 (15 of 1877), section 22". */
 const PRECEDING_ACT = new RegExp(String.raw`${STATUTE},? \d{4}(?: ?\([^()]*\))?,? (?:in )?$`);
@@ -49,7 +51,7 @@ const FOREIGN_CONTEXT = new RegExp(
 
 /** Reads the words after a citation. Returns null if they do not say which act it refers to. */
 function readQualifier(following: string): Scope | null {
-  if (THEREOF.test(following)) {
+  if (OTHER_ACT_WITHOUT_PREPOSITION.test(following)) {
     return 'unknown';
   }
   const qualifier = QUALIFIER.exec(following);
@@ -70,13 +72,15 @@ function readQualifier(following: string): Scope | null {
 
 /** A list is qualified once, at its end, so a member takes the scope of the next. */
 function inheritScope(gap: string, nextScope: Scope | null): Scope | null {
-  if (nextScope === null || gap.length > MAX_GAP_LENGTH) {
+  if (nextScope === null || gap.length > MAX_LIST_GAP_LENGTH) {
     return null;
   }
   if (LIST_GAP.test(gap)) {
     return nextScope;
   }
-  return nextScope !== 'self' && REPEATED_PREPOSITION_GAP.test(gap) ? 'unknown' : null;
+  // In "under section 4 or under section 9 of the X Act", section 4 may belong to either act.
+  const isDoubtful = gap.length <= MAX_DOUBTFUL_GAP_LENGTH && !CLAUSE_BOUNDARY.test(gap);
+  return nextScope !== 'self' && isDoubtful ? 'unknown' : null;
 }
 
 function readStatedScopes(text: string, citations: Citation[]): (Scope | null)[] {

@@ -17,6 +17,9 @@ const ACT_NUMBER = /\((?:act )?(?:no\.? ?)?\d+ of \d{4}\)/;
 const LEADING_SUBSECTION = /\b(?:sub-? ?section|clause) ?\(?\w{1,4}\)? of /g;
 const TRAILING_SUBSECTION = /(?<=[\d)][a-z]?),? (?:sub-? ?section|clause) ?\(?(\w{1,3})\b\)?/g;
 
+const QUANTITY_UNIT =
+  /^ ?(?:hours?|days?|months?|years?|rupees|lakhs?|per ?cent|din|saal|दिन|साल)(?![a-z])/;
+
 const FILLER_WORDS = new Set(
   `of the under in as per and or r w read with what is meaning explain case
    ki ka ke mein me kya hai tahat की का के में क्या है तहत केस`.split(/\s+/),
@@ -54,7 +57,7 @@ function splitOtherWords(text: string): string[] {
 function readCitation(text: string, year: number | null): CitationReading | null {
   const citations = findCitations(text, 'typed');
   const first = citations.find((citation) => citation.unitName !== null) ?? citations[0];
-  if (!first) {
+  if (!first || (first.unitName === null && QUANTITY_UNIT.test(text.slice(first.end)))) {
     return null;
   }
   const provisions = [...first.provisions];

@@ -3,9 +3,9 @@ import type { SectionAddress } from '../acts/queries.js';
 import { findKnownAct, type KnownAct } from '../citations/known-acts.js';
 import { readTypedCitation } from '../citations/typed-citation.js';
 import type { SectionReference } from '../mappings/counterparts.js';
-import { Vocabulary } from '../problem-search/vocabulary.js';
-import { splitTermList, splitWords } from '../problem-search/words.js';
-import { isContentTerm } from './terms.js';
+import { countEdits, Vocabulary } from '../problem-search/vocabulary.js';
+import { isEnglishWord, splitTermList, splitWords } from '../problem-search/words.js';
+import { isContentTerm, toTerm } from './terms.js';
 import { CIVIL_TOPICS } from './topics/civil.js';
 import { OFFENCE_TOPICS } from './topics/offences.js';
 import { PROCEDURE_TOPICS } from './topics/procedure.js';
@@ -28,11 +28,17 @@ export interface TopicMatch extends Topic {
   isWholeQuery: boolean;
 }
 
+interface QueryKey {
+  key: string;
+  isMisspelt: boolean;
+}
+
 const MAX_TOPICS = 2;
+const MIN_MISSPELT_LENGTH = 4;
 
 const questionWords = new Set(splitWords(QUESTION_WORDS));
 const vocabulary = new Vocabulary();
-const termsByFirstKey = new Map<string, { keys: string[]; topic: Topic }[]>();
+const termsByKey = new Map<string, { keys: string[]; topic: Topic }[]>();
 const topicRanks = new Map<string, number>();
 
 function splitTopicWords(text: string): string[] {
@@ -60,9 +66,7 @@ for (const [statutoryWording, citations, terms] of [
   const topic = { statutoryWording, sections: citations ? parseSections(citations) : [] };
   for (const term of splitTermList(terms)) {
     const keys = splitTopicWords(term).map((word) => vocabulary.addWord(word));
-    const [firstKey] = keys;
-    if (!firstKey) throw new Error(`Topic term "${term}" has only stop words`);
-    termsByFirstKey.set(firstKey, [...(termsByFirstKey.get(firstKey) ?? []), { keys, topic }]);
+    for (const key of keys) termsByKey.set(key, [...(termsByKey.get(key) ?? []), { keys, topic }]);
   }
   for (const { knownAct, numberKey, isMain } of topic.sections) {
     // A number that people quote without its act is most often from the codes replaced in 2024.
@@ -77,14 +81,27 @@ export function getTopicRank({ act, numberKey }: SectionReference): number {
   return (act.knownAct && topicRanks.get(act.knownAct.title + numberKey)) ?? 0;
 }
 
+function toQueryKey(word: string): QueryKey {
+  const key = vocabulary.findKey(word);
+  const isMisspelt = !key && word.length >= MIN_MISSPELT_LENGTH && !isEnglishWord(word);
+  return { key: key ?? toTerm(word), isMisspelt };
+}
+
+/** A word too short to correct alone is recognised beside the rest of its term: "cheque bonce". */
+function matchesKey(queryKey: QueryKey, key: string): boolean {
+  return queryKey.key === key || (queryKey.isMisspelt && countEdits(queryKey.key, key) === 1);
+}
+
 /** Returns the topics whose terms occur in `query`, in any word order, longest term first. */
 export function findTopics(query: string): TopicMatch[] {
   const words = splitTopicWords(query);
-  const queryKeys = words.map((word) => vocabulary.findKey(word) ?? word);
+  const queryKeys = words.map(toQueryKey);
   const subjectKeys = queryKeys.filter((_, index) => !questionWords.has(words[index] ?? ''));
   const matchingTerms = queryKeys
-    .flatMap((key) => termsByFirstKey.get(key) ?? [])
-    .filter(({ keys }) => keys.every((key) => queryKeys.includes(key)))
+    .flatMap(({ key }) => termsByKey.get(key) ?? [])
+    .filter(({ keys }) =>
+      keys.every((key) => queryKeys.some((queryKey) => matchesKey(queryKey, key))),
+    )
     .sort((a, b) => b.keys.length - a.keys.length);
 
   const usedKeys = new Set<string>();
@@ -93,7 +110,10 @@ export function findTopics(query: string): TopicMatch[] {
     // "Bail" adds nothing to "anticipatory bail".
     if (matches.has(topic) || keys.every((key) => usedKeys.has(key))) continue;
     keys.forEach((key) => usedKeys.add(key));
-    matches.set(topic, { ...topic, isWholeQuery: subjectKeys.every((key) => keys.includes(key)) });
+    matches.set(topic, {
+      ...topic,
+      isWholeQuery: subjectKeys.every((queryKey) => keys.some((key) => matchesKey(queryKey, key))),
+    });
   }
   return [...matches.values()].slice(0, MAX_TOPICS);
 }

@@ -51,6 +51,7 @@ export function listDeletions(word: string): string[] {
   return [...new Set([word, ...letters.map((_, index) => letters.toSpliced(index, 1).join(''))])];
 }
 
+/** Returns false for a stop word or a single letter, such as the label of a clause. */
 export function isContentTerm(term: string): boolean {
-  return !STOP_WORDS.has(term);
+  return !STOP_WORDS.has(term) && !/^[a-z]$/.test(term);
 }
