@@ -5,7 +5,7 @@ import {
   type AddedRequest,
   type RequestOptions,
 } from '../../dev/standIn/requestFactories';
-import type { TestApi } from './api';
+import type { TestApi } from '../../dev/testApi';
 
 /** Creates a request with status `sent`, between new accounts unless `options` names them. */
 export async function createRequest(

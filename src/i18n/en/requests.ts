@@ -77,7 +77,7 @@ export const requests = {
     action: 'Decline',
     title: 'Decline this request?',
     note: 'Note (optional)',
-    noteHint: 'A reason or a suggestion helps them move on.',
+    noteHint: 'Give a reason, or suggest where to go.',
     confirm: 'Decline request',
   },
   withdraw: {

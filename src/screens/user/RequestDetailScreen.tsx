@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScrollBody';
+import { ScrollBody, type ScrollBodyHandle } from '../../components/layout/ScrollBody';
 import { TopBar } from '../../components/layout/TopBar';
 import { RequestTextCard } from '../../components/requests/RequestTextCard';
 import { useMarkRequestRead, useRequest, type ContactRequest } from '../../hooks/useRequests';
@@ -27,10 +27,16 @@ function RequestDetail({ request, onRefresh }: RequestDetailProps): ReactElement
     request.callerSide === 'user' &&
     (request.status === 'declined' || request.contactState === 'unavailable');
 
+  // A decision's result, such as the contact details, is at the top of the screen.
+  const bodyRef = useRef<ScrollBodyHandle>(null);
+  useEffect(() => {
+    bodyRef.current?.scrollToOffset(0);
+  }, [request.decidedAt]);
+
   return (
     <Screen>
       <TopBar title={t('requests.detail.title')} />
-      <ScrollBody onRefresh={onRefresh}>
+      <ScrollBody ref={bodyRef} onRefresh={onRefresh}>
         <CounterpartCard request={request} />
         <StatusSummary request={request} />
         {needsAnotherAdvocate && <OtherAdvocatesCard request={request} />}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Footer } from '../../../components/layout/Screen';
 import { ClosedContactFooter } from '../../../components/requests/ClosedContactFooter';
-import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { ErrorNotice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Stack';
@@ -31,9 +30,6 @@ export function DecisionFooter({ request }: { request: ContactRequest }): ReactE
       {request.contactState === 'open' ? (
         <Footer>
           <ErrorNotice error={acceptance.error} />
-          <AppText isCentered variant="caption" color="textSecondary">
-            {t('requests.detail.acceptHint')}
-          </AppText>
           <Row wrap>
             {declineButton}
             <Button

@@ -73,7 +73,6 @@ function ContactFooter({ request }: RequestFooterProps): ReactElement {
         ) : null}
         <Button
           fill
-          icon="chatbubbles-outline"
           label={t('requests.detail.openConversation')}
           onPress={() =>
             navigation.navigate('Conversation', { requestId: request.id }, { pop: true })

@@ -19,7 +19,7 @@ function describeStatus(
   // The footer explains a closed contact.
   if (contactState !== 'open') return undefined;
   if (callerSide === 'user') return t(`requests.detail.userStatuses.${status}`);
-  if (!decidedAt) return undefined;
+  if (!decidedAt) return t('requests.detail.acceptHint');
   const decision = status === 'accepted' ? 'accepted' : 'declined';
   return t(`requests.detail.advocateStatuses.${decision}`, { date: formatDate(decidedAt) });
 }

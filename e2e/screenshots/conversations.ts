@@ -1,0 +1,107 @@
+import type { AddedRequest } from '../../dev/standIn/requestFactories';
+import type { TestApi } from '../../dev/testApi';
+import { createAcceptedRequest, sendMessage } from '../support/requests';
+import { expect, scenario } from '../support/scenario';
+
+const LAST_MESSAGE = 'Bring both on Monday at 4 pm. We will start with a legal notice.';
+
+async function exchangeMessages(
+  api: TestApi,
+  { requestId, user, advocate }: AddedRequest,
+): Promise<void> {
+  await sendMessage(api, advocate, requestId, 'Do you have a written rent agreement?');
+  await sendMessage(api, user, requestId, 'Yes, and the bank receipt for the deposit.');
+  await sendMessage(api, advocate, requestId, LAST_MESSAGE);
+}
+
+scenario('conversation', async ({ app, api, page, capture }) => {
+  const request = await createAcceptedRequest(api);
+  const target = { screen: 'Conversation', params: { requestId: request.requestId } } as const;
+  await app.open({ signedInAs: request.user, ...target });
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await capture('conversation-empty');
+
+  await exchangeMessages(api, request);
+  await app.open({ ...target, language: 'hi' });
+  await expect(page.getByText(LAST_MESSAGE)).toBeVisible();
+  await capture('conversation-hindi');
+
+  await app.open(target);
+  await expect(page.getByText(LAST_MESSAGE)).toBeVisible();
+  await capture('conversation', { small: true, largeText: true });
+
+  await app.goOffline();
+  await page.getByRole('textbox', { name: 'Write a message' }).fill('Thank you. I will be there.');
+  await page.getByRole('button', { name: 'Send message' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture('conversation-offline');
+
+  await app.restoreNetwork();
+  await app.stallRoute('POST /requests/{id}/messages');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await capture('conversation-sending');
+
+  await app.failRoute('GET /requests/{id}/messages');
+  await app.open(target);
+  await expect(page.getByText('This did not load')).toBeVisible();
+  await capture('conversation-error');
+});
+
+scenario('block', async ({ app, api, page, capture }) => {
+  const request = await createAcceptedRequest(api);
+  await exchangeMessages(api, request);
+  await app.open({ signedInAs: request.user, screen: 'BlockedPeople' });
+  await expect(page.getByText('You have not blocked anyone')).toBeVisible();
+  await capture('blocked-people-empty');
+
+  await app.open({ screen: 'Conversation', params: { requestId: request.requestId } });
+  await page.getByRole('button', { name: 'Request details' }).click();
+  await page.getByRole('button', { name: /^Block,/ }).click();
+  await capture('block-confirmation');
+
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Unblock' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('status')).toBeHidden();
+  await capture('conversation-blocked');
+
+  await app.open({ screen: 'BlockedPeople' });
+  await expect(page.getByRole('button', { name: 'Unblock' })).toBeVisible();
+  await capture('blocked-people', { small: true, largeText: true });
+});
+
+scenario('report', async ({ app, api, page, logins, capture }) => {
+  const request = await createAcceptedRequest(api);
+  await exchangeMessages(api, request);
+  await app.open({
+    signedInAs: request.user,
+    screen: 'RequestDetail',
+    params: { requestId: request.requestId },
+  });
+  await page.getByRole('button', { name: /^Report,/ }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await capture('report-invalid');
+
+  await page.getByRole('radio', { name: 'False identity' }).click();
+  await page
+    .getByRole('textbox', { name: 'What happened?' })
+    .fill('Someone else met me at the office.');
+  await capture('report', { small: true });
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText('Report sent')).toBeVisible();
+
+  await app.open({ signedInAs: logins.editor, screen: 'ReportQueue' });
+  await page.getByRole('radio', { name: 'Upheld' }).click();
+  await expect(page.getByText('No upheld reports')).toBeVisible();
+  await capture('report-queue-empty');
+
+  await page.getByRole('radio', { name: 'Open' }).click();
+  await capture('report-queue');
+
+  await page.getByRole('button', { name: 'False identity' }).last().click();
+  await expect(page.getByText('What was sent')).toBeVisible();
+  await capture('report-detail', { small: true });
+
+  await page.getByText('Deciding closes').scrollIntoViewIfNeeded();
+  await capture('report-evidence');
+});

@@ -1,0 +1,150 @@
+import { SAMPLE_REQUEST } from '../../dev/standIn/requestFactories';
+import { createRequest, reachRequestLimit } from '../support/requests';
+import { expect, scenario } from '../support/scenario';
+
+const ALL_SIZES = { small: true, largeText: true };
+
+const LISTS = [
+  {
+    name: 'my-requests',
+    screen: 'MyRequests',
+    route: 'GET /requests/mine',
+    login: 'user',
+    emptyTitle: 'No requests yet',
+  },
+  {
+    name: 'inbox',
+    screen: 'Inbox',
+    route: 'GET /inbox',
+    login: 'advocate',
+    emptyTitle: 'Your inbox is empty',
+  },
+] as const;
+
+scenario('contact request', async ({ app, api, page, capture }) => {
+  const { requestId, user, advocate } = await reachRequestLimit(api);
+  const params = { advocateId: advocate.account.id, subject: 'The owner kept my deposit' };
+  const sendButton = page.getByRole('button', { name: 'Send request' });
+  await app.open({ signedInAs: user, screen: 'ContactRequest', params });
+  await capture('form', ALL_SIZES);
+
+  await page.getByRole('radio', { name: 'Phone' }).click();
+  await sendButton.click();
+  await capture('form-invalid');
+
+  await page.getByRole('textbox', { name: 'Message' }).fill(SAMPLE_REQUEST.message);
+  await page.getByRole('textbox', { name: 'Your phone number' }).fill('98765 43210');
+  await sendButton.click();
+  await expect(page.getByText('You already have 3')).toBeVisible();
+  await capture('form-refused');
+
+  await app.goOffline();
+  await capture('form-offline');
+
+  await app.restoreNetwork();
+  await api.call('POST /inbox/{id}/read', { as: advocate, params: { id: requestId } });
+  await sendButton.click();
+  await expect(page.getByText('Request sent')).toBeVisible();
+  await capture('form-sent');
+
+  await app.open({
+    screen: 'ContactRequest',
+    params: { ...params, subject: 'डिपॉज़िट वापस नहीं मिला' },
+    language: 'hi',
+  });
+  await capture('form-hindi');
+});
+
+for (const { name, screen, route, login, emptyTitle } of LISTS) {
+  scenario(name, async ({ app, page, logins, capture }) => {
+    await app.open({ signedInAs: logins[login], screen });
+    await expect(page.getByRole('button', { name: ', Accepted' }).first()).toBeVisible();
+    await capture(name, ALL_SIZES);
+
+    await app.open({ screen, language: 'hi' });
+    await expect(page.getByRole('button', { name: ', स्वीकार' }).first()).toBeVisible();
+    await capture(`${name}-hindi`);
+
+    await app.stubRoute(route, { items: [], nextCursor: null });
+    await app.open({ screen });
+    await expect(page.getByText(emptyTitle)).toBeVisible();
+    await capture(`${name}-empty`);
+
+    await app.stallRoute(route);
+    await app.open({ screen });
+    await capture(`${name}-loading`);
+
+    await app.failRoute(route);
+    await app.open({ screen });
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await capture(`${name}-error`);
+
+    await app.goOffline();
+    await capture(`${name}-offline`);
+  });
+}
+
+scenario('received request', async ({ app, api, page, capture }) => {
+  const { requestId, advocate } = await createRequest(api, {
+    preferredMethod: 'phone',
+    phone: '9876543210',
+  });
+  const target = { screen: 'RequestDetail', params: { requestId } } as const;
+  await app.open({ signedInAs: advocate, ...target });
+  await expect(page.getByText('Read', { exact: true })).toBeVisible();
+  await capture('received', ALL_SIZES);
+
+  await page.getByRole('button', { name: 'Decline' }).click();
+  await capture('received-decline');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: 'Accept' }).click();
+  await expect(page.getByRole('button', { name: 'Call' })).toBeVisible();
+  await capture('received-accepted', ALL_SIZES);
+
+  await app.open({ ...target, language: 'hi' });
+  await expect(page.getByRole('button', { name: 'कॉल' })).toBeVisible();
+  await capture('received-accepted-hindi');
+});
+
+scenario('sent request', async ({ app, api, page, capture }) => {
+  const { requestId, user, advocate } = await createRequest(api);
+  const target = { screen: 'RequestDetail', params: { requestId } } as const;
+  await app.open({ signedInAs: user, ...target });
+  await expect(page.getByText(SAMPLE_REQUEST.subject)).toBeVisible();
+  await capture('sent');
+
+  await page.getByRole('button', { name: 'Withdraw request' }).click();
+  await capture('sent-withdraw');
+
+  const body = {
+    note: 'I am in trial until March. Please try an advocate who handles rent matters.',
+  };
+  await api.call('POST /inbox/{id}/decline', { as: advocate, params: { id: requestId }, body });
+  await app.open(target);
+  await expect(page.getByText(body.note)).toBeVisible();
+  await capture('sent-declined', { small: true });
+
+  await app.refuseRoute('GET /requests/{id}', 'This request is no longer available.', 404);
+  await app.open(target);
+  await expect(page.getByText('Not available', { exact: true })).toBeVisible();
+  await capture('sent-erased');
+});
+
+scenario('long request', async ({ app, api, page, capture }) => {
+  const { advocate } = await createRequest(api, {
+    user: await api.createAccount({
+      name: 'Venkata Satya Lakshminarasimha Subrahmanyam Chodavarapu',
+    }),
+    subject:
+      'Partition of ancestral agricultural land between four brothers after an unregistered family settlement',
+    message: 'Our father left eleven acres and a house, and no will. '.repeat(18),
+  });
+  await app.open({ signedInAs: advocate, screen: 'Inbox' });
+  const card = page.getByRole('button', { name: 'Partition' });
+  await expect(card).toBeVisible();
+  await capture('inbox-long');
+
+  await card.click();
+  await capture('received-long');
+});
