@@ -2,6 +2,8 @@ import { eq, sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { accounts } from '../../src/db/schema/accounts.js';
 import { directoryTerms } from '../../src/db/schema/directory-terms.js';
+import { advocateProfiles } from '../../src/db/schema/profiles.js';
+import { reindexProfiles } from '../../src/modules/profiles/reindex.js';
 import { createTestApp } from '../support/app.js';
 import { createListedAdvocate } from '../support/profiles.js';
 import { createClient } from './support.js';
@@ -37,4 +39,14 @@ it('keeps exact counts through simultaneous edits and visibility changes', async
     FROM ts_stat('SELECT search_terms FROM advocate_profiles WHERE visible') ORDER BY 1`);
   expect(responses.filter(({ statusCode }) => statusCode !== 200)).toEqual([]);
   expect(actual.rows).toEqual(expected.rows);
+});
+
+it('finds a profile with outdated terms again after reindexing', async () => {
+  const app = await createTestApp();
+  const advocate = createClient(app, await createListedAdvocate(app));
+  await app.db.update(advocateProfiles).set({ searchTerms: 'outdated' });
+
+  await reindexProfiles(app.db);
+
+  expect(await advocate.searchNames({ q: 'Meera' })).toEqual(['Meera Kulkarni']);
 });

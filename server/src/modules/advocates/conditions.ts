@@ -33,6 +33,14 @@ export function buildFilterCondition(filters: Filters): Condition {
   return condition;
 }
 
+/** A mistake leads from a name to a rarer word: Sharda may mean Sharma, but not the reverse. */
+function listCorrections(word: string, dictionary: Dictionary): TermGroup {
+  const typedTerm = toTerm.nameWord(word);
+  return dictionary
+    .listExpansions(typedTerm)
+    .filter((term) => dictionary.countProfiles(term) >= dictionary.countProfiles(typedTerm));
+}
+
 /** Returns the relevance tiers, best first. A profile is listed under the first one it matches. */
 export function buildTextTiers(
   words: string[],
@@ -47,14 +55,13 @@ export function buildTextTiers(
   ];
   const matchAnyField = (word: string): TermGroup => [
     ...matchSimilarName(word),
-    ...dictionary.expandTerm(toTerm.textWord(word)),
+    toTerm.textWord(word),
+    ...dictionary.listExpansions(toTerm.textWord(word)),
     toTerm.locationPrefix(word),
   ];
   const matchWithTypo = (word: string): TermGroup => [
     ...matchAnyField(word),
-    ...dictionary
-      .expandTerm(toTerm.nameWord(word))
-      .filter((term) => term !== toTerm.nameWord(word)),
+    ...listCorrections(word, dictionary),
   ];
 
   const exactName = words.map((word) => [toTerm.nameWord(word)]);

@@ -1,6 +1,6 @@
 import type { Database } from '../../db/client.js';
-import { lookUpTerms, type TermRow } from './queries.js';
-import { LISTED_TERM, MIN_COMPLETION_LENGTH, toTerm } from './search-terms.js';
+import { lookUpTerms } from './queries.js';
+import { getImpliedTerm, LISTED_TERM, MIN_COMPLETION_LENGTH, toTerm } from './search-terms.js';
 
 /** A profile matches a group if it has one of the group's terms. */
 export type TermGroup = string[];
@@ -9,12 +9,39 @@ export type Condition = TermGroup[];
 
 const CORRECTABLE_WORD = /^\D{4,}$/;
 
+function listWordTerms(word: string): string[] {
+  return [
+    toTerm.nameWord(word),
+    toTerm.namePrefix(word),
+    toTerm.namePhonetic(word),
+    toTerm.textWord(word),
+    toTerm.courtWord(word),
+    toTerm.locationPrefix(word),
+  ];
+}
+
 /** The rows of `directory_terms` that concern one search. */
 export class Dictionary {
-  private readonly countsByTerm: Map<string, number>;
+  private readonly countsByTerm = new Map<string, number>();
+  private readonly expansionsByTerm = new Map<string, TermGroup>();
 
-  constructor(private readonly rows: TermRow[]) {
-    this.countsByTerm = new Map(rows.map(({ term, profileCount }) => [term, profileCount]));
+  /** Loads `terms`, and the terms, completions and corrections of the query's `words`. */
+  async loadTerms(db: Database, terms: string[], words: string[] = []): Promise<void> {
+    const unfinishedWords = words.slice(-1).filter((word) => word.length >= MIN_COMPLETION_LENGTH);
+    const rows = await lookUpTerms(db, {
+      terms: [LISTED_TERM, ...terms, ...words.flatMap(listWordTerms)],
+      prefixTerms: unfinishedWords.map(toTerm.textWord),
+      nameTerms: words.filter((word) => CORRECTABLE_WORD.test(word)).map(toTerm.nameWord),
+    });
+    for (const { source, term, profileCount } of rows) {
+      this.countsByTerm.set(term, profileCount);
+      if (term !== source)
+        this.expansionsByTerm.set(source, [...this.listExpansions(source), term]);
+    }
+  }
+
+  get listedCount(): number {
+    return this.countProfiles(LISTED_TERM);
   }
 
   countProfiles(term: string): number {
@@ -25,33 +52,27 @@ export class Dictionary {
     return this.countsByTerm.has(term);
   }
 
-  /** Returns the term with its completions (for a text word) or corrections (for a name word). */
-  expandTerm(term: string): TermGroup {
-    return this.rows.filter(({ source }) => source === term).map((row) => row.term);
+  /** Returns a text word's completions, or the names one typing mistake from a name word. */
+  listExpansions(term: string): TermGroup {
+    return this.expansionsByTerm.get(term) ?? [];
   }
-}
 
-export async function loadDictionary(
-  db: Database,
-  words: string[],
-  filterTerms: string[],
-): Promise<Dictionary> {
-  const wordTerms = words.flatMap((word) => [
-    toTerm.nameWord(word),
-    toTerm.namePrefix(word),
-    toTerm.namePhonetic(word),
-    toTerm.textWord(word),
-    toTerm.courtWord(word),
-    toTerm.locationPrefix(word),
-  ]);
-  const rows = await lookUpTerms(db, {
-    terms: [...new Set([LISTED_TERM, ...filterTerms, ...wordTerms])],
-    // Only the last word can be unfinished.
-    prefixTerms: words
-      .slice(-1)
-      .filter((word) => word.length >= MIN_COMPLETION_LENGTH)
-      .map(toTerm.textWord),
-    nameTerms: words.filter((word) => CORRECTABLE_WORD.test(word)).map(toTerm.nameWord),
-  });
-  return new Dictionary(rows);
+  /** Assumes that the groups are independent. Zero is exact: no listed profile matches. */
+  estimateCount(condition: Condition): number {
+    if (this.listedCount === 0) return 0;
+    return condition.reduce((estimate, group) => {
+      // A group's terms mostly describe the same profiles, so their sum would be too high.
+      const groupCount = Math.max(0, ...group.map((term) => this.countProfiles(term)));
+      return (estimate * groupCount) / this.listedCount;
+    }, this.listedCount);
+  }
+
+  /** Whether one of `others` is certain to match every profile that `condition` matches. */
+  isContainedInAny(condition: Condition, others: Condition[]): boolean {
+    const isCovered = (term: string, otherGroup: TermGroup): boolean =>
+      !this.hasTerm(term) || otherGroup.includes(term) || otherGroup.includes(getImpliedTerm(term));
+    const isImplied = (otherGroup: TermGroup): boolean =>
+      condition.some((group) => group.every((term) => isCovered(term, otherGroup)));
+    return others.some((other) => other.every(isImplied));
+  }
 }

@@ -1,100 +1,100 @@
 import type { Database } from '../../db/client.js';
 import { buildFilterCondition, getMaxEnrolmentYear } from './conditions.js';
-import type { Condition, Dictionary, TermGroup } from './dictionary.js';
-import { scanShards, scanWindow, SHARD_MARKER, type CardRow, type Scan } from './queries.js';
-import { getRemainingRanges, getRotationStartId } from './rotation.js';
+import type { Condition, Dictionary } from './dictionary.js';
+import type { Match, Scan } from './queries.js';
+import { getRemainingRanges } from './rotation.js';
+import { formatTsquery, scanProfiles } from './scan.js';
 import type { Filters } from './schemas.js';
-import { LISTED_TERM, quoteTerm } from './search-terms.js';
+import { LISTED_TERM } from './search-terms.js';
 
 export interface Search {
   dictionary: Dictionary;
   filters: Filters;
   textTiers: Condition[];
-}
-
-/** The position after which a page starts. Without `accountId` it is the start of the tier. */
-export interface Position {
   dayNumber: number;
-  tierIndex: number;
-  accountId?: string;
 }
 
-export interface Match {
-  row: CardRow;
-  tierIndex: number;
+type Position = Pick<Match, 'tierIndex' | 'accountId'>;
+
+/** Up to this many matches are read in one scan and then sorted, instead of in a scan per tier. */
+const MAX_SORTED_MATCHES = 80;
+
+function buildTiers({ filters, textTiers }: Search): Condition[] {
+  const filterCondition = [[LISTED_TERM], ...buildFilterCondition(filters)];
+  return filters.q ? textTiers.map((tier) => [...tier, ...filterCondition]) : [filterCondition];
 }
 
-/** From this estimated selectivity up, reading profiles in order is cheaper than the index. */
-const MIN_WINDOW_SELECTIVITY = 1 / 25;
-const WINDOW_ROWS_PER_RESULT = 50;
-/** A further, commoner group costs more to intersect in the index than to check on the rows. */
-const MAX_INDEX_GROUPS = 3;
-
-function formatTsquery(condition: Condition, termPrefix = ''): string {
-  return condition
-    .map((group) => `(${group.map((term) => quoteTerm(termPrefix + term)).join('|')})`)
-    .join('&');
+/** Omits each tier that is empty or that a later one contains. The rest match the same profiles. */
+function listWidestTiers(dictionary: Dictionary, tiers: Condition[]): Condition[] {
+  return tiers.filter(
+    (tier, index) =>
+      dictionary.estimateCount(tier) > 0 &&
+      !dictionary.isContainedInAny(tier, tiers.slice(index + 1)),
+  );
 }
 
-async function scanTier(
+function createScan(search: Search, matchQuery: string, rowLimit: number, afterId?: string): Scan {
+  return {
+    ...getRemainingRanges(search.dayNumber, afterId),
+    matchQuery,
+    tierQueries: search.filters.q ? search.textTiers.map((tier) => formatTsquery(tier)) : [],
+    maxEnrolmentYear: getMaxEnrolmentYear(search.filters),
+    rowLimit,
+  };
+}
+
+/** Returns all matches in order, or undefined if one short scan cannot provide them. */
+async function scanTiersTogether(
   db: Database,
-  dictionary: Dictionary,
-  tier: Condition,
-  scan: Scan,
-): Promise<CardRow[]> {
-  const estimateSelectivity = (group: TermGroup): number =>
-    group.reduce((sum, term) => sum + dictionary.countProfiles(term), 0) /
-    dictionary.countProfiles(LISTED_TERM);
-
-  const selectivity = tier.reduce((product, group) => product * estimateSelectivity(group), 1);
-  if (selectivity >= MIN_WINDOW_SELECTIVITY) {
-    const windowSize = scan.rowLimit * WINDOW_ROWS_PER_RESULT;
-    const rows = await scanWindow(db, scan, windowSize);
-    if (rows.length === scan.rowLimit) return rows;
+  search: Search,
+  tiers: Condition[],
+): Promise<Match[] | undefined> {
+  const { dictionary } = search;
+  const [widestTier, ...otherTiers] = listWidestTiers(dictionary, tiers);
+  if (!widestTier) return [];
+  if (otherTiers.length > 0 || dictionary.estimateCount(widestTier) > MAX_SORTED_MATCHES) {
+    return undefined;
   }
 
-  const rarestGroups = tier
-    .toSorted((first, second) => estimateSelectivity(first) - estimateSelectivity(second))
-    .slice(0, MAX_INDEX_GROUPS);
-  return scanShards(db, scan, formatTsquery(rarestGroups, SHARD_MARKER));
+  const scan = createScan(search, formatTsquery(widestTier), MAX_SORTED_MATCHES + 1);
+  const matches = await scanProfiles(db, dictionary, widestTier, scan);
+  if (matches.length > MAX_SORTED_MATCHES) return undefined;
+  return matches.sort((first, second) => first.tierIndex - second.tierIndex);
 }
 
-/** Adds the filters to each tier, and removes the terms that no listed profile has. */
-function buildTiers({ dictionary, filters, textTiers }: Search): Condition[] {
-  const filterCondition = buildFilterCondition(filters);
-  const tiers = filters.q
-    ? textTiers.map((tier) => [...tier, ...filterCondition])
-    : [filterCondition.length > 0 ? filterCondition : [[LISTED_TERM]]];
-  return tiers.map((tier) => tier.map((group) => group.filter((term) => dictionary.hasTerm(term))));
-}
-
-/** Returns up to `matchLimit` listed profiles after `position`, by tier and then by rotation. */
+/** Returns up to `matchLimit` listed profiles that follow `after`, by tier and then by rotation. */
 export async function findMatches(
   db: Database,
   search: Search,
-  position: Position,
   matchLimit: number,
+  after?: Position,
 ): Promise<Match[]> {
-  const startId = getRotationStartId(position.dayNumber);
+  const { dictionary } = search;
+  const tiers = buildTiers(search);
+  const allMatches = after ? undefined : await scanTiersTogether(db, search, tiers);
+  if (allMatches) return allMatches.slice(0, matchLimit);
+
   const matches: Match[] = [];
-  const earlierQueries: string[] = [];
+  for (const [tierIndex, tier] of tiers.entries()) {
+    const earlierTiers = tiers.slice(0, tierIndex);
+    if (after && tierIndex < after.tierIndex) continue;
+    if (dictionary.estimateCount(tier) === 0) continue;
+    if (dictionary.isContainedInAny(tier, earlierTiers)) continue;
 
-  for (const [tierIndex, tier] of buildTiers(search).entries()) {
-    const tierQuery = formatTsquery(tier);
-    if (tier.some((group) => group.length === 0) || earlierQueries.includes(tierQuery)) continue;
-    const matchQuery = [tierQuery, ...earlierQueries.map((query) => `!(${query})`)].join('&');
-    earlierQueries.push(tierQuery);
-    if (tierIndex < position.tierIndex) continue;
-
-    const afterId = tierIndex === position.tierIndex ? position.accountId : undefined;
-    const rows = await scanTier(db, search.dictionary, tier, {
-      ...getRemainingRanges(startId, afterId),
-      matchQuery,
-      maxEnrolmentYear: getMaxEnrolmentYear(search.filters),
-      rowLimit: matchLimit - matches.length,
-    });
-    matches.push(...rows.map((row) => ({ row, tierIndex })));
+    const exclusions = earlierTiers.map((earlierTier) => `!(${formatTsquery(earlierTier)})`);
+    const matchQuery = [formatTsquery(tier), ...exclusions].join('&');
+    const afterId = tierIndex === after?.tierIndex ? after.accountId : undefined;
+    const scan = createScan(search, matchQuery, matchLimit - matches.length, afterId);
+    matches.push(...(await scanProfiles(db, dictionary, tier, scan)));
     if (matches.length === matchLimit) break;
   }
   return matches;
+}
+
+export async function hasMatch(db: Database, search: Search): Promise<boolean> {
+  for (const tier of listWidestTiers(search.dictionary, buildTiers(search))) {
+    const scan = createScan(search, formatTsquery(tier), 1);
+    if ((await scanProfiles(db, search.dictionary, tier, scan)).length > 0) return true;
+  }
+  return false;
 }

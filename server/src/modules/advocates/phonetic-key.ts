@@ -23,7 +23,7 @@ const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
   [/(?<=[^aeiou])h+/g, ''], // Geetha, Geeta
   [/(ey|ay|ai)$/, 'e'], // Pandey, Pande
   [/ai?y+[ae](?!$)/g, 'ai'], // Nayyar, Nair
-  [/ee|(?<=[^aeiou])y|iy/g, 'i'], // Banerjee, Banerji
+  [/eey?|iy|(?<=[^aeiou])y/g, 'i'], // Banerjee, Banerji
   [/[ao]u|[ao]w(?![aeiou])|o/g, 'u'], // Chowdhury, Chaudhari
   [/[vw]/g, 'b'], // Vishwas, Biswas
   [/[ae]i(?!$)/g, 'e'], // Shaikh, Shekh

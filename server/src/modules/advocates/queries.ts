@@ -11,7 +11,9 @@ export type CardRow = Pick<
   enrolmentYear: number;
 };
 
-export interface TermRow {
+export type Match = CardRow & { tierIndex: number };
+
+interface TermRow {
   /** The requested term that `term` equals, completes or corrects. */
   source: string;
   term: string;
@@ -25,10 +27,14 @@ export type Scan = {
   afterIds: string[];
   lastIds: string[];
   matchQuery: string;
+  /** A match's `tierIndex` is that of the first of these queries that it satisfies, or 0. */
+  tierQueries: string[];
   maxEnrolmentYear: number;
   rowLimit: number;
 };
 
+/** Equals the number of values of the SQL function `get_profile_shard`. */
+export const SHARD_COUNT = 32;
 export const SHARD_MARKER = '#';
 
 /** The subquery hides the value from the planner, which therefore plans the statement only once. */
@@ -104,7 +110,7 @@ const TERM_COLUMNS = {
   profileCount: sql<number>`profile_count`,
 };
 
-const CARD_COLUMNS = {
+const MATCH_COLUMNS = {
   accountId: sql<string>`account_id`,
   displayName: sql<string>`display_name`,
   photoId: sql<string | null>`photo_id`,
@@ -113,12 +119,17 @@ const CARD_COLUMNS = {
   city: sql<string>`city`,
   state: sql<CardRow['state']>`state`,
   enrolmentYear: sql<number>`enrolment_year`,
+  tierIndex: sql<number>`(
+    SELECT coalesce(min(ordinality) - 1, 0)::integer
+    FROM unnest(${bindParameter('tierQueries', 'tsquery[]')}) WITH ORDINALITY AS tier_query
+    WHERE search_terms @@ tier_query
+  )`,
 };
 
 const getStatements = prepareOnce((db) => ({
   termLookup: db.select(TERM_COLUMNS).from(TERM_LOOKUP).prepare('look_up_directory_terms'),
-  windowScan: db.select(CARD_COLUMNS).from(WINDOW_SCAN).prepare('scan_directory_window'),
-  shardScan: db.select(CARD_COLUMNS).from(SHARD_SCAN).prepare('scan_directory_shards'),
+  windowScan: db.select(MATCH_COLUMNS).from(WINDOW_SCAN).prepare('scan_directory_window'),
+  shardScan: db.select(MATCH_COLUMNS).from(SHARD_SCAN).prepare('scan_directory_shards'),
 }));
 
 export function lookUpTerms(db: Database, lookup: TermLookup): Promise<TermRow[]> {
@@ -126,11 +137,11 @@ export function lookUpTerms(db: Database, lookup: TermLookup): Promise<TermRow[]
 }
 
 /** Returns the first matches among the next `windowSize` listed profiles. */
-export function scanWindow(db: Database, scan: Scan, windowSize: number): Promise<CardRow[]> {
+export function scanWindow(db: Database, scan: Scan, windowSize: number): Promise<Match[]> {
   return getStatements(db).windowScan.execute({ ...scan, windowSize });
 }
 
 /** Returns the first matches. Each term of `indexQuery` starts with `SHARD_MARKER`. */
-export function scanShards(db: Database, scan: Scan, indexQuery: string): Promise<CardRow[]> {
+export function scanShards(db: Database, scan: Scan, indexQuery: string): Promise<Match[]> {
   return getStatements(db).shardScan.execute({ ...scan, indexQuery });
 }

@@ -1,25 +1,29 @@
 import type { Database } from '../../db/client.js';
 import { findCityState } from '../cities/service.js';
-import type { Filters, Relaxation } from './schemas.js';
+import { hasMatch, type Search } from './matching.js';
+import type { Relaxation } from './schemas.js';
+import { toTerm } from './search-terms.js';
 
 /** Filters in the order in which a person would give them up. */
 const RELAXATION_ORDER = ['minYears', 'lang', 'city', 'state', 'areas', 'q'] as const;
 
-/** Returns the smallest single change to `filters` for which `hasMatch` is true. */
+/** Returns the smallest single change to a search that finds someone. */
 export async function findRelaxation(
   db: Database,
-  filters: Filters,
-  hasMatch: (filters: Filters) => Promise<boolean>,
+  search: Search,
 ): Promise<Relaxation | undefined> {
-  for (const filter of RELAXATION_ORDER.filter((name) => filters[name])) {
-    const relaxedFilters = { ...filters, [filter]: undefined };
-    if (!(await hasMatch(relaxedFilters))) continue;
+  const { city } = search.filters;
+  const state = city ? (search.filters.state ?? (await findCityState(db, city))) : undefined;
+  const relaxations = RELAXATION_ORDER.filter((filter) => search.filters[filter]).flatMap(
+    (filter): Relaxation[] =>
+      filter === 'city' && state ? [{ filter, state }, { filter }] : [{ filter }],
+  );
+  if (state) await search.dictionary.loadTerms(db, [toTerm.state(state)]);
 
-    const state =
-      filter === 'city' &&
-      filters.city &&
-      (filters.state ?? (await findCityState(db, filters.city)));
-    return state && (await hasMatch({ ...relaxedFilters, state })) ? { filter, state } : { filter };
+  for (const relaxation of relaxations) {
+    const { filter, ...addedFilters } = relaxation;
+    const filters = { ...search.filters, [filter]: undefined, ...addedFilters };
+    if (await hasMatch(db, { ...search, filters })) return relaxation;
   }
   return undefined;
 }

@@ -6,7 +6,7 @@ const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** Account ids are random, so their order favours nobody. Each day reads it from another start. */
-export function getRotationStartId(dayNumber: number): string {
+function getRotationStartId(dayNumber: number): string {
   const fraction = (dayNumber * GOLDEN_RATIO) % 1;
   return (
     Math.floor(fraction * 2 ** 32)
@@ -15,11 +15,13 @@ export function getRotationStartId(dayNumber: number): string {
   );
 }
 
-/** Returns the ids that follow `afterId` in an order that wraps around and ends at `startId`. */
+/** Returns the ids that follow `lastSeenId` in the day's order, which wraps around to its start. */
 export function getRemainingRanges(
-  startId: string,
-  afterId: string = startId,
+  dayNumber: number,
+  lastSeenId?: string,
 ): Pick<Scan, 'afterIds' | 'lastIds'> {
+  const startId = getRotationStartId(dayNumber);
+  const afterId = lastSeenId ?? startId;
   return afterId < startId
     ? { afterIds: [afterId], lastIds: [startId] }
     : { afterIds: [afterId, MIN_UUID], lastIds: [MAX_UUID, startId] };

@@ -42,6 +42,11 @@ export const toTerm = {
   enrolmentDecade: (year: number): string => `d:${Math.floor(year / 10)}`,
 };
 
+/** A whole name word is also one of its own prefixes. Any other term implies only itself. */
+export function getImpliedTerm(term: string): string {
+  return term.replace(/^n:/, 'p:');
+}
+
 /** Quotes a term for a tsvector or tsquery literal, so that PostgreSQL takes it verbatim. */
 export function quoteTerm(term: string): string {
   return `'${term.replace(/['\\]/g, '$&$&')}'`;

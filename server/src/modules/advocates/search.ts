@@ -4,10 +4,11 @@ import { buildPage, decodeCursor } from '../../lib/pagination.js';
 import { Uuid } from '../../lib/schemas.js';
 import { suggestPracticeAreas, suggestsViolence } from '../problem-search/service.js';
 import { getCurrentDayNumber } from '../profiles/calendar.js';
+import type { PracticeAreaId } from '../reference-data/practice-areas.js';
 import { buildFilterCondition, buildTextTiers } from './conditions.js';
-import { loadDictionary } from './dictionary.js';
+import { Dictionary } from './dictionary.js';
 import { isNameOrCourt } from './interpretation.js';
-import { findMatches, type Position, type Search } from './matching.js';
+import { findMatches } from './matching.js';
 import { findRelaxation } from './relaxation.js';
 import type { AdvocatePage, AdvocateQuery } from './schemas.js';
 import { toTerm } from './search-terms.js';
@@ -26,47 +27,38 @@ const CursorPosition = Type.Object({
   accountId: Uuid,
 });
 
-async function planSearch(
-  db: Database,
-  query: AdvocateQuery,
-): Promise<{ search: Search; suggestions: Suggestions }> {
-  const { q = '', literal } = query;
-  const words = splitQueryWords(q).slice(0, MAX_MATCHED_WORDS);
-  const candidateAreas = q && !literal ? suggestPracticeAreas(q) : [];
-  const dictionary = await loadDictionary(db, words, [
-    ...buildFilterCondition(query).flat(),
-    ...candidateAreas.map(toTerm.practiceArea),
-  ]);
-
-  const suggestions: Suggestions = {};
-  if (q && !isNameOrCourt(words, dictionary)) {
-    suggestions.suggestsViolence = suggestsViolence(q);
-    if (candidateAreas.length > 0) suggestions.suggestedAreas = candidateAreas;
-  }
-  const textTiers = buildTextTiers(words, dictionary, suggestions.suggestedAreas?.[0]);
-  return { search: { dictionary, filters: query, textTiers }, suggestions };
+function buildSuggestions(q: string, candidateAreas: PracticeAreaId[]): Suggestions {
+  return {
+    suggestedAreas: candidateAreas.length > 0 ? candidateAreas : undefined,
+    suggestsViolence: suggestsViolence(q),
+  };
 }
 
 export async function searchAdvocates(db: Database, query: AdvocateQuery): Promise<AdvocatePage> {
-  const { cursor, limit } = query;
-  const position: Position = cursor
-    ? decodeCursor(CursorPosition, cursor)
-    : { dayNumber: getCurrentDayNumber(), tierIndex: 0 };
-  const { search, suggestions } = await planSearch(db, query);
+  const { q = '', literal, cursor, limit } = query;
+  const position = cursor ? decodeCursor(CursorPosition, cursor) : undefined;
+  const dayNumber = position?.dayNumber ?? getCurrentDayNumber();
+  const words = splitQueryWords(q).slice(0, MAX_MATCHED_WORDS);
+  const candidateAreas = q && !literal ? suggestPracticeAreas(q) : [];
 
-  const matches = await findMatches(db, search, position, limit + 1);
-  const { items, nextCursor } = buildPage(matches, limit, ({ row, tierIndex }) => ({
-    dayNumber: position.dayNumber,
+  const dictionary = new Dictionary();
+  const terms = [...buildFilterCondition(query).flat(), ...candidateAreas.map(toTerm.practiceArea)];
+  await dictionary.loadTerms(db, terms, words);
+
+  const suggestions =
+    q && !isNameOrCourt(words, dictionary) ? buildSuggestions(q, candidateAreas) : {};
+  const textTiers = buildTextTiers(words, dictionary, suggestions.suggestedAreas?.[0]);
+  const search = { dictionary, filters: query, textTiers, dayNumber };
+
+  const matches = await findMatches(db, search, limit + 1, position);
+  const { items, nextCursor } = buildPage(matches, limit, ({ tierIndex, accountId }) => ({
+    dayNumber,
     tierIndex,
-    accountId: row.accountId,
+    accountId,
   }));
-  const page = { items: items.map(({ row }) => toAdvocateCard(row)), nextCursor };
+  const page = { items: items.map(toAdvocateCard), nextCursor };
   if (cursor) return page;
-  if (items.length > 0) return { ...page, ...suggestions };
 
-  const relaxation = await findRelaxation(db, query, async (filters) => {
-    const relaxed = await planSearch(db, { ...query, ...filters });
-    return (await findMatches(db, relaxed.search, position, 1)).length > 0;
-  });
+  const relaxation = items.length === 0 ? await findRelaxation(db, search) : undefined;
   return { ...page, ...suggestions, relaxation };
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../db/client.js';
+import { isTransientDatabaseError } from '../../db/errors.js';
 import type { ProfileRow, StoredCertificate } from '../../db/schema/profiles.js';
 import type { Caller } from '../../lib/caller.js';
-import type { Storage } from '../../lib/storage.js';
+import { getAccountDirectoryKey, type Storage } from '../../lib/storage.js';
 import { encodeCertificate, encodePhoto } from './images.js';
 import { findProfile } from './queries.js';
 import { toProfile } from './responses.js';
@@ -15,11 +16,11 @@ interface FileContext {
 }
 
 function getPhotoKey({ accountId, photoId, size }: PhotoParams): string {
-  return `accounts/${accountId}/photo-${photoId}-${size}.jpg`;
+  return `${getAccountDirectoryKey(accountId)}/photo-${photoId}-${size}.jpg`;
 }
 
 function getCertificateKey(accountId: string, { id, fileType }: StoredCertificate): string {
-  return `accounts/${accountId}/certificate-${id}.${fileType}`;
+  return `${getAccountDirectoryKey(accountId)}/certificate-${id}.${fileType}`;
 }
 
 function listFileKeys({ accountId, photoId, certificate }: ProfileRow): string[] {
@@ -46,6 +47,10 @@ async function replaceFiles(
     const usedKeys = listFileKeys(updated);
     unusedKeys = listFileKeys(previous).filter((key) => !usedKeys.includes(key));
     return toProfile(updated);
+  } catch (error) {
+    // A connection lost during COMMIT may leave the row referring to the new files.
+    if (isTransientDatabaseError(error)) unusedKeys = [];
+    throw error;
   } finally {
     await Promise.all(unusedKeys.map((key) => storage.remove(key)));
   }
