@@ -38,7 +38,7 @@ export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
 
 /** Metro inlines imports at their use, so a screen's module runs only when its loader is called. */
 export type ScreenLoaders<Params> = {
-  [Name in keyof Params & keyof StackParams]?: () => ComponentType<ScreenProps<Name>>;
+  [Name in keyof Params & keyof StackParams]: () => ComponentType<ScreenProps<Name>>;
 };
 
 declare global {

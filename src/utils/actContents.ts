@@ -15,7 +15,7 @@ export function findChapter({ chapters }: ActOutline, sectionIndex: number): Cha
   );
 }
 
-function createSectionEntry(section: SectionEntry): ContentsEntry {
+export function createSectionEntry(section: SectionEntry): ContentsEntry {
   return { kind: 'section', key: section.id, section };
 }
 
@@ -55,14 +55,15 @@ export function findSectionByNumber(
 }
 
 /** Lists the sections whose number starts with `text` or whose heading has its words. */
-export function filterContents({ sections }: ActOutline, text: string): ContentsEntry[] {
+export function filterSections<Section extends SectionEntry>(
+  sections: Section[],
+  text: string,
+): Section[] {
   const numberKey = getNumberKey(text);
   const wordPatterns = splitWords(text).map((word) => createWordStartPattern(word));
-  return sections
-    .filter(
-      ({ number, heading }) =>
-        (numberKey !== '' && getNumberKey(number).startsWith(numberKey)) ||
-        wordPatterns.every((pattern) => pattern.test(heading)),
-    )
-    .map(createSectionEntry);
+  return sections.filter(
+    ({ number, heading }) =>
+      (numberKey !== '' && getNumberKey(number).startsWith(numberKey)) ||
+      wordPatterns.every((pattern) => pattern.test(heading)),
+  );
 }

@@ -7,6 +7,7 @@ import { bookmarkHandlers } from './bookmarks';
 import { blockHandlers } from './blocks';
 import { conversationHandlers } from './conversations';
 import { deletionHandlers } from './deletions';
+import { editorActHandlers } from './editorActs';
 import { formHandlers } from './forms';
 import { profileHandlers } from './profiles';
 import { referenceDataHandlers } from './referenceData';
@@ -23,6 +24,7 @@ export const HANDLERS: Handlers = {
   ...blockHandlers,
   ...conversationHandlers,
   ...deletionHandlers,
+  ...editorActHandlers,
   ...formHandlers,
   ...profileHandlers,
   ...referenceDataHandlers,

@@ -34,6 +34,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'error' | 'label' |
   hint?: string;
   /** Shows a counter. Unlike `maxLength`, it never cuts pasted text. */
   characterLimit?: number;
+  /** A multiline field of fixed height, whose text scrolls inside it above the keyboard. */
+  isLongText?: boolean;
   ref?: RefCallback<NativeTextInput>;
 }
 
@@ -44,6 +46,7 @@ export function TextField({
   error,
   hint,
   characterLimit,
+  isLongText,
   ...props
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -59,9 +62,14 @@ export function TextField({
         accessibilityHint={error ?? hint}
         error={Boolean(error)}
         maxFontSizeMultiplier={2}
+        multiline={isLongText}
         secureTextEntry={isPassword && !isRevealed}
         outlineStyle={styles.outline}
-        contentStyle={[props.multiline && styles.multiline, isPassword && styles.password]}
+        contentStyle={[
+          props.multiline && styles.multiline,
+          isLongText && styles.longText,
+          isPassword && styles.password,
+        ]}
         left={icon && <TextInput.Icon icon={icon} size={20} aria-hidden tabIndex={-1} />}
         {...KIND_PROPS[kind]}
         {...props}
@@ -126,7 +134,8 @@ export function FormTextField<Values extends FieldValues>({
 const useStyles = createThemedStyles(({ colors }) => ({
   input: { backgroundColor: colors.surface },
   outline: { borderRadius: RADII.field },
-  multiline: { minHeight: 132 },
+  multiline: { minHeight: 132, maxHeight: 220 },
+  longText: { height: 220 },
   password: { marginRight: MIN_TOUCH_SIZE - SPACING.md },
   // Paper's own trailing button is smaller than the minimum target.
   toggle: { position: 'absolute', top: 7, right: SPACING.xs },

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Footer, Screen } from '../../components/layout/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { SubmitFooter } from '../../components/layout/SubmitFooter';
 import { TopBar } from '../../components/layout/TopBar';
 import { NewPasswordField } from '../../components/NewPasswordField';
-import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { ErrorNotice, Notice } from '../../components/ui/Notice';
+import { Notice } from '../../components/ui/Notice';
 import { FormTextField } from '../../components/ui/TextField';
 import { useChangePassword } from '../../hooks/useAccountSettings';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -57,15 +57,11 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         </Card>
         <Notice message={t('account.changePasswordHint')} />
       </ScrollBody>
-      <Footer>
-        <ErrorNotice error={changePassword.error} />
-        <Button
-          needsConnection
-          label={t('account.changePassword')}
-          isLoading={changePassword.isPending}
-          onPress={submitForm}
-        />
-      </Footer>
+      <SubmitFooter
+        label={t('account.changePassword')}
+        mutation={changePassword}
+        onPress={submitForm}
+      />
     </Screen>
   );
 }

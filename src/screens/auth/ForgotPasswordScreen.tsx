@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GradientHeader } from '../../components/layout/GradientHeader';
-import { Footer, Screen } from '../../components/layout/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { SubmitFooter } from '../../components/layout/SubmitFooter';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { ErrorNotice } from '../../components/ui/Notice';
 import { FormTextField } from '../../components/ui/TextField';
 import { useRequestResetCode } from '../../hooks/useAuth';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -44,15 +44,7 @@ export function ForgotPasswordScreen({
         </Card>
         <Button variant="text" label={t('auth.haveCode')} onPress={openCodeForm} />
       </ScrollBody>
-      <Footer>
-        <ErrorNotice error={requestCode.error} />
-        <Button
-          label={t('auth.sendCode')}
-          onPress={sendCode}
-          isLoading={requestCode.isPending}
-          needsConnection
-        />
-      </Footer>
+      <SubmitFooter label={t('auth.sendCode')} mutation={requestCode} onPress={sendCode} />
     </Screen>
   );
 }

@@ -3,13 +3,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { GradientHeader } from '../../components/layout/GradientHeader';
-import { Footer, Screen } from '../../components/layout/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { SubmitFooter } from '../../components/layout/SubmitFooter';
 import { NewPasswordField } from '../../components/NewPasswordField';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { ErrorNotice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { FormTextField } from '../../components/ui/TextField';
@@ -84,15 +83,7 @@ export function RegisterScreen(): ReactElement {
         </Card>
         <PrivacySummary />
       </ScrollBody>
-      <Footer>
-        <ErrorNotice error={register.error} />
-        <Button
-          label={t('auth.createAccount')}
-          onPress={submitForm}
-          isLoading={register.isPending}
-          needsConnection
-        />
-      </Footer>
+      <SubmitFooter label={t('auth.createAccount')} mutation={register} onPress={submitForm} />
     </Screen>
   );
 }

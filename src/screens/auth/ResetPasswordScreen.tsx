@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GradientHeader } from '../../components/layout/GradientHeader';
-import { Footer, Screen } from '../../components/layout/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { SubmitFooter } from '../../components/layout/SubmitFooter';
 import { NewPasswordField } from '../../components/NewPasswordField';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { ErrorNotice } from '../../components/ui/Notice';
 import { FormTextField } from '../../components/ui/TextField';
 import { useRequestResetCode, useResetPassword, useSignIn } from '../../hooks/useAuth';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
@@ -79,15 +79,11 @@ export function ResetPasswordScreen({
           needsConnection
         />
       </ScrollBody>
-      <Footer>
-        <ErrorNotice error={resetPassword.error} />
-        <Button
-          label={t('auth.savePassword')}
-          onPress={submitForm}
-          isLoading={resetPassword.isPending || signIn.isPending}
-          needsConnection
-        />
-      </Footer>
+      <SubmitFooter
+        label={t('auth.savePassword')}
+        mutation={resetPassword.isSuccess ? signIn : resetPassword}
+        onPress={submitForm}
+      />
     </Screen>
   );
 }

@@ -14,7 +14,8 @@ import { useAct, useSavedActRefresh } from '../../hooks/useActs';
 import type { ScreenProps } from '../../navigation/types';
 import type { ActOutline } from '../../services/acts/types';
 import {
-  filterContents,
+  createSectionEntry,
+  filterSections,
   findSectionByNumber,
   listContents,
   type Chapter,
@@ -63,7 +64,11 @@ function ActContents({ outline }: { outline: ActOutline }): ReactElement {
       </View>
       <CardList
         key={searchText}
-        data={searchText ? filterContents(outline, searchText) : listContents(outline, isExpanded)}
+        data={
+          searchText
+            ? filterSections(outline.sections, searchText).map(createSectionEntry)
+            : listContents(outline, isExpanded)
+        }
         renderItem={({ item }) => (
           <ContentsRow act={act} entry={item} onToggleChapter={toggleChapter} />
         )}

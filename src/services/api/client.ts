@@ -19,7 +19,7 @@ export interface CallOptions<Route extends ApiRoute> {
 }
 
 /** A file of several megabytes cannot cross a slow mobile connection within the usual timeout. */
-const UPLOAD_TIMEOUT_MS = 120_000;
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 const httpClient = create();
 
@@ -85,7 +85,7 @@ export async function callApi<Route extends ApiRoute>(
       ...options.headers,
     },
     signal: options.signal,
-    timeout: isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    timeout: isUpload || onUploadProgress ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
     onUploadProgress: onUploadProgress && ((event): void => onUploadProgress(event.progress ?? 0)),
   });
   return response.data;

@@ -1,40 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { SectionNoticePill } from '../../../components/acts/SectionNotice';
-import { AppText } from '../../../components/ui/AppText';
+import { SectionRow } from '../../../components/acts/SectionRow';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
-import { Row } from '../../../components/ui/Stack';
-import { Touchable } from '../../../components/ui/Touchable';
 import { SPACING } from '../../../constants/theme';
-import { createThemedStyles } from '../../../hooks/useTheme';
-import type { Act, SectionEntry } from '../../../services/acts/types';
+import type { Act } from '../../../services/acts/types';
 import type { Chapter, ContentsEntry } from '../../../utils/actContents';
-
-function SectionRow({ act, section }: { act: Act; section: SectionEntry }): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const { number, heading, isRepealed } = section;
-  return (
-    <Touchable
-      label={`${t(`acts.unit.${act.unitName}`, { number })}, ${heading}`}
-      onPress={() => navigation.navigate('SectionReader', { actId: act.id, sectionId: section.id })}
-    >
-      <Row style={styles.sectionRow}>
-        <AppText variant="label" color="primary" style={styles.number}>
-          {number}
-        </AppText>
-        <Row fill wrap>
-          <AppText color={isRepealed ? 'textSecondary' : 'text'}>{heading}</AppText>
-          <SectionNoticePill notice={section.notice} />
-        </Row>
-      </Row>
-    </Touchable>
-  );
-}
 
 interface ContentsRowProps {
   act: Act;
@@ -43,12 +15,20 @@ interface ContentsRowProps {
 }
 
 export function ContentsRow({ act, entry, onToggleChapter }: ContentsRowProps): ReactElement {
-  const styles = useStyles();
   const navigation = useNavigation();
-  if (entry.kind === 'section') return <SectionRow act={act} section={entry.section} />;
+  if (entry.kind === 'section') {
+    const address = { actId: act.id, sectionId: entry.section.id };
+    return (
+      <SectionRow
+        unitName={act.unitName}
+        section={entry.section}
+        onPress={() => navigation.navigate('SectionReader', address)}
+      />
+    );
+  }
 
   return (
-    <RowGroup style={styles.group}>
+    <RowGroup style={{ marginTop: SPACING.md }}>
       {entry.kind === 'chapter' ? (
         <ListRow
           title={entry.chapter.title || entry.chapter.label}
@@ -72,15 +52,3 @@ export function ContentsRow({ act, entry, onToggleChapter }: ContentsRowProps): 
     </RowGroup>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  group: { marginTop: SPACING.md },
-  sectionRow: {
-    alignItems: 'baseline',
-    marginHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
-  number: { minWidth: 40 },
-}));

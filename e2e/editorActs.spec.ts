@@ -1,0 +1,72 @@
+import { publishAct } from './support/acts';
+import { expect, test } from './support/fixtures';
+import { buildActFile, chooseFile } from './support/sampleActs';
+
+test('an editor imports a file, corrects a section and publishes the act', async ({
+  api,
+  app,
+  page,
+}) => {
+  const editor = await api.getEditor();
+  await app.open({ signedInAs: editor, screen: 'ActImport' });
+
+  await chooseFile(
+    page,
+    'Choose file',
+    buildActFile('sample-orchards-act-2021.csv', [
+      ['1', 'Short title', 'This is a smaple.'],
+      ['2', 'Fees', 'No fee is payable.'],
+    ]),
+  );
+  await page.getByRole('button', { name: 'Section 1, Short title' }).click();
+  await page.getByRole('textbox', { name: 'Text' }).fill('This is a sample.');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Corrected')).toBeVisible();
+  await page.getByRole('button', { name: 'Publish' }).click();
+
+  await expect(page.getByText('Act published')).toBeVisible();
+  const [{ id }] = (await api.call('GET /acts', { as: editor, query: { q: 'orchards' } })).items;
+  const { items } = await api.call('GET /acts/{id}/sections', { as: editor, params: { id } });
+  expect(items.map(({ text }) => text)).toEqual(['This is a sample.', 'No fee is payable.']);
+});
+
+test('a second import shows what was added, changed and removed', async ({ api, app, page }) => {
+  await publishAct(api, 'Sample Harbours Act');
+  await app.open({ signedInAs: await api.getEditor(), screen: 'ActImport' });
+
+  await chooseFile(
+    page,
+    'Choose file',
+    buildActFile('sample-harbours-act-2020.csv', [
+      ['1', 'Licence', 'A licence is valid for five years.'],
+      ['1A', 'Fees', 'No fee is payable.'],
+    ]),
+  );
+
+  await expect(page.getByRole('radio')).toHaveText(['All', 'Added 1', 'Changed 1', 'Removed 1']);
+});
+
+test('pasted text opens the preview', async ({ api, app, page }) => {
+  await app.open({ signedInAs: await api.getEditor(), screen: 'ActImport' });
+  await page.getByRole('radio', { name: 'Pasted text' }).click();
+
+  await page
+    .getByRole('textbox', { name: 'Text of the act' })
+    .fill(
+      'THE SAMPLE WELLS ACT, 2022\n1. Short title.—This Act may be called the Sample Wells Act, 2022.\n2. Covers.—Every well shall have a cover.',
+    );
+  await page.getByRole('button', { name: 'Read and preview' }).click();
+
+  await expect(page.getByRole('button', { name: 'Section 2, Covers' })).toBeVisible();
+});
+
+test('an editor loads a table of old and new sections', async ({ api, app, page }) => {
+  const buffer = Buffer.from(
+    'old_act,old_section,new_act,new_section\n"Old Roads Act, 1901",4,"New Roads Act, 2021",7',
+  );
+  await app.open({ signedInAs: await api.getEditor(), screen: 'EditorMappings' });
+
+  await chooseFile(page, 'Load a table', { name: 'roads.csv', mimeType: 'text/csv', buffer });
+
+  await expect(page.getByText('1 row loaded')).toBeVisible();
+});

@@ -1,0 +1,59 @@
+import { publishAct } from '../support/acts';
+import { captureQueryStates } from '../support/queryStates';
+import { buildActFile, chooseFile } from '../support/sampleActs';
+import { expect, scenario } from '../support/scenario';
+
+const EDITION_FILE = buildActFile('sample-harbours-act-2020.csv', [
+  ['1', 'Licence', 'A licence is valid for five years.'],
+  ['3', 'Fees', 'No fee is payable.'],
+]);
+
+scenario('editing an act', async ({ app, page, logins, capture }) => {
+  const launchOptions = { signedInAs: logins.editor, screen: 'EditorActs' } as const;
+  await captureQueryStates({ app, page, capture }, 'list', 'GET /editor/acts', launchOptions);
+  await app.open(launchOptions);
+  await expect(page.getByText('Sample Rent Act')).toBeVisible();
+  await capture('list');
+  await page.getByRole('button', { name: 'Sample Rent Act' }).click();
+  await expect(page.getByRole('button', { name: 'Unpublish' })).toBeVisible();
+  await capture('act', { small: true });
+  await page.getByRole('button', { name: 'Summary and details' }).click();
+  await page.getByRole('textbox', { name: 'Year' }).fill('75');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await capture('details-invalid');
+});
+
+scenario('importing an edition', async ({ api, app, page, logins, capture }) => {
+  const { id } = await publishAct(api, 'Sample Harbours Act');
+  const launchOptions = { signedInAs: logins.editor, screen: 'ActImport' } as const;
+  await app.open(launchOptions);
+  await capture('import');
+  await chooseFile(page, 'Choose file', {
+    name: 'act.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.7\n'),
+  });
+  await expect(page.getByRole('button', { name: 'Read and preview' })).toBeEnabled();
+  await capture('import-refused');
+  await app.stallRoute('POST /editor/acts/import');
+  await page.getByRole('button', { name: 'Read and preview' }).click();
+  await capture('import-progress');
+
+  await app.restoreNetwork();
+  await app.open(launchOptions);
+  await chooseFile(page, 'Choose file', EDITION_FILE);
+  await expect(page.getByText(/Check these first/)).toBeVisible();
+  await capture('preview', { small: true });
+  await page.getByRole('button', { name: 'Section 2,' }).scrollIntoViewIfNeeded();
+  await capture('preview-sections');
+  await page.getByRole('button', { name: 'Section 1, Licence' }).click();
+  await expect(page.getByText('Published now')).toBeVisible();
+  await capture('section-changed');
+  await api.call('DELETE /editor/acts/{id}', { as: logins.editor, params: { id } });
+});
+
+scenario('mapping tables', async ({ app, page, logins, capture }) => {
+  await app.open({ signedInAs: logins.editor, screen: 'EditorMappings' });
+  await expect(page.getByText('IPC to BNS')).toBeVisible();
+  await capture('mappings');
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { SubmitFooter } from '../../components/layout/SubmitFooter';
+import { TopBar } from '../../components/layout/TopBar';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useEditorAct, useSaveActDetails, type EditorAct } from '../../hooks/useEditorActs';
+import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
+import type { ScreenProps } from '../../navigation/types';
+import { showSuccess } from '../../stores/feedbackStore';
+import {
+  actDetailsSchema,
+  convertActToValues,
+  convertValuesToDetails,
+} from '../../validation/acts';
+import { ActDetailFields } from './acts/ActDetailFields';
+
+interface ActDetailsFormProps extends Pick<ScreenProps<'ActDetails'>, 'navigation'> {
+  /** Undefined for a new act. */
+  act: EditorAct | undefined;
+}
+
+function ActDetailsForm({ act, navigation }: ActDetailsFormProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useValidatedForm(actDetailsSchema, convertActToValues(act));
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const saveDetails = useSaveActDetails(act?.id);
+
+  function handleSaved({ id }: EditorAct): void {
+    showSuccess(t('editorActs.detailsSaved'));
+    allowLeave();
+    if (act) navigation.goBack();
+    else navigation.replace('EditorAct', { actId: id });
+  }
+
+  const submitForm = form.handleSubmit((values) =>
+    saveDetails.mutate(convertValuesToDetails(values), {
+      onSuccess: handleSaved,
+      onError: (error) => showFieldErrors(form, error),
+    }),
+  );
+
+  return (
+    <Screen>
+      <TopBar title={t(act ? 'editorActs.details' : 'editorActs.newAct')} />
+      <ScrollBody>
+        <ActDetailFields form={form} />
+      </ScrollBody>
+      <SubmitFooter label={t('common.save')} mutation={saveDetails} onPress={submitForm} />
+    </Screen>
+  );
+}
+
+export function ActDetailsScreen({ navigation, route }: ScreenProps<'ActDetails'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useEditorAct(route.params.actId);
+  if (route.params.actId && !query.data)
+    return <PlaceholderScreen title={t('editorActs.details')} query={query} />;
+  return <ActDetailsForm act={query.data} navigation={navigation} />;
+}

@@ -1,0 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
+import { Footer, Screen } from '../../components/layout/Screen';
+import { TopBar } from '../../components/layout/TopBar';
+import { Button } from '../../components/ui/Button';
+import { Chip } from '../../components/ui/Chip';
+import { ErrorNotice, Notice } from '../../components/ui/Notice';
+import { Pill } from '../../components/ui/Pill';
+import { Row } from '../../components/ui/Stack';
+import {
+  useDiscardEdition,
+  useEditionPreview,
+  usePublishEdition,
+  type EditionPreview,
+} from '../../hooks/useActEditions';
+import type { ScreenProps } from '../../navigation/types';
+import { askConfirmation, showSuccess } from '../../stores/feedbackStore';
+import { ActSummaryCard } from './acts/ActSummaryCard';
+import { EditionWarnings } from './acts/EditionWarnings';
+import { EditorSectionList, type SectionChange } from './acts/EditorSectionList';
+
+const CHANGE_FILTERS = ['added', 'changed', 'removed'] as const;
+
+function EditionFooter({ preview }: { preview: EditionPreview }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const publish = usePublishEdition(preview);
+  const discard = useDiscardEdition(preview.actId);
+
+  function closePreview(successText: string): void {
+    showSuccess(successText);
+    navigation.goBack();
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('editorActs.discardTitle'),
+      message: t('editorActs.discardMessage'),
+      confirmLabel: t('common.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      discard.mutate(undefined, { onSuccess: () => closePreview(t('editorActs.discarded')) });
+  }
+
+  return (
+    <Footer>
+      <ErrorNotice error={publish.error ?? discard.error} />
+      <Row wrap>
+        <Button
+          fill
+          needsConnection
+          variant="dangerTonal"
+          label={t('common.discard')}
+          isLoading={discard.isPending}
+          disabled={publish.isPending}
+          onPress={confirmDiscard}
+        />
+        <Button
+          fill
+          needsConnection
+          label={t('editorActs.publish')}
+          isLoading={publish.isPending}
+          disabled={discard.isPending}
+          onPress={() =>
+            publish.mutate(undefined, { onSuccess: () => closePreview(t('editorActs.published')) })
+          }
+        />
+      </Row>
+    </Footer>
+  );
+}
+
+export function EditionPreviewScreen({ route }: ScreenProps<'EditionPreview'>): ReactElement {
+  const { t } = useTranslation();
+  const [changeFilter, setChangeFilter] = useState<SectionChange | null>(null);
+  const query = useEditionPreview(route.params.actId);
+  if (!query.data) return <PlaceholderScreen title={t('editorActs.previewTitle')} query={query} />;
+
+  const preview = query.data;
+  const { counts, scheduleTitles, isFirstEdition } = preview;
+  const act = {
+    ...preview.act,
+    asOfDate: preview.asOfDate,
+    sectionCount: preview.sections.length - counts.removed,
+  };
+  // In a first edition every section is added, which is not worth a pill on each.
+  const sections = isFirstEdition
+    ? preview.sections.map((section) => ({ ...section, change: undefined }))
+    : preview.sections.filter(({ change }) => !changeFilter || change === changeFilter);
+
+  return (
+    <Screen>
+      <TopBar title={t('editorActs.previewTitle')} subtitle={preview.fileName} />
+      <EditorSectionList isEdition act={act} sections={sections} onRefresh={query.refetch}>
+        <EditionWarnings preview={preview} />
+        <ActSummaryCard act={act}>
+          {scheduleTitles.length > 0 && (
+            <Pill label={t('editorActs.scheduleCount', { count: scheduleTitles.length })} />
+          )}
+        </ActSummaryCard>
+        {!isFirstEdition && (
+          <>
+            <Notice message={t('editorActs.currentStaysPublished')} />
+            <Row wrap style={{ rowGap: 0 }}>
+              <Chip
+                role="radio"
+                label={t('editorActs.allChanges')}
+                isSelected={!changeFilter}
+                onPress={() => setChangeFilter(null)}
+              />
+              {CHANGE_FILTERS.map((change) => (
+                <Chip
+                  key={change}
+                  role="radio"
+                  label={`${t(`editorActs.changes.${change}`)} ${counts[change]}`}
+                  isSelected={change === changeFilter}
+                  onPress={() => setChangeFilter(change)}
+                />
+              ))}
+            </Row>
+          </>
+        )}
+      </EditorSectionList>
+      <EditionFooter preview={preview} />
+    </Screen>
+  );
+}

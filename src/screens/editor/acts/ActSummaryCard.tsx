@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Pill } from '../../../components/ui/Pill';
+import { Row } from '../../../components/ui/Stack';
+import type { EditorActSummary } from '../../../hooks/useEditorActs';
+import { formatDate } from '../../../utils/formatDate';
+
+interface ActSummaryCardProps {
+  act: EditorActSummary;
+  /** More pills. */
+  children?: ReactNode;
+}
+
+export function ActSummaryCard({ act, children }: ActSummaryCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <AppText variant="heading">{act.fullTitle}</AppText>
+      <Row wrap>
+        <Pill label={t(`acts.unitCount.${act.unitName}`, { count: act.sectionCount })} />
+        {children}
+        {act.status === 'repealed' && <Pill tone="warning" label={t('acts.status.repealed')} />}
+        <Pill
+          tone="neutral"
+          label={
+            act.asOfDate ? t('acts.asOf', { date: formatDate(act.asOfDate) }) : t('acts.undated')
+          }
+        />
+      </Row>
+      <AppText color="textSecondary">{act.shortDescription || t('editorActs.detailsHint')}</AppText>
+      <Button
+        isCompact
+        variant="tonal"
+        icon="create-outline"
+        label={t('editorActs.details')}
+        onPress={() => navigation.navigate('ActDetails', { actId: act.id })}
+      />
+    </Card>
+  );
+}

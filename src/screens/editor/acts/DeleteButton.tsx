@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../components/ui/IconButton';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { askConfirmation } from '../../../stores/feedbackStore';
+
+interface DeleteButtonProps {
+  /** The confirmation's question. */
+  title: string;
+  message: string;
+  onConfirm: () => void;
+}
+
+export function DeleteButton({ title, message, onConfirm }: DeleteButtonProps): ReactElement {
+  const { t } = useTranslation();
+
+  async function confirmDeletion(): Promise<void> {
+    if (
+      await askConfirmation({
+        title,
+        message,
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      })
+    )
+      onConfirm();
+  }
+
+  return (
+    <IconButton
+      icon="trash-outline"
+      label={t('common.delete')}
+      disabled={!useIsOnline()}
+      onPress={confirmDeletion}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SectionRow } from '../../../components/acts/SectionRow';
+import { Button } from '../../../components/ui/Button';
+import { CardList } from '../../../components/ui/PagedList';
+import { Pill } from '../../../components/ui/Pill';
+import { SearchField } from '../../../components/ui/SearchField';
+import { SectionTitle } from '../../../components/ui/SectionTitle';
+import { Column } from '../../../components/ui/Stack';
+import { StateCard } from '../../../components/ui/StateCard';
+import { SPACING } from '../../../constants/theme';
+import type { EditionPreview } from '../../../hooks/useActEditions';
+import type { EditorAct, EditorActSummary } from '../../../hooks/useEditorActs';
+import { filterSections } from '../../../utils/actContents';
+
+export type SectionChange = EditionPreview['sections'][number]['change'];
+type ListedSection = EditorAct['sections'][number] & { change?: SectionChange };
+
+const CHANGE_TONES = { added: 'success', changed: 'info', removed: 'error' } as const;
+
+interface EditorSectionListProps {
+  act: EditorActSummary;
+  sections: ListedSection[];
+  isEdition: boolean;
+  onRefresh: () => Promise<unknown>;
+  /** Shown above the sections. */
+  children: ReactNode;
+}
+
+export function EditorSectionList({
+  act,
+  sections,
+  isEdition,
+  onRefresh,
+  children,
+}: EditorSectionListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [searchText, setSearchText] = useState('');
+
+  function openSection(sectionId?: string): void {
+    navigation.navigate('EditorSection', { actId: act.id, sectionId, isEdition });
+  }
+
+  function renderSection({ item }: { item: ListedSection }): ReactElement {
+    const { change = 'unchanged' } = item;
+    return (
+      <SectionRow unitName={act.unitName} section={item} onPress={() => openSection(item.id)}>
+        {change !== 'unchanged' && (
+          <Pill tone={CHANGE_TONES[change]} label={t(`editorActs.changes.${change}`)} />
+        )}
+        {item.isCorrected && <Pill tone="pending" label={t('editorActs.corrected')} />}
+      </SectionRow>
+    );
+  }
+
+  const header = (
+    <Column gap="md" style={{ marginBottom: SPACING.sm }}>
+      {children}
+      <Column>
+        <SectionTitle
+          title={t('acts.results.sections')}
+          trailing={
+            <Button
+              variant="text"
+              icon="add"
+              label={t('editorActs.addSection')}
+              onPress={() => openSection()}
+            />
+          }
+        />
+        <SearchField
+          variant="inset"
+          placeholder={t('acts.jumpPlaceholder')}
+          onSearch={setSearchText}
+        />
+      </Column>
+    </Column>
+  );
+
+  return (
+    <CardList
+      data={filterSections(sections, searchText)}
+      renderItem={renderSection}
+      onRefresh={onRefresh}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <StateCard
+          icon="list-outline"
+          title={t('editorActs.noSectionsTitle')}
+          message={t('editorActs.noSectionsMessage')}
+        />
+      }
+      contentContainerStyle={{ gap: 0 }}
+    />
+  );
+}

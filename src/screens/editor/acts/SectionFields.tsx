@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../components/ui/Card';
+import { SwitchRow } from '../../../components/ui/ListRow';
+import { SelectField } from '../../../components/ui/SelectField';
+import { FormTextField } from '../../../components/ui/TextField';
+import { NOTICE_KINDS, type SectionValues } from '../../../validation/sections';
+
+export function SectionFields({ form }: { form: UseFormReturn<SectionValues> }): ReactElement {
+  const { t } = useTranslation();
+  const { value: noticeKind, onChange: setNoticeKind } = useController({
+    control: form.control,
+    name: 'noticeKind',
+  }).field;
+  const { value: isRepealed, onChange: setIsRepealed } = useController({
+    control: form.control,
+    name: 'isRepealed',
+  }).field;
+  const noticeOptions = NOTICE_KINDS.map((id) => ({ id, label: t(`acts.notices.${id}`) }));
+
+  return (
+    <>
+      <Card>
+        <FormTextField
+          form={form}
+          name="number"
+          nextField="heading"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          label={t('editorActs.fields.number')}
+        />
+        <FormTextField
+          form={form}
+          name="heading"
+          nextField="text"
+          label={t('editorActs.fields.heading')}
+        />
+        <FormTextField
+          form={form}
+          name="text"
+          isLongText
+          autoCorrect={false}
+          label={t('editorActs.fields.text')}
+          hint={t('editorActs.hints.text')}
+        />
+      </Card>
+      <Card>
+        <SelectField
+          label={t('editorActs.fields.noticeKind')}
+          hint={t('editorActs.hints.noticeKind')}
+          options={[{ id: 'none', label: t('editorActs.none') }, ...noticeOptions]}
+          selectedIds={[noticeKind]}
+          onChange={([id]) => setNoticeKind(id)}
+        />
+        {noticeKind !== 'none' && (
+          <FormTextField
+            form={form}
+            name="noticeText"
+            multiline
+            label={t('editorActs.fields.noticeText')}
+          />
+        )}
+      </Card>
+      <Card>
+        <FormTextField
+          form={form}
+          name="chapterLabel"
+          nextField="chapterTitle"
+          label={t('editorActs.fields.chapterLabel')}
+          hint={t('editorActs.hints.chapterLabel')}
+        />
+        <FormTextField
+          form={form}
+          name="chapterTitle"
+          label={t('editorActs.fields.chapterTitle')}
+        />
+        <SwitchRow
+          title={t('editorActs.fields.isRepealed')}
+          value={isRepealed}
+          onChange={setIsRepealed}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { t } from 'i18next';
+import { boolean, object, string, type InferType } from 'yup';
+
+import type { EditorSection, SectionBody } from '../hooks/useEditorSections';
+import { createOptionalText, createRequiredText } from './fields';
+
+export const NOTICE_KINDS = ['struck_down', 'not_in_force', 'other'] as const;
+
+export const sectionSchema = object({
+  number: createRequiredText(20),
+  heading: createOptionalText(1000),
+  text: createOptionalText(200_000),
+  noticeKind: string()
+    .oneOf(['none', ...NOTICE_KINDS] as const)
+    .required(),
+  noticeText: createOptionalText(1000).when('noticeKind', {
+    is: 'none',
+    otherwise: (field) => field.required(() => t('common.required')),
+  }),
+  chapterLabel: createOptionalText(100).when('chapterTitle', {
+    is: '',
+    otherwise: (field) => field.required(() => t('common.required')),
+  }),
+  chapterTitle: createOptionalText(500),
+  isRepealed: boolean().defined(),
+});
+
+export type SectionValues = InferType<typeof sectionSchema>;
+
+export function convertSectionToValues(section: Partial<EditorSection>): SectionValues {
+  return {
+    number: section.number ?? '',
+    heading: section.heading ?? '',
+    text: section.text ?? '',
+    noticeKind: section.notice?.kind ?? 'none',
+    noticeText: section.notice?.text ?? '',
+    chapterLabel: section.chapter?.label ?? '',
+    chapterTitle: section.chapter?.title ?? '',
+    isRepealed: section.isRepealed ?? false,
+  };
+}
+
+export function convertValuesToSection(values: SectionValues): SectionBody {
+  const { noticeKind, noticeText, chapterLabel, chapterTitle, ...fields } = values;
+  return {
+    ...fields,
+    notice: noticeKind === 'none' ? null : { kind: noticeKind, text: noticeText },
+    chapter: chapterLabel ? { label: chapterLabel, title: chapterTitle } : null,
+  };
+}

@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+import { addAct } from '../../dev/standIn/actFactories';
+import { addEditor } from '../../dev/standIn/factories';
+import { startSession } from '../../src/stores/sessionStore';
+import { expectAccessibleControls } from '../support/accessibility';
+import { createPickedFile } from '../support/deviceServices';
+import { fillFields, pressControl } from '../support/interactions';
+import { failRoute, renderApp, services, standIn } from '../support/renderApp';
+
+async function renderAct() {
+  const storedAct = addAct(standIn.state);
+  await renderApp({ screen: 'EditorAct', params: { actId: storedAct.act.id } });
+  await screen.findByText('Short title');
+  return storedAct;
+}
+
+beforeEach(() => startSession(addEditor(standIn.state)));
+
+test('a new act is stored as a draft with its typed details', async () => {
+  await renderApp({ screen: 'EditorActs' });
+  expectAccessibleControls();
+  await pressControl('New act');
+
+  await pressControl('Repealed', 'radio');
+  await fillFields({
+    Title: 'Sample Act',
+    Year: '1999',
+    'Short names': 'SA; S Act,',
+    'Repealed on': '1 July 2024',
+  });
+  expectAccessibleControls();
+  await pressControl('Save');
+
+  await screen.findByText('No sections here');
+  expect(standIn.state.acts).toMatchObject([
+    {
+      published: false,
+      act: { year: 1999, shortNames: ['SA', 'S Act'], repealedOn: '2024-07-01' },
+    },
+  ]);
+});
+
+test('a notice is saved on a section', async () => {
+  const { items } = await renderAct();
+  await pressControl('Section 1, Short title');
+
+  await pressControl('Notice: None');
+  await pressControl('Struck down', 'radio');
+  await fillFields({ 'What readers must know': 'By a court in 2020.' });
+  expectAccessibleControls();
+  await pressControl('Save');
+
+  await screen.findByText('Section saved');
+  expect(items[0].notice).toEqual({ kind: 'struck_down', text: 'By a court in 2020.' });
+});
+
+test('Unpublish makes an act a draft', async () => {
+  const storedAct = await renderAct();
+  expectAccessibleControls();
+
+  await pressControl('Unpublish');
+
+  await screen.findByText('Act unpublished');
+  expect(storedAct.published).toBe(false);
+});
+
+test('a confirmed Delete removes the act', async () => {
+  await renderAct();
+
+  await pressControl('Delete');
+  await screen.findByText('Delete this act?');
+  await pressControl('Delete');
+
+  await screen.findByText('Act deleted');
+  expect(standIn.state.acts).toEqual([]);
+});
+
+test("a refused import shows the server's cause", async () => {
+  failRoute('POST /editor/acts/import', 'This PDF is a scan.', 422);
+  jest
+    .mocked(services.pickers.pickDocument)
+    .mockResolvedValue(createPickedFile('scan.pdf', 'application/pdf'));
+  await renderApp({ screen: 'ActImport' });
+
+  await pressControl('Choose file');
+
+  expect(await screen.findByText('This PDF is a scan.')).toBeVisible();
+  expectAccessibleControls();
+});
