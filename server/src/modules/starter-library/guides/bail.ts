@@ -20,7 +20,7 @@ The sections here are from the Bharatiya Nagarik Suraksha Sanhita.
 
 1. Get the FIR number, the police station and the sections named in the FIR. They decide whether the offence is bailable.
 2. Note the date of arrest and the date of the first remand order.
-3. Contact an advocate. Anyone in custody is eligible for free legal aid: tell the Magistrate, or call [15100](tel:15100).
+3. Contact an advocate. Anyone in custody is eligible for free legal aid (section 12 of the Legal Services Authorities Act). Tell the Magistrate, or call [15100](tel:15100).
 4. Find sureties: people who will promise the court that the accused will attend (section 485).
 
 ## The kinds of bail
