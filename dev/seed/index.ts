@@ -35,6 +35,10 @@ export async function seedDatabase({ apiUrl, runCli }: SeedOptions): Promise<voi
   const grantEditor = (email: string): Promise<void> => runCli(['grant-editor', email]);
   const api = new SeedApi({ apiUrl, grantEditor });
   await registerAccount(api, TEST_LOGINS.editor.name, 'user');
-  await Promise.all([grantEditor(TEST_LOGINS.editor.email), runCli(['load-starter-library'])]);
-  await Promise.all([seedPeople(api), seedActs(api), publishLibrary(api)]);
+  await grantEditor(TEST_LOGINS.editor.email);
+  await Promise.all([
+    seedPeople(api),
+    seedActs(api),
+    runCli(['load-starter-library']).then(() => publishLibrary(api)),
+  ]);
 }
