@@ -128,7 +128,7 @@ describe('a mapping file', () => {
   test.each([
     'IPC,498A,BNS,85(1),',
     'I.P.C.,Section 498-a,bns,85.0,(1)',
-    'IPC,498 A,BNS,85,-1',
+    'IPC,498 A,BNS,8.5E+01,-1',
     'IPC, 498A. ,BNS,85,85 (1)',
   ])('reads the row %s', (row) => {
     expect(readMappings(createFile(row))).toEqual([

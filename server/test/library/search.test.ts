@@ -36,7 +36,6 @@ await createAct(app.db, {
 await createAct(app.db, {
   title: 'Constitution of India',
   year: 1950,
-  unitName: 'article',
   sections: [{ number: '21', heading: 'Protection of life' }],
 });
 await createAct(app.db, {
@@ -79,6 +78,10 @@ describe('a citation', () => {
     expect((await search('Article 21')).sections).toMatchObject([
       { actTitle: 'Constitution of India', isUnambiguous: true },
     ]);
+  });
+
+  test('of an article is not a section with that number', async () => {
+    expect(await listHits('Article 21 NI Act')).toEqual([]);
   });
 
   test('with no act lists its candidates, best known first', async () => {

@@ -4,7 +4,7 @@ import { getOnlyRow } from '../../db/rows.js';
 import { acts, type ActRow } from '../../db/schema/acts.js';
 import { ApiError, createFieldError } from '../../lib/api-error.js';
 import { normalizeLine, normalizeMultiline } from '../../lib/text.js';
-import { findKnownAct, suggestShortNames } from '../citations/known-acts.js';
+import { findKnownAct, isConstitution, suggestShortNames } from '../citations/known-acts.js';
 import { createTitleKey, splitTitle } from './act-title.js';
 import { getEditorAct } from './editor-queries.js';
 import type { ActChanges, EditorAct, NewAct } from './editor-schemas.js';
@@ -31,7 +31,7 @@ function normalizeFields(fields: ActFields): ActFields & { titleKey: string } {
     shortNames: [...new Set(fields.shortNames.map(normalizeLine))].filter(Boolean),
     source: normalizeLine(fields.source ?? '') || null,
     practiceArea: fields.practiceArea,
-    unitName: fields.unitName,
+    unitName: isConstitution(title) ? 'article' : fields.unitName,
     asOfDate: fields.asOfDate,
     status: fields.status,
     repealedOn: isRepealed ? fields.repealedOn : null,

@@ -88,12 +88,15 @@ const knownActsByNameKey = new Map(
   KNOWN_ACTS.flatMap((act) => listNameKeys(act).map((key) => [key, act] as const)),
 );
 
+export function isConstitution(name: string): boolean {
+  return createNameKey(name) === 'constitution';
+}
+
 /** Finds a major act by title or short name. A null `year` matches any year. */
 export function findKnownAct(name: string, year: number | null): KnownAct | undefined {
-  const nameKey = createNameKey(name);
-  const act = knownActsByNameKey.get(nameKey);
+  const act = knownActsByNameKey.get(createNameKey(name));
   // The Constitution is dated 1949, when it was adopted, or 1950, when it came into force.
-  return year === null || act?.year === year || nameKey === 'constitution' ? act : undefined;
+  return year === null || act?.year === year || isConstitution(name) ? act : undefined;
 }
 
 /** The short names that a new act starts with. A derived name never takes a major act's. */

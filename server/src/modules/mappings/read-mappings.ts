@@ -86,10 +86,10 @@ function readSections(
   subsectionCell: string,
   lineNumber: number,
 ): MappedSection[] {
-  // A numeric column with empty cells is often saved as decimals: 420.0.
-  const value = normalizeLine(sectionCell)
-    .replace(/\.0*$/, '')
-    .replace(/(?<=\d) (?=[a-z]\b)/gi, '');
+  const text = normalizeLine(sectionCell);
+  // A spreadsheet may save 420 as 420.0 or 4.2E+02.
+  const isNumeric = text !== '' && Number.isInteger(Number(text));
+  const value = isNumeric ? String(Number(text)) : text.replace(/\.$|(?<=\d) (?=[a-z]\b)/gi, '');
   const [citation] = value.length > MAX_CELL_LENGTH ? [] : findCitations(value, 'typed');
   const isWholeCell =
     citation?.start === 0 && citation.end === value.length && !/\bto\b/i.test(value);

@@ -6,7 +6,7 @@ import { findCounterparts, type SectionReference } from '../mappings/counterpart
 import { getTopicRank } from './everyday-terms.js';
 import { getSectionsByNumberQuery } from './queries.js';
 import type { MappingNote, SectionMatch } from './schemas.js';
-import { tokenizeText, toTerm } from './terms.js';
+import { isContentTerm, tokenizeText, toTerm } from './terms.js';
 
 export interface CitationMatches {
   matches: SectionMatch[];
@@ -28,13 +28,15 @@ const MAX_WORDS_BESIDE_BARE_NUMBER = 3;
 
 async function findInActs(
   db: Database,
-  { acts, provisions }: ResolvedCitation,
+  { acts, provisions, unitName }: ResolvedCitation,
 ): Promise<CitedSection[]> {
+  // "Article 5 of the Limitation Act" is an entry of its Schedule, not its section 5.
+  const candidateActs = (acts ?? [])
+    .filter((act) => unitName !== 'article' || act.summary?.unitName === 'article')
+    .slice(0, MAX_CANDIDATE_ACTS);
   const references = provisions
     .slice(0, MAX_PROVISIONS)
-    .flatMap((provision) =>
-      (acts ?? []).slice(0, MAX_CANDIDATE_ACTS).map((act) => ({ ...provision, act })),
-    );
+    .flatMap((provision) => candidateActs.map((act) => ({ ...provision, act })));
   const lookup = await lookUpSections(
     db,
     references.flatMap(({ act, numberKey }) =>
@@ -68,7 +70,7 @@ async function findInAnyAct(
       : [];
   });
 
-  const otherTerms = otherWords.map(toTerm);
+  const otherTerms = otherWords.map(toTerm).filter(isContentTerm);
   return [...majorSections, ...otherSections]
     .map((cited) => ({
       ...cited,
@@ -80,7 +82,7 @@ async function findInAnyAct(
         ),
       hasUnit: (cited.act.summary?.unitName ?? 'section') === (unitName ?? 'section'),
     }))
-    .filter(({ section, topicRank }) => section ?? topicRank > 0)
+    .filter(({ section, topicRank }) => section !== undefined || topicRank > 0)
     .filter(({ hasUnit }) => hasUnit || unitName !== 'article')
     .filter(({ isDescribed }) => isDescribed || unitName !== null || otherWords.length === 0)
     .sort(
