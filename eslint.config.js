@@ -37,6 +37,8 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      // A TypeBox schema and its static type share one name. tsc reports real redeclarations.
+      '@typescript-eslint/no-redeclare': 'off',
     },
   },
   {
