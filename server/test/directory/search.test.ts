@@ -161,6 +161,27 @@ describe('a problem in plain words', () => {
     expect({ items, suggestedAreas }).toEqual({ items: [], suggestedAreas: undefined });
   });
 
+  it('starts with advocates of the city that it names', async () => {
+    await createListedAdvocate(app, {
+      displayName: 'Imran Shaikh',
+      practiceAreas: ['rent-tenancy'],
+      city: 'Mumbai',
+    });
+
+    expect(await user.searchNames({ q: `Bombay: ${PROBLEM}` })).toEqual([
+      'Imran Shaikh',
+      'Rohan Joshi',
+    ]);
+    expect(await user.searchNames({ q: `${PROBLEM} in Pune` })).toEqual([
+      'Rohan Joshi',
+      'Imran Shaikh',
+    ]);
+  });
+
+  it('lists everyone for "lawyer near me"', async () => {
+    expect(await user.searchNames({ q: 'lawyer near me' })).toHaveLength(2);
+  });
+
   it('flags violence', async () => {
     expect((await user.searchAdvocates({ q: 'my husband beats me' })).suggestsViolence).toBe(true);
   });

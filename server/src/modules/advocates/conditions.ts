@@ -1,8 +1,9 @@
-import { findKnownCities, normalizeCityName } from '../cities/known-cities.js';
+import { findKnownCities, isMajorCity, normalizeCityName } from '../cities/known-cities.js';
 import { getCurrentYear, MIN_ENROLMENT_YEAR } from '../profiles/calendar.js';
 import type { Condition, Dictionary, TermGroup } from './dictionary.js';
 import type { Filters } from './schemas.js';
-import { toTerm } from './search-terms.js';
+import { LISTED_TERM, toTerm } from './search-terms.js';
+import { isRequestForAnyAdvocate } from './words.js';
 
 export function getMaxEnrolmentYear({ minYears = 0 }: Filters): number {
   return getCurrentYear() - minYears;
@@ -66,9 +67,14 @@ export function buildTextTiers(
 
   const exactName = words.map((word) => [toTerm.nameWord(word)]);
   const anyField = words.map(matchAnyField);
+  if (isRequestForAnyAdvocate(words)) return [exactName, [[LISTED_TERM]]];
   if (!suggestedArea) {
     return [exactName, words.map(matchSimilarName), anyField, words.map(matchWithTypo)];
   }
+
   const area = [toTerm.practiceArea(suggestedArea)];
-  return [exactName, [area, ...anyField], [area], anyField];
+  // Smaller cities are left out because some are everyday Hindi words: "chala gaya" is not Gaya.
+  const cities = words.filter(isMajorCity).map(toTerm.textWord);
+  const localTiers = cities.length > 0 ? [[area, cities]] : [];
+  return [exactName, [area, ...anyField], ...localTiers, [area], anyField];
 }

@@ -60,11 +60,20 @@ export class Dictionary {
   /** Assumes that the groups are independent. Zero is exact: no listed profile matches. */
   estimateCount(condition: Condition): number {
     if (this.listedCount === 0) return 0;
-    return condition.reduce((estimate, group) => {
-      // A group's terms mostly describe the same profiles, so their sum would be too high.
-      const groupCount = Math.max(0, ...group.map((term) => this.countProfiles(term)));
-      return (estimate * groupCount) / this.listedCount;
-    }, this.listedCount);
+    return condition.reduce(
+      (estimate, group) => (estimate * this.estimateGroupCount(group)) / this.listedCount,
+      this.listedCount,
+    );
+  }
+
+  /** Terms of one kind (two decades) add up. Terms of different kinds mostly share profiles. */
+  private estimateGroupCount(group: TermGroup): number {
+    const countsByKind = new Map<string, number>();
+    for (const term of group) {
+      const kind = term.charAt(0);
+      countsByKind.set(kind, (countsByKind.get(kind) ?? 0) + this.countProfiles(term));
+    }
+    return Math.min(this.listedCount, Math.max(0, ...countsByKind.values()));
   }
 
   /** Whether one of `others` is certain to match every profile that `condition` matches. */

@@ -14,13 +14,22 @@ const COURT_NOUNS = new Set([
   'अदालत',
 ]);
 
+/** A word that only starts names must start this many times more than mention it: FIR, Firoz. */
+const MIN_NAME_PREFIX_RATIO = 20;
+
 /** One advocate named Bail must not turn every search for bail into a search for a name. */
-function isName(words: string[], dictionary: Dictionary): boolean {
-  const isMostlyAName = (word: string): boolean =>
-    dictionary.countProfiles(toTerm.nameWord(word)) >=
-    Math.max(1, dictionary.countProfiles(toTerm.textWord(word)));
+function isMostlyAName(word: string, dictionary: Dictionary): boolean {
+  const mentionCount = Math.max(1, dictionary.countProfiles(toTerm.textWord(word)));
   return (
-    words.every((word) => dictionary.hasTerm(toTerm.namePrefix(word))) && words.some(isMostlyAName)
+    dictionary.countProfiles(toTerm.nameWord(word)) >= mentionCount ||
+    dictionary.countProfiles(toTerm.namePrefix(word)) >= mentionCount * MIN_NAME_PREFIX_RATIO
+  );
+}
+
+function isName(words: string[], dictionary: Dictionary): boolean {
+  return (
+    words.every((word) => dictionary.hasTerm(toTerm.namePrefix(word))) &&
+    words.some((word) => isMostlyAName(word, dictionary))
   );
 }
 

@@ -12,6 +12,8 @@ import { quoteTerm } from './search-terms.js';
 
 /** Reading one term from every shard of the index costs about as much as reading this many rows. */
 const TERM_COST_IN_ROWS = 60;
+/** A match that is found in the index and sorted costs about as much as reading this many rows. */
+const INDEX_MATCH_COST_IN_ROWS = 2;
 /** A window is this many times longer than the estimate requires. */
 const WINDOW_MARGIN = 2;
 
@@ -44,7 +46,8 @@ export async function scanProfiles(
 ): Promise<Match[]> {
   const matchCount = dictionary.estimateCount(condition);
   const windowRowCount = Math.ceil((scan.rowLimit * dictionary.listedCount) / matchCount);
-  if (windowRowCount <= matchCount / SHARD_COUNT + TERM_COST_IN_ROWS) {
+  const shardCostInRows = (matchCount / SHARD_COUNT) * INDEX_MATCH_COST_IN_ROWS + TERM_COST_IN_ROWS;
+  if (windowRowCount <= shardCostInRows) {
     const matches = await scanWindow(db, scan, windowRowCount * WINDOW_MARGIN);
     if (matches.length === scan.rowLimit) return matches;
   }

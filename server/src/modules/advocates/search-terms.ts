@@ -20,7 +20,7 @@ type SearchableProfile = Pick<
 >;
 
 /** Shorter prefixes have too many completions to look up, so they are stored as terms. */
-export const MIN_COMPLETION_LENGTH = 3;
+export const MIN_COMPLETION_LENGTH = 4;
 
 /** Every profile has this term, so its count is the size of the directory. */
 export const LISTED_TERM = 'listed';

@@ -4,7 +4,6 @@ import { buildPage, decodeCursor } from '../../lib/pagination.js';
 import { Uuid } from '../../lib/schemas.js';
 import { suggestPracticeAreas, suggestsViolence } from '../problem-search/service.js';
 import { getCurrentDayNumber } from '../profiles/calendar.js';
-import type { PracticeAreaId } from '../reference-data/practice-areas.js';
 import { buildFilterCondition, buildTextTiers } from './conditions.js';
 import { Dictionary } from './dictionary.js';
 import { isNameOrCourt } from './interpretation.js';
@@ -15,8 +14,6 @@ import { toTerm } from './search-terms.js';
 import { toAdvocateCard } from './service.js';
 import { splitQueryWords } from './words.js';
 
-type Suggestions = Pick<AdvocatePage, 'suggestedAreas' | 'suggestsViolence'>;
-
 /** A longer query describes a problem, and all its words count when areas are suggested. */
 const MAX_MATCHED_WORDS = 10;
 
@@ -26,13 +23,6 @@ const CursorPosition = Type.Object({
   tierIndex: Type.Integer({ minimum: 0, maximum: 10 }),
   accountId: Uuid,
 });
-
-function buildSuggestions(q: string, candidateAreas: PracticeAreaId[]): Suggestions {
-  return {
-    suggestedAreas: candidateAreas.length > 0 ? candidateAreas : undefined,
-    suggestsViolence: suggestsViolence(q),
-  };
-}
 
 export async function searchAdvocates(db: Database, query: AdvocateQuery): Promise<AdvocatePage> {
   const { q = '', literal, cursor, limit } = query;
@@ -45,9 +35,9 @@ export async function searchAdvocates(db: Database, query: AdvocateQuery): Promi
   const terms = [...buildFilterCondition(query).flat(), ...candidateAreas.map(toTerm.practiceArea)];
   await dictionary.loadTerms(db, terms, words);
 
-  const suggestions =
-    q && !isNameOrCourt(words, dictionary) ? buildSuggestions(q, candidateAreas) : {};
-  const textTiers = buildTextTiers(words, dictionary, suggestions.suggestedAreas?.[0]);
+  const isProblem = candidateAreas.length > 0 && !isNameOrCourt(words, dictionary);
+  const suggestedAreas = isProblem ? candidateAreas : undefined;
+  const textTiers = buildTextTiers(words, dictionary, suggestedAreas?.[0]);
   const search = { dictionary, filters: query, textTiers, dayNumber };
 
   const matches = await findMatches(db, search, limit + 1, position);
@@ -60,5 +50,5 @@ export async function searchAdvocates(db: Database, query: AdvocateQuery): Promi
   if (cursor) return page;
 
   const relaxation = items.length === 0 ? await findRelaxation(db, search) : undefined;
-  return { ...page, ...suggestions, relaxation };
+  return { ...page, suggestedAreas, suggestsViolence: q !== '' && suggestsViolence(q), relaxation };
 }

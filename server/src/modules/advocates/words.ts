@@ -7,11 +7,16 @@ const ACCENT_OR_NUKTA = /[\u0300-\u036f]|\u093c/g;
 const DEVANAGARI_NASAL = /\u0901|[ङञणन]\u094d(?=[क-घच-झट-ढत-ध])|म\u094d(?=[प-भ])/g;
 const ANUSVARA = '\u0902';
 
-/** Titles and connecting words, which people type but do not expect a profile to contain. */
-const QUERY_STOP_WORDS = new Set(
-  `adv advocate advocates lawyer lawyers vakil vakeel mr mrs ms miss dr shri smt ji
-   in at of for the and near me एडवोकेट अधिवक्ता वकील श्री श्रीमती जी में के का की`.split(/\s+/),
+const PROFESSION_WORDS = 'advocate advocates lawyer lawyers vakil vakeel एडवोकेट अधिवक्ता वकील'.split(
+  ' ',
 );
+
+/** Titles and connecting words, which people type but do not expect a profile to contain. */
+const QUERY_STOP_WORDS = new Set([
+  ...PROFESSION_WORDS,
+  ...'adv mr mrs ms miss dr shri smt ji श्री श्रीमती जी'.split(' '),
+  ...'in at of for the and near me best good top में के का की'.split(' '),
+]);
 
 /** Returns lower-case words without accents or apostrophes: `D’Souza` becomes `dsouza`. */
 export function splitWords(text: string): string[] {
@@ -28,4 +33,9 @@ export function splitQueryWords(query: string): string[] {
   const words = [...new Set(splitWords(query))];
   const significantWords = words.filter((word) => !QUERY_STOP_WORDS.has(word));
   return significantWords.length > 0 ? significantWords : words;
+}
+
+/** "Lawyer near me" asks for any advocate. Takes the result of `splitQueryWords`. */
+export function isRequestForAnyAdvocate(queryWords: string[]): boolean {
+  return queryWords.some((word) => PROFESSION_WORDS.includes(word));
 }

@@ -49,3 +49,7 @@ for (const city of KNOWN_CITIES) {
 export function findKnownCities(name: string): KnownCity[] {
   return citiesByNameKey.get(normalizeCityName(name)) ?? [];
 }
+
+export function isMajorCity(name: string): boolean {
+  return findKnownCities(name).some(({ label }) => MAJOR_CITY_NAMES.includes(label.en));
+}
