@@ -113,6 +113,10 @@ export const warningMessages = {
     en: `Section ${number} has no text.`,
     hi: `धारा ${number} में कोई पाठ नहीं है।`,
   }),
+  repeated_text: (number: string): LocalizedText => ({
+    en: `Section ${number} has the same text as the section after it. The source may be misprinted.`,
+    hi: `धारा ${number} का पाठ अगली धारा जैसा ही है। स्रोत में छपाई की गलती हो सकती है।`,
+  }),
   missing_heading: (number: string): LocalizedText => ({
     en: `Section ${number} has no heading.`,
     hi: `धारा ${number} का शीर्षक नहीं है।`,

@@ -48,6 +48,7 @@ export const ParseWarningCode = StringEnum([
   'duplicate_section',
   'out_of_order',
   'empty_section',
+  'repeated_text',
   'missing_heading',
   'unusual_number',
   'skipped_record',

@@ -6,12 +6,12 @@ import { findBodyFontSize, findFootnoteArea } from '../pdf/footnote-area.js';
 import { convertRowsToLines, measureBodyStyle } from '../pdf/lines.js';
 import { separateMargins } from '../pdf/margins.js';
 import { buildPhrases, buildRows } from '../pdf/rows.js';
-import { checkTextLayer, repairQuotationMarks } from '../pdf/text-layer.js';
+import { checkTextLayer, repairPunctuation } from '../pdf/text-layer.js';
 import { readLines } from '../structure/read-lines.js';
 
 export async function readPdf(bytes: Uint8Array): Promise<ActDraft> {
   const { pages, isOcrText } = await extractText(bytes);
-  const phrasePages = repairQuotationMarks(pages.map(buildPhrases));
+  const phrasePages = repairPunctuation(pages.map(buildPhrases));
   const warnings = checkTextLayer({ pages: phrasePages, isOcrText });
 
   const rowPages = removeRunningHeaders(phrasePages.map(buildRows));

@@ -15,11 +15,22 @@ import { readLines } from '../structure/read-lines.js';
 /** Text copied from a PDF keeps its page breaks as form feeds, or as page numbers alone on a line. */
 const PAGE_BREAK = /\f|^[ \t]*\d{1,4}[ \t]*$/m;
 
-/** A raised marker is often copied onto a line of its own, above the bracket that it precedes. */
-const DETACHED_MARKER = /^[ \t]*(\d{1,2})\n[ \t]*(?=[[*])/gm;
+/** Copying often breaks the line between a raised marker and its bracket. */
+const DETACHED_MARKER = /(?<!\d)(\d{1,2})[ \t]*\n[ \t]*(?=\[(?!Vide)|\*)/g;
 
 function isSectionOpening({ text }: SourceLine): boolean {
   return /^\W*\d/.test(text) && !isEditorialNote(text) && !!splitMarkedHeading(text);
+}
+
+function findFootnotesEnd(lines: SourceLine[], start: number): number {
+  const numberedIndexes = [...lines.keys()].filter(
+    (index) => index >= start && /^\d+\. \D/.test(lines[index]?.text ?? ''),
+  );
+  const breaksSequence = (index: number, position: number): boolean => {
+    const text = lines[index]?.text ?? '';
+    return Number.parseInt(text, 10) !== position + 1 && !hasEditorialWording(text);
+  };
+  return numberedIndexes.find(breaksSequence) ?? lines.length;
 }
 
 /** Footnotes start at 1 and run to the end of the page, so no section can open below them. */
@@ -32,15 +43,16 @@ function separateFootnotes(lines: SourceLine[]): PageText {
       (isEditorialNote(text) || hasEditorialWording(text)),
   );
   if (start < 0) return { lines, footnoteLines: [] };
+  const end = findFootnotesEnd(lines, start);
   return {
-    lines: lines.slice(0, start),
-    footnoteLines: lines.slice(start).map((line) => line.text),
+    lines: lines.toSpliced(start, end - start),
+    footnoteLines: lines.slice(start, end).map((line) => line.text),
   };
 }
 
 export function readPlainText(text: string): ActDraft {
   const pages = text
-    .replace(DETACHED_MARKER, '$1')
+    .replace(DETACHED_MARKER, '$1 ')
     .split(PAGE_BREAK)
     .map((page) => convertTextToLines(page.trim().split('\n')))
     .filter((lines) => lines.length > 0);

@@ -65,7 +65,8 @@ export function startsParagraph(line: SourceLine, previous: SourceLine | undefin
   if ([NUMBERED_ITEM, DIVISION_HEADING, LONG_TITLE].some((pattern) => pattern.test(text))) {
     return followsClause || followsBreak;
   }
-  return followsBreak || (followsClause && line.isCentered);
+  const looksLikeHeading = line.isCentered || (line.isShort && /^[\p{L} ,]+$/u.test(text));
+  return followsBreak || (followsClause && looksLikeHeading);
 }
 
 /** Gives dashes and omission marks one spelling, and puts a provision's label first. */
@@ -96,17 +97,24 @@ export function buildParagraphs(lines: SourceLine[]): Paragraph[] {
   }));
 }
 
+function isHardWrapped(texts: string[]): boolean {
+  const wrapCount = texts.filter(
+    (text, index) => /\p{L}$/u.test(text) && /^\p{Ll}/u.test(texts[index + 1] ?? ''),
+  ).length;
+  return wrapCount > texts.length / 20 || texts.every((text) => text.length <= MAX_WRAPPED_LENGTH);
+}
+
 /** Infers from blank lines, tabs and line lengths what a PDF shows by position. */
 export function convertTextToLines(rawLines: string[]): SourceLine[] {
   const lines = rawLines.map((rawLine) => extractMarkers(cleanText(rawLine)));
-  const isHardWrapped = lines.every(({ text }) => text.length <= MAX_WRAPPED_LENGTH);
+  const isWrapped = isHardWrapped(lines.map((line) => line.text));
   return lines
     .map(({ text, markers }, index) => ({
       text,
       markers,
       notes: [],
       hasGapAbove: lines[index - 1]?.text === '' || (rawLines[index]?.startsWith('\t') ?? false),
-      isShort: text.length < MIN_WRAPPED_LENGTH || (!isHardWrapped && CLAUSE_END.test(text)),
+      isShort: !isWrapped || text.length < MIN_WRAPPED_LENGTH,
       isCentered: false,
     }))
     .filter(({ text }) => text !== '');

@@ -11,13 +11,7 @@ const MIN_PAGE_SHARE = 0.4;
 const MIN_PAGE_COUNT = 4;
 const NEIGHBOUR_OFFSETS = [-2, -1, 1, 2];
 
-const ACT_HEADINGS = [
-  DIVISION_HEADING,
-  SCHEDULE_HEADING,
-  STATE_AMENDMENT_HEADING,
-  STATE_LABEL,
-  /^FORM\b/,
-];
+const ACT_HEADINGS = [SCHEDULE_HEADING, STATE_AMENDMENT_HEADING, STATE_LABEL, /^FORM\b/];
 const PAGE_NUMBER = /^[-– ]*(?:page )?\d{1,4}(?: ?(?:of|\/) ?\d{1,3})?[-– ]*$|^\([ivx]+\)$/i;
 
 /** Headers that are known without repetition: the Gazette's, and "(Part III.—Fundamental Rights)". */
@@ -28,7 +22,7 @@ const PUBLISHER_HEADER =
 function getHeaderKey(text = ''): string {
   if (PAGE_NUMBER.test(text)) return 'page number';
   if (hasEditorialWording(text) || ACT_HEADINGS.some((pattern) => pattern.test(text))) return '';
-  return text.replace(/\P{L}/gu, '');
+  return DIVISION_HEADING.test(text) ? text : text.replace(/\P{L}/gu, '');
 }
 
 /** Finds the keys that repeat on nearby pages, throughout the document or through one part of it. */

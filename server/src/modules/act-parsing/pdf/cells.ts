@@ -38,7 +38,9 @@ export function splitIntoCells(rows: Row[]): Cell[][] {
       (start) => Math.abs(start - phrase.left) < ALIGNMENT_TOLERANCE_POINTS,
     ).length;
     const isFarApart = phrase.left - previous.right > MIN_UNALIGNED_CELL_GAP * phrase.fontSize;
-    return alignedCount >= MIN_ALIGNED_CELL_COUNT || (isFarApart && !/^\p{Ll}/u.test(phrase.text));
+    if (!isFarApart) return alignedCount >= MIN_ALIGNED_CELL_COUNT;
+    // Word pushes the first half of "sub-section" to the margin when it justifies a line.
+    return alignedCount > 1 ? !/^\p{Ll}+-$/u.test(phrase.text) : !/^\p{Ll}/u.test(phrase.text);
   }
 
   return rows.map((row, index) => {

@@ -23,7 +23,7 @@ function isSeparated(rows: Row[], index: number): boolean {
 function isFirstFootnote(rows: Row[], index: number): boolean {
   const [above, row] = [rows[index - 1], rows[index]];
   const start = row && matchFootnoteStart(row.text);
-  if (!start) return false;
+  if (!start || !/\p{L}/u.test(start.text)) return false;
   if (isEditorialNote(row.text)) return true;
 
   const isCited = rows
@@ -50,8 +50,10 @@ export function findFootnoteArea(rows: Row[], bodyFontSize: number): number {
   const lastBodyIndex = rows.findLastIndex(
     (row) => row.fontSize > MAX_FOOTNOTE_SCALE * bodyFontSize && /\p{L}/u.test(row.text),
   );
-  const firstIndex = rows.findIndex(
-    (_, index) => index > lastBodyIndex && isFirstFootnote(rows, index),
+  const firstIndex = rows.findIndex(({ text }, index) =>
+    index > lastBodyIndex
+      ? isFirstFootnote(rows, index)
+      : /^[⁰¹²³⁴-⁹]/.test(text) && isEditorialNote(text),
   );
   return firstIndex < 0 ? rows.length : findOverflowStart(rows, firstIndex);
 }

@@ -18,9 +18,12 @@ export const NUMBERED_ROW = /^[^\p{L}\d(]{0,4}\d+-?[A-Z]{0,3} ?\./u;
 
 const ACT_CITATION = /^(?:\S+ ){0,3}?(?:\d+|[IVXLC]+) ?of ?\d{4}\W*$/;
 const MIN_BODY_PHRASE_LENGTH = 45;
-const EDGE_TOLERANCE = 2;
 const MAX_LINE_SPACING = 1.6;
 const MIN_ANNOTATED_SHARE = 0.2;
+
+// Distances are in points.
+const EDGE_TOLERANCE = 2;
+const MIN_REMAINDER_OFFSET = 8;
 
 function listBodyPhrases(phrases: TextRun[]): TextRun[] {
   return phrases.filter(
@@ -87,6 +90,22 @@ function splitPage(phrases: TextRun[], column: Column): SplitPage {
   };
 }
 
+/** A heading beside a page's last lines runs on at the top of the next page's margin. */
+function joinBrokenNotes(pages: SplitPage[]): SplitPage[] {
+  for (const [index, { rows, marginNotes }] of pages.entries()) {
+    const opening = pages[index - 1]?.marginNotes.findLast((note) => !note.isCitation);
+    const firstNumberBaseline =
+      rows.find((row) => NUMBERED_ROW.test(row.text))?.baseline ?? Infinity;
+    const remainder = marginNotes.find(
+      (note) => !note.isCitation && note.baseline < firstNumberBaseline - MIN_REMAINDER_OFFSET,
+    );
+    if (!opening || opening.text.endsWith('.') || !remainder) continue;
+    opening.text = joinLines([opening.text, remainder.text]);
+    marginNotes.splice(marginNotes.indexOf(remainder), 1);
+  }
+  return pages;
+}
+
 /** Takes the notes out of both margins, if the document prints its section headings there. */
 export function separateMargins(pages: Row[][]): SplitPage[] {
   const phrasePages = pages.map((rows) => rows.flatMap((row) => row.phrases));
@@ -108,5 +127,7 @@ export function separateMargins(pages: Row[][]): SplitPage[] {
   );
   const hasMarginHeadings =
     annotations.filter(Boolean).length > MIN_ANNOTATED_SHARE * annotations.length;
-  return hasMarginHeadings ? splitPages : pages.map((rows) => ({ rows, marginNotes: [] }));
+  return hasMarginHeadings
+    ? joinBrokenNotes(splitPages)
+    : pages.map((rows) => ({ rows, marginNotes: [] }));
 }

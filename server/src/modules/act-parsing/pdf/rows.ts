@@ -83,7 +83,7 @@ function removeOverprints(phrases: TextRun[]): TextRun[] {
 function isInSameRow(upper: TextRun, lower: TextRun): boolean {
   const isHighMarker =
     /^\d{1,2}$/.test(upper.text) &&
-    lower.text.startsWith('[') &&
+    (lower.text.startsWith('[') || lower.baseline - upper.baseline < 0.9 * lower.fontSize) &&
     Math.abs(lower.left - upper.right) < lower.fontSize;
   return isHighMarker || isOnSameBaseline(upper, lower);
 }

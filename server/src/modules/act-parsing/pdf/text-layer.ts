@@ -51,17 +51,27 @@ export function checkTextLayer({ pages, isOcrText }: PdfText): DraftWarning[] {
   ];
 }
 
-/** Some versions of Word export curly quotation marks as other characters: ―so‖. */
-export function repairQuotationMarks(pages: PdfText['pages']): PdfText['pages'] {
+/** Some versions of Word export quotation marks ―so‖, and dashes as Symbol font codes. */
+export function repairPunctuation(pages: PdfText['pages']): PdfText['pages'] {
   const countRuns = (character: string): number =>
     pages.flat().filter((run) => run.text.includes(character)).length;
-  const replacements: Record<string, string> = { '‗': '‘', '„': '‘', '‟': '’', '‖': '”' };
+  const replacements: Record<string, string> = {
+    '‗': '‘',
+    '„': '‘',
+    '‟': '’',
+    '‖': '”',
+    '\uF0BE': '—',
+    '\uF02D': '—',
+  };
   // Other documents use the same bar as the dash after a heading.
   if (countRuns('‖') > countRuns('―') / 2) replacements['―'] = '“';
   return pages.map((runs) =>
     runs.map((run) => ({
       ...run,
-      text: run.text.replace(/[‗„‟‖―]/g, (character) => replacements[character] ?? character),
+      text: run.text.replace(
+        /[‗„‟‖―\uF0BE\uF02D]/g,
+        (character) => replacements[character] ?? character,
+      ),
     })),
   );
 }

@@ -2,6 +2,8 @@ import { createSectionWarning, type DraftWarning } from '../draft.js';
 import type { ParsedSection, ParseWarningCode } from '../schemas.js';
 import { compareSectionNumbers, getBaseNumber, isRegularNumber } from '../section-number.js';
 
+const MIN_REPEATED_TEXT_LENGTH = 150;
+
 /** Reports a run of absent numbers once, as "12–40". */
 function checkNumbering(numbers: string[]): DraftWarning[] {
   const bases = [...new Set(numbers.filter(isRegularNumber).map(getBaseNumber))].sort(
@@ -40,10 +42,15 @@ function checkOrder(numbers: string[], listedNumbers: string[]): DraftWarning[] 
   });
 }
 
-function checkContent({ number, heading, text, isRepealed }: ParsedSection): DraftWarning[] {
+function checkContent(
+  { number, heading, text, isRepealed }: ParsedSection,
+  next: ParsedSection | undefined,
+): DraftWarning[] {
   if (isRepealed) return [];
   const codes: ParseWarningCode[] = [];
   if (text === '') codes.push('empty_section');
+  if (text.length >= MIN_REPEATED_TEXT_LENGTH && text === next?.text && number !== next.number)
+    codes.push('repeated_text');
   if (heading === '') codes.push('missing_heading');
   return codes.map((code) => createSectionWarning(code, number));
 }
@@ -55,7 +62,7 @@ export function checkSections(sections: ParsedSection[], listedNumbers: string[]
     ...checkArrangement(numbers, listedNumbers),
     ...checkNumbering([...numbers, ...listedNumbers]),
     ...checkOrder(numbers, listedNumbers),
-    ...sections.flatMap(checkContent),
+    ...sections.flatMap((section, index) => checkContent(section, sections[index + 1])),
   ].sort((first, second) =>
     compareSectionNumbers(first.sectionNumber ?? '', second.sectionNumber ?? ''),
   );

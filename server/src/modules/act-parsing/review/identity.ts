@@ -1,11 +1,16 @@
 import path from 'node:path';
 import type { ActDraft } from '../draft.js';
-import { cleanText, convertToTitleCase } from '../layout/typography.js';
+import {
+  cleanText,
+  convertToTitleCase,
+  getComparisonKey,
+  isUpperCase,
+} from '../layout/typography.js';
 import type { ParseActInput, ParsedAct } from '../schemas.js';
 
 const TRAILING_YEAR = /[, ]*\b(1[789]\d\d|20\d\d)$/;
 const SHORT_TITLE_CLAUSE =
-  /\b(?:may|shall) be (?:called|cited as),? (?:as )?(?:the ?)?(.{3,200}?(?:\b\d{4}(?![^(]*\))|(?=,? and (?:shall|it)|[.;](?:\s|$))))/i;
+  /\b(?:may|shall) be (?:called|cited as),? (?:as )?(?:the ?)?(.{3,200}?(?:\b\d{4}(?![^(]*\))|(?=,? and (?:shall|it)|(?<=\w{3})[.;](?:\s|$))))/i;
 const HINDI_SHORT_TITLE_CLAUSE = /संक्षिप्त नाम (.{3,200}?\d{4})/;
 
 function findYear(title: string | null | undefined): number | undefined {
@@ -19,6 +24,18 @@ function findShortTitle({ sections }: ActDraft): string | undefined {
   const text = cleanText(firstSection?.text.replace(/[[\]*“”"]/g, '') ?? '');
   const name = SHORT_TITLE_CLAUSE.exec(text)?.[1];
   return name ? `The ${convertToTitleCase(name)}` : HINDI_SHORT_TITLE_CLAUSE.exec(text)?.[1];
+}
+
+/** The short title has the official spelling, but a title that the file declares outranks a garbled one. */
+function chooseContentTitle(draft: ActDraft): string | undefined {
+  const shortTitle = findShortTitle(draft);
+  if (!draft.title) return shortTitle;
+  const getNameKey = (title: string): string =>
+    getComparisonKey(title.replace(/^the /i, '').replace(TRAILING_YEAR, ''));
+  const isReliable =
+    shortTitle &&
+    (isUpperCase(draft.title) || getNameKey(draft.title).endsWith(getNameKey(shortTitle)));
+  return isReliable ? shortTitle : convertToTitleCase(draft.title.replace(/\.$/, ''));
 }
 
 function convertFileNameToTitle(fileName: string): string | undefined {
@@ -39,13 +56,12 @@ export function resolveIdentity(
 ): Pick<ParsedAct, 'title' | 'year' | 'unitName'> {
   const unitName = draft.unitName ?? inferUnitName(draft);
   const givenTitle = cleanText(input.title ?? '');
-  const shortTitle = findShortTitle(draft);
-  const contentTitle = shortTitle ?? (draft.title && convertToTitleCase(draft.title));
+  const contentTitle = chooseContentTitle(draft);
   const fileTitle = convertFileNameToTitle(input.fileName);
   const year =
     input.year ??
     findYear(givenTitle) ??
-    findYear(shortTitle) ??
+    findYear(contentTitle) ??
     findYear(draft.title) ??
     draft.year ??
     findYear(fileTitle) ??

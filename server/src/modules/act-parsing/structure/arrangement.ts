@@ -8,7 +8,10 @@ import {
 } from '../layout/landmarks.js';
 import type { SourceLine } from '../layout/types.js';
 import { getComparisonKey, joinLines } from '../layout/typography.js';
+import type { ParsedSection } from '../schemas.js';
 import { getBaseNumber } from '../section-number.js';
+import { buildSection } from './build-section.js';
+import { REPEAL_STATEMENT } from './headings.js';
 import { matchNumberedText, type SectionOpening } from './section-openings.js';
 
 export interface Arrangement {
@@ -75,7 +78,7 @@ export function isListedOpening(
 ): boolean {
   const heading = headings.get(opening.numbers[0]);
   if (heading === undefined) return false;
-  if (/^\W*(?:repealed|omitted)\W*$/i.test(heading))
+  if (REPEAL_STATEMENT.test(heading))
     return /\b(?:rep|repealed|omitted)\b/i.test(opening.text) && opening.hasHeading;
 
   const words = heading
@@ -87,4 +90,29 @@ export function isListedOpening(
     words.length > 0 &&
     words.filter((word) => openingKey.includes(word)).length >= MIN_SHARED_WORD_SHARE * words.length
   );
+}
+
+/** The body often marks repealed sections with asterisks alone, so their stubs come from the list. */
+export function addListedStubs(
+  bodySections: ParsedSection[],
+  headings: Arrangement['headings'],
+): ParsedSection[] {
+  const sections = [...bodySections];
+  let previousIndex = -1;
+  for (const [number, heading] of headings) {
+    const index = sections.findIndex((section) => section.number === number);
+    const previous = sections[previousIndex];
+    if (index >= 0) {
+      previousIndex = index;
+    } else if (previous && REPEAL_STATEMENT.test(heading)) {
+      const { chapter, subheading } = previous;
+      previousIndex += 1;
+      sections.splice(
+        previousIndex,
+        0,
+        buildSection({ number, heading, paragraphs: [heading], notes: [], chapter, subheading }),
+      );
+    }
+  }
+  return sections;
 }

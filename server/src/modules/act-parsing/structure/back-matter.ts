@@ -44,7 +44,10 @@ function removeImprint(lines: SourceLine[]): SourceLine[] {
 /** Reads the lines below the last section. */
 export function readBackMatter(lines: SourceLine[]): BackMatter {
   const backMatter: BackMatter = { schedules: [], statementOfObjects: null, notes: [] };
-  const starts = [...lines.keys()].filter((index) => startsBackMatter(lines, index));
+  const starts = [...lines.keys()]
+    .filter((index) => startsBackMatter(lines, index))
+    // A long schedule may repeat its title on each page.
+    .filter((start, position, all) => lines[start]?.text !== lines[all[position - 1] ?? -1]?.text);
 
   for (const [position, start] of starts.entries()) {
     const blockLines = removeImprint(lines.slice(start, starts[position + 1]));

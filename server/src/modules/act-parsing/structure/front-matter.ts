@@ -28,7 +28,7 @@ export type FrontMatter = Pick<
 >;
 
 const TITLE =
-  /^(?:The|THE) (?:[^.]{3,150}?[A-Za-z)],? ?(?<!\bof )\d{4}|[A-Z ]*\b(?:ACT|CODE|CONSTITUTION)\b[A-Z ]*)\.?$/;
+  /^(?:The [^.]{3,150}(?:Act|Code|Sanhita|Adhiniyam|Ordinance),? ?\d{4}|THE (?:[^a-z]{3,150}\d{4}|[A-Z ]*\b(?:ACT|CODE|CONSTITUTION)\b[A-Z ]*))\.?$/;
 const RECITAL = /^\W*(?:Preamble|Whereas|And whereas|We, the people)/i;
 const DATE = /(\d{1,2}) ?(?:st|nd|rd|th)?(?: day of)?[ ./-]*([A-Za-z]{3,9}|\d{1,2})[ ,./-]+(\d{4})/;
 const ENACTMENT_DATE = new RegExp(String.raw`^\[ ?${DATE.source}[. ]*\]?\.?$`);

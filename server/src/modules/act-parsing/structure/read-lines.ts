@@ -6,7 +6,7 @@ import { getComparisonKey } from '../layout/typography.js';
 import { MAX_ACT_SECTIONS } from '../limits.js';
 import { errorMessages } from '../messages.js';
 import type { ParsedSection } from '../schemas.js';
-import { readArrangement, type Arrangement } from './arrangement.js';
+import { addListedStubs, readArrangement, type Arrangement } from './arrangement.js';
 import { readBackMatter } from './back-matter.js';
 import { findBodyEnd, findFirstSection } from './body-bounds.js';
 import { buildSection } from './build-section.js';
@@ -113,17 +113,18 @@ export function readLines(lines: SourceLine[]): ActDraft {
     numberedLines.filter(({ lineIndex }) => lineIndex < bodyEnd),
     listedHeadings,
   );
+  const sections = readSections({
+    lines: actLines.slice(0, bodyEnd),
+    openings,
+    leadingHeadings,
+    listedHeadings,
+    contentsKeys,
+  });
   const backMatter = readBackMatter(actLines.slice(bodyEnd));
 
   return createDraft({
     ...frontMatter,
-    sections: readSections({
-      lines: actLines.slice(0, bodyEnd),
-      openings,
-      leadingHeadings,
-      listedHeadings,
-      contentsKeys,
-    }),
+    sections: addListedStubs(sections, listedHeadings),
     schedules: backMatter.schedules,
     notes: [
       ...new Set([

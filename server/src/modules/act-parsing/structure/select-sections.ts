@@ -10,7 +10,7 @@ const WEIGHTS = {
   /** Replaces `noHeading` in a document that marks no headings. */
   paragraphStart: 1,
   midParagraph: -1,
-  listedHeading: 5,
+  listedHeading: 7,
   listedNumber: 1,
   unlistedNumber: -1,
   quoted: -6,
