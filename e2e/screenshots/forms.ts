@@ -39,6 +39,10 @@ scenario('form list', async ({ app, api, page, logins, capture }) => {
 
 scenario('form list states', async ({ app, page, logins, capture }) => {
   await app.open({ signedInAs: logins.user, screen: 'Forms' });
+  await page.getByRole('searchbox').fill('wakalatnama');
+  await expect(page.getByRole('button', { name: /^Download .*PDF$/ })).toHaveCount(1);
+  await capture('list-search');
+
   await page.getByRole('searchbox').fill('passport');
   await expect(page.getByText('No forms match.')).toBeVisible();
   await capture('list-no-match');

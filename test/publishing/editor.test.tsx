@@ -5,7 +5,7 @@ import { addBlog, addForm } from '../../dev/standIn/publishingFactories';
 import { expectAccessibleControls } from '../support/accessibility';
 import { createPickedFile } from '../support/deviceServices';
 import { renderApp, services, setSwitches, standIn } from '../support/renderApp';
-import { pressControl } from '../support/interactions';
+import { fillFields, pressControl } from '../support/interactions';
 
 async function openEditor(
   list: 'EditorBlogs' | 'EditorForms',
@@ -14,11 +14,6 @@ async function openEditor(
   await renderApp({ signedInAs: addEditor(standIn.state), screen: list });
   await pressControl(buttonName);
   await screen.findByLabelText('Title');
-}
-
-function fillFields(textsByLabel: Record<string, string>): void {
-  for (const [label, text] of Object.entries(textsByLabel))
-    fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 async function pickFile(name: string, sizeBytes?: number): Promise<void> {
@@ -32,7 +27,7 @@ describe('articles', () => {
   test('a new article is published with its tags, area and forms', async () => {
     const form = addForm(standIn.state);
     await openEditor('EditorBlogs', 'New article');
-    fillFields({ Title: 'Bail', Text: 'Apply early.', Tags: 'Police, Court ,' });
+    await fillFields({ Title: 'Bail', Text: 'Apply early.', Tags: 'Police, Court ,' });
     await pressControl('Area of practice');
     await pressControl('Criminal', 'radio');
     await pressControl('Link forms');
@@ -71,7 +66,7 @@ describe('articles', () => {
 
   test('the preview renders the typed Markdown', async () => {
     await openEditor('EditorBlogs', 'New article');
-    fillFields({ Text: '## First steps' });
+    await fillFields({ Text: '## First steps' });
 
     await pressControl('Preview', 'radio');
 
@@ -80,7 +75,7 @@ describe('articles', () => {
 
   test('publishing from the preview returns to a field that needs correcting', async () => {
     await openEditor('EditorBlogs', 'New article');
-    fillFields({ Text: 'Apply early.' });
+    await fillFields({ Text: 'Apply early.' });
     await pressControl('Preview', 'radio');
 
     await pressControl('Publish');
@@ -90,7 +85,7 @@ describe('articles', () => {
 
   test('a refused save keeps what was typed', async () => {
     await openEditor('EditorBlogs', 'New article');
-    fillFields({ Title: 'Bail', Text: 'Apply early.' });
+    await fillFields({ Title: 'Bail', Text: 'Apply early.' });
     await setSwitches({ refusal: true });
 
     await pressControl('Save draft');
@@ -101,7 +96,7 @@ describe('articles', () => {
 
   test('leaving with unsaved text asks first', async () => {
     await openEditor('EditorBlogs', 'New article');
-    fillFields({ Text: 'Apply early.' });
+    await fillFields({ Text: 'Apply early.' });
 
     await pressControl('Back');
 
@@ -117,7 +112,7 @@ describe('articles', () => {
       const blog = addBlog(standIn.state);
       await openEditor('EditorBlogs', /Getting your deposit back/);
       Object.assign(blog, { title: 'Their title', revision: 2 });
-      fillFields({ Title: 'My title' });
+      await fillFields({ Title: 'My title' });
       await pressControl('Save');
 
       await pressControl(answer);
@@ -156,7 +151,7 @@ describe('forms', () => {
 
   test('a new form needs a file', async () => {
     await openEditor('EditorForms', 'New form');
-    fillFields({ Title: 'Lease deed', Category: 'Property' });
+    await fillFields({ Title: 'Lease deed', Category: 'Property' });
 
     await pressControl('Publish');
 

@@ -30,7 +30,6 @@ export const blogs = {
     title: 'Title',
     draft: 'Draft',
     published: 'Published',
-    notReviewed: 'Not reviewed',
     awaitingReviewHint: 'Readers see this warning until you turn it off.',
     saveDraft: 'Save draft',
     publish: 'Publish',

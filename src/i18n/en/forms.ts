@@ -45,7 +45,7 @@ export const forms = {
     uploading: 'Uploading the file',
     category: 'Category',
     description: 'Description',
-    descriptionHint: 'Search reads this too, so add the Hindi name and other names.',
+    descriptionHint: 'Searched, and shown in search results. Include the Hindi name.',
     areas: 'Areas of practice',
     areasHint: 'Offers the form to people with such a problem.',
     deleteTitle: 'Delete this form?',

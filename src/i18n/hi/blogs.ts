@@ -30,7 +30,6 @@ export const blogs: typeof english = {
     title: 'शीर्षक',
     draft: 'ड्राफ़्ट',
     published: 'पब्लिश है',
-    notReviewed: 'जाँच बाकी',
     awaitingReviewHint: 'इसे बंद करने तक पढ़ने वालों को यह चेतावनी दिखेगी।',
     saveDraft: 'ड्राफ़्ट सेव करें',
     publish: 'पब्लिश करें',

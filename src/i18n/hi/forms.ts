@@ -47,7 +47,7 @@ export const forms: typeof english = {
     uploading: 'फ़ाइल अपलोड हो रही है',
     category: 'कैटेगरी',
     description: 'जानकारी',
-    descriptionHint: 'खोज में यह भी देखा जाता है, इसलिए हिंदी नाम और दूसरे नाम भी लिखें।',
+    descriptionHint: 'खोज में यह भी देखा और दिखाया जाता है। हिंदी नाम भी लिखें।',
     areas: 'काम के क्षेत्र',
     areasHint: 'ऐसी समस्या खोजने वालों को यह फ़ॉर्म दिखता है।',
     deleteTitle: 'यह फ़ॉर्म मिटा दें?',

@@ -42,6 +42,7 @@ export function FormsScreen({ navigation }: TabScreenProps<'Forms'>): ReactEleme
         form={item}
         groupTitle={forms[index - 1]?.category === item.category ? undefined : item.category}
         isLastInGroup={forms[index + 1]?.category !== item.category}
+        description={searchText && item.description}
       />
     );
   }

@@ -22,6 +22,8 @@ export function BlogFields({ form }: { form: UseFormReturn<BlogValues> }): React
           form={form}
           name="title"
           nextField="bodyMarkdown"
+          multiline
+          contentStyle={styles.title}
           label={t('blogs.editorial.title')}
         />
         <FormTextField
@@ -53,5 +55,8 @@ export function BlogFields({ form }: { form: UseFormReturn<BlogValues> }): React
   );
 }
 
-// A fixed height makes long text scroll inside the field, which keeps the cursor above the keyboard.
-const styles = StyleSheet.create({ body: { height: 220 } });
+const styles = StyleSheet.create({
+  title: { minHeight: 76 },
+  // A fixed height makes long text scroll in the field, which keeps the cursor above the keyboard.
+  body: { height: 220 },
+});

@@ -18,7 +18,7 @@ interface EditorialCardProps {
 export function EditorialCard({ item, tile, caption, onPress }: EditorialCardProps): ReactElement {
   const { t } = useTranslation();
   const status = t(item.published ? 'blogs.editorial.published' : 'blogs.editorial.draft');
-  const reviewStatus = item.awaitingReview ? t('blogs.editorial.notReviewed') : null;
+  const reviewStatus = item.awaitingReview ? t('forms.unreviewed') : null;
   return (
     <PressableCard
       label={[item.title, caption, status, reviewStatus].filter(Boolean).join(', ')}

@@ -74,7 +74,6 @@ export function FormDetailFields({ form }: FieldsProps): ReactElement {
           form={form}
           name="description"
           multiline
-          contentStyle={{ minHeight: 84 }}
           label={t('forms.editor.description')}
           hint={t('forms.editor.descriptionHint')}
         />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FormRow } from '../../../components/publishing/FormRow';
+import { AppText } from '../../../components/ui/AppText';
 import { Card, Divider } from '../../../components/ui/Card';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { SPACING } from '../../../constants/theme';
@@ -15,13 +16,19 @@ interface FormListItemProps {
   /** Set on the first form of a group. */
   groupTitle: string | undefined;
   isLastInGroup: boolean;
+  description?: string;
 }
 
 /**
  * One row of a group's card. Each row is its own list item, so that a long category stays
  * virtualised: the card overflows towards its neighbours and is clipped where it meets them.
  */
-export function FormListItem({ form, groupTitle, isLastInGroup }: FormListItemProps): ReactElement {
+export function FormListItem({
+  form,
+  groupTitle,
+  isLastInGroup,
+  description,
+}: FormListItemProps): ReactElement {
   return (
     <View style={styles.item}>
       {groupTitle ? <SectionTitle title={groupTitle} /> : null}
@@ -34,6 +41,11 @@ export function FormListItem({ form, groupTitle, isLastInGroup }: FormListItemPr
       >
         {!groupTitle && <Divider />}
         <FormRow form={form} />
+        {description ? (
+          <AppText variant="caption" color="textSecondary" style={styles.description}>
+            {description}
+          </AppText>
+        ) : null}
       </Card>
     </View>
   );
@@ -47,6 +59,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   card: { gap: 0, marginBottom: SPACING.xl, paddingVertical: SPACING.xs },
+  description: { marginBottom: SPACING.md },
   joinedAbove: { marginTop: -CARD_OVERFLOW, paddingTop: CARD_OVERFLOW },
   joinedBelow: { marginBottom: -CARD_OVERFLOW, paddingBottom: CARD_OVERFLOW },
 });
