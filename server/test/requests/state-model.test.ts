@@ -10,14 +10,14 @@ import { buildProfileFields, createAdvocate } from '../support/profiles.js';
 import { postRequest } from '../support/requests.js';
 import { createClient } from './client.js';
 import {
-  INITIAL_MODEL,
+  initialProfileArbitrary,
   predictChanges,
   stepArbitrary,
   type Model,
   type Step,
 } from './state-model.js';
 
-const app = await createTestApp();
+const app = await createTestApp({ DAILY_REQUEST_LIMIT: '1000' });
 const client = createClient(app);
 const editor = await createEditor(app);
 
@@ -87,19 +87,20 @@ async function expectUserView({ user, advocate, requestIds }: System, model: Mod
 it('lists a profile only while it is verified and visible, under any sequence of actions', async () => {
   const reachedStatuses = new Set<string>();
   const property = fc.asyncProperty(
+    initialProfileArbitrary,
     fc.array(stepArbitrary, { maxLength: 80, size: 'max' }),
-    async (steps) => {
+    async (initialProfile, steps) => {
       const system: System = {
         user: await createAccount(app),
-        advocate: await createAdvocate(app),
+        advocate: await createAdvocate(app, initialProfile),
         requestIds: [],
       };
-      let model = INITIAL_MODEL;
+      let model: Model = { ...initialProfile, isBlocked: false, requestStatuses: [] };
 
       for (const step of steps) {
         const changes = predictChanges(model, step);
         const { statusCode } = await executeStep(system, step);
-        expect(statusCode).toBeOneOf(changes ? [200, 201, 204] : [403, 404, 409]);
+        expect(statusCode, step.action).toBeOneOf(changes ? [200, 201, 204] : [403, 404, 409]);
         model = { ...model, ...changes };
         await expectUserView(system, model);
         for (const status of [model.status, ...model.requestStatuses]) reachedStatuses.add(status);

@@ -12,12 +12,10 @@ export interface Model {
   requestStatuses: RequestStatus[];
 }
 
-export const INITIAL_MODEL: Model = {
-  status: 'draft',
-  visible: false,
-  isBlocked: false,
-  requestStatuses: [],
-};
+export const initialProfileArbitrary = fc.constantFrom<Pick<Model, 'status' | 'visible'>>(
+  { status: 'draft', visible: false },
+  { status: 'verified', visible: true },
+);
 
 // The weights keep the profile listed for long enough to accumulate requests.
 const ACTION_WEIGHTS = {
@@ -30,10 +28,10 @@ const ACTION_WEIGHTS = {
   editBio: 1,
   editIdentity: 1,
   send: 9,
-  read: 1,
-  accept: 1,
-  decline: 1,
-  withdraw: 1,
+  read: 2,
+  accept: 2,
+  decline: 2,
+  withdraw: 4,
   block: 1,
   unblock: 2,
 };
@@ -92,7 +90,8 @@ export function predictChanges(
         unopenedCount < 3 && { requestStatuses: [...requestStatuses, 'sent'] }
       );
     case 'read':
-      return requestStatus !== undefined && (moveRequest(['sent'], 'read') || {});
+      if (requestStatus === 'accepted' || requestStatus === 'declined') return {};
+      return moveRequest(['sent'], 'read');
     case 'accept':
       return moveRequest(isBlocked ? [] : ['sent', 'read'], 'accepted');
     case 'decline':
