@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
 import { FieldCaption } from '../../../components/ui/FieldCaption';
@@ -11,6 +12,7 @@ import { Column } from '../../../components/ui/Stack';
 import { FormTextField } from '../../../components/ui/TextField';
 import { MAX_REPORT_DETAILS_LENGTH, REPORT_REASONS } from '../../../constants/requests';
 import { confirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useIsKeyboardOpen } from '../../../hooks/useIsKeyboardOpen';
 import { useReportCounterpart } from '../../../hooks/useReports';
 import type { ContactRequest } from '../../../hooks/useRequests';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -27,14 +29,16 @@ export function ReportSheet({ request, onClose }: ReportSheetProps): ReactElemen
   const { t } = useTranslation();
   const form = useValidatedForm(reportSchema, { details: '' });
   const { field: reason, fieldState } = useController({ control: form.control, name: 'reason' });
+  const isKeyboardOpen = useIsKeyboardOpen();
   const report = useReportCounterpart(request.id);
 
   function handleSuccess(): void {
     showSuccess(t('requests.report.sent'));
     onClose();
   }
-  const submitForm = form.handleSubmit((values) =>
-    report.mutate(values, { onSuccess: handleSuccess }),
+  const submitForm = form.handleSubmit(
+    (values) => report.mutate(values, { onSuccess: handleSuccess }),
+    () => Keyboard.dismiss(),
   );
 
   async function closeSheet(): Promise<void> {
@@ -57,19 +61,27 @@ export function ReportSheet({ request, onClose }: ReportSheetProps): ReactElemen
         </>
       }
     >
-      <Notice icon="eye-outline" message={t('requests.report.disclosure')} />
-      <Column role="radiogroup" aria-label={t('requests.report.reason')}>
-        <FieldCaption fieldLabel={t('requests.report.reason')} error={fieldState.error?.message} />
-        {REPORT_REASONS.map((id) => (
-          <OptionRow
-            key={id}
-            role="radio"
-            label={t(`requests.report.reasons.${id}`)}
-            isSelected={id === reason.value}
-            onPress={() => reason.onChange(id)}
-          />
-        ))}
-      </Column>
+      {/* The keyboard leaves room for the text field alone. */}
+      {!isKeyboardOpen && (
+        <>
+          <Notice icon="eye-outline" message={t('requests.report.disclosure')} />
+          <Column role="radiogroup" aria-label={t('requests.report.reason')}>
+            <FieldCaption
+              fieldLabel={t('requests.report.reason')}
+              error={fieldState.error?.message}
+            />
+            {REPORT_REASONS.map((id) => (
+              <OptionRow
+                key={id}
+                role="radio"
+                label={t(`requests.report.reasons.${id}`)}
+                isSelected={id === reason.value}
+                onPress={() => reason.onChange(id)}
+              />
+            ))}
+          </Column>
+        </>
+      )}
       <FormTextField
         multiline
         form={form}
