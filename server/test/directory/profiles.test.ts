@@ -43,12 +43,12 @@ describe('saving a profile', () => {
     });
   });
 
-  it('clears a blank phone and keeps an omitted field', async () => {
+  it('clears blank fields and keeps an omitted field', async () => {
     const advocate = createClient(app, await createAdvocate(app, { phone: '+919876543210' }));
 
-    const response = await advocate.put('/me/profile', { phone: ' ' });
+    const response = await advocate.put('/me/profile', { phone: ' ', state: '' });
 
-    expect(response.json()).toMatchObject({ phone: null, city: 'Pune' });
+    expect(response.json()).toMatchObject({ phone: null, state: null, city: 'Pune' });
   });
 
   it.each([

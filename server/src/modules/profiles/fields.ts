@@ -6,7 +6,7 @@ import { STATES } from '../reference-data/states.js';
 import { getCurrentYear, MIN_ENROLMENT_YEAR } from './calendar.js';
 import type { ProfileColumns } from './columns.js';
 import { missingFieldMessages, profileMessages } from './messages.js';
-import type { ProfileFields } from './schemas.js';
+import type { ProfileBody, ProfileFields } from './schemas.js';
 
 function assertEnrolmentYear(year: number): void {
   const currentYear = getCurrentYear();
@@ -17,8 +17,9 @@ function assertEnrolmentYear(year: number): void {
 }
 
 /** Accepts an empty field, as a draft may have, and refuses an invalid one. */
-export function normalizeProfileFields(fields: ProfileFields): ProfileFields {
-  const { state, enrolmentYear, phone, officeEmail } = fields;
+export function normalizeProfileFields(fields: Required<ProfileBody>): ProfileFields {
+  const { enrolmentYear, phone, officeEmail } = fields;
+  const state = fields.state || null;
   if (enrolmentYear !== null) assertEnrolmentYear(enrolmentYear);
   return {
     displayName: normalizeLine(fields.displayName),

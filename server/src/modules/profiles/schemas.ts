@@ -2,6 +2,7 @@ import { Type, type Static } from 'typebox';
 import { CERTIFICATE_FILE_TYPES, PROFILE_STATUSES } from '../../db/schema/profiles.js';
 import { DateTime, Nullable, StringEnum, Uuid } from '../../lib/schemas.js';
 import { BarCouncil, PracticeArea, SpokenLanguage, State } from '../reference-data/schemas.js';
+import { STATE_IDS } from '../reference-data/states.js';
 
 export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
@@ -37,10 +38,12 @@ const ProfileFields = Type.Object({
 });
 export type ProfileFields = Static<typeof ProfileFields>;
 
-export const ProfileBody = Type.Partial(ProfileFields, {
-  description: 'An omitted field keeps its value.',
-});
-export type ProfileBody = Partial<ProfileFields>;
+export const ProfileBody = Type.Partial(
+  // A form sends '' for a state that is not chosen yet.
+  Type.Object({ ...ProfileFields.properties, state: Nullable(StringEnum([...STATE_IDS, ''])) }),
+  { description: 'An omitted field keeps its value.' },
+);
+export type ProfileBody = Static<typeof ProfileBody>;
 
 export const VisibilityBody = Type.Object({ visible: Type.Boolean() });
 
