@@ -92,15 +92,19 @@ export class ActCatalog {
 
   /** Returns the acts that match every word of `query`, allowing prefixes and typos, best first. */
   searchNames(query: string, fields: ('title' | 'names')[] = ['title', 'names']): CatalogAct[] {
+    const exactMatches = this.findByNameKey(createNameKey(query), splitTitle(query).year);
     const words = splitNameWords(query);
     const distinctiveWords = words.filter(isDistinctiveWord);
+    // Most searches are not titles. This stops at the first unmatched word, which MiniSearch does not.
+    const mayBeName = distinctiveWords.every((word) => this.titleIndex.search(word).length > 0);
+    if (!mayBeName) return exactMatches;
+
     const matches = this.titleIndex
       .search((distinctiveWords.length > 0 ? distinctiveWords : words).join(' '), {
         fields,
         boostDocument: (index: number) => (this.acts[index]?.knownAct ? 2 : 1),
       })
       .flatMap(({ id }) => this.acts[id as number] ?? []);
-    const exactMatches = this.findByNameKey(createNameKey(query), splitTitle(query).year);
     return [...new Set([...exactMatches, ...matches])];
   }
 

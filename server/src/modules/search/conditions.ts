@@ -10,6 +10,8 @@ import { isContentTerm } from './terms.js';
 /** Beyond the rarest few, a required term costs an index scan and excludes almost nothing. */
 const MAX_REQUIRED_TERMS = 6;
 const MAX_OPTIONAL_TERMS = 4;
+/** A query this long that occurs word for word is a quotation, not a subject. */
+export const MIN_QUOTED_TERMS = 4;
 
 function listRarestTerms(queryTerms: QueryTerm[], count: number): string[] {
   const terms = queryTerms
@@ -37,10 +39,11 @@ export function listStrictConditions(queryTerms: QueryTerm[]): string[] {
   const terms = queryTerms.map(({ term }) => term);
   const requiredTerms = listRarestTerms(queryTerms, MAX_REQUIRED_TERMS);
   if (requiredTerms.length === 0) return [];
+  const inHeading = requiredTerms.map(createHeadingKey).join(' & ');
+  const asPhrase = createPairKeys(terms).join(' & ');
   return [
     createWholeHeadingKey(terms),
-    requiredTerms.map(createHeadingKey).join(' & '),
-    createPairKeys(terms).join(' & '),
+    ...(terms.length >= MIN_QUOTED_TERMS ? [asPhrase, inHeading] : [inHeading, asPhrase]),
     requiredTerms.join(' & '),
   ].filter(Boolean);
 }

@@ -4,9 +4,8 @@ import { acts, actSections } from '../../db/schema/acts.js';
 import { sectionSearch, statuteWords } from '../../db/schema/section-search.js';
 import { sectionHeaderColumns } from '../acts/queries.js';
 
-/** These bound the ranking work of a search, whatever the size of the library. */
-const MAX_CANDIDATES_PER_CONDITION = sql.raw('80');
-const MAX_CANDIDATES = sql.raw('160');
+/** This bounds the ranking work of a search, whatever the size of the library. */
+const MAX_CANDIDATES = sql.raw('100');
 
 const { placeholder } = sql;
 const wordColumns = { word: statuteWords.word, sectionCount: statuteWords.sectionCount };
@@ -59,7 +58,7 @@ export const getCandidatesQuery = prepareOnce((db) => {
     .from(
       sql`(select matches.* from unnest(${placeholder('conditions')}::tsquery[]) as condition, lateral (
         select ${sectionId}, ${actId}, ${headingTermCount}, ${termCount}, ${positions}
-        from ${sectionSearch} where ${keys} @@ condition limit ${MAX_CANDIDATES_PER_CONDITION}
+        from ${sectionSearch} where ${keys} @@ condition limit ${MAX_CANDIDATES}
       ) as matches limit ${MAX_CANDIDATES}) as candidates`,
     )
     .prepare('section_candidates');

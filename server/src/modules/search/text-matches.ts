@@ -1,6 +1,11 @@
 import type { Database } from '../../db/client.js';
 import type { ActCatalog } from '../acts/catalog.js';
-import { listRelaxedConditions, listStrictConditions, restrictToAct } from './conditions.js';
+import {
+  listRelaxedConditions,
+  listStrictConditions,
+  MIN_QUOTED_TERMS,
+  restrictToAct,
+} from './conditions.js';
 import { getCandidatesQuery } from './queries.js';
 import { resolveQueryTerms } from './query-terms.js';
 import { scoreCandidate, weighTerm, type Relevance, type WeightedTerm } from './ranking.js';
@@ -31,7 +36,6 @@ type RankedMatch = SectionMatch & Relevance;
 export const NO_TEXT_MATCHES: TextMatches = { terms: [], all: [], quoted: [], isComplete: false };
 
 const MAX_QUERY_WORDS = 32;
-const MIN_QUOTED_TERMS = 4;
 const MIN_STRICT_MATCHES = 5;
 const MAJOR_ACT_BONUS = 0.3;
 const IN_FORCE_BONUS = 0.15;

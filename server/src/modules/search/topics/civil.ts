@@ -46,6 +46,7 @@ export const CIVIL_TOPICS: TopicEntry[] = [
   ['freedom of speech', 'Constitution 19', 'free speech, press freedom, right protest, अभिव्यक्ति स्वतंत्रता, बोलने आज़ादी'],
   ['freedom of conscience', 'Constitution 25, 26', 'freedom religion, religious freedom, धर्म स्वतंत्रता'],
   ['fundamental rights', 'Constitution 14, 19, 21, 32, 13', 'fundamental rights, maulik adhikar, मौलिक अधिकार'],
+  ['deprived of property', 'Constitution 300A', 'right property, संपत्ति अधिकार'],
   ['right to education', 'Constitution 21A; RTE Act 3', 'shiksha adhikar, शिक्षा अधिकार'],
   ['issue certain writs', 'Constitution 226, 32', 'writ, writ petition, pil, public interest litigation, janhit yachika, रिट, जनहित याचिका'],
   ['special leave to appeal', 'Constitution 136', 'slp, special leave petition'],

@@ -39,6 +39,7 @@ export const PROCEDURE_TOPICS: TopicEntry[] = [
   ['opinions of experts', 'BSA 39; IEA 45', 'expert witness, handwriting expert, forensic report, dna test'],
   ['professional communications', 'BSA 132; IEA 126', 'attorney client privilege, lawyer confidentiality, privileged communication'],
   ['burden of proof', 'BSA 104; IEA 101', 'onus, onus proof, saboot, सबूत, सबूत भार'],
+  ['not been heard of for seven years', 'BSA 111; IEA 108', 'presumption death, presumed dead, missing person, laapata, लापता'],
   ['who may testify', 'BSA 124; IEA 118', 'child witness, gawah, gawahi, गवाह, गवाही'],
   ['pardon to accomplice', 'BNSS 343; CrPC 306; BSA 138', 'approver, sarkari gawah, सरकारी गवाह'],
   ['temporary injunction', 'CPC 94, 151; SRA 37, 38', 'stay order, injunction, स्टे, स्टे ऑर्डर'],
