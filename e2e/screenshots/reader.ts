@@ -66,7 +66,10 @@ scenario('a repealed act', async ({ app, page, logins, capture }) => {
   await expect(page.getByText('New law')).toBeVisible();
   await capture('compare');
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: /^SRA/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Section 4, Sample Rent Act/ })
+    .first()
+    .click();
   await expect(page.getByText('In the new law')).toBeVisible();
   await capture('section-repealed');
 });

@@ -1,4 +1,4 @@
-import type { TestApi } from './api';
+import type { TestApi } from '../../dev/testApi';
 
 /** Publishes an act with two sections, of which the second cites the first. */
 export async function publishAct(api: TestApi, title: string, shortNames: string[] = []) {

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -41,41 +42,49 @@ export function FloatingTabBar({
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: insets.bottom + SPACING.sm }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParams;
-        const isSelected = index === state.index;
-        const colorName = isSelected ? 'primary' : 'textSecondary';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            label={t(`common.tabs.${name}`)}
-            aria-selected={isSelected}
-            onPress={() => selectTab(route)}
-            style={styles.tab}
-          >
-            <View
-              collapsable={false}
-              style={[styles.indicator, isSelected && styles.selectedIndicator]}
+    <>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: insets.bottom + TAB_BAR_CLEARANCE }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom: insets.bottom + SPACING.sm }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const isSelected = index === state.index;
+          const colorName = isSelected ? 'primary' : 'textSecondary';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              label={t(`common.tabs.${name}`)}
+              aria-selected={isSelected}
+              onPress={() => selectTab(route)}
+              style={styles.tab}
             >
-              <Icon
-                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
-                size={21}
-                color={colors[colorName]}
-              />
-            </View>
-            <AppText variant="tag" color={colorName} maxFontSizeMultiplier={1.15}>
-              {t(`common.tabs.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+              <View
+                collapsable={false}
+                style={[styles.indicator, isSelected && styles.selectedIndicator]}
+              >
+                <Icon
+                  name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+                  size={21}
+                  color={colors[colorName]}
+                />
+              </View>
+              <AppText variant="tag" color={colorName} maxFontSizeMultiplier={1.15}>
+                {t(`common.tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: SPACING.md,

@@ -13,6 +13,14 @@ import { restoreSession } from '../stores/sessionStore';
 import type { Services } from './device/types';
 import { installServices } from './registry';
 
+const FONT_FILES = {
+  ...Ionicons.font,
+  [FONTS.regular]: PlusJakartaSans_400Regular,
+  [FONTS.semibold]: PlusJakartaSans_600SemiBold,
+  [FONTS.heavy]: PlusJakartaSans_800ExtraBold,
+  [FONTS.serif]: SourceSerif4_400Regular,
+};
+
 /** Prepares what the first screen needs. Nothing here waits for the network. */
 export async function startApp(services: Services): Promise<void> {
   installServices(services);
@@ -27,12 +35,7 @@ export async function startApp(services: Services): Promise<void> {
   await Promise.all([
     initializeTranslations(),
     restoreSession(),
-    loadAsync({
-      ...Ionicons.font,
-      [FONTS.regular]: PlusJakartaSans_400Regular,
-      [FONTS.semibold]: PlusJakartaSans_600SemiBold,
-      [FONTS.heavy]: PlusJakartaSans_800ExtraBold,
-      [FONTS.serif]: SourceSerif4_400Regular,
-    }),
+    // If a font fails to load, the system font stands in.
+    Promise.allSettled([loadAsync(FONT_FILES)]),
   ]);
 }

@@ -5,6 +5,9 @@ import type { TextRange } from './textRanges';
 /** Bounds the work, which grows with the square of the edit length. */
 const MAX_EDIT_LENGTH = 1500;
 
+/** Below this share of the shorter text, highlights would cover nearly everything. */
+const MIN_SHARED_FRACTION = 0.4;
+
 export interface WordDifferences {
   old: TextRange[];
   new: TextRange[];
@@ -21,6 +24,12 @@ function addRange(ranges: TextRange[], start: number, length: number): void {
 export function findWordDifferences(oldText: string, newText: string): WordDifferences | null {
   const changes = diffWordsWithSpace(oldText, newText, { maxEditLength: MAX_EDIT_LENGTH });
   if (!changes) return null;
+
+  const sharedText = changes
+    .flatMap(({ value, added, removed }) => (added || removed ? [] : value.trim()))
+    .join('');
+  if (sharedText.length < MIN_SHARED_FRACTION * Math.min(oldText.length, newText.length))
+    return null;
 
   const differences: WordDifferences = { old: [], new: [] };
   const offsets = { old: 0, new: 0 };

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { HEADER_GRADIENT, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
 import { useTopInset } from '../../hooks/useInsets';
@@ -12,6 +12,8 @@ import { ScreenStatusBar } from './ScreenStatusBar';
 
 /** How far the first card of a ScrollBody overlaps its `hero` header. */
 export const HERO_OVERLAP = 36;
+
+const NARROW_SCREEN_WIDTH = 360;
 
 interface GradientHeaderProps {
   title?: string;
@@ -33,6 +35,7 @@ export function GradientHeader({
   children,
 }: GradientHeaderProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const padding = {
     paddingTop: useTopInset() + SPACING.md,
     paddingBottom: SPACING.xl + (isHero ? HERO_OVERLAP : 0),
@@ -54,14 +57,14 @@ export function GradientHeader({
             {title ? (
               <AppText
                 role="heading"
-                variant={hasBackButton ? 'title' : 'display'}
+                variant={hasBackButton || isNarrow ? 'title' : 'display'}
                 color="onHeader"
                 maxFontSizeMultiplier={1.3}
               >
                 {title}
               </AppText>
             ) : null}
-            {subtitle ? (
+            {subtitle && !isNarrow ? (
               <AppText variant="caption" color="onHeaderSecondary" maxFontSizeMultiplier={1.3}>
                 {subtitle}
               </AppText>

@@ -45,9 +45,10 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { text, tint } = getButtonColors(useTheme(), variant);
+  const theme = useTheme();
   const isBlocked = !useIsOnline() && Boolean(props.needsConnection);
   const showsOfflineLabel = isBlocked && variant === 'primary';
+  const { text, tint } = showsOfflineLabel ? theme.tones.neutral : getButtonColors(theme, variant);
   const label = showsOfflineLabel ? t('common.offline') : props.label;
   const icon = showsOfflineLabel ? 'cloud-offline-outline' : props.icon;
 
@@ -61,6 +62,7 @@ export function Button({
         styles.button,
         !isCompact && styles.regular,
         props.fill && styles.fill,
+        (showsOfflineLabel || isLoading) && styles.undimmed,
         { backgroundColor: tint },
         props.style,
       ]}
@@ -85,5 +87,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   regular: { minHeight: 52, paddingHorizontal: SPACING.lg },
+  undimmed: { opacity: 1 },
   fill: { flexGrow: 1, flexShrink: 1 },
 });

@@ -78,6 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 38,
     justifyContent: 'center',
     paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.divider,

@@ -98,7 +98,7 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
   }
   const indicator = (
     <View aria-hidden style={styles.indicator}>
-      <Switch value={value} />
+      <Switch value={value} disabled={disabled} />
     </View>
   );
   return (
@@ -109,6 +109,7 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
       aria-checked={value}
       disabled={disabled}
       onPress={toggleValue}
+      style={styles.switchRow}
     >
       <RowContent {...content} trailing={indicator} />
     </Touchable>
@@ -141,5 +142,7 @@ export function FactRow({ icon, label, value }: FactRowProps): ReactElement | nu
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
+  // The subtitle says why a switch is disabled, so only the switch itself is dimmed.
+  switchRow: { opacity: 1 },
   indicator: { pointerEvents: 'none' },
 });

@@ -95,7 +95,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
-  inset: { backgroundColor: colors.inset },
+  inset: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.inset },
   dimmed: { backgroundColor: colors.headerControl },
   input: {
     flex: 1,

@@ -92,7 +92,8 @@ export function SelectField<Id extends string>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   field: {
-    minHeight: 56,
+    minHeight: 52,
+    marginTop: 6,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADII.field,

@@ -61,7 +61,6 @@ export function TextField({
         aria-label={props.label}
         accessibilityHint={error ?? hint}
         error={Boolean(error)}
-        maxFontSizeMultiplier={2}
         multiline={isLongText}
         secureTextEntry={isPassword && !isRevealed}
         outlineStyle={styles.outline}

@@ -29,9 +29,9 @@ export function Touchable({
       {...props}
       style={({ pressed }) => [
         styles.target,
+        props.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
       ]}
     />
   );

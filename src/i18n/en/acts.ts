@@ -38,7 +38,7 @@ export const acts = {
   resultCount_other: '{{count}} results',
   bestResults: 'The best {{count}} results',
   noResultsTitle: 'Nothing found',
-  noResultsMessage: 'Try other words, or a citation such as “BNS 103”.',
+  noResultsMessage: 'Try other words, or a citation such as “BNS\u00A0103”.',
   mappedFrom: 'Counterpart of {{citation}}',
   mappingNote: '{{from}} corresponds to {{to}}, which is not in the library yet.',
   noMappingNote: 'The table lists no direct counterpart of {{from}} in the {{act}}.',

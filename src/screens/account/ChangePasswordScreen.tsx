@@ -58,6 +58,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         <Notice message={t('account.changePasswordHint')} />
       </ScrollBody>
       <SubmitFooter
+        form={form}
         label={t('account.changePassword')}
         mutation={changePassword}
         onPress={submitForm}

@@ -83,7 +83,12 @@ export function RegisterScreen(): ReactElement {
         </Card>
         <PrivacySummary />
       </ScrollBody>
-      <SubmitFooter label={t('auth.createAccount')} mutation={register} onPress={submitForm} />
+      <SubmitFooter
+        form={form}
+        label={t('auth.createAccount')}
+        mutation={register}
+        onPress={submitForm}
+      />
     </Screen>
   );
 }

@@ -80,6 +80,7 @@ export function ResetPasswordScreen({
         />
       </ScrollBody>
       <SubmitFooter
+        form={form}
         label={t('auth.savePassword')}
         mutation={resetPassword.isSuccess ? signIn : resetPassword}
         onPress={submitForm}

@@ -23,13 +23,18 @@ interface DecisionFooterProps {
 /** Approve or Reject for a pending profile, and Revoke for a verified one. */
 export function DecisionFooter({ review, onDecided }: DecisionFooterProps): ReactElement | null {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useDecideProfile(review);
+  const { mutate, reset, isPending, error } = useDecideProfile(review);
   const reasonForm = useValidatedForm(reasonSchema, { reason: '' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const canApprove = review.status === 'pending';
   const canRefuse = canApprove || review.status === 'verified';
   const refusal = canApprove ? 'reject' : 'revoke';
   if (!canRefuse && !error) return null;
+
+  function openReasonSheet(): void {
+    reset();
+    setIsSheetOpen(true);
+  }
 
   function sendDecision(decision: Decision, successText: string): void {
     mutate(decision, {
@@ -52,7 +57,7 @@ export function DecisionFooter({ review, onDecided }: DecisionFooterProps): Reac
             variant="dangerTonal"
             label={t(`verification.${refusal}.action`)}
             disabled={isPending}
-            onPress={() => setIsSheetOpen(true)}
+            onPress={openReasonSheet}
           />
         )}
         {canApprove && (

@@ -9,6 +9,7 @@ import { Column, Row } from '../../../components/ui/Stack';
 import { RADII, SPACING } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import type { ActSection } from '../../../services/acts/types';
+import { formatCitation } from '../../../utils/formatCitation';
 
 type Counterpart = ActSection['counterparts'][number];
 
@@ -34,7 +35,7 @@ function CounterpartRow({
       </AppText>
     );
 
-  const citation = `${counterpart.actShortName} ${provision}`;
+  const citation = formatCitation(counterpart.actShortName, provision);
   if (!actId || !sectionId)
     return <ListRow title={citation} subtitle={partLabel + t('acts.notInLibrary')} />;
 

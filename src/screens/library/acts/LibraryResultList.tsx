@@ -14,6 +14,7 @@ import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { StateCard } from '../../../components/ui/StateCard';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLibrarySearch, type LibraryResults } from '../../../hooks/useLibrarySearch';
+import { formatCitation } from '../../../utils/formatCitation';
 
 function MappingNote({
   mappedFrom,
@@ -23,7 +24,7 @@ function MappingNote({
 }: LibraryResults['mappingNotes'][number]): ReactElement {
   const { t } = useTranslation();
   const message = provision
-    ? t('acts.mappingNote', { from: mappedFrom, to: `${actShortName} ${provision}` })
+    ? t('acts.mappingNote', { from: mappedFrom, to: formatCitation(actShortName, provision) })
     : t('acts.noMappingNote', { from: mappedFrom, act: actTitle });
   return <Notice tone="info" icon="swap-horizontal" message={message} />;
 }

@@ -16,6 +16,11 @@ export type Paragraph = Partial<ActSection['paragraphs'][number]> & {
 
 const ASIDE_KINDS: Paragraph['kind'][] = ['explanation', 'exception', 'illustration'];
 
+/** A word joiner keeps the dash that ends a lead-in from wrapping to a line of its own. */
+function attachDashes(text: string): string {
+  return text.replaceAll('—', '\u2060—');
+}
+
 export function StatuteParagraph({
   text,
   kind,
@@ -60,7 +65,7 @@ export function StatuteParagraph({
               {spanText}
             </Text>
           ) : (
-            spanText
+            attachDashes(spanText)
           ),
         )}
       </AppText>
