@@ -89,10 +89,14 @@ describe('reader', () => {
     expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(0);
   });
 
-  test('clause (c) is not printed as a copyright sign', async () => {
-    await openReader({ bodyMarkdown: 'See section 138(c).' });
+  test.each([
+    { name: 'clause (c)', bodyMarkdown: 'See section 138(c).', expected: 'See section 138(c).' },
+    { name: 'HTML', bodyMarkdown: '<b>Sign</b> here', expected: '<b>Sign</b> here' },
+    { name: 'a line break in bold', bodyMarkdown: '**Sign  \nhere**', expected: 'Sign here' },
+  ])('$name is shown as typed', async ({ bodyMarkdown, expected }) => {
+    await openReader({ bodyMarkdown });
 
-    expect(screen.getByText('See section 138(c).')).toBeOnTheScreen();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   test('an unreviewed article says so and offers its forms', async () => {

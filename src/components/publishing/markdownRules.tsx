@@ -192,8 +192,8 @@ export const MARKDOWN_RULES: RenderRules = {
   link: renderLink,
   blocklink: renderLink,
   image: renderImage,
-  // A hard break already ends its text group.
-  hardbreak: () => null,
+  // A hard break ends its text group, which breaks the line, unless it is inside emphasis.
+  hardbreak: (_node, _children, parents) => (hasParents(parents, 'textgroup') ? '\n' : null),
 };
 
 const useStyles = createThemedStyles(({ colors }) => ({
