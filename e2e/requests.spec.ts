@@ -131,3 +131,18 @@ test('a request whose response is lost arrives once after a second tap', async (
   await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible();
   expect((await api.call('GET /inbox', { as: advocate })).items).toHaveLength(1);
 });
+
+test('scrolling a long conversation loads it back to the request', async ({ app, api, page }) => {
+  const { requestId, user, advocate } = await createAcceptedRequest(api);
+  for (let number = 1; number <= 45; number += 1)
+    await sendMessage(api, advocate, requestId, `Point ${number}.`);
+  await app.open({ signedInAs: user, screen: 'Conversation', params: { requestId } });
+  await page.getByText('Point 45.').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(page.getByText('Request accepted on')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+
+  await expect(page.getByText('Point 1.')).toBeInViewport();
+});
