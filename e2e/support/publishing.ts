@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { SAMPLE_PDF } from '../../dev/standIn/sampleFiles';
 import type { BodyOf } from '../../src/services/api/types';
-import type { TestApi } from './api';
+import type { TestApi } from '../../dev/testApi';
 
 export const PDF_BYTES = Buffer.from(SAMPLE_PDF);
 export const DOCX_BYTES = readFileSync(path.join(__dirname, 'blank-form.docx'));

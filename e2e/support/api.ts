@@ -1,1 +1,0 @@
-export { TestApi } from '../../dev/testApi';
