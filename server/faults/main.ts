@@ -5,7 +5,7 @@ import { BURST_SIZE, measureOverload } from './overload.js';
 import { RetryingClient } from './retrying-client.js';
 import { listStoredWrites, runWorkload, WRITE_COUNT } from './workload.js';
 
-const RUN_TIMEOUT_MS = 20 * 60_000;
+const RUN_TIMEOUT_MS = 30 * 60_000;
 
 function reportCheck(label: string, actual: number, expected: number): void {
   console.log(`${label}: ${actual}${actual === expected ? '' : ` FAILED, expected ${expected}`}`);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, sep } from 'node:path';
 import type { FastifyReply } from 'fastify';
 
@@ -17,6 +17,12 @@ export function getAccountDirectoryKey(accountId: string): string {
   return `accounts/${accountId}`;
 }
 
+/** A rename survives a power failure only once its directory is flushed. */
+async function syncDirectory(path: string): Promise<void> {
+  const directory = await open(path);
+  await directory.sync().finally(() => directory.close());
+}
+
 /** Files under one root directory, addressed by relative keys such as `forms/<id>.pdf`. */
 export class Storage {
   constructor(private readonly rootDirectory: string) {}
@@ -29,6 +35,7 @@ export class Storage {
     try {
       await writeFile(temporaryPath, bytes, { flush: true });
       await rename(temporaryPath, path);
+      await syncDirectory(dirname(path));
     } finally {
       await rm(temporaryPath, { force: true });
     }

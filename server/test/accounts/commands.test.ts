@@ -52,3 +52,13 @@ test('end-sessions --all signs out every account', async () => {
 
   expect(await isSessionActive(app, token)).toBe(false);
 });
+
+test('request-deletion puts the account in the deletion queue', async () => {
+  const { email } = await createAccount(app);
+  const { headers } = await createEditor(app);
+
+  await runCommand(app, 'request-deletion', email);
+
+  const response = await app.inject({ url: '/editor/deletions', headers });
+  expect(response.json().items).toMatchObject([{ status: 'open', account: { email } }]);
+});
