@@ -6,6 +6,11 @@ test.each([
   ['(i) as the letter after (h)', 'Text (g) (h) (i) (j)', '0 1 1 1 1'],
   ['(i) as a numeral under (h)', 'Text (h) (i) (ii) (i)', '0 1 2 2 1'],
   ['letters under numerals', '(1) (i) (ia) (a) (b) (ii)', '0 1 1 2 2 1'],
+  [
+    'a list inside one of the same style',
+    '(1) (a) (b) (i) (a) (b) (c) (c) (d)',
+    '0 1 1 2 3 3 3 1 1',
+  ],
   ['a proviso between clauses', 'Text (a) Provided (b) Provided', '0 1 1 1 0'],
   ["a proviso's own list", 'Text (a) (b) Provided (i) (ii)', '0 1 1 0 1 1'],
 ])('indents %s', (_name, lines, expectedDepths) => {

@@ -93,7 +93,7 @@ export class ActCatalog {
   /** Returns the acts that match every word of `query`, allowing prefixes and typos, best first. */
   searchNames(query: string, fields: ('title' | 'names')[] = ['title', 'names']): CatalogAct[] {
     const exactMatches = this.findByNameKey(createNameKey(query), splitTitle(query).year);
-    const words = splitNameWords(query);
+    const words = [...new Set(splitNameWords(query))];
     const distinctiveWords = words.filter(isDistinctiveWord);
     // Most searches are not titles. This stops at the first unmatched word, which MiniSearch does not.
     const mayBeName = distinctiveWords.every((word) => this.titleIndex.search(word).length > 0);

@@ -6,11 +6,20 @@ interface Marker {
   /** The list's first label, which names its numbering style: "1", "a", "i", "A" or "I". */
   style: string;
   isFirst: boolean;
+  /** The label's index in its style. An inserted "(ba)" has the index of "(b)". */
+  labelIndex: number;
+}
+
+interface ListItem extends Marker {
+  depth: number;
 }
 
 const MAX_DEPTH = 4;
 const LABEL = /^\[?\((\d{1,3}-?[A-Za-z]{0,2}|[a-z]{1,6}|[A-Z]{1,4})\)/;
-const ROMAN_NUMERAL = /^(?=[ivx])x{0,3}(?:ix|iv|v?i{0,3})[a-d]?$/i;
+const ROMAN_UNITS = ['', 'i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
+const ROMAN_NUMERALS = ['', 'x', 'xx', 'xxx'].flatMap((tens) =>
+  ROMAN_UNITS.map((unit) => tens + unit),
+);
 const LETTER_BEFORE_NUMERAL: Record<string, string> = { i: 'h', v: 'u', x: 'w' };
 
 const KINDS_BY_OPENING: readonly (readonly [RegExp, Kind])[] = [
@@ -21,6 +30,11 @@ const KINDS_BY_OPENING: readonly (readonly [RegExp, Kind])[] = [
   [/^\[?(?:\w+ )?Exceptions?\b/, 'exception'],
 ];
 
+/** Returns 4 for "iv" and for the inserted "iva", and less than 1 for any other kind of label. */
+function readRomanNumeral(label: string): number {
+  return ROMAN_NUMERALS.indexOf(label.replace(/[a-d]$/, ''));
+}
+
 /** "(i)" is a letter after "(h)", unless "(ii)" follows it. */
 function isRomanLabel(label: string, previousLetter: string, nextLabel = ''): boolean {
   const initial = label.charAt(0);
@@ -28,7 +42,7 @@ function isRomanLabel(label: string, previousLetter: string, nextLabel = ''): bo
     /^[ivx]a?$/.test(label) &&
     (previousLetter.charAt(0) === LETTER_BEFORE_NUMERAL[initial] ||
       (label.length > 1 && previousLetter === initial));
-  return ROMAN_NUMERAL.test(label) && (!continuesAlphabet || nextLabel.toLowerCase() === 'ii');
+  return readRomanNumeral(label) > 0 && (!continuesAlphabet || nextLabel.toLowerCase() === 'ii');
 }
 
 function readMarkers(lines: string[]): (Marker | null)[] {
@@ -45,8 +59,9 @@ function readMarkers(lines: string[]): (Marker | null)[] {
     } else {
       previousLetter = lowerCaseLabel;
     }
+    const labelIndex = style === 'i' ? readRomanNumeral(lowerCaseLabel) : label.charCodeAt(0);
     if (label !== lowerCaseLabel) style = style.toUpperCase();
-    return { style, isFirst: label === style };
+    return { style, labelIndex, isFirst: label === style };
   });
 }
 
@@ -58,13 +73,22 @@ function getKind(line: string, marker: Marker | null, previousKind: Kind | undef
   return marker ? 'clause' : 'text';
 }
 
+/** Lists of one style can nest, so "(c)" continues the latest list that has reached "(b)". */
+function findPreviousItem(openLists: ListItem[], marker?: Marker | null): ListItem | undefined {
+  if (!marker || marker.isFirst) return undefined;
+  const lastItems = openLists.filter(({ style }) => style === marker.style);
+  return (
+    lastItems.findLast(({ labelIndex }) => labelIndex === marker.labelIndex - 1) ??
+    lastItems.findLast(({ labelIndex }) => labelIndex <= marker.labelIndex) ??
+    lastItems[0]
+  );
+}
+
 /** Returns the kind and indent of each line, inferred from its label and opening words. */
 export function describeParagraphs(lines: string[]): Paragraph[] {
   const markers = readMarkers(lines);
-  const depthsByStyle = new Map<string, number>();
-  const getListDepth = (marker?: Marker | null): number | undefined =>
-    marker && !marker.isFirst ? depthsByStyle.get(marker.style) : undefined;
-
+  /** The last item of each list that may continue, outermost first. */
+  const openLists: ListItem[] = [];
   const paragraphs: Paragraph[] = [];
   for (const [index, line] of lines.entries()) {
     const marker = markers[index] ?? null;
@@ -72,10 +96,14 @@ export function describeParagraphs(lines: string[]): Paragraph[] {
     let depth = 0;
     if (!marker) {
       // A proviso or explanation between two clauses belongs to their list.
-      depth = getListDepth(markers[index + 1]) ?? 0;
+      depth = findPreviousItem(openLists, markers[index + 1])?.depth ?? 0;
     } else if (marker.style !== '1') {
-      depth = getListDepth(marker) ?? Math.min((previous?.depth ?? 0) + 1, MAX_DEPTH);
-      depthsByStyle.set(marker.style, depth);
+      const previousItem = findPreviousItem(openLists, marker);
+      depth = previousItem?.depth ?? Math.min((previous?.depth ?? 0) + 1, MAX_DEPTH);
+      if (previousItem) openLists.length = openLists.indexOf(previousItem);
+      openLists.push({ ...marker, depth });
+    } else if (!marker.isFirst) {
+      openLists.length = 0;
     }
     paragraphs.push({ kind: getKind(line, marker, previous?.kind), depth });
   }

@@ -21,8 +21,8 @@ const QUANTITY_UNIT =
   /^ ?(?:hours?|days?|months?|years?|rupees|lakhs?|per ?cent|din|saal|दिन|साल)(?![a-z])/;
 
 const FILLER_WORDS = new Set(
-  `of the under in as per and or r w read with what is meaning explain case
-   ki ka ke mein me kya hai tahat की का के में क्या है तहत केस`.split(/\s+/),
+  `of the under in as per and or r w read with what is meaning explain case punishment
+   ki ka ke mein me kya hai tahat saza की का के में क्या है तहत केस`.split(/\s+/),
 );
 
 /** Each rewrite is a guess at where the section number ends and the act's name begins. */

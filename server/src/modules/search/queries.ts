@@ -15,6 +15,7 @@ export const getTermCountsQuery = prepareOnce((db) =>
     .select({
       term: statuteWords.term,
       sectionCount: sql<number>`sum(${statuteWords.sectionCount})::int`,
+      hasQueryWord: sql<boolean>`bool_or(${statuteWords.word} = any(${placeholder('words')}::text[]))`,
     })
     .from(statuteWords)
     .where(sql`${statuteWords.term} = any(${placeholder('terms')}::text[])`)

@@ -70,17 +70,20 @@ export async function resolveQueryTerms(
   isExact: boolean,
 ): Promise<QueryTerm[]> {
   const terms = words.map(toTerm);
-  const knownTerms = await getTermCountsQuery(db).execute({ terms });
+  const knownTerms = await getTermCountsQuery(db).execute({ terms, words });
   const canCorrect = !isExact && new Set(terms).size - knownTerms.length <= MAX_CORRECTIONS;
 
   const queryTerms = await Promise.all(
     words.map(async (word, index): Promise<QueryTerm | undefined> => {
       const knownTerm = knownTerms.find(({ term }) => term === terms[index]);
-      if (knownTerm) return knownTerm;
+      // A typo can have a real stem: that of "interes" is "inter".
+      if (knownTerm && (knownTerm.hasQueryWord || isEnglishWord(word))) return knownTerm;
       const correction = canCorrect
         ? await correctWord(db, word, index === words.length - 1)
         : undefined;
-      return correction && { term: toTerm(correction.word), sectionCount: correction.sectionCount };
+      return correction
+        ? { term: toTerm(correction.word), sectionCount: correction.sectionCount }
+        : knownTerm;
     }),
   );
   return queryTerms.filter((queryTerm) => queryTerm !== undefined);
