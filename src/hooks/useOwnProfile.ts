@@ -17,6 +17,7 @@ import type { PickedFile } from '../services/device/types';
 import { getServices } from '../services/registry';
 import { showError } from '../stores/feedbackStore';
 import { ACCOUNT_DIRECTORY } from '../stores/persistence';
+import { createSessionCheck } from '../stores/sessionCheck';
 import { useAccount } from './useAuth';
 
 export type Profile = ResponseOf<'GET /me/profile'>;
@@ -78,6 +79,7 @@ export function useSetProfileFile(
 
 async function openCertificate({ fileUrl, fileType }: Certificate, title: string): Promise<void> {
   const { files, sharing } = getServices();
+  const isSameSession = createSessionCheck();
   // One path for all, so that an editor's phone does not collect advocates' documents.
   const path = `${ACCOUNT_DIRECTORY}/certificate.${fileType}`;
   await files.downloadFile(resolveApiUrl(fileUrl), path, {
@@ -85,6 +87,8 @@ async function openCertificate({ fileUrl, fileType }: Certificate, title: string
     signal: new AbortController().signal,
     onProgress: () => undefined,
   });
+  if (!isSameSession()) return files.deletePath(path);
+
   const mimeType = fileType === 'pdf' ? 'application/pdf' : 'image/jpeg';
   await sharing.shareFile(path, { mimeType, title });
 }

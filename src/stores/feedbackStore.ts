@@ -61,6 +61,16 @@ export function askConfirmation(confirmation: Confirmation): Promise<boolean> {
   });
 }
 
+/** Closes the snackbar and declines the open confirmation. Both outlive the screen that opened them. */
+export function dismissFeedback(): void {
+  dismissSnackbar();
+  useFeedbackStore.getState().confirmation?.onAnswer(false);
+}
+
 export function changeOverlayCount(increment: 1 | -1): void {
   useFeedbackStore.setState((state) => ({ openOverlayCount: state.openOverlayCount + increment }));
+}
+
+export function useHasOverlay(): boolean {
+  return useFeedbackStore((feedback) => feedback.openOverlayCount > 0);
 }

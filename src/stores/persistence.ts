@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { useSyncExternalStore } from 'react';
 import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist, type PersistStorage, type StorageValue } from 'zustand/middleware';
 
 import { getServices } from '../services/registry';
 
@@ -27,6 +27,24 @@ interface StoreDefinition<State> {
 
 const accountStoreResets: (() => unknown)[] = [];
 
+/** zustand never finishes hydrating after a failed read, so an unreadable row counts as absent. */
+function createStorage<State>(): PersistStorage<State> {
+  return {
+    async getItem(key): Promise<StorageValue<State> | null> {
+      try {
+        return JSON.parse(
+          (await AsyncStorage.getItem(key)) ?? 'null',
+        ) as StorageValue<State> | null;
+      } catch (error) {
+        console.warn(`Reading AsyncStorage key "${key}" failed`, error);
+        return null;
+      }
+    },
+    setItem: (key, value) => AsyncStorage.setItem(key, JSON.stringify(value)),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+  };
+}
+
 /** Creates a store that belongs to the phone and outlives a sign-out. */
 export function createPersistedStore<State extends object>({
   name,
@@ -37,7 +55,7 @@ export function createPersistedStore<State extends object>({
     persist(() => initialState, {
       ...options,
       name: KEY_PREFIX + name,
-      storage: createJSONStorage<State>(() => AsyncStorage),
+      storage: createStorage<State>(),
     }),
   );
 }

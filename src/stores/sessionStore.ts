@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { queryClient } from '../services/api/queryClient';
 import type { ResponseOf } from '../services/api/types';
 import { getServices } from '../services/registry';
+import { dismissFeedback } from './feedbackStore';
 import { clearAccountData, createPersistedStore, waitForHydration } from './persistence';
 
 export type Account = ResponseOf<'GET /me'>;
@@ -28,17 +29,24 @@ const SIGNED_OUT: Session = { token: null, account: null, isNewAccount: false, e
 
 export const useSessionStore = create<Session>(() => SIGNED_OUT);
 
-export const useStoredSession = createPersistedStore<StoredSession>({
+const useStoredSession = createPersistedStore<StoredSession>({
   name: 'session',
   version: 1,
   initialState: { account: null, dataOwnerId: null },
 });
 
+/** Android's keystore can lose the key of a stored token. Signing in again replaces both. */
+async function readStoredToken(): Promise<string | null> {
+  try {
+    return await getServices().token.readToken();
+  } catch (error) {
+    console.warn('Reading the session token failed', error);
+    return null;
+  }
+}
+
 export async function restoreSession(): Promise<void> {
-  const [token] = await Promise.all([
-    getServices().token.readToken(),
-    waitForHydration(useStoredSession),
-  ]);
+  const [token] = await Promise.all([readStoredToken(), waitForHydration(useStoredSession)]);
   // The iOS keychain outlives an uninstall, so a token without its account is not a session.
   const { account } = useStoredSession.getState();
   useSessionStore.setState(token && account ? { ...SIGNED_OUT, token, account } : SIGNED_OUT);
@@ -65,13 +73,17 @@ export function updateAccount(account: Account): void {
 async function discardCredentials(endReason: SessionEndReason): Promise<void> {
   useSessionStore.setState({ ...SIGNED_OUT, endReason });
   queryClient.clear();
-  await getServices().token.deleteToken();
+  dismissFeedback();
+  // A session needs both, so it stays ended after a restart if either deletion succeeds.
+  await Promise.allSettled([
+    getServices().token.deleteToken(),
+    useStoredSession.setState({ account: null }),
+  ]);
 }
 
 /** Returns to Sign in and keeps the saved items for the same account. */
-export async function expireSession(): Promise<void> {
-  await discardCredentials('expired');
-  await useStoredSession.setState({ account: null });
+export function expireSession(): Promise<void> {
+  return discardCredentials('expired');
 }
 
 /** Returns to Sign in and removes the account's data from the phone, because phones are shared. */

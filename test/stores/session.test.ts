@@ -88,3 +88,24 @@ test('a write is sent once, with a 15 s timeout', async () => {
 
   expect(adapter.mock.calls).toEqual([[expect.objectContaining({ timeout: 15_000 })]]);
 });
+
+test('an undecryptable token starts the app signed out', async () => {
+  await startSessionWithSavedData();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  jest.spyOn(services.token, 'readToken').mockRejectedValue(new Error('Could not decrypt'));
+
+  await restoreSession();
+
+  expect(useSessionStore.getState().token).toBeNull();
+});
+
+test('sign-out completes when the token cannot be deleted', async () => {
+  await startSessionWithSavedData();
+  jest.spyOn(services.token, 'deleteToken').mockRejectedValue(new Error('Keystore unavailable'));
+
+  await endSession('signedOut');
+  await restoreSession();
+
+  expect(useSessionStore.getState().token).toBeNull();
+  expect(await getSavedData()).toEqual({ hasFile: false });
+});

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { queryClient } from '../../services/api/queryClient';
+import { dismissFeedback } from '../../stores/feedbackStore';
 import { Screen } from '../layout/Screen';
 import { Column } from '../ui/Stack';
 import { StateCard } from '../ui/StateCard';
@@ -23,6 +24,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
   /** Cached data may have caused the crash, so the new tree fetches its own. */
   private restartTree(): void {
     queryClient.clear();
+    dismissFeedback();
     this.setState({ hasFailed: false });
   }
 
