@@ -7,12 +7,13 @@ import { getServices } from '../services/registry';
 import { ACCOUNT_DIRECTORY } from '../stores/persistence';
 import { createSessionCheck } from '../stores/sessionCheck';
 import { endSession, updateAccount, type Account } from '../stores/sessionStore';
+import { useExclusiveMutation } from './useExclusiveMutation';
 
 const EXPORT_PATH = `${ACCOUNT_DIRECTORY}/pairvi-data.json`;
 
 export function useUpdateAccount(): UseMutationResult<Account, Error, BodyOf<'PATCH /me'>> {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (body) => callApi('PATCH /me', { body }),
     onSuccess: (account) => {
       updateAccount(account);
@@ -22,7 +23,7 @@ export function useUpdateAccount(): UseMutationResult<Account, Error, BodyOf<'PA
 }
 
 export function useChangePassword(): UseMutationResult<unknown, Error, BodyOf<'PUT /me/password'>> {
-  return useMutation({ mutationFn: (body) => callApi('PUT /me/password', { body }) });
+  return useExclusiveMutation({ mutationFn: (body) => callApi('PUT /me/password', { body }) });
 }
 
 export function useSignOutOtherDevices(): UseMutationResult<unknown, Error, void> {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getLanguage } from '../i18n';
@@ -12,6 +12,7 @@ import {
   useSessionStore,
   type Account,
 } from '../stores/sessionStore';
+import { useExclusiveMutation } from './useExclusiveMutation';
 
 /** The signed-in account. Null on the screens that need no session. */
 export function useAccount(): Account | null {
@@ -23,11 +24,11 @@ async function signIn(body: BodyOf<'POST /auth/login'>): Promise<void> {
 }
 
 export function useSignIn(): UseMutationResult<void, Error, BodyOf<'POST /auth/login'>> {
-  return useMutation({ mutationFn: signIn });
+  return useExclusiveMutation({ mutationFn: signIn });
 }
 
 export function useRegister(): UseMutationResult<void, Error, BodyOf<'POST /auth/register'>> {
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async (body) => {
       await startSession(await callApi('POST /auth/register', { body }), { isNewAccount: true });
     },
@@ -35,7 +36,9 @@ export function useRegister(): UseMutationResult<void, Error, BodyOf<'POST /auth
 }
 
 export function useRequestResetCode(): UseMutationResult<unknown, Error, { email: string }> {
-  return useMutation({ mutationFn: (body) => callApi('POST /auth/password/forgot', { body }) });
+  return useExclusiveMutation({
+    mutationFn: (body) => callApi('POST /auth/password/forgot', { body }),
+  });
 }
 
 export function useResetPassword(): UseMutationResult<
@@ -43,7 +46,9 @@ export function useResetPassword(): UseMutationResult<
   Error,
   BodyOf<'POST /auth/password/reset'>
 > {
-  return useMutation({ mutationFn: (body) => callApi('POST /auth/password/reset', { body }) });
+  return useExclusiveMutation({
+    mutationFn: (body) => callApi('POST /auth/password/reset', { body }),
+  });
 }
 
 /** Signing out never waits for the server: offline, the discarded token is left to expire. */

@@ -1,6 +1,5 @@
 import {
   skipToken,
-  useMutation,
   useQuery,
   useQueryClient,
   type UseMutationResult,
@@ -9,6 +8,7 @@ import {
 
 import { callApi } from '../services/api/client';
 import type { BodyOf, ItemOf, ResponseOf } from '../services/api/types';
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export type EditorActSummary = ItemOf<'GET /editor/acts'>;
@@ -20,7 +20,7 @@ export function useLibraryMutation<Result, Input = void>(
   mutationFn: (input: Input) => Promise<Result>,
 ): UseMutationResult<Result, Error, Input> {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn,
     // A refusal can mean that another editor changed the act, so it refreshes too.
     onSettled: () => {

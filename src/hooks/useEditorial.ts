@@ -6,6 +6,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { ApiError } from '../services/api/ApiError';
 import { askConfirmation, showError, showSuccess } from '../stores/feedbackStore';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { showFieldErrors } from './useValidatedForm';
 
 export interface ItemRevision {
@@ -72,7 +73,7 @@ export function useEditorialActions<Values extends FieldValues>({
     }
   }
 
-  const submission = useMutation({
+  const submission = useExclusiveMutation({
     mutationFn: submitValues,
     onError: (error) => showFieldErrors(form, error),
   });

@@ -8,6 +8,7 @@ import {
 import { callApi } from '../services/api/client';
 import { queryClient } from '../services/api/queryClient';
 import type { BodyOf, ItemOf, ResponseOf } from '../services/api/types';
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export type QueuedReport = ItemOf<'GET /editor/reports'>;
@@ -17,7 +18,7 @@ export type ReportOutcome = BodyOf<'POST /editor/reports/{id}/resolve'>['status'
 export function useReportCounterpart(
   requestId: string,
 ): UseMutationResult<unknown, Error, BodyOf<'POST /requests/{id}/report'>> {
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (body) =>
       callApi('POST /requests/{id}/report', { params: { id: requestId }, body }),
   });

@@ -13,6 +13,7 @@ import { callApi } from '../services/api/client';
 import { queryClient } from '../services/api/queryClient';
 import type { BodyOf, QueryOf, ResponseOf } from '../services/api/types';
 import { showError } from '../stores/feedbackStore';
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { useIsOnline } from './useIsOnline';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { usePolling } from './usePolling';
@@ -69,7 +70,7 @@ export function useRequest(id: string): UseQueryResult<ContactRequest> {
 /** Every attempt from one form carries the same key, so a retry after a timeout cannot send twice. */
 export function useSendRequest(): RequestMutation<BodyOf<'POST /requests'>> {
   const [idempotencyKey, setIdempotencyKey] = useState(randomUUID);
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (body) =>
       callApi('POST /requests', { body, headers: { 'Idempotency-Key': idempotencyKey } }),
     onError: (error) => {
@@ -89,7 +90,7 @@ export function useAcceptRequest(id: string): RequestMutation {
 }
 
 export function useDeclineRequest(id: string): RequestMutation<{ note: string }> {
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (body) => callApi('POST /inbox/{id}/decline', { params: { id }, body }),
     onSuccess: applyRequestChange,
   });

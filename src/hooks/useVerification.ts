@@ -1,5 +1,4 @@
 import {
-  useMutation,
   useQuery,
   useQueryClient,
   type UseMutationResult,
@@ -9,6 +8,7 @@ import {
 import { ApiError } from '../services/api/ApiError';
 import { callApi } from '../services/api/client';
 import type { ItemOf, QueryOf, ResponseOf } from '../services/api/types';
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export type QueueStatus = NonNullable<QueryOf<'GET /editor/profiles'>['status']>;
@@ -77,7 +77,7 @@ export function useDecideProfile(
   function invalidateQuery(...queryKey: string[]): void {
     void queryClient.invalidateQueries({ queryKey });
   }
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (decision) => sendDecision(review, decision),
     onSuccess: () => {
       invalidateQuery('verification', 'queue');

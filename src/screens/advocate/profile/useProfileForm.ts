@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useExclusiveMutation } from '../../../hooks/useExclusiveMutation';
 import { useSaveProfile, useSubmitProfile, type Profile } from '../../../hooks/useOwnProfile';
 import { showFieldErrors, useValidatedForm } from '../../../hooks/useValidatedForm';
 import { askConfirmation, showSuccess } from '../../../stores/feedbackStore';
@@ -60,7 +60,7 @@ export function useProfileForm(
     onSubmitted();
   }
 
-  const write = useMutation({
+  const write = useExclusiveMutation({
     mutationFn: writeProfile,
     onError: (error) => onInvalid(showFieldErrors(form, error, { shouldFocus: false })),
   });
