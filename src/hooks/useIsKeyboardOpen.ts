@@ -1,14 +1,16 @@
-import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
+import { create } from 'zustand';
 
-function subscribeToKeyboard(listener: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', listener),
-    Keyboard.addListener('keyboardDidHide', listener),
-  ];
-  return (): void => subscriptions.forEach((subscription) => subscription.remove());
-}
+// iOS lays out for the keyboard at the "will" events. Android emits only the "did" events.
+const SHOW_EVENTS = ['keyboardWillShow', 'keyboardDidShow'] as const;
+const HIDE_EVENTS = ['keyboardWillHide', 'keyboardDidHide'] as const;
+
+const useKeyboardStore = create<boolean>(() => Keyboard.isVisible());
+
+for (const event of SHOW_EVENTS) Keyboard.addListener(event, () => useKeyboardStore.setState(true));
+for (const event of HIDE_EVENTS)
+  Keyboard.addListener(event, () => useKeyboardStore.setState(false));
 
 export function useIsKeyboardOpen(): boolean {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  return useKeyboardStore();
 }

@@ -9,6 +9,11 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
+/** Without this prop, the iOS keyboard follows the phone's theme instead of the app's. */
+export function useKeyboardAppearance(): 'light' | 'dark' {
+  return useTheme().isDark ? 'dark' : 'light';
+}
+
 /** Returns a hook that gives the styles for the current theme, each built once. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,

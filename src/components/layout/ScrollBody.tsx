@@ -21,6 +21,7 @@ import { HEADER_GRADIENT, SPACING } from '../../constants/theme';
 import { useScrollEndPadding, useTopInset } from '../../hooks/useInsets';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useHasOverlay } from '../../stores/feedbackStore';
 import { HERO_OVERLAP } from './GradientHeader';
 
 const FIELD_CAPTION_HEIGHT = 40;
@@ -52,8 +53,10 @@ export function ScrollBody({
   const scrollOffset = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
+  const [focusCount, setFocusCount] = useState(0);
   const isFocused = useIsFocused();
-  const isKeyboardOpen = useIsKeyboardOpen();
+  const hasOverlay = useHasOverlay();
+  const isEditing = useIsKeyboardOpen() && isFocused && !hasOverlay;
   const topInset = useTopInset();
   const paddingBottom = useScrollEndPadding();
 
@@ -63,14 +66,16 @@ export function ScrollBody({
 
   // The keyboard shrinks the viewport, which can leave the focused field below its lower edge.
   useEffect(() => {
-    if (!isFocused || !isKeyboardOpen) return;
+    if (!isEditing) return;
     viewportRef.current?.measureInWindow((_viewportLeft, viewportTop) => {
       TextInput.State.currentlyFocusedInput()?.measureInWindow((_left, top, _width, height) => {
         const overflow = top + height + fieldClearance - (viewportTop + viewportHeight);
-        if (overflow > 0) scrollRef.current?.scrollTo({ y: scrollOffset.current + overflow });
+        // A field that is taller than the viewport keeps its label and first line in view.
+        const distance = Math.min(overflow, top - viewportTop - SPACING.md);
+        if (distance > 0) scrollRef.current?.scrollTo({ y: scrollOffset.current + distance });
       });
     });
-  }, [isFocused, isKeyboardOpen, viewportHeight, fieldClearance]);
+  }, [isEditing, focusCount, viewportHeight, fieldClearance]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     scrollOffset.current = nativeEvent.contentOffset.y;
@@ -81,11 +86,14 @@ export function ScrollBody({
     <View
       ref={viewportRef}
       style={styles.viewport}
+      onFocus={() => setFocusCount((count) => count + 1)}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
     >
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
+        // On iOS, a bounce uncovers the light background behind the hero's light status bar.
+        bounces={!hero || Boolean(onRefresh)}
         onScroll={handleScroll}
         scrollEventThrottle={32}
         refreshControl={useRefreshControl(onRefresh)}

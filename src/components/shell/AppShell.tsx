@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../hooks/useTheme';
-import { useFeedbackStore } from '../../stores/feedbackStore';
+import { useHasOverlay } from '../../stores/feedbackStore';
 import { Column } from '../ui/Stack';
 import { ConfirmationHost } from './ConfirmationHost';
 import { OfflineBanner } from './OfflineBanner';
@@ -15,13 +16,15 @@ import { SnackbarHost } from './SnackbarHost';
  */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
-  const hasOverlay = useFeedbackStore((feedback) => feedback.openOverlayCount > 0);
+  const hasOverlay = useHasOverlay();
+  // In landscape, the camera cutout and Android's navigation bar are at the sides.
+  const { left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={{ flex: 1, backgroundColor: colors.background }}
     >
-      <Column fill>
+      <Column fill style={{ marginLeft: left, marginRight: right }}>
         <Portal.Host>
           <Column fill aria-hidden={hasOverlay} collapsable={false}>
             <OfflineBanner />

@@ -12,6 +12,7 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTheme } from '../../hooks/useTheme';
 import { changeOverlayCount } from '../../stores/feedbackStore';
@@ -39,6 +40,8 @@ export function Overlay({
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SPACING.xxxl, 0] });
+
+  useAnnouncement(label);
 
   const handleBackPress = useEffectEvent(() => {
     onClose();

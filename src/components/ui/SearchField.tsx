@@ -5,7 +5,7 @@ import { TextInput } from 'react-native';
 import { MAX_SEARCH_LENGTH, SEARCH_DEBOUNCE_MS } from '../../constants/limits';
 import { FONTS, RADII, SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { createThemedStyles, useKeyboardAppearance, useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -35,6 +35,7 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const keyboardAppearance = useKeyboardAppearance();
   const { colors } = useTheme();
   const [text, setText] = useState(defaultText);
   const searchText = text.trim();
@@ -70,6 +71,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        keyboardAppearance={keyboardAppearance}
         maxLength={maxLength}
         maxFontSizeMultiplier={2}
         style={styles.input}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -32,9 +33,12 @@ export function Sheet({
   footer,
   isTall,
   children,
-}: SheetProps): ReactElement {
+}: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset() + SPACING.md;
+  // The portal is above every screen, including one that a deep link opens over this sheet's own.
+  if (!useIsFocused()) return null;
+
   return (
     <Overlay
       label={title}

@@ -5,7 +5,7 @@ import { View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { createThemedStyles, useKeyboardAppearance } from '../../hooks/useTheme';
 import { FieldCaption } from './FieldCaption';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -51,6 +51,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const keyboardAppearance = useKeyboardAppearance();
   const [isRevealed, setIsRevealed] = useState(false);
   const isPassword = kind === 'currentPassword' || kind === 'newPassword';
 
@@ -58,6 +59,7 @@ export function TextField({
     <View>
       <TextInput
         mode="outlined"
+        keyboardAppearance={keyboardAppearance}
         aria-label={props.label}
         accessibilityHint={error ?? hint}
         error={Boolean(error)}

@@ -10,12 +10,13 @@ import { MAX_CONVERSATION_MESSAGE_LENGTH } from '../../../constants/requests';
 import { MIN_TOUCH_SIZE, RADII, SPACING, TEXT_VARIANTS } from '../../../constants/theme';
 import { useOutboxActions } from '../../../hooks/useConversation';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
+import { createThemedStyles, useKeyboardAppearance, useTheme } from '../../../hooks/useTheme';
 
 /** Owns the draft, so that a keystroke does not re-render the message list. */
 export function Composer({ requestId }: { requestId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const keyboardAppearance = useKeyboardAppearance();
   const { colors } = useTheme();
   const { sendMessage } = useOutboxActions(requestId);
   const [draft, setDraft] = useState('');
@@ -38,6 +39,7 @@ export function Composer({ requestId }: { requestId: string }): ReactElement {
           placeholder={label}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={2}
+          keyboardAppearance={keyboardAppearance}
           value={draft}
           onChangeText={setDraft}
           style={styles.input}

@@ -1,0 +1,80 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { addAccount, addAdvocate } from '../dev/standIn/factories';
+import { TEST_PASSWORD } from '../dev/testInputs';
+import { openDeepLink } from '../src/navigation/actions';
+import { showSuccess } from '../src/stores/feedbackStore';
+import { expireSession } from '../src/stores/sessionStore';
+import { fillFields, pressControl } from './support/interactions';
+import { renderApp, setSwitches, standIn } from './support/renderApp';
+
+function renderAccount() {
+  return renderApp({ signedInAs: addAccount(standIn.state), screen: 'Account' });
+}
+
+function emitKeyboardEvent(eventName: string) {
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+  return act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates }));
+}
+
+test('session expiry closes an open confirmation', async () => {
+  await renderAccount();
+  await pressControl('Request data deletion');
+  await screen.findByRole('button', { name: 'Cancel' });
+
+  await act(expireSession);
+
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
+test('session expiry closes the snackbar', async () => {
+  await renderAccount();
+  await act(async () => showSuccess('Asha is blocked'));
+
+  await act(expireSession);
+
+  expect(screen.queryByText('Asha is blocked')).toBeNull();
+});
+
+test('a sheet does not cover the screen that a deep link opens', async () => {
+  const { account } = addAdvocate(standIn.state, { status: 'verified', visible: true });
+  await renderAccount();
+  await pressControl('Edit name');
+
+  await act(async () => openDeepLink(`pairvi://advocates/${account.id}`));
+
+  expect(await screen.findByRole('button', { name: 'Send request' })).toBeVisible();
+});
+
+test('the tab bar hides and returns as the keyboard starts to move', async () => {
+  await renderAccount();
+
+  await emitKeyboardEvent('keyboardWillShow');
+  expect(screen.queryAllByRole('tab')).toHaveLength(0);
+
+  await emitKeyboardEvent('keyboardWillHide');
+  expect(screen.queryAllByRole('tab')).toHaveLength(5);
+});
+
+test("the keyboard follows the app's theme", async () => {
+  await renderAccount();
+
+  await pressControl('Dark', 'radio');
+  await pressControl('Edit name');
+
+  expect(await screen.findByLabelText('Full name')).toHaveProp('keyboardAppearance', 'dark');
+});
+
+test('the return key does not repeat a pending write', async () => {
+  await renderApp({ signedInAs: addAccount(standIn.state), screen: 'ChangePassword' });
+  const handleChange = jest.fn();
+  standIn.handlers['PUT /me/password'] = handleChange;
+  await fillFields({ 'Current password': TEST_PASSWORD, 'New password': 'a-new-password' });
+  await setSwitches({ delay: true });
+
+  await fireEventAsync(screen.getByLabelText('New password'), 'submitEditing');
+  await fireEventAsync(screen.getByLabelText('New password'), 'submitEditing');
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(handleChange).toHaveBeenCalledTimes(1);
+});
