@@ -36,7 +36,17 @@ export function usePagedQuery<Page extends ListPage>({
   });
 }
 
-/** After a failure, the next page waits for the person's Retry. */
+export function listPageItems<Page extends ListPage>(
+  data: InfiniteData<Page> | undefined,
+): Page['items'][number][] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/**
+ * After a failure, the next page waits for Retry or for a refetch. A refetch keeps `query.error`
+ * while it runs, and the list does not report its end again when it succeeds.
+ */
 export function loadNextPage(query: PagedQuery<ListPage>): void {
-  if (query.hasNextPage && !query.isFetchingNextPage && !query.error) void query.fetchNextPage();
+  const awaitsRetry = query.isError && !query.isFetching;
+  if (query.hasNextPage && !query.isFetchingNextPage && !awaitsRetry) void query.fetchNextPage();
 }

@@ -3,7 +3,12 @@ import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useScrollEndPadding } from '../../hooks/useInsets';
-import { loadNextPage, type ListPage, type PagedQuery } from '../../hooks/usePagedQuery';
+import {
+  listPageItems,
+  loadNextPage,
+  type ListPage,
+  type PagedQuery,
+} from '../../hooks/usePagedQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { QueryPlaceholder } from './QueryPlaceholder';
 
@@ -46,7 +51,7 @@ export function PagedList<Page extends ListPage>({
   ...props
 }: PagedListProps<Page>): ReactElement {
   const { data, error, isFetching, hasNextPage, fetchNextPage } = query;
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const items = useMemo(() => listPageItems(data), [data]);
 
   return (
     <CardList

@@ -15,6 +15,7 @@ import { MAX_TITLE_SEARCH_LENGTH } from '../../constants/publishing';
 import { SPACING } from '../../constants/theme';
 import { useDownloads, useFormList } from '../../hooks/useForms';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { listPageItems } from '../../hooks/usePagedQuery';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { TabScreenProps } from '../../navigation/types';
 import type { LegalForm } from '../../stores/formDownloadStore';
@@ -24,7 +25,7 @@ export function FormsScreen({ navigation }: TabScreenProps<'Forms'>): ReactEleme
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useFormList(searchText);
-  const forms = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const forms = listPageItems(query.data);
   const downloads = useDownloads();
   const isOnline = useIsOnline();
   const listRef = useRef<FlatList<LegalForm>>(null);

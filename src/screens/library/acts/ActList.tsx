@@ -13,7 +13,7 @@ import { Column } from '../../../components/ui/Stack';
 import { StateCard } from '../../../components/ui/StateCard';
 import { useActList, useSavedActs } from '../../../hooks/useActs';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { loadNextPage } from '../../../hooks/usePagedQuery';
+import { listPageItems, loadNextPage } from '../../../hooks/usePagedQuery';
 import { useReadingPositionStore } from '../../../stores/readingStore';
 import type { ActListing } from '../../../stores/savedActStore';
 
@@ -29,8 +29,7 @@ export function ActList(): ReactElement {
   useScrollToTop(listRef);
 
   const savedIds = new Set(savedActs.map(({ id }) => id));
-  const otherActs =
-    query.data?.pages.flatMap(({ items }) => items).filter(({ id }) => !savedIds.has(id)) ?? [];
+  const otherActs = listPageItems(query.data).filter(({ id }) => !savedIds.has(id));
   const onlineTitle = t(savedActs.length > 0 ? 'acts.moreActs' : 'acts.allActs');
 
   function renderAct({ item, index }: { item: ActListing; index: number }): ReactElement {

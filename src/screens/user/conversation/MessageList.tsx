@@ -14,6 +14,7 @@ import {
   useUnsentMessages,
   type MessageQuery,
 } from '../../../hooks/useConversation';
+import { listPageItems, loadNextPage } from '../../../hooks/usePagedQuery';
 import type { ContactRequest } from '../../../hooks/useRequests';
 import { formatDate } from '../../../utils/formatDate';
 import { MessageRow } from './MessageRow';
@@ -61,7 +62,7 @@ function ConversationStart({
 /** The list is inverted: its header is at the bottom of the screen, and its footer at the top. */
 export function MessageList({ request, query }: MessageListProps): ReactElement {
   const { data, hasNextPage } = query;
-  const messages = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const messages = useMemo(() => listPageItems(data), [data]);
   const unsentMessages = useUnsentMessages(request.id, messages);
   const [newestMessage] = messages;
   const unansweredMessage =
@@ -75,10 +76,6 @@ export function MessageList({ request, query }: MessageListProps): ReactElement 
     if (newestUnsentId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [newestUnsentId]);
 
-  function loadOlderMessages(): void {
-    if (hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   return (
     <FlatList
       inverted
@@ -87,7 +84,7 @@ export function MessageList({ request, query }: MessageListProps): ReactElement 
       data={messages}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      onEndReached={loadOlderMessages}
+      onEndReached={() => loadNextPage(query)}
       renderItem={({ item, index }) => {
         const previousDate = messages[index + 1]?.createdAt ?? request.createdAt;
         return (
