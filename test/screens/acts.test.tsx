@@ -46,6 +46,22 @@ describe('the Acts tab', () => {
     expect(await screen.findByText('Sample Wage Act')).toBeVisible();
   });
 
+  test('a search about domestic violence offers Help now', async () => {
+    standIn.handlers['GET /search'] = () => ({
+      practiceAreas: [{ id: 'domestic-violence', label: 'Domestic violence' }],
+      acts: [],
+      sections: [],
+      mappingNotes: [],
+      forms: [],
+      blogs: [],
+    });
+    await renderApp({ screen: 'Acts' });
+
+    await fillFields({ 'Act, year, words or “138 NI Act”': 'my husband beats me' });
+
+    expect(await screen.findByRole('button', { name: /Get help now/ })).toBeVisible();
+  });
+
   test('Continue reading names the last section read', async () => {
     await renderSection(addAct(standIn.state));
     await pressControl('Next: Section 2');

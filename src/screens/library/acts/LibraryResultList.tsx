@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActCard } from '../../../components/acts/ActCard';
 import { PassageCard } from '../../../components/acts/PassageCard';
+import { HelpNowNotice } from '../../../components/HelpNowNotice';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { BlogCard } from '../../../components/publishing/BlogCard';
 import { FormRow } from '../../../components/publishing/FormRow';
@@ -90,6 +91,7 @@ export function LibraryResultList({ searchText }: { searchText: string }): React
   const search = useLibrarySearch(searchText);
   return (
     <ScrollBody key={searchText}>
+      {search.data?.practiceAreas[0]?.id === 'domestic-violence' && <HelpNowNotice />}
       {search.data ? <ResultGroups {...search.data} /> : <QueryPlaceholder query={search} />}
     </ScrollBody>
   );

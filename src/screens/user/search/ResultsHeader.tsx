@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { HelpNowNotice } from '../../../components/HelpNowNotice';
 import { AppText } from '../../../components/ui/AppText';
-import { Notice } from '../../../components/ui/Notice';
 import { Column, Row } from '../../../components/ui/Stack';
 import type { AdvocatePage } from '../../../hooks/useAdvocates';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -26,7 +25,6 @@ export function ResultsHeader({
 }: ResultsHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const navigation = useNavigation();
   const count = firstPage?.items.length ?? 0;
   const countText = t(
     firstPage?.nextCursor ? 'directory.resultCountAtLeast' : 'directory.resultCount',
@@ -37,15 +35,7 @@ export function ResultsHeader({
 
   return (
     <Column gap="md">
-      {firstPage?.suggestsViolence && (
-        <Notice
-          tone="error"
-          icon="call"
-          title={t('directory.violenceTitle')}
-          message={t('directory.violenceMessage')}
-          onPress={() => navigation.navigate('HelpNow')}
-        />
-      )}
+      {firstPage?.suggestsViolence && <HelpNowNotice />}
       {isProblem && searchText ? <ProblemResources problem={searchText} /> : <ProfileBanner />}
       {count > 0 && (
         <Row wrap style={{ justifyContent: 'space-between' }}>
