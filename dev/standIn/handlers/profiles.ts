@@ -112,7 +112,8 @@ function requestVerification(profile: Profile): Profile {
 }
 
 export function saveProfile(profile: Profile, input: ProfileInput): Profile {
-  const edited = { ...profile, ...input };
+  const { state = profile.state } = input;
+  const edited = { ...profile, ...input, state: state || null };
   edited.barCouncil ??=
     profile.barCouncil ?? STATES.find(({ id }) => id === edited.state)?.barCouncil ?? null;
   edited.phone = normalizePhone(edited.phone);
