@@ -10,7 +10,7 @@ export function formatSectionTitle(
   number: string,
   heading?: string,
 ): string {
-  return [t(`bookmarks.units.${unitName}`, { number }), heading].filter(Boolean).join(' · ');
+  return [t(`acts.unit.${unitName}`, { number }), heading].filter(Boolean).join(' · ');
 }
 
 /** By convention, the Constitution is cited without a year. */
@@ -23,7 +23,7 @@ export function describeSectionLink(link: SectionLink): { title: string; subtitl
   const actTitle = formatActTitle(link);
   return {
     title: formatSectionTitle(section?.unitName ?? 'section', sectionNumber, section?.heading),
-    subtitle: section ? actTitle : `${actTitle} · ${t('blogs.notInLibrary')}`,
+    subtitle: section ? actTitle : `${actTitle} · ${t('acts.notInLibrary')}`,
   };
 }
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReadingPosition } from '../../stores/readingStore';
+import { formatSectionTitle } from '../../utils/sectionLinks';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -17,7 +18,7 @@ export function ContinueReadingCard({ position, caption }: ContinueReadingCardPr
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { actId, sectionId, number } = position;
-  const title = `${t(`acts.unit.${position.unitName}`, { number })} · ${position.heading}`;
+  const title = formatSectionTitle(position.unitName, number, position.heading);
   return (
     <PressableCard
       label={`${t('acts.continueReading')}: ${title}`}

@@ -32,7 +32,8 @@ export function PassageCard({ mappedFrom, onPress, ...passage }: PassageCardProp
     ? t(`acts.unit.${passage.unitName}`, { number: passage.provision })
     : t('acts.schedules');
   const repealLabel = passage.actStatus === 'repealed' && t('acts.status.repealed');
-  const label = [unitLabel, passage.actTitle, passage.heading, repealLabel]
+  const noticeLabel = passage.notice && t(`acts.notices.${passage.notice.kind}`);
+  const label = [unitLabel, passage.actTitle, passage.heading, repealLabel, noticeLabel]
     .filter(Boolean)
     .join(', ');
 

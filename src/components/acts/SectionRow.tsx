@@ -25,16 +25,21 @@ export function SectionRow({
 }: SectionRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { number, heading, isRepealed } = section;
+  const { number, heading, isRepealed, notice } = section;
+  const labelParts = [
+    t(`acts.unit.${unitName}`, { number }),
+    heading,
+    notice && t(`acts.notices.${notice.kind}`),
+  ];
   return (
-    <Touchable label={`${t(`acts.unit.${unitName}`, { number })}, ${heading}`} onPress={onPress}>
+    <Touchable label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
       <Row style={styles.row}>
         <AppText variant="label" color="primary" style={styles.number}>
           {number}
         </AppText>
         <Row fill wrap>
           <AppText color={isRepealed ? 'textSecondary' : 'text'}>{heading}</AppText>
-          <SectionNoticePill notice={section.notice} />
+          <SectionNoticePill notice={notice} />
           {children}
         </Row>
       </Row>

@@ -11,7 +11,6 @@ export const account = {
     MyRequests: 'My requests',
     Bookmarks: 'Bookmarks',
     Downloads: 'Downloads',
-    BlockedPeople: 'Blocked people',
   },
   downloadsHint: 'Acts, forms and articles on this phone',
   editName: 'Edit name',

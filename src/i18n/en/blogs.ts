@@ -21,7 +21,6 @@ export const blogs = {
   linkedSections: 'Read the law',
   sectionNumbers_one: 'Section {{numbers}}',
   sectionNumbers_other: 'Sections {{numbers}}',
-  notInLibrary: 'Not in the library yet',
   findAdvocates: 'Find advocates',
   disclaimer:
     'This article is a general summary. It is not the text of the law, or advice on your case.',

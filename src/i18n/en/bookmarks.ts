@@ -10,5 +10,4 @@ export const bookmarks = {
   browseActs: 'Browse acts',
   pending:
     'Your latest changes are on this phone. They reach your account when you are back online.',
-  units: { section: 'Section {{number}}', article: 'Article {{number}}' },
 };

@@ -5,7 +5,6 @@ export const common = {
   cancel: 'Cancel',
   done: 'Done',
   save: 'Save',
-  edit: 'Edit',
   delete: 'Delete',
   remove: 'Remove',
   removeItem: 'Remove {{name}}',

@@ -23,7 +23,6 @@ export const blogs: typeof english = {
   linkedSections: 'कानून पढ़ें',
   sectionNumbers_one: 'धारा {{numbers}}',
   sectionNumbers_other: 'धाराएँ {{numbers}}',
-  notInLibrary: 'अभी लाइब्रेरी में नहीं है',
   findAdvocates: 'वकील खोजें',
   disclaimer: 'यह लेख सिर्फ़ आम जानकारी के लिए है। यह न कानून का मूल पाठ है, न आपके मामले पर सलाह।',
   editorial: {

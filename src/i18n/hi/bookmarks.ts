@@ -11,5 +11,4 @@ export const bookmarks: typeof english = {
   emptyHint: 'किसी धारा या लेख पर बुकमार्क दबाएँ, वह यहाँ मिलेगा।',
   browseActs: 'कानून देखें',
   pending: 'आपके नए बदलाव इस फ़ोन में सेव हैं। इंटरनेट आते ही वे आपके खाते में पहुँच जाएँगे।',
-  units: { section: 'धारा {{number}}', article: 'अनुच्छेद {{number}}' },
 };

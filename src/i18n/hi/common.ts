@@ -7,7 +7,6 @@ export const common: typeof english = {
   cancel: 'रहने दें',
   done: 'हो गया',
   save: 'सेव करें',
-  edit: 'बदलें',
   delete: 'मिटाएँ',
   remove: 'हटाएँ',
   removeItem: '{{name}} हटाएँ',

@@ -64,4 +64,5 @@ export function BlockedPeopleScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ person: { flexGrow: 1, flexShrink: 1 } });
+// Yoga gives a row's only flexible child a basis of 0, so without minWidth the row never wraps.
+const styles = StyleSheet.create({ person: { flexGrow: 1, flexShrink: 1, minWidth: 120 } });

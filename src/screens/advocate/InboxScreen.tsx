@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
 import { RequestCard } from '../../components/requests/RequestCard';
-import { Chip, ChipBar } from '../../components/ui/Chip';
+import { ChoiceBar } from '../../components/ui/ChoiceBar';
 import { PagedList } from '../../components/ui/PagedList';
 import { StateCard } from '../../components/ui/StateCard';
 import { useInbox, type InboxFilter } from '../../hooks/useRequests';
@@ -38,17 +38,12 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
   return (
     <Screen>
       <GradientHeader hasBackButton title={t('requests.inbox')} />
-      <ChipBar>
-        {FILTERS.map((option) => (
-          <Chip
-            key={option ?? 'all'}
-            role="radio"
-            label={t(`requests.list.filters.${option ?? 'all'}`)}
-            isSelected={option === filter}
-            onPress={() => setFilter(option)}
-          />
-        ))}
-      </ChipBar>
+      <ChoiceBar
+        options={FILTERS}
+        value={filter}
+        getLabel={(option) => t(`requests.list.filters.${option ?? 'all'}`)}
+        onChange={setFilter}
+      />
       <PagedList
         key={filter}
         query={query}

@@ -7,7 +7,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { Chip, ChipBar } from '../../components/ui/Chip';
+import { ChoiceBar } from '../../components/ui/ChoiceBar';
 import { IconLine } from '../../components/ui/IconLine';
 import { IconTile } from '../../components/ui/IconTile';
 import { PagedList } from '../../components/ui/PagedList';
@@ -85,17 +85,12 @@ export function DeletionQueueScreen(): ReactElement {
   return (
     <Screen>
       <TopBar title={t('verification.destinations.DeletionQueue.title')} />
-      <ChipBar>
-        {STATUSES.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={t(`account.deletions.statuses.${option}`)}
-            isSelected={option === status}
-            onPress={() => setStatus(option)}
-          />
-        ))}
-      </ChipBar>
+      <ChoiceBar
+        options={STATUSES}
+        value={status}
+        getLabel={(option) => t(`account.deletions.statuses.${option}`)}
+        onChange={setStatus}
+      />
       <PagedList
         query={queue}
         renderItem={({ item }) => <DeletionCard {...item} />}

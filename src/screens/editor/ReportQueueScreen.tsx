@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
 import { TopBar } from '../../components/layout/TopBar';
 import { RowGroup } from '../../components/ui/Card';
-import { Chip, ChipBar } from '../../components/ui/Chip';
+import { ChoiceBar } from '../../components/ui/ChoiceBar';
 import { ListRow } from '../../components/ui/ListRow';
 import { PagedList } from '../../components/ui/PagedList';
 import { StateCard } from '../../components/ui/StateCard';
@@ -49,17 +49,12 @@ export function ReportQueueScreen({ navigation }: ScreenProps<'ReportQueue'>): R
   return (
     <Screen>
       <TopBar title={t('requests.reportQueue.title')} />
-      <ChipBar>
-        {STATUSES.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={t(`requests.reportQueue.statuses.${option}`)}
-            isSelected={option === status}
-            onPress={() => setStatus(option)}
-          />
-        ))}
-      </ChipBar>
+      <ChoiceBar
+        options={STATUSES}
+        value={status}
+        getLabel={(option) => t(`requests.reportQueue.statuses.${option}`)}
+        onChange={setStatus}
+      />
       <PagedList
         key={status}
         query={query}

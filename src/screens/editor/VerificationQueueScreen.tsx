@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
-import { Chip, ChipBar } from '../../components/ui/Chip';
+import { ChoiceBar } from '../../components/ui/ChoiceBar';
 import { PagedList } from '../../components/ui/PagedList';
 import { SearchField } from '../../components/ui/SearchField';
 import { StateCard } from '../../components/ui/StateCard';
@@ -48,17 +48,12 @@ export function VerificationQueueScreen({
           onSearch={setSearchText}
         />
       </GradientHeader>
-      <ChipBar>
-        {QUEUE_STATUSES.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={t(`profile.status.${option}`)}
-            isSelected={option === status}
-            onPress={() => setStatus(option)}
-          />
-        ))}
-      </ChipBar>
+      <ChoiceBar
+        options={QUEUE_STATUSES}
+        value={status}
+        getLabel={(option) => t(`profile.status.${option}`)}
+        onChange={setStatus}
+      />
       <PagedList
         query={queue}
         emptyState={emptyState}

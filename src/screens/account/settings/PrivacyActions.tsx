@@ -55,7 +55,7 @@ export function PrivacyActions(): ReactElement {
         />
         <ListRow
           icon="ban-outline"
-          title={t('account.links.BlockedPeople')}
+          title={t('requests.block.listTitle')}
           onPress={() => navigation.navigate('BlockedPeople')}
         />
         <ListRow

@@ -38,6 +38,7 @@ export function PhotoPicker({ profile }: { profile: Profile }): ReactElement {
           <IconButton
             icon="trash-outline"
             label={t('profile.removePhoto')}
+            disabled={setPhoto.isPending}
             onPress={() => setPhoto.mutate(null)}
           />
         ) : null}

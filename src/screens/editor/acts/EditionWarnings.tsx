@@ -8,7 +8,7 @@ import { SectionTitle } from '../../../components/ui/SectionTitle';
 import type { EditionPreview } from '../../../hooks/useActEditions';
 import type { EditorSection } from '../../../hooks/useEditorSections';
 
-const UNFOLDED_WARNING_COUNT = 5;
+const VISIBLE_WARNING_COUNT = 5;
 
 /** The parser's warnings, then the footnotes that suggest a notice. */
 export function EditionWarnings({ preview }: { preview: EditionPreview }): ReactElement {
@@ -49,14 +49,14 @@ export function EditionWarnings({ preview }: { preview: EditionPreview }): React
   const notices = [...warnings, ...hints];
   if (notices.length === 0) return <Notice tone="success" message={t('editorActs.noWarnings')} />;
 
-  const foldedNotices = notices.slice(UNFOLDED_WARNING_COUNT);
+  const collapsedNotices = notices.slice(VISIBLE_WARNING_COUNT);
   return (
     <>
       <SectionTitle title={t('editorActs.warningsTitle', { count: notices.length })} />
-      {notices.slice(0, UNFOLDED_WARNING_COUNT)}
-      {foldedNotices.length > 0 && (
-        <Disclosure title={t('editorActs.moreWarnings', { count: foldedNotices.length })}>
-          {foldedNotices}
+      {notices.slice(0, VISIBLE_WARNING_COUNT)}
+      {collapsedNotices.length > 0 && (
+        <Disclosure title={t('editorActs.moreWarnings', { count: collapsedNotices.length })}>
+          {collapsedNotices}
         </Disclosure>
       )}
     </>

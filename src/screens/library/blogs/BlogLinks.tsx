@@ -62,7 +62,7 @@ export function BlogLinks({ blog }: { blog: Blog }): ReactElement {
                 icon="library-outline"
                 tone="neutral"
                 title={title}
-                subtitle={`${t('blogs.sectionNumbers', { count: numbers.length, numbers: numbers.join(', ') })} · ${t('blogs.notInLibrary')}`}
+                subtitle={`${t('blogs.sectionNumbers', { count: numbers.length, numbers: numbers.join(', ') })} · ${t('acts.notInLibrary')}`}
               />
             ))}
           </RowGroup>
