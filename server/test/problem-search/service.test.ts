@@ -64,6 +64,9 @@ describe('suggestPracticeAreas', () => {
     ['a nukta', 'ज़मानत', 'जमानत'],
     ['a zero-width joiner', 'कब्\u200Dजा', 'कब्जा'],
     ['a chat spelling', 'dost paise nhi de rha', 'dost paise nahi de raha'],
+    ['an irregular verb', 'owner kept the deposit', 'owner is keeping the deposit'],
+    ['a contraction', "client hasn't paid", 'client not paying'],
+    ['a Hindi verb ending', 'बॉस निकालेगा', 'बॉस निकाल'],
     ['capitals and a curly apostrophe', 'LANDLORD’S  NOTICE', 'landlord notice'],
   ])('tolerates %s', (_description, typedQuery, cleanQuery) => {
     const [expectedArea = 'no suggestion for the clean query'] = suggestPracticeAreas(cleanQuery);
@@ -78,9 +81,14 @@ describe('suggestPracticeAreas', () => {
     'Adv. Rahul Malik',
     'Neelam Bharti',
     'Sharan Bimal',
+    'Amit Nigam',
+    'DV Reddy',
+    'Will Smith',
+    'Sharma & Associates law firm',
     'सीमा यादव',
     'Delhi High Court',
     'City Civil Court',
+    'Bombay High Court Nagpur bench',
     'Saket Court, New Delhi',
     'senior advocate in Thane',
     'Salt Lake',
@@ -104,6 +112,24 @@ describe('suggestPracticeAreas', () => {
       ['wills-succession'],
       ['labour-employment'],
     ]);
+  });
+
+  it.each([
+    ['visit', 'visitation'],
+    ['process', 'procession'],
+    ['paternal', 'paternity'],
+  ])('does not match "%s" to the term "%s"', (word, term) => {
+    expect(suggestPracticeAreas(term)).not.toEqual([]);
+    expect(suggestPracticeAreas(word)).toEqual([]);
+  });
+
+  it('corrects a short word only beside another term', () => {
+    expect(suggestPracticeAreas('salry')).toEqual([]);
+    expect(suggestPracticeAreas('school salry')[0]).toBe('labour-employment');
+  });
+
+  it('ranks the problem above its setting', () => {
+    expect(suggestPracticeAreas('my landlord was arrested')[0]).toBe('criminal');
   });
 
   it('counts a repeated term once', () => {
@@ -133,6 +159,14 @@ describe('suggestsViolence', () => {
     'pati roz marta hai',
     'जान से मारने की धमकी',
     'ससुराल में मारपीट',
+    'he held a knife to my throat',
+    'tutor touched my daughter badly',
+    'boss forced me to sleep with him',
+    'cab driver groped me',
+    'sasur ne galat kaam kiya',
+    'wo mujhe maar dalega',
+    'उसने मेरा गला दबाया',
+    'बच्ची के साथ पड़ोसी ने गंदा काम किया',
   ])('is true for "%s"', (query) => {
     expect(suggestsViolence(query)).toBe(true);
   });
@@ -142,6 +176,10 @@ describe('suggestsViolence', () => {
     'a car hit me',
     'father had a heart attack',
     'bank is threatening legal action',
+    'a truck hit my father',
+    'my brother is not in touch with us',
+    'pita ki sampatti me beti ka hissa',
+    'papa mar gaye',
   ])('is false for "%s"', (query) => {
     expect(suggestsViolence(query)).toBe(false);
   });

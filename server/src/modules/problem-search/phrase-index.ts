@@ -1,9 +1,14 @@
+import { splitBaseWords } from './base-words.js';
 import { Vocabulary } from './vocabulary.js';
-import { splitWords } from './words.js';
 
 interface TrieNode<Value> {
   values: Set<Value>;
   children: Map<string | undefined, TrieNode<Value>>;
+}
+
+interface QueryWord {
+  key: string | undefined;
+  isGuess: boolean;
 }
 
 export interface PhraseMatch<Value> {
@@ -11,53 +16,61 @@ export interface PhraseMatch<Value> {
   startIndex: number;
   endIndex: number;
   values: ReadonlySet<Value>;
+  /** True if a word of the phrase was resolved by `Vocabulary.guessKey`. */
+  isGuess: boolean;
 }
+
+/** Punctuation after a word of three or more letters, so that "N.I. Act" stays one phrase. */
+const CLAUSE_BOUNDARY = /(?<=[\p{L}\p{M}]{3})[.,;?!।]/u;
+const CLAUSE_SEPARATOR: QueryWord = { key: undefined, isGuess: false };
 
 function createNode<Value>(): TrieNode<Value> {
   return { values: new Set(), children: new Map() };
 }
 
-/** A trie of phrases, keyed by word, that tolerates inflections and typos. */
+/** A trie of phrases, keyed by word, that tolerates inflections, spelling variants and typos. */
 export class PhraseIndex<Value> {
   private readonly vocabulary = new Vocabulary();
   private readonly root = createNode<Value>();
 
-  addPhrase(phrase: string, value: Value): void {
+  addPhrase(phrase: string, values: Iterable<Value>): void {
     let node = this.root;
-    for (const word of splitWords(phrase)) {
+    for (const word of splitBaseWords(phrase)) {
       const key = this.vocabulary.addWord(word);
       const child = node.children.get(key) ?? createNode();
       node.children.set(key, child);
       node = child;
     }
-    node.values.add(value);
+    for (const value of values) node.values.add(value);
   }
 
-  /** Omits a phrase that lies inside a longer one: "property tax" does not match "property". */
+  /** Returns every phrase in `text`, including nested ones. A phrase lies within one clause. */
   findMatches(text: string): PhraseMatch<Value>[] {
-    const keys = splitWords(text).map((word) => this.vocabulary.findKey(word));
-    const matches: PhraseMatch<Value>[] = [];
-    for (const startIndex of keys.keys()) {
-      const match = this.findLongestMatch(keys, startIndex);
-      if (match && match.endIndex > (matches.at(-1)?.endIndex ?? 0)) {
-        matches.push(match);
-      }
-    }
-    return matches;
+    const words = text
+      .split(CLAUSE_BOUNDARY)
+      .flatMap((clause) => [
+        ...splitBaseWords(clause).map((word) => this.resolveWord(word)),
+        CLAUSE_SEPARATOR,
+      ]);
+    return words.flatMap((_word, startIndex) => this.findMatchesAt(words, startIndex));
   }
 
-  private findLongestMatch(
-    keys: readonly (string | undefined)[],
-    startIndex: number,
-  ): PhraseMatch<Value> | undefined {
-    let match: PhraseMatch<Value> | undefined;
-    let node = this.root.children.get(keys[startIndex]);
+  private resolveWord(word: string): QueryWord {
+    const key = this.vocabulary.findKey(word);
+    if (key !== undefined) return { key, isGuess: false };
+    return { key: this.vocabulary.guessKey(word), isGuess: true };
+  }
+
+  private findMatchesAt(words: QueryWord[], startIndex: number): PhraseMatch<Value>[] {
+    const matches: PhraseMatch<Value>[] = [];
+    let node = this.root.children.get(words[startIndex]?.key);
     for (let endIndex = startIndex + 1; node; endIndex += 1) {
       if (node.values.size > 0) {
-        match = { startIndex, endIndex, values: node.values };
+        const isGuess = words.slice(startIndex, endIndex).some((word) => word.isGuess);
+        matches.push({ startIndex, endIndex, values: node.values, isGuess });
       }
-      node = node.children.get(keys[endIndex]);
+      node = node.children.get(words[endIndex]?.key);
     }
-    return match;
+    return matches;
   }
 }

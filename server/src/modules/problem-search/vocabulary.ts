@@ -8,6 +8,7 @@ const MIN_LENGTH_FOR_ONE_EDIT = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 /** Hindi terms resemble Indian names more than English terms do: Sharan and "sharab". */
 const MIN_LENGTH_FOR_HINDI_EDIT = 8;
+const MIN_GUESSED_LENGTH = 5;
 
 function sortLetters(word: string): string {
   return word.split('').sort().join('');
@@ -17,6 +18,16 @@ function sortLetters(word: string): string {
 export function countEdits(word: string, candidate: string): number {
   const editCount = distance(word, candidate);
   return editCount === 2 && sortLetters(word) === sortLetters(candidate) ? 1 : editCount;
+}
+
+/** The last letter must match, because Hindi words that differ there are usually unrelated. */
+function isOmissionOrTransposition(word: string, candidate: string): boolean {
+  if (word.at(-1) !== candidate.at(-1)) return false;
+  const hasSameLetters =
+    candidate.length === word.length && sortLetters(word) === sortLetters(candidate);
+  return (
+    (hasSameLetters || candidate.length === word.length + 1) && countEdits(word, candidate) === 1
+  );
 }
 
 /** The words that occur in terms. Resolves a query word to the key of one of them. */
@@ -48,6 +59,19 @@ export class Vocabulary {
     }
     const correction = this.correctTypo(word);
     return correction === undefined ? undefined : getWordKey(correction);
+  }
+
+  /**
+   * Returns the key of a word that becomes `word` by an omitted or transposed letter. A personal
+   * name often has such a neighbour, so the caller needs other evidence that `word` is a typo.
+   */
+  guessKey(word: string): string | undefined {
+    for (const candidate of this.wordsByInitial.get(word.charAt(0)) ?? []) {
+      if (candidate.length >= MIN_GUESSED_LENGTH && isOmissionOrTransposition(word, candidate)) {
+        return getWordKey(candidate);
+      }
+    }
+    return undefined;
   }
 
   private correctTypo(word: string): string | undefined {
