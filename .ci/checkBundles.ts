@@ -1,4 +1,5 @@
-// Fails if a release export holds development code. Usage: checkBundles.ts EXPORT_DIRECTORY
+// Fails if a release export holds development code or all of Paper.
+// Usage: checkBundles.ts EXPORT_DIRECTORY
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -6,6 +7,7 @@ import { TEST_LOGINS } from '../dev/seed/logins';
 
 // Source map paths start at the project root.
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|e2e|test|server)\//;
+const PAPER_INDEX_PATTERN = /\/react-native-paper\/(src|lib\/\w+)\/index\./;
 
 const exportDirectory = process.argv[2];
 assert(exportDirectory, 'Usage: checkBundles.ts EXPORT_DIRECTORY');
@@ -26,6 +28,10 @@ for (const platform of ['android', 'ios']) {
     forbiddenSources.length,
     0,
     `The ${platform} bundle holds ${forbiddenSources.join(', ')}`,
+  );
+  assert(
+    !sources.some((source) => PAPER_INDEX_PATTERN.test(source)),
+    `The ${platform} bundle holds all of Paper. Import only the names in react-native-paper/lib/mappings.json.`,
   );
 
   const bundle = readFileSync(mapPath.replace(/\.map$/, ''));

@@ -1,13 +1,7 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 
 import { DARK_THEME, FONTS, LIGHT_THEME, type Theme } from '../../constants/theme';
 import { ReducedMotionContext, useReducedMotionSetting } from '../../hooks/useReducedMotion';
@@ -21,24 +15,27 @@ const PAPER_SETTINGS = {
   ),
 };
 
+/** Paper's Babel plugin cannot rewrite an import of MD3DarkTheme, which would bundle all of Paper. */
 function createPaperTheme({ isDark, colors }: Theme, isMotionReduced: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     animation: { scale: isMotionReduced ? 0 : 1 },
     fonts: configureFonts({
       config: { fontFamily: FONTS.regular, fontWeight: '400', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primaryTint,
       background: colors.surface,
       surface: colors.surface,
       surfaceVariant: colors.inset,
+      surfaceDisabled: colors.divider,
       onSurface: colors.text,
       onSurfaceVariant: colors.textSecondary,
+      onSurfaceDisabled: colors.outline,
       outline: colors.outline,
       error: colors.error,
     },
