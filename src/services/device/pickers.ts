@@ -1,5 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import * as ImagePicker from 'expo-image-picker';
+import {
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import type { PickedFile, PickerService } from './types';
 
@@ -11,17 +15,16 @@ function createPickedFile(file: Omit<PickedFile, 'appendToForm'>): PickedFile {
 
 export const pickerService: PickerService = {
   async pickPhoto() {
-    const permission = await ImagePicker.requestMediaLibraryPermissionsAsync();
+    const permission = await requestMediaLibraryPermissionsAsync();
     if (!permission.granted) return { status: 'denied' };
 
-    const { assets } = await ImagePicker.launchImageLibraryAsync({
+    const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',
       allowsEditing: true,
       aspect: [1, 1],
       quality: 0.8,
       // Makes iOS transcode HEIC, which the server cannot decode.
-      preferredAssetRepresentationMode:
-        ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
     const asset = assets?.[0];
     if (!asset) return { status: 'cancelled' };
