@@ -9,13 +9,11 @@ const TEXTS = [
 ];
 
 function drawSection(document: PDFKit.PDFDocument, number: number, top: number): void {
-  document
-    .fontSize(10)
-    .text(`${number}. ${TEXTS[number - 1]}`, 118, top, {
-      width: 360,
-      align: 'justify',
-      indent: 24,
-    });
+  document.fontSize(10).text(`${number}. ${TEXTS[number - 1]}`, 118, top, {
+    width: 360,
+    align: 'justify',
+    indent: 24,
+  });
 }
 
 function drawMarginNote(

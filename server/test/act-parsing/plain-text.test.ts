@@ -78,6 +78,16 @@ describe('section openings', () => {
 
     expect(listNumbers(act)).toEqual(['1']);
   });
+
+  it('keeps rules that are printed after the act as a note', async () => {
+    const act = await parseLines(
+      FIRST_SECTION,
+      'THE FERRIES RULES, 2021',
+      '2. Oars.—Two are needed.',
+    );
+
+    expect(act.notes).toEqual(['THE FERRIES RULES, 2021\n2. Oars.—Two are needed.']);
+  });
 });
 
 describe('section text', () => {

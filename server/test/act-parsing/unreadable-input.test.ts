@@ -98,6 +98,16 @@ describe('a doubtful text layer', () => {
     expect(listWarnings(await parseBytes(bytes))).toEqual(['ocr_text']);
   });
 
+  it('rejoins words that are set with wide letter spacing', async () => {
+    const bytes = await drawPdf((document) =>
+      document.addPage().text(FIRST_SECTION, { characterSpacing: 1.6 }),
+    );
+
+    expect((await parseBytes(bytes)).sections[0]?.text).toBe(
+      'This Act may be called the Ferries Act, 2020.',
+    );
+  });
+
   it('refuses Devanagari whose conjuncts have come apart', () => {
     expect(() => checkPageText('केन् द्रीय सरकार द्व ारा दकया र् या है ')).toThrow('corrupt');
   });

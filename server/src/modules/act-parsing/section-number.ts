@@ -6,6 +6,7 @@ const MAX_RANGE_LENGTH = 200;
 /** Turns "171-I.", "Sec. 13 b" and a spreadsheet's "7.0" into "171I", "13B" and "7". */
 export function normalizeSectionNumber(value: string): string {
   const bare = value
+    .normalize('NFKC')
     .trim()
     .replace(UNIT_PREFIX, '')
     .replace(/\s*\.0*$/, '');

@@ -19,7 +19,12 @@ const PAGE_BREAK = /\f|^[ \t]*\d{1,4}[ \t]*$/m;
 const DETACHED_MARKER = /(?<!\d)(\d{1,2})[ \t]*\n[ \t]*(?=\[(?!Vide)|\*)/g;
 
 function isSectionOpening({ text }: SourceLine): boolean {
-  return /^\W*\d/.test(text) && !isEditorialNote(text) && !!splitMarkedHeading(text);
+  return (
+    /^\W*\d/.test(text) &&
+    !/: ?[—–―-]+$/.test(text) &&
+    !isEditorialNote(text) &&
+    !!splitMarkedHeading(text)
+  );
 }
 
 function findFootnotesEnd(lines: SourceLine[], start: number): number {

@@ -73,7 +73,7 @@ const TRAILING_SUBHEADING = /(?<=[a-z]{2}\.[”"]?) (\p{Lu}[\p{L} ,-]{3,120})$/u
 
 function readChapter({ chapter, chapterTitle }: SectionRecord['cells']): ParsedChapter | null {
   if (chapter === '' && chapterTitle === '') return null;
-  const name = cleanText(chapter).replace(/\.0*$/, '');
+  const name = cleanText(chapter).normalize('NFKC').replace(/\.0*$/, '');
   const isBareNumber = /^(?:\d+|[IVXL]+)-?[A-Z]?$/i.test(name);
   return {
     label: isBareNumber

@@ -7,6 +7,8 @@ const SUPERSCRIPT_MARKER = /(?<!\b[ck]?m)[⁰¹²³⁴-⁹]+(?![⁰¹²³⁴-⁹
 
 /** Markers that lost their raised position when the text was copied out of a PDF. */
 const FLATTENED_MARKERS = [
+  // "1 2[nested insertions]"
+  /^[1-9]\d?(?= \d{1,2} ?\[)/g,
   // "1[inserted words]" and "2***", but not the number in "section 37 [and 38]"
   /(?<!\d|\b(?:sections?|articles?|rules?) (?!\d+\[\d)|\b(?:Act|of|and|to|or) (?=\d+ ))[1-9]\d?(?= ?(?:\[|\* ?\*))/g,
   // "inserted words]1", as state publishers close them

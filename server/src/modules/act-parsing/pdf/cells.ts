@@ -34,13 +34,14 @@ export function splitIntoCells(rows: Row[]): Cell[][] {
 
   function startsColumn(phrase: TextRun, previous: Cell): boolean {
     if (HANGING_LABEL.test(previous.text) || !/[\p{L}\d]/u.test(phrase.text)) return false;
+    // Typists push the first half of "sub-section" out to the margin with spaces.
+    if (/^\p{Ll}+-$/u.test(phrase.text)) return false;
     const alignedCount = columnStarts.filter(
       (start) => Math.abs(start - phrase.left) < ALIGNMENT_TOLERANCE_POINTS,
     ).length;
     const isFarApart = phrase.left - previous.right > MIN_UNALIGNED_CELL_GAP * phrase.fontSize;
     if (!isFarApart) return alignedCount >= MIN_ALIGNED_CELL_COUNT;
-    // Word pushes the first half of "sub-section" to the margin when it justifies a line.
-    return alignedCount > 1 ? !/^\p{Ll}+-$/u.test(phrase.text) : !/^\p{Ll}/u.test(phrase.text);
+    return alignedCount > 1 || !/^\p{Ll}/u.test(phrase.text);
   }
 
   return rows.map((row, index) => {

@@ -9,6 +9,7 @@ import { ActParseError } from '../errors.js';
 import { MAX_ACT_PAGES } from '../limits.js';
 import { errorMessages } from '../messages.js';
 import type { TextRun } from './geometry.js';
+import { repairLetterSpacing } from './letter-spacing.js';
 
 export interface PdfText {
   /** Each page's runs, in the order in which the PDF draws them. */
@@ -74,7 +75,8 @@ export async function extractText(bytes: Uint8Array): Promise<PdfText> {
       throw new ActParseError('too_many_pages', errorMessages.tooManyPages);
     const pages: TextRun[][] = [];
     for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
-      pages.push(await readRuns(await document.getPage(pageNumber)));
+      const page = await document.getPage(pageNumber);
+      pages.push(await repairLetterSpacing(await readRuns(page), page));
     }
     const middlePage = await document.getPage(Math.ceil(document.numPages / 2));
     return { pages, isOcrText: await hasInvisibleText(middlePage) };

@@ -61,7 +61,7 @@ export function readArrangement(lines: SourceLine[]): Arrangement {
       !/[.\]]$/.test(heading) &&
       /\p{Ll}/u.test(text);
     if (entry) {
-      for (const number of entry.numbers) headings.set(number, entry.text);
+      for (const number of entry.numbers) headings.set(number, headings.get(number) ?? entry.text);
       lastNumber = entry.numbers[0];
     } else if (continuesEntry) {
       headings.set(lastNumber, joinLines([heading, text]));

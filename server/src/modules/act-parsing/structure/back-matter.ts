@@ -12,25 +12,23 @@ import { formatTitle } from './divisions.js';
 
 export type BackMatter = Pick<ActDraft, 'schedules' | 'statementOfObjects' | 'notes'>;
 
-const NOTIFICATION_HEADING = /^NOTIFICATIONS?\W*(?:[IVX]+)?$/;
+const INSTRUMENT_HEADING = /^(?:NOTIFICATIONS?\W*[IVX]*|THE .* (?:RULES|REGULATIONS),? ?\d{4}\W*)$/;
 const PRESS_IMPRINT = /^(?:UPLOADED|PRINTED) ?BY ?THE .*PRESS/;
 const MAX_IMPRINT_LINE_COUNT = 15;
 const SIGNATORY_NAME = /^(?:Dr\. )?[A-Z. ]{5,40},$/;
 const SIGNATORY_OFFICE = /\b(?:Secretary|Secy\.|Counsel) to (?:the )?Gov/;
 
-/** True at a schedule, the Statement of Objects, the signature, or an appended act or notification. */
+/** True at a schedule, the Statement of Objects, the signature, or an appended act or rules. */
 export function startsBackMatter(lines: SourceLine[], index: number): boolean {
   const line = lines[index];
   if (!line) return false;
   if (SIGNATORY_NAME.test(line.text) && SIGNATORY_OFFICE.test(lines[index + 1]?.text ?? ''))
     return true;
-  if (
-    isUpperCase(line.text) &&
-    (ACT_NUMBER.test(line.text) || NOTIFICATION_HEADING.test(line.text))
-  )
+  if (isUpperCase(line.text) && (ACT_NUMBER.test(line.text) || INSTRUMENT_HEADING.test(line.text)))
     return true;
   if (!isScheduleHeading(line.text) && !STATEMENT_HEADING.test(line.text)) return false;
-  return isUpperCase(line.text) || line.isCentered || startsParagraph(line, lines[index - 1]);
+  const title = SCHEDULE_HEADING.exec(line.text)?.[1] ?? line.text;
+  return isUpperCase(title) || line.isCentered || startsParagraph(line, lines[index - 1]);
 }
 
 /** The Gazette closes with the press's imprint and the stamp of its digital signature. */
@@ -68,5 +66,11 @@ export function readBackMatter(lines: SourceLine[]): BackMatter {
       backMatter.notes.push(formatParagraphs([heading, ...texts]), ...notes);
     }
   }
-  return backMatter;
+  // A bare "SCHEDULES" only introduces the schedules below it.
+  return {
+    ...backMatter,
+    schedules: backMatter.schedules.filter(
+      ({ title, text }) => title !== 'Schedules' || text !== '',
+    ),
+  };
 }

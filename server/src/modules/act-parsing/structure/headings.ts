@@ -6,7 +6,7 @@ export interface HeadingSplit {
 }
 
 const MAX_HEADING_LENGTH = 400;
-const REPEAL_WORD = String.raw`(?:Rep\b|Repealed\b|Omitted\b|Deleted\b|निरसित)`;
+const REPEAL_WORD = String.raw`(?:Rep\b|Repealed\b|Omitted\b|Deleted\b|Ceased to have effect|निरसित)`;
 
 export const REPEAL_STATEMENT = new RegExp(
   String.raw`^[^\p{L}]*${REPEAL_WORD}(?:[^\p{L}]*$|[^\p{L}]*(?:by|ibid|vide|w\.e\.f))`,
@@ -15,10 +15,11 @@ export const REPEAL_STATEMENT = new RegExp(
 
 /** What separates a heading from its text, from the most to the least certain. */
 const STUB_SEPARATOR = new RegExp(
-  String.raw`(?<=[\].])[. ]*(?:${DASH}|-)? ?(?=\[?${REPEAL_WORD}[., ]*(?:by|ibid))`,
+  String.raw`(?<=[\].])[.) ]*(?:${DASH}|-)? ?(?=\[?${REPEAL_WORD}[., ]*(?:by|ibid))`,
   'gi',
 );
-const STOP_AND_DASH = new RegExp(String.raw`[.:][\]”’" ]*(?:${DASH}|-)`, 'g');
+const STOP_AND_DASH = new RegExp(String.raw`[.:;][\]”’" ]*(?:${DASH}|-)`, 'g');
+const ANY_DASH = new RegExp(`${DASH}| - `, 'g');
 const BARE_DASH = new RegExp(
   String.raw`(?<![,;—–] ?)(?:${DASH}| - |- (?=[A-Z])|- ?(?=\(1\)))`,
   'g',
@@ -60,7 +61,9 @@ export function splitHeading(paragraph: string, listedHeading = ''): HeadingSpli
   const isHeadingOnly =
     paragraph.length < MAX_HEADING_LENGTH && /[\p{L}\p{M}\d)”]$/u.test(paragraph);
   return (
-    dashSplits.find(isListed) ??
+    listSplits(paragraph, ANY_DASH).find(
+      (split) => isListed(split) && !/^\p{Ll}/u.test(split.text),
+    ) ??
     splitMarkedHeading(paragraph) ??
     unmarkedSplits.find(isListed) ??
     unmarkedSplits[0] ??
@@ -71,7 +74,7 @@ export function splitHeading(paragraph: string, listedHeading = ''): HeadingSpli
 /** Removes amendment marks and the closing punctuation. "etc." keeps its full stop. */
 export function tidyHeading(heading: string): string {
   return cleanText(heading.replace(/[[\]]/g, '').replace(/(?<=\p{L}.*)\*|\*(?=.*\p{L})/gu, ' '))
-    .replace(/^[\s.:—–―-]+|[\s.:,—–―─_-]+$/g, '')
+    .replace(/^[\s.:—–―-]+|[\s.:;,—–―─_-]+$/g, '')
     .replace(/ (?=[,;])/g, '')
     .replace(/\betc$/i, '$&.');
 }

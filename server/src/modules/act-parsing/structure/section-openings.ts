@@ -23,7 +23,7 @@ export interface SectionOpening extends NumberedText {
 }
 
 const NUMBER = String.raw`\d{1,3}(?:[-– ]?[A-Z]{1,4}(?:-[A-Z])?)?`;
-const PREFIX = String.raw`^[[*†\s]*(?:(?:Sections?|Article|धारा) )?`;
+const PREFIX = String.raw`^[[*†.\s]*(?:(?:Sections?|Article|धारा) )?`;
 const NUMBER_RANGE = new RegExp(
   String.raw`${PREFIX}(${NUMBER})\.?(?:, ?${NUMBER})* ?(?:to|and|&|[-–—,]) ?(${NUMBER})\b\.? ?(?=[x*] ?[x*]|(?<=to \w+\.)$|.*(?:\[|\b(?:Rep\b|[Rr]epealed|[Oo]mitted)))`,
 );

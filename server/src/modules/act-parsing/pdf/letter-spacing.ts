@@ -1,0 +1,44 @@
+import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { TextRun } from './geometry.js';
+
+/** A glyph, or a number that moves the next one. */
+type ShownItem = { unicode: string } | number;
+
+const STRAY_LETTER = /[a-z] [b-w] [a-z]/;
+const MAX_WORD_LENGTH = 18;
+
+async function readDrawnText(page: PDFPageProxy): Promise<string> {
+  const { fnArray, argsArray } = await page.getOperatorList();
+  return fnArray
+    .flatMap((operator, index) =>
+      operator === OPS.showText ? (argsArray[index] as [ShownItem[]])[0] : [],
+    )
+    .map((item) => (typeof item === 'number' ? '' : item.unicode))
+    .join('');
+}
+
+/**
+ * PDF.js takes wide letter spacing for word gaps ("Tru stee ca n not"). On a page that shows this,
+ * each run is respaced to match the space glyphs that the page really draws.
+ */
+export async function repairLetterSpacing(runs: TextRun[], page: PDFPageProxy): Promise<TextRun[]> {
+  if (!runs.some((run) => STRAY_LETTER.test(run.text))) return runs;
+
+  const drawnText = await readDrawnText(page);
+  const compactText = drawnText.replace(/\s/g, '');
+  const offsets = Array.from(drawnText.matchAll(/\S/g), (match) => match.index);
+  let searchStart = 0;
+
+  return runs.map((run) => {
+    const characters = run.text.replace(/\s/g, '');
+    const start = compactText.indexOf(characters, searchStart);
+    if (start < 0) return run;
+    searchStart = start + characters.length;
+    const words = drawnText.slice(offsets[start], offsets[searchStart]).trim().split(/\s+/);
+    // Some PDFs draw no space glyphs, and there the gaps are the only word breaks.
+    const hasSpaceGlyphs =
+      words.length > 1 &&
+      words.every((word) => word.replace(/\P{L}.*/u, '').length <= MAX_WORD_LENGTH);
+    return hasSpaceGlyphs ? { ...run, text: words.join(' ') } : run;
+  });
+}
