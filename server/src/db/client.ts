@@ -43,12 +43,16 @@ export function openDatabase(url: string, options: DatabaseOptions = {}): Databa
   pool.on('connect', (client) => client.on('error', onConnectionError));
 
   const db = drizzle({ client: pool, casing: 'snake_case' });
+  // Reusing a connection's instance lets `prepareOnce` serve transactions.
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
   // Drizzle 0.45 never releases the client when BEGIN fails, so each PostgreSQL restart would
   // shrink the pool until no connection is left.
   db.transaction = async (callback, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle({ client, casing: 'snake_case' }).transaction(callback, config);
+      const clientDb = databasesByClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
+      databasesByClient.set(client, clientDb);
+      return await clientDb.transaction(callback, config);
     } finally {
       client.release();
     }

@@ -60,10 +60,22 @@ export function buildPage<Row>(
 }
 
 const KeysetPosition = Type.Tuple([Type.Integer({ minimum: 0, maximum: Date.UTC(9999, 0) }), Uuid]);
+export const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
+function decodePosition(cursor: string): [timestamp: string, id: string] {
+  const [epochMs, id] = decodeCursor(KeysetPosition, cursor);
+  return [new Date(epochMs).toISOString(), id];
+}
+
+/** The LIMIT of a prepared statement that reads a page. */
+export const ROW_LIMIT_PLACEHOLDER = sql.placeholder('rowLimit');
 
 export interface Keyset {
   orderBy: SQL[];
   after(cursor: string | undefined): SQL | undefined;
+  /** For a prepared statement: `after`, with the placeholders that `toPlaceholderValues` fills. */
+  afterPlaceholder: SQL;
+  toPlaceholderValues(query: PageQuery): Record<string, unknown>;
   toPage<Row>(rows: Row[], limit: number, getKey: (row: Row) => [Date, string]): Page<Row>;
 }
 
@@ -75,13 +87,16 @@ export function createKeyset(
 ): Keyset {
   const sort = direction === 'asc' ? asc : desc;
   const operator = direction === 'asc' ? sql`>` : sql`<`;
+  const isAfter = (timestamp: unknown, id: unknown): SQL =>
+    sql`(${timestampColumn}, ${idColumn}) ${operator} (${timestamp}, ${id})`;
+  const startPosition = [direction === 'asc' ? '-infinity' : 'infinity', NIL_UUID];
   return {
     orderBy: [sort(timestampColumn), sort(idColumn)],
-    after(cursor) {
-      if (!cursor) return undefined;
-      const [epochMs, id] = decodeCursor(KeysetPosition, cursor);
-      const timestamp = new Date(epochMs).toISOString();
-      return sql`(${timestampColumn}, ${idColumn}) ${operator} (${timestamp}, ${id})`;
+    after: (cursor) => (cursor ? isAfter(...decodePosition(cursor)) : undefined),
+    afterPlaceholder: isAfter(sql.placeholder('afterTimestamp'), sql.placeholder('afterId')),
+    toPlaceholderValues({ cursor, limit }) {
+      const [afterTimestamp, afterId] = cursor ? decodePosition(cursor) : startPosition;
+      return { afterTimestamp, afterId, rowLimit: limit + 1 };
     },
     toPage: (rows, limit, getKey) =>
       buildPage(rows, limit, (row) => {

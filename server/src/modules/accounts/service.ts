@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
+import { prepareOnce } from '../../db/prepared.js';
 import { getOnlyRow } from '../../db/rows.js';
 import { accounts, type AccountRow } from '../../db/schema/accounts.js';
 import { createFieldError } from '../../lib/api-error.js';
@@ -18,8 +19,16 @@ export function parseAccountName(input: string): string {
   return name;
 }
 
+const getAccountQuery = prepareOnce((db) =>
+  db
+    .select()
+    .from(accounts)
+    .where(eq(accounts.id, sql.placeholder('id')))
+    .prepare('get_account'),
+);
+
 export async function getAccount(db: Executor, caller: Caller): Promise<AccountRow> {
-  return getOnlyRow(await db.select().from(accounts).where(eq(accounts.id, caller.id)));
+  return getOnlyRow(await getAccountQuery(db).execute({ id: caller.id }));
 }
 
 export async function updateAccount(

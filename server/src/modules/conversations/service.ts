@@ -1,12 +1,19 @@
-import { and, desc, eq, lte } from 'drizzle-orm';
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { Type } from 'typebox';
 import type { Database, Executor } from '../../db/client.js';
+import { prepareOnce } from '../../db/prepared.js';
 import { getOnlyRow } from '../../db/rows.js';
 import { conversationMessages } from '../../db/schema/requests.js';
 import { ApiError, createFieldError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
 import { commonMessages } from '../../lib/messages.js';
-import { buildPage, decodeCursor, type Page, type PageQuery } from '../../lib/pagination.js';
+import {
+  buildPage,
+  decodeCursor,
+  ROW_LIMIT_PLACEHOLDER,
+  type Page,
+  type PageQuery,
+} from '../../lib/pagination.js';
 import { normalizeMultiline } from '../../lib/text.js';
 import { advanceReadSequence, recordReply } from '../requests/events.js';
 import { assertContactOpen, getRequest, lockRequest } from '../requests/service.js';
@@ -18,17 +25,32 @@ type MessageRow = typeof conversationMessages.$inferSelect;
 const MAX_SEQUENCE = 2 ** 31 - 1;
 const SequenceCursor = Type.Integer({ minimum: 0, maximum: MAX_SEQUENCE });
 
+const getStatements = prepareOnce((db) => {
+  const isInConversation = eq(conversationMessages.requestId, sql.placeholder('requestId'));
+  return {
+    find: db
+      .select()
+      .from(conversationMessages)
+      .where(and(isInConversation, eq(conversationMessages.id, sql.placeholder('messageId'))))
+      .prepare('find_message'),
+    list: db
+      .select()
+      .from(conversationMessages)
+      .where(
+        and(isInConversation, lte(conversationMessages.sequence, sql.placeholder('maxSequence'))),
+      )
+      .orderBy(desc(conversationMessages.sequence))
+      .limit(ROW_LIMIT_PLACEHOLDER)
+      .prepare('list_messages'),
+  };
+});
+
 async function findMessage(
   db: Executor,
   requestId: string,
   messageId: string,
 ): Promise<MessageRow | undefined> {
-  const [message] = await db
-    .select()
-    .from(conversationMessages)
-    .where(
-      and(eq(conversationMessages.requestId, requestId), eq(conversationMessages.id, messageId)),
-    );
+  const [message] = await getStatements(db).find.execute({ requestId, messageId });
   return message;
 }
 
@@ -40,17 +62,11 @@ export async function selectMessagePage(
   maxSequence = MAX_SEQUENCE,
 ): Promise<Page<ConversationMessage>> {
   const cursorSequence = cursor ? decodeCursor(SequenceCursor, cursor) : MAX_SEQUENCE;
-  const rows = await db
-    .select()
-    .from(conversationMessages)
-    .where(
-      and(
-        eq(conversationMessages.requestId, requestId),
-        lte(conversationMessages.sequence, Math.min(cursorSequence, maxSequence)),
-      ),
-    )
-    .orderBy(desc(conversationMessages.sequence))
-    .limit(limit + 1);
+  const rows = await getStatements(db).list.execute({
+    requestId,
+    maxSequence: Math.min(cursorSequence, maxSequence),
+    rowLimit: limit + 1,
+  });
   return buildPage(rows, limit, ({ sequence }) => sequence - 1);
 }
 

@@ -1,18 +1,24 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.js';
+import { prepareOnce } from '../../db/prepared.js';
 import { getOnlyRow } from '../../db/rows.js';
 import { accounts } from '../../db/schema/accounts.js';
 import { advocateProfiles, type ProfileRow } from '../../db/schema/profiles.js';
 import type { Caller } from '../../lib/caller.js';
 
+const getProfileQuery = prepareOnce((db) =>
+  db
+    .select()
+    .from(advocateProfiles)
+    .where(eq(advocateProfiles.accountId, sql.placeholder('accountId')))
+    .prepare('find_profile'),
+);
+
 export async function findProfile(
   db: Executor,
   accountId: string,
 ): Promise<ProfileRow | undefined> {
-  const [profile] = await db
-    .select()
-    .from(advocateProfiles)
-    .where(eq(advocateProfiles.accountId, accountId));
+  const [profile] = await getProfileQuery(db).execute({ accountId });
   return profile;
 }
 

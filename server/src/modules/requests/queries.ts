@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { Executor } from '../../db/client.js';
+import type { Executor, Transaction } from '../../db/client.js';
+import { prepareOnce, type Statement } from '../../db/prepared.js';
 import { getOnlyRow } from '../../db/rows.js';
 import { accounts, type AccountRow } from '../../db/schema/accounts.js';
 import { blocks } from '../../db/schema/blocks.js';
@@ -11,8 +12,14 @@ import {
   type ContactRequestRow,
   type RequestSide,
 } from '../../db/schema/requests.js';
-import { createKeyset } from '../../lib/pagination.js';
+import {
+  createKeyset,
+  ROW_LIMIT_PLACEHOLDER,
+  type Page,
+  type PageQuery,
+} from '../../lib/pagination.js';
 import { MAX_UNREAD_TOTAL } from './limits.js';
+import type { InboxFilter } from './schemas.js';
 import { isAccessibleTo, isUnreadBy, SIDES } from './sides.js';
 
 const EXCERPT_LENGTH = 120;
@@ -41,14 +48,17 @@ export const advocateAccounts = alias(accounts, 'advocate_accounts');
 const userBlocks = alias(blocks, 'user_blocks');
 const advocateBlocks = alias(blocks, 'advocate_blocks');
 
-export const requestKeyset = createKeyset(contactRequests.lastActivityAt, contactRequests.id);
+export type RequestList = RequestSide | InboxFilter;
 
-/** Returns the matching requests, most recently active first, in one query. */
-export function selectRequestRecords(
+const requestKeyset = createKeyset(contactRequests.lastActivityAt, contactRequests.id);
+const ACCOUNT_ID = sql.placeholder('accountId');
+
+/** Selects the matching requests, most recently active first. */
+function prepareRecordQuery(
   db: Executor,
+  name: string,
   condition: SQL | undefined,
-  limit: number,
-): Promise<RequestRecord[]> {
+): Statement<RequestRecord> {
   return db
     .select({
       request: contactRequests,
@@ -104,7 +114,99 @@ export function selectRequestRecords(
     )
     .where(condition)
     .orderBy(...requestKeyset.orderBy)
-    .limit(limit);
+    .limit(ROW_LIMIT_PLACEHOLDER)
+    .prepare(name);
+}
+
+function prepareUnreadCount(db: Executor, side: RequestSide): Statement<{ total: number }> {
+  const readSequence = contactRequests[SIDES[side].readSequenceKey];
+  const unreadRequests = db
+    .select({
+      unreadCount: sql`${contactRequests.lastSequence} - ${readSequence}`.as('unread_count'),
+    })
+    .from(contactRequests)
+    .where(and(isAccessibleTo(ACCOUNT_ID, side), isUnreadBy(side)))
+    .orderBy(...requestKeyset.orderBy)
+    .limit(MAX_UNREAD_TOTAL)
+    .as('unread_requests');
+  return db
+    .select({ total: sql`coalesce(sum(${unreadRequests.unreadCount}), 0)`.mapWith(Number) })
+    .from(unreadRequests)
+    .prepare(`count_${side}_unread_events`);
+}
+
+const getStatements = prepareOnce((db) => {
+  const isRequested = and(
+    eq(contactRequests.id, sql.placeholder('requestId')),
+    isAccessibleTo(ACCOUNT_ID),
+  );
+  const prepareList = (
+    list: RequestList,
+    side: RequestSide,
+    filter?: SQL,
+  ): Statement<RequestRecord> =>
+    prepareRecordQuery(
+      db,
+      `list_${list}_requests`,
+      and(isAccessibleTo(ACCOUNT_ID, side), filter, requestKeyset.afterPlaceholder),
+    );
+  return {
+    find: prepareRecordQuery(db, 'find_request', isRequested),
+    lock: db
+      .select({ id: contactRequests.id })
+      .from(contactRequests)
+      .where(isRequested)
+      .for('no key update')
+      .prepare('lock_request'),
+    lists: {
+      user: prepareList('user', 'user'),
+      advocate: prepareList('advocate', 'advocate'),
+      // Each filter is the literal predicate of a partial index.
+      unread: prepareList('unread', 'advocate', isUnreadBy('advocate')),
+      pending: prepareList(
+        'pending',
+        'advocate',
+        sql`${contactRequests.status} in ('sent', 'read')`,
+      ),
+      accepted: prepareList('accepted', 'advocate', sql`${contactRequests.status} = 'accepted'`),
+    },
+    unreadCounts: {
+      user: prepareUnreadCount(db, 'user'),
+      advocate: prepareUnreadCount(db, 'advocate'),
+    },
+  };
+});
+
+/** Finds a request that `accountId` may open as either side. */
+export async function findRequestRecord(
+  db: Executor,
+  accountId: string,
+  requestId: string,
+): Promise<RequestRecord | undefined> {
+  const [record] = await getStatements(db).find.execute({ accountId, requestId, rowLimit: 1 });
+  return record;
+}
+
+export async function lockRequestRow(
+  tx: Transaction,
+  accountId: string,
+  requestId: string,
+): Promise<void> {
+  await getStatements(tx).lock.execute({ accountId, requestId });
+}
+
+export async function selectRequestPage(
+  db: Executor,
+  accountId: string,
+  list: RequestList,
+  query: PageQuery,
+): Promise<Page<RequestRecord>> {
+  const values = { accountId, ...requestKeyset.toPlaceholderValues(query) };
+  const records = await getStatements(db).lists[list].execute(values);
+  return requestKeyset.toPage(records, query.limit, ({ request }) => [
+    request.lastActivityAt,
+    request.id,
+  ]);
 }
 
 /** Returns the number of unread events, up to MAX_UNREAD_TOTAL. */
@@ -113,20 +215,6 @@ export async function countUnreadEvents(
   accountId: string,
   side: RequestSide,
 ): Promise<number> {
-  const readSequence = contactRequests[SIDES[side].readSequenceKey];
-  const unreadRequests = db
-    .select({
-      unreadCount: sql`${contactRequests.lastSequence} - ${readSequence}`.as('unread_count'),
-    })
-    .from(contactRequests)
-    .where(and(isAccessibleTo(accountId, side), isUnreadBy(side)))
-    .orderBy(...requestKeyset.orderBy)
-    .limit(MAX_UNREAD_TOTAL)
-    .as('unread_requests');
-  const { total } = getOnlyRow(
-    await db
-      .select({ total: sql`coalesce(sum(${unreadRequests.unreadCount}), 0)`.mapWith(Number) })
-      .from(unreadRequests),
-  );
+  const { total } = getOnlyRow(await getStatements(db).unreadCounts[side].execute({ accountId }));
   return Math.min(total, MAX_UNREAD_TOTAL);
 }

@@ -1,21 +1,18 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.js';
-import { contactRequests, type RequestSide } from '../../db/schema/requests.js';
+import type { RequestSide } from '../../db/schema/requests.js';
 import { ApiError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
 import type { Page, PageQuery } from '../../lib/pagination.js';
 import { requestMessages } from './messages.js';
-import { countUnreadEvents, requestKeyset, selectRequestRecords } from './queries.js';
+import {
+  countUnreadEvents,
+  findRequestRecord,
+  lockRequestRow,
+  selectRequestPage,
+  type RequestList,
+} from './queries.js';
 import { toContactRequest } from './response.js';
-import type { ContactRequest, InboxFilter, InboxQuery, UnreadCounts } from './schemas.js';
-import { isAccessibleTo, isUnreadBy } from './sides.js';
-
-// Each condition is the literal predicate of a partial index.
-const INBOX_CONDITIONS: Record<InboxFilter, SQL> = {
-  unread: isUnreadBy('advocate'),
-  pending: sql`${contactRequests.status} in ('sent', 'read')`,
-  accepted: sql`${contactRequests.status} = 'accepted'`,
-};
+import type { ContactRequest, InboxQuery, UnreadCounts } from './schemas.js';
 
 /** Throws 404 unless the caller is a party to the request, on `side` if that is given. */
 export async function getRequest(
@@ -24,10 +21,12 @@ export async function getRequest(
   requestId: string,
   side?: RequestSide,
 ): Promise<ContactRequest> {
-  const condition = and(eq(contactRequests.id, requestId), isAccessibleTo(caller.id, side));
-  const [record] = await selectRequestRecords(db, condition, 1);
-  if (!record) throw new ApiError(404, 'request_not_found', requestMessages.notFound);
-  return toContactRequest(record, caller.id);
+  const record = await findRequestRecord(db, caller.id, requestId);
+  const request = record && toContactRequest(record, caller.id);
+  if (!request || (side && request.callerSide !== side)) {
+    throw new ApiError(404, 'request_not_found', requestMessages.notFound);
+  }
+  return request;
 }
 
 /** Like `getRequest`, and other writers of the request wait until the transaction ends. */
@@ -37,11 +36,7 @@ export async function lockRequest(
   requestId: string,
   side?: RequestSide,
 ): Promise<ContactRequest> {
-  await tx
-    .select({ id: contactRequests.id })
-    .from(contactRequests)
-    .where(and(eq(contactRequests.id, requestId), isAccessibleTo(caller.id, side)))
-    .for('no key update');
+  await lockRequestRow(tx, caller.id, requestId);
   return getRequest(tx, caller, requestId, side);
 }
 
@@ -57,15 +52,10 @@ export function assertContactOpen({ contactState }: ContactRequest): void {
 async function listRequests(
   db: Executor,
   caller: Caller,
-  condition: SQL | undefined,
-  { cursor, limit }: PageQuery,
+  list: RequestList,
+  query: PageQuery,
 ): Promise<Page<ContactRequest>> {
-  const pageCondition = and(condition, requestKeyset.after(cursor));
-  const records = await selectRequestRecords(db, pageCondition, limit + 1);
-  const page = requestKeyset.toPage(records, limit, ({ request }) => [
-    request.lastActivityAt,
-    request.id,
-  ]);
+  const page = await selectRequestPage(db, caller.id, list, query);
   return { ...page, items: page.items.map((record) => toContactRequest(record, caller.id)) };
 }
 
@@ -74,7 +64,7 @@ export function listOwnRequests(
   caller: Caller,
   query: PageQuery,
 ): Promise<Page<ContactRequest>> {
-  return listRequests(db, caller, isAccessibleTo(caller.id, 'user'), query);
+  return listRequests(db, caller, 'user', query);
 }
 
 export function listInbox(
@@ -82,13 +72,7 @@ export function listInbox(
   caller: Caller,
   query: InboxQuery,
 ): Promise<Page<ContactRequest>> {
-  const filterCondition = query.filter && INBOX_CONDITIONS[query.filter];
-  return listRequests(
-    db,
-    caller,
-    and(isAccessibleTo(caller.id, 'advocate'), filterCondition),
-    query,
-  );
+  return listRequests(db, caller, query.filter ?? 'advocate', query);
 }
 
 export async function getUnreadCounts(db: Executor, caller: Caller): Promise<UnreadCounts> {

@@ -1,4 +1,4 @@
-import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { contactRequests, type RequestSide } from '../../db/schema/requests.js';
 
 /** For each side of a request, the keys of its columns in `contactRequests`. */
@@ -22,7 +22,10 @@ export function getCounterpartId(
  * Matches the requests that `accountId` may open as `side`, or as either side when it is omitted.
  * A withdrawn request no longer exists for the advocate.
  */
-export function isAccessibleTo(accountId: string, side?: RequestSide): SQL | undefined {
+export function isAccessibleTo(
+  accountId: string | Placeholder,
+  side?: RequestSide,
+): SQL | undefined {
   const conditions = {
     user: eq(contactRequests.userId, accountId),
     advocate: and(
