@@ -46,6 +46,12 @@ export const blogs = pgTable(
   ],
 );
 
+/** The tags of published blogs, in each spelling. The trigger `sync_blog_tags` maintains it. */
+export const blogTags = pgTable('blog_tags', {
+  tag: text('tag').primaryKey(),
+  blogCount: integer('blog_count').notNull(),
+});
+
 /** A link names its section by key and is resolved on read, so the act may be loaded later. */
 export const blogSectionLinks = pgTable(
   'blog_section_links',

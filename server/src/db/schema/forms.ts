@@ -36,6 +36,7 @@ export const legalForms = pgTable(
     index('legal_forms_list_order_index').on(
       sql`lower(${table.category})`,
       sql`lower(${table.title})`,
+      table.fileType,
       table.id,
     ),
     index('legal_forms_search_index').using(

@@ -1,5 +1,6 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.js';
+import { prepareOnce } from '../../db/prepared.js';
 import { blogFormLinks } from '../../db/schema/blogs.js';
 import { legalForms } from '../../db/schema/forms.js';
 import { createFieldError } from '../../lib/api-error.js';
@@ -7,14 +8,19 @@ import { formColumns } from '../forms/queries.js';
 import type { EditorForm } from '../forms/schemas.js';
 import { blogMessages } from './messages.js';
 
-/** Includes draft forms. */
-export async function listLinkedForms(db: Executor, blogId: string): Promise<EditorForm[]> {
-  return db
+const getLinkedFormsQuery = prepareOnce((db) =>
+  db
     .select(formColumns)
     .from(blogFormLinks)
     .innerJoin(legalForms, eq(legalForms.id, blogFormLinks.formId))
-    .where(eq(blogFormLinks.blogId, blogId))
-    .orderBy(blogFormLinks.order);
+    .where(eq(blogFormLinks.blogId, sql.placeholder('blogId')))
+    .orderBy(blogFormLinks.order)
+    .prepare('list_linked_forms'),
+);
+
+/** Includes draft forms. */
+export function listLinkedForms(db: Executor, blogId: string): Promise<EditorForm[]> {
+  return getLinkedFormsQuery(db).execute({ blogId });
 }
 
 export async function replaceFormLinks(

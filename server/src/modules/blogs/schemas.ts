@@ -1,6 +1,8 @@
 import { Type, type Static } from 'typebox';
 import { Page, PageQuery } from '../../lib/pagination.js';
-import { DateTime, Nullable, StringEnum, Uuid } from '../../lib/schemas.js';
+import { DateTime, Nullable, Uuid } from '../../lib/schemas.js';
+import { ActTitle, ActYear } from '../acts/editor-schemas.js';
+import { UnitName } from '../acts/schemas.js';
 import { Revision } from '../editorial/editing.js';
 import { EditorForm, LegalForm } from '../forms/schemas.js';
 import { PracticeArea } from '../reference-data/schemas.js';
@@ -10,8 +12,8 @@ const MAX_LINK_COUNT = 20;
 const Tag = Type.String({ maxLength: 40 });
 
 export const SectionLink = Type.Object({
-  actTitle: Type.String({ minLength: 1, maxLength: 300 }),
-  actYear: Type.Integer({ minimum: 1600, maximum: 2100 }),
+  actTitle: ActTitle,
+  actYear: ActYear,
   sectionNumber: Type.String({ minLength: 1, maxLength: 30 }),
 });
 export type SectionLink = Static<typeof SectionLink>;
@@ -24,7 +26,7 @@ export const ResolvedSectionLink = Type.Object({
         id: Uuid,
         actId: Uuid,
         heading: Type.String(),
-        unitName: StringEnum(['section', 'article']),
+        unitName: UnitName,
       },
       { description: 'Null while the library has no such published section.' },
     ),
@@ -105,6 +107,6 @@ export type BlogInput = Static<typeof BlogInput>;
 
 export const BlogChanges = Type.Object({
   ...Type.Partial(BlogInput).properties,
-  revision: Revision,
+  revision: Type.Optional(Revision),
 });
 export type BlogChanges = Static<typeof BlogChanges>;

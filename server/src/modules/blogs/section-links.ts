@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.js';
+import { prepareOnce } from '../../db/prepared.js';
 import { acts, actSections } from '../../db/schema/acts.js';
 import { blogSectionLinks } from '../../db/schema/blogs.js';
 import { normalizeLine } from '../../lib/text.js';
@@ -13,10 +14,7 @@ type StoredLink = Omit<typeof blogSectionLinks.$inferInsert, 'blogId' | 'order'>
 /** A link to "318(4)" keeps that label and opens section 318. */
 const SUBSECTION_SUFFIX = /\(.*$/;
 
-export async function listSectionLinks(
-  db: Executor,
-  blogId: string,
-): Promise<ResolvedSectionLink[]> {
+const getSectionLinksQuery = prepareOnce((db) => {
   // An act imported with a "duplicate number" warning has two such sections; the first is linked.
   const target = db
     .select({
@@ -53,8 +51,13 @@ export async function listSectionLinks(
     })
     .from(blogSectionLinks)
     .leftJoinLateral(target, sql`true`)
-    .where(eq(blogSectionLinks.blogId, blogId))
-    .orderBy(blogSectionLinks.order);
+    .where(eq(blogSectionLinks.blogId, sql.placeholder('blogId')))
+    .orderBy(blogSectionLinks.order)
+    .prepare('list_section_links');
+});
+
+export function listSectionLinks(db: Executor, blogId: string): Promise<ResolvedSectionLink[]> {
+  return getSectionLinksQuery(db).execute({ blogId });
 }
 
 function normalizeLink(link: SectionLink): StoredLink {

@@ -1,7 +1,8 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
-import { blogs } from '../../db/schema/blogs.js';
-import { createKeyset } from '../../lib/pagination.js';
+import { prepareOnce } from '../../db/prepared.js';
+import { blogs, blogTags } from '../../db/schema/blogs.js';
+import { createKeyset, ROW_LIMIT_PLACEHOLDER } from '../../lib/pagination.js';
 import { normalizeLine } from '../../lib/text.js';
 import { listLinkedForms } from './form-links.js';
 import { blogColumns, blogSummaryColumns, requireBlog } from './queries.js';
@@ -12,47 +13,53 @@ const MAX_LISTED_TAGS = 100;
 
 const newestFirst = createKeyset(blogs.publishedAt, blogs.id, 'desc');
 
-/** Tags that differ only in letter case are one tag, listed in its commonest spelling. */
-async function listTags(db: Database): Promise<string[]> {
-  const { rows } = await db.execute<{ name: string }>(sql`
-    select mode() within group (order by tag) as name
-    from ${blogs}, unnest(${blogs.tags}) tag
-    where ${blogs.published}
-    group by lower(tag)
-    order by count(*) desc, lower(tag)
-    limit ${MAX_LISTED_TAGS}`);
-  return rows.map((row) => row.name);
-}
+const TAG = sql.placeholder('tag');
+const HAS_TAG = sql`(${TAG} = '' or exists (
+  select from unnest(${blogs.tags}) tag where lower(tag) = lower(${TAG})))`;
 
-function matchTag(tag: string): SQL | undefined {
-  if (tag === '') return undefined;
-  return sql`exists (select from unnest(${blogs.tags}) tag where lower(tag) = lower(${tag}))`;
-}
+const getStatements = prepareOnce((db) => ({
+  // Tags that differ only in letter case are one tag, listed in its commonest spelling.
+  listTags: db
+    .select({
+      name: sql<string>`(array_agg(${blogTags.tag} order by ${blogTags.blogCount} desc, ${blogTags.tag}))[1]`,
+    })
+    .from(blogTags)
+    .groupBy(sql`lower(${blogTags.tag})`)
+    .orderBy(sql`sum(${blogTags.blogCount}) desc, lower(${blogTags.tag})`)
+    .limit(MAX_LISTED_TAGS)
+    .prepare('list_blog_tags'),
+  listBlogs: db
+    // A check constraint gives every published blog a date.
+    .select({
+      ...blogSummaryColumns,
+      publishedAt: sql`${blogs.publishedAt}`.mapWith(blogs.publishedAt),
+    })
+    .from(blogs)
+    .where(and(blogs.published, HAS_TAG, newestFirst.afterPlaceholder))
+    .orderBy(...newestFirst.orderBy)
+    .limit(ROW_LIMIT_PLACEHOLDER)
+    .prepare('list_blogs'),
+  findBlog: db
+    .select(blogColumns)
+    .from(blogs)
+    .where(and(eq(blogs.id, sql.placeholder('blogId')), blogs.published))
+    .prepare('find_blog'),
+}));
 
-export async function listBlogs(
-  db: Database,
-  { tag = '', cursor, limit }: BlogListQuery,
-): Promise<BlogPage> {
-  // A check constraint gives every published blog a date.
-  const publishedAt = sql`${blogs.publishedAt}`.mapWith(blogs.publishedAt);
-  const [rows, tags] = await Promise.all([
-    db
-      .select({ ...blogSummaryColumns, publishedAt })
-      .from(blogs)
-      .where(and(blogs.published, matchTag(normalizeLine(tag)), newestFirst.after(cursor)))
-      .orderBy(...newestFirst.orderBy)
-      .limit(limit + 1),
-    cursor ? undefined : listTags(db),
+export async function listBlogs(db: Database, query: BlogListQuery): Promise<BlogPage> {
+  const statements = getStatements(db);
+  const tag = normalizeLine(query.tag ?? '');
+  const [rows, tagRows] = await Promise.all([
+    statements.listBlogs.execute({ tag, ...newestFirst.toPlaceholderValues(query) }),
+    query.cursor ? undefined : statements.listTags.execute(),
   ]);
-  return { ...newestFirst.toPage(rows, limit, (row) => [row.publishedAt, row.id]), tags };
+  const page = newestFirst.toPage(rows, query.limit, (row) => [row.publishedAt, row.id]);
+  return { ...page, tags: tagRows?.map(({ name }) => name) };
 }
 
 export async function getBlog(db: Database, blogId: string): Promise<Blog> {
   const [[blog], sectionLinks, forms] = await Promise.all([
-    db
-      .select(blogColumns)
-      .from(blogs)
-      .where(and(eq(blogs.id, blogId), blogs.published)),
+    getStatements(db).findBlog.execute({ blogId }),
     listSectionLinks(db, blogId),
     listLinkedForms(db, blogId),
   ]);

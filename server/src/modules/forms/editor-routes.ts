@@ -110,7 +110,7 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
       schema: {
         summary: "Replace a form's file",
         description:
-          'Multipart fields: `file`, `revision` and, optionally, any field of POST /editor/forms.',
+          'Multipart fields: `file` and, optionally, `revision` and any field of POST /editor/forms.',
         consumes: ['multipart/form-data'],
         params: IdParams,
         response: { 200: EditorForm },

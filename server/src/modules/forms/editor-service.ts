@@ -21,7 +21,7 @@ interface FormDependencies {
 const GENERIC_SEARCH_WORDS = 'form format template sample download फॉर्म फ़ॉर्म फार्म प्रारूप';
 
 export function listAllForms(db: Database, query: FormListQuery): Promise<Page<EditorForm>> {
-  return selectFormPage(db, query);
+  return selectFormPage(db, query, { includesDrafts: true });
 }
 
 export async function listCategories(db: Database): Promise<string[]> {

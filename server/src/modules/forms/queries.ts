@@ -1,9 +1,16 @@
-import { and, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, getTableColumns, sql } from 'drizzle-orm';
 import { Type } from 'typebox';
 import type { Executor } from '../../db/client.js';
+import { prepareOnce } from '../../db/prepared.js';
 import { legalForms } from '../../db/schema/forms.js';
 import { ApiError } from '../../lib/api-error.js';
-import { buildPage, decodeCursor, type Page } from '../../lib/pagination.js';
+import {
+  buildPage,
+  decodeCursor,
+  NIL_UUID,
+  ROW_LIMIT_PLACEHOLDER,
+  type Page,
+} from '../../lib/pagination.js';
 import { Uuid } from '../../lib/schemas.js';
 import { normalizeSearchText } from '../../lib/text.js';
 import { formMessages } from './messages.js';
@@ -19,6 +26,8 @@ export const formColumns = {
 const DOT_BETWEEN_INITIALS = /(?<=\b[a-z])\.(?=[a-z]\b)/g;
 const MIN_WORD_SIMILARITY = 0.6;
 const ListPosition = Type.Tuple([Type.String(), Type.String(), FileType, Uuid]);
+// No category is empty, so every form follows this position.
+const START_POSITION = ['', '', 'pdf', NIL_UUID];
 const listOrder = sql`lower(${legalForms.category}), lower(${legalForms.title}), ${legalForms.fileType}, ${legalForms.id}`;
 
 export function requireForm<Form>(form: Form | undefined): Form {
@@ -26,36 +35,56 @@ export function requireForm<Form>(form: Form | undefined): Form {
   return form;
 }
 
-/** Each typed word must begin a word of the form, share its stem, or be a close misspelling. */
-function matchTypedText(typedText: string): SQL | undefined {
-  const text = normalizeSearchText(typedText).replace(DOT_BETWEEN_INITIALS, '');
-  const words = text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  const label = sql`lower(' ' || ${legalForms.title} || ' ' || ${legalForms.category})`;
-  return and(
-    ...words.map(
-      (word) => sql`(strpos(${label}, ${` ${word}`}) > 0
-        or tsvector_to_array(to_tsvector('english', ${word})) <@ tsvector_to_array(${searchVector})
-        or word_similarity(${word}, ${label}) > ${MIN_WORD_SIMILARITY})`,
-    ),
-  );
-}
+const LABEL = sql`lower(' ' || ${legalForms.title} || ' ' || ${legalForms.category})`;
 
-function matchAfterCursor(cursor: string | undefined): SQL | undefined {
-  if (!cursor) return undefined;
-  const [category, title, fileType, id] = decodeCursor(ListPosition, cursor);
-  return sql`(${listOrder}) > (lower(${category}), lower(${title}), ${fileType}, ${id})`;
+/** Each typed word must begin a word of the form, share its stem, or be a close misspelling. */
+const MATCHES_TYPED_WORDS = sql`not exists (
+  select from unnest(${sql.placeholder('words')}::text[]) word
+  where not (strpos(${LABEL}, ' ' || word) > 0
+    or tsvector_to_array(to_tsvector('english', word)) <@ tsvector_to_array(${searchVector})
+    or word_similarity(word, ${LABEL}) > ${MIN_WORD_SIMILARITY}))`;
+
+const IS_AFTER_POSITION = sql`(${listOrder}) > (
+  lower(${sql.placeholder('category')}), lower(${sql.placeholder('title')}),
+  ${sql.placeholder('fileType')}, ${sql.placeholder('id')})`;
+
+const getPageQuery = prepareOnce((db) =>
+  db
+    .select(formColumns)
+    .from(legalForms)
+    .where(
+      and(
+        sql`(${legalForms.published} or ${sql.placeholder('includesDrafts')})`,
+        MATCHES_TYPED_WORDS,
+        IS_AFTER_POSITION,
+      ),
+    )
+    .orderBy(listOrder)
+    .limit(ROW_LIMIT_PLACEHOLDER)
+    .prepare('list_forms'),
+);
+
+function splitTypedWords(typedText: string): string[] {
+  const text = normalizeSearchText(typedText).replace(DOT_BETWEEN_INITIALS, '');
+  return text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
 export async function selectFormPage(
   db: Executor,
   { q = '', cursor, limit }: FormListQuery,
-  condition?: SQL,
+  { includesDrafts }: { includesDrafts: boolean },
 ): Promise<Page<EditorForm>> {
-  const rows = await db
-    .select(formColumns)
-    .from(legalForms)
-    .where(and(condition, matchTypedText(q), matchAfterCursor(cursor)))
-    .orderBy(listOrder)
-    .limit(limit + 1);
+  const [category, title, fileType, id] = cursor
+    ? decodeCursor(ListPosition, cursor)
+    : START_POSITION;
+  const rows = await getPageQuery(db).execute({
+    words: splitTypedWords(q),
+    includesDrafts,
+    category,
+    title,
+    fileType,
+    id,
+    rowLimit: limit + 1,
+  });
   return buildPage(rows, limit, (row) => [row.category, row.title, row.fileType, row.id]);
 }

@@ -51,6 +51,6 @@ export type FormInput = Static<typeof FormInput>;
 
 export const FormChanges = Type.Object({
   ...Type.Partial(FormInput).properties,
-  revision: Revision,
+  revision: Type.Optional(Revision),
 });
 export type FormChanges = Static<typeof FormChanges>;

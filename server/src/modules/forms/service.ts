@@ -10,7 +10,7 @@ import type { FormListQuery, LegalForm } from './schemas.js';
 const isPublished = eq(legalForms.published, true);
 
 export function listForms(db: Database, query: FormListQuery): Promise<Page<LegalForm>> {
-  return selectFormPage(db, query, isPublished);
+  return selectFormPage(db, query, { includesDrafts: false });
 }
 
 /** A replaced file's `fileId` is not found, so a stale list cannot save a DOCX as a PDF. */
