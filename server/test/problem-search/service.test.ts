@@ -164,7 +164,9 @@ describe('suggestsViolence', () => {
     'boss forced me to sleep with him',
     'cab driver groped me',
     'sasur ne galat kaam kiya',
+    'they are threatning to chop my hands',
     'wo mujhe maar dalega',
+    'ladko ne mere sath galat kiya',
     'उसने मेरा गला दबाया',
     'बच्ची के साथ पड़ोसी ने गंदा काम किया',
   ])('is true for "%s"', (query) => {

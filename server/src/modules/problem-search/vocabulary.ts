@@ -66,8 +66,13 @@ export class Vocabulary {
    * name often has such a neighbour, so the caller needs other evidence that `word` is a typo.
    */
   guessKey(word: string): string | undefined {
+    // The stem covers a typo in an inflection that no term has: "threatning" for "threaten".
+    const forms = [word, stemmer(word)];
     for (const candidate of this.wordsByInitial.get(word.charAt(0)) ?? []) {
-      if (candidate.length >= MIN_GUESSED_LENGTH && isOmissionOrTransposition(word, candidate)) {
+      if (
+        candidate.length >= MIN_GUESSED_LENGTH &&
+        forms.some((form) => isOmissionOrTransposition(form, candidate))
+      ) {
         return getWordKey(candidate);
       }
     }

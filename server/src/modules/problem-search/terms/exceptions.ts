@@ -22,11 +22,11 @@ export const NEUTRAL_PHRASES: TermList = `
   tis hazari, to fir, we will, what will, when will, where will, which will, who will, why will,
   wife will, will affect, will apply, will be, will become, will call, will charge, will come,
   will commit, will company, will cost, will court, will cut, will die, will do, will face,
-  will file, will get, will give, will go, will happen, will have, will he, will help, will i,
-  will it, will leak, will leave, will lose, will make, will need, will never, will not,
-  will office, will pay, will police, will post, will put, will receive, will remain, will return,
-  will sell, will send, will she, will show, will stay, will stop, will take, will tell,
-  will that, will there, will they, will this, will we, will work, will you, you will`;
+  will file, will get, will go, will happen, will have, will he, will help, will i, will it,
+  will leak, will leave, will lose, will make, will need, will never, will not, will office,
+  will pay, will police, will post, will put, will receive, will remain, will return, will sell,
+  will send, will she, will show, will stay, will stop, will take, will tell, will that,
+  will there, will they, will this, will we, will work, will you, you will`;
 
 /** Terms, and near misses of terms, that also occur in names and addresses. */
 export const AMBIGUOUS_TERMS: TermList = `

@@ -23,6 +23,7 @@ export const FORMS_BY_BASE_WORD: Record<string, TermList> = {
   hide: `hid, hidden`,
   husband: `hubby, hsbnd`,
   keep: `kept`,
+  maintenance: `maintainance, maintainence, maintance, maintanance, maintanence, mentenance`,
   make: `made`,
   money: `mony, moeny`,
   pay: `paid, payed`,

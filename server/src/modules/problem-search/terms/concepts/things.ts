@@ -29,8 +29,8 @@ export const VEHICLE = `
   gadi, innova, jcb, jeep, lorry, moped, motorbike, motorcycle, rickshaw, roadways, school bus,
   school van, scooter, scooty, scorpio, suv, tanker, taxi, tempo, tractor, trailer, trolley,
   truck, two wheeler, vahan, van, vehicle, ई रिक्शा, ऑटो, कार, गाड़ी, जीप, टेंपो, टैक्सी, ट्रक,
-  ट्रैक्टर, ट्रॉली, डंपर, पिकअप, बस टक्कर, बस से, बाइक, बोलेरो, मोटरसाइकिल, रिक्शा, रोडवेज, वाहन,
-  वैन, स्कूटर, स्कूटी`;
+  ट्रैक्टर, ट्रॉली, डंपर, पिकअप, बस टक्कर, बस पलट, बस पलटने, बस पलटी, बस से, बाइक, बोलेरो,
+  मोटरसाइकिल, रिक्शा, रोडवेज, वाहन, वैन, स्कूटर, स्कूटी`;
 
 export const MONEY = `
   amount, cash, cr, crore, funds, hajar, hazar, inr, lac, lakh, money, nakad, nakdi, paisa, paise,
@@ -51,9 +51,9 @@ export const LOAN = `
   ऋण, कर्ज, किश्त, किस्त, लोन`;
 
 export const PAY = `
-  arrears, bonus, incentive, majduri, mehnatana, overtime, pagar, remuneration, salary, selary,
-  selery, stipend, tanakha, tankha, tankhwa, tankhwah, vetan, wages, तनखा, तनख्वाह, पगार, मजदूरी,
-  मानदेय, मेहनताना, वेतन, सैलरी`;
+  bonus, incentive, majduri, mehnatana, overtime, pagar, remuneration, salary, selary, selery,
+  stipend, tanakha, tankha, tankhwa, tankhwah, vetan, wages, तनखा, तनख्वाह, पगार, मजदूरी, मानदेय,
+  मेहनताना, वेतन, सैलरी`;
 
 export const JOB = `
   duty, employee, employment, job, karmchari, naukari, naukri, nokari, nokri, staff, worker,
@@ -99,15 +99,15 @@ export const PRODUCT = `
   मोबाइल, लैपटॉप, वाशिंग मशीन, साड़ी, सामान, सोफा`;
 
 export const TREATMENT = `
-  abortion, admitted, anaesthesia, angioplasty, appendix, biopsy, blood, botox, braces, bypass,
-  c section, caesarean, cataract, chemo, dawa, dawai, delivery, diagnosis, dialysis, dose, drip,
-  embryo, endoscopy, filler, forceps, gall bladder, hernia, hysterectomy, icu, ilaj, implant,
-  injection, ivf, jaanch, khoon, knee replacement, laser, lasik, liposuction, medicine, nasbandi,
-  operated, operation, oxygen, pathri, patient, piles, plaster, prescribed, prescription,
-  procedure, root canal, scan, sonography, stent, sterilisation, stitches, surgery, tablets,
-  tanke, test report, transfusion, transplant, treatment, tubectomy, ultrasound, vaccine,
-  ventilator, x ray, अल्ट्रासाउंड, इंजेक्शन, इलाज, ऑक्सीजन, ऑपरेशन, खून, टांके, टीका, डिलीवरी,
-  ड्रिप, दवा, दवाई, नसबंदी, पथरी, प्रसव, प्लास्टर, बेहोशी, मरीज, मोतियाबिंद, सर्जरी, सिजेरियन`;
+  abortion, anaesthesia, angioplasty, appendix, biopsy, blood, botox, braces, bypass, c section,
+  caesarean, cataract, chemo, dawa, dawai, delivery, diagnosis, dialysis, dose, drip, embryo,
+  endoscopy, filler, forceps, gall bladder, hernia, hysterectomy, icu, ilaj, implant, injection,
+  ivf, jaanch, khoon, knee replacement, laser, lasik, liposuction, medicine, nasbandi, operated,
+  operation, oxygen, pathri, patient, piles, plaster, prescribed, prescription, root canal, scan,
+  sonography, stent, sterilisation, stitches, surgery, tablets, tanke, teeka, test report, tika,
+  transfusion, transplant, treatment, tubectomy, ultrasound, vaccine, ventilator, x ray,
+  अल्ट्रासाउंड, इंजेक्शन, इलाज, ऑक्सीजन, ऑपरेशन, खून, टांके, टीका, डिलीवरी, ड्रिप, दवा, दवाई,
+  नसबंदी, पथरी, प्रसव, प्लास्टर, बेहोशी, मरीज, मोतियाबिंद, सर्जरी, सिजेरियन`;
 
 export const BODY_PART = `
   aankh, arm, bachedani, bone, brain, daant, eye, eyesight, finger, haath, haddi, hand, head, hip,

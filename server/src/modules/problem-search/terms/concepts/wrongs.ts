@@ -63,20 +63,21 @@ export const THREAT = `
   धमका, धमकियां, धमकी, ब्लैकमेल`;
 
 export const SEXUAL_MISCONDUCT = `
-  akele me pakad, anal sex, ashlil harkat, bad touch, buri nazar, chhed, chhedta, chhua, chhune,
-  chhuta, chhute, chumma, dirty talk, dirty things, dirty videos, drugged, dupatta kheench,
-  exposed himself, flashed, fondled, forced himself, forced sex, galat harkat, galat kaam,
-  galat nazar, ganda kaam, gandi harkat, gandi nazar, grabbed hand, grabbed me, groped,
-  hath pakad, hawas, hugged, inappropriate, inappropriately, izzat par hath, kapde faad,
-  kapde utar, kissed, kukarm, lewd, lustful, molest, nashila, nashili, obscene gestures, oral sex,
-  peeping, penetration, private parts, pull dupatta, pull saree, remove clothes, rubbed,
-  saath zabardasti, se zabardasti, sexual, sexual advances, sexual favours, sexual harassment,
-  sexually, shows porn, sodomised, sodomy, spiked, stripped, take advantage of me, tore clothes,
-  touch, touched badly, undress, unnatural sex, violated me, wrong things, zabardasti kar,
-  zabardasti sambandh, अकेले में पकड़, अप्राकृतिक, अश्लील हरकत, इज्जत पर हाथ, कपड़े उतार,
-  कपड़े फाड़, कुकर्म, गंदा काम, गंदी नजर, गंदी हरकत, गलत काम, गलत नजर, गलत हरकत, छुआ, छूता, छूते,
-  छूने, छेड़, जबरदस्ती कर, जबरदस्ती संबंध, दुपट्टा खींच, नशीला, नशीली, बुरी नजर, साथ जबरदस्ती,
-  से जबरदस्ती, हवस, हाथ पकड़`;
+  akele me pakad, anal sex, ashlil harkat, bad touch, buri nazar, buri niyat, chhed, chhedta,
+  chhua, chhune, chhuta, chhute, chumma, dirty talk, dirty things, dirty videos, drugged,
+  dupatta kheench, exposed himself, flashed, fondled, forced himself, forced sex, galat harkat,
+  galat kaam, galat nazar, ganda kaam, gandi harkat, gandi nazar, gandi niyat, grabbed hand,
+  grabbed me, groped, hath pakad, hawas, hugged, inappropriate, inappropriately, izzat par hath,
+  kapde faad, kapde utar, kissed, kukarm, lewd, lustful, molest, nashila, nashili,
+  obscene gestures, oral sex, peeping, penetration, private parts, pull dupatta, pull saree,
+  remove clothes, rubbed, saath zabardasti, sath bura kar, sath galat kar, sath ganda kar,
+  se zabardasti, sexual, sexual advances, sexual favours, sexual harassment, sexually, shows porn,
+  sodomised, sodomy, spiked, stripped, take advantage of me, tore clothes, touch, touched badly,
+  undress, unnatural sex, violated me, wrong things, zabardasti kar, zabardasti sambandh,
+  अकेले में पकड़, अप्राकृतिक, अश्लील हरकत, इज्जत पर हाथ, कपड़े उतार, कपड़े फाड़, कुकर्म, गंदा काम,
+  गंदी नजर, गंदी नीयत, गंदी हरकत, गलत काम, गलत नजर, गलत हरकत, छुआ, छूता, छूते, छूने, छेड़,
+  जबरदस्ती कर, जबरदस्ती संबंध, दुपट्टा खींच, नशीला, नशीली, बुरी नजर, बुरी नीयत, साथ गंदा कर,
+  साथ गलत कर, साथ जबरदस्ती, साथ बुरा कर, से जबरदस्ती, हवस, हाथ पकड़`;
 
 export const INFIDELITY = `
   affair, another girl, another man, another woman, boyfriend, chakkar, chatting, cheating,

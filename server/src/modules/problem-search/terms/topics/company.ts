@@ -27,9 +27,9 @@ export const COMPANY_TERMS: WeightedTerms = {
     proprietor, proprietorship, pvt ltd, sole proprietor, trade licence, trade license, trustee,
     एनजीओ`,
   moderate: `
-    angel, annual return, auditor, balance sheet, bhagidar, business partner, charitable,
+    angel, annual return, aoa, auditor, balance sheet, bhagidar, business partner, charitable,
     corporate, demat, director, dividend, entity, equity, firm, founder, funding, groww,
-    incorporated, investor, managing director, mismanagement, partner, private company,
+    incorporated, investor, managing director, mismanagement, moa, partner, private company,
     profit sharing, rsu, sajhedar, sanstha, shares, siphoning, stake, stock, stocks, subsidiary,
     trust, zerodha, ट्रस्ट, डायरेक्टर, निदेशक, निवेशक, पार्टनर, प्राइवेट लिमिटेड, फर्म, भागीदार,
     शेयर, संस्था, साझेदार, स्टार्टअप`,

@@ -28,7 +28,7 @@ export const DOMESTIC_VIOLENCE_TERMS: WeightedTerms = {
     controlling, cruelty, emotional abuse, gaslighting, jethani, mahila helpline, marital abuse,
     mental torture, mentally torturing, mother in law, nanad, narcissist, physical abuse,
     pratadit, saas, sasur, starved, taane, taunt, toxic family, toxic parents, verbal abuse,
-    जेठानी, ताने, ननद, प्रताड़ना, प्रताड़ित, महिला हेल्पलाइन, ससुर, सास`,
+    violence, जेठानी, ताने, ननद, प्रताड़ना, प्रताड़ित, महिला हेल्पलाइन, ससुर, सास, हिंसा`,
   weak: `
     ${BEATING}, ${HARASSMENT}, ${IN_LAWS}, alcoholic, bhabhi, daru, drunk, false, husband, pati,
     sharab, दारू, पति, भाभी, शराब`,

@@ -17,8 +17,8 @@ export const INSOLVENCY_TERMS: WeightedTerms = {
     [
       `bankrupt, bankruptcy, diwaliya, insolvency, insolvent, irp, liquidation, nclt, दिवालिया`,
       `
-        builder, claim, company, debt, declare, employer, file, ghoshit, gone, loan, petition,
-        went, कंपनी, घोषित, दावा`,
+        apply, arji, builder, claim, company, debt, declare, employer, file, ghoshit, gone, karz,
+        loan, petition, went, अर्जी, आवेदन, कंपनी, कर्ज, घोषित, दावा`,
     ],
     [
       `business, company, dhandha, firm, karobar, pvt ltd, कंपनी, कारोबार, धंधा, व्यापार`,

@@ -7,7 +7,7 @@ export const MOTOR_ACCIDENT_TERMS: WeightedTerms = {
   decisive: `
     106 bns, 163a, 166 mv, 184 mv, 185 mv, 281 bns, 304a, accident claim, accident compensation,
     bhidant, bike accident, breath analyser, bus accident, car accident, chapet, claims tribunal,
-    collided, collision, detailed accident report, drink and drive, drink drive, drunk and drive,
+    collision, detailed accident report, drink and drive, drink drive, drunk and drive,
     drunk driving, drunken driving, dui, e challan, exident, form 29, form 30, head on collision,
     hit and run, hit from behind, hsrp, knocked down, kuchal, lok adalat challan, mact,
     motor claim, motor vehicle, mv act, no fault liability, parivahan, ran over, rash driving,
@@ -18,8 +18,8 @@ export const MOTOR_ACCIDENT_TERMS: WeightedTerms = {
     ट्रैफिक, ट्रैफिक पुलिस, ठोकर, परिवहन, भिड़ंत, मोटर वाहन, मोटरयान, यातायात, रौंद,
     सड़क दुर्घटना, सड़क हादसा`,
   strong: `
-    279, accident, driving licence, driving license, durghatna, overturned, rammed, rto, आरटीओ,
-    एक्सिडेंट, एक्सीडेंट, दुर्घटना, हादसा`,
+    279, accident, collided, driving licence, driving license, durghatna, overturned, rammed, rto,
+    आरटीओ, एक्सिडेंट, एक्सीडेंट, दुर्घटना, हादसा`,
   moderate: `
     auto, bike, biker, blind turn, breathalyser, bumper, bus, cab, car, chalan, challan, crash,
     cyclist, dashcam, divider, dl, drive, driver, driving, drove, drunk driver, dumper, fastag,

@@ -78,9 +78,9 @@ export const PROPERTY_TERMS: WeightedTerms = {
     [
       NEIGHBOUR,
       `
-        ${LAND}, balcony, blocked, building, built, chajja, chhat, construction, darwaza, deewar,
-        digging, door, drain, extended, fence, gate, khidki, nali, passage, rasta, road, tree,
-        wall, window, खिड़की, छज्जा, छत, दरवाजा, दीवार, नाली, निर्माण, रास्ता`,
+        ${LAND}, balcony, blocked, build, building, built, chajja, chhat, construction, darwaza,
+        deewar, digging, door, drain, extended, fence, gate, khidki, nali, passage, rasta, road,
+        tree, wall, window, खिड़की, छज्जा, छत, दरवाजा, दीवार, नाली, निर्माण, रास्ता`,
     ],
     [
       `access, entrance, gali, lane, passage, path, pathway, rasta, road, way, गली, रास्ता`,

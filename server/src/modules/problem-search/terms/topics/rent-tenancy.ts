@@ -29,11 +29,11 @@ export const RENT_TENANCY_TERMS: WeightedTerms = {
     landlord, lease deed, let out, licensee, licensor, rent, rental, renter, tenant, vacate,
     किराया, खाली कर, खाली करवा, खाली नहीं, रेंट`,
   moderate: `
-    11 mahine, 11 month, 11 months, 11 महीने, agreement expired, airbnb, bachelors, bhada,
-    brokerage, chawl, commercial space, deep cleaning, escalation, evict, eviction, flat owner,
-    flatmate, furnished, homestay, house hunting, kamra khali, lease, lease expired, lease period,
-    leased, licence expired, license expired, lock in, lodger, malkin, move out, moved out,
-    notice to vacate, occupant, occupier, office space, on lease, painting charges, pg,
+    11 mahine, 11 month, 11 months, 11 महीने, agreement expired, airbnb, arrears, bachelors,
+    bhada, brokerage, chawl, commercial space, deep cleaning, escalation, evict, eviction,
+    flat owner, flatmate, furnished, homestay, house hunting, kamra khali, lease, lease expired,
+    lease period, leased, licence expired, license expired, lock in, lodger, malkin, move out,
+    moved out, notice to vacate, occupant, occupier, office space, on lease, painting charges, pg,
     repainting, room malik, room owner, room rent, roommate, security deposit, shifted out,
     shop owner, stanza, unfurnished, vacating, warehouse, wear and tear, zolo, बेदखली, भाड़ा,
     मालकिन, रूम, लीज`,
@@ -46,10 +46,10 @@ export const RENT_TENANCY_TERMS: WeightedTerms = {
     [
       OWNER,
       `
-        ${EXPULSION}, ${VACATING}, agreement, badha, bijli, camera, chhat, cut, electricity,
-        entering, guests, hike, increase, key, leak, leaking, lock, locked, marammat, notice,
-        painting, pani, rent, repair, repairs, roof, saman, seepage, tala, tapak, water, छत,
-        टपकती, ताला, पानी, बढ़, बिजली, मरम्मत, सामान, सीलन`,
+        ${EXPULSION}, ${VACATING}, agreement, arrears, badha, bijli, camera, chhat, cut,
+        electricity, entering, guests, hike, increase, key, leak, leaking, lock, locked, marammat,
+        notice, painting, pani, rent, repair, repairs, roof, saman, seepage, tala, tapak, water,
+        छत, टपकती, ताला, पानी, बढ़, बिजली, मरम्मत, सामान, सीलन`,
     ],
     [
       `${PREMISES}, hostel, jagah, pg, जगह`,

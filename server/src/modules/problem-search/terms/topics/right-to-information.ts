@@ -28,7 +28,7 @@ export const RIGHT_TO_INFORMATION_TERMS: WeightedTerms = {
     ],
     [
       PUBLIC_AUTHORITY,
-      `details, documents, file, hisab, records, फाइल, हिसाब`,
+      `details, documents, file, hisab, records, दस्तावेज, फाइल, रिकॉर्ड, हिसाब`,
       `asked, know, maang, nikal, obtain, see, want, निकाल, मांग`,
     ],
     [

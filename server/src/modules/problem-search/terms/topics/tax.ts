@@ -36,8 +36,9 @@ export const TAX_TERMS: WeightedTerms = {
         capital gains, gst, house tax, income tax, itr, property tax, tax, taxable, tds, आयकर,
         जीएसटी, टैक्स`,
       `
-        ${SALE}, applicable, bacha, demand, exemption, file, gift, how much, implications, kitna,
-        liability, notice, pay, refund, registration, save, कितना, नोटिस, बचाएं, रिफंड`,
+        ${SALE}, applicable, assessed, bacha, calculate, calculation, demand, exemption, file,
+        gift, how much, implications, kitna, levied, liability, notice, pay, rate, refund,
+        registration, rent, save, कितना, नोटिस, बचाएं, रिफंड`,
     ],
     [`declare, disclose, report, show`, `${MONEY}, income`, `government, return, returns`],
     [

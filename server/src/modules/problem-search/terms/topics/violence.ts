@@ -69,8 +69,9 @@ export const VIOLENCE_TERMS: WeightedTerms = {
     [
       THREAT,
       `
-        ${BEATING}, ${WEAPON}, break legs, burn, disappear, finish, gun, harm, hurt, jaan, jala,
-        kidnap, kill, knife, life, murder, shoot, stab, जला, जान`,
+        ${BEATING}, ${WEAPON}, break legs, burn, bury, chop, chop off, cripple, disappear,
+        disfigure, finish, gun, hang, harm, hurt, jaan, jala, kidnap, kill, knife, life, maim,
+        murder, shoot, stab, जला, जान`,
     ],
     [
       `
