@@ -1,7 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { IsEmail } from 'typebox/format';
 import { createFieldError } from './api-error.js';
-import { normalizeLine } from './text.js';
+import { convertDevanagariDigits, normalizeLine } from './text.js';
 
 const messages = {
   invalidPhone: {
@@ -13,7 +13,7 @@ const messages = {
 
 /** Returns the number in E.164, or throws an error for `field`. India is the default country. */
 export function parsePhone(text: string, field: string): string {
-  const phoneNumber = parsePhoneNumberFromString(text, 'IN');
+  const phoneNumber = parsePhoneNumberFromString(convertDevanagariDigits(text), 'IN');
   if (!phoneNumber?.isValid() || phoneNumber.ext)
     throw createFieldError(field, messages.invalidPhone);
   return phoneNumber.number;

@@ -17,6 +17,11 @@ export function normalizeSearchText(text: string): string {
   return normalizeLine(text.replace(/[\u200B-\u200D]/g, '')).toLowerCase();
 }
 
+/** Hindi keyboards type ४२० for 420. */
+export function convertDevanagariDigits(text: string): string {
+  return text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - '०'.charCodeAt(0)));
+}
+
 /**
  * Returns the path of the first string in `value` that PostgreSQL rejects: one with NUL or an
  * unpaired surrogate. Call it after schema validation, which bounds the recursion depth.

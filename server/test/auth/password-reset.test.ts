@@ -1,7 +1,10 @@
+import { setTimeout } from 'node:timers/promises';
 import { eq, sql } from 'drizzle-orm';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import type { AccountRow } from '../../src/db/schema/accounts.js';
 import { passwordResets } from '../../src/db/schema/auth.js';
+import { deliverQueuedMail } from '../../src/modules/mail/delivery.js';
+import type { Mailer } from '../../src/modules/mail/mailer.js';
 import { createAccount } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 import { isSessionActive, postLogin } from '../support/auth.js';
@@ -170,4 +173,31 @@ test('an unknown email gets no mail', async () => {
   await runMailDelivery(app);
 
   expect(smtp.listMailTo('nobody@example.test')).toEqual([]);
+});
+
+test('a code typed in Devanagari digits is accepted', async () => {
+  const { email, code } = await createAccountWithCode();
+  const typedCode = code.replace(/\d/g, (digit) => '०१२३४५६७८९'.charAt(Number(digit)));
+
+  expect((await postReset(email, typedCode)).statusCode).toBe(204);
+});
+
+test('of several codes requested before any is delivered, the last to arrive works', async () => {
+  const { email } = await createAccount(app);
+  await postForgot(email);
+  await postForgot(email);
+  const deliveredBodies: string[] = [];
+  const delaysMs = [300, 0];
+  const mailer: Mailer = {
+    async send({ recipient, body }) {
+      if (recipient !== email) return;
+      await setTimeout(delaysMs.shift());
+      deliveredBodies.push(body);
+    },
+    close: vi.fn(),
+  };
+
+  await deliverQueuedMail(app.db, mailer);
+
+  expect((await postReset(email, deliveredBodies[1]!.match(/\d{8}/)![0])).statusCode).toBe(204);
 });

@@ -58,8 +58,8 @@ describe('sending a request', () => {
     expect(response.json().fieldErrors).toHaveProperty(field);
   });
 
-  it('stores a typed phone number in international form', async () => {
-    const fields = { advocateId, preferredMethod: 'phone', phone: '098765 43210' } as const;
+  it.each(['098765 43210', '९८७६५ ४३२१०'])('stores the phone %s in E.164', async (phone) => {
+    const fields = { advocateId, preferredMethod: 'phone', phone } as const;
 
     const response = await postRequest(app, await createAccount(app), fields);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, notExists, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/client.js';
 import { accounts } from '../../db/schema/accounts.js';
 import { mailQueue, type MailContent } from '../../db/schema/mail.js';
@@ -23,12 +24,30 @@ const MAX_AGE = sql`interval '7 days'`;
 const MAX_RETRY_DELAY_SECONDS = 30;
 const REJECTED_RETRY_DELAY_SECONDS = 3600;
 
+/** Each reset mail replaces the account's code, so they must arrive in the order of their codes. */
+function excludeLaterResetMail(db: Database): SQL {
+  const earlierMail = alias(mailQueue, 'earlier_mail');
+  return notExists(
+    db
+      .select({ id: earlierMail.id })
+      .from(earlierMail)
+      .where(
+        and(
+          eq(earlierMail.accountId, mailQueue.accountId),
+          eq(earlierMail.content, { kind: 'password_reset' }),
+          eq(earlierMail.content, mailQueue.content),
+          lt(earlierMail.createdAt, mailQueue.createdAt),
+        ),
+      ),
+  );
+}
+
 async function claimDueMail(db: Database): Promise<ClaimedMail[]> {
   const due = db.$with('due').as(
     db
       .select({ id: mailQueue.id, accountId: mailQueue.accountId })
       .from(mailQueue)
-      .where(lte(mailQueue.nextAttemptAt, sql`now()`))
+      .where(and(lte(mailQueue.nextAttemptAt, sql`now()`), excludeLaterResetMail(db)))
       .orderBy(mailQueue.nextAttemptAt)
       .limit(SMTP_CONNECTION_COUNT)
       .for('update', { skipLocked: true }),
