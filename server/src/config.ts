@@ -56,7 +56,8 @@ export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config
     host: settings.HOST,
     port: settings.PORT,
     publicUrl: settings.PUBLIC_URL,
-    storageDirectory: resolve(settings.STORAGE_DIRECTORY),
+    // npm runs scripts in server/. The CLI resolves a relative path against INIT_CWD too.
+    storageDirectory: resolve(environment.INIT_CWD ?? '.', settings.STORAGE_DIRECTORY),
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
     grievanceContact: settings.GRIEVANCE_CONTACT ?? settings.MAIL_FROM,

@@ -15,6 +15,12 @@ test('by default the server listens on loopback and trusts no proxy', () => {
   expect(loadConfig(REQUIRED_SETTINGS)).toMatchObject({ host: '127.0.0.1', trustedProxies: '' });
 });
 
+test('a relative STORAGE_DIRECTORY resolves against the directory in which npm was called', () => {
+  const config = loadConfig({ ...REQUIRED_SETTINGS, INIT_CWD: '/srv/pairvi' });
+
+  expect(config.storageDirectory).toBe('/srv/pairvi/storage');
+});
+
 test.each([
   ['PUBLIC_URL', 'http://api.pairvi.test'],
   ['PUBLIC_URL', 'http://localhost.pairvi.test'],
