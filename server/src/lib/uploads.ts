@@ -23,13 +23,12 @@ async function collectParts(parts: AsyncIterable<Multipart>): Promise<Upload | u
       fields[part.fieldname] = String(part.value);
       continue;
     }
-    const bytes = await part.toBuffer();
-    if (part.fieldname === FILE_FIELD) file = { bytes, fileName: part.filename ?? '' };
+    file = { bytes: await part.toBuffer(), fileName: part.filename ?? '' };
   }
   return file && { ...file, fields };
 }
 
-/** Reads a multipart body with one file, in the field `file`, into memory. */
+/** Reads a multipart body into memory. Its one file may have any field name; errors say `file`. */
 export async function readUpload(
   request: FastifyRequest,
   { maxBytes }: { maxBytes: number },

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { createAccount, createEditor } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 import { postRegistration } from '../support/auth.js';
+import { createPngBytes } from '../support/uploads.js';
 
 const app = await createTestApp();
 const JSON_HEADERS = { 'content-type': 'application/json' };
@@ -107,4 +108,14 @@ test('accounts behind one address have separate request limits', async () => {
   }
 
   expect(statusCodes).toEqual([200, 200, 429, 200]);
+});
+
+test('an uploaded file is accepted under any field name', async () => {
+  const { headers } = await createAccount(app, { role: 'advocate' });
+  const payload = new FormData();
+  payload.append('photo', new Blob([new Uint8Array(await createPngBytes())]), 'photo.png');
+
+  const response = await app.inject({ method: 'POST', url: '/me/photo', headers, payload });
+
+  expect(response.json().photoUrl).toEqual(expect.any(String));
 });
