@@ -130,3 +130,12 @@ test('each change is recorded in the audit log', async () => {
     'blog.update',
   ]);
 });
+
+test('a change without a revision applies to the current one', async () => {
+  const { id, revision } = await createBlog(app);
+  await patchBlog(id, { revision, title: 'New title' });
+
+  const response = await patchBlog(id, { published: false });
+
+  expect(response.json()).toMatchObject({ title: 'New title', published: false, revision: 3 });
+});

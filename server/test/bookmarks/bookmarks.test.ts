@@ -7,6 +7,7 @@ import { createAccount, type TestAccount } from '../support/accounts.js';
 import { createAct } from '../support/acts.js';
 import { createTestApp } from '../support/app.js';
 import { createBlog } from '../support/blogs.js';
+import { sendAs } from '../support/send.js';
 
 const app = await createTestApp();
 const sections = [{ number: '11', heading: 'Return of deposit', text: 'The deposit is returned.' }];
@@ -81,6 +82,17 @@ test("one account neither sees nor removes another's bookmark", async () => {
 
   expect(await listBookmarks(otherUser)).toHaveLength(0);
   expect(await listBookmarks(owner)).toHaveLength(1);
+});
+
+test('only its owner removes a bookmark by its id', async () => {
+  const [owner, otherUser] = [await createAccount(app), await createAccount(app)];
+  const { id } = (await addBookmark(owner, 'blog', blog.id)).json();
+
+  await sendAs(app, otherUser, `DELETE /bookmarks/${id}`);
+  const afterOtherUser = await listBookmarks(owner);
+  await sendAs(app, owner, `DELETE /bookmarks/${id}`);
+
+  expect([afterOtherUser.length, (await listBookmarks(owner)).length]).toEqual([1, 0]);
 });
 
 test.each([

@@ -35,6 +35,7 @@ export const ACCESS_RULES: { allowed: ActorName[]; routes: string[] }[] = [
       'GET /bookmarks',
       'POST /bookmarks',
       'DELETE /bookmarks',
+      'DELETE /bookmarks/{id}',
       'GET /cities',
       'GET /forms',
       'GET /forms/{id}/file',

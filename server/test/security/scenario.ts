@@ -56,7 +56,10 @@ const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
     await sendAs(app, actors.user, `POST /requests/${id}/block`);
     return {};
   },
-  '/bookmarks': async (app) => ({ kind: 'blog', targetId: (await createBlog(app)).id }),
+  '/bookmarks': async (app, { user }) => {
+    const target = { kind: 'blog', targetId: (await createBlog(app)).id };
+    return { ...target, id: (await sendAs(app, user, 'POST /bookmarks', target)).id };
+  },
   '/blogs': async (app) => {
     const { id, revision } = await createBlog(app);
     return { id, revision };

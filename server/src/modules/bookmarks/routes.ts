@@ -1,9 +1,9 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
 import { Page, PageQuery } from '../../lib/pagination.js';
-import { NoContent } from '../../lib/schemas.js';
+import { IdParams, NoContent } from '../../lib/schemas.js';
 import { Bookmark, BookmarkTarget } from './schemas.js';
-import { addBookmark, listBookmarks, removeBookmark } from './service.js';
+import { addBookmark, listBookmarks, removeBookmark, removeBookmarkById } from './service.js';
 
 const config = { access: 'account' } as const;
 
@@ -47,6 +47,22 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
     },
     async (request, reply) => {
       await removeBookmark(fastify.db, request.account, request.query);
+      return reply.code(204).send();
+    },
+  );
+
+  fastify.delete(
+    '/bookmarks/:id',
+    {
+      config,
+      schema: {
+        summary: "Remove one of the account's bookmarks by its id. Idempotent",
+        params: IdParams,
+        response: { 204: NoContent },
+      },
+    },
+    async (request, reply) => {
+      await removeBookmarkById(fastify.db, request.account, request.params.id);
       return reply.code(204).send();
     },
   );

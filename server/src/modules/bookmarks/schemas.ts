@@ -1,5 +1,6 @@
 import { Type, type Static } from 'typebox';
 import { DateTime, Nullable, StringEnum, Uuid } from '../../lib/schemas.js';
+import { UnitName } from '../acts/schemas.js';
 
 export const BookmarkTarget = Type.Object({
   kind: StringEnum(['section', 'blog']),
@@ -16,7 +17,7 @@ export const Bookmark = Type.Object({
   source: Type.String({ description: "The full title of a section's act, or a blog's author." }),
   section: Nullable(
     Type.Object(
-      { actId: Uuid, number: Type.String(), unitName: StringEnum(['section', 'article']) },
+      { actId: Uuid, number: Type.String(), unitName: UnitName },
       { description: 'Null for a blog.' },
     ),
   ),

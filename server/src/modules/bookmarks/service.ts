@@ -91,3 +91,13 @@ export async function removeBookmark(
 ): Promise<void> {
   await db.delete(bookmarks).where(matchTarget(caller, target));
 }
+
+export async function removeBookmarkById(
+  db: Database,
+  caller: Caller,
+  bookmarkId: string,
+): Promise<void> {
+  await db
+    .delete(bookmarks)
+    .where(and(eq(bookmarks.id, bookmarkId), eq(bookmarks.accountId, caller.id)));
+}

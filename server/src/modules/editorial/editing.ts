@@ -10,8 +10,8 @@ export const Revision = Type.Integer({
 });
 
 /** Call with the row locked, so that one of two simultaneous saves fails. */
-export function assertCurrentRevision(row: { revision: number }, expectedRevision: number): void {
-  if (row.revision !== expectedRevision) {
+export function assertCurrentRevision(row: { revision: number }, expectedRevision?: number): void {
+  if (expectedRevision !== undefined && row.revision !== expectedRevision) {
     throw new ApiError(409, 'stale_revision', editorialMessages.staleRevision);
   }
 }
