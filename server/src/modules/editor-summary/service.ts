@@ -1,4 +1,4 @@
-import { and, count, eq, ne, not, type Subquery } from 'drizzle-orm';
+import { and, count, eq, not, type Subquery } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { getOnlyRow } from '../../db/rows.js';
 import { accounts } from '../../db/schema/accounts.js';
@@ -7,6 +7,7 @@ import { advocateProfiles } from '../../db/schema/profiles.js';
 import { reports } from '../../db/schema/reports.js';
 import { contactRequests } from '../../db/schema/requests.js';
 import type { Caller } from '../../lib/caller.js';
+import { excludeOwnRequests } from '../reports/editor-service.js';
 import { MAX_QUEUE_COUNT, type EditorSummary } from './schemas.js';
 
 interface QueueQuery {
@@ -28,13 +29,7 @@ export async function getEditorSummary(db: Database, editor: Caller): Promise<Ed
     .select({ id: reports.id })
     .from(reports)
     .innerJoin(contactRequests, eq(contactRequests.id, reports.requestId))
-    .where(
-      and(
-        eq(reports.status, 'open'),
-        ne(contactRequests.userId, editor.id),
-        ne(contactRequests.advocateId, editor.id),
-      ),
-    );
+    .where(and(eq(reports.status, 'open'), excludeOwnRequests(editor)));
   const openDeletions = db
     .select({ id: deletionRequests.id })
     .from(deletionRequests)

@@ -28,7 +28,11 @@ interface ReportRecord {
 const openKeyset = createKeyset(reports.createdAt, reports.id, 'asc');
 const resolvedKeyset = createKeyset(reports.createdAt, reports.id, 'desc');
 
-/** Omits reports on the editor's own requests: nobody judges a dispute to which they are a party. */
+/** Nobody judges a dispute to which they are a party. */
+export function excludeOwnRequests(editor: Caller): SQL | undefined {
+  return and(ne(contactRequests.userId, editor.id), ne(contactRequests.advocateId, editor.id));
+}
+
 function selectReportRecords(
   db: Database,
   editor: Caller,
@@ -49,13 +53,7 @@ function selectReportRecords(
     .innerJoin(contactRequests, eq(contactRequests.id, reports.requestId))
     .innerJoin(userAccounts, eq(userAccounts.id, contactRequests.userId))
     .innerJoin(advocateAccounts, eq(advocateAccounts.id, contactRequests.advocateId))
-    .where(
-      and(
-        condition,
-        ne(contactRequests.userId, editor.id),
-        ne(contactRequests.advocateId, editor.id),
-      ),
-    )
+    .where(and(condition, excludeOwnRequests(editor)))
     .orderBy(...orderBy)
     .limit(limit);
 }
