@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import type { Multipart } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { ApiError, createFieldError } from './api-error.js';
@@ -23,7 +24,8 @@ async function collectParts(parts: AsyncIterable<Multipart>): Promise<Upload | u
       fields[part.fieldname] = String(part.value);
       continue;
     }
-    file = { bytes: await part.toBuffer(), fileName: part.filename ?? '' };
+    // React Native percent-encodes the file name.
+    file = { bytes: await part.toBuffer(), fileName: unescape(part.filename ?? '') };
   }
   return file && { ...file, fields };
 }

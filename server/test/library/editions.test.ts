@@ -58,6 +58,12 @@ describe('a first import', () => {
     });
   });
 
+  test('takes the title from a file name that the phone percent-encoded', async () => {
+    const response = await uploadFile(encodeURIComponent('Canal Tolls Act, 1998.csv'));
+
+    expect(response.json()).toMatchObject({ act: { fullTitle: 'Canal Tolls Act, 1998' } });
+  });
+
   test('of pasted text is readable once published', async () => {
     const text = '1. Short title.—This is the title.\n2. Tolls.—A toll is payable.';
     const { actId } = await edit('POST /editor/acts/import-text', {
