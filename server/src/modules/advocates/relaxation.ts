@@ -1,11 +1,17 @@
 import type { Database } from '../../db/client.js';
+import { findKnownCities } from '../cities/known-cities.js';
 import { findCityState } from '../cities/service.js';
 import { hasMatch, type Search } from './matching.js';
-import type { Relaxation } from './schemas.js';
+import type { Filters, Relaxation } from './schemas.js';
 import { toTerm } from './search-terms.js';
 
 /** Filters in the order in which a person would give them up. */
 const RELAXATION_ORDER = ['minYears', 'lang', 'city', 'state', 'areas', 'q'] as const;
+
+/** Loading these terms with the search's own saves `findRelaxation` a round trip. */
+export function listRelaxationTerms({ city }: Filters): string[] {
+  return city ? findKnownCities(city).map(({ state }) => toTerm.state(state)) : [];
+}
 
 /** Returns the smallest single change to a search that finds someone. */
 export async function findRelaxation(
@@ -18,7 +24,9 @@ export async function findRelaxation(
     (filter): Relaxation[] =>
       filter === 'city' && state ? [{ filter, state }, { filter }] : [{ filter }],
   );
-  if (state) await search.dictionary.loadTerms(db, [toTerm.state(state)]);
+  if (state && !search.dictionary.hasTerm(toTerm.state(state))) {
+    await search.dictionary.loadTerms(db, [toTerm.state(state)]);
+  }
 
   for (const relaxation of relaxations) {
     const { filter, ...addedFilters } = relaxation;

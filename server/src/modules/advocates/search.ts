@@ -8,7 +8,7 @@ import { buildFilterCondition, buildTextTiers } from './conditions.js';
 import { Dictionary } from './dictionary.js';
 import { isNameOrCourt } from './interpretation.js';
 import { findMatches } from './matching.js';
-import { findRelaxation } from './relaxation.js';
+import { findRelaxation, listRelaxationTerms } from './relaxation.js';
 import type { AdvocatePage, AdvocateQuery } from './schemas.js';
 import { toTerm } from './search-terms.js';
 import { toAdvocateCard } from './service.js';
@@ -29,15 +29,17 @@ export async function searchAdvocates(db: Database, query: AdvocateQuery): Promi
   const position = cursor ? decodeCursor(CursorPosition, cursor) : undefined;
   const dayNumber = position?.dayNumber ?? getCurrentDayNumber();
   const words = splitQueryWords(q).slice(0, MAX_MATCHED_WORDS);
-  const candidateAreas = q && !literal ? suggestPracticeAreas(q) : [];
 
   const dictionary = new Dictionary();
-  const terms = [...buildFilterCondition(query).flat(), ...candidateAreas.map(toTerm.practiceArea)];
-  await dictionary.loadTerms(db, terms, words);
+  const filterTerms = [...buildFilterCondition(query).flat(), ...listRelaxationTerms(query)];
+  await dictionary.loadTerms(db, filterTerms, words);
 
-  const isProblem = candidateAreas.length > 0 && !isNameOrCourt(words, dictionary);
-  const suggestedAreas = isProblem ? candidateAreas : undefined;
-  const textTiers = buildTextTiers(words, dictionary, suggestedAreas?.[0]);
+  const isInterpreted = q !== '' && !literal && !isNameOrCourt(words, dictionary);
+  const suggestedAreas = isInterpreted ? suggestPracticeAreas(q) : [];
+  const [firstArea] = suggestedAreas;
+  if (firstArea) await dictionary.loadTerms(db, [toTerm.practiceArea(firstArea)]);
+
+  const textTiers = buildTextTiers(words, dictionary, firstArea);
   const search = { dictionary, filters: query, textTiers, dayNumber };
 
   const matches = await findMatches(db, search, limit + 1, position);
@@ -49,6 +51,10 @@ export async function searchAdvocates(db: Database, query: AdvocateQuery): Promi
   const page = { items: items.map(toAdvocateCard), nextCursor };
   if (cursor) return page;
 
-  const relaxation = items.length === 0 ? await findRelaxation(db, search) : undefined;
-  return { ...page, suggestedAreas, suggestsViolence: q !== '' && suggestsViolence(q), relaxation };
+  return {
+    ...page,
+    suggestedAreas: firstArea ? suggestedAreas : undefined,
+    suggestsViolence: q !== '' && suggestsViolence(q),
+    relaxation: items.length === 0 ? await findRelaxation(db, search) : undefined,
+  };
 }
