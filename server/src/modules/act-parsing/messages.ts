@@ -19,11 +19,11 @@ export const errorMessages = {
   },
   unsupportedFormat: (extension: string): LocalizedText => ({
     en: `A .${extension} file cannot be read. Use PDF, Akoma Ntoso XML, CSV, JSON or plain text.`,
-    hi: `.${extension} फ़ाइल पढ़ी नहीं जा सकती। PDF, Akoma Ntoso XML, CSV, JSON या सादा टेक्स्ट दें।`,
+    hi: `.${extension} फ़ाइल पढ़ी नहीं जा सकती। PDF, Akoma Ntoso XML, CSV, JSON या सादा पाठ दें।`,
   }),
   invalidEncoding: {
     en: 'The file is not UTF-8 text. Save it again as UTF-8 (in a spreadsheet, "CSV UTF-8").',
-    hi: 'फ़ाइल UTF-8 टेक्स्ट नहीं है। इसे UTF-8 में दोबारा सेव करें (स्प्रेडशीट में "CSV UTF-8")।',
+    hi: 'फ़ाइल UTF-8 पाठ नहीं है। इसे UTF-8 में दोबारा सेव करें (स्प्रेडशीट में "CSV UTF-8")।',
   },
   encryptedPdf: {
     en: 'The PDF is encrypted with a password. Use a copy that opens without one.',
@@ -39,11 +39,11 @@ export const errorMessages = {
   },
   scannedPdf: {
     en: 'The PDF is a scan: its pages are pictures with no text. Use a PDF whose text can be selected, or paste the text.',
-    hi: 'यह PDF स्कैन है: पेज सिर्फ़ तस्वीरें हैं। ऐसी PDF दें जिसका टेक्स्ट चुना जा सके, या टेक्स्ट पेस्ट करें।',
+    hi: 'यह PDF स्कैन है: पेज सिर्फ़ तस्वीरें हैं। ऐसी PDF दें जिसका पाठ चुना जा सके, या पाठ पेस्ट करें।',
   },
   corruptTextLayer: {
     en: 'The text layer of the PDF is corrupt: it does not read as English or Hindi, even if the pages look right. Use another copy.',
-    hi: 'PDF के अंदर का टेक्स्ट ख़राब है: पेज ठीक दिखें तब भी वह सही हिंदी या अंग्रेज़ी नहीं है। दूसरी कॉपी दें।',
+    hi: 'PDF के अंदर का पाठ ख़राब है: पेज ठीक दिखें तब भी वह सही हिंदी या अंग्रेज़ी नहीं है। दूसरी कॉपी दें।',
   },
   invalidSyntax: (format: string, detail: string): LocalizedText => ({
     en: `The file is not valid ${format}: ${detail}`,
@@ -55,7 +55,7 @@ export const errorMessages = {
   },
   extraCells: (lineNumber: number): LocalizedText => ({
     en: `Line ${lineNumber} has more cells than the header. Put quotes around text that contains the separator.`,
-    hi: `लाइन ${lineNumber} में हेडर से ज़्यादा सेल हैं। जिस टेक्स्ट में सेपरेटर हो उसे उद्धरण चिह्नों में रखें।`,
+    hi: `लाइन ${lineNumber} में हेडर से ज़्यादा सेल हैं। जिस पाठ में सेपरेटर हो उसे उद्धरण चिह्नों में रखें।`,
   }),
   duplicateColumn: (name: string): LocalizedText => ({
     en: `Two columns are named "${name}". Rename or remove one.`,
@@ -135,11 +135,11 @@ export const warningMessages = {
   }),
   unreadable_page: (pageNumbers: string): LocalizedText => ({
     en: `These pages have no readable text. Check that they are blank: ${pageNumbers}.`,
-    hi: `इन पेजों पर पढ़ने लायक टेक्स्ट नहीं है। देख लें कि ये खाली हैं: ${pageNumbers}।`,
+    hi: `इन पेजों पर पढ़ने लायक पाठ नहीं है। देख लें कि ये खाली हैं: ${pageNumbers}।`,
   }),
   ocr_text: (): LocalizedText => ({
     en: 'The PDF is a scan with machine-recognised text. Check its words and numbers against the pages.',
-    hi: 'यह PDF स्कैन है और इसका टेक्स्ट मशीन ने पहचाना है। शब्द और अंक पेजों से मिला लें।',
+    hi: 'यह PDF स्कैन है और इसका पाठ मशीन ने पहचाना है। शब्द और अंक पेजों से मिला लें।',
   }),
   missing_title: (): LocalizedText => ({
     en: 'The title of the act was not found.',

@@ -74,7 +74,7 @@ const ORDINAL = '[a-z]+(?:st|nd|rd|th)';
 /** Captures the title, and any text that follows it on the same line. */
 export const SCHEDULE_HEADING = new RegExp(
   String.raw`^[[* ]*((?:the ?)?(?:${ORDINAL} ?)?(?:schedules?|appendix|annexure)(?: ?[-–—]? ?(?:[IVX]+[- ]?[A-C]?|\d+|[A-H])\b)?|(?:\S+ )?अनुसूची)\]?` +
-    String.raw`(?:[.*\] ]*$|[.: ]*(?:${DASH}|-)? ?((?:[[(] ?see|\[|Rep\b|Omitted).*))`,
+    String.raw`(?:[.*\] ]*$|[.:\] ]*(?:${DASH}|-)? ?((?:[[(] ?see|\[|Rep\b|Omitted).*))`,
   'i',
 );
 
@@ -91,7 +91,7 @@ export const LONG_TITLE =
 
 /** Captures the number and the year of "ACT NO. 25 OF 1955". */
 export const ACT_NUMBER =
-  /^[[(]?(?:(?:[A-Z]\w+ ){0,3}(?:ACT|Act),? ?(?:N[Oo]\.?)?|N[Oo]\.?) ?(\d+|[IVXLC]+) ?(?:OF|[Oo]f) ?(\d{4})\W*$/;
+  /^[[(]?(?:(?:[A-Z]\w+ ){0,3}(?:ACT|Act(?= No)),? ?(?:N[Oo]\.?)?|N[Oo]\.?) ?(\d+|[IVXLC]+) ?(?:OF|[Oo]f) ?(\d{4})\W*$/;
 
 export const AS_OF_DATE =
   /^(?:[[(] ?as (?:on|(?:modified|amended) up ?to)|last updated?)\b.{0,30}\d{4}\W*$/i;

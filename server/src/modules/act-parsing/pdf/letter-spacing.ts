@@ -6,6 +6,7 @@ type ShownItem = { unicode: string } | number;
 
 const STRAY_LETTER = /[a-z] [b-w] [a-z]/;
 const MAX_WORD_LENGTH = 18;
+const MIN_SPACE_SHARE = 0.14;
 
 async function readDrawnText(page: PDFPageProxy): Promise<string> {
   const { fnArray, argsArray } = await page.getOperatorList();
@@ -26,6 +27,9 @@ export async function repairLetterSpacing(runs: TextRun[], page: PDFPageProxy): 
 
   const drawnText = await readDrawnText(page);
   const compactText = drawnText.replace(/\s/g, '');
+  // Some PDFs draw no space glyphs, and there the gaps are the only word breaks.
+  if (compactText.length > (1 - MIN_SPACE_SHARE) * drawnText.length) return runs;
+
   const offsets = Array.from(drawnText.matchAll(/\S/g), (match) => match.index);
   let searchStart = 0;
 
@@ -35,10 +39,9 @@ export async function repairLetterSpacing(runs: TextRun[], page: PDFPageProxy): 
     if (start < 0) return run;
     searchStart = start + characters.length;
     const words = drawnText.slice(offsets[start], offsets[searchStart]).trim().split(/\s+/);
-    // Some PDFs draw no space glyphs, and there the gaps are the only word breaks.
-    const hasSpaceGlyphs =
-      words.length > 1 &&
-      words.every((word) => word.replace(/\P{L}.*/u, '').length <= MAX_WORD_LENGTH);
-    return hasSpaceGlyphs ? { ...run, text: words.join(' ') } : run;
+    const hasMergedWords = words.some(
+      (word) => word.replace(/\P{L}.*/u, '').length > MAX_WORD_LENGTH,
+    );
+    return hasMergedWords ? run : { ...run, text: words.join(' ') };
   });
 }

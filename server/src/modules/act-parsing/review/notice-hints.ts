@@ -7,10 +7,10 @@ const STRUCK_DOWN =
 const NOT_IN_FORCE =
   /\bnot (?:yet |been |so far )*(?:come |brought )?(?:in(?:to)? force|notified|enforced)|\b(?:yet|date) to be notified|\bshall stand (?:inserted|substituted|omitted)/i;
 const COMMENCEMENT_NOTE = /\bvide\b|\bnotifi|\binto force\b/i;
-const EXCEPTION = /\b(?:except|other than|excluding)\b(.*?)(?=\bvide\b|\]|\bshall\b|$)/gi;
+const EXCEPTION = /\b(?:except|other than|excluding)\b(.*?)(?=\bvide\b|[\]}]|\bshall\b|$)/gi;
 const NUMBER = String.raw`\d+-?[A-Z]{0,3}\b(?: ?\(\w+\))*`;
 const SECTION_LIST = new RegExp(
-  String.raw`(?<![\w-])(?:[Ss]ections?|[Aa]rticles?|[Ss]s?\.) ?(${NUMBER}(?:(?:, ?| and | to )${NUMBER})*)`,
+  String.raw`(?<!\w-?)(?:[Ss]ections?|[Aa]rticles?|[Ss]s?\.) ?(${NUMBER}(?:(?:, ?| and | to )${NUMBER})*)`,
   'g',
 );
 
@@ -72,7 +72,9 @@ function findHintsInNote(
 }
 
 /** Finds the footnotes which say that a section is struck down or not yet in force. */
-export function findNoticeHints({ sections, notes }: ActDraft): NoticeHint[] {
+export function findNoticeHints({ sections, notes: actNotes }: ActDraft): NoticeHint[] {
+  // A note of several paragraphs is an appended document, not a footnote.
+  const notes = actNotes.filter((note) => !note.includes('\n'));
   const actNumbers = sections.map((section) => section.number);
   return [
     ...findCommencementHints([...notes, ...(sections[0]?.amendmentNotes ?? [])], actNumbers),

@@ -47,6 +47,7 @@ export function findBodyEnd(
 
   const endIndex = lines.findIndex((_, index) => {
     if (index <= lastListedIndex || !startsBackMatter(lines, index)) return false;
+    if (headings.size > 0) return true;
     const before = ownOpenings.findLast((opening) => opening.lineIndex < index);
     const after = ownOpenings.find((opening) => opening.lineIndex > index);
     return !before || after?.numbers[0] !== String(getBaseNumber(before.numbers[0]) + 1);

@@ -13,6 +13,13 @@ export interface SectionSource {
   subheading: string | null;
 }
 
+const REPEALED_CHAPTER = /^\[?CHAPTER [IVXL]+\b.*\b(?:Rep\.|Omitted) by/;
+
+/** State publishers print footnotes directly under the section, not at the foot of the page. */
+function isInlineNote(paragraph: string): boolean {
+  return isEditorialNote(paragraph) || REPEALED_CHAPTER.test(paragraph);
+}
+
 function isRepealedStub(heading: string, text: string): boolean {
   if (text.includes('\n')) return REPEAL_STATEMENT.test(text);
   const isOmissionMark = /^[^\p{L}]*\*[^\p{L}]*$|^\W*x ?x ?x\W*$/iu.test(text || heading);
@@ -24,12 +31,11 @@ function isRepealedStub(heading: string, text: string): boolean {
 
 /** The last stage for every format: separates a section's own text from what is printed with it. */
 export function buildSection(source: SectionSource): ParsedSection {
-  // State publishers print footnotes directly under the section, not at the foot of the page.
   const inlineNotes = source.paragraphs
-    .filter(isEditorialNote)
+    .filter(isInlineNote)
     .map((note) => matchFootnoteStart(note)?.text ?? note);
   const { nationalParagraphs, stateAmendments } = separateStateAmendments(
-    source.paragraphs.filter((paragraph) => !isEditorialNote(paragraph)),
+    source.paragraphs.filter((paragraph) => !isInlineNote(paragraph)),
   );
   const heading = tidyHeading(source.heading);
   const text = formatParagraphs(nationalParagraphs);
