@@ -17,8 +17,12 @@ async function listTree(rootPath: string): Promise<string[]> {
     .filter((path) => path === rootPath || path.startsWith(`${rootPath}/`));
 }
 
+async function findFile(path: string): Promise<Response | undefined> {
+  return (await openCache()).match(toFileCacheKey(path));
+}
+
 export async function readBlob(path: string): Promise<Blob> {
-  const response = await (await openCache()).match(toFileCacheKey(path));
+  const response = await findFile(path);
   if (!response) throw new Error(`File "${path}" does not exist`);
   return response.blob();
 }
@@ -28,7 +32,7 @@ async function writeFile(path: string, content: Blob | string): Promise<void> {
 }
 
 export const browserFileService: FileService = {
-  hasFile: async (path) => (await listTree(path)).includes(path),
+  hasFile: async (path) => (await findFile(path)) !== undefined,
   readText: async (path) => (await readBlob(path)).text(),
   writeText: writeFile,
 

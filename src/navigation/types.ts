@@ -42,7 +42,6 @@ export type ScreenLoaders<Params> = {
 };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's extension point
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merged declaration
     interface RootParamList extends StackParams {}
