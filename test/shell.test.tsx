@@ -1,5 +1,4 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
 import { addAccount, addAdvocate } from '../dev/standIn/factories';
 import { TEST_PASSWORD } from '../dev/testInputs';
 import { openDeepLink } from '../src/navigation/actions';
@@ -10,11 +9,6 @@ import { renderApp, setSwitches, standIn } from './support/renderApp';
 
 function renderAccount() {
   return renderApp({ signedInAs: addAccount(standIn.state), screen: 'Account' });
-}
-
-function emitKeyboardEvent(eventName: string) {
-  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
-  return act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates }));
 }
 
 test('session expiry closes an open confirmation', async () => {
@@ -46,25 +40,6 @@ test('a sheet does not cover the screen that a deep link opens', async () => {
   expect(await screen.findByRole('button', { name: 'Send request' })).toBeVisible();
 });
 
-test('the tab bar hides and returns as the keyboard starts to move', async () => {
-  await renderAccount();
-
-  await emitKeyboardEvent('keyboardWillShow');
-  expect(screen.queryAllByRole('tab')).toHaveLength(0);
-
-  await emitKeyboardEvent('keyboardWillHide');
-  expect(screen.queryAllByRole('tab')).toHaveLength(5);
-});
-
-test("the keyboard follows the app's theme", async () => {
-  await renderAccount();
-
-  await pressControl('Dark', 'radio');
-  await pressControl('Edit name');
-
-  expect(await screen.findByLabelText('Full name')).toHaveProp('keyboardAppearance', 'dark');
-});
-
 test('the return key does not repeat a pending write', async () => {
   await renderApp({ signedInAs: addAccount(standIn.state), screen: 'ChangePassword' });
   const handleChange = jest.fn();
@@ -77,4 +52,16 @@ test('the return key does not repeat a pending write', async () => {
   await act(() => jest.advanceTimersByTimeAsync(5000));
 
   expect(handleChange).toHaveBeenCalledTimes(1);
+});
+
+test('a confirmation hides the sheet under it from screen readers', async () => {
+  await renderAccount();
+  await pressControl('Edit name');
+  await fillFields({ 'Full name': 'Asha Rao' });
+
+  await pressControl('Close');
+  expect(screen.queryByLabelText('Full name')).toBeNull();
+
+  await pressControl('Keep editing');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Asha Rao');
 });

@@ -4,9 +4,13 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useIsOnline } from './useIsOnline';
 import { useTheme } from './useTheme';
 
-/** Pull to refresh. The spinner shows for the person's own pull, not for a background refetch. */
+/**
+ * Pull to refresh. The spinner shows for the person's own pull, not for a background refetch.
+ * `topInset` is the height of the scroll view that lies under the status bar.
+ */
 export function useRefreshControl(
   onRefresh: (() => Promise<unknown>) | undefined,
+  topInset = 0,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
@@ -21,6 +25,7 @@ export function useRefreshControl(
         setIsRefreshing(true);
         void onRefresh().finally(() => setIsRefreshing(false));
       }}
+      progressViewOffset={topInset}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}

@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
-  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -11,20 +9,17 @@ import {
 import {
   ScrollView,
   StyleSheet,
-  TextInput,
   View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
 
 import { HEADER_GRADIENT, SPACING } from '../../constants/theme';
+import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
 import { useScrollEndPadding, useTopInset } from '../../hooks/useInsets';
-import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { useHasOverlay } from '../../stores/feedbackStore';
 import { HERO_OVERLAP } from './GradientHeader';
-
-const FIELD_CAPTION_HEIGHT = 40;
 
 export interface ScrollBodyHandle {
   scrollToOffset: (offset: number) => void;
@@ -44,51 +39,32 @@ interface ScrollBodyProps {
 export function ScrollBody({
   hero,
   onRefresh,
-  fieldClearance = FIELD_CAPTION_HEIGHT,
+  fieldClearance,
   ref,
   children,
 }: ScrollBodyProps): ReactElement {
-  const viewportRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
-  const scrollOffset = useRef(0);
-  const [viewportHeight, setViewportHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
-  const [focusCount, setFocusCount] = useState(0);
-  const isFocused = useIsFocused();
-  const hasOverlay = useHasOverlay();
-  const isEditing = useIsKeyboardOpen() && isFocused && !hasOverlay;
+  const animated = !useReducedMotion();
   const topInset = useTopInset();
   const paddingBottom = useScrollEndPadding();
 
   useImperativeHandle(ref, () => ({
-    scrollToOffset: (offset): void => scrollRef.current?.scrollTo({ y: offset }),
+    scrollToOffset: (offset): void => scrollRef.current?.scrollTo({ y: offset, animated }),
   }));
 
-  // The keyboard shrinks the viewport, which can leave the focused field below its lower edge.
-  useEffect(() => {
-    if (!isEditing) return;
-    viewportRef.current?.measureInWindow((_viewportLeft, viewportTop) => {
-      TextInput.State.currentlyFocusedInput()?.measureInWindow((_left, top, _width, height) => {
-        const overflow = top + height + fieldClearance - (viewportTop + viewportHeight);
-        // A field that is taller than the viewport keeps its label and first line in view.
-        const distance = Math.min(overflow, top - viewportTop - SPACING.md);
-        if (distance > 0) scrollRef.current?.scrollTo({ y: scrollOffset.current + distance });
-      });
-    });
-  }, [isEditing, focusCount, viewportHeight, fieldClearance]);
+  const { viewportProps, recordOffset } = useFocusedFieldScroll({
+    fieldClearance,
+    scrollTo: (position) => scrollRef.current?.scrollTo(position),
+  });
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    scrollOffset.current = nativeEvent.contentOffset.y;
-    setIsScrolled(nativeEvent.contentOffset.y > SPACING.md);
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    recordOffset(event);
+    setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.md);
   }
 
   return (
-    <View
-      ref={viewportRef}
-      style={styles.viewport}
-      onFocus={() => setFocusCount((count) => count + 1)}
-      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-    >
+    <View {...viewportProps} style={styles.viewport}>
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
@@ -96,7 +72,7 @@ export function ScrollBody({
         bounces={!hero || Boolean(onRefresh)}
         onScroll={handleScroll}
         scrollEventThrottle={32}
-        refreshControl={useRefreshControl(onRefresh)}
+        refreshControl={useRefreshControl(onRefresh, hero ? topInset : 0)}
       >
         {hero}
         <View style={[styles.content, Boolean(hero) && styles.overlapping, { paddingBottom }]}>

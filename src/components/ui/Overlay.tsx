@@ -22,6 +22,8 @@ const TRANSITION_MS = 180;
 interface OverlayProps {
   label: string;
   position: 'center' | 'flex-end';
+  /** Hides the overlay from screen readers while another one is above it. */
+  isCovered?: boolean;
   onClose: () => void;
   panelStyle: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -31,6 +33,7 @@ interface OverlayProps {
 export function Overlay({
   label,
   position,
+  isCovered = false,
   onClose,
   panelStyle,
   children,
@@ -66,6 +69,7 @@ export function Overlay({
   return (
     <Portal>
       <Animated.View
+        aria-hidden={isCovered}
         onAccessibilityEscape={onClose}
         style={[
           StyleSheet.absoluteFill,

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
+import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
 import { useBottomInset } from '../../hooks/useInsets';
+import { useFeedbackStore } from '../../stores/feedbackStore';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -36,6 +38,12 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset() + SPACING.md;
+  const hasConfirmation = useFeedbackStore((feedback) => feedback.confirmation !== null);
+  const scrollRef = useRef<ScrollView>(null);
+  const { viewportProps, recordOffset } = useFocusedFieldScroll({
+    isInOverlay: true,
+    scrollTo: (position) => scrollRef.current?.scrollTo(position),
+  });
   // The portal is above every screen, including one that a deep link opens over this sheet's own.
   if (!useIsFocused()) return null;
 
@@ -43,6 +51,7 @@ export function Sheet({
     <Overlay
       label={title}
       position="flex-end"
+      isCovered={hasConfirmation}
       onClose={onClose}
       panelStyle={[styles.panel, isTall && styles.tall, { paddingBottom }]}
     >
@@ -53,9 +62,17 @@ export function Sheet({
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
       {header ? <Column style={styles.section}>{header}</Column> : null}
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
-        {children}
-      </ScrollView>
+      <View {...viewportProps} style={styles.viewport}>
+        <ScrollView
+          ref={scrollRef}
+          onScroll={recordOffset}
+          scrollEventThrottle={32}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.section}
+        >
+          {children}
+        </ScrollView>
+      </View>
       {footer ? <Column style={styles.section}>{footer}</Column> : null}
     </Overlay>
   );
@@ -66,5 +83,6 @@ const styles = StyleSheet.create({
   tall: { height: 640 },
   titleRow: { paddingTop: SPACING.md, paddingLeft: SPACING.xl, paddingRight: SPACING.sm },
   title: { flex: 1 },
+  viewport: { flexGrow: 1, flexShrink: 1 },
   section: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
 });

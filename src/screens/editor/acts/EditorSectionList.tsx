@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type FlatList } from 'react-native';
 
 import { SectionRow } from '../../../components/acts/SectionRow';
 import { Button } from '../../../components/ui/Button';
@@ -13,6 +14,7 @@ import { StateCard } from '../../../components/ui/StateCard';
 import { SPACING } from '../../../constants/theme';
 import type { EditionPreview } from '../../../hooks/useActEditions';
 import type { EditorAct, EditorActSummary } from '../../../hooks/useEditorActs';
+import { useFocusedFieldScroll } from '../../../hooks/useFocusedFieldScroll';
 import { filterSections } from '../../../utils/actContents';
 
 export type SectionChange = EditionPreview['sections'][number]['change'];
@@ -39,6 +41,12 @@ export function EditorSectionList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
+  const listRef = useRef<FlatList<ListedSection>>(null);
+  const { viewportProps, recordOffset } = useFocusedFieldScroll({
+    // The search field moves to the top, which leaves the most room for its results.
+    fieldClearance: Infinity,
+    scrollTo: ({ y, animated }) => listRef.current?.scrollToOffset({ offset: y, animated }),
+  });
 
   function openSection(sectionId?: string): void {
     navigation.navigate('EditorSection', { actId: act.id, sectionId, isEdition });
@@ -81,19 +89,23 @@ export function EditorSectionList({
   );
 
   return (
-    <CardList
-      data={filterSections(sections, searchText)}
-      renderItem={renderSection}
-      onRefresh={onRefresh}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <StateCard
-          icon="list-outline"
-          title={t('editorActs.noSectionsTitle')}
-          message={t('editorActs.noSectionsMessage')}
-        />
-      }
-      contentContainerStyle={{ gap: 0 }}
-    />
+    <View {...viewportProps} style={{ flex: 1 }}>
+      <CardList
+        ref={listRef}
+        onScroll={recordOffset}
+        data={filterSections(sections, searchText)}
+        renderItem={renderSection}
+        onRefresh={onRefresh}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <StateCard
+            icon="list-outline"
+            title={t('editorActs.noSectionsTitle')}
+            message={t('editorActs.noSectionsMessage')}
+          />
+        }
+        contentContainerStyle={{ gap: 0 }}
+      />
+    </View>
   );
 }

@@ -12,7 +12,6 @@ import { Column } from '../../../components/ui/Stack';
 import { FormTextField } from '../../../components/ui/TextField';
 import { MAX_REPORT_DETAILS_LENGTH, REPORT_REASONS } from '../../../constants/requests';
 import { confirmDiscard } from '../../../hooks/useDiscardGuard';
-import { useIsKeyboardOpen } from '../../../hooks/useIsKeyboardOpen';
 import { useReportCounterpart } from '../../../hooks/useReports';
 import type { ContactRequest } from '../../../hooks/useRequests';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -29,7 +28,6 @@ export function ReportSheet({ request, onClose }: ReportSheetProps): ReactElemen
   const { t } = useTranslation();
   const form = useValidatedForm(reportSchema, { details: '' });
   const { field: reason, fieldState } = useController({ control: form.control, name: 'reason' });
-  const isKeyboardOpen = useIsKeyboardOpen();
   const report = useReportCounterpart(request.id);
 
   function handleSuccess(): void {
@@ -61,27 +59,19 @@ export function ReportSheet({ request, onClose }: ReportSheetProps): ReactElemen
         </>
       }
     >
-      {/* The keyboard leaves room for the text field alone. */}
-      {!isKeyboardOpen && (
-        <>
-          <Notice icon="eye-outline" message={t('requests.report.disclosure')} />
-          <Column role="radiogroup" aria-label={t('requests.report.reason')}>
-            <FieldCaption
-              fieldLabel={t('requests.report.reason')}
-              error={fieldState.error?.message}
-            />
-            {REPORT_REASONS.map((id) => (
-              <OptionRow
-                key={id}
-                role="radio"
-                label={t(`requests.report.reasons.${id}`)}
-                isSelected={id === reason.value}
-                onPress={() => reason.onChange(id)}
-              />
-            ))}
-          </Column>
-        </>
-      )}
+      <Notice icon="eye-outline" message={t('requests.report.disclosure')} />
+      <Column role="radiogroup" aria-label={t('requests.report.reason')}>
+        {REPORT_REASONS.map((id) => (
+          <OptionRow
+            key={id}
+            role="radio"
+            label={t(`requests.report.reasons.${id}`)}
+            isSelected={id === reason.value}
+            onPress={() => reason.onChange(id)}
+          />
+        ))}
+        <FieldCaption fieldLabel={t('requests.report.reason')} error={fieldState.error?.message} />
+      </Column>
       <FormTextField
         multiline
         form={form}
