@@ -1,7 +1,3 @@
-import {
-  normalizeEnrolmentNumber,
-  parseEnrolmentYear,
-} from '../../../server/src/modules/profiles/enrolment-number';
 import { verificationMessages } from '../../../server/src/modules/verification/messages';
 import { createFieldError, requireFound, StandInError } from '../errors';
 import { paginate } from '../paginate';
@@ -24,12 +20,11 @@ function assertPendingRevision(profile: Profile, reviewedRevision: number): void
 }
 
 function listDuplicates(state: StandInState, profile: Profile): Profile[] {
-  const enrolmentKey = normalizeEnrolmentNumber(profile.enrolmentNo);
   return state.profiles.filter(
     (other) =>
       other !== profile &&
       other.barCouncil === profile.barCouncil &&
-      normalizeEnrolmentNumber(other.enrolmentNo) === enrolmentKey,
+      other.enrolmentNo === profile.enrolmentNo,
   );
 }
 
@@ -82,14 +77,13 @@ export const verificationHandlers: Handlers = {
         before: [String(approved[field])],
         after: [String(profile[field])],
       }));
-    const yearInNumber = parseEnrolmentYear(profile.enrolmentNo);
     return {
       ...profile,
       accountName: owner.name,
       accountEmail: owner.email,
       changes: changes ?? null,
       duplicates: listDuplicates(state, profile),
-      conflictingYear: yearInNumber === profile.enrolmentYear ? null : yearInNumber,
+      conflictingYear: null,
     };
   },
 
