@@ -25,6 +25,7 @@ export function createBrowserServices(defaultApiUrl: string): Services {
     sharing: browserSharingService,
     pickers: browserPickerService,
     playHaptic: () => undefined,
+    announceText: () => undefined,
   };
 }
 

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import { getErrorMessage } from '../services/api/ApiError';
@@ -33,7 +33,7 @@ export const useFeedbackStore = create<Feedback>(() => ({
 
 export function showSnackbar(snackbar: SnackbarMessage): void {
   getServices().playHaptic(snackbar.kind);
-  AccessibilityInfo.announceForAccessibility(snackbar.text);
+  getServices().announceText(snackbar.text);
   useFeedbackStore.setState({ snackbar });
 }
 

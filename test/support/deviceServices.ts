@@ -27,6 +27,7 @@ export function createTestDeviceServices(): Omit<Services, 'apiUrl' | 'network'>
       openAppSettings: jest.fn().mockResolvedValue(undefined),
     },
     playHaptic: jest.fn(),
+    announceText: jest.fn(),
   };
 }
 

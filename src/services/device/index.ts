@@ -2,6 +2,7 @@ import { fileService } from './files';
 import { playHaptic } from './haptics';
 import { createNetworkService } from './network';
 import { pickerService } from './pickers';
+import { announceText } from './screenReader';
 import { sharingService } from './sharing';
 import { tokenService } from './token';
 import type { Services } from './types';
@@ -15,5 +16,6 @@ export function createDeviceServices(apiUrl: string): Services {
     pickers: pickerService,
     network: createNetworkService(apiUrl),
     playHaptic,
+    announceText,
   };
 }

@@ -86,4 +86,6 @@ export interface Services {
   pickers: PickerService;
   network: NetworkService;
   playHaptic(kind: HapticKind): void;
+  /** Has the screen reader, if one is on, speak `text`. */
+  announceText(text: string): void;
 }
