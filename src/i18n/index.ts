@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 import i18next, { changeLanguage, use as addPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -15,20 +16,25 @@ declare module 'i18next' {
 }
 
 export function getLanguage(): Language {
+  return i18next.language === 'hi' ? 'hi' : 'en';
+}
+
+function getPreferredLanguage(): Language {
   const phoneLanguage = getLocales()[0]?.languageCode === 'hi' ? 'hi' : 'en';
   return usePreferenceStore.getState().language ?? phoneLanguage;
 }
 
 function applyLanguagePreference(): void {
-  if (i18next.language === getLanguage()) return;
-  void changeLanguage(getLanguage());
+  const language = getPreferredLanguage();
+  if (language === getLanguage()) return;
+  void changeLanguage(language);
   // The server writes labels and messages in the language of the request.
   void queryClient.invalidateQueries();
 }
 
 export async function initializeTranslations(): Promise<void> {
   await addPlugin(initReactI18next).init({
-    lng: getLanguage(),
+    lng: getPreferredLanguage(),
     resources: { en: { translation: en }, hi: { translation: hi } },
     // React Native renders text, never markup.
     interpolation: { escapeValue: false },
@@ -36,4 +42,6 @@ export async function initializeTranslations(): Promise<void> {
   await waitForHydration(usePreferenceStore);
   applyLanguagePreference();
   usePreferenceStore.subscribe(applyLanguagePreference);
+  // Android does not restart the app when the phone's language changes.
+  focusManager.subscribe(applyLanguagePreference);
 }

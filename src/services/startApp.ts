@@ -26,9 +26,11 @@ export async function startApp(services: Services): Promise<void> {
   installServices(services);
   onlineManager.setEventListener((setOnline) => services.network.subscribe(setOnline));
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      // Probes fail or stop in the background, so the connection state can be out of date.
+      if (state === 'active') services.network.refreshState();
+      setFocused(state === 'active');
+    });
     return (): void => subscription.remove();
   });
 

@@ -1,17 +1,18 @@
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 import { hi } from 'date-fns/locale/hi';
-import i18next from 'i18next';
+
+import { getLanguage } from '../i18n';
 
 function formatInLanguage(isoDate: string, pattern: string): string {
   // Without a time, Date would read the value as UTC and could show the previous day.
   const date = new Date(isoDate.includes('T') ? isoDate : `${isoDate}T00:00:00`);
-  return format(date, pattern, { locale: i18next.language === 'hi' ? hi : undefined });
+  return format(date, pattern, { locale: getLanguage() === 'hi' ? hi : undefined });
 }
 
 /** Formats an ISO date or timestamp as `4 Jan 2027`. */
 export function formatDate(isoDate: string): string {
-  return formatInLanguage(isoDate, i18next.language === 'hi' ? 'd MMMM yyyy' : 'd MMM yyyy');
+  return formatInLanguage(isoDate, getLanguage() === 'hi' ? 'd MMMM yyyy' : 'd MMM yyyy');
 }
 
 export function formatTime(isoTimestamp: string): string {
