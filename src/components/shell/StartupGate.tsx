@@ -16,11 +16,16 @@ export function StartupGate({ services, children }: StartupGateProps): ReactNode
   useEffect(() => {
     startApp(services)
       .then(() => setStartup({ isReady: true }))
-      .catch((cause: unknown) =>
-        setStartup({ isReady: false, error: new Error('startApp failed.', { cause }) }),
-      )
-      .finally(hideSplashScreen);
+      .catch((cause: unknown) => {
+        setStartup({ isReady: false, error: new Error('startApp failed.', { cause }) });
+        hideSplashScreen();
+      });
   }, [services]);
+
+  // Hiding it before the first screen has rendered would show an empty window.
+  useEffect(() => {
+    if (startup.isReady) hideSplashScreen();
+  }, [startup.isReady]);
 
   if (startup.error) throw startup.error;
   return startup.isReady ? children : null;
