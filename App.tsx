@@ -8,6 +8,7 @@ import { ErrorBoundary } from './src/components/shell/ErrorBoundary';
 import { StartupGate } from './src/components/shell/StartupGate';
 import { ThemeProvider } from './src/components/shell/ThemeProvider';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { usePendingLink } from './src/navigation/usePendingLink';
 import { queryClient } from './src/services/api/queryClient';
 import type { Services } from './src/services/device/types';
 
@@ -20,13 +21,16 @@ interface AppProps {
 }
 
 export default function App({ services, initialState }: AppProps): ReactElement {
+  // Above the ErrorBoundary, so that a restart does not reopen the link that caused the crash.
+  const openPendingLink = usePendingLink();
+
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <QueryClientProvider client={queryClient}>
         <ThemeProvider>
           <ErrorBoundary>
             <StartupGate services={services}>
-              <RootNavigator initialState={initialState} />
+              <RootNavigator initialState={initialState} openPendingLink={openPendingLink} />
             </StartupGate>
           </ErrorBoundary>
         </ThemeProvider>

@@ -6,7 +6,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 
 import { AppShell } from '../components/shell/AppShell';
 import type { Theme } from '../constants/theme';
@@ -22,7 +22,6 @@ import { EDITOR_ACT_SCREENS } from './routes/editorActs';
 import { PUBLISHING_SCREENS } from './routes/publishing';
 import { READER_SCREENS } from './routes/reader';
 import { REQUEST_SCREENS } from './routes/requests';
-import { useIncomingLinks } from './useIncomingLinks';
 
 const Stack = createNativeStackNavigator();
 
@@ -53,12 +52,20 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   };
 }
 
-export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
+interface RootNavigatorProps {
+  initialState?: InitialState;
+  openPendingLink: () => void;
+}
+
+export function RootNavigator({ initialState, openPendingLink }: RootNavigatorProps): ReactElement {
   const theme = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
   const isSignedIn = useSessionStore((session) => session.token !== null);
   const [isHomeMounted, setIsHomeMounted] = useState(false);
-  useIncomingLinks(isHomeMounted);
+
+  useEffect(() => {
+    if (isHomeMounted) openPendingLink();
+  }, [isHomeMounted, openPendingLink]);
 
   function handleStateChange(): void {
     setIsHomeMounted(navigationRef.getRootState()?.routes[0]?.name === 'Home');
