@@ -10,7 +10,19 @@ const IRREGULAR_SPELLINGS = new Map([
   ['kr', 'kumar'],
   ['pd', 'prasad'],
   ['syed', 'sayed'],
+  ['iyer', 'aiyar'],
+  ['tewari', 'tiwari'],
+  ['mondal', 'mandal'],
+  ['dutta', 'datta'],
+  ['ghose', 'ghosh'],
+  ['rathore', 'rathod'],
+  ['rathor', 'rathod'],
+  ['राठौर', 'rathod'],
   ['सिंह', 'singh'],
+  ['बोस', 'bose'],
+  ['अरोडा', 'arora'],
+  ['चोपडा', 'chopra'],
+  ['जॉर्ज', 'george'],
 ]);
 
 /** Applied in order. Each rule merges spellings that Indian names use for one sound. */
@@ -19,27 +31,36 @@ const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
   [/qu[ie]$/, 'ki'], // Siddiqui, Siddiqi
   [/q|ck|c(?![ch])/g, 'k'], // Qureshi, Kureshi
   [/ph/g, 'f'], // Phadke, Fadke
+  [/^dny/, 'gy'], // Dnyaneshwar, Gyaneshwar
   [/z/g, 'j'], // Zaheer, Jaheer
   [/(?<=[^aeiou])h+/g, ''], // Geetha, Geeta
-  [/(ey|ay|ai)$/, 'e'], // Pandey, Pande
+  [/([aeo]y|ai)$/, 'e'], // Pandey, Pande
+  [/a[ouw]$/, 'av'], // Jadhao, Jadhav
+  [/n[iy]am$/, 'nian'], // Subramanyam, Subramanian
+  [/o[ei](?!$)/, 'oya'], // Goel, Goyal
   [/ai?y+[ae](?!$)/g, 'ai'], // Nayyar, Nair
   [/eey?|iy|(?<=[^aeiou])y/g, 'i'], // Banerjee, Banerji
+  [/^e(?=[bks])/, 'i'], // Ebrahim, Ibrahim
   [/[ao]u|[ao]w(?![aeiou])|o/g, 'u'], // Chowdhury, Chaudhari
   [/[vw]/g, 'b'], // Vishwas, Biswas
-  [/[ae]i(?!$)/g, 'e'], // Shaikh, Shekh
+  [/(ai|ei|ae)(?!$)/g, 'e'], // Shaikh, Shekh
   [/(.)\1+/g, '$1'], // Aggarwal, Agarwal
   [/e(?!$)/g, 'a'], // Verma, Varma
   [/(?<=[aiu][^aeiu].*)[aiu]+(?=[^aeiu])/g, ''], // Agarwal, Agrawal
   [/(?<=.{6})a$/, ''], // Srivastava, Shrivastav
 ];
 
+/** Hindi omits a word's last inherent vowel, except after a cluster as in Aditya or Krishna. */
+const SILENT_FINAL_VOWEL = /(?<![^aeiouAIU][lNrvy])a$/;
+
 function transliterateDevanagari(word: string): string {
   return sanscript
-    .t(word, 'devanagari', 'itrans')
+    .t(word.replaceAll('ॉ', 'ो').replaceAll('ऑ', 'ओ'), 'devanagari', 'itrans')
+    .replace(/j~n/g, 'gy')
     .replace(/RRi/g, 'ri')
     .replace(/M(?=[pb])/g, 'm')
     .replace(/M|~n|~N/g, 'n')
-    .replace(/a$/, '') // Hindi does not pronounce a word's last inherent vowel.
+    .replace(SILENT_FINAL_VOWEL, '')
     .toLowerCase();
 }
 

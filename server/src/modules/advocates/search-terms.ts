@@ -53,8 +53,9 @@ export function quoteTerm(term: string): string {
 }
 
 function listPrefixes(word: string): string[] {
-  const characters = Array.from(word);
-  return characters.map((_, index) => characters.slice(0, index + 1).join(''));
+  const prefixes: string[] = [];
+  for (const character of word) prefixes.push((prefixes.at(-1) ?? '') + character);
+  return prefixes;
 }
 
 function listLabels(entries: readonly ReferenceEntry[], ids: (string | null)[]): string[] {
@@ -77,7 +78,7 @@ function listLocationTerms({ city, state, courts }: SearchableProfile): string[]
   const candidates = findKnownCities(city);
   const knownCity = candidates.find((candidate) => candidate.state === state) ?? candidates[0];
   const cityKey = knownCity?.key ?? normalizeCityName(city);
-  const cityNames = knownCity?.names.map(({ name }) => name) ?? [];
+  const cityNameWords = knownCity?.names.flatMap((name) => name.words) ?? [];
   const courtWords = courts.flatMap(splitWords);
   const words = [...courtWords, ...splitWords(city)];
   return [
@@ -85,7 +86,7 @@ function listLocationTerms({ city, state, courts }: SearchableProfile): string[]
     ...(state ? [toTerm.state(state)] : []),
     ...(state && !knownCity ? [toTerm.unknownCity(cityKey, state, city)] : []),
     ...courtWords.map(toTerm.courtWord),
-    ...[...words, ...cityNames.flatMap(splitWords)].map(toTerm.textWord),
+    ...[...words, ...cityNameWords].map(toTerm.textWord),
     ...words
       .flatMap((word) => listPrefixes(word).slice(0, MIN_COMPLETION_LENGTH - 1))
       .map(toTerm.locationPrefix),
