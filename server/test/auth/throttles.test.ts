@@ -7,17 +7,21 @@ import { createTestApp } from '../support/app.js';
 import { postLogin, postRegistration } from '../support/auth.js';
 
 const app = await createTestApp();
-const STRANGER_ADDRESS = '192.0.2.1';
+const ATTACKER_ADDRESS = '192.0.2.1';
 
 async function guessPasswords(
   email: string,
   count: number,
-  getAddress = (_index: number) => STRANGER_ADDRESS,
+  getAddress = (_index: number) => ATTACKER_ADDRESS,
 ) {
   const responses = await Promise.all(
     Array.from({ length: count }, (_, index) => postLogin(app, email, 'wrong', getAddress(index))),
   );
   return { checkedCount: responses.filter(({ statusCode }) => statusCode !== 429).length };
+}
+
+function exhaustAccountLimit(email: string) {
+  return guessPasswords(email, 15, (index) => `192.0.2.${index}`);
 }
 
 async function registerThroughProxy(server: FastifyInstance, clientAddresses: string[]) {
@@ -40,13 +44,18 @@ test('an unknown email is throttled like a known one', async () => {
   expect(await guessPasswords('nobody@example.test', 30)).toEqual({ checkedCount: 10 });
 });
 
-test('fifteen of thirty guesses from different addresses are checked', async () => {
-  const { email } = await createAccount(app);
+test.each([
+  ['IPv4 address', () => '198.51.100.1'],
+  ['IPv6 /48', (index: number) => `2001:db8:0:${index}::1`],
+])(
+  "after the account's limit, three guesses from one %s are checked",
+  async (_name, getAddress) => {
+    const { email } = await createAccount(app);
+    await exhaustAccountLimit(email);
 
-  expect(await guessPasswords(email, 30, (index) => `192.0.2.${index}`)).toEqual({
-    checkedCount: 15,
-  });
-});
+    expect(await guessPasswords(email, 10, getAddress)).toEqual({ checkedCount: 3 });
+  },
+);
 
 test('addresses in one IPv6 /64 count as one', async () => {
   const { email } = await createAccount(app);
@@ -61,7 +70,7 @@ test('another instance on the same database refuses the next guess and says when
   const { email } = await createAccount(app);
   await guessPasswords(email, 10);
 
-  const response = await postLogin(otherInstance, email, TEST_PASSWORD, STRANGER_ADDRESS);
+  const response = await postLogin(otherInstance, email, TEST_PASSWORD, ATTACKER_ADDRESS);
 
   expect(response).toMatchObject({
     statusCode: 429,
@@ -69,19 +78,26 @@ test('another instance on the same database refuses the next guess and says when
   });
 });
 
-test('a stranger at one address cannot lock the owner out', async () => {
+test('an attacker at one address cannot lock the owner out', async () => {
   const { email } = await createAccount(app);
   await guessPasswords(email, 30);
 
   expect((await postLogin(app, email)).statusCode).toBe(200);
 });
 
-test('strangers at many addresses cannot lock the owner out of an address used before', async () => {
+test('an attacker at many addresses cannot lock the owner out of a new address', async () => {
   const { email } = await createAccount(app);
-  await postLogin(app, email);
-  await guessPasswords(email, 30, (index) => `192.0.2.${index}`);
+  await exhaustAccountLimit(email);
 
   expect((await postLogin(app, email)).statusCode).toBe(200);
+});
+
+test("a known address keeps its ten attempts after the account's limit", async () => {
+  const { email } = await createAccount(app);
+  await postLogin(app, email, TEST_PASSWORD, '198.51.100.1');
+  await exhaustAccountLimit(email);
+
+  expect(await guessPasswords(email, 12, () => '198.51.100.1')).toEqual({ checkedCount: 10 });
 });
 
 test('the limit lifts after ten minutes', async () => {
@@ -91,7 +107,7 @@ test('the limit lifts after ten minutes', async () => {
     .update(throttles)
     .set({ expiresAt: sql`${throttles.expiresAt} - interval '10 minutes'` });
 
-  expect((await postLogin(app, email, TEST_PASSWORD, STRANGER_ADDRESS)).statusCode).toBe(200);
+  expect((await postLogin(app, email, TEST_PASSWORD, ATTACKER_ADDRESS)).statusCode).toBe(200);
 });
 
 test('X-Forwarded-For does not lift the registration limit by default', async () => {

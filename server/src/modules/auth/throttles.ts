@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { normalizeIP } from '@fastify/rate-limit';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
 import { getOnlyRow } from '../../db/rows.js';
@@ -12,16 +13,27 @@ export interface Attempt {
   address: string;
 }
 
+interface Counter {
+  attemptCount: number;
+  remainingSeconds: number;
+}
+
 const WINDOW_SECONDS = 600;
 const KNOWN_ADDRESS_LIFETIME = sql`interval '90 days'`;
 
-// `perAddress` is below `perAccount`, so that a stranger at one address cannot lock an account.
+// `perAddress` is below `perAccount`, so that an attacker at one address cannot lock an account.
 const LIMITS = {
   password: { perAddress: 10, perAccount: 15 },
   resetCode: { perAddress: 10, perAccount: 15 },
   resetMail: { perAddress: 5, perAccount: 8 },
 };
 type Action = keyof typeof LIMITS;
+
+// Password attempts that each network may make on an account whose `perAccount` is exhausted.
+const RESERVED_PASSWORD_ATTEMPTS = 3;
+const RESERVE_WINDOW_SECONDS = 24 * 60 * 60;
+// One customer can obtain a /48, which has 65,536 /64 prefixes. An IPv4 network is one address.
+const IPV6_NETWORK_PREFIX_LENGTH = 48;
 
 function hashKey(...parts: string[]): string {
   return hash('sha256', JSON.stringify(parts));
@@ -30,12 +42,11 @@ function hashKey(...parts: string[]): string {
 async function incrementCounter(
   db: Executor,
   keyHash: string,
-  limit: number,
   windowSeconds: number,
-): Promise<void> {
+): Promise<Counter> {
   const windowEnd = sql`now() + make_interval(secs => ${windowSeconds})`;
   const isExpired = sql`${throttles.expiresAt} <= now()`;
-  const { attemptCount, remainingSeconds } = getOnlyRow(
+  return getOnlyRow(
     await db
       .insert(throttles)
       .values({ keyHash, attemptCount: 1, expiresAt: windowEnd })
@@ -51,6 +62,9 @@ async function incrementCounter(
         remainingSeconds: sql<number>`greatest(1, extract(epoch from ${throttles.expiresAt} - now()))::int`,
       }),
   );
+}
+
+function assertWithinLimit({ attemptCount, remainingSeconds }: Counter, limit: number): void {
   if (attemptCount > limit) {
     const message = messages.tooManyAttempts(Math.ceil(remainingSeconds / 60));
     throw new ApiError(429, 'rate_limited', message).withRetryAfter(remainingSeconds);
@@ -68,17 +82,25 @@ async function isKnownAddress(db: Executor, { email, address }: Attempt): Promis
   return matchCount > 0;
 }
 
+/** Returns false once the network of `address` has no reserved attempt left. */
+async function consumeReservedAttempt(db: Executor, { email, address }: Attempt): Promise<boolean> {
+  const keyHash = hashKey('reserve', email, normalizeIP(address, IPV6_NETWORK_PREFIX_LENGTH));
+  const { attemptCount } = await incrementCounter(db, keyHash, RESERVE_WINDOW_SECONDS);
+  return attemptCount <= RESERVED_PASSWORD_ATTEMPTS;
+}
+
 export async function throttleAddress(
   db: Executor,
   address: string,
   limitPerMinute: number,
 ): Promise<void> {
-  await incrementCounter(db, hashKey('address', address), limitPerMinute, 60);
+  assertWithinLimit(await incrementCounter(db, hashKey('address', address), 60), limitPerMinute);
 }
 
 /**
- * Counts an attempt before it is checked, so that parallel guesses count too. A known address is
- * exempt from the account's limit, which strangers at several addresses could keep exhausted.
+ * Counts an attempt before it is checked, so that parallel guesses count too. An attacker with
+ * several addresses can keep `perAccount` exhausted, so known addresses and reserved password
+ * attempts are exempt from it.
  */
 export async function throttleAttempt(
   db: Executor,
@@ -87,9 +109,18 @@ export async function throttleAttempt(
 ): Promise<void> {
   const { email, address } = attempt;
   const { perAddress, perAccount } = LIMITS[action];
-  await incrementCounter(db, hashKey(action, email, address), perAddress, WINDOW_SECONDS);
+  const addressCounter = await incrementCounter(
+    db,
+    hashKey(action, email, address),
+    WINDOW_SECONDS,
+  );
+  assertWithinLimit(addressCounter, perAddress);
   if (await isKnownAddress(db, attempt)) return;
-  await incrementCounter(db, hashKey(action, email), perAccount, WINDOW_SECONDS);
+
+  const accountCounter = await incrementCounter(db, hashKey(action, email), WINDOW_SECONDS);
+  const needsReserve = action === 'password' && accountCounter.attemptCount > perAccount;
+  if (needsReserve && (await consumeReservedAttempt(db, attempt))) return;
+  assertWithinLimit(accountCounter, perAccount);
 }
 
 /** Clears the counters of an address whose user has proved their identity, and marks it as known. */
