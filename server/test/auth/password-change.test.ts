@@ -66,3 +66,14 @@ test('guesses at the current password are throttled', async () => {
 
   expect((await putPassword(account)).statusCode).toBe(429);
 });
+
+test('only one of two simultaneous changes succeeds', async () => {
+  const account = await createAccount(app);
+
+  const responses = await Promise.all([
+    putPassword(account),
+    putPassword(account, { newPassword: 'orchard-compass-9' }),
+  ]);
+
+  expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([204, 403]);
+});

@@ -18,6 +18,13 @@ function createInvalidCodeError(): ApiError {
   return new ApiError(400, 'invalid_code', messages.invalidCode, { code: messages.invalidCode });
 }
 
+/** Not 401, which would make the app sign the user out. */
+function createWrongPasswordError(): ApiError {
+  return new ApiError(403, 'wrong_password', messages.wrongPassword, {
+    currentPassword: messages.wrongPassword,
+  });
+}
+
 async function storePasswordHash(
   tx: Transaction,
   accountId: string,
@@ -72,15 +79,20 @@ export async function changePassword(
   await throttleAttempt(db, 'password', attempt);
   const account = await getAccount(db, caller);
   if (!(await verifyPassword(account.passwordHash, input.currentPassword))) {
-    // Not 401, which would make the app sign the user out.
-    throw new ApiError(403, 'wrong_password', messages.wrongPassword, {
-      currentPassword: messages.wrongPassword,
-    });
+    throw createWrongPasswordError();
   }
   await assertUncommonPassword('newPassword', input.newPassword);
 
   const passwordHash = await hashPassword(input.newPassword);
   await db.transaction(async (tx) => {
+    // A reset or change that committed during hashing has invalidated `currentPassword`.
+    const [lockedAccount] = await tx
+      .select({ passwordHash: accounts.passwordHash })
+      .from(accounts)
+      .where(eq(accounts.id, caller.id))
+      .for('no key update');
+    if (lockedAccount?.passwordHash !== account.passwordHash) throw createWrongPasswordError();
+
     await storePasswordHash(tx, caller.id, passwordHash);
     await revokeResetCode(tx, caller.id);
     await endOtherSessions(tx, caller.id, device.sessionTokenHash);
