@@ -1,13 +1,16 @@
+// Pasted text often has these. Zero-width joiners are kept, because they shape Indic conjuncts.
+const INVISIBLE_CHARACTERS = /[\u200B\u2060\p{Bidi_Control}]/gu;
+
 function normalizeCharacters(text: string): string {
-  return text.normalize('NFC').replace(/[‘’]/g, "'");
+  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/[‘’]/g, "'");
 }
 
-/** NFC, straight apostrophes, single spaces, trimmed. */
+/** NFC, no invisible characters, straight apostrophes, single spaces, trimmed. */
 export function normalizeLine(text: string): string {
   return normalizeCharacters(text).replace(/\s+/g, ' ').trim();
 }
 
-/** NFC, straight apostrophes, LF line endings, trimmed. */
+/** NFC, no invisible characters, straight apostrophes, LF line endings, trimmed. */
 export function normalizeMultiline(text: string): string {
   return normalizeCharacters(text).replace(/\r\n?/g, '\n').trim();
 }

@@ -47,6 +47,21 @@ test('the typed name and email are normalised', async () => {
   });
 });
 
+test('invisible characters in a pasted name and email are removed', async () => {
+  const response = await postRegistration(app, {
+    name: '\u202ARavi Rao\u202C',
+    email: '\u200Eravi@example.test\u200B',
+  });
+
+  expect(response.json().account).toMatchObject({ name: 'Ravi Rao', email: 'ravi@example.test' });
+});
+
+test('a zero-width joiner in a name is kept', async () => {
+  const name = 'दर्\u200Dया पाटील';
+
+  expect((await postRegistration(app, { name })).json().account.name).toBe(name);
+});
+
 test('the password is stored as an Argon2id hash', async () => {
   expect((await registerAndReadRow())?.passwordHash).toMatch(
     /^\$argon2id\$v=19\$m=19456,t=2,p=1\$/,

@@ -3,7 +3,7 @@ import { and, eq, gt, lt, not, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
 import { accounts } from '../../db/schema/accounts.js';
 import { passwordResets } from '../../db/schema/auth.js';
-import { convertDevanagariDigits } from '../../lib/text.js';
+import { convertDevanagariDigits, normalizeLine } from '../../lib/text.js';
 import { RESET_CODE_LIFETIME_MINUTES } from './messages.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 
@@ -51,7 +51,7 @@ export async function verifyResetCode(
       ),
     )
     .returning({ accountId, codeHash });
-  const code = convertDevanagariDigits(typedCode).replace(/[\s-]/g, '');
+  const code = convertDevanagariDigits(normalizeLine(typedCode)).replace(/[\s-]/g, '');
   const isMatch = await verifyPassword(resetCode?.codeHash, code);
   return isMatch ? resetCode : undefined;
 }

@@ -1,11 +1,11 @@
+import { convertDevanagariDigits } from '../../lib/text.js';
+
 const COUNCIL_PREFIX = /^[^\d/-]*/;
 const FULL_YEAR = /^(19[5-9]|20\d)\d$/;
 
 function splitEnrolmentNumber(enrolmentNo: string): string[] {
   return (
-    enrolmentNo
-      .normalize('NFKC')
-      .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - '०'.charCodeAt(0)))
+    convertDevanagariDigits(enrolmentNo.normalize('NFKC'))
       .replace(COUNCIL_PREFIX, '')
       .toUpperCase()
       .match(/\d+|[\p{L}\p{M}]+/gu) ?? []
