@@ -4,6 +4,7 @@ import { Type, type Static } from 'typebox';
 import { getDatabaseUrl } from './db/client.js';
 
 const Settings = Type.Object({
+  DATABASE_URL: Type.Optional(Type.String()),
   HOST: Type.String({ default: '127.0.0.1' }),
   PORT: Type.Integer({ minimum: 0, maximum: 65_535, default: 3000 }),
   PUBLIC_URL: Type.String({
@@ -41,9 +42,15 @@ export interface Config {
   dailyRequestLimit: number;
 }
 
+/** Environment files leave `NAME=` for an unset value, and a CR if they were saved on Windows. */
+function normalizeEnvironment(environment: NodeJS.ProcessEnv): unknown {
+  const entries = Object.entries(environment).map(([name, value]) => [name, value?.trim()]);
+  return Object.fromEntries(entries.filter(([, value]) => value));
+}
+
 function parseSettings(environment: NodeJS.ProcessEnv): Settings {
   const ajv = new Ajv({ allErrors: true, coerceTypes: true, useDefaults: true });
-  const settings: unknown = { ...environment };
+  const settings = normalizeEnvironment(environment);
   if (ajv.validate<Settings>(Settings, settings)) return settings;
   const problems = ajv.errorsText(ajv.errors, { dataVar: 'environment', separator: '\n' });
   throw new Error(`Invalid settings (see docs/operations.md):\n${problems}`);
@@ -52,7 +59,7 @@ function parseSettings(environment: NodeJS.ProcessEnv): Settings {
 export function loadConfig(environment: NodeJS.ProcessEnv = process.env): Config {
   const settings = parseSettings(environment);
   return {
-    databaseUrl: environment.DATABASE_URL || getDatabaseUrl(),
+    databaseUrl: settings.DATABASE_URL ?? getDatabaseUrl(),
     host: settings.HOST,
     port: settings.PORT,
     publicUrl: settings.PUBLIC_URL,

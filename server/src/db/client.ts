@@ -22,7 +22,7 @@ pg.defaults.user ??= userInfo().username;
 
 /** Returns DATABASE_URL or, given `databaseName`, the URL of that database on the same server. */
 export function getDatabaseUrl(databaseName?: string): string {
-  const url = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  const url = process.env.DATABASE_URL?.trim() || DEFAULT_DATABASE_URL;
   // The URL class rejects libpq's socket form, postgresql://user@/name.
   return databaseName ? url.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${databaseName}`) : url;
 }

@@ -15,6 +15,18 @@ test('by default the server listens on loopback and trusts no proxy', () => {
   expect(loadConfig(REQUIRED_SETTINGS)).toMatchObject({ host: '127.0.0.1', trustedProxies: '' });
 });
 
+test('an empty setting takes its default', () => {
+  const config = loadConfig({ ...REQUIRED_SETTINGS, HOST: '', PORT: '', GRIEVANCE_CONTACT: '' });
+
+  expect(config).toEqual(loadConfig(REQUIRED_SETTINGS));
+});
+
+test('a carriage return after a value is ignored', () => {
+  const config = loadConfig({ ...REQUIRED_SETTINGS, STORAGE_DIRECTORY: '/srv/pairvi\r' });
+
+  expect(config.storageDirectory).toBe('/srv/pairvi');
+});
+
 test('a relative STORAGE_DIRECTORY resolves against the directory in which npm was called', () => {
   const config = loadConfig({ ...REQUIRED_SETTINGS, INIT_CWD: '/srv/pairvi' });
 

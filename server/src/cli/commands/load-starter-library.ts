@@ -5,9 +5,9 @@ import { Storage } from '../../lib/storage.js';
 import { loadStarterLibrary } from '../../modules/starter-library/service.js';
 
 export const command = new Command('load-starter-library')
-  .description('store the starter guides and forms as drafts that await review by an advocate')
+  .description('Store the starter guides and forms as drafts that await review by an advocate')
   .action(async () => {
-    const storageDirectory = process.env.STORAGE_DIRECTORY;
+    const storageDirectory = process.env.STORAGE_DIRECTORY?.trim();
     if (!storageDirectory) {
       throw new Error("STORAGE_DIRECTORY is not set. Set it to the server's storage directory.");
     }
