@@ -24,16 +24,19 @@ const SAFE_ERROR_PROPERTIES = [
   'responseCode',
 ];
 
-/** Omits the message, in which libraries quote query parameters, recipients and file contents. */
+// Nodemailer's socket, TLS and DNS failures, whose messages name only the relay.
+const SAFE_MESSAGE_CODES = ['ESOCKET', 'ETLS', 'EDNS'];
+
+/** Omits other messages, in which libraries quote query parameters, recipients and file contents. */
 function serializeError(wrappedError: unknown): SerializedError {
   const cause = unwrapQueryError(wrappedError);
-  const error = cause instanceof Error ? cause : new Error();
+  const error: NodeJS.ErrnoException = cause instanceof Error ? cause : new Error();
   const properties = Object.entries(error).filter(([name]) => SAFE_ERROR_PROPERTIES.includes(name));
   const stackLines = (error.stack ?? '').replace(error.message, '').split('\n');
   return {
     ...Object.fromEntries(properties),
     type: error.constructor.name,
-    message: '[redacted]',
+    message: SAFE_MESSAGE_CODES.includes(error.code ?? '') ? error.message : '[redacted]',
     stack: stackLines.filter((line) => line.startsWith('    at ')).join('\n'),
   };
 }

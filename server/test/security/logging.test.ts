@@ -61,3 +61,19 @@ test('a rejected reset mail is logged without its recipient', async () => {
 
   expect(logText).not.toContain(SECRET);
 });
+
+test('the log gives the cause of a failed connection to the mail relay', async () => {
+  const stoppedSmtp = await new TestSmtpServer().start();
+  await stoppedSmtp.stop();
+  const server = await createTestApp(
+    { LOG_LEVEL: 'warn', SMTP_URL: stoppedSmtp.url },
+    { write: (line) => (logText += line) },
+  );
+  const account = await createAccount(server);
+  await sendAs(server, account, 'POST /auth/password/forgot', { email: account.email });
+
+  await server.listen({ host: '127.0.0.1', port: 0 });
+  await vi.waitUntil(() => logText.includes('Job failed'), { timeout: 30_000 });
+
+  expect(logText).toContain('ECONNREFUSED');
+});

@@ -19,6 +19,9 @@ export class TestSmtpServer {
   private server: SMTPServer | undefined;
   private port = 0;
 
+  /** STARTTLS uses smtp-server's self-signed certificate. */
+  constructor(private readonly options = { offersStartTls: false }) {}
+
   get url(): string {
     return `smtp://127.0.0.1:${this.port}`;
   }
@@ -29,7 +32,7 @@ export class TestSmtpServer {
 
   async start(): Promise<this> {
     this.server = new SMTPServer({
-      disabledCommands: ['AUTH', 'STARTTLS'],
+      disabledCommands: this.options.offersStartTls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
       onRcptTo({ address }, _session, done) {

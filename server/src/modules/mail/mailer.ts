@@ -15,11 +15,14 @@ export interface Mailer {
 
 export const SMTP_CONNECTION_COUNT = 5;
 const SMTP_TIMEOUT_MS = 15_000;
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 export function createMailer(config: Config): Mailer {
   const { hostname } = new URL(config.publicUrl);
   const transport = createTransport({
     url: config.smtpUrl,
+    // A local relay offers STARTTLS with a self-signed certificate, and loopback needs no TLS.
+    ignoreTLS: LOOPBACK_HOSTS.includes(new URL(config.smtpUrl).hostname),
     pool: true,
     maxConnections: SMTP_CONNECTION_COUNT,
     // The queue in PostgreSQL does the retrying.
