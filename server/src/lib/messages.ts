@@ -39,6 +39,10 @@ export const commonMessages = {
   },
   fileRequired: { en: 'Choose a file to upload.', hi: 'अपलोड करने के लिए फ़ाइल चुनें।' },
   fileEmpty: { en: 'This file is empty.', hi: 'यह फ़ाइल खाली है।' },
+  fileIncomplete: {
+    en: 'This file is incomplete and would not open. Save or download it again.',
+    hi: 'यह फ़ाइल अधूरी है और खुलेगी नहीं। इसे दोबारा सेव या डाउनलोड करें।',
+  },
   fileTooLarge: (megabytes: number): LocalizedText => ({
     en: `This file is too large. The limit is ${megabytes} MB.`,
     hi: `यह फ़ाइल बहुत बड़ी है। सीमा ${megabytes} MB है।`,

@@ -145,6 +145,14 @@ describe('enrolment certificate', () => {
     expect((await downloadFile(editor, certificate?.fileUrl)).rawPayload).toEqual(PDF);
   });
 
+  it('refuses a truncated PDF', async () => {
+    const advocate = await createAdvocate(app);
+
+    const response = await uploadFile(advocate, '/me/certificate', PDF.subarray(0, -10));
+
+    expect(response.json().fieldErrors.file).toContain('incomplete');
+  });
+
   it('removes the metadata of an image and does not crop it', async () => {
     const certificate = await uploadCertificate(await createAdvocate(app), jpeg);
 

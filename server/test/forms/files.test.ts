@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { LightMyRequestResponse } from 'fastify';
 import { expect, test } from 'vitest';
 import { auditEntries } from '../../src/db/schema/audit.js';
+import { commonMessages } from '../../src/lib/messages.js';
 import { MAX_FORM_BYTES } from '../../src/modules/forms/files.js';
 import { formMessages } from '../../src/modules/forms/messages.js';
 import { createAccount, createEditor } from '../support/accounts.js';
@@ -99,12 +100,12 @@ test.each([
   {
     name: 'a truncated PDF',
     bytes: pdfBytes.subarray(0, -4),
-    expected: formMessages.incompleteFile,
+    expected: commonMessages.fileIncomplete,
   },
   {
     name: 'a truncated DOCX',
     bytes: docxBytes.subarray(0, -100),
-    expected: formMessages.incompleteFile,
+    expected: commonMessages.fileIncomplete,
   },
 ])('$name is refused with the cause', async ({ bytes, expected }) => {
   const response = await uploadForm(bytes);

@@ -1,6 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { withDatabase } from '../../src/db/client.js';
+import { createTaskQueue } from '../../src/lib/task-queue.js';
 import { createAccount } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 
@@ -38,6 +40,15 @@ test('a request is refused with 503 while the query queue is full', async () => 
   for (const client of busyClients) client.release();
 
   expect([refused.statusCode, await queuedStatus]).toEqual([503, 200]);
+});
+
+test('a task is refused with 503 while its queue is full', async () => {
+  const runTask = createTaskQueue({ concurrency: 1, maxPendingCount: 1 });
+  void runTask(() => new Promise(vi.fn()));
+  await setImmediate();
+  void runTask(async () => 'pending');
+
+  await expect(runTask(async () => 'refused')).rejects.toMatchObject({ status: 503 });
 });
 
 test('a connection that fails at BEGIN does not keep its slot in the pool', async () => {

@@ -1,21 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { hash, hashSync, verify } from '@node-rs/argon2';
-import pLimit from 'p-limit';
-import { createFieldError, createUnavailableError } from '../../lib/api-error.js';
+import { createFieldError } from '../../lib/api-error.js';
+import { createTaskQueue } from '../../lib/task-queue.js';
 import { messages } from './messages.js';
 
 // OWASP's minimum for Argon2id, which is the library's default algorithm.
 const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
-const DECOY_HASH = hashSync(randomUUID(), ARGON2_OPTIONS);
-const MAX_QUEUED_HASHES = 256;
+const DUMMY_HASH = hashSync(randomUUID(), ARGON2_OPTIONS);
 
-// Hashing shares libuv's 4 threads with file reads and gzip, which a burst of sign-ins must not block.
-const hashQueue = pLimit(2);
-
-async function runHashTask<Result>(task: () => Promise<Result>): Promise<Result> {
-  if (hashQueue.pendingCount >= MAX_QUEUED_HASHES) throw createUnavailableError();
-  return hashQueue(task);
-}
+const runHashTask = createTaskQueue({ concurrency: 2, maxPendingCount: 256 });
 
 /** Keyboards encode the same Devanagari text differently, so it is normalised first. */
 export function hashPassword(password: string): Promise<string> {
@@ -27,7 +20,7 @@ export function verifyPassword(
   passwordHash: string | undefined,
   password: string,
 ): Promise<boolean> {
-  return runHashTask(() => verify(passwordHash ?? DECOY_HASH, password.normalize('NFKC')));
+  return runHashTask(() => verify(passwordHash ?? DUMMY_HASH, password.normalize('NFKC')));
 }
 
 export async function assertUncommonPassword(field: string, password: string): Promise<void> {

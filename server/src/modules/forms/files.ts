@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { FormRow } from '../../db/schema/forms.js';
 import { createFieldError } from '../../lib/api-error.js';
+import { assertCompleteDocument, detectExtension } from '../../lib/file-content.js';
 import type { Storage } from '../../lib/storage.js';
 import { BYTES_PER_MEGABYTE } from '../../lib/uploads.js';
 import { formMessages } from './messages.js';
@@ -9,28 +10,18 @@ export type FormFile = Pick<FormRow, 'fileId' | 'fileType' | 'sizeBytes'>;
 
 export const MAX_FORM_BYTES = 20 * BYTES_PER_MEGABYTE;
 
-/** A complete file ends with PDF's end-of-file marker or ZIP's end-of-central-directory record. */
-const END_MARKERS = { pdf: '%%EOF', docx: 'PK\x05\x06' };
-const END_MARKER_SEARCH_BYTES = 4096;
-
 export function getFileKey({ fileId, fileType }: FormFile): string {
   return `forms/${fileId}.${fileType}`;
 }
 
 /** The content decides the type. The file name and the declared MIME type are ignored. */
 async function detectFileType(bytes: Buffer): Promise<FormFile['fileType']> {
-  const { fileTypeFromBuffer } = await import('file-type');
-  const detected = await fileTypeFromBuffer(bytes).catch(() => {
-    throw createFieldError('file', formMessages.incompleteFile);
-  });
-  const fileType = detected?.ext;
+  const fileType = await detectExtension(bytes);
   if (fileType === 'cfb') throw createFieldError('file', formMessages.legacyWordFile);
   if (fileType !== 'pdf' && fileType !== 'docx') {
     throw createFieldError('file', formMessages.unsupportedFile);
   }
-  if (!bytes.subarray(-END_MARKER_SEARCH_BYTES).includes(END_MARKERS[fileType])) {
-    throw createFieldError('file', formMessages.incompleteFile);
-  }
+  assertCompleteDocument(bytes, fileType);
   return fileType;
 }
 

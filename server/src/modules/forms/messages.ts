@@ -8,8 +8,4 @@ export const formMessages = {
     en: 'This is an old (.doc) or password-protected Office file. Save it as .docx or PDF without a password.',
     hi: 'यह पुरानी (.doc) या पासवर्ड वाली Office फ़ाइल है। इसे बिना पासवर्ड के .docx या PDF में सेव करें।',
   },
-  incompleteFile: {
-    en: 'This file is incomplete and would not open. Save or download it again.',
-    hi: 'यह फ़ाइल अधूरी है और खुलेगी नहीं। इसे दोबारा सेव या डाउनलोड करें।',
-  },
 };

@@ -1,7 +1,9 @@
 import type { Sharp } from 'sharp';
 import type { StoredCertificate } from '../../db/schema/profiles.js';
 import { createFieldError } from '../../lib/api-error.js';
+import { assertCompleteDocument, detectExtension } from '../../lib/file-content.js';
 import type { LocalizedText } from '../../lib/language.js';
+import { createTaskQueue } from '../../lib/task-queue.js';
 import { profileMessages } from './messages.js';
 import type { PhotoSize } from './schemas.js';
 
@@ -11,12 +13,8 @@ const PHOTO_SIDE_PIXELS = 512;
 const THUMBNAIL_SIDE_PIXELS = 160;
 const CERTIFICATE_SIDE_PIXELS = 2400;
 
-async function detectExtension(bytes: Buffer): Promise<string> {
-  const { fileTypeFromBuffer } = await import('file-type');
-  // file-type throws on some truncated files, which are as unusable as unknown ones.
-  const fileType = await fileTypeFromBuffer(bytes).catch(() => undefined);
-  return fileType?.ext ?? '';
-}
+// Decoding an image of MAX_INPUT_PIXELS can take hundreds of megabytes.
+const runImageTask = createTaskQueue({ concurrency: 1, maxPendingCount: 64 });
 
 /** sharp writes no metadata, so the result has lost the EXIF location. */
 async function reencodeImage(
@@ -30,13 +28,14 @@ async function reencodeImage(
   const { default: sharp } = await import('sharp');
   // Many phone cameras write JPEGs that decode correctly but raise warnings.
   const image = sharp(bytes, { limitInputPixels: MAX_INPUT_PIXELS, failOn: 'error' });
-  try {
-    return await transform(image.autoOrient().flatten({ background: 'white' }))
-      .jpeg({ mozjpeg: true })
-      .toBuffer();
-  } catch {
-    throw createFieldError('file', errorMessage);
-  }
+  const jpeg = transform(image.autoOrient().flatten({ background: 'white' })).jpeg({
+    mozjpeg: true,
+  });
+  return runImageTask(() =>
+    jpeg.toBuffer().catch(() => {
+      throw createFieldError('file', errorMessage);
+    }),
+  );
 }
 
 function cropToSquare(bytes: Buffer, sidePixels: number): Promise<Buffer> {
@@ -54,7 +53,10 @@ export async function encodePhoto(bytes: Buffer): Promise<Record<PhotoSize, Buff
 export async function encodeCertificate(
   bytes: Buffer,
 ): Promise<{ bytes: Buffer; fileType: StoredCertificate['fileType'] }> {
-  if ((await detectExtension(bytes)) === 'pdf') return { bytes, fileType: 'pdf' };
+  if ((await detectExtension(bytes)) === 'pdf') {
+    assertCompleteDocument(bytes, 'pdf');
+    return { bytes, fileType: 'pdf' };
+  }
   const jpegBytes = await reencodeImage(bytes, profileMessages.invalidCertificate, (image) =>
     image.resize(CERTIFICATE_SIDE_PIXELS, CERTIFICATE_SIDE_PIXELS, {
       fit: 'inside',
