@@ -67,6 +67,16 @@ describe('decisions', () => {
     });
   });
 
+  it('releases the enrolment number of a revoked profile that awaits erasure', async () => {
+    const impostor = await createListedAdvocate(app, { enrolmentNo: 'MAH/77/2012' });
+    const advocate = await createPendingAdvocate({ enrolmentNo: 'MAH/77/2012' });
+    await createClient(app, impostor).post('/me/deletion');
+
+    await sendDecision('revoke', impostor);
+
+    expect((await sendDecision('approve', advocate)).json().status).toBe('verified');
+  });
+
   it.each(['approve', 'reject'])('refuses to %s an older revision', async (decision) => {
     const advocate = await createPendingAdvocate();
     await createClient(app, advocate).put('/me/profile', { displayName: 'Another Person' });

@@ -26,8 +26,10 @@ function applyDecision(
     throw new ApiError(403, 'own_profile', verificationMessages.ownProfile);
   }
   return db.transaction(async (tx) => {
-    const profile = (await lockActiveAccount(tx, accountId)) && (await lockProfile(tx, accountId));
-    if (!profile) throw createProfileNotFoundError();
+    const isActive = await lockActiveAccount(tx, accountId);
+    const profile = await lockProfile(tx, accountId);
+    // A profile that awaits erasure still holds its enrolment number, which revocation releases.
+    if (!profile || (!isActive && decision !== 'revoke')) throw createProfileNotFoundError();
 
     const updated = await updateProfile(tx, accountId, getChanges(profile));
     await recordAuditEntry(tx, {
