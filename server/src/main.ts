@@ -15,7 +15,7 @@ async function drainServer(app: FastifyInstance): Promise<void> {
     app.log.error(`Drain exceeded ${DRAIN_TIMEOUT_MS} ms`);
     process.exit(1);
   }, DRAIN_TIMEOUT_MS).unref();
-  // close() ends only the connections that are idle now; the rest would wait out keep-alive.
+  // close() ends only the connections that are idle now; others stay until keepAliveTimeout.
   setInterval(() => app.server.closeIdleConnections(), IDLE_CONNECTION_SWEEP_MS).unref();
   await app.close();
 }

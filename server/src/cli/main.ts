@@ -5,7 +5,7 @@ import { reportFatalError } from '../lib/fatal-error.js';
 
 const COMMANDS_DIRECTORY = new URL('commands/', import.meta.url);
 
-/** Loads only the named command, or all of them when the name is unknown and help is due. */
+/** Loads only the named command, or all of them, for the help text, if `commandName` is unknown. */
 async function loadCommands(commandName: string | undefined): Promise<Command[]> {
   const fileNames = await readdir(COMMANDS_DIRECTORY);
   const match = fileNames.find((fileName) => parse(fileName).name === commandName);

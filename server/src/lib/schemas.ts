@@ -11,6 +11,8 @@ export const DateTime = Type.Unsafe<Date | string>({ type: 'string', format: 'da
 
 export const IdParams = Type.Object({ id: Uuid });
 
+export const FileContent = Type.Unsafe<unknown>({ type: 'string', format: 'binary' });
+
 export const NoContent = Type.Unsafe<null | void>({ type: 'null', description: 'No content' });
 
 export const ErrorResponse = Type.Object(

@@ -2,8 +2,9 @@ import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
 import { Page, PageQuery } from '../../lib/pagination.js';
 import { IdParams, NoContent } from '../../lib/schemas.js';
+import { AccountIdParams } from '../profiles/schemas.js';
 import { ContactRequest } from '../requests/schemas.js';
-import { Block, BlockParams } from './schemas.js';
+import { Block } from './schemas.js';
 import { blockCounterpart, listBlocks, unblockAccount } from './service.js';
 
 const routes: FastifyPluginAsyncTypebox = async (fastify) => {
@@ -37,7 +38,11 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
     '/blocks/:accountId',
     {
       config: { access: 'account' },
-      schema: { summary: 'Unblock an account', params: BlockParams, response: { 204: NoContent } },
+      schema: {
+        summary: 'Unblock an account',
+        params: AccountIdParams,
+        response: { 204: NoContent },
+      },
     },
     async (request, reply) => {
       await unblockAccount(fastify.db, request.account, request.params.accountId);

@@ -3,5 +3,3 @@ import { DateTime, Uuid } from '../../lib/schemas.js';
 
 export const Block = Type.Object({ accountId: Uuid, name: Type.String(), createdAt: DateTime });
 export type Block = Static<typeof Block>;
-
-export const BlockParams = Type.Object({ accountId: Uuid });

@@ -1,7 +1,6 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
-import { Type } from 'typebox';
 import { Page } from '../../lib/pagination.js';
-import { IdParams } from '../../lib/schemas.js';
+import { FileContent, IdParams } from '../../lib/schemas.js';
 import { FormFileQuery, FormListQuery, LegalForm } from './schemas.js';
 import { listForms, locateFormFile } from './service.js';
 
@@ -27,7 +26,7 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
         summary: "Download a form's file. Only editors can download a draft",
         params: IdParams,
         querystring: FormFileQuery,
-        response: { 200: Type.Unsafe({ type: 'string', format: 'binary' }) },
+        response: { 200: FileContent },
       },
     },
     async (request, reply) => {

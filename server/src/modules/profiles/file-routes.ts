@@ -1,4 +1,5 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import { FileContent } from '../../lib/schemas.js';
 import { BYTES_PER_MEGABYTE, readUpload } from '../../lib/uploads.js';
 import {
   authorizeCertificate,
@@ -8,7 +9,7 @@ import {
   saveCertificate,
   savePhoto,
 } from './files.js';
-import { CertificateParams, FileContent, PhotoParams, Profile } from './schemas.js';
+import { CertificateParams, PhotoParams, Profile } from './schemas.js';
 
 const UPLOAD_LIMITS = { maxBytes: 10 * BYTES_PER_MEGABYTE };
 // A new photo has a new address. `private` keeps a shared proxy from serving a hidden one.

@@ -69,5 +69,3 @@ export const Profile = Type.Object({
   updatedAt: DateTime,
 });
 export type Profile = Static<typeof Profile>;
-
-export const FileContent = Type.Unsafe<unknown>({ type: 'string', format: 'binary' });

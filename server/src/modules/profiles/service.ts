@@ -16,7 +16,7 @@ import {
 import { toProfile } from './responses.js';
 import type { Profile, ProfileBody } from './schemas.js';
 
-/** The badge vouches for these fields, so a change to one needs a new verification. */
+/** A change to one of these fields returns a verified profile to `pending`. */
 const IDENTITY_FIELDS = ['displayName', 'barCouncil', 'enrolmentNo', 'enrolmentYear'] as const;
 
 export function createProfileNotFoundError(): ApiError {

@@ -28,7 +28,7 @@ interface ReportRecord {
 const openKeyset = createKeyset(reports.createdAt, reports.id, 'asc');
 const resolvedKeyset = createKeyset(reports.createdAt, reports.id, 'desc');
 
-/** Nobody judges a dispute to which they are a party. */
+/** Excludes the requests in which `editor` is the user or the advocate. */
 export function excludeOwnRequests(editor: Caller): SQL | undefined {
   return and(ne(contactRequests.userId, editor.id), ne(contactRequests.advocateId, editor.id));
 }
