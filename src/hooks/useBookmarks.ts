@@ -1,4 +1,4 @@
-import { onlineManager, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 
 import {
@@ -38,6 +38,10 @@ export function useHasPendingBookmarks(): boolean {
   return useBookmarkStore((state) => state.pendingChanges.length > 0);
 }
 
+export function useHasFailedBookmarks(): boolean {
+  return useBookmarkStore((state) => state.pendingChanges.some(({ hasFailed }) => hasFailed));
+}
+
 /** Sends changes made offline once the connection returns, whichever screen is open. */
 export function usePendingBookmarkUpload(): void {
   useBookmarkSync({ enabled: useHasPendingBookmarks() });
@@ -45,8 +49,7 @@ export function usePendingBookmarkUpload(): void {
 
 async function changeBookmark(bookmark: Bookmark, isBookmarked: boolean): Promise<void> {
   await setBookmarked(bookmark, isBookmarked);
-  // A failed upload needs no message: the change is on the phone and stays pending.
-  if (onlineManager.isOnline()) void Promise.allSettled([uploadBookmarkChanges()]);
+  uploadBookmarkChanges().catch(showError);
 }
 
 export function addBookmark(bookmark: Bookmark): void {

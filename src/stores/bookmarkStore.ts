@@ -1,6 +1,10 @@
-import { ApiError } from '../services/api/ApiError';
+import { onlineManager } from '@tanstack/react-query';
+import { t } from 'i18next';
+
+import { ApiError, getErrorMessage } from '../services/api/ApiError';
 import { callApi } from '../services/api/client';
 import type { ItemOf } from '../services/api/types';
+import { showError, showSnackbar } from './feedbackStore';
 import { createAccountStore, waitForHydration } from './persistence';
 import { createSessionCheck } from './sessionCheck';
 
@@ -12,6 +16,8 @@ export type Bookmark = Pick<
 interface BookmarkChange {
   bookmark: Bookmark;
   isBookmarked: boolean;
+  /** A change that has failed is sent again only by `retryBookmarkChanges`. */
+  hasFailed?: boolean;
 }
 
 interface BookmarkState {
@@ -62,29 +68,56 @@ export async function setBookmarked(bookmark: Bookmark, isBookmarked: boolean): 
   }));
 }
 
-/** Both routes are idempotent, so a change whose response was lost can be sent again. */
 async function sendChange({ bookmark, isBookmarked }: BookmarkChange): Promise<void> {
   const target = { kind: bookmark.kind, targetId: bookmark.targetId };
   try {
     if (isBookmarked) await callApi('POST /bookmarks', { body: target });
     else await callApi('DELETE /bookmarks', { query: target });
   } catch (error) {
-    // A target that is no longer published must not block the changes queued after it.
+    // A change to a target that is no longer published is dropped, because no retry can succeed.
     if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
   }
 }
 
-/** Sends the pending changes. After a failure, the unsent ones stay pending. */
+async function updatePendingChanges(
+  replaceChange: (change: BookmarkChange) => BookmarkChange | [],
+): Promise<void> {
+  await useBookmarkStore.setState(({ pendingChanges }) => ({
+    pendingChanges: pendingChanges.flatMap(replaceChange),
+  }));
+}
+
+async function reportFailure(change: BookmarkChange, error: unknown): Promise<void> {
+  await updatePendingChanges((other) =>
+    other === change ? { ...change, hasFailed: true } : other,
+  );
+  showSnackbar({
+    kind: 'error',
+    text: t('bookmarks.notSent', { cause: getErrorMessage(error) }),
+    action: { label: t('common.retry'), onPress: retryBookmarkChanges },
+  });
+}
+
+/** Sends each pending change once. While offline, a change waits for its first attempt. */
 export function uploadBookmarkChanges(): Promise<void> {
   return enqueueJob(async (isSameSession) => {
-    for (const change of useBookmarkStore.getState().pendingChanges) {
-      if (!isSameSession()) return;
-      await sendChange(change);
-      await useBookmarkStore.setState(({ pendingChanges }) => ({
-        pendingChanges: pendingChanges.filter((other) => other !== change),
-      }));
+    const { pendingChanges } = useBookmarkStore.getState();
+    for (const change of pendingChanges.filter(({ hasFailed }) => !hasFailed)) {
+      if (!isSameSession() || !onlineManager.isOnline()) return;
+      try {
+        await sendChange(change);
+        await updatePendingChanges((other) => (other === change ? [] : other));
+      } catch (error) {
+        if (isSameSession()) await reportFailure(change, error);
+      }
     }
   });
+}
+
+export function retryBookmarkChanges(): void {
+  updatePendingChanges((change) => (change.hasFailed ? { ...change, hasFailed: false } : change))
+    .then(uploadBookmarkChanges)
+    .catch(showError);
 }
 
 async function fetchBookmarks(cursor?: string): Promise<Bookmark[]> {

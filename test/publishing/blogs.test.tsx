@@ -202,6 +202,34 @@ describe('bookmarks', () => {
     await waitFor(() => expect(standIn.state.bookmarks).toMatchObject([{ targetId: id }]));
   });
 
+  async function addRefusedBookmark() {
+    await openReader();
+    await setSwitches({ refusal: true });
+    await pressControl('Bookmark');
+    await screen.findByText(/on this phone only. This can't be done right now./);
+    await setSwitches({ refusal: false });
+  }
+
+  test("the snackbar's Retry sends a refused bookmark", async () => {
+    await addRefusedBookmark();
+
+    await pressControl('Retry');
+
+    await waitFor(() => expect(standIn.state.bookmarks).toHaveLength(1));
+  });
+
+  test('after a restart, a refused bookmark is sent only on request', async () => {
+    await addRefusedBookmark();
+    screen.unmount();
+    await renderApp({ screen: 'Bookmarks' });
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    expect(standIn.state.bookmarks).toHaveLength(0);
+
+    await pressControl(/^Some changes have not reached your account/);
+
+    await waitFor(() => expect(standIn.state.bookmarks).toHaveLength(1));
+  });
+
   test('Undo restores a removed bookmark', async () => {
     const { title } = await openReader();
     await pressControl('Bookmark');

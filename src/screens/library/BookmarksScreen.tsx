@@ -14,10 +14,12 @@ import {
   removeBookmark,
   useBookmarks,
   useBookmarkSync,
+  useHasFailedBookmarks,
   useHasPendingBookmarks,
 } from '../../hooks/useBookmarks';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { openTab } from '../../navigation/actions';
-import type { Bookmark } from '../../stores/bookmarkStore';
+import { retryBookmarkChanges, type Bookmark } from '../../stores/bookmarkStore';
 import { formatSectionTitle } from '../../utils/sectionLinks';
 
 function BookmarkCard({ bookmark }: { bookmark: Bookmark }): ReactElement {
@@ -48,7 +50,9 @@ export function BookmarksScreen(): ReactElement {
   const { t } = useTranslation();
   const bookmarks = useBookmarks();
   const sync = useBookmarkSync();
-  const isUploadDelayed = useHasPendingBookmarks() && (sync.isPaused || sync.isError);
+  const isOnline = useIsOnline();
+  const isUploadDelayed = useHasPendingBookmarks() && !isOnline;
+  const hasFailed = useHasFailedBookmarks();
 
   const emptyState = (
     <StateCard
@@ -68,8 +72,12 @@ export function BookmarksScreen(): ReactElement {
         renderItem={({ item }) => <BookmarkCard bookmark={item} />}
         onRefresh={sync.refetch}
         ListHeaderComponent={
-          isUploadDelayed ? (
-            <Notice icon="cloud-upload-outline" message={t('bookmarks.pending')} />
+          isUploadDelayed || hasFailed ? (
+            <Notice
+              icon="cloud-upload-outline"
+              message={t(hasFailed ? 'bookmarks.failed' : 'bookmarks.pending')}
+              onPress={hasFailed ? retryBookmarkChanges : undefined}
+            />
           ) : null
         }
         ListEmptyComponent={sync.isSuccess ? emptyState : <QueryPlaceholder query={sync} />}
