@@ -66,8 +66,14 @@ export function dispatchRequest(
     params,
     query: config.params ?? {},
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
-    getHeader,
   };
+
+  const idempotencyKey = getHeader('Idempotency-Key');
+  const earlierResponse = idempotencyKey && state.responsesByIdempotencyKey.get(idempotencyKey);
+  if (earlierResponse) return earlierResponse;
+
   // The route is known only at run time, so its handler's parameter type cannot be checked here.
-  return handlers[route]?.(request as never);
+  const response = handlers[route]?.(request as never);
+  if (idempotencyKey) state.responsesByIdempotencyKey.set(idempotencyKey, response);
+  return response;
 }

@@ -12,7 +12,6 @@ export interface StoredRequest extends Omit<ContactRequest, DerivedField> {
   internal: {
     advocateName: string;
     phone?: string;
-    idempotencyKey?: string;
     /** For each side, the unread message ids, preceded by the request's id for itself or its decision. */
     unreadIds: Record<Side, string[]>;
     /** Newest first. */

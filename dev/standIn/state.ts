@@ -9,6 +9,7 @@ export class StandInState {
   passwordsByAccountId = new Map<string, string>();
   sessions: { token: string; accountId: string }[] = [];
   resetCodesByAccountId = new Map<string, string>();
+  responsesByIdempotencyKey = new Map<string, unknown>();
   deletionRequests: ResponseOf<'POST /me/deletion'>[] = [];
 
   profiles: Profile[] = [];

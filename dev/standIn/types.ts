@@ -13,7 +13,6 @@ export interface StandInRequest<Route extends ApiRoute> {
   params: NonNullable<ParamsOf<Route>>;
   query: QueryOf<Route>;
   body: BodyOf<Route>;
-  getHeader(name: string): string | undefined;
 }
 
 /** A handler returns the response body, or throws a StandInError. A file's body is a string. */

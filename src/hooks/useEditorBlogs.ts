@@ -5,7 +5,7 @@ import { queryClient } from '../services/api/queryClient';
 import type { ResponseOf } from '../services/api/types';
 import type { SectionLink } from '../utils/sectionLinks';
 import { parseTags, type BlogValues, type EditorBlog } from '../validation/publishing';
-import { EDITED_ITEM_OPTIONS, type ItemRevision } from './useEditorial';
+import { EDITED_ITEM_OPTIONS, type SubmitOptions } from './useEditorial';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export function useEditorBlogList(searchText: string): PagedQuery<ResponseOf<'GET /editor/blogs'>> {
@@ -29,11 +29,14 @@ export function useEditorBlog(blogId: string | undefined): UseQueryResult<Editor
   });
 }
 
-/** Creates a blog or, given `base`, changes that revision of it. */
+function invalidateBlogs(): void {
+  void queryClient.invalidateQueries({ queryKey: ['blogs'] });
+  void queryClient.invalidateQueries({ queryKey: ['librarySearch'] });
+}
+
 export async function submitBlog(
   { tags, forms, ...values }: BlogValues,
-  published: boolean,
-  base?: ItemRevision,
+  { published, base, headers }: SubmitOptions,
 ): Promise<void> {
   const body = {
     ...values,
@@ -47,14 +50,14 @@ export async function submitBlog(
       body: { ...body, revision: base.revision },
     });
   } else {
-    await callApi('POST /editor/blogs', { body });
+    await callApi('POST /editor/blogs', { body, headers });
   }
-  void queryClient.invalidateQueries({ queryKey: ['blogs'] });
+  invalidateBlogs();
 }
 
 export async function deleteBlog(id: string): Promise<void> {
   await callApi('DELETE /editor/blogs/{id}', { params: { id } });
-  void queryClient.invalidateQueries({ queryKey: ['blogs'] });
+  invalidateBlogs();
 }
 
 async function searchSectionLinks(q: string, signal: AbortSignal): Promise<SectionLink[]> {

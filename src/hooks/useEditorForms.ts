@@ -4,7 +4,7 @@ import { FORM_PAGE_SIZE } from '../constants/publishing';
 import { callApi, createUploadBody } from '../services/api/client';
 import type { ResponseOf } from '../services/api/types';
 import type { EditorForm, LegalFormValues } from '../validation/publishing';
-import { EDITED_ITEM_OPTIONS, type ItemRevision } from './useEditorial';
+import { EDITED_ITEM_OPTIONS, type SubmitOptions } from './useEditorial';
 import { invalidateForms } from './useForms';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
@@ -40,11 +40,10 @@ export function useEditorForm(formId: string | undefined): UseQueryResult<Editor
   });
 }
 
-/** Creates a form or, given `base`, changes that revision of it. One request carries everything. */
+/** One request carries the file and the other values, so a failure saves neither. */
 export async function submitForm(
   { file, hasStoredFile, ...values }: LegalFormValues,
-  published: boolean,
-  base: ItemRevision | undefined,
+  { published, base, headers }: SubmitOptions,
   onUploadProgress: (fraction: number) => void,
 ): Promise<void> {
   if (file) {
@@ -64,7 +63,7 @@ export async function submitForm(
         body,
         onUploadProgress,
       });
-    else await callApi('POST /editor/forms', { body, onUploadProgress });
+    else await callApi('POST /editor/forms', { body, headers, onUploadProgress });
   } else if (base) {
     await callApi('PATCH /editor/forms/{id}', {
       params: { id: base.id },

@@ -7,11 +7,20 @@ import { ApiError } from '../services/api/ApiError';
 import { askConfirmation, showError, showSuccess } from '../stores/feedbackStore';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useExclusiveMutation } from './useExclusiveMutation';
+import { useIdempotentCall } from './useIdempotentCall';
 import { showFieldErrors } from './useValidatedForm';
 
-export interface ItemRevision {
+interface ItemRevision {
   id: string;
   revision: number;
+}
+
+export interface SubmitOptions {
+  published: boolean;
+  /** The revision to change. Without it, the call creates an item. */
+  base?: ItemRevision;
+  /** The headers of the call that creates an item. */
+  headers?: Record<string, string>;
 }
 
 /** An edited item is fetched once per visit, so that its revision is the one that the editor saw. */
@@ -22,7 +31,7 @@ interface EditorialOptions<Values extends FieldValues> {
   /** Undefined for a new item. */
   item: (ItemRevision & { title: string; published: boolean }) | undefined;
   fetchItem: (id: string) => Promise<ItemRevision>;
-  submitItem: (values: Values, published: boolean, base: ItemRevision | undefined) => Promise<void>;
+  submitItem: (values: Values, options: SubmitOptions) => Promise<void>;
   deleteItem: (id: string) => Promise<void>;
   deleteTitle: string;
   onInvalid?: () => void;
@@ -56,6 +65,7 @@ export function useEditorialActions<Values extends FieldValues>({
 }: EditorialOptions<Values>): EditorialActions {
   const navigation = useNavigation();
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const callIdempotently = useIdempotentCall();
 
   async function submitValues({
     values,
@@ -65,11 +75,13 @@ export function useEditorialActions<Values extends FieldValues>({
     published: boolean;
   }): Promise<void> {
     try {
-      await options.submitItem(values, published, item);
+      await callIdempotently((headers) =>
+        options.submitItem(values, { published, base: item, headers }),
+      );
     } catch (error) {
       const isConflict = error instanceof ApiError && error.code === 'stale_revision';
       if (!item || !isConflict || !(await confirmOverwrite())) throw error;
-      await options.submitItem(values, published, await options.fetchItem(item.id));
+      await options.submitItem(values, { published, base: await options.fetchItem(item.id) });
     }
   }
 

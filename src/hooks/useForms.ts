@@ -29,10 +29,11 @@ export function useFormList(searchText: string): PagedQuery<ResponseOf<'GET /for
   });
 }
 
-/** Blogs carry their linked forms, so both are fetched again. */
+/** Blogs and search results carry forms too. */
 export function invalidateForms(): void {
   void queryClient.invalidateQueries({ queryKey: ['forms'] });
   void queryClient.invalidateQueries({ queryKey: ['blogs', 'detail'] });
+  void queryClient.invalidateQueries({ queryKey: ['librarySearch'] });
 }
 
 export function useDownloads(): Download[] {

@@ -4,16 +4,15 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { REQUEST_POLL_INTERVAL_MS } from '../constants/requests';
-import { ApiError } from '../services/api/ApiError';
 import { callApi } from '../services/api/client';
 import { queryClient } from '../services/api/queryClient';
 import type { BodyOf, QueryOf, ResponseOf } from '../services/api/types';
 import { showError } from '../stores/feedbackStore';
 import { useExclusiveMutation } from './useExclusiveMutation';
+import { useIdempotentCall } from './useIdempotentCall';
 import { useIsOnline } from './useIsOnline';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { usePolling } from './usePolling';
@@ -67,18 +66,11 @@ export function useRequest(id: string): UseQueryResult<ContactRequest> {
   });
 }
 
-/** Every attempt from one form carries the same key, so a retry after a timeout cannot send twice. */
 export function useSendRequest(): RequestMutation<BodyOf<'POST /requests'>> {
-  const [idempotencyKey, setIdempotencyKey] = useState(randomUUID);
+  const callIdempotently = useIdempotentCall();
   return useExclusiveMutation({
     mutationFn: (body) =>
-      callApi('POST /requests', { body, headers: { 'Idempotency-Key': idempotencyKey } }),
-    onError: (error) => {
-      // The person now knows that the earlier text arrived, so another tap means a new request.
-      if (error instanceof ApiError && error.code === 'idempotency_key_reused') {
-        setIdempotencyKey(randomUUID());
-      }
-    },
+      callIdempotently((headers) => callApi('POST /requests', { body, headers })),
   });
 }
 

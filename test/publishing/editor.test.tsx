@@ -1,11 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addAct } from '../../dev/standIn/actFactories';
 import { addEditor } from '../../dev/standIn/factories';
 import { addBlog, addForm } from '../../dev/standIn/publishingFactories';
+import { navigationRef } from '../../src/navigation/actions';
 import { expectAccessibleControls } from '../support/accessibility';
 import { createPickedFile } from '../support/deviceServices';
 import { renderApp, services, setSwitches, standIn } from '../support/renderApp';
 import { fillFields, pressControl } from '../support/interactions';
+import { loseNextResponse } from '../support/loseNextResponse';
+
+const TIMEOUT_PATTERN = /too long/;
 
 async function openEditor(
   list: 'EditorBlogs' | 'EditorForms',
@@ -94,6 +98,19 @@ describe('articles', () => {
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('Apply early.');
   });
 
+  test('a retry after a timeout creates one article', async () => {
+    await openEditor('EditorBlogs', 'New article');
+    await fillFields({ Title: 'Bail', Text: 'Apply early.' });
+    loseNextResponse('POST /editor/blogs');
+    await pressControl('Publish');
+    await screen.findByText(TIMEOUT_PATTERN);
+
+    await pressControl('Publish');
+
+    await screen.findByText(/Everyone can see it/);
+    expect(standIn.state.blogs).toHaveLength(1);
+  });
+
   test('leaving with unsaved text asks first', async () => {
     await openEditor('EditorBlogs', 'New article');
     await fillFields({ Text: 'Apply early.' });
@@ -149,6 +166,20 @@ describe('forms', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a retry after a timeout creates one form', async () => {
+    await openEditor('EditorForms', 'New form');
+    await pickFile('lease-deed.docx');
+    await fillFields({ Category: 'Property' });
+    loseNextResponse('POST /editor/forms');
+    await pressControl('Publish');
+    await screen.findByText(TIMEOUT_PATTERN);
+
+    await pressControl('Publish');
+
+    await screen.findByText(/Everyone can see it/);
+    expect(standIn.state.forms).toHaveLength(1);
+  });
+
   test('a new form needs a file', async () => {
     await openEditor('EditorForms', 'New form');
     await fillFields({ Title: 'Lease deed', Category: 'Property' });
@@ -190,3 +221,20 @@ describe('forms', () => {
     expect(await screen.findByText('No forms yet')).toBeOnTheScreen();
   });
 });
+
+test.each(['EditorBlog', 'EditorForm'] as const)(
+  'a deletion in %s refreshes the open search results',
+  async (screenName) => {
+    const addItem = screenName === 'EditorBlog' ? addBlog : addForm;
+    const { id } = addItem(standIn.state, { title: 'Bail bond' });
+    await renderApp({ signedInAs: addEditor(standIn.state), screen: 'Acts' });
+    fireEvent.changeText(screen.getByRole('searchbox'), 'bail');
+    await screen.findByText('Bail bond');
+    await act(async () => navigationRef.navigate(screenName, { blogId: id, formId: id }));
+    await pressControl('Delete');
+
+    await pressControl('Delete');
+
+    expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+  },
+);

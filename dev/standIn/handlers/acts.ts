@@ -44,6 +44,8 @@ export const actHandlers: Handlers = {
     const acts = storedActs
       .map(({ act }) => act)
       .filter(({ fullTitle }) => containsText([fullTitle], q));
-    return { acts, sections, practiceAreas: [], mappingNotes: [], forms: [], blogs: [] };
+    const forms = filterPublished(state.forms).filter(({ title }) => containsText([title], q));
+    const blogs = filterPublished(state.blogs).filter(({ title }) => containsText([title], q));
+    return { acts, sections, forms, blogs, practiceAreas: [], mappingNotes: [] };
   },
 };

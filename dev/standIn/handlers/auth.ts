@@ -7,7 +7,7 @@ import type { StandInState } from '../state';
 import type { Account, Handlers } from '../types';
 
 /** The in-memory API sends no mail, so every reset code is this one. */
-export const STAND_IN_RESET_CODE = '12345678';
+const STAND_IN_RESET_CODE = '12345678';
 
 const MIN_PASSWORD_LENGTH = 8;
 

@@ -44,14 +44,8 @@ export function createRequest(
   state: StandInState,
   user: Account,
   { phone, ...body }: BodyOf<'POST /requests'>,
-  idempotencyKey?: string,
 ): StoredRequest {
   const ownRequests = listRequests(state, user, 'user');
-  const earlierAttempt =
-    idempotencyKey &&
-    ownRequests.find(({ internal }) => internal.idempotencyKey === idempotencyKey);
-  if (earlierAttempt) return earlierAttempt;
-
   const message = body.message.trim();
   if (message.length < MIN_MESSAGE_LENGTH || message.length > MAX_MESSAGE_LENGTH) {
     throw createFieldError(
@@ -85,7 +79,6 @@ export function createRequest(
     lastActivityAt: createdAt,
     internal: {
       advocateName,
-      idempotencyKey,
       phone: parsePhoneNumberFromString(phone ?? '', 'IN')?.number,
       unreadIds: { user: [], advocate: [] },
       messages: [],
@@ -129,12 +122,8 @@ function countUnreadEvents(state: StandInState, account: Account, side: Side): n
 }
 
 export const requestHandlers: Handlers = {
-  'POST /requests': ({ state, account, body, getHeader }) =>
-    toContactRequest(
-      state,
-      account,
-      createRequest(state, account, body, getHeader('Idempotency-Key')),
-    ),
+  'POST /requests': ({ state, account, body }) =>
+    toContactRequest(state, account, createRequest(state, account, body)),
 
   'GET /requests/mine': ({ state, account, query }) =>
     paginate(listResponses(state, account, 'user'), query),

@@ -38,10 +38,8 @@ function FormEditor({ storedForm }: { storedForm: EditorForm | undefined }): Rea
     form,
     item: storedForm,
     fetchItem: fetchEditorForm,
-    submitItem: (values, published, base) =>
-      submitForm(values, published, base, setUploadedFraction).finally(() =>
-        setUploadedFraction(null),
-      ),
+    submitItem: (values, options) =>
+      submitForm(values, options, setUploadedFraction).finally(() => setUploadedFraction(null)),
     deleteItem: deleteForm,
     deleteTitle: t('forms.editor.deleteTitle'),
     // The file field cannot take focus, so nothing else would bring its error into view.
