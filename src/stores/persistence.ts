@@ -25,16 +25,21 @@ interface StoreDefinition<State> {
   initialState: State;
 }
 
-const accountStoreResets: (() => unknown)[] = [];
+const accountStoreResets: (() => Promise<void>)[] = [];
 
-/** zustand never finishes hydrating after a failed read, so an unreadable row counts as absent. */
-function createStorage<State>(): PersistStorage<State> {
+/**
+ * zustand never finishes hydrating after a failed read or migration, which would hang the launch.
+ * Both therefore run here, and a row that fails either counts as absent.
+ */
+function createStorage<State>({ version, migrate }: StoreDefinition<State>): PersistStorage<State> {
   return {
     async getItem(key): Promise<StorageValue<State> | null> {
       try {
-        return JSON.parse(
-          (await AsyncStorage.getItem(key)) ?? 'null',
-        ) as StorageValue<State> | null;
+        const json = await AsyncStorage.getItem(key);
+        if (json === null) return null;
+        const row = JSON.parse(json) as Required<StorageValue<State>>;
+        if (row.version === version || !migrate) return row;
+        return { version, state: migrate(row.state, row.version) };
       } catch (error) {
         console.warn(`Reading AsyncStorage key "${key}" failed`, error);
         return null;
@@ -46,16 +51,14 @@ function createStorage<State>(): PersistStorage<State> {
 }
 
 /** Creates a store that belongs to the phone and outlives a sign-out. */
-export function createPersistedStore<State extends object>({
-  name,
-  initialState,
-  ...options
-}: StoreDefinition<State>): PersistedStore<State> {
+export function createPersistedStore<State extends object>(
+  definition: StoreDefinition<State>,
+): PersistedStore<State> {
   return create<State>()(
-    persist(() => initialState, {
-      ...options,
-      name: KEY_PREFIX + name,
-      storage: createStorage<State>(),
+    persist(() => definition.initialState, {
+      name: KEY_PREFIX + definition.name,
+      version: definition.version,
+      storage: createStorage(definition),
     }),
   );
 }
@@ -68,7 +71,11 @@ export function createAccountStore<State extends object>(
     ...definition,
     name: ACCOUNT_NAME_PREFIX + definition.name,
   });
-  accountStoreResets.push(() => store.setState(definition.initialState, true));
+  accountStoreResets.push(async () => {
+    // A read that is still running would bring the account's state back.
+    await waitForHydration(store);
+    await store.setState(definition.initialState, true);
+  });
   return store;
 }
 
