@@ -3,6 +3,7 @@ import { parseTypedDate } from '../src/utils/parseTypedDate';
 test.each([
   '01/07/2024',
   '1-7-2024',
+  '०१/०७/२०२४',
   '1.7.2024',
   '2024-07-01',
   '1 July 2024',

@@ -1,4 +1,5 @@
 import type { ActOutline, SectionEntry } from '../services/acts/types';
+import { convertDevanagariDigits } from './convertDevanagariDigits';
 import { createWordStartPattern, splitWords } from './wordMatching';
 
 export type Chapter = ActOutline['chapters'][number];
@@ -43,7 +44,7 @@ export function listContents(
 
 /** "s. 498-A(1)" and "498a" give the same key. Text without a number gives an empty one. */
 function getNumberKey(text: string): string {
-  return splitWords(text.replace(/^\D*|\(.*/g, '')).join('');
+  return splitWords(convertDevanagariDigits(text).replace(/^\D*|\(.*/g, '')).join('');
 }
 
 export function findSectionByNumber(

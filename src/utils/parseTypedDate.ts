@@ -1,5 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 
+import { convertDevanagariDigits } from './convertDevanagariDigits';
+
 const MONTH_NAMES = [
   'jan',
   'feb',
@@ -20,7 +22,7 @@ const MONTH_NAMES = [
  * A date in digits has the day before the month, as in India, unless the year comes first.
  */
 export function parseTypedDate(text: string): string | null {
-  const parts = text
+  const parts = convertDevanagariDigits(text)
     .toLowerCase()
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
     .match(/\d+|[a-z]+/g);

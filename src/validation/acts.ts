@@ -3,13 +3,13 @@ import { mixed, object, string, type InferType } from 'yup';
 
 import type { ActDetails, EditorActSummary } from '../hooks/useEditorActs';
 import { parseTypedDate } from '../utils/parseTypedDate';
-import { createOptionalText, createRequiredText } from './fields';
+import { createNumericText, createOptionalText, createRequiredText } from './fields';
 
 const MAX_TITLE_LENGTH = 300;
 export const MAX_SUMMARY_LENGTH = 2000;
 export const ACT_STATUSES = ['in_force', 'repealed'] as const;
 
-const optionalYearField = createOptionalText(4).matches(/^(\d{4})?$/, () =>
+const optionalYearField = createNumericText(4).matches(/^(\d{4})?$/, () =>
   t('editorActs.invalidYear'),
 );
 

@@ -3,6 +3,7 @@ import { isValidPhoneNumber } from 'libphonenumber-js/min';
 import { string, type StringSchema } from 'yup';
 
 import { MAX_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '../constants/limits';
+import { convertDevanagariDigits } from '../utils/convertDevanagariDigits';
 
 // Messages are functions, so that they use the language at the time of validation.
 
@@ -17,6 +18,10 @@ export function createRequiredText(maxLength: number): StringSchema<string> {
   return createOptionalText(maxLength).required(() => t('common.required'));
 }
 
+export function createNumericText(maxLength: number): StringSchema<string> {
+  return createOptionalText(maxLength).transform(convertDevanagariDigits);
+}
+
 export const nameField = createRequiredText(MAX_NAME_LENGTH);
 
 export const optionalEmailField = createOptionalText(254).email(() => t('common.invalidEmail'));
@@ -29,7 +34,7 @@ export const newPasswordField = string()
   .defined()
   .min(MIN_PASSWORD_LENGTH, () => t('common.passwordTooShort', { min: MIN_PASSWORD_LENGTH }));
 
-export const optionalPhoneField = createOptionalText(30).test({
+export const optionalPhoneField = createNumericText(30).test({
   name: 'phone',
   message: () => t('common.invalidPhone'),
   test: (phone) => phone === '' || isValidPhoneNumber(phone, 'IN'),

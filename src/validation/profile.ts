@@ -13,6 +13,7 @@ import {
 } from '../constants/profile';
 import type { Profile, ProfileChanges } from '../hooks/useOwnProfile';
 import {
+  createNumericText,
   createOptionalText,
   createRequiredText,
   optionalEmailField,
@@ -48,7 +49,7 @@ export const profileSchema = object({
   state: mixed<NonNullable<Profile['state']>>().nullable().defined(),
   barCouncil: mixed<NonNullable<Profile['barCouncil']>>().nullable().defined(),
   enrolmentNo: createOptionalText(MAX_ENROLMENT_NO_LENGTH),
-  enrolmentYear: createOptionalText(4).test({
+  enrolmentYear: createNumericText(4).test({
     name: 'yearRange',
     message: () =>
       t('profile.invalidYear', { min: MIN_ENROLMENT_YEAR, max: new Date().getFullYear() }),
