@@ -17,7 +17,8 @@ const copy = createMemoryCopy(
   }),
 );
 
-async function findHeadings(searchText: string, signal = new AbortController().signal) {
+async function findHeadings(searchText: string) {
+  const { signal } = new AbortController();
   return (await findInActs([copy], searchText, signal)).map(({ heading }) => heading);
 }
 
@@ -33,6 +34,7 @@ describe('findInActs', () => {
   test.each([
     ['498-a', ['Security deposit']],
     ['STA section 2', ['Interest']],
+    ['STA २', ['Interest']],
     ['किराया', ['Security deposit']],
     ['whitewash', ['The Schedule']],
     ['rent', []],
@@ -41,19 +43,45 @@ describe('findInActs', () => {
     expect(await findHeadings(searchText)).toEqual(expected);
   });
 
-  test('an abort from a later task stops the search', async () => {
-    const controller = new AbortController();
-    const search = findHeadings('deposit', controller.signal);
+  describe('time slicing', () => {
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => jest.useRealTimers());
 
-    setTimeout(() => controller.abort(), 0);
+    test('quick batches share one timer', async () => {
+      const search = findHeadings('whitewash');
 
-    expect(await search).toEqual([]);
+      await jest.advanceTimersToNextTimerAsync();
+
+      expect(jest.getTimerCount()).toBe(0);
+      expect(await search).toEqual(['The Schedule']);
+    });
+
+    test('after a slow batch, an abort from a later task stops the search', async () => {
+      const controller = new AbortController();
+      async function readSlowChunk(chunkIndex: number) {
+        jest.advanceTimersByTime(100);
+        setTimeout(() => controller.abort(), 0);
+        return copy.readChunk(chunkIndex);
+      }
+      const search = findInActs(
+        [{ ...copy, readChunk: readSlowChunk }],
+        'deposit',
+        controller.signal,
+      );
+
+      await jest.runAllTimersAsync();
+
+      expect(await search).toEqual([]);
+    });
   });
 });
 
-test.each(['498a', 's. 498-A(1)', 'धारा 498 A'])('"%s" jumps to section 498A', (text) => {
-  expect(findSectionByNumber(copy, text)?.number).toBe('498A');
-});
+test.each(['498a', 's. 498-A(1)', 'धारा 498 A', 'धारा ४९८A'])(
+  '"%s" jumps to section 498A',
+  (text) => {
+    expect(findSectionByNumber(copy, text)?.number).toBe('498A');
+  },
+);
 
 test('findWordDifferences gives the ranges of the replaced words', () => {
   expect(findWordDifferences('for two years', 'for seven years')).toEqual({

@@ -6,6 +6,7 @@ import { addAccount, addAdvocate } from '../dev/standIn/factories';
 import { addBlog, addForm } from '../dev/standIn/publishingFactories';
 import { addAcceptedRequest, addMessage, SAMPLE_REQUEST } from '../dev/standIn/requestFactories';
 import { AdvocateCard } from '../src/components/directory/AdvocateCard';
+import { MessageBubble } from '../src/components/requests/MessageBubble';
 import { SEARCH_DEBOUNCE_MS } from '../src/constants/limits';
 import { fillFields } from './support/interactions';
 import { renderApp, services, standIn } from './support/renderApp';
@@ -13,6 +14,11 @@ import { renderApp, services, standIn } from './support/renderApp';
 jest.mock('../src/components/directory/AdvocateCard', () => ({
   AdvocateCard: jest.fn(
     jest.requireActual('../src/components/directory/AdvocateCard').AdvocateCard,
+  ),
+}));
+jest.mock('../src/components/requests/MessageBubble', () => ({
+  MessageBubble: jest.fn(
+    jest.requireActual('../src/components/requests/MessageBubble').MessageBubble,
   ),
 }));
 
@@ -52,6 +58,22 @@ test('a keystroke does not re-render the advocate list', async () => {
 
   expect(screen.getByDisplayValue('m')).toBeOnTheScreen();
   expect(AdvocateCard).not.toHaveBeenCalled();
+});
+
+test('a keystroke does not re-render the conversation', async () => {
+  const advocate = addAdvocate(standIn.state);
+  const { requestId, user } = addAcceptedRequest(standIn.state, { advocate });
+  addMessage(standIn.state, advocate, requestId, MESSAGE_TEXT);
+  await renderApp({ signedInAs: user, screen: 'Conversation', params: { requestId } });
+  await screen.findByText(MESSAGE_TEXT);
+  await advancePastDebounce();
+  expect(MessageBubble).toHaveBeenCalled();
+  jest.mocked(MessageBubble).mockClear();
+
+  await fillFields({ 'Write a message': 'm' });
+
+  expect(screen.getByDisplayValue('m')).toBeOnTheScreen();
+  expect(MessageBubble).not.toHaveBeenCalled();
 });
 
 test.each([

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { openDeepLink } from './actions';
 
-/** Holds the latest link that the phone has handed to the app. The returned function opens it once. */
+/** Holds the latest link that the app has received. The returned function opens it once. */
 export function usePendingLink(): () => void {
   const [pendingUrl, setPendingUrl] = useState<string | null>(null);
 

@@ -37,7 +37,7 @@ export async function startApp(services: Services): Promise<void> {
   await Promise.all([
     initializeTranslations(),
     restoreSession(),
-    // If a font fails to load, the system font stands in.
+    // If a font fails to load, text falls back to the system font.
     Promise.allSettled([loadAsync(FONT_FILES)]),
   ]);
 }

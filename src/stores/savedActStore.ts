@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { openFileCopy, writeActFiles } from '../services/acts/actCopy';
 import type { ActCopy, ActDocument, ActSummary } from '../services/acts/types';
+import { queryClient } from '../services/api/queryClient';
 import { getServices } from '../services/registry';
 import { ACCOUNT_DIRECTORY, createAccountStore, waitForHydration } from './persistence';
 import { createSessionCheck } from './sessionCheck';
@@ -89,11 +90,18 @@ export async function removeSavedAct(actId: string): Promise<void> {
   await getServices().files.deletePath(getActDirectory(actId));
 }
 
-/** Returns null if the act is not saved or its files have been deleted. */
+/** Clears the copy's version, so that a refresh replaces it. Its other files stay readable. */
+async function markAsDamaged(entry: SavedAct): Promise<void> {
+  if ((await findSavedAct(entry.id))?.directory !== entry.directory) return;
+  await setIndexEntry(entry.id, { ...entry, contentVersion: '' });
+  void queryClient.invalidateQueries({ queryKey: ['acts'] });
+}
+
+/** Returns null if the act is not saved or its outline cannot be read. */
 export async function openSavedAct(actId: string): Promise<ActCopy | null> {
   const entry = await findSavedAct(actId);
   if (!entry) return null;
-  const copy = await openFileCopy(entry.directory);
+  const copy = await openFileCopy(entry.directory, () => markAsDamaged(entry));
   if (!copy) await removeSavedAct(actId);
   return copy;
 }

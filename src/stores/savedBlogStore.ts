@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { ItemOf, ResponseOf } from '../services/api/types';
+import { readJsonFile } from '../services/readJsonFile';
 import { getServices } from '../services/registry';
 import { ACCOUNT_DIRECTORY, createAccountStore, waitForHydration } from './persistence';
 import { createSessionCheck } from './sessionCheck';
@@ -55,16 +56,14 @@ export function removeSavedBlog(blogId: string): Promise<void> {
   return replaceEntry(blogId, null);
 }
 
-/** Returns null if the blog is not saved or its file has been deleted. */
+/** Returns null if the blog is not saved or its file is missing or truncated. */
 export async function readSavedBlog(blogId: string): Promise<Blog | null> {
-  const { files } = getServices();
   await waitForHydration(useSavedBlogStore);
   const entry = findSavedBlog(blogId);
   if (!entry) return null;
-  if (await files.hasFile(entry.localPath))
-    return JSON.parse(await files.readText(entry.localPath)) as Blog;
-  await removeSavedBlog(blogId);
-  return null;
+  const blog = await readJsonFile<Blog>(entry.localPath);
+  if (!blog) await removeSavedBlog(blogId);
+  return blog;
 }
 
 /** Replaces the saved copy of `blog`, if there is one and it differs. */

@@ -6,7 +6,12 @@ import {
   verifyDownload,
 } from '../../src/stores/formDownloadStore';
 import { ACCOUNT_DIRECTORY } from '../../src/stores/persistence';
-import { readSavedBlog, refreshSavedBlog, saveBlog } from '../../src/stores/savedBlogStore';
+import {
+  readSavedBlog,
+  refreshSavedBlog,
+  saveBlog,
+  useSavedBlogStore,
+} from '../../src/stores/savedBlogStore';
 import { endSession, startSession } from '../../src/stores/sessionStore';
 import { createFileName } from '../../src/utils/fileNames';
 import { failRoute, services, standIn } from '../support/renderApp';
@@ -23,6 +28,15 @@ describe('saved articles', () => {
 
     expect(await readSavedBlog(blog.id)).toMatchObject({ bodyMarkdown: 'Corrected.' });
     expect(await services.files.listDirectory(`${ACCOUNT_DIRECTORY}/blogs`)).toHaveLength(1);
+  });
+
+  test('a truncated file counts as not saved', async () => {
+    const blog = addBlog(standIn.state);
+    await saveBlog(blog);
+    await services.files.writeText(useSavedBlogStore.getState().savedBlogs[0].localPath, '{"id":');
+
+    expect(await readSavedBlog(blog.id)).toBeNull();
+    expect(useSavedBlogStore.getState().savedBlogs).toEqual([]);
   });
 
   test('reading an article does not save it', async () => {

@@ -128,7 +128,7 @@ describe('the reader', () => {
     expectAccessibleControls();
   });
 
-  test('state amendments are folded, and labelled when shown', async () => {
+  test('state amendments are collapsed, and labelled when shown', async () => {
     await renderSection(
       addAct(standIn.state, {
         sections: [{ stateAmendments: [{ state: 'Kerala', text: 'Add a proviso.' }] }],

@@ -117,19 +117,17 @@ test('signing out removes failed messages from the phone', async () => {
 });
 
 describe('polling', () => {
-  beforeEach(() => jest.useFakeTimers());
   afterEach(() => {
     screen.unmount();
     focusManager.setFocused(undefined);
-    jest.useRealTimers();
   });
 
   test.each([
-    ['shows a reply while the app is in front', true, 1],
+    ['shows a reply while the app is in the foreground', true, 1],
     ['stops while the app is in the background', false, 0],
-  ])('%s', async (_behaviour, isInFront, expectedCount) => {
+  ])('%s', async (_behaviour, isForeground, expectedCount) => {
     const { advocate, requestId } = await renderConversation();
-    focusManager.setFocused(isInFront);
+    focusManager.setFocused(isForeground);
     await act(() => jest.advanceTimersByTimeAsync(MESSAGE_POLL_INTERVAL_MS));
     addMessage(standIn.state, advocate, requestId, 'Come at four.');
 

@@ -113,3 +113,47 @@ test('an act whose files are gone leaves the index', async () => {
   expect(await openSavedAct(act.id)).toBeNull();
   expect(await listSavedActs()).toEqual([]);
 });
+
+test('a save lets a waiting render run before its first write', async () => {
+  const writeText = jest.spyOn(services.files, 'writeText');
+  const writeCountAtRender = new Promise((resolve) =>
+    setTimeout(() => resolve(writeText.mock.calls.length), 0),
+  );
+
+  await saveAct(addAct(standIn.state));
+
+  expect(await writeCountAtRender).toBe(0);
+});
+
+describe('a truncated file', () => {
+  async function saveDamagedAct(fileName: string) {
+    const sections = Array.from({ length: 40 }, (_, index) => ({ text: `Text ${index}` }));
+    await saveAct(addAct(standIn.state, { sections }));
+    const [{ id, directory }] = await listSavedActs();
+    await services.files.writeText(`${directory}/${fileName}`, '');
+    return id;
+  }
+
+  test('of the outline makes the act count as not saved', async () => {
+    const actId = await saveDamagedAct('outline.json');
+
+    expect(await openSavedAct(actId)).toBeNull();
+  });
+
+  test('of sections leaves the other sections readable', async () => {
+    const actId = await saveDamagedAct('sections-0.json');
+
+    await expect(readSavedText(actId, 0)).rejects.toThrow('truncated');
+
+    expect(await readSavedText(actId, 39)).toBe('Text 39');
+  });
+
+  test('of sections is replaced by the next refresh', async () => {
+    const actId = await saveDamagedAct('sections-0.json');
+    await expect(readSavedText(actId, 0)).rejects.toThrow('truncated');
+
+    await refreshSavedActs();
+
+    expect(await readSavedText(actId, 0)).toBe('Text 0');
+  });
+});

@@ -29,7 +29,14 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => jest.useRealTimers());
+let hasFakeTimers = false;
+
+afterEach(async () => {
+  // A save that still waits for a fake timer would block the saves of later tests.
+  if (hasFakeTimers) await act(() => jest.runOnlyPendingTimersAsync());
+  hasFakeTimers = false;
+  jest.useRealTimers();
+});
 
 /**
  * Renders the whole app on the in-memory API and waits for its first screen. Timers are fake from
@@ -42,6 +49,7 @@ export async function renderApp({
   const initialState = await prepareLaunch(services, launchOptions);
   setLanguage(language);
   jest.useFakeTimers();
+  hasFakeTimers = true;
   render(<App services={services} initialState={initialState} />);
   await waitFor(() => expect(screen.queryAllByText(/\S/)).not.toHaveLength(0));
 }

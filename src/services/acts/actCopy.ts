@@ -1,3 +1,5 @@
+import { createTimeSlicer } from '../../utils/timeSlicing';
+import { readJsonFile } from '../readJsonFile';
 import { getServices } from '../registry';
 import type { ActCopy, ActDocument, ActOutline, ActSection, Schedule } from './types';
 
@@ -8,14 +10,6 @@ const OUTLINE_NAME = 'outline';
 
 function getFilePath(directory: string, name: string): string {
   return `${directory}/${name}.json`;
-}
-
-async function readJson<Value>(directory: string, name: string): Promise<Value> {
-  return JSON.parse(await getServices().files.readText(getFilePath(directory, name))) as Value;
-}
-
-function writeJson(directory: string, name: string, value: unknown): Promise<void> {
-  return getServices().files.writeText(getFilePath(directory, name), JSON.stringify(value));
 }
 
 function createOutline({ act, chapters, items, schedules }: ActDocument): ActOutline {
@@ -57,19 +51,39 @@ export function createMemoryCopy(actDocument: ActDocument): ActCopy {
 
 export async function writeActFiles(directory: string, actDocument: ActDocument): Promise<void> {
   const copy = createMemoryCopy(actDocument);
+  const yieldIfDue = createTimeSlicer();
+
+  async function writeJson(name: string, value: unknown): Promise<void> {
+    // A write blocks the JavaScript thread, and the person is already reading the act.
+    await yieldIfDue();
+    await getServices().files.writeText(getFilePath(directory, name), JSON.stringify(value));
+  }
+
   for (const index of listChunkIndexes(copy))
-    await writeJson(directory, `sections-${index}`, await copy.readChunk(index));
+    await writeJson(`sections-${index}`, await copy.readChunk(index));
   for (const [index, schedule] of actDocument.schedules.entries())
-    await writeJson(directory, `schedule-${index}`, schedule);
-  await writeJson(directory, OUTLINE_NAME, createOutline(actDocument));
+    await writeJson(`schedule-${index}`, schedule);
+  await writeJson(OUTLINE_NAME, createOutline(actDocument));
 }
 
-/** Returns null if `directory` holds no act. */
-export async function openFileCopy(directory: string): Promise<ActCopy | null> {
-  if (!(await getServices().files.hasFile(getFilePath(directory, OUTLINE_NAME)))) return null;
+/** Returns null if `directory` holds no act. A read of a damaged file calls `onDamage` and rejects. */
+export async function openFileCopy(
+  directory: string,
+  onDamage: () => Promise<void>,
+): Promise<ActCopy | null> {
+  async function readPart<Value>(name: string): Promise<Value> {
+    const path = getFilePath(directory, name);
+    const value = await readJsonFile<Value>(path);
+    if (value) return value;
+    await onDamage();
+    throw new Error(`The act file "${path}" is missing or truncated.`);
+  }
+
+  const outline = await readJsonFile<ActOutline>(getFilePath(directory, OUTLINE_NAME));
+  if (!outline) return null;
   return {
-    ...(await readJson<ActOutline>(directory, OUTLINE_NAME)),
-    readChunk: (index) => readJson<ActSection[]>(directory, `sections-${index}`),
-    readSchedule: (index) => readJson<Schedule>(directory, `schedule-${index}`),
+    ...outline,
+    readChunk: (index) => readPart<ActSection[]>(`sections-${index}`),
+    readSchedule: (index) => readPart<Schedule>(`schedule-${index}`),
   };
 }

@@ -1,4 +1,6 @@
+import { convertDevanagariDigits } from '../../utils/convertDevanagariDigits';
 import type { TextRange } from '../../utils/textRanges';
+import { createTimeSlicer } from '../../utils/timeSlicing';
 import {
   createSnippet,
   createWordStartPattern,
@@ -37,17 +39,18 @@ interface Match {
 function removeActName(words: string[], act: Act): string[] {
   const nameWords = splitWords(act.shortNames.join(' '));
   const otherWords = words.filter((word) => !nameWords.includes(word) && word !== act.unitName);
-  return otherWords.length === 1 && /^\d/.test(otherWords.join()) ? otherWords : words;
+  return otherWords.length === 1 && /^[\d०-९]/.test(otherWords.join()) ? otherWords : words;
 }
 
 function createMatcher(act: Act, typedWords: string[]): (passage: Passage) => Match[] {
   const words = removeActName(typedWords, act);
+  const typedNumber = convertDevanagariDigits(words.join(''));
   const wordPatterns = words.map((word) => createWordStartPattern(word));
   const phrasePattern = createWordStartPattern(words.join('\\W+'));
   const anyWordPattern = createWordStartPattern(words.join('|'));
 
   function rankPassage({ number, heading, text }: Passage): number | null {
-    if (splitWords(number).join('') === words.join('')) return RANKS.number;
+    if (splitWords(number).join('') === typedNumber) return RANKS.number;
     if (!wordPatterns.every((pattern) => pattern.test(heading) || pattern.test(text))) return null;
     if (wordPatterns.every((pattern) => pattern.test(heading))) return RANKS.heading;
     return phrasePattern.test(text) ? RANKS.phrase : RANKS.words;
@@ -95,7 +98,7 @@ function createResult({ act, passage, offset }: Match, words: string[]): FindRes
 
 /**
  * Finds the passages that have every word of `searchText`, best first. It returns to the event
- * loop after each batch, so typing is never blocked, and stops when `signal` aborts.
+ * loop between batches, so typing is never blocked, and stops when `signal` aborts.
  */
 export async function findInActs(
   copies: ActCopy[],
@@ -105,11 +108,12 @@ export async function findInActs(
   const words = splitWords(searchText);
   if (words.length === 0) return [];
 
+  const yieldIfDue = createTimeSlicer();
   let bestMatches: Match[] = [];
   for (const copy of copies) {
     const matchPassage = createMatcher(copy.act, words);
     for (const readBatch of listBatchReaders(copy)) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldIfDue();
       if (signal.aborted) return [];
       const matches = (await readBatch()).flatMap(matchPassage);
       bestMatches = [...bestMatches, ...matches]
