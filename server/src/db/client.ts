@@ -15,6 +15,8 @@ interface DatabaseOptions {
 const DEFAULT_DATABASE_URL = 'postgresql:///pairvi';
 const LINUX_SOCKET_DIRECTORY = '/var/run/postgresql';
 const CONNECTION_TIMEOUT_MS = 10_000;
+// pg's default is 10 seconds, and a new connection has to plan every prepared statement again.
+const IDLE_TIMEOUT_MS = 600_000;
 
 // A URL without a host or user connects as psql does. pg's own defaults are TCP and $USER.
 pg.defaults.host = existsSync(LINUX_SOCKET_DIRECTORY) ? LINUX_SOCKET_DIRECTORY : '/tmp';
@@ -34,6 +36,7 @@ export function openDatabase(url: string, options: DatabaseOptions = {}): Databa
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     // JIT compilation adds hundreds of milliseconds to search queries with a high estimated cost.
     options: '-c jit=off',
