@@ -64,11 +64,18 @@ const TERM_LOOKUP = sql`(
 
 const ID_RANGES = sql`
   unnest(${bindParameter('afterIds', 'uuid[]')}, ${bindParameter('lastIds', 'uuid[]')})
-  AS id_ranges (after_id, last_id)`;
+  WITH ORDINALITY AS id_ranges (after_id, last_id, range_index)`;
 const IS_IN_RANGE = sql`(account_id > after_id AND account_id <= last_id)`;
+// IS TRUE keeps the planner from using an index for the whole query: each scan chooses its own.
 const IS_MATCH = sql`
   enrolment_year <= ${bindParameter('maxEnrolmentYear', 'integer')}
-  AND search_terms @@ ${bindParameter('matchQuery', 'tsquery')}`;
+  AND (search_terms @@ ${bindParameter('matchQuery', 'tsquery')}) IS TRUE`;
+const TIER_INDEX = sql<number>`coalesce((
+  SELECT ordinality::integer - 1
+  FROM unnest(${bindParameter('tierQueries', 'tsquery[]')}) WITH ORDINALITY AS tier_query
+  WHERE search_terms @@ tier_query
+  ORDER BY ordinality LIMIT 1
+), 0)`;
 const ROW_LIMIT = bindParameter('rowLimit', 'integer');
 const WINDOW_SIZE = bindParameter('windowSize', 'integer');
 
@@ -104,6 +111,17 @@ const SHARD_SCAN = sql`(
   LIMIT ${ROW_LIMIT}
 ) AS matches`;
 
+const UNSHARDED_SCAN = sql`(
+  SELECT *, count(*) OVER () AS match_count FROM (
+    SELECT *, ${TIER_INDEX} AS tier_index
+    FROM advocate_profiles,
+      LATERAL (SELECT range_index FROM ${ID_RANGES} WHERE ${IS_IN_RANGE} LIMIT 1) AS id_range
+    WHERE visible AND search_terms @@ ${bindParameter('indexQuery', 'tsquery')} AND ${IS_MATCH}
+    LIMIT ${bindParameter('maxMatchCount', 'integer')} + 1
+  ) AS unsorted_matches
+  ORDER BY tier_index, range_index, account_id LIMIT ${ROW_LIMIT}
+) AS matches`;
+
 const TERM_COLUMNS = {
   source: sql<string>`source`,
   term: sql<string>`term`,
@@ -119,17 +137,23 @@ const MATCH_COLUMNS = {
   city: sql<string>`city`,
   state: sql<CardRow['state']>`state`,
   enrolmentYear: sql<number>`enrolment_year`,
-  tierIndex: sql<number>`(
-    SELECT coalesce(min(ordinality) - 1, 0)::integer
-    FROM unnest(${bindParameter('tierQueries', 'tsquery[]')}) WITH ORDINALITY AS tier_query
-    WHERE search_terms @@ tier_query
-  )`,
+  tierIndex: TIER_INDEX,
+};
+
+const SORTED_MATCH_COLUMNS = {
+  ...MATCH_COLUMNS,
+  tierIndex: sql<number>`tier_index`,
+  matchCount: sql<number>`match_count::integer`,
 };
 
 const getStatements = prepareOnce((db) => ({
   termLookup: db.select(TERM_COLUMNS).from(TERM_LOOKUP).prepare('look_up_directory_terms'),
   windowScan: db.select(MATCH_COLUMNS).from(WINDOW_SCAN).prepare('scan_directory_window'),
   shardScan: db.select(MATCH_COLUMNS).from(SHARD_SCAN).prepare('scan_directory_shards'),
+  unshardedScan: db
+    .select(SORTED_MATCH_COLUMNS)
+    .from(UNSHARDED_SCAN)
+    .prepare('scan_directory_unsharded'),
 }));
 
 export function lookUpTerms(db: Database, lookup: TermLookup): Promise<TermRow[]> {
@@ -144,4 +168,19 @@ export function scanWindow(db: Database, scan: Scan, windowSize: number): Promis
 /** Returns the first matches. Each term of `indexQuery` starts with `SHARD_MARKER`. */
 export function scanShards(db: Database, scan: Scan, indexQuery: string): Promise<Match[]> {
   return getStatements(db).shardScan.execute({ ...scan, indexQuery });
+}
+
+/** Returns the first matches by tier and id range, or undefined if over `maxMatchCount` match. */
+export async function scanUnsharded(
+  db: Database,
+  scan: Scan,
+  indexQuery: string,
+  maxMatchCount: number,
+): Promise<Match[] | undefined> {
+  const rows = await getStatements(db).unshardedScan.execute({
+    ...scan,
+    indexQuery,
+    maxMatchCount,
+  });
+  return rows.some(({ matchCount }) => matchCount > maxMatchCount) ? undefined : rows;
 }
