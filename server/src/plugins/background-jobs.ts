@@ -1,6 +1,6 @@
 import fastifyPlugin from 'fastify-plugin';
+import { deleteExpiredRows } from '../db/cleanup.js';
 import { scheduleBackgroundJob } from '../lib/background-job.js';
-import { deleteExpiredAuthRows } from '../modules/auth/cleanup.js';
 import { deleteUndeliverableMail, deliverQueuedMail } from '../modules/mail/delivery.js';
 import { createMailer } from '../modules/mail/mailer.js';
 
@@ -19,7 +19,7 @@ export const backgroundJobsPlugin = fastifyPlugin(async (fastify) => {
     name: 'cleanup',
     intervalMs: 60_000,
     async run() {
-      await deleteExpiredAuthRows(db);
+      await deleteExpiredRows(db);
       await deleteUndeliverableMail(db);
     },
   });

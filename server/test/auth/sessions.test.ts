@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { sessions } from '../../src/db/schema/auth.js';
-import { deleteExpiredAuthRows } from '../../src/modules/auth/cleanup.js';
+import { deleteExpiredRows } from '../../src/db/cleanup.js';
 import { createSession } from '../../src/modules/auth/sessions.js';
 import { createAccount } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
@@ -62,7 +62,7 @@ test('cleanup deletes expired sessions and keeps the others', async () => {
   await expireSessions(id);
   await createSession(app.db, id);
 
-  await deleteExpiredAuthRows(app.db);
+  await deleteExpiredRows(app.db);
 
   expect(await app.db.$count(sessions, eq(sessions.accountId, id))).toBe(1);
 });

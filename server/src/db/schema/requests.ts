@@ -48,7 +48,6 @@ export const contactRequests = pgTable(
     practiceArea: text('practice_area').$type<PracticeAreaId>(),
     status: requestStatus('status').notNull().default('sent'),
     declineNote: text('decline_note'),
-    idempotencyKey: text('idempotency_key'),
     lastSequence: integer('last_sequence').notNull().default(REQUEST_SEQUENCE),
     userReadSequence: integer('user_read_sequence').notNull().default(REQUEST_SEQUENCE),
     advocateReadSequence: integer('advocate_read_sequence').notNull().default(0),
@@ -60,9 +59,6 @@ export const contactRequests = pgTable(
   },
   (table) => [
     check('contact_requests_distinct_parties', sql`${table.userId} <> ${table.advocateId}`),
-    uniqueIndex('contact_requests_idempotency_key_index')
-      .on(table.userId, table.idempotencyKey)
-      .where(sql`${table.idempotencyKey} is not null`),
     index('contact_requests_user_index').on(table.userId, table.lastActivityAt, table.id),
     index('contact_requests_user_unread_index')
       .on(table.userId, table.lastActivityAt, table.id)

@@ -1,4 +1,5 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import { IdempotencyHeaders } from '../../lib/idempotency.js';
 import { Page } from '../../lib/pagination.js';
 import { IdParams, NoContent } from '../../lib/schemas.js';
 import {
@@ -32,12 +33,15 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
       config,
       schema: {
         summary: 'Create a blog, as a draft unless `published` is true',
+        headers: IdempotencyHeaders,
         body: BlogInput,
         response: { 201: EditorBlog },
       },
     },
-    async (request, reply) =>
-      reply.code(201).send(await createBlog(fastify.db, request.account.id, request.body)),
+    async ({ account, body, headers }, reply) => {
+      const blog = await createBlog(fastify.db, account.id, body, headers['idempotency-key']);
+      return reply.code(201).send(blog);
+    },
   );
 
   fastify.get(

@@ -1,12 +1,13 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database, Executor } from '../../db/client.js';
-import { getOnlyRow } from '../../db/rows.js';
 import { blogs, type BlogRow } from '../../db/schema/blogs.js';
 import { createFieldError } from '../../lib/api-error.js';
+import { reserveResourceId } from '../../lib/idempotency.js';
 import { createKeyset, type Page } from '../../lib/pagination.js';
 import { normalizeLine, normalizeMultiline } from '../../lib/text.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { assertCurrentRevision, classifyChange, requireText } from '../editorial/editing.js';
+import { editorialMessages } from '../editorial/messages.js';
 import { buildSearchVector } from '../editorial/text-search.js';
 import { listLinkedForms, replaceFormLinks } from './form-links.js';
 import { summarizeMarkdown } from './markdown.js';
@@ -93,10 +94,19 @@ export function createBlog(
   db: Database,
   editorId: string | null,
   input: BlogInput,
+  idempotencyKey?: string,
 ): Promise<EditorBlog> {
   return db.transaction(async (tx) => {
     const values = buildBlogValues(input);
-    const { id } = getOnlyRow(await tx.insert(blogs).values(values).returning({ id: blogs.id }));
+    const { id, isRetry } = await reserveResourceId(tx, {
+      accountId: editorId,
+      idempotencyKey,
+      content: input,
+      conflictMessage: editorialMessages.idempotencyKeyReused,
+    });
+    if (isRetry) return getEditorBlog(tx, id);
+
+    await tx.insert(blogs).values({ ...values, id });
     await replaceSectionLinks(tx, id, input.sectionLinks ?? []);
     await replaceFormLinks(tx, id, input.formIds ?? []);
     await recordAuditEntry(tx, {

@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import type { FastifyRequest } from 'fastify';
 import { Type, type Static, type TObject } from 'typebox';
+import { IdempotencyHeaders } from '../../lib/idempotency.js';
 import { Page } from '../../lib/pagination.js';
 import { IdParams, NoContent } from '../../lib/schemas.js';
 import { readUpload } from '../../lib/uploads.js';
@@ -67,12 +68,15 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
           'Multipart fields: `file`, `title`, `category` and, optionally, `description`, ' +
           '`practiceAreas` (comma-separated), `awaitingReview` and `published` (default true).',
         consumes: ['multipart/form-data'],
+        headers: IdempotencyHeaders,
         response: { 201: EditorForm },
       },
     },
     async (request, reply) => {
       const { input, bytes } = await readFormUpload(request, FormInput);
-      return reply.code(201).send(await createForm(fastify, request.account.id, input, bytes));
+      const idempotencyKey = request.headers['idempotency-key'];
+      const form = await createForm(fastify, request.account.id, input, bytes, idempotencyKey);
+      return reply.code(201).send(form);
     },
   );
 

@@ -1,12 +1,15 @@
+import { hash } from 'node:crypto';
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database, Executor } from '../../db/client.js';
 import { getOnlyRow } from '../../db/rows.js';
 import { legalForms } from '../../db/schema/forms.js';
+import { reserveResourceId } from '../../lib/idempotency.js';
 import type { Page } from '../../lib/pagination.js';
 import type { Storage } from '../../lib/storage.js';
 import { normalizeLine } from '../../lib/text.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { assertCurrentRevision, classifyChange, requireText } from '../editorial/editing.js';
+import { editorialMessages } from '../editorial/messages.js';
 import { buildSearchVector } from '../editorial/text-search.js';
 import { getFileKey, storeFormFile } from './files.js';
 import { formColumns, requireForm, selectFormPage } from './queries.js';
@@ -32,7 +35,7 @@ export async function listCategories(db: Database): Promise<string[]> {
   return rows.map((row) => row.category);
 }
 
-export async function getEditorForm(db: Database, formId: string): Promise<EditorForm> {
+export async function getEditorForm(db: Executor, formId: string): Promise<EditorForm> {
   const [form] = await db.select(formColumns).from(legalForms).where(eq(legalForms.id, formId));
   return requireForm(form);
 }
@@ -86,15 +89,24 @@ export async function createForm(
   editorId: string | null,
   input: FormInput,
   bytes: Buffer,
+  idempotencyKey?: string,
 ): Promise<EditorForm> {
   const values = await buildFormValues(db, input);
-  // The file is stored first: a crash can leave a file without a row, never a row without its file.
-  const file = await storeFormFile(storage, bytes);
   return db.transaction(async (tx) => {
+    const { id, isRetry } = await reserveResourceId(tx, {
+      accountId: editorId,
+      idempotencyKey,
+      content: { ...input, fileHash: hash('sha256', bytes) },
+      conflictMessage: editorialMessages.idempotencyKeyReused,
+    });
+    if (isRetry) return getEditorForm(tx, id);
+
+    // The file is stored first: a crash can leave a file without a row, never the reverse.
+    const file = await storeFormFile(storage, bytes);
     const form = getOnlyRow(
       await tx
         .insert(legalForms)
-        .values({ ...values, ...file })
+        .values({ ...values, ...file, id })
         .returning(formColumns),
     );
     await recordAuditEntry(tx, {

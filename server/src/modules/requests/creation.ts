@@ -1,7 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client.js';
-import { getOnlyRow } from '../../db/rows.js';
 import { accounts } from '../../db/schema/accounts.js';
 import { blocks } from '../../db/schema/blocks.js';
 import { advocateProfiles } from '../../db/schema/profiles.js';
@@ -9,6 +7,7 @@ import { contactRequests, type ContactRequestRow } from '../../db/schema/request
 import { ApiError, createFieldError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
 import { parsePhone } from '../../lib/contact-details.js';
+import { reserveResourceId } from '../../lib/idempotency.js';
 import { normalizeLine, normalizeMultiline } from '../../lib/text.js';
 import { enqueueNotification } from '../mail/queue.js';
 import { MAX_SENT_PER_ADVOCATE, MIN_MESSAGE_LENGTH } from './limits.js';
@@ -40,25 +39,6 @@ function normalizeContent(input: NewRequest): RequestContent {
     phone: phone ? parsePhone(phone, 'phone') : null,
     practiceArea: input.practiceArea ?? null,
   };
-}
-
-/** Returns the id of the request that an earlier attempt with `idempotencyKey` created. */
-async function findEarlierAttempt(
-  tx: Transaction,
-  userId: string,
-  idempotencyKey: string,
-  content: RequestContent,
-): Promise<string | undefined> {
-  const [earlierRequest] = await tx
-    .select()
-    .from(contactRequests)
-    .where(
-      and(eq(contactRequests.userId, userId), eq(contactRequests.idempotencyKey, idempotencyKey)),
-    );
-  if (earlierRequest && !isDeepStrictEqual(earlierRequest, { ...earlierRequest, ...content })) {
-    throw new ApiError(409, 'idempotency_key_reused', requestMessages.idempotencyKeyReused);
-  }
-  return earlierRequest?.id;
 }
 
 /** Returns the display name of an advocate who is listed and may be contacted by `userId`. */
@@ -130,18 +110,17 @@ export async function createRequest(
       .where(eq(accounts.id, userId))
       .for('no key update');
 
-    const earlierId =
-      idempotencyKey && (await findEarlierAttempt(tx, userId, idempotencyKey, content));
-    if (earlierId) return getRequest(tx, caller, earlierId);
+    const { id, isRetry } = await reserveResourceId(tx, {
+      accountId: userId,
+      idempotencyKey,
+      content,
+      conflictMessage: requestMessages.idempotencyKeyReused,
+    });
+    if (isRetry) return getRequest(tx, caller, id);
 
     const advocateName = await getRecipientName(tx, userId, advocateId);
     await assertWithinLimits(tx, userId, advocateId, dailyLimit);
-    const { id } = getOnlyRow(
-      await tx
-        .insert(contactRequests)
-        .values({ ...content, userId, advocateName, idempotencyKey })
-        .returning({ id: contactRequests.id }),
-    );
+    await tx.insert(contactRequests).values({ ...content, id, userId, advocateName });
     await enqueueNotification(tx, advocateId, newRequestMail);
     return getRequest(tx, caller, id);
   });

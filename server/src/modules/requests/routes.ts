@@ -1,9 +1,10 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
+import { IdempotencyHeaders } from '../../lib/idempotency.js';
 import { Page, PageQuery } from '../../lib/pagination.js';
 import { IdParams } from '../../lib/schemas.js';
 import { createRequest } from './creation.js';
-import { ContactRequest, IdempotencyHeaders, NewRequest, UnreadCounts } from './schemas.js';
+import { ContactRequest, NewRequest, UnreadCounts } from './schemas.js';
 import { getRequest, getUnreadCounts, listOwnRequests } from './service.js';
 import { markDecisionRead, withdrawRequest } from './transitions.js';
 

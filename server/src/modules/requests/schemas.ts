@@ -71,10 +71,6 @@ export const NewRequest = Type.Object({
 });
 export type NewRequest = Static<typeof NewRequest>;
 
-export const IdempotencyHeaders = Type.Object({
-  'idempotency-key': Type.Optional(Type.String({ minLength: 1, maxLength: 200 })),
-});
-
 // Fastify validates an absent body as null.
 export const DeclineBody = Nullable(
   Type.Object({
