@@ -25,6 +25,32 @@ describe('an act', () => {
     });
   });
 
+  test('can be created with its sections and published in one request', async () => {
+    const sections = ['2', '1'].map((number) => ({ ...wording, number }));
+
+    const { id } = await edit('POST /editor/acts', {
+      title: 'Tolls Act',
+      year: 1851,
+      sections,
+      published: true,
+    });
+
+    expect(await listNumbers(id)).toEqual(['1', '2']);
+  });
+
+  test('is not created if one of its sections is refused', async () => {
+    const sections = ['1', '1'].map((number) => ({ ...wording, number }));
+
+    const response = await postAsEditor('/editor/acts', {
+      title: 'Salt Act',
+      year: 1882,
+      sections,
+    });
+
+    expect(Object.keys(response.json().fieldErrors)).toEqual(['number']);
+    expect((await edit('GET /editor/acts?q=salt')).items).toEqual([]);
+  });
+
   test('with no sections cannot be published', async () => {
     const { id } = await edit('POST /editor/acts', { title: 'Empty Act', year: 2000 });
 

@@ -7,7 +7,7 @@ import {
   EditorAct,
   EditorActQuery,
   EditorActSummary,
-  NewAct,
+  NewActWithSections,
 } from './editor-schemas.js';
 import { createAct, setActPublished, updateAct } from './editor-service.js';
 import { deleteAct } from './library-write.js';
@@ -33,8 +33,8 @@ const editorActRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
     {
       config: { access: 'editor' },
       schema: {
-        summary: 'Create a draft act with no sections',
-        body: NewAct,
+        summary: 'Create an act, as a draft unless it is marked published',
+        body: NewActWithSections,
         response: { 201: EditorAct },
       },
     },

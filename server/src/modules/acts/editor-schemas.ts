@@ -62,6 +62,18 @@ export const NewSection = Type.Object({
 });
 export type NewSection = Static<typeof NewSection>;
 
+export const NewActWithSections = Type.Object({
+  ...NewAct.properties,
+  sections: Type.Optional(
+    Type.Array(NewSection, {
+      maxItems: 1000,
+      description: 'Stored in the order of their numbers.',
+    }),
+  ),
+  published: Type.Optional(Type.Boolean()),
+});
+export type NewActWithSections = Static<typeof NewActWithSections>;
+
 export const SectionChanges = Type.Partial(NewSection);
 export type SectionChanges = Static<typeof SectionChanges>;
 

@@ -7,9 +7,17 @@ import { normalizeLine, normalizeMultiline } from '../../lib/text.js';
 import { findKnownAct, isConstitution, suggestShortNames } from '../citations/known-acts.js';
 import { createTitleKey, splitTitle } from './act-title.js';
 import { getEditorAct } from './editor-queries.js';
-import type { ActChanges, EditorAct, NewAct } from './editor-schemas.js';
-import { auditAct, changeAct, writeLibrary, type Editor } from './library-write.js';
+import type {
+  ActChanges,
+  EditorAct,
+  EditorSection,
+  NewAct,
+  NewActWithSections,
+} from './editor-schemas.js';
+import { applyActChange, changeAct, writeLibrary, type Editor } from './library-write.js';
 import { actMessages } from './messages.js';
+import { addSection } from './section-edits.js';
+import { saveSections } from './section-service.js';
 
 type ActFields = Pick<ActRow, keyof NewAct>;
 
@@ -88,11 +96,32 @@ export async function insertDraftAct(tx: Transaction, input: NewAct): Promise<Ac
   return getOnlyRow(await tx.insert(acts).values(fields).returning());
 }
 
-export function createAct(db: Database, editor: Editor, input: NewAct): Promise<EditorAct> {
+async function savePublished(
+  tx: Transaction,
+  actId: string,
+  sections: EditorSection[],
+  published: boolean,
+): Promise<void> {
+  if (published && sections.length === 0) {
+    throw new ApiError(409, 'act_empty', actMessages.nothingToPublish);
+  }
+  await tx.update(acts).set({ published }).where(eq(acts.id, actId));
+}
+
+export function createAct(
+  db: Database,
+  editor: Editor,
+  { sections: newSections = [], published = false, ...fields }: NewActWithSections,
+): Promise<EditorAct> {
   return writeLibrary(db, async (tx) => {
-    const act = await insertDraftAct(tx, input);
-    await auditAct(tx, editor, 'act.create', act);
-    return getEditorAct(tx, act.id);
+    const { id: actId } = await insertDraftAct(tx, fields);
+    await applyActChange(tx, { editor, actId, action: 'act.create' }, async (_, before) => {
+      let sections: EditorSection[] = [];
+      for (const newSection of newSections) sections = addSection(sections, newSection).sections;
+      await saveSections(tx, before, sections);
+      await savePublished(tx, actId, sections, published);
+    });
+    return getEditorAct(tx, actId);
   });
 }
 
@@ -117,11 +146,8 @@ export async function setActPublished(
   published: boolean,
 ): Promise<EditorAct> {
   const action = published ? 'act.publish' : 'act.unpublish';
-  await changeAct(db, { editor, actId, action }, async (tx, { sections }) => {
-    if (published && sections.length === 0) {
-      throw new ApiError(409, 'act_empty', actMessages.nothingToPublish);
-    }
-    await tx.update(acts).set({ published }).where(eq(acts.id, actId));
-  });
+  await changeAct(db, { editor, actId, action }, (tx, { sections }) =>
+    savePublished(tx, actId, sections, published),
+  );
   return getEditorAct(db, actId);
 }

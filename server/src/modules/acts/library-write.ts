@@ -10,6 +10,7 @@ import { listMappedNameKeys } from '../mappings/queries.js';
 import { updateSearchIndex } from '../search/update-index.js';
 import { formatFullTitle } from './act-title.js';
 import { listCitedNameKeys } from './links.js';
+import { listParagraphLabels } from './paragraph-labels.js';
 import { loadActWithSections, type ActWithSections } from './queries.js';
 
 /** The editor who makes a change, or null for the operator's CLI. */
@@ -51,7 +52,12 @@ function listPublishedSections({ act, sections }: ActWithSections): SectionRow[]
 
 /** The part of an act that other acts' links and counterparts show. */
 function getLinkTargets({ act, sections }: ActWithSections): unknown {
-  const headers = sections.map(({ id, numberKey, heading }) => [id, numberKey, heading]);
+  const headers = sections.map(({ id, numberKey, heading, text }) => [
+    id,
+    numberKey,
+    heading,
+    listParagraphLabels(text),
+  ]);
   return act.published && [act.title, act.year, act.shortNames, headers];
 }
 
@@ -82,30 +88,43 @@ export async function renewContentVersion(
     .where(eq(acts.id, current.act.id));
 }
 
+interface ActChange {
+  editor: Editor;
+  actId: string;
+  action: AuditAction;
+}
+
 /**
  * Applies `change` to an act or its sections, then updates all that derives from them: the search
  * index, the act's content version, and the versions of the acts that link to it.
  */
-export function changeAct<Result>(
-  db: Database,
-  { editor, actId, action }: { editor: Editor; actId: string; action: AuditAction },
+export async function applyActChange<Result>(
+  tx: Transaction,
+  { editor, actId, action }: ActChange,
   change: (tx: Transaction, before: ActWithSections) => Promise<Result>,
 ): Promise<Result> {
-  return writeLibrary(db, async (tx) => {
-    const before = await loadActWithSections(tx, actId);
-    const result = await change(tx, before);
-    const after = await loadActWithSections(tx, actId);
-    await auditAct(tx, editor, action, after.act);
-    if (isDeepStrictEqual(before, after)) return result;
+  const before = await loadActWithSections(tx, actId);
+  const result = await change(tx, before);
+  const after = await loadActWithSections(tx, actId);
+  await auditAct(tx, editor, action, after.act);
+  if (isDeepStrictEqual(before, after)) return result;
 
-    await updateSearchIndex(tx, listPublishedSections(before), listPublishedSections(after));
-    await renewContentVersion(tx, after);
-    if (!isDeepStrictEqual(getLinkTargets(before), getLinkTargets(after))) {
-      await invalidateDependentActs(tx, before.act);
-      await invalidateDependentActs(tx, after.act);
-    }
-    return result;
-  });
+  await updateSearchIndex(tx, listPublishedSections(before), listPublishedSections(after));
+  await renewContentVersion(tx, after);
+  if (!isDeepStrictEqual(getLinkTargets(before), getLinkTargets(after))) {
+    await invalidateDependentActs(tx, before.act);
+    await invalidateDependentActs(tx, after.act);
+  }
+  return result;
+}
+
+/** Runs `applyActChange` in a transaction of its own. */
+export function changeAct<Result>(
+  db: Database,
+  actChange: ActChange,
+  change: (tx: Transaction, before: ActWithSections) => Promise<Result>,
+): Promise<Result> {
+  return writeLibrary(db, (tx) => applyActChange(tx, actChange, change));
 }
 
 export function deleteAct(db: Database, editor: Editor, actId: string): Promise<void> {
