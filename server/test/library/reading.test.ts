@@ -165,6 +165,14 @@ describe('a link to another act', () => {
     expect(await listLinkTargets()).toEqual([]);
   });
 
+  test('does not lead from "section" to an article of that number', async () => {
+    await createAct(app.db, { title: 'Constitution of India', year: 1950 });
+
+    const listLinkTargets = await createCitingAct('Constitution forty-fourth Amendment Act');
+
+    expect(await listLinkTargets()).toEqual([]);
+  });
+
   test('does not lead to an act of the same name and another year', async () => {
     await createAct(app.db, { title: 'Companies Act', year: 2013 });
 

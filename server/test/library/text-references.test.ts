@@ -34,6 +34,8 @@ test.each([
   ['under section 4 or under section 9 of the Arms Act', 'Arms Act 9'],
   ['insult under section 4, and threats under section 9 of the Arms Act', 'Arms Act 9'],
   ['section 3, clause (43), of the General Clauses Act', 'General Clauses Act 3'],
+  ['Section 117 of the Arms Act applies. A is charged under section 117.', 'Arms Act 117'],
+  ['section 9 of the Arms Act and section 9 of this Act', 'Arms Act 9; this 9'],
   ['article 356 of the Constitution', 'Constitution 356'],
 ])('"%s" refers to %s', (text, expected) => {
   expect(readReferences(text)).toBe(expected);

@@ -3,13 +3,13 @@ import { createNameKey } from '../citations/act-names.js';
 import { findTextReferences, type CitedAct } from '../citations/text-references.js';
 import type { ActCatalog } from './catalog.js';
 import { lookUpSections, type ActWithSections } from './queries.js';
-import type { SectionLink } from './schemas.js';
+import type { ActSummary, SectionLink } from './schemas.js';
 
 /** Without a year, only the full title counts: an old "Arbitration Act" is not the one of 1996. */
-function resolveCitedAct(catalog: ActCatalog, { name, year }: CitedAct): string | undefined {
+function resolveCitedAct(catalog: ActCatalog, { name, year }: CitedAct): ActSummary | null {
   const act = catalog.findByName(year ? `${name}, ${year}` : name);
   const isCertain = act && (year !== null || createNameKey(act.title) === createNameKey(name));
-  return isCertain ? act.summary?.id : undefined;
+  return isCertain ? act.summary : null;
 }
 
 /** Returns the links of each section by its id, with offsets into the section's whole text. */
@@ -21,8 +21,11 @@ export async function resolveLinks(
   const referencesBySection = sections.map((section) => ({
     sectionId: section.id,
     references: findTextReferences(section.text, act.unitName).flatMap((reference) => {
-      const actId = reference.citedAct ? resolveCitedAct(catalog, reference.citedAct) : act.id;
-      return actId ? [{ ...reference, actId }] : [];
+      const targetAct = reference.citedAct ? resolveCitedAct(catalog, reference.citedAct) : act;
+      // "Article 5 of the Limitation Act" is an entry of its Schedule, not its section 5.
+      return targetAct?.unitName === reference.unitName
+        ? [{ ...reference, actId: targetAct.id }]
+        : [];
     }),
   }));
   const targets = await lookUpSections(

@@ -8,6 +8,7 @@ export interface CitedAct {
 export interface TextReference {
   start: number;
   end: number;
+  unitName: UnitName | null;
   numberKey: string;
   /** Null if the reference is to the act that contains it. */
   citedAct: CitedAct | null;
@@ -105,19 +106,27 @@ export function findTextReferences(text: string, unitName: UnitName): TextRefere
   }
   const statedScopes = readStatedScopes(text, citations);
   const foreignContextStart = FOREIGN_CONTEXT.exec(text)?.index ?? Infinity;
+  // After "section 117 of the X Act", a bare "section 117" is likely to mean the same section.
+  const foreignNumberKeys = new Set<string>();
 
   return citations.flatMap((citation, index) => {
     const isOwnByDefault =
       citation.unitName === unitName &&
       citation.start < foreignContextStart &&
+      !citation.provisions.some(({ numberKey }) => foreignNumberKeys.has(numberKey)) &&
       !PRECEDING_ACT.test(text.slice(Math.max(0, citation.start - 60), citation.start));
-    const scope = statedScopes[index] ?? (isOwnByDefault ? 'self' : 'unknown');
+    const statedScope = statedScopes[index];
+    if (statedScope && statedScope !== 'self') {
+      for (const { numberKey } of citation.provisions) foreignNumberKeys.add(numberKey);
+    }
+    const scope = statedScope ?? (isOwnByDefault ? 'self' : 'unknown');
     if (scope === 'unknown') {
       return [];
     }
     return citation.provisions.map((provision, provisionIndex) => ({
       start: provisionIndex === 0 ? citation.start : provision.start,
       end: provision.end,
+      unitName: citation.unitName,
       numberKey: provision.numberKey,
       citedAct: scope === 'self' ? null : scope,
     }));
