@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '../../lib/text.js';
 import { splitTitle } from '../acts/act-title.js';
+import { isEnglishWord } from '../problem-search/words.js';
 
 const CONNECTIVES = new Set('the of and on for from to in at का की के'.split(' '));
 /** Words that say "this is a statute" without saying which. */
@@ -22,6 +23,13 @@ export function isStatuteWord(word: string): boolean {
 /** Returns false for the words that people add to or drop from a name at will. */
 export function isDistinctiveWord(word: string): boolean {
   return !CONNECTIVES.has(word) && !STATUTE_WORDS.has(word) && !COUNTRY_WORDS.has(word);
+}
+
+/** Returns false for a name that may be meant as ordinary words: "limitation", "it". */
+export function isAbbreviation(nameWords: string[]): boolean {
+  return !nameWords
+    .filter(isDistinctiveWord)
+    .some((word) => word.length > 1 && isEnglishWord(word));
 }
 
 /** Joins `words` into the key that the spellings of one name share. */

@@ -29,8 +29,9 @@ const SUBSECTION = String.raw`(?:\s?\(\s?(?:\d{1,3}[a-z]{0,2}|[a-z]{1,2}|[ivx]{3
 const LIST_SEPARATOR = String.raw`\s?(?:,?\s?(?:and|or|to|read with|r/w)\s|[,/&+]\s?)`;
 const LIST = `${NUMBER}${SUBSECTION}(?:${LIST_SEPARATOR}${NUMBER}${SUBSECTION})*`;
 
-const TYPED_SECTION = String.raw`sections?|secs?|sect|secn|u[/\\.]ss?|us|ss?|§§?|dh?aa?ra|da(?:f|ph)a|धारा|दफ़?ा|सेक्शन`;
-const TYPED_ARTICLE = 'articles?|arts?|anuchh?ed|anucched|अनुच्छेद|आर्टिकल';
+/** The letter classes accept abbreviations and typos: "secn", "secton", "artical". */
+const TYPED_SECTION = String.raw`sec[tion]{0,5}s?|u[/\\.]ss?|us|ss?|§§?|dh?aa?ra|da(?:f|ph)a|धारा|दफ़?ा|सेक्शन`;
+const TYPED_ARTICLE = 'arti?[ck][ael]{1,3}s?|arts?|anuchh?ed|anucched|अनुच्छेद|आर्टिकल';
 /** "Order 7 Rule 11" and "Chapter 5" are numbered apart from sections. */
 const OTHER_UNIT = String.raw`\b(?:order|rule|chapter|part|schedule|form|clause|sub-?\s?section|o|r)\.?\s?\(?`;
 

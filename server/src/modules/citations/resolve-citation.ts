@@ -1,5 +1,6 @@
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
-import { isDistinctiveWord, isStatuteWord, joinNameKey } from './act-names.js';
+import { isAbbreviation, isDistinctiveWord, isStatuteWord, joinNameKey } from './act-names.js';
+import { findKnownActBySound } from './phonetic-names.js';
 import { readTypedCitation, type CitationReading } from './typed-citation.js';
 
 export interface ActMention {
@@ -55,10 +56,21 @@ function resolveReading(catalog: ActCatalog, reading: CitationReading): Resolved
       ? catalog.searchNames(words.join(' '), ['title'])
       : [];
     if (similarActs.length > 0) return resolveTo(similarActs, []);
+    const knownAct = findKnownActBySound(words);
+    if (knownAct)
+      return resolveTo(
+        catalog.acts.filter((act) => act.knownAct === knownAct),
+        [],
+      );
   }
-  // The name must touch the number. "5 Kerala Consumer Act" does not cite the central Consumer Act.
-  if (mention && mention.start <= wordsBefore.length && wordsBefore.length <= mention.end) {
-    return resolveTo(mention.acts, otherWords);
+  if (mention) {
+    // A title must touch the number: "5 Kerala Consumer Act" does not cite the central Consumer Act.
+    const touchesNumber = mention.start <= wordsBefore.length && wordsBefore.length <= mention.end;
+    const isStandalone =
+      !hasStatuteWord &&
+      mention.acts.some(({ knownAct }) => knownAct) &&
+      isAbbreviation(words.slice(mention.start, mention.end));
+    if (touchesNumber || isStandalone) return resolveTo(mention.acts, otherWords);
   }
   return hasStatuteWord ? null : resolveTo(null, words);
 }

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../lib/text.js';
+import { convertDevanagariDigits, normalizeSearchText } from '../../lib/text.js';
 import { splitNameWords } from './act-names.js';
 import { findCitations, type UnitName } from './find-citations.js';
 
@@ -11,11 +11,18 @@ export interface CitationReading {
   wordsAfter: string[];
 }
 
-const DEVANAGARI_ZERO = 0x966;
 const YEAR = /(?<!\d)(?:1[6-9]|20)\d\d(?!\d)/;
 const ACT_NUMBER = /\((?:act )?(?:no\.? ?)?\d+ of \d{4}\)/;
 const LEADING_SUBSECTION = /\b(?:sub-? ?section|clause) ?\(?\w{1,4}\)? of /g;
 const TRAILING_SUBSECTION = /(?<=[\d)][a-z]?),? (?:sub-? ?section|clause) ?\(?(\w{1,3})\b\)?/g;
+
+const HINDI_WORD_AFTER_NUMBER = /(?<=[\d)][ -]?\(?)\p{Script=Devanagari}+/gu;
+/** Hindi spells out the letter of 498A ("498ए") or, in official texts, uses its own ("498क"). */
+// prettier-ignore
+const LATIN_LETTERS: Partial<Record<string, string>> = {
+  ए: 'a', बी: 'b', सी: 'c', डी: 'd', ई: 'e', एफ: 'f', एए: 'aa', एबी: 'ab', डीए: 'da', डीबी: 'db',
+  क: 'a', ख: 'b', ग: 'c', घ: 'd', ङ: 'e', च: 'f', कक: 'aa', कख: 'ab', घक: 'da', घख: 'db',
+};
 
 const QUANTITY_UNIT =
   /^ ?(?:hours?|days?|months?|years?|rupees|lakhs?|per ?cent|din|saal|दिन|साल)(?![a-z])/;
@@ -38,8 +45,7 @@ const REWRITES: readonly (readonly [RegExp, string])[] = [
 ];
 
 function normalizeQuery(query: string): string {
-  return normalizeSearchText(query)
-    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
+  return convertDevanagariDigits(normalizeSearchText(query))
     .replace(ACT_NUMBER, ' ')
     .replace(LEADING_SUBSECTION, '')
     .replace(TRAILING_SUBSECTION, '($1)')
@@ -85,9 +91,11 @@ export function readTypedCitation(query: string): CitationReading[] {
     .replace(/(?<=\b[a-z])\.(?=[a-z]\b)/g, '');
   const year = YEAR.exec(normalized)?.[0];
   const text = normalized.replace(YEAR, ' ');
+  const latinText = text.replace(HINDI_WORD_AFTER_NUMBER, (word) => LATIN_LETTERS[word] ?? word);
   const variants = new Set([
     text,
-    ...REWRITES.map(([pattern, replacement]) => text.replace(pattern, replacement)),
+    latinText,
+    ...REWRITES.map(([pattern, replacement]) => latinText.replace(pattern, replacement)),
   ]);
   return [...variants].flatMap(
     (variant) => readCitation(variant, year ? Number(year) : null) ?? [],
