@@ -17,6 +17,7 @@ const NO_COUNTERPART = {
   number: null,
   provision: null,
   ownProvision: null,
+  paragraphIndex: null,
   sectionId: null,
   heading: null,
 } as const;

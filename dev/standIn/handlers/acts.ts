@@ -38,6 +38,7 @@ export const actHandlers: Handlers = {
           snippetHighlights: [],
           match: 'text' as const,
           isUnambiguous: false,
+          paragraphIndex: null,
           mappedFrom: null,
         })),
     );

@@ -48,6 +48,16 @@ describe('counterparts', () => {
     ]);
   });
 
+  test('follow their sub-section when a correction moves it', async () => {
+    await readAct(oldCode.id);
+
+    await edit(`PATCH /editor/acts/${newCode.id}/sections/${getSectionId(newCode, '318')}`, {
+      text: '(1) Deceit.\n(4) Delivery of property.',
+    });
+
+    expect(await listCounterparts(oldCode.id, '420')).toMatchObject([{ paragraphIndex: 1 }]);
+  });
+
   test('lead from one new section to several old ones', async () => {
     expect(await listCounterparts(newCode.id, '318')).toMatchObject([
       { direction: 'old', number: '415', ownProvision: '318(1)' },

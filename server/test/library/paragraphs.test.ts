@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { findCitedParagraph } from '../../src/modules/acts/paragraph-labels.js';
 import { describeParagraphs } from '../../src/modules/acts/paragraphs.js';
 
 test.each([
@@ -34,4 +35,18 @@ test('names the kind of each paragraph', () => {
   const kinds = describeParagraphs(Object.keys(kindsByLine)).map(({ kind }) => kind);
 
   expect(kinds).toEqual(Object.values(kindsByLine));
+});
+
+test.each([
+  ['9(2)', 3],
+  ['9(1)(b)', 2],
+  ['9(2)(a)', 3],
+  ['9(2)(b), 9(3)', 4],
+  ['9(1)(c)', 0],
+  ['9(7)', null],
+  ['9', null],
+])('provision %s is paragraph %s', (provision, expectedIndex) => {
+  const text = '(1) A\n(a) B\n(b) C\n[(2) (a) D\n(b) E\n(c) F]';
+
+  expect(findCitedParagraph(text, provision)).toBe(expectedIndex);
 });

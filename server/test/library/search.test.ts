@@ -69,6 +69,7 @@ describe('a citation', () => {
         number: '303',
         provision: '303(2)',
         snippet: '(2) The penalty is a fine.',
+        paragraphIndex: 1,
         isUnambiguous: true,
       },
     ]);
@@ -106,6 +107,10 @@ describe('words', () => {
     ['a missing letter', 'abdction', 'BNS 138'],
     ['an unfinished word', 'refu', 'MTA 7'],
     ['most of the words', 'landlord pays enormous fine', 'MTA 5'],
+    ['a wrong first letter', 'novable', 'BNS 303'],
+    ['two wrong letters in a long word', 'refandeble', 'MTA 7'],
+    ['synonyms', 'forcing people', 'BNS 138'],
+    ["a word of the act's title", 'tenancy fine', 'MTA 5'],
     ['words within a named act', 'penalty BNS', 'BNS 303'],
     ['Hindi text', 'सूचना', 'MTA 6'],
     ['an everyday term', 'cheque bounce', 'NI Act 138'],
@@ -125,6 +130,20 @@ describe('words', () => {
       'returned',
       'unpaid',
     ]);
+  });
+
+  test('give the paragraph of their first highlight', async () => {
+    expect((await search('penalty BNS')).sections[0]?.paragraphIndex).toBe(1);
+  });
+
+  test('are corrected although a statute has the same typo', async () => {
+    const sections = [
+      { number: '1', text: 'A judical proceeding.' },
+      { number: '2', heading: 'Judicial separation' },
+    ];
+    const act = await createAct(app.db, { sections });
+
+    expect((await search('judical separation')).sections[0]?.id).toBe(getSectionId(act, '2'));
   });
 
   test('find a phrase although hundreds of sections have its words', async () => {
@@ -171,6 +190,16 @@ describe('the index', () => {
     );
 
     expect(results.flatMap(({ acts, sections }) => [...acts, ...sections])).toEqual([]);
+  });
+
+  test('shows nothing of an act once it is withdrawn', async () => {
+    const { id } = await createAct(app.db, { sections: [{ number: '1', text: 'Turmeric.' }] });
+    // Searching fills the server's caches, which the withdrawal must invalidate.
+    expect(await listHits('turmerik')).toHaveLength(1);
+
+    await edit(`POST /editor/acts/${id}/unpublish`);
+
+    expect(await listHits('turmerik')).toEqual([]);
   });
 
   test('forgets the words of a deleted act', async () => {

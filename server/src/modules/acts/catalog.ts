@@ -7,6 +7,7 @@ import {
   splitNameWords,
 } from '../citations/act-names.js';
 import { findKnownAct, KNOWN_ACTS, type KnownAct } from '../citations/known-acts.js';
+import { tokenizeText, toTerm } from '../search/terms.js';
 import { formatFullTitle, splitTitle } from './act-title.js';
 import type { ActSummary } from './schemas.js';
 
@@ -14,6 +15,8 @@ export interface CatalogAct {
   /** Position in the catalog: major acts first, then the others by title. */
   index: number;
   title: string;
+  /** The search terms of `title`. */
+  titleTerms: string[];
   year: number;
   /** The first short name, or the title if there is none. */
   shortName: string;
@@ -122,7 +125,17 @@ export class ActCatalog {
     const { year, shortNames } = names;
     const title = formatFullTitle(names);
     const shortName = shortNames[0] ?? title;
-    const act = { index: this.acts.length, title, year, shortName, shortNames, knownAct, summary };
+    const titleTerms = tokenizeText(title).map(toTerm);
+    const act = {
+      index: this.acts.length,
+      title,
+      titleTerms,
+      year,
+      shortName,
+      shortNames,
+      knownAct,
+      summary,
+    };
     this.acts.push(act);
     if (summary) this.actsById.set(summary.id, act);
     for (const nameKey of listNameKeys(act)) {

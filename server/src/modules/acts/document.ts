@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../../db/client.js';
 import type { SectionRow } from '../../db/schema/acts.js';
-import { findCounterparts } from '../mappings/counterparts.js';
+import { findCounterparts, locateCounterparts } from '../mappings/counterparts.js';
 import type { ActCatalog } from './catalog.js';
 import { resolveLinks } from './links.js';
 import { describeParagraphs } from './paragraphs.js';
@@ -55,7 +55,7 @@ export async function buildActDocument(
       db,
       catalog,
       sections.map(({ numberKey }) => ({ act: catalogAct, numberKey })),
-    ),
+    ).then((lists) => locateCounterparts(db, lists)),
   ]);
   const replacement = act.replacedBy ? catalog.findByName(act.replacedBy) : undefined;
 

@@ -64,6 +64,10 @@ export const Paragraph = Type.Object({
 });
 export type Paragraph = Static<typeof Paragraph>;
 
+export const ParagraphIndex = Nullable(
+  Type.Integer({ description: "The line of the section's text to open, if not its start." }),
+);
+
 export const Counterpart = Type.Object({
   direction: StringEnum(['new', 'old'], { description: "The counterpart's side of the table." }),
   actId: Nullable(Uuid),
@@ -76,6 +80,7 @@ export const Counterpart = Type.Object({
   ),
   sectionId: Nullable(Uuid),
   heading: Nullable(Type.String()),
+  paragraphIndex: ParagraphIndex,
 });
 export type Counterpart = Static<typeof Counterpart>;
 

@@ -1,6 +1,9 @@
+import { inArray } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
+import { actSections } from '../../db/schema/acts.js';
 import type { MappingRow } from '../../db/schema/mappings.js';
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
+import { findCitedParagraph } from '../acts/paragraph-labels.js';
 import { lookUpSections } from '../acts/queries.js';
 import type { Counterpart } from '../acts/schemas.js';
 import { getMappingsByNumberQuery } from './queries.js';
@@ -55,6 +58,7 @@ function listSideCounterparts(
       ownProvision: mergeProvisions(numberRows.map((row) => row[`${ownSide}Subsection`])),
       sectionId: null,
       heading: null,
+      paragraphIndex: null,
     };
   });
 }
@@ -87,5 +91,32 @@ export async function findCounterparts(
         ? { ...counterpart, sectionId: target.id, heading: target.heading }
         : counterpart;
     }),
+  );
+}
+
+/** Sets `paragraphIndex` on each counterpart that is a part of a section in the library. */
+export async function locateCounterparts(
+  db: Database,
+  counterpartLists: Counterpart[][],
+): Promise<Counterpart[][]> {
+  const sectionIds = counterpartLists
+    .flat()
+    .flatMap(({ sectionId, number, provision }) =>
+      sectionId && provision !== number ? sectionId : [],
+    );
+  const sections = await db
+    .select({ id: actSections.id, text: actSections.text })
+    .from(actSections)
+    .where(inArray(actSections.id, sectionIds));
+  const textsById = new Map<string | null, string>(sections.map(({ id, text }) => [id, text]));
+
+  return counterpartLists.map((counterparts) =>
+    counterparts.map((counterpart) => ({
+      ...counterpart,
+      paragraphIndex: findCitedParagraph(
+        textsById.get(counterpart.sectionId) ?? '',
+        counterpart.provision ?? '',
+      ),
+    })),
   );
 }

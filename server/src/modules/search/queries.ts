@@ -1,46 +1,13 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { prepareOnce } from '../../db/prepared.js';
 import { acts, actSections } from '../../db/schema/acts.js';
-import { sectionSearch, statuteWords } from '../../db/schema/section-search.js';
+import { sectionSearch } from '../../db/schema/section-search.js';
 import { sectionHeaderColumns } from '../acts/queries.js';
 
 /** This bounds the ranking work of a search, whatever the size of the library. */
 const MAX_CANDIDATES = sql.raw('100');
 
 const { placeholder } = sql;
-const wordColumns = { word: statuteWords.word, sectionCount: statuteWords.sectionCount };
-
-export const getTermCountsQuery = prepareOnce((db) =>
-  db
-    .select({
-      term: statuteWords.term,
-      sectionCount: sql<number>`sum(${statuteWords.sectionCount})::int`,
-      hasQueryWord: sql<boolean>`bool_or(${statuteWords.word} = any(${placeholder('words')}::text[]))`,
-    })
-    .from(statuteWords)
-    .where(sql`${statuteWords.term} = any(${placeholder('terms')}::text[])`)
-    .groupBy(statuteWords.term)
-    .prepare('statute_term_counts'),
-);
-
-export const getSimilarWordsQuery = prepareOnce((db) =>
-  db
-    .select(wordColumns)
-    .from(statuteWords)
-    .where(sql`${statuteWords.deletions} && ${placeholder('deletions')}::text[]`)
-    .prepare('similar_statute_words'),
-);
-
-export const getCompletionQuery = prepareOnce((db) => {
-  const prefix = sql`${placeholder('prefix')}::text`;
-  return db
-    .select(wordColumns)
-    .from(statuteWords)
-    .where(sql`${statuteWords.word} collate "C" between ${prefix} and ${prefix} || chr(65535)`)
-    .orderBy(desc(statuteWords.sectionCount))
-    .limit(1)
-    .prepare('statute_word_completion');
-});
 
 /**
  * Tries `conditions` (tsqueries, strictest first) until it has enough candidates. `positions` is

@@ -1,90 +1,74 @@
-import type { Database } from '../../db/client.js';
-import { countEdits } from '../problem-search/vocabulary.js';
 import { isEnglishWord } from '../problem-search/words.js';
-import { getCompletionQuery, getSimilarWordsQuery, getTermCountsQuery } from './queries.js';
-import { listDeletions, toTerm } from './terms.js';
+import type { StatuteVocabulary } from './statute-vocabulary.js';
+import { listSynonyms } from './synonyms.js';
+import { isContentTerm, toTerm } from './terms.js';
 
+/** One word of a query, as the terms of the statutes that it may stand for. */
 export interface QueryTerm {
-  term: string;
-  /** About how many sections contain the term. */
-  sectionCount: number;
-}
-
-interface CountedWord {
-  word: string;
+  /** The word's own term, or those of its completion and corrections. */
+  spellings: string[];
+  synonyms: string[];
+  /** About how many sections contain a spelling or a synonym. */
   sectionCount: number;
 }
 
 const MIN_LENGTH_FOR_COMPLETION = 3;
-const MIN_LENGTH_FOR_ONE_EDIT = 4;
-const MIN_LENGTH_FOR_TWO_EDITS = 8;
-const MAX_LENGTH_FOR_TWO_EDITS = 16;
+const MIN_LENGTH_FOR_CORRECTION = 4;
+/** The statutes have typos too, so a word this rare is also corrected. */
+const MAX_MISPRINT_SECTION_COUNT = 2;
 /** A query with more unknown words than this is in another language, not mistyped. */
-const MAX_CORRECTIONS = 3;
+const MAX_MISSPELT_WORDS = 3;
 
-async function findClosestWord(
-  db: Database,
-  word: string,
-  deletions: string[],
-): Promise<CountedWord | undefined> {
-  const maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
-  const candidates = await getSimilarWordsQuery(db).execute({ deletions });
-  return candidates
-    .map((candidate) => ({ ...candidate, editCount: countEdits(word, candidate.word) }))
-    .filter(({ editCount }) => editCount <= maxEditCount)
-    .sort((a, b) => a.editCount - b.editCount || b.sectionCount - a.sectionCount)[0];
-}
-
-async function correctWord(
-  db: Database,
+function listCorrectedTerms(
+  vocabulary: StatuteVocabulary,
   word: string,
   isLast: boolean,
-): Promise<CountedWord | undefined> {
-  if (/\d/.test(word)) return undefined;
-  if (isLast && word.length >= MIN_LENGTH_FOR_COMPLETION) {
-    const [completion] = await getCompletionQuery(db).execute({ prefix: word });
-    if (completion) return completion;
-  }
-  // "Bounce" is absent from the statutes, but it is not a typo of "ounce".
-  if (word.length < MIN_LENGTH_FOR_ONE_EDIT || isEnglishWord(word)) return undefined;
+): string[] {
+  const sectionCount = vocabulary.countSections(toTerm(word));
+  // A typo can have a real stem: that of "interes" is "inter".
+  const isCorrect = isEnglishWord(word)
+    ? sectionCount > 0
+    : vocabulary.hasWord(word) && sectionCount > MAX_MISPRINT_SECTION_COUNT;
+  if (isCorrect || /\d/.test(word)) return [];
 
-  const deletions = listDeletions(word);
-  const closestWord = await findClosestWord(db, word, deletions);
-  if (
-    closestWord ||
-    word.length < MIN_LENGTH_FOR_TWO_EDITS ||
-    word.length > MAX_LENGTH_FOR_TWO_EDITS
-  ) {
-    return closestWord;
-  }
-  return findClosestWord(db, word, [...new Set(deletions.flatMap(listDeletions))]);
+  const completion =
+    isLast && word.length >= MIN_LENGTH_FOR_COMPLETION && vocabulary.findCompletion(word);
+  // "Bounce" is absent from the statutes, but it is not a typo of "ounce".
+  const mayBeTypo = word.length >= MIN_LENGTH_FOR_CORRECTION && !isEnglishWord(word);
+  const corrections = mayBeTypo ? vocabulary.listCorrections(word) : [];
+  return (completion ? [completion, ...corrections] : corrections)
+    .map(toTerm)
+    .filter(isContentTerm);
 }
 
 /**
- * Returns the term of each word. A word that no section has is completed or corrected, unless
- * `isExact` is set, and is left out if that fails.
+ * Returns the terms of each word. A word that no section has is completed or corrected, unless
+ * `isExact` is set, and is left out if that fails and it has no synonym.
  */
-export async function resolveQueryTerms(
-  db: Database,
+export function resolveQueryTerms(
+  vocabulary: StatuteVocabulary,
   words: string[],
   isExact: boolean,
-): Promise<QueryTerm[]> {
-  const terms = words.map(toTerm);
-  const knownTerms = await getTermCountsQuery(db).execute({ terms, words });
-  const canCorrect = !isExact && new Set(terms).size - knownTerms.length <= MAX_CORRECTIONS;
+): QueryTerm[] {
+  const isKnownTerm = (term: string): boolean => vocabulary.countSections(term) > 0;
+  const unknownWords = words.filter((word) => !vocabulary.hasWord(word) && !isEnglishWord(word));
+  const canCorrect = !isExact && unknownWords.length <= MAX_MISSPELT_WORDS;
 
-  const queryTerms = await Promise.all(
-    words.map(async (word, index): Promise<QueryTerm | undefined> => {
-      const knownTerm = knownTerms.find(({ term }) => term === terms[index]);
-      // A typo can have a real stem: that of "interes" is "inter".
-      if (knownTerm && (knownTerm.hasQueryWord || isEnglishWord(word))) return knownTerm;
-      const correction = canCorrect
-        ? await correctWord(db, word, index === words.length - 1)
-        : undefined;
-      return correction
-        ? { term: toTerm(correction.word), sectionCount: correction.sectionCount }
-        : knownTerm;
-    }),
-  );
-  return queryTerms.filter((queryTerm) => queryTerm !== undefined);
+  return words.flatMap((word, index) => {
+    const term = toTerm(word);
+    const synonyms = listSynonyms(term).filter(isKnownTerm);
+    const correctedTerms = canCorrect
+      ? listCorrectedTerms(vocabulary, word, index === words.length - 1)
+      : [];
+    const spellings = [...new Set([term, ...correctedTerms])].filter(isKnownTerm);
+    const sectionCount = [...spellings, ...synonyms].reduce(
+      (sum, alternative) => sum + vocabulary.countSections(alternative),
+      0,
+    );
+    return sectionCount > 0 ? { spellings, synonyms, sectionCount } : [];
+  });
+}
+
+export function listAlternatives({ spellings, synonyms }: QueryTerm): string[] {
+  return [...spellings, ...synonyms];
 }

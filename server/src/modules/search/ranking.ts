@@ -1,19 +1,25 @@
+import type { QueryTerm } from './query-terms.js';
+
 export interface Candidate {
+  /** The terms of the act's title. */
+  titleTerms: string[];
   headingTermCount: number;
   termCount: number;
   /** A tsvector of the query's terms in the section: `'theft':1A,9A 'hous':4A`. */
   positions: string;
 }
 
-export interface WeightedTerm {
-  term: string;
+export interface WeightedTerm extends QueryTerm {
   /** 0 for a stop word. */
   weight: number;
 }
 
 export interface Relevance {
   score: number;
+  /** The weighted fraction of the query's terms that the section has. */
+  coverage: number;
   hasAllTerms: boolean;
+  hasAllTermsInHeading: boolean;
   /** True if the section has the query word for word. */
   isPhrase: boolean;
 }
@@ -21,6 +27,11 @@ export interface Relevance {
 interface TermMatch {
   queryIndex: number;
   weight: number;
+  /** Less than 1 if the section lacks the word as typed. */
+  confidence: number;
+  isInTitle: boolean;
+  /** The positions of the word as typed, without its synonyms. */
+  literalPositions: number[];
   /** Ascending, counted from 1 at the start of the heading. */
   positions: number[];
 }
@@ -29,11 +40,14 @@ const BM25_SATURATION = 1.2;
 const BM25_LENGTH_INFLUENCE = 0.75;
 const AVERAGE_TERM_COUNT = 150;
 
-const SIGNAL_WEIGHTS = { coverage: 5, frequency: 2, heading: 2.5, proximity: 1.5, phrase: 1 };
+/** Keeps an everyday word that one section happens to use from outweighing the rest of a query. */
+const RARITY_SMOOTHING = 0.005;
+const SYNONYM_CONFIDENCE = 0.85;
+const SIGNAL_WEIGHTS = { coverage: 3.5, frequency: 4, heading: 2.5, proximity: 1.5, phrase: 1 };
 
 /** Inverse document frequency: the rarer a term, the more it weighs. */
 export function weighTerm(sectionCount: number, totalSectionCount: number): number {
-  return Math.log(1 + (totalSectionCount + 1) / (sectionCount + 1));
+  return Math.log(1 + 1 / (sectionCount / (totalSectionCount + 1) + RARITY_SMOOTHING));
 }
 
 function readPositions(tsvector: string, term: string): number[] {
@@ -46,10 +60,10 @@ function readPositions(tsvector: string, term: string): number[] {
 }
 
 /** Returns the weighted mean of `measure` over the terms. */
-function averageByWeight(matches: TermMatch[], measure: (positions: number[]) => number): number {
+function averageByWeight(matches: TermMatch[], measure: (match: TermMatch) => number): number {
   const totalWeight = matches.reduce((sum, { weight }) => sum + weight, 0);
   return (
-    matches.reduce((sum, { weight, positions }) => sum + weight * measure(positions), 0) /
+    matches.reduce((sum, match) => sum + match.weight * match.confidence * measure(match), 0) /
     totalWeight
   );
 }
@@ -75,28 +89,51 @@ function measureProximity(matches: TermMatch[]): number {
   }, 0);
 }
 
-/** Scores a section from 0 to 12 by which terms it has, how often, where and how close together. */
+function matchTerm(candidate: Candidate, term: WeightedTerm, queryIndex: number): TermMatch {
+  const literalPositions = term.spellings.flatMap((spelling) =>
+    readPositions(candidate.positions, spelling),
+  );
+  const synonymPositions = term.synonyms.flatMap((synonym) =>
+    readPositions(candidate.positions, synonym),
+  );
+  return {
+    queryIndex,
+    weight: term.weight,
+    confidence: literalPositions.length > 0 ? 1 : SYNONYM_CONFIDENCE,
+    isInTitle: term.spellings.some((spelling) => candidate.titleTerms.includes(spelling)),
+    literalPositions,
+    positions: [...literalPositions, ...synonymPositions].sort((a, b) => a - b),
+  };
+}
+
+/** Scores a section by which terms it has, how often, where and how close together. */
 export function scoreCandidate(candidate: Candidate, terms: WeightedTerm[]): Relevance {
   const { headingTermCount, termCount } = candidate;
-  const allMatches = terms.map(({ term, weight }, queryIndex) => ({
-    queryIndex,
-    weight,
-    positions: readPositions(candidate.positions, term),
-  }));
+  const allMatches = terms.map((term, queryIndex) => matchTerm(candidate, term, queryIndex));
   const matches = allMatches.filter(({ weight }) => weight > 0);
-  const isInHeading = (positions: number[]): boolean =>
+  const isInHeading = ({ positions }: TermMatch): boolean =>
     (positions[0] ?? Infinity) <= headingTermCount;
 
-  const coverage = averageByWeight(matches, ({ length }) => Math.min(length, 1));
+  // A section of the Consumer Protection Act is about consumers without saying so.
+  const coverage = averageByWeight(matches, ({ positions, isInTitle }) =>
+    Number(positions.length > 0 || isInTitle),
+  );
   const saturation =
     BM25_SATURATION * (1 - BM25_LENGTH_INFLUENCE * (1 - termCount / AVERAGE_TERM_COUNT));
-  const frequency = averageByWeight(matches, ({ length }) => length / (length + saturation));
-  const headingCoverage = averageByWeight(matches, (positions) => Number(isInHeading(positions)));
+  const frequency = averageByWeight(
+    matches,
+    ({ positions: { length } }) => length / (length + saturation),
+  );
+  const headingCoverage = averageByWeight(matches, (match) => Number(isInHeading(match)));
   // "Theft" is a better heading for the query "theft" than "Theft by clerk or servant".
-  const headingMatchCount = allMatches.filter(({ positions }) => isInHeading(positions)).length;
-  const headingPrecision = Math.min(1, headingMatchCount / (headingTermCount || 1));
-  const isPhrase = (allMatches[0]?.positions ?? []).some((start) =>
-    allMatches.every(({ queryIndex, positions }) => positions.includes(start + queryIndex)),
+  const headingPrecision = Math.min(
+    1,
+    allMatches.filter(isInHeading).length / (headingTermCount || 1),
+  );
+  const isPhrase = (allMatches[0]?.literalPositions ?? []).some((start) =>
+    allMatches.every(({ queryIndex, literalPositions }) =>
+      literalPositions.includes(start + queryIndex),
+    ),
   );
 
   const score =
@@ -105,5 +142,11 @@ export function scoreCandidate(candidate: Candidate, terms: WeightedTerm[]): Rel
     (SIGNAL_WEIGHTS.heading * headingCoverage * (2 + headingPrecision)) / 3 +
     SIGNAL_WEIGHTS.proximity * measureProximity(matches) +
     SIGNAL_WEIGHTS.phrase * Number(isPhrase);
-  return { score, isPhrase, hasAllTerms: matches.every(({ positions }) => positions.length > 0) };
+  return {
+    score,
+    coverage,
+    isPhrase,
+    hasAllTerms: matches.every(({ positions }) => positions.length > 0),
+    hasAllTermsInHeading: matches.every(isInHeading),
+  };
 }

@@ -5,6 +5,7 @@ import {
   ActSummary,
   Counterpart,
   MAX_QUERY_LENGTH,
+  ParagraphIndex,
   SectionNotice,
   UnitName,
 } from '../acts/schemas.js';
@@ -32,6 +33,7 @@ export const SectionHit = Type.Object({
   provision: Type.String({ description: 'The number with any sub-section: "318(4)".' }),
   heading: Type.String(),
   snippet: Type.String(),
+  paragraphIndex: ParagraphIndex,
   headingHighlights: Type.Array(Highlight),
   snippetHighlights: Type.Array(Highlight),
   notice: Nullable(SectionNotice),

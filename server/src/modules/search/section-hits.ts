@@ -1,18 +1,21 @@
 import type { Database } from '../../db/client.js';
 import type { ActCatalog } from '../acts/catalog.js';
+import { findCitedParagraph } from '../acts/paragraph-labels.js';
 import { getHitSectionsQuery } from './queries.js';
 import type { SectionHit, SectionMatch } from './schemas.js';
-import { createSnippet, createTermFinder } from './snippets.js';
+import { createSnippet, createTermFinder, type Snippet, type TermFinder } from './snippets.js';
 
-/** Returns the text from the cited sub-section on, so that "318(4)" shows sub-section (4). */
-function skipToSubsection(text: string, provision: string): string {
-  const label = /\(\w+\)/.exec(provision)?.[0];
-  return label && !text.startsWith(label) ? text.slice(text.indexOf(`\n${label}`) + 1) : text;
+/** The snippet of "318(4)" starts at sub-section (4). */
+function createHitSnippet(text: string, provision: string, findTerms: TermFinder): Snippet {
+  const paragraphIndex = findCitedParagraph(text, provision);
+  if (paragraphIndex === null) return createSnippet(text, findTerms);
+  const citedText = text.split('\n').slice(paragraphIndex).join('\n');
+  return { ...createSnippet(citedText, findTerms), paragraphIndex };
 }
 
 /** Keeps the first match of each section. */
-export function removeDuplicates(matches: SectionMatch[]): SectionMatch[] {
-  const matchesById = new Map<string, SectionMatch>();
+export function removeDuplicates<Match extends { id: string }>(matches: Match[]): Match[] {
+  const matchesById = new Map<string, Match>();
   for (const match of matches) {
     if (!matchesById.has(match.id)) matchesById.set(match.id, match);
   }
@@ -52,7 +55,7 @@ export async function loadSectionHits(
       match: match.match,
       isUnambiguous,
       mappedFrom,
-      ...createSnippet(skipToSubsection(text, provision), findTerms),
+      ...createHitSnippet(text, provision, findTerms),
     };
   });
 }

@@ -1,4 +1,4 @@
-import type { Highlight } from './schemas.js';
+import type { Highlight, SectionHit } from './schemas.js';
 import { toTerm } from './terms.js';
 
 interface TermOccurrence extends Highlight {
@@ -6,6 +6,8 @@ interface TermOccurrence extends Highlight {
 }
 
 export type TermFinder = (text: string) => TermOccurrence[];
+
+export type Snippet = Pick<SectionHit, 'snippet' | 'snippetHighlights' | 'paragraphIndex'>;
 
 const SNIPPET_LENGTH = 180;
 const LEADING_CONTEXT_LENGTH = 40;
@@ -46,10 +48,7 @@ function findDensestOffset(occurrences: TermOccurrence[]): number {
 }
 
 /** Cuts the best passage of `text` at word boundaries. Highlights are offsets in the snippet. */
-export function createSnippet(
-  text: string,
-  findTerms: TermFinder,
-): { snippet: string; snippetHighlights: Highlight[] } {
+export function createSnippet(text: string, findTerms: TermFinder): Snippet {
   const occurrences = findTerms(text);
   const contextStart = findDensestOffset(occurrences) - LEADING_CONTEXT_LENGTH;
   const isCutAtStart = contextStart > 0 && text.length > SNIPPET_LENGTH;
@@ -64,10 +63,17 @@ export function createSnippet(
 
   const prefix = isCutAtStart ? ELLIPSIS : '';
   const shift = prefix.length - start;
+  const highlights = occurrences.filter(
+    (occurrence) => occurrence.start >= start && occurrence.end <= start + length,
+  );
   return {
     snippet: prefix + passage.slice(0, length) + (isCutAtEnd ? ELLIPSIS : ''),
-    snippetHighlights: occurrences
-      .filter((occurrence) => occurrence.start >= start && occurrence.end <= start + length)
-      .map((occurrence) => ({ start: occurrence.start + shift, end: occurrence.end + shift })),
+    snippetHighlights: highlights.map((highlight) => ({
+      start: highlight.start + shift,
+      end: highlight.end + shift,
+    })),
+    paragraphIndex: highlights[0]
+      ? text.slice(0, highlights[0].start).split('\n').length - 1
+      : null,
   };
 }

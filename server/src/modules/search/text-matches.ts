@@ -1,5 +1,5 @@
 import type { Database } from '../../db/client.js';
-import type { ActCatalog } from '../acts/catalog.js';
+import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
 import {
   listRelaxedConditions,
   listStrictConditions,
@@ -7,9 +7,11 @@ import {
   restrictToAct,
 } from './conditions.js';
 import { getCandidatesQuery } from './queries.js';
-import { resolveQueryTerms } from './query-terms.js';
+import { listAlternatives, resolveQueryTerms } from './query-terms.js';
 import { scoreCandidate, weighTerm, type Relevance, type WeightedTerm } from './ranking.js';
 import type { SectionMatch } from './schemas.js';
+import { removeDuplicates } from './section-hits.js';
+import { loadVocabulary } from './statute-vocabulary.js';
 import { isContentTerm, tokenizeText } from './terms.js';
 
 export interface TextSearch {
@@ -36,16 +38,12 @@ type RankedMatch = SectionMatch & Relevance;
 export const NO_TEXT_MATCHES: TextMatches = { terms: [], all: [], quoted: [], isComplete: false };
 
 const MAX_QUERY_WORDS = 32;
-const MIN_STRICT_MATCHES = 5;
+const MIN_COVERAGE = 0.3;
 const MAJOR_ACT_BONUS = 0.3;
 const IN_FORCE_BONUS = 0.15;
 
-function getActBonus(catalog: ActCatalog, actId: string): number {
-  const act = catalog.findById(actId);
-  return (
-    (act?.knownAct ? MAJOR_ACT_BONUS : 0) +
-    (act?.summary?.status === 'in_force' ? IN_FORCE_BONUS : 0)
-  );
+function getActBonus({ knownAct, summary }: CatalogAct): number {
+  return (knownAct ? MAJOR_ACT_BONUS : 0) + (summary?.status === 'in_force' ? IN_FORCE_BONUS : 0);
 }
 
 async function rankCandidates(
@@ -55,13 +53,13 @@ async function rankCandidates(
   conditions: string[],
 ): Promise<RankedMatch[]> {
   if (conditions.length === 0) return [];
-  const terms = weightedTerms.map(({ term }) => term);
+  const terms = weightedTerms.flatMap(listAlternatives);
   const rows = await getCandidatesQuery(db).execute({ conditions, terms });
-  const candidatesById = new Map(rows.map((row) => [row.id, row]));
-  return [...candidatesById.values()].map((candidate) => {
-    const { score, isPhrase, hasAllTerms } = scoreCandidate(candidate, weightedTerms);
-    const actBonus = getActBonus(catalog, candidate.actId);
-    return { id: candidate.id, match: 'text', score: score + actBonus, isPhrase, hasAllTerms };
+  return removeDuplicates(rows).flatMap((row) => {
+    const act = catalog.findById(row.actId);
+    if (!act) return [];
+    const relevance = scoreCandidate({ ...row, titleTerms: act.titleTerms }, weightedTerms);
+    return { ...relevance, id: row.id, match: 'text', score: relevance.score + getActBonus(act) };
   });
 }
 
@@ -72,31 +70,33 @@ export async function findTextMatches(
 ): Promise<TextMatches> {
   const words = tokenizeText(text).slice(0, MAX_QUERY_WORDS);
   if (!words.some(isContentTerm)) return NO_TEXT_MATCHES;
-  const queryTerms = await resolveQueryTerms(db, words, isExact);
-  const terms = queryTerms.map(({ term }) => term).filter(isContentTerm);
+  const queryTerms = resolveQueryTerms(await loadVocabulary(db, catalog), words, isExact).map(
+    (term) => ({
+      ...term,
+      weight: listAlternatives(term).every(isContentTerm)
+        ? weighTerm(term.sectionCount, catalog.sectionCount)
+        : 0,
+    }),
+  );
+  const contentTerms = queryTerms.filter(({ weight }) => weight > 0);
   // With most words unknown, the rest would match by accident.
-  if (words.length - queryTerms.length > terms.length) return NO_TEXT_MATCHES;
+  if (words.length - queryTerms.length > contentTerms.length) return NO_TEXT_MATCHES;
 
-  const weightedTerms = queryTerms.map(({ term, sectionCount }) => ({
-    term,
-    weight: isContentTerm(term) ? weighTerm(sectionCount, catalog.sectionCount) : 0,
-  }));
   const rank = (conditions: string[]): Promise<RankedMatch[]> =>
-    rankCandidates(
-      db,
-      catalog,
-      weightedTerms,
-      actId ? restrictToAct(conditions, actId) : conditions,
-    );
+    rankCandidates(db, catalog, queryTerms, actId ? restrictToAct(conditions, actId) : conditions);
 
-  const matches = await rank(listStrictConditions(queryTerms));
-  if (matches.length < MIN_STRICT_MATCHES && !matches.some(({ isPhrase }) => isPhrase)) {
-    const relaxedMatches = await rank(listRelaxedConditions(queryTerms));
-    matches.push(...relaxedMatches.filter(({ id }) => !matches.some((match) => match.id === id)));
-  }
-  matches.sort((a, b) => b.score - a.score);
+  const strictMatches = await rank(listStrictConditions(queryTerms));
+  const hasStatutoryWording = strictMatches.some(
+    (match) => match.isPhrase || match.hasAllTermsInHeading,
+  );
+  const relaxedMatches = hasStatutoryWording ? [] : await rank(listRelaxedConditions(queryTerms));
+  const matches = removeDuplicates([...strictMatches, ...relaxedMatches])
+    .filter(({ coverage }) => coverage >= MIN_COVERAGE)
+    .sort((a, b) => b.score - a.score);
   return {
-    terms,
+    terms: contentTerms.flatMap((term) =>
+      hasStatutoryWording ? term.spellings : listAlternatives(term),
+    ),
     all: matches,
     quoted: queryTerms.length >= MIN_QUOTED_TERMS ? matches.filter(({ isPhrase }) => isPhrase) : [],
     isComplete:

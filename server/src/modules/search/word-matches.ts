@@ -1,9 +1,8 @@
 import type { Database } from '../../db/client.js';
 import type { ActCatalog } from '../acts/catalog.js';
 import { lookUpSections } from '../acts/queries.js';
-import { isDistinctiveWord, isStatuteWord, splitNameWords } from '../citations/act-names.js';
+import { isAbbreviation, isStatuteWord, splitNameWords } from '../citations/act-names.js';
 import { findActMention } from '../citations/resolve-citation.js';
-import { isEnglishWord } from '../problem-search/words.js';
 import { findTopics, listTopicAddresses, type TopicMatch } from './everyday-terms.js';
 import type { SectionMatch } from './schemas.js';
 import { findTextMatches, NO_TEXT_MATCHES } from './text-matches.js';
@@ -42,13 +41,10 @@ function findActScope(catalog: ActCatalog, query: string): ActScope | undefined 
   const hasStatuteWord = nameWords.some(isStatuteWord);
   // Among a thousand derived abbreviations, some are ordinary words.
   if (!act.knownAct && !hasStatuteWord) return undefined;
-  const isAbbreviation = !nameWords
-    .filter(isDistinctiveWord)
-    .some((word) => word.length > 1 && isEnglishWord(word));
   return {
     actId: act.summary.id,
     text: words.filter((word) => word !== String(act.year)).join(' '),
-    isExplicit: hasStatuteWord || isAbbreviation,
+    isExplicit: hasStatuteWord || isAbbreviation(nameWords),
   };
 }
 
@@ -66,6 +62,11 @@ async function findTopicSections(
     const section = lookup.find(actId, numberKey);
     return section ? { id: section.id, match: 'topic' } : [];
   });
+}
+
+function interleaveMatches(first: SectionMatch[], second: SectionMatch[]): SectionMatch[] {
+  const pairs = first.flatMap((match, index) => [match, ...second.slice(index, index + 1)]);
+  return [...pairs, ...second.slice(first.length)];
 }
 
 /** Searches the words of `query` in the statutes' text, in a named act, and as everyday terms. */
@@ -99,15 +100,21 @@ export async function findWordMatches(
   const topicMatches = reworded.isComplete
     ? reworded.all.slice(0, 2 * LEADING_MATCH_COUNT)
     : topicSections;
+  const leadingMatches = literal.all.slice(0, LEADING_MATCH_COUNT);
   const textMatches = [
     ...(scope?.isExplicit ? scoped.all : []),
-    ...(literal.isComplete ? literal.all.slice(0, LEADING_MATCH_COUNT) : []),
+    ...(literal.isComplete ? leadingMatches : []),
     ...(scoped.isComplete ? scoped.all.slice(0, LEADING_MATCH_COUNT) : []),
   ];
+  // In "bail amount too high", either the topic or the other words may be what matters.
+  const mixedMatches =
+    textMatches.length > 0
+      ? interleaveMatches(textMatches, topicMatches)
+      : interleaveMatches(topicMatches, leadingMatches.slice(0, topicMatches.length));
   return {
     terms: [...new Set([...literal.terms, ...scoped.terms, ...reworded.terms])],
     quoted: isTopicQuery ? [] : literal.quoted,
-    strong: isTopicQuery ? [...topicMatches, ...textMatches] : [...textMatches, ...topicMatches],
+    strong: isTopicQuery ? [...topicMatches, ...textMatches] : mixedMatches,
     weak: literal.all,
   };
 }
