@@ -28,7 +28,8 @@ test("launch evaluates the first screen's code only", async ({ api, app, page })
   const evaluatedNames = new Set(
     scripts.flatMap((script) => script.functions.map(({ functionName }) => functionName)),
   );
-  expect(
-    [...SCREEN_NAMES, ...LIBRARY_FUNCTION_NAMES].filter((name) => evaluatedNames.has(name)),
-  ).toEqual(['AdvocateSearchScreen']);
+  const checkedNames = [...SCREEN_NAMES, ...LIBRARY_FUNCTION_NAMES];
+  const bundle = scripts.map((script) => script.source).join('');
+  expect(checkedNames.filter((name) => !bundle.includes(`function ${name}(`))).toEqual([]);
+  expect(checkedNames.filter((name) => evaluatedNames.has(name))).toEqual(['AdvocateSearchScreen']);
 });
