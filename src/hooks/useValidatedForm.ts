@@ -1,23 +1,20 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   useForm,
   type DefaultValues,
   type FieldValues,
   type Path,
-  type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { ObjectSchema } from 'yup';
 
 import { ApiError } from '../services/api/ApiError';
+import { createResolver } from '../validation/createResolver';
 
 export function useValidatedForm<Values extends FieldValues>(
   schema: ObjectSchema<Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
 ): UseFormReturn<Values> {
-  // yup's inferred type equals Values for each concrete schema, which a generic cannot express.
-  const resolver = yupResolver(schema) as unknown as Resolver<Values>;
-  return useForm<Values>({ resolver, defaultValues });
+  return useForm<Values>({ resolver: createResolver(schema), defaultValues });
 }
 
 /** Shows the server's `fieldErrors` beside the form's fields, and returns those fields' names. */
