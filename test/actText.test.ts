@@ -10,16 +10,23 @@ const copy = createMemoryCopy(
     shortNames: ['STA'],
     sections: [
       { number: '1', heading: 'Parents', text: 'A deposit is held as security.' },
-      { number: '2', heading: 'Interest', text: 'The security deposit carries interest.' },
+      {
+        number: '2',
+        heading: 'Interest',
+        text: 'The security deposit carries interest.\nIt is paid yearly.',
+      },
       { number: '498A', heading: 'Security deposit', text: 'किराया हर महीने देना होगा।' },
     ],
     schedules: [{ title: 'The Schedule', text: 'Whitewashing | Landlord', amendmentNotes: [] }],
   }),
 );
 
+function findInCopy(searchText: string) {
+  return findInActs([async () => copy], searchText, new AbortController().signal);
+}
+
 async function findHeadings(searchText: string) {
-  const { signal } = new AbortController();
-  return (await findInActs([copy], searchText, signal)).map(({ heading }) => heading);
+  return (await findInCopy(searchText)).map(({ heading }) => heading);
 }
 
 describe('findInActs', () => {
@@ -43,6 +50,29 @@ describe('findInActs', () => {
     expect(await findHeadings(searchText)).toEqual(expected);
   });
 
+  test.each([
+    ['carries', 0],
+    ['it is paid', 1],
+    ['yearly paid', 1],
+    ['Interest', undefined],
+    ['2', undefined],
+  ])('"%s" opens at paragraph %s', async (searchText, expected) => {
+    const [{ location }] = await findInCopy(searchText);
+
+    expect(location.paragraphIndex).toBe(expected);
+  });
+
+  test('an aborted search opens no further act', async () => {
+    const controller = new AbortController();
+    const openCopy = jest.fn(async () => copy);
+    const search = findInActs([openCopy, openCopy], 'deposit', controller.signal);
+
+    controller.abort();
+    await search;
+
+    expect(openCopy).toHaveBeenCalledTimes(1);
+  });
+
   describe('time slicing', () => {
     beforeEach(() => jest.useFakeTimers());
     afterEach(() => jest.useRealTimers());
@@ -64,7 +94,7 @@ describe('findInActs', () => {
         return copy.readChunk(chunkIndex);
       }
       const search = findInActs(
-        [{ ...copy, readChunk: readSlowChunk }],
+        [async () => ({ ...copy, readChunk: readSlowChunk })],
         'deposit',
         controller.signal,
       );

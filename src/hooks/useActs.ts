@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import { readSection } from '../services/acts/actCopy';
 import { getActQueryKey, openAct, refreshSavedActs } from '../services/acts/actDownloads';
-import { findInActs, type FindResult } from '../services/acts/findInActs';
+import { findInActs, type CopyOpener, type FindResult } from '../services/acts/findInActs';
 import type { ActCopy, ActSection, Schedule } from '../services/acts/types';
 import { callApi } from '../services/api/client';
 import { queryClient } from '../services/api/queryClient';
@@ -95,17 +95,17 @@ export function useFindInActs(
 ): UseQueryResult<FindResult[]> {
   const savedActs = useSavedActs();
 
-  async function openCopies(): Promise<ActCopy[]> {
-    if (actId)
-      return [queryClient.getQueryData<ActCopy>(getActQueryKey(actId)) ?? (await openAct(actId))];
-    const copies = await Promise.all(savedActs.map(({ id }) => openSavedAct(id)));
-    return copies.filter((copy) => copy !== null);
+  function listCopyOpeners(): CopyOpener[] {
+    if (!actId) return savedActs.map((savedAct) => () => openSavedAct(savedAct.id));
+    const openCopy: CopyOpener = async () =>
+      queryClient.getQueryData<ActCopy>(getActQueryKey(actId)) ?? openAct(actId);
+    return [openCopy];
   }
 
   return useQuery({
     ...LOCAL_READ,
     queryKey: ['findInActs', actId, searchText],
-    queryFn: async ({ signal }) => findInActs(await openCopies(), searchText, signal),
+    queryFn: ({ signal }) => findInActs(listCopyOpeners(), searchText, signal),
     enabled: searchText !== '',
     gcTime: 0,
   });

@@ -20,8 +20,13 @@ interface Passage extends Pick<ActSection, 'number' | 'heading' | 'text' | 'noti
   location: { sectionId: string } | { scheduleIndex: number };
 }
 
+/** Returns null if the act is no longer saved. */
+export type CopyOpener = () => Promise<ActCopy | null>;
+
 export interface FindResult extends Omit<Passage, 'text'> {
   act: Act;
+  /** `paragraphIndex` is the line of the first match, unless the number or the heading matched. */
+  location: Passage['location'] & { paragraphIndex?: number };
   snippet: string;
   headingHighlights: TextRange[];
   snippetHighlights: TextRange[];
@@ -81,15 +86,17 @@ function listBatchReaders(copy: ActCopy): (() => Promise<Passage[]>)[] {
   return [...sectionReaders, ...scheduleReaders];
 }
 
-function createResult({ act, passage, offset }: Match, words: string[]): FindResult {
+function createResult({ act, passage, rank, offset }: Match, words: string[]): FindResult {
   const { number, heading, notice, location } = passage;
   const snippet = createSnippet(passage.text, offset);
+  const isTextMatch = rank === RANKS.phrase || rank === RANKS.words;
+  const paragraphIndex = passage.text.slice(0, offset).split('\n').length - 1;
   return {
     act,
     number,
     heading,
     notice,
-    location,
+    location: isTextMatch ? { ...location, paragraphIndex } : location,
     snippet,
     headingHighlights: findWordRanges(heading, words),
     snippetHighlights: findWordRanges(snippet, words),
@@ -101,7 +108,7 @@ function createResult({ act, passage, offset }: Match, words: string[]): FindRes
  * loop between batches, so typing is never blocked, and stops when `signal` aborts.
  */
 export async function findInActs(
-  copies: ActCopy[],
+  copyOpeners: CopyOpener[],
   searchText: string,
   signal: AbortSignal,
 ): Promise<FindResult[]> {
@@ -110,7 +117,9 @@ export async function findInActs(
 
   const yieldIfDue = createTimeSlicer();
   let bestMatches: Match[] = [];
-  for (const copy of copies) {
+  for (const openCopy of copyOpeners) {
+    const copy = await openCopy();
+    if (!copy) continue;
     const matchPassage = createMatcher(copy.act, words);
     for (const readBatch of listBatchReaders(copy)) {
       await yieldIfDue();
