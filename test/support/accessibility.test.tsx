@@ -33,6 +33,14 @@ test.each([
     problem: 'button "Back": target width is 24 dp, under 48',
     control: <Pressable role="button" aria-label="Back" style={{ width: 24, height: 48 }} />,
   },
+  {
+    problem: '"0" is outside <Text>',
+    control: (
+      <Pressable role="button" aria-label="Inbox" style={TARGET_STYLE}>
+        {0}
+      </Pressable>
+    ),
+  },
 ])('reports $problem', ({ problem, control }) => {
   render(control);
 

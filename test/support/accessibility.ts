@@ -130,10 +130,20 @@ function listProblems(element: HostElement): string[] {
   return problems.map((problem) => `${role ?? element.type} "${getLabel(element)}": ${problem}`);
 }
 
-/** Returns a line for each missing role, label or state and each target under 48 dp. */
+/** A phone neither shows nor speaks a string outside <Text>. The test renderer accepts it. */
+function listBareStrings(element: HostElement, hostParent = element): string[] {
+  const parent = typeof element.type === 'string' ? element : hostParent;
+  return element.children.flatMap((child) => {
+    if (typeof child !== 'string') return listBareStrings(child, parent);
+    return isText(parent) ? [] : `"${child}" is outside <Text>`;
+  });
+}
+
+/** Returns a line for each missing role, label or state, target under 48 dp and bare string. */
 export function listAccessibilityProblems(): string[] {
   const controls = screen.UNSAFE_root.findAll(isControl);
-  return controls.length > 0 ? controls.flatMap(listProblems) : ['the screen has no control'];
+  if (controls.length === 0) return ['the screen has no control'];
+  return [...controls.flatMap(listProblems), ...listBareStrings(screen.UNSAFE_root)];
 }
 
 export function expectAccessibleControls(): void {
