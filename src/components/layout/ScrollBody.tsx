@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   viewport: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   overlapping: { marginTop: -HERO_OVERLAP, paddingTop: 0 },
-  // Keeps the light status bar icons on a dark ground once the hero has scrolled away.
+  // Keeps the light status bar icons on a dark background once the hero has scrolled away.
   statusBarCover: {
     position: 'absolute',
     top: 0,

@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 
-/** Content that stays folded until its title is pressed. */
+/** Content that stays collapsed until its title is pressed. */
 export function Disclosure({
   title,
   children,

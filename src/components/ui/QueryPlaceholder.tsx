@@ -12,7 +12,7 @@ interface QueryPlaceholderProps {
   skeletonCount?: number;
 }
 
-/** Stands for a query that has no data: its offline, loading or error state. */
+/** The placeholder for a query that has no data: its offline, loading or error state. */
 export function QueryPlaceholder({ query, skeletonCount }: QueryPlaceholderProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

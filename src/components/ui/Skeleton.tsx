@@ -11,7 +11,7 @@ import { Column, Row } from './Stack';
 const LINE_WIDTHS = ['65%', '90%', '45%'] as const;
 const PULSE_MS = 700;
 
-/** Stands for cards that are loading. */
+/** The placeholder for cards that are loading. */
 export function Skeleton({ cardCount = 4 }: { cardCount?: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

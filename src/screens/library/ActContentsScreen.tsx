@@ -24,7 +24,7 @@ import { ActOverview } from './acts/ActOverview';
 import { ContentsRow } from './acts/ContentsRow';
 import { FindButton } from './acts/FindButton';
 
-/** A longer act opens as a list of folded chapters. */
+/** A longer act opens as a list of collapsed chapters. */
 const MAX_SECTIONS_EXPANDED = 60;
 
 function ActContents({ outline }: { outline: ActOutline }): ReactElement {

@@ -11,6 +11,7 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { Column } from '../../../components/ui/Stack';
 import { MAX_LINK_COUNT, MAX_TITLE_SEARCH_LENGTH } from '../../../constants/publishing';
 import { useEditorFormList } from '../../../hooks/useEditorForms';
+import { listPageItems } from '../../../hooks/usePagedQuery';
 import type { EditorForm } from '../../../validation/publishing';
 
 interface FormPickerSheetProps {
@@ -27,7 +28,7 @@ export function FormPickerSheet({
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useEditorFormList(searchText);
-  const forms = query.data?.pages.flatMap((page) => page.items);
+  const forms = query.data && listPageItems(query.data);
   const selectedIds = new Set(selectedForms.map((form) => form.id));
 
   return (

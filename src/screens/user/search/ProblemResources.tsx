@@ -10,7 +10,7 @@ import { useLibrarySearch } from '../../../hooks/useLibrarySearch';
 
 const SECTION_LIMIT = 3;
 
-/** The guide for a problem, and its sections and forms folded away so that advocates stay in view. */
+/** The guide for a problem, and its sections and forms collapsed so that advocates stay in view. */
 export function ProblemResources({ problem }: { problem: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
