@@ -79,6 +79,18 @@ describe('section openings', () => {
     expect(listNumbers(act)).toEqual(['1']);
   });
 
+  it('does not start the act at a contents entry that says "may be called upon"', async () => {
+    const act = await parseLines(
+      'ARRANGEMENT OF SECTIONS',
+      '1. Short title.',
+      'THE FIRST SCHEDULE',
+      '1. When a boatman may be called upon to row.',
+      FIRST_SECTION,
+    );
+
+    expect(act.sections).toMatchObject([{ heading: 'Short title' }]);
+  });
+
   it('keeps rules that are printed after the act as a note', async () => {
     const act = await parseLines(
       FIRST_SECTION,

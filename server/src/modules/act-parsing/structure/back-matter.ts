@@ -12,7 +12,9 @@ import { formatTitle } from './divisions.js';
 
 export type BackMatter = Pick<ActDraft, 'schedules' | 'statementOfObjects' | 'notes'>;
 
-const INSTRUMENT_HEADING = /^(?:NOTIFICATIONS?\W*[IVX]*|THE .* (?:RULES|REGULATIONS),? ?\d{4}\W*)$/;
+export const RULES_TITLE = /^THE [^a-z]* (?:RULES|REGULATIONS),? ?\d{4}\W*$/;
+
+const NOTIFICATION_HEADING = /^NOTIFICATIONS?\W*[IVX]*$/;
 const PRESS_IMPRINT = /^(?:UPLOADED|PRINTED) ?BY ?THE .*PRESS/;
 const MAX_IMPRINT_LINE_COUNT = 15;
 const SIGNATORY_NAME = /^(?:Dr\. )?[A-Z. ]{5,40},$/;
@@ -24,8 +26,8 @@ export function startsBackMatter(lines: SourceLine[], index: number): boolean {
   if (!line) return false;
   if (SIGNATORY_NAME.test(line.text) && SIGNATORY_OFFICE.test(lines[index + 1]?.text ?? ''))
     return true;
-  if (isUpperCase(line.text) && (ACT_NUMBER.test(line.text) || INSTRUMENT_HEADING.test(line.text)))
-    return true;
+  if (RULES_TITLE.test(line.text) || NOTIFICATION_HEADING.test(line.text)) return true;
+  if (ACT_NUMBER.test(line.text) && isUpperCase(line.text)) return true;
   if (!isScheduleHeading(line.text) && !STATEMENT_HEADING.test(line.text)) return false;
   const title = SCHEDULE_HEADING.exec(line.text)?.[1] ?? line.text;
   return isUpperCase(title) || line.isCentered || startsParagraph(line, lines[index - 1]);

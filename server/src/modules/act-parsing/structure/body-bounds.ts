@@ -2,10 +2,11 @@ import { ENACTING_FORMULA } from '../layout/landmarks.js';
 import type { SourceLine } from '../layout/types.js';
 import { getBaseNumber } from '../section-number.js';
 import { isListedOpening, type Arrangement } from './arrangement.js';
-import { startsBackMatter } from './back-matter.js';
+import { RULES_TITLE, startsBackMatter } from './back-matter.js';
 import type { SectionOpening } from './section-openings.js';
 
-const SHORT_TITLE_CLAUSE = /\b(?:may|shall) ?be ?(?:called|cited)|का संक्षिप्त नाम/;
+const SHORT_TITLE_CLAUSE =
+  /\b(?:may|shall) ?be ?(?:called(?! (?:up)?on\b| for\b| in\b)|cited)|का संक्षिप्त नाम/;
 const SHORT_TITLE_LINE_COUNT = 5;
 const MAX_FORMULA_DISTANCE = 12;
 
@@ -45,9 +46,10 @@ export function findBodyEnd(
   const lastListedIndex = Math.max(0, ...firstIndexes.values());
   const ownOpenings = openings.filter((opening) => opening.hasHeading && !opening.isQuoted);
 
-  const endIndex = lines.findIndex((_, index) => {
+  const endIndex = lines.findIndex(({ text }, index) => {
     if (index <= lastListedIndex || !startsBackMatter(lines, index)) return false;
-    if (headings.size > 0) return true;
+    // Appended rules have their own numbering, which can continue the act's by coincidence.
+    if (headings.size > 0 || RULES_TITLE.test(text)) return true;
     const before = ownOpenings.findLast((opening) => opening.lineIndex < index);
     const after = ownOpenings.find((opening) => opening.lineIndex > index);
     return !before || after?.numbers[0] !== String(getBaseNumber(before.numbers[0]) + 1);
