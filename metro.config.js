@@ -1,17 +1,16 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createBaseConfig } = require('./metro.base.config');
 
-const config = getDefaultConfig(__dirname);
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+if (!/^https:\/\/\S+$/.test(apiUrl)) {
+  throw new Error(
+    `A release needs an https:// address in EXPO_PUBLIC_API_URL, but it is "${apiUrl}". ` +
+      'Set it in the environment or in .env. For development, run "npm run dev".',
+  );
+}
 
-// With inline requires a module is evaluated at first use, so launch runs only the first screen.
-// This covers named imports: a default or namespace import is evaluated with its importer.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+const config = createBaseConfig(__dirname);
 
-// Metro does not need to crawl or watch the server's packages, dev data or test output.
-config.resolver.blockList = [
-  ...config.resolver.blockList,
-  /[\\/](server[\\/]node_modules|\.data|e2e[\\/]\.output)[\\/]/,
-];
+// Babel inlines the address, and Metro would otherwise reuse the code cached for an earlier one.
+config.cacheVersion = apiUrl;
 
 module.exports = config;

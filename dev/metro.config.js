@@ -1,12 +1,10 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const appConfig = require('../metro.config');
+const { createBaseConfig } = require('../metro.base.config');
 
-const config = getDefaultConfig(__dirname);
+const appRoot = path.dirname(__dirname);
+const config = createBaseConfig(__dirname);
 
-config.watchFolders = [appConfig.projectRoot];
-config.resolver.nodeModulesPaths = [path.join(appConfig.projectRoot, 'node_modules')];
-config.resolver.blockList = appConfig.resolver.blockList;
-config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+config.watchFolders = [appRoot];
+config.resolver.nodeModulesPaths = [path.join(appRoot, 'node_modules')];
 
 module.exports = config;
