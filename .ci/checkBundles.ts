@@ -1,4 +1,4 @@
-// Fails if a release export holds development code or all of Paper.
+// Fails if a release export holds development code, all of Paper, or react-hook-form twice.
 // Usage: checkBundles.ts EXPORT_DIRECTORY
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
@@ -32,6 +32,11 @@ for (const platform of ['android', 'ios']) {
   assert(
     !sources.some((source) => PAPER_INDEX_PATTERN.test(source)),
     `The ${platform} bundle holds all of Paper. Import only the names in react-native-paper/lib/mappings.json.`,
+  );
+  assert.equal(
+    sources.filter((source) => source.includes('/react-hook-form/')).length,
+    1,
+    `The ${platform} bundle must hold one build of react-hook-form. A CommonJS importer adds a second.`,
   );
 
   const bundle = readFileSync(mapPath.replace(/\.map$/, ''));
