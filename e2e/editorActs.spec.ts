@@ -46,6 +46,17 @@ test('a second import shows what was added, changed and removed', async ({ api, 
   await expect(page.getByRole('radio')).toHaveText(['All', 'Added 1', 'Changed 1', 'Removed 1']);
 });
 
+test('a changed section shows only the paragraphs that differ', async ({ api, app, page }) => {
+  await publishAct(api, 'Sample Docks Act');
+  await app.open({ signedInAs: await api.getEditor(), screen: 'ActImport' });
+  const rows = [['1', 'Licence', 'A licence is valid for five years.']];
+  await chooseFile(page, 'Choose file', buildActFile('sample-docks-act-2020.csv', rows));
+
+  await page.getByRole('button', { name: 'Section 1, Licence' }).click();
+
+  await expect(page.getByText('A licence is valid for one year.', { exact: true })).toBeVisible();
+});
+
 test('pasted text opens the preview', async ({ api, app, page }) => {
   await app.open({ signedInAs: await api.getEditor(), screen: 'ActImport' });
   await page.getByRole('radio', { name: 'Pasted text' }).click();

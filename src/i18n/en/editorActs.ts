@@ -27,6 +27,7 @@ export const editorActs = {
     'Readers keep the current text until you publish. Bookmarks and notices carry over.',
   scheduleCount_one: '{{count}} schedule',
   scheduleCount_other: '{{count}} schedules',
+  changeFilter: 'Sections to show',
   allChanges: 'All',
   changes: { added: 'Added', changed: 'Changed', removed: 'Removed', unchanged: 'Unchanged' },
   corrected: 'Corrected',
@@ -90,6 +91,8 @@ export const editorActs = {
   removedSection: 'The new edition does not have this section. Save it to keep it.',
   currentText: 'Published now',
   importedText: 'In this import',
+  noParagraph: '(Nothing)',
+  changedParagraphsOnly: 'Only the paragraphs that differ are shown.',
   keepCurrentText: 'Keep the published wording',
   mappings: {
     format:

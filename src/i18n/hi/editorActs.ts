@@ -27,6 +27,7 @@ export const editorActs: typeof english = {
   currentStaysPublished: 'पब्लिश करने तक पाठकों को पुराना पाठ ही दिखेगा। बुकमार्क और सूचनाएँ बनी रहेंगी।',
   scheduleCount_one: '{{count}} अनुसूची',
   scheduleCount_other: '{{count}} अनुसूचियाँ',
+  changeFilter: 'कौन-सी धाराएँ दिखाएँ',
   allChanges: 'सभी',
   changes: { added: 'जुड़ी', changed: 'बदली', removed: 'हटी', unchanged: 'वैसी ही' },
   corrected: 'सुधारी हुई',
@@ -89,6 +90,8 @@ export const editorActs: typeof english = {
   removedSection: 'नए संस्करण में यह धारा नहीं है। इसे रखना हो तो सेव करें।',
   currentText: 'अभी पब्लिश है',
   importedText: 'इस इंपोर्ट में',
+  noParagraph: '(कुछ नहीं)',
+  changedParagraphsOnly: 'सिर्फ़ वही पैराग्राफ़ दिख रहे हैं जिनमें फ़र्क़ है।',
   keepCurrentText: 'पब्लिश किया पाठ ही रखें',
   mappings: {
     format:

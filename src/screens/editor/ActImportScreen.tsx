@@ -79,7 +79,7 @@ export function ActImportScreen({ navigation }: ScreenProps<'ActImport'>): React
           <StateCard
             icon="document-text-outline"
             title={file?.name ?? t('editorActs.fileTitle')}
-            message={t('editorActs.fileHint')}
+            message={file ? undefined : t('editorActs.fileHint')}
             action={
               file ? { ...chooseButton, label: t('editorActs.chooseAnotherFile') } : undefined
             }

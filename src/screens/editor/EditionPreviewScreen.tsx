@@ -6,9 +6,9 @@ import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { Footer, Screen } from '../../components/layout/Screen';
 import { TopBar } from '../../components/layout/TopBar';
 import { Button } from '../../components/ui/Button';
-import { Chip } from '../../components/ui/Chip';
 import { ErrorNotice, Notice } from '../../components/ui/Notice';
 import { Pill } from '../../components/ui/Pill';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Row } from '../../components/ui/Stack';
 import {
   useDiscardEdition,
@@ -20,9 +20,9 @@ import type { ScreenProps } from '../../navigation/types';
 import { askConfirmation, showSuccess } from '../../stores/feedbackStore';
 import { ActSummaryCard } from './acts/ActSummaryCard';
 import { EditionWarnings } from './acts/EditionWarnings';
-import { EditorSectionList, type SectionChange } from './acts/EditorSectionList';
+import { EditorSectionList } from './acts/EditorSectionList';
 
-const CHANGE_FILTERS = ['added', 'changed', 'removed'] as const;
+const CHANGE_FILTERS = ['all', 'added', 'changed', 'removed'] as const;
 
 function EditionFooter({ preview }: { preview: EditionPreview }): ReactElement {
   const { t } = useTranslation();
@@ -76,7 +76,7 @@ function EditionFooter({ preview }: { preview: EditionPreview }): ReactElement {
 
 export function EditionPreviewScreen({ route }: ScreenProps<'EditionPreview'>): ReactElement {
   const { t } = useTranslation();
-  const [changeFilter, setChangeFilter] = useState<SectionChange | null>(null);
+  const [changeFilter, setChangeFilter] = useState<(typeof CHANGE_FILTERS)[number]>('all');
   const query = useEditionPreview(route.params.actId);
   if (!query.data) return <PlaceholderScreen title={t('editorActs.previewTitle')} query={query} />;
 
@@ -90,7 +90,12 @@ export function EditionPreviewScreen({ route }: ScreenProps<'EditionPreview'>): 
   // In a first edition every section is added, which is not worth a pill on each.
   const sections = isFirstEdition
     ? preview.sections.map((section) => ({ ...section, change: undefined }))
-    : preview.sections.filter(({ change }) => !changeFilter || change === changeFilter);
+    : preview.sections.filter(({ change }) => changeFilter === 'all' || change === changeFilter);
+  const filterOptions = CHANGE_FILTERS.map((id) => ({
+    id,
+    label:
+      id === 'all' ? t('editorActs.allChanges') : `${t(`editorActs.changes.${id}`)} ${counts[id]}`,
+  }));
 
   return (
     <Screen>
@@ -105,23 +110,12 @@ export function EditionPreviewScreen({ route }: ScreenProps<'EditionPreview'>): 
         {!isFirstEdition && (
           <>
             <Notice message={t('editorActs.currentStaysPublished')} />
-            <Row wrap style={{ rowGap: 0 }}>
-              <Chip
-                role="radio"
-                label={t('editorActs.allChanges')}
-                isSelected={!changeFilter}
-                onPress={() => setChangeFilter(null)}
-              />
-              {CHANGE_FILTERS.map((change) => (
-                <Chip
-                  key={change}
-                  role="radio"
-                  label={`${t(`editorActs.changes.${change}`)} ${counts[change]}`}
-                  isSelected={change === changeFilter}
-                  onPress={() => setChangeFilter(change)}
-                />
-              ))}
-            </Row>
+            <SegmentedControl
+              label={t('editorActs.changeFilter')}
+              options={filterOptions}
+              value={changeFilter}
+              onChange={setChangeFilter}
+            />
           </>
         )}
       </EditorSectionList>

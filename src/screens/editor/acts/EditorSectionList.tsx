@@ -17,7 +17,7 @@ import type { EditorAct, EditorActSummary } from '../../../hooks/useEditorActs';
 import { useFocusedFieldScroll } from '../../../hooks/useFocusedFieldScroll';
 import { filterSections } from '../../../utils/actContents';
 
-export type SectionChange = EditionPreview['sections'][number]['change'];
+type SectionChange = EditionPreview['sections'][number]['change'];
 type ListedSection = EditorAct['sections'][number] & { change?: SectionChange };
 
 const CHANGE_TONES = { added: 'success', changed: 'info', removed: 'error' } as const;
