@@ -1,6 +1,8 @@
 export const acts = {
   searchPlaceholder: 'Act, year, words or “138 NI Act”',
   continueReading: 'Continue reading',
+  showEarlierParagraphs_one: 'Show the earlier paragraph',
+  showEarlierParagraphs_other: 'Show {{count}} earlier paragraphs',
   readingProgress: 'Position in the act',
   onThisPhone: 'On this phone',
   allActs: 'All acts',

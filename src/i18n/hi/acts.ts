@@ -3,6 +3,8 @@ import type { acts as english } from '../en/acts';
 export const acts: typeof english = {
   searchPlaceholder: 'कानून, साल, शब्द या “धारा 302 IPC”',
   continueReading: 'आगे पढ़ें',
+  showEarlierParagraphs_one: 'पहले का पैराग्राफ़ दिखाएँ',
+  showEarlierParagraphs_other: 'पहले के {{count}} पैराग्राफ़ दिखाएँ',
   readingProgress: 'कानून में आपकी जगह',
   onThisPhone: 'इस फ़ोन में',
   allActs: 'सभी कानून',

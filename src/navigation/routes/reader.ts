@@ -7,10 +7,13 @@ import type { ScreenLoaders } from '../types';
 
 type SectionAddress = { actId: string; sectionId: string };
 
+/** `paragraphIndex` is the cited or matched paragraph, at which the text opens. */
+type TextTarget = { paragraphIndex?: number | null };
+
 export type ReaderParams = {
   ActContents: { actId: string };
-  SectionReader: SectionAddress;
-  ScheduleReader: { actId: string; scheduleIndex: number };
+  SectionReader: SectionAddress & TextTarget;
+  ScheduleReader: { actId: string; scheduleIndex: number } & TextTarget;
   CompareSections: { old: SectionAddress; new: SectionAddress };
   /** Without `actId`, it finds in every saved act. */
   FindInActs: { actId?: string; searchText?: string };

@@ -6,8 +6,8 @@ import type { FlatList } from 'react-native';
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
 import { BlogCard } from '../../components/publishing/BlogCard';
+import { OpenBookmarksButton } from '../../components/publishing/OpenBookmarksButton';
 import { Chip, ChipBar } from '../../components/ui/Chip';
-import { IconButton } from '../../components/ui/IconButton';
 import { CardList, PagedList } from '../../components/ui/PagedList';
 import { QueryPlaceholder } from '../../components/ui/QueryPlaceholder';
 import { SectionTitle } from '../../components/ui/SectionTitle';
@@ -15,7 +15,6 @@ import { StateCard } from '../../components/ui/StateCard';
 import { useBlogList, useSavedBlogs } from '../../hooks/useBlogs';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import type { TabScreenProps } from '../../navigation/types';
 import type { BlogSummary } from '../../stores/savedBlogStore';
 
 interface TagFilterProps {
@@ -54,7 +53,7 @@ function renderBlog({ item }: { item: BlogSummary }): ReactElement {
   return <BlogCard blog={item} />;
 }
 
-export function BlogsScreen({ navigation }: TabScreenProps<'Blogs'>): ReactElement {
+export function BlogsScreen(): ReactElement {
   const { t } = useTranslation();
   const [tag, setTag] = useState<string>();
   const query = useBlogList(tag);
@@ -74,14 +73,7 @@ export function BlogsScreen({ navigation }: TabScreenProps<'Blogs'>): ReactEleme
       <GradientHeader
         title={t('common.tabs.Blogs')}
         subtitle={t('blogs.subtitle')}
-        actions={
-          <IconButton
-            variant="onHeader"
-            icon="bookmark-outline"
-            label={t('bookmarks.title')}
-            onPress={() => navigation.navigate('Bookmarks')}
-          />
-        }
+        actions={<OpenBookmarksButton />}
       />
       {isOnline && (
         <TagFilter tags={query.data?.pages[0]?.tags ?? []} selectedTag={tag} onSelect={selectTag} />

@@ -49,6 +49,7 @@ export function ScheduleReaderScreen({ route }: ScreenProps<'ScheduleReader'>): 
       act={act}
       textKey={title}
       fraction={1}
+      targetIndex={route.params.paragraphIndex}
       paragraphs={text.split('\n').map(createParagraph)}
       heading={heading}
       appendix={<AmendmentNotes notes={amendmentNotes} />}

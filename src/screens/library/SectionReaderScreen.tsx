@@ -15,12 +15,12 @@ import { SectionAppendix } from './acts/SectionAppendix';
 import { SectionHeading } from './acts/SectionHeading';
 import { SectionPager } from './acts/SectionPager';
 
-interface SectionReaderProps extends Pick<ScreenProps<'SectionReader'>, 'navigation'> {
+interface SectionReaderProps extends ScreenProps<'SectionReader'> {
   outline: ActOutline;
   section: ActSection;
 }
 
-function SectionReader({ outline, section, navigation }: SectionReaderProps): ReactElement {
+function SectionReader({ outline, section, navigation, route }: SectionReaderProps): ReactElement {
   const { act, sections } = outline;
   const { id: actId, fullTitle: actTitle, unitName } = act;
   const { id: sectionId, number, heading } = section;
@@ -37,6 +37,7 @@ function SectionReader({ outline, section, navigation }: SectionReaderProps): Re
       act={act}
       textKey={sectionId}
       fraction={fraction}
+      targetIndex={route.params.paragraphIndex}
       paragraphs={section.text
         .split('\n')
         .map((text, index) => ({ text, ...section.paragraphs[index] }))}
@@ -59,7 +60,9 @@ function SectionReader({ outline, section, navigation }: SectionReaderProps): Re
         <SectionPager
           outline={outline}
           sectionIndex={sectionIndex}
-          onOpenSection={(nextSectionId) => navigation.setParams({ sectionId: nextSectionId })}
+          onOpenSection={(nextSectionId) =>
+            navigation.setParams({ sectionId: nextSectionId, paragraphIndex: null })
+          }
           onOpenContents={() => navigation.popTo('ActContents', { actId })}
         />
       }
@@ -67,18 +70,16 @@ function SectionReader({ outline, section, navigation }: SectionReaderProps): Re
   );
 }
 
-export function SectionReaderScreen({
-  navigation,
-  route,
-}: ScreenProps<'SectionReader'>): ReactElement {
+export function SectionReaderScreen(props: ScreenProps<'SectionReader'>): ReactElement {
   const { t } = useTranslation();
-  const act = useAct(route.params.actId);
-  const section = useSection(act.data, route.params.sectionId);
+  const { actId, sectionId } = props.route.params;
+  const act = useAct(actId);
+  const section = useSection(act.data, sectionId);
   useSavedActRefresh();
 
   if (!act.data || section.data === undefined) {
     return <PlaceholderScreen title={t('common.tabs.Acts')} query={act.data ? section : act} />;
   }
   if (!section.data) return <MissingText act={act.data.act} />;
-  return <SectionReader outline={act.data} section={section.data} navigation={navigation} />;
+  return <SectionReader {...props} outline={act.data} section={section.data} />;
 }

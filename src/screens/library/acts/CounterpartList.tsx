@@ -23,7 +23,7 @@ function CounterpartRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { actId, sectionId, provision, ownProvision } = counterpart;
+  const { actId, sectionId, provision, ownProvision, paragraphIndex } = counterpart;
   const partLabel = ownProvision
     ? `${t('acts.counterpartOfPart', { provision: ownProvision })}: `
     : '';
@@ -49,7 +49,9 @@ function CounterpartRow({
         <ListRow
           title={citation}
           subtitle={partLabel + (counterpart.heading ?? '')}
-          onPress={() => navigation.dispatch(StackActions.push('SectionReader', other))}
+          onPress={() =>
+            navigation.dispatch(StackActions.push('SectionReader', { ...other, paragraphIndex }))
+          }
         />
       </Column>
       <Button

@@ -15,6 +15,7 @@ import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { StateCard } from '../../../components/ui/StateCard';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLibrarySearch, type LibraryResults } from '../../../hooks/useLibrarySearch';
+import { getHitReaderParams } from '../../../navigation/sectionParams';
 import { formatCitation } from '../../../utils/formatCitation';
 
 function MappingNote({
@@ -64,9 +65,7 @@ function ResultGroups({
         <PassageCard
           key={hit.id}
           {...hit}
-          onPress={() =>
-            navigation.navigate('SectionReader', { actId: hit.actId, sectionId: hit.id })
-          }
+          onPress={() => navigation.navigate('SectionReader', getHitReaderParams(hit))}
         />
       ))}
       {blogs.length > 0 && <SectionTitle title={t('acts.results.blogs')} />}

@@ -1,19 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Screen } from '../../../components/layout/Screen';
 import { TopBar } from '../../../components/layout/TopBar';
 import { IconButton } from '../../../components/ui/IconButton';
-import { CardList } from '../../../components/ui/PagedList';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Sheet } from '../../../components/ui/Sheet';
-import { SPACING } from '../../../constants/theme';
 import type { Act } from '../../../services/acts/types';
 import { setTextSize, useTextSizeStore, type TextSize } from '../../../stores/readingStore';
 import { FindButton } from './FindButton';
-import { StatuteParagraph, type Paragraph } from './StatuteParagraph';
+import { ParagraphList, type ParagraphListProps } from './ParagraphList';
 
 const TEXT_SIZE_IDS: TextSize[] = ['small', 'medium', 'large', 'largest'];
 
@@ -39,15 +36,12 @@ function TextSizeButton(): ReactElement {
   );
 }
 
-interface ReaderFrameProps {
+interface ReaderFrameProps extends ParagraphListProps {
   act: Act;
   /** Identifies the text. A new one starts at the top. */
   textKey: string;
-  paragraphs: Paragraph[];
   /** How far through the act the text is, from 0 to 1. */
   fraction: number;
-  heading: ReactElement;
-  appendix: ReactElement;
   action?: ReactNode;
   footer?: ReactNode;
 }
@@ -56,12 +50,10 @@ interface ReaderFrameProps {
 export function ReaderFrame({
   act,
   textKey,
-  paragraphs,
   fraction,
-  heading,
-  appendix,
   action,
   footer,
+  ...listProps
 }: ReaderFrameProps): ReactElement {
   const { t } = useTranslation();
   const actions = (
@@ -80,19 +72,8 @@ export function ReaderFrame({
         fraction={fraction}
         label={t('acts.readingProgress')}
       />
-      <CardList
-        key={textKey}
-        data={paragraphs}
-        renderItem={({ item }) => <StatuteParagraph {...item} />}
-        ListHeaderComponent={heading}
-        ListFooterComponent={appendix}
-        contentContainerStyle={styles.page}
-      />
+      <ParagraphList key={textKey} {...listProps} />
       {footer}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
-});

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
-import { SPACING } from '../../../constants/theme';
+import { RADII, SPACING } from '../../../constants/theme';
 import { useReadingStyle } from '../../../hooks/useReadingStyle';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import type { ActSection } from '../../../services/acts/types';
@@ -27,7 +27,8 @@ export function StatuteParagraph({
   isTableRow,
   depth = 0,
   links = [],
-}: Paragraph): ReactElement {
+  isMarked,
+}: Paragraph & { isMarked: boolean }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const readingStyle = useReadingStyle();
@@ -44,6 +45,7 @@ export function StatuteParagraph({
       style={[
         { marginLeft: depth * SPACING.lg },
         (isTableRow || ASIDE_KINDS.includes(kind)) && styles.aside,
+        isMarked && styles.marked,
       ]}
     >
       <AppText variant="reading" style={readingStyle}>
@@ -75,5 +77,13 @@ export function StatuteParagraph({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   aside: { paddingLeft: SPACING.md, borderLeftWidth: 3, borderLeftColor: colors.divider },
+  marked: {
+    padding: SPACING.md,
+    borderLeftWidth: 3,
+    borderLeftColor: colors.accent,
+    borderTopRightRadius: RADII.field,
+    borderBottomRightRadius: RADII.field,
+    backgroundColor: colors.inset,
+  },
   link: { color: colors.primary, textDecorationLine: 'underline' },
 }));

@@ -7,6 +7,7 @@ import { RowGroup } from '../../../components/ui/Card';
 import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow } from '../../../components/ui/ListRow';
 import { useLibrarySearch } from '../../../hooks/useLibrarySearch';
+import { getHitReaderParams } from '../../../navigation/sectionParams';
 
 const SECTION_LIMIT = 3;
 
@@ -44,13 +45,13 @@ export function ProblemResources({ problem }: { problem: string }): ReactElement
         />
       )}
       {isExpanded &&
-        sections.map(({ id, actId, number, heading, actTitle }) => (
+        sections.map((hit) => (
           <ListRow
-            key={id}
-            leading={<IconTile text={number} />}
-            title={heading}
-            subtitle={actTitle}
-            onPress={() => navigation.navigate('SectionReader', { actId, sectionId: id })}
+            key={hit.id}
+            leading={<IconTile text={hit.number} />}
+            title={hit.heading}
+            subtitle={hit.actTitle}
+            onPress={() => navigation.navigate('SectionReader', getHitReaderParams(hit))}
           />
         ))}
       {isExpanded && forms.map((form) => <FormRow key={form.id} form={form} />)}

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/ui/Button';
+import { CardList } from '../../../components/ui/PagedList';
+import { Column } from '../../../components/ui/Stack';
+import { SPACING } from '../../../constants/theme';
+import { StatuteParagraph, type Paragraph } from './StatuteParagraph';
+
+/** More characters than this above the target would push it off a phone's first screen. */
+const MAX_PRECEDING_LENGTH = 250;
+
+export interface ParagraphListProps {
+  paragraphs: Paragraph[];
+  /** The paragraph to mark. Long text before it is folded, so the heading's notices stay in view. */
+  targetIndex?: number | null;
+  heading: ReactElement;
+  appendix: ReactElement;
+}
+
+export function ParagraphList({
+  paragraphs,
+  targetIndex,
+  heading,
+  appendix,
+}: ParagraphListProps): ReactElement {
+  const { t } = useTranslation();
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const preceding = paragraphs.slice(0, targetIndex ?? 0);
+  const precedingLength = preceding.reduce((length, { text }) => length + text.length, 0);
+  // The server's `targetIndex` can lie past the end of an older saved copy.
+  const canFold = precedingLength > MAX_PRECEDING_LENGTH && preceding.length < paragraphs.length;
+  const foldedCount = canFold && !isUnfolded ? preceding.length : 0;
+
+  return (
+    <CardList
+      data={paragraphs.slice(foldedCount)}
+      renderItem={({ item, index }) => (
+        <StatuteParagraph {...item} isMarked={foldedCount + index === targetIndex} />
+      )}
+      ListHeaderComponent={
+        <Column gap="md">
+          {heading}
+          {foldedCount > 0 && (
+            <Button
+              isCompact
+              variant="tonal"
+              icon="chevron-expand-outline"
+              label={t('acts.showEarlierParagraphs', { count: foldedCount })}
+              onPress={() => setIsUnfolded(true)}
+            />
+          )}
+        </Column>
+      }
+      ListFooterComponent={appendix}
+      contentContainerStyle={styles.page}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
+});

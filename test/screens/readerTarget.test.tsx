@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+import { addAct } from '../../dev/standIn/actFactories';
+import { addAccount } from '../../dev/standIn/factories';
+import { pressControl } from '../support/interactions';
+import { renderApp, standIn } from '../support/renderApp';
+
+const LONG_PARAGRAPH = `(1) ${'A toll is payable. '.repeat(20)}End.`;
+const CITED_PARAGRAPH = '(2) An ambulance pays no toll.';
+
+async function renderAtParagraph(paragraphIndex: number, firstParagraph = LONG_PARAGRAPH) {
+  const text = `${firstParagraph}\n${CITED_PARAGRAPH}`;
+  const { act, items } = addAct(standIn.state, { sections: [{ text }, { text }] });
+  await renderApp({
+    signedInAs: addAccount(standIn.state),
+    screen: 'SectionReader',
+    params: { actId: act.id, sectionId: items[0].id, paragraphIndex },
+  });
+  await screen.findByText(CITED_PARAGRAPH);
+}
+
+test('long text before the cited paragraph is folded', async () => {
+  await renderAtParagraph(1);
+
+  expect(screen.queryByText(LONG_PARAGRAPH)).toBeNull();
+});
+
+test('short text before the cited paragraph stays in view', async () => {
+  await renderAtParagraph(1, '(1) A toll is payable.');
+
+  expect(screen.getByText('(1) A toll is payable.')).toBeOnTheScreen();
+});
+
+test('the folded paragraphs open on request', async () => {
+  await renderAtParagraph(1);
+
+  await pressControl('Show the earlier paragraph');
+
+  expect(screen.getByText(LONG_PARAGRAPH)).toBeOnTheScreen();
+});
+
+test('the next section opens at its start', async () => {
+  await renderAtParagraph(1);
+
+  await pressControl('Next: Section 2');
+
+  expect(await screen.findByText(LONG_PARAGRAPH)).toBeOnTheScreen();
+});
+
+test('a paragraph index past the end shows the whole text', async () => {
+  await renderAtParagraph(5);
+
+  expect(screen.getByText(LONG_PARAGRAPH)).toBeOnTheScreen();
+});
