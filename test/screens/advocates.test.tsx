@@ -48,6 +48,18 @@ describe('Advocate Search', () => {
     expect(screen.getByText('Imran Shaikh')).toBeVisible();
   });
 
+  test('a card shows the searched area, even if the advocate listed it last', async () => {
+    addAdvocate(standIn.state, { practiceAreas: ['civil', 'property', 'tax'] });
+
+    await renderApp({
+      signedInAs: addAccount(standIn.state),
+      screen: 'Advocates',
+      params: { area: 'tax' },
+    });
+
+    expect(await screen.findByRole('button', { name: /Tax, Civil, Property$/ })).toBeVisible();
+  });
+
   test('the last city is applied after a relaunch', async () => {
     await renderApp({ signedInAs: addAccount(standIn.state) });
     await pressControl('City');

@@ -24,13 +24,23 @@ interface AdvocateCardProps {
     | 'city'
     | 'yearsOfPractice'
   >;
+  /** The areas that the person searched for. The card shows them first. */
+  searchedAreas?: string[];
   onPress?: () => void;
 }
 
-export function AdvocateCard({ advocate, onPress }: AdvocateCardProps): ReactElement {
+export function AdvocateCard({
+  advocate,
+  searchedAreas = [],
+  onPress,
+}: AdvocateCardProps): ReactElement {
   const { t } = useTranslation();
   const getLabel = useReferenceLabel();
-  const { displayName, practiceAreas, yearsOfPractice } = advocate;
+  const { displayName, yearsOfPractice } = advocate;
+  const practiceAreas = [
+    ...advocate.practiceAreas.filter((area) => searchedAreas.includes(area)),
+    ...advocate.practiceAreas.filter((area) => !searchedAreas.includes(area)),
+  ];
   const isVerified = advocate.status === 'verified';
   const years =
     yearsOfPractice !== null && t('directory.yearsOfPractice', { count: yearsOfPractice });

@@ -27,6 +27,7 @@ export function AdvocateSearchScreen({
   const search = useAdvocateSearch(controls.filters, controls.isReady);
   const firstPage = search.data?.pages[0];
   const suggestedArea = firstPage?.suggestedAreas?.[0];
+  const searchedAreas = suggestedArea ? [suggestedArea] : controls.filters.areas;
 
   const listRef = useRef<FlatList<AdvocateSummary>>(null);
   const searchKey = JSON.stringify(controls.filters);
@@ -34,11 +35,10 @@ export function AdvocateSearchScreen({
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
   function openAdvocate({ accountId }: AdvocateSummary): void {
-    const { q, areas } = controls.filters;
     navigation.navigate('AdvocateDetail', {
       accountId,
-      subject: suggestedArea && q,
-      practiceArea: suggestedArea ?? areas?.[0],
+      subject: suggestedArea && controls.filters.q,
+      practiceArea: searchedAreas?.[0],
     });
   }
 
@@ -63,7 +63,11 @@ export function AdvocateSearchScreen({
         query={search}
         keyExtractor={(advocate) => advocate.accountId}
         renderItem={({ item }) => (
-          <AdvocateCard advocate={item} onPress={() => openAdvocate(item)} />
+          <AdvocateCard
+            advocate={item}
+            searchedAreas={searchedAreas}
+            onPress={() => openAdvocate(item)}
+          />
         )}
         ListHeaderComponent={
           <ResultsHeader
