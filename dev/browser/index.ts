@@ -29,6 +29,13 @@ export function createBrowserServices(defaultApiUrl: string): Services {
   };
 }
 
+/** Makes a multiline field start at one line and grow with its text, as it does on a phone. */
+export function addPhoneFieldStyles(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('textarea { field-sizing: content; }');
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 /** Returns the stored launch options and removes them, so that a reload starts normally. */
 export function consumeLaunchOptions(): LaunchOptions | null {
   const json = localStorage.getItem(STORAGE_KEYS.launchOptions);

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { QueryPlaceholder } from '../ui/QueryPlaceholder';
 import { Screen } from './Screen';
@@ -14,11 +16,16 @@ export function PlaceholderScreen({
   title,
   ...placeholderProps
 }: PlaceholderScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Screen>
       <TopBar title={title} />
       <ScrollBody>
-        <QueryPlaceholder {...placeholderProps} />
+        <QueryPlaceholder
+          {...placeholderProps}
+          notFoundAction={{ label: t('common.goBack'), onPress: navigation.goBack }}
+        />
       </ScrollBody>
     </Screen>
   );

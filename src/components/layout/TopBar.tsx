@@ -46,5 +46,5 @@ export function TopBar({ title, subtitle, leading, actions }: TopBarProps): Reac
 const styles = StyleSheet.create({
   bar: { gap: 0, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
   leading: { paddingRight: SPACING.sm },
-  titles: { paddingHorizontal: SPACING.xs },
+  titles: { padding: SPACING.xs },
 });

@@ -33,9 +33,9 @@ interface RowLayoutProps extends FormRowProps {
 function RowLayout({ form, trailing, children }: RowLayoutProps): ReactElement {
   const styles = useStyles();
   return (
-    <Row gap="md" style={styles.row}>
+    <Row wrap gap="md" style={styles.row}>
       <FileTypeTile fileType={form.fileType} />
-      <Column fill>
+      <Column fill style={styles.texts}>
         <AppText variant="subheading">{form.title}</AppText>
         {children}
       </Column>
@@ -204,7 +204,9 @@ export const FormRow = memo(function FormRow({ form }: FormRowProps): ReactEleme
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { paddingVertical: SPACING.md },
+  row: { justifyContent: 'flex-end', paddingVertical: SPACING.md },
+  // With large text or on a narrow phone, Retry wraps to a line of its own.
+  texts: { minWidth: 132 },
   indicator: {
     width: MIN_TOUCH_SIZE - 6,
     height: MIN_TOUCH_SIZE - 6,

@@ -4,16 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ApiError, getErrorMessage } from '../../services/api/ApiError';
 import { getServices } from '../../services/registry';
+import type { ButtonProps } from './Button';
 import { Skeleton } from './Skeleton';
 import { StateCard } from './StateCard';
 
 interface QueryPlaceholderProps {
   query: { error: unknown; isFetching: boolean; refetch: () => unknown };
   skeletonCount?: number;
+  /** Offered when the resource does not exist, where Retry cannot help. */
+  notFoundAction?: ButtonProps;
 }
 
 /** The placeholder for a query that has no data: its offline, loading or error state. */
-export function QueryPlaceholder({ query, skeletonCount }: QueryPlaceholderProps): ReactElement {
+export function QueryPlaceholder({
+  query,
+  skeletonCount,
+  notFoundAction,
+}: QueryPlaceholderProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const error = query.isFetching ? null : query.error;
@@ -45,6 +52,7 @@ export function QueryPlaceholder({ query, skeletonCount }: QueryPlaceholderProps
         icon="eye-off-outline"
         title={t('common.unavailableTitle')}
         message={apiError.message}
+        action={notFoundAction}
       />
     );
   }

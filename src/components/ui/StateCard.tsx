@@ -43,7 +43,7 @@ export function StateCard({
           {title}
         </AppText>
         {message ? (
-          <AppText color="textSecondary" isCentered>
+          <AppText color="textSecondary" isCentered style={styles.message}>
             {message}
           </AppText>
         ) : null}
@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
   illustration: { padding: SPACING.md },
   outerCircle: { ...StyleSheet.absoluteFill, borderRadius: RADII.pill, opacity: 0.5 },
   innerCircle: { padding: SPACING.lg, borderRadius: RADII.pill },
-  action: { minWidth: 168 },
+  message: { paddingHorizontal: SPACING.lg },
+  action: { minWidth: 168, marginTop: SPACING.xs },
 });

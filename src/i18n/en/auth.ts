@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'Verified advocates, acts and forms.\nAll in one place.',
+  tagline: 'Verified advocates, acts and forms, all\u00A0in\u00A0one place.',
   otherLanguage: 'हिन्दी',
   signIn: 'Sign in',
   name: 'Full name',

@@ -35,7 +35,7 @@ export const blogs = {
     unpublish: 'Unpublish',
     savedAsDraft: 'Saved as a draft. Only editors see it.',
     savedAsPublished: 'Published. Everyone can see it.',
-    deleteMessage: '"{{title}}" will be deleted for everyone. This cannot be undone.',
+    deleteMessage: '“{{title}}” will be deleted for everyone. This cannot be undone.',
     deleted: 'Deleted',
     conflictTitle: 'Someone else changed this',
     conflictMessage:
@@ -43,7 +43,7 @@ export const blogs = {
     overwrite: 'Replace with mine',
   },
   editor: {
-    listTitle: 'Articles',
+    listTitle: 'Blogs',
     search: 'Search by title',
     emptyTitle: 'No articles yet',
     emptyHint: 'Write the first one. It stays a draft until you publish it.',
@@ -65,7 +65,7 @@ export const blogs = {
     bodyHint: '## Heading, **bold**, - list item, [link](https://…). Images are not shown.',
     links: 'Shown with the article',
     area: 'Area of practice',
-    areaHint: 'Adds "Find advocates", and offers the article to people with such a problem.',
+    areaHint: 'Adds “Find advocates”, and offers the article to people with such a problem.',
     noArea: 'None',
     addSection: 'Link a section',
     searchSections: 'Like 138 NI Act',

@@ -25,6 +25,7 @@ export const common = {
   timeoutHint: 'Check your connection and try again.',
   timeoutError: 'That took too long. Check your connection and try again.',
   errorTitle: 'This did not load',
+  goBack: 'Go back',
   unavailableTitle: 'Not available',
   unexpectedError: 'Something went wrong. Please try again.',
   cannotOpenLink: 'No app on this phone can open that.',

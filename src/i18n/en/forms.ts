@@ -19,7 +19,7 @@ export const forms = {
   awaitingReview: 'Not yet reviewed by an advocate',
   unreviewed: 'Unreviewed',
   disclaimer:
-    'These are templates, and a court or office may ask for its own format. Those marked "Unreviewed" have not yet been reviewed by an advocate.',
+    'These are templates, and a court or office may ask for its own format. Those marked “Unreviewed” have not yet been reviewed by an advocate.',
   downloads: {
     title: 'Downloads',
     articles: 'Articles',
@@ -29,7 +29,7 @@ export const forms = {
     noArticlesHint: 'Open one and tap Save for offline.',
     explanation: 'Everything here opens offline. Signing out removes it from this phone.',
     removeTitle: 'Remove from this phone?',
-    removeMessage: 'You will need a connection to get "{{title}}" again.',
+    removeMessage: 'You will need a connection to get “{{title}}” again.',
     removed: 'Removed from this phone',
   },
   editor: {

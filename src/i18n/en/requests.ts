@@ -56,7 +56,7 @@ export const requests = {
     openConversation: 'Message',
     accept: 'Accept',
     acceptHint: 'Accepting shows their contact details and opens a conversation.',
-    declineNote: "Advocate's note",
+    declineNote: 'Advocate’s note',
     userStatuses: {
       sent: 'The advocate has not opened your request yet.',
       read: 'The advocate has read your request and has not answered yet.',
@@ -83,7 +83,7 @@ export const requests = {
   withdraw: {
     action: 'Withdraw request',
     title: 'Withdraw this request?',
-    message: "It will be removed from the advocate's inbox.",
+    message: 'It will be removed from the advocate’s inbox.',
     confirm: 'Withdraw',
   },
   conversation: {

@@ -27,6 +27,7 @@ export const common: typeof english = {
   timeoutHint: 'इंटरनेट जाँचें और फिर कोशिश करें।',
   timeoutError: 'बहुत देर लग गई। इंटरनेट जाँचें और फिर कोशिश करें।',
   errorTitle: 'यह लोड नहीं हुआ',
+  goBack: 'वापस जाएँ',
   unavailableTitle: 'उपलब्ध नहीं है',
   unexpectedError: 'कुछ गड़बड़ हो गई। फिर कोशिश करें।',
   cannotOpenLink: 'इस फ़ोन में इसे खोलने वाला कोई ऐप नहीं है।',

@@ -14,7 +14,7 @@ function Fact({ value, label }: { value: string; label: string }): ReactElement 
       <AppText variant="heading" isCentered selectable maxFontSizeMultiplier={1.4}>
         {value}
       </AppText>
-      <AppText variant="caption" color="textSecondary" isCentered>
+      <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
     </View>
