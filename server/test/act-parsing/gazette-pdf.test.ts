@@ -33,7 +33,8 @@ describe('a Gazette PDF', () => {
       document.addPage();
       drawSection(document, 1, 100);
       drawSection(document, 2, 160);
-      drawMarginNote(document, 'Short title and extent.', 486, 100);
+      drawMarginNote(document, 'Short title', 486, 100);
+      drawMarginNote(document, 'and extent.', 486, 114);
       drawMarginNote(document, 'Ferries not to ply', 486, 160);
 
       document

@@ -38,6 +38,43 @@ describe('section openings', () => {
     expect(listNumbers(act)).toEqual(['1', '2', '3', '4', '4A', '5']);
   });
 
+  it.each([
+    '2A. Children. (1) No toll shall be due.',
+    '2. A. Children.—(1) No toll shall be due.',
+    '[2-A Children – (1) No toll shall be due.',
+    '[(2A. Children.—(1) No toll shall be due.',
+    '2A. Children.\n- (1)No toll shall be due.',
+    '**2A. Children.**—(1) No toll shall be due.',
+  ])('finds the inserted section in %j', async (line) => {
+    const act = await parseLines(
+      FIRST_SECTION,
+      '2. Tolls.—A toll is due.',
+      line,
+      '3. Fine.—It is ten rupees.',
+    );
+
+    expect(act.sections[2]).toMatchObject({
+      number: '2A',
+      heading: 'Children',
+      text: '(1) No toll shall be due.',
+    });
+  });
+
+  it("keeps the sections of a state's amending act out of the national text", async () => {
+    const act = await parseLines(
+      FIRST_SECTION,
+      '2. Tolls.—A toll is due.',
+      '3. Fine.—It is ten rupees.',
+      'STATE AMENDMENT',
+      'For section 3, the following shall be substituted, namely:—',
+      '“3. Fine.—It is one rupee.”.',
+      '2. Saving.—Earlier fines shall stand.',
+      '[Vide Kerala Act 3 of 2021].',
+    );
+
+    expect(listNumbers(act)).toEqual(['1', '2', '3']);
+  });
+
   it('leaves a numbered list inside its section', async () => {
     const act = await parseLines(
       FIRST_SECTION,
@@ -140,6 +177,18 @@ describe('section text', () => {
     expect(act.sections[1]).toMatchObject({
       text: 'The toll shall be [ten rupees] for each passenger.',
       amendmentNotes: ['Subs. by Act 4 of 2022, s. 4.'],
+    });
+  });
+
+  it('turns a bracketed amendment note into a note', async () => {
+    const act = await parseLines(
+      FIRST_SECTION,
+      '2. Tolls.—The toll is [ten rupees] [Substituted by Act 4 of 2022.] for a cart.',
+    );
+
+    expect(act.sections[1]).toMatchObject({
+      text: 'The toll is [ten rupees] for a cart.',
+      amendmentNotes: ['Substituted by Act 4 of 2022.'],
     });
   });
 

@@ -26,6 +26,11 @@ describe('CSV', () => {
       ['\uFEFFSection No.,TITLE,Description', ...ROWS.slice(1)],
     ],
     ['a title row and empty rows', ['Ferries,,', '', ...ROWS.flatMap((row) => [row, ',,'])]],
+    ['a code fence around it', ['```csv', ...ROWS, '```']],
+    [
+      'HTML in its cells',
+      [...ROWS.slice(0, 2), '1A,<b>Tolls</b>,<p>A&nbsp;toll<sup>1</sup> is due.</p>'],
+    ],
     ['Windows line endings', ROWS.map((row) => `${row}\r`)],
     [
       'the heading inside the text',

@@ -19,6 +19,7 @@ describe('warnings', () => {
       'unlisted_section 2',
       ['ARRANGEMENT OF SECTIONS', '1. Short title.', FIRST_SECTION, createSection('2')],
     ],
+    ['missing_section 2A', [FIRST_SECTION, `${createSection('2')}[${createSection('2-A')}]`]],
     ['duplicate_section 2', [FIRST_SECTION, createSection('2'), createSection('2')]],
     ['out_of_order 2', [FIRST_SECTION, createSection('3'), createSection('2')]],
     ['empty_section 2', [FIRST_SECTION, '2. Tolls.—', createSection('3')]],

@@ -49,6 +49,16 @@ describe('refused input', () => {
       () => createPdf([['AFFIDAVIT', '1. That I am the applicant.', '2. That I live in Pune.']]),
     ],
     [
+      'a policy with numbered headings',
+      'not_an_act',
+      () => '1. Our Service\nWe may change it at any time.\n2. Your Data\nIt is stored in Pune.',
+    ],
+    [
+      'an invoice with a brand name in camel case',
+      'not_an_act',
+      () => createPdf([Array<string>(8).fill('QuickBoats invoice: two oars, one rope')]),
+    ],
+    [
       'too many pages',
       'too_many_pages',
       () => createPdf(Array<string[]>(MAX_ACT_PAGES + 1).fill([])),

@@ -11,6 +11,7 @@ import { removeRunningHeaders } from '../layout/running-headers.js';
 import type { SourceLine } from '../layout/types.js';
 import { splitMarkedHeading } from '../structure/headings.js';
 import { readLines } from '../structure/read-lines.js';
+import { removeMarkup } from './markup.js';
 
 /** Text copied from a PDF keeps its page breaks as form feeds, or as page numbers alone on a line. */
 const PAGE_BREAK = /\f|^[ \t]*\d{1,4}[ \t]*$/m;
@@ -56,7 +57,7 @@ function separateFootnotes(lines: SourceLine[]): PageText {
 }
 
 export function readPlainText(text: string): ActDraft {
-  const pages = text
+  const pages = removeMarkup(text)
     .replace(DETACHED_MARKER, '$1 ')
     .split(PAGE_BREAK)
     .map((page) => convertTextToLines(page.trim().split('\n')))

@@ -11,6 +11,7 @@ import type { ParsedChapter } from '../schemas.js';
 import { normalizeSectionNumber } from '../section-number.js';
 import { buildSection, type SectionSource } from '../structure/build-section.js';
 import { splitHeading, splitMarkedHeading, tidyHeading } from '../structure/headings.js';
+import { removeMarkup } from './markup.js';
 
 const SECTION_COLUMNS = {
   number: [
@@ -70,6 +71,11 @@ const EXCERPT_LENGTH = 60;
 const MIN_PROSE_WORD_COUNT = 8;
 const LEADING_NUMBER = /^(?:\d*\[)?((?:Section )?\d+-?[A-Z]*)\.\s*/;
 const TRAILING_SUBHEADING = /(?<=[a-z]{2}\.[”"]?) (\p{Lu}[\p{L} ,-]{3,120})$/u;
+
+function removeRecordMarkup({ cells, otherCells }: SectionRecord): SectionRecord {
+  const entries = Object.entries(cells).map(([column, value]) => [column, removeMarkup(value)]);
+  return { cells: Object.fromEntries(entries) as SectionRecord['cells'], otherCells };
+}
 
 function readChapter({ chapter, chapterTitle }: SectionRecord['cells']): ParsedChapter | null {
   if (chapter === '' && chapterTitle === '') return null;
@@ -146,7 +152,9 @@ function readActTitle(records: SectionRecord[]): string | null {
 export function readRecords(records: SectionRecord[]): ActDraft {
   if (records.length > MAX_ACT_SECTIONS)
     throw new ActParseError('too_many_sections', errorMessages.tooManySections);
-  const numberedRecords = records.filter(({ cells }) => cells.number !== '');
+  const numberedRecords = records
+    .filter(({ cells }) => cells.number !== '')
+    .map(removeRecordMarkup);
   const skippedTexts = records
     .filter(({ cells }) => cells.number === '')
     .map(({ cells }) => cleanText(`${cells.heading} ${cells.text}`).slice(0, EXCERPT_LENGTH))

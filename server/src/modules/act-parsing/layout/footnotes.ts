@@ -12,14 +12,16 @@ interface Footnote {
 }
 
 const FOOTNOTE_START =
-  /^(?:(\d{1,3})(?: ?\.(?!\d+\.\d)| (?=[A-Z])|(?=[A-Z][a-z]))|([⁰¹²³⁴-⁹]+|\*{1,3}(?! ?\*)|†+)\.?) ?(?=\S)/;
+  /^(?:\*?(\d{1,3})(?: ?\.(?!\d+\.\d)| (?=[A-Z])|(?=[A-Z][a-z]))|([⁰¹²³⁴-⁹]+|\*{1,3}(?! ?\*)|†+)\.?) ?(?=\S)/;
+
+const ASTERISK_MARKER = /(?<!\* ?)\*(?! ?\*)/;
 
 /** How the Legislative Department's footnotes begin. */
 const EDITORIAL_OPENING = new RegExp(
-  '^(?:(?:Subs|Ins|Rep)\\b[.,]? ?(?:by|ibid|,|vide)|Vide\\b|See (?:now|Gazette|[Nn]otif)|' +
-    '(?:Substituted|Inserted|Added|Ad[ao]pted|Omitted|Repealed|Deleted|Re-?numbered),? (?:by|ibid|vide|as|and|Act)|(?:Act c|C)ame into force|' +
+  '^(?:(?:Subs|Ins|Rep)\\b[.,]? ?(?:by|ibid|,|vide|for)|Vide\\b|See (?:now|Gazette|[Nn]otif)|' +
+    '(?:Substituted|Inserted|Added|Ad[ao]pted|Omitted|Repealed|Deleted|Re-?numbered),? (?:by|ibid|vide|as|and|Act)|(?:(?:The |This )?Act (?:has )?c|C)[ao]me in ?to force|' +
     '(?:The|Certain|These?|This) (?:\\S+ ){0,2}?(?:words?|brackets|figures?|provisos?|Explanation)\\b.*\\b(?:omitted|rep|ins|subs|added|(?:was|were) \\w+)\\b[.,]* (?:by|ibid|for)|' +
-    '(?:Cls?\\.|Ss?\\.|Clauses?|Sub-\\w+|Sections?|Proviso|Explanation) .{0,40}\\b(?:omitted|rep\\.|ins\\.|subs\\.|re-?numbered|re-?lettered|(?:was|were) \\w+ed)|' +
+    '(?:Cls?\\.|Ss?\\.|Clauses?|Sub[- ](?:clause|section|rule)s?|Sections?|Proviso|Explanation) .{0,40}\\b(?:omitted|(?:inserted|substituted) by|rep\\.|ins\\.|subs\\.|re-?numbered|re-?lettered|(?:was|were) \\w+ed)|' +
     '[^[\\]—–]{0,80}(?<!\\.-.*)\\bby Act \\d+ of \\d{4},? w\\.e\\.f|' +
     '\\d{1,2}(?:st|nd|rd|th) .{0,20}\\d{4}.*\\bvide\\b)',
 );
@@ -36,9 +38,13 @@ export function matchFootnoteStart(line: string): { marker: string; text: string
   };
 }
 
+export function hasEditorialOpening(text: string): boolean {
+  return EDITORIAL_OPENING.test(text);
+}
+
 /** True if the wording alone shows that `line` starts a footnote and not a section. */
 export function isEditorialNote(line: string): boolean {
-  return EDITORIAL_OPENING.test(matchFootnoteStart(line)?.text ?? '');
+  return hasEditorialOpening(matchFootnoteStart(line)?.text ?? '');
 }
 
 export function hasEditorialWording(line: string): boolean {
@@ -49,7 +55,7 @@ export function hasEditorialWording(line: string): boolean {
 function groupFootnotes(lines: string[], previousFootnote: Footnote | undefined): Footnote[] {
   const footnotes: Footnote[] = [];
   for (const line of lines) {
-    const current = footnotes.at(-1) ?? previousFootnote;
+    const current = footnotes.at(-1) ?? (hasEditorialOpening(line) ? undefined : previousFootnote);
     const continuesCitation = /\b(?:ss?|sec|No|p)\.$/.test(current?.lines.at(-1) ?? '');
     const start = continuesCitation ? null : matchFootnoteStart(line);
     if (start) footnotes.push({ marker: start.marker, lines: [start.text] });
@@ -59,10 +65,17 @@ function groupFootnotes(lines: string[], previousFootnote: Footnote | undefined)
   return footnotes;
 }
 
-function findMarkedLines(lines: SourceLine[], marker: string): SourceLine[] {
+function claimMarkedLines(lines: SourceLine[], marker: string): SourceLine[] {
   const markedLines = lines.filter((line) => line.markers.includes(marker));
   if (markedLines.length > 0 || marker !== '*') return markedLines;
-  return lines.filter((line) => /(?<!\* ?)\*(?! ?\*)/.test(line.text));
+
+  // An asterisk is known to be a marker, and not an omission mark, only once its footnote is found.
+  const starredLines = lines.filter((line) => ASTERISK_MARKER.test(line.text));
+  for (const line of starredLines) {
+    line.text = cleanText(line.text.replace(ASTERISK_MARKER, ' ').replace(/ (?=[.,;:])/g, ''));
+    line.markers.push(marker);
+  }
+  return starredLines;
 }
 
 /**
@@ -75,7 +88,7 @@ export function attachFootnotes(pages: PageText[]): SourceLine[] {
     const previous = attachments.at(-1);
     let fallbackLines = page.lines.length > 0 ? page.lines.slice(0, 1) : (previous?.lines ?? []);
     for (const footnote of groupFootnotes(page.footnoteLines, previous?.footnote)) {
-      const markedLines = findMarkedLines(page.lines, footnote.marker);
+      const markedLines = claimMarkedLines(page.lines, footnote.marker);
       const lines = markedLines.length > 0 ? markedLines : fallbackLines;
       attachments.push({ footnote, lines });
       fallbackLines = lines.slice(0, 1);

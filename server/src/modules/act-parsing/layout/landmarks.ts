@@ -65,7 +65,7 @@ export const STATE_ATTRIBUTION = /^[[(] ?Vide|^Vide |^\[(?:Ins|Subs)\. by .*(?:O
 /** Captures the kind, the number and any title on the same line. */
 export const DIVISION_HEADING = new RegExp(
   String.raw`^[[* ]*(CHAPTER|PART|Chapter|Part|अध्याय|भाग) ?[-–—.]? ?\[?((?:[IVXL]+|\d+)(?:[- ]?[A-H]{1,2}(?![ ,]+\w))?)(?![\p{L}\d])\]?` +
-    String.raw`(?:[.: ]*$|[.: ]*(?:${DASH}|[-:]) ?(.*)|\.? (\[.*|\P{Ll}+)$)`,
+    String.raw`(?:[.: ]*$|[.: ]*(?:${DASH}|[-:]) ?|\.? (?=\[|\P{Ll}+$))(.*)`,
   'u',
 );
 
@@ -77,6 +77,9 @@ export const SCHEDULE_HEADING = new RegExp(
     String.raw`(?:[.*\] ]*$|[.:\] ]*(?:${DASH}|-)? ?((?:[[(] ?see|\[|Rep\b|Omitted).*))`,
   'i',
 );
+
+/** Captures the number of an Order, the unit into which a schedule of court rules is divided. */
+export const ORDER_HEADING = /^[[* ]*ORDER ([IVXL]+(?:[- ]?[A-C])?)\W*$/;
 
 export const STATEMENT_HEADING = /^STATEMENTS? OF OBJECTS? AND REASONS?\W*$/i;
 
@@ -91,7 +94,7 @@ export const LONG_TITLE =
 
 /** Captures the number and the year of "ACT NO. 25 OF 1955". */
 export const ACT_NUMBER =
-  /^[[(]?(?:(?:[A-Z]\w+ ){0,3}(?:ACT|Act(?= No)),? ?(?:N[Oo]\.?)?|N[Oo]\.?) ?(\d+|[IVXLC]+) ?(?:OF|[Oo]f) ?(\d{4})\W*$/;
+  /^[[(]?(?:(?:[A-Z]\w+\]? ){0,3}(?:ACT|Act(?= [Nn]o)),? ?(?:[Nn][Oo]\.?)?|N[Oo]\.?) ?(\d+|[IVXLC]+) ?(?:OF|[Oo]f) ?(\d{4})\W*$/;
 
 export const AS_OF_DATE =
   /^(?:[[(] ?as (?:on|(?:modified|amended) up ?to)|last updated?)\b.{0,30}\d{4}\W*$/i;

@@ -20,19 +20,23 @@ export const PROVISION_START = new RegExp(String.raw`^[[“"‘ ]*(?:${CLAUSE_LA
 export const ILLUSTRATION_HEADING = /^\[?[Il]{3}ustrations?\W*$/;
 /** Tells a sentence from a heading. */
 export const OPERATIVE_VERB = /\b(?:shall|may|means|is|are|has|was)\b/;
+const UNSPACED_LABEL = new RegExp(String.raw`^${CLAUSE_LABEL}(?=[\p{L}"“])`, 'u');
 const NUMBERED_ITEM = /^[[“"]*\d+[A-Z]*\. /;
 const NUMBERED_HEADING = /^\[?\d.*\. ?[—–]/;
 const OMISSION_ROW = /^[[\] ]*\*[*[\] .;]*$/;
 const STANDALONE_LINES = [STATE_AMENDMENT_HEADING, ILLUSTRATION_HEADING, OMISSION_ROW, AS_OF_DATE];
 const CLAUSE_END = /(?:[.;:—–―।*]|[,:. -]-|[,;]\]? ?\[?(?:or|and))[\]”’"]*$/;
 const DANGLING_WORD = /\b(?:the|an?|(?:sub-)?(?:section|clause|article)s?|Chapter)$/;
+const DANGLING_PREPOSITION = /\b(?:of|to|by|in|for|with|such|dated)$/;
+const NUMERIC_DATE = /^\d{1,2}[.-]\d{1,2}[.-]\d{4}/;
+const HEADING_WORDS = /^(?:[A-Z]\. ?[—–-] ?)?[\p{L} ,]+$/u;
 const COMMA_END = /(?<!\)),\]*$/;
 
 /** Where a provision starts in the middle of a line, in text that has lost its line breaks. */
 const RUN_ON_BREAK = new RegExp(
   [
     String.raw`(?<=(?<!\b(?:cls?|ss?|sec|No|Rs|etc|Explanation.{0,4}))\.\]?|[;:]\]?|[^.—–-](?:[—–]+|--)|; (?:or|and)) ?(?=\[?(?:${CLAUSE_LABEL}|${KEYWORD}))`,
-    String.raw`(?<=[a-z],)(?=${CLAUSE_LABEL}\S)`,
+    String.raw`(?<=[a-z],|[a-z,:] ?-)(?=${CLAUSE_LABEL}[^\s.,;])`,
     String.raw`(?<=\bIllustrations?\.) `,
   ].join('|'),
 );
@@ -60,12 +64,16 @@ export function startsParagraph(line: SourceLine, previous: SourceLine | undefin
   const followsBreak = line.hasGapAbove || previous.isShort;
   if (PROVISION_START.test(text)) return followsClause || followsComma || followsBreak;
   if (/^\p{Ll}/u.test(text)) {
-    return followsClause || followsComma ? followsBreak : line.hasGapAbove && previous.isShort;
+    if (followsClause || followsComma) return followsBreak;
+    const wrapsSubheading = line.isCentered && previous.isCentered && !isUpperCase(previous.text);
+    return line.hasGapAbove && previous.isShort && !wrapsSubheading;
   }
   if ([NUMBERED_ITEM, DIVISION_HEADING, LONG_TITLE].some((pattern) => pattern.test(text))) {
     return followsClause || followsBreak;
   }
-  const looksLikeHeading = line.isCentered || (line.isShort && /^[\p{L} ,]+$/u.test(text));
+  if (DANGLING_PREPOSITION.test(previous.text) && !NUMBERED_ITEM.test(previous.text)) return false;
+  if (NUMERIC_DATE.test(text) && !previous.isShort) return false;
+  const looksLikeHeading = line.isCentered || (line.isShort && HEADING_WORDS.test(text));
   return followsBreak || (followsClause && looksLikeHeading);
 }
 
@@ -73,6 +81,7 @@ export function startsParagraph(line: SourceLine, previous: SourceLine | undefin
 export function tidyParagraph(text: string): string {
   const unbracketed = PROVISION_START.test(text) ? text.replace(/^[[ ]+/, '') : text;
   return removeUnpairedBrackets(unbracketed)
+    .replace(UNSPACED_LABEL, '$& ')
     .replace(/[—–―─⎯]{2,}|[―─⎯]|(?<!-)--(?!-)/g, '—')
     .replace(/\*(?: ?\*)+/g, '* * *')
     .replace(/(?<=[([]) | (?=[)\],;])/g, '');

@@ -32,7 +32,7 @@ export function convertToTitleCase(text: string): string {
   if (!isUpperCase(text) && text !== text.toLowerCase()) return text;
   return text.toLowerCase().replace(/[a-z][a-z'’]*/g, (word, offset: number) => {
     if (ROMAN_NUMERAL.test(word)) return word.toUpperCase();
-    if (offset > 0 && MINOR_WORDS.has(word)) return word;
+    if (offset > 0 && offset + word.length < text.length && MINOR_WORDS.has(word)) return word;
     return word.charAt(0).toUpperCase() + word.slice(1);
   });
 }

@@ -1,4 +1,10 @@
-import { hasEditorialWording, isEditorialNote, matchFootnoteStart } from '../layout/footnotes.js';
+import {
+  hasEditorialOpening,
+  hasEditorialWording,
+  isEditorialNote,
+  matchFootnoteStart,
+} from '../layout/footnotes.js';
+import { STATE_ATTRIBUTION } from '../layout/landmarks.js';
 import { extractMarkers } from '../layout/markers.js';
 import { findMainFontSize } from './geometry.js';
 import type { Row } from './rows.js';
@@ -19,11 +25,19 @@ function isSeparated(rows: Row[], index: number): boolean {
   return !!above && !!row && row.baseline - above.baseline > MIN_SEPARATION * row.fontSize;
 }
 
+/** A note's marker can be absent, or be a symbol that the text layer lacks. */
+function isUnmarkedFootnote(rows: Row[], index: number): boolean {
+  const [above, row] = [rows[index - 1], rows[index]];
+  if (!above || !row || row.fontSize >= above.fontSize || !isSeparated(rows, index)) return false;
+  return !STATE_ATTRIBUTION.test(row.text) && hasEditorialOpening(row.text);
+}
+
 /** Small numbered rows may also be a schedule's entries, so a footnote needs a second sign. */
 function isFirstFootnote(rows: Row[], index: number): boolean {
   const [above, row] = [rows[index - 1], rows[index]];
   const start = row && matchFootnoteStart(row.text);
-  if (!start || !/\p{L}/u.test(start.text)) return false;
+  if (!start) return isUnmarkedFootnote(rows, index);
+  if (!/\p{L}/u.test(start.text)) return false;
   if (isEditorialNote(row.text)) return true;
 
   const isCited = rows

@@ -5,6 +5,7 @@ import type { TextRun } from './geometry.js';
 type ShownItem = { unicode: string } | number;
 
 const STRAY_LETTER = /[a-z] [b-w] [a-z]/;
+const SPLIT_SECTION_NUMBER = /^\d+ \d+ ?[A-Z]* \./;
 const MAX_WORD_LENGTH = 18;
 const MIN_SPACE_SHARE = 0.14;
 
@@ -23,7 +24,10 @@ async function readDrawnText(page: PDFPageProxy): Promise<string> {
  * each run is respaced to match the space glyphs that the page really draws.
  */
 export async function repairLetterSpacing(runs: TextRun[], page: PDFPageProxy): Promise<TextRun[]> {
-  if (!runs.some((run) => STRAY_LETTER.test(run.text))) return runs;
+  const hasStrayLetter = runs.some((run) => STRAY_LETTER.test(run.text));
+  const needsRepair = (run: TextRun): boolean =>
+    hasStrayLetter || SPLIT_SECTION_NUMBER.test(run.text);
+  if (!runs.some(needsRepair)) return runs;
 
   const drawnText = await readDrawnText(page);
   const compactText = drawnText.replace(/\s/g, '');
@@ -42,6 +46,6 @@ export async function repairLetterSpacing(runs: TextRun[], page: PDFPageProxy): 
     const hasMergedWords = words.some(
       (word) => word.replace(/\P{L}.*/u, '').length > MAX_WORD_LENGTH,
     );
-    return hasMergedWords ? run : { ...run, text: words.join(' ') };
+    return hasMergedWords || !needsRepair(run) ? run : { ...run, text: words.join(' ') };
   });
 }

@@ -19,6 +19,7 @@ export const NUMBERED_ROW = /^[^\p{L}\d(]{0,4}\d+-?[A-Z]{0,3} ?\./u;
 const ACT_CITATION = /^(?:\S+ ){0,3}?(?:\d+|[IVXLC]+) ?of ?\d{4}\W*$/;
 const MIN_BODY_PHRASE_LENGTH = 45;
 const MAX_LINE_SPACING = 1.6;
+const MAX_MID_SENTENCE_SPACING = 2;
 const MIN_ANNOTATED_SHARE = 0.2;
 
 // Distances are in points.
@@ -55,9 +56,10 @@ function groupNotes(phrases: TextRun[], numberedPhrases: TextRun[]): MarginNote[
     const isBesideNumber = numberedPhrases.some(
       (phrase) => Math.abs(phrase.baseline - row.baseline) < row.fontSize / 2,
     );
+    const maxSpacing = previous?.text.endsWith('.') ? MAX_LINE_SPACING : MAX_MID_SENTENCE_SPACING;
     const continuesNote =
       previous &&
-      row.baseline - previous.baseline < MAX_LINE_SPACING * row.fontSize &&
+      row.baseline - previous.baseline < maxSpacing * row.fontSize &&
       !(previous.text.endsWith('.') && (isBesideNumber || ACT_CITATION.test(row.text)));
     if (continuesNote) groups.at(-1)?.push(row);
     else groups.push([row]);

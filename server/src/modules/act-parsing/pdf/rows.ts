@@ -12,6 +12,7 @@ const BASELINE_TOLERANCE = 0.6;
 const MIN_WORD_GAP = 0.12;
 const MAX_WORD_GAP = 0.65;
 const MIN_SUPERSCRIPT_RISE = 0.15;
+const MAX_MARKER_GAP = 2;
 
 /** Words outweigh numbers, so that a footnote marker never sets the baseline. */
 function weighRun(run: TextRun): number {
@@ -84,7 +85,7 @@ function isInSameRow(upper: TextRun, lower: TextRun): boolean {
   const isHighMarker =
     /^\d{1,2}$/.test(upper.text) &&
     (lower.text.startsWith('[') || lower.baseline - upper.baseline < 0.9 * lower.fontSize) &&
-    Math.abs(lower.left - upper.right) < lower.fontSize;
+    Math.abs(lower.left - upper.right) < MAX_MARKER_GAP * lower.fontSize;
   return isHighMarker || isOnSameBaseline(upper, lower);
 }
 

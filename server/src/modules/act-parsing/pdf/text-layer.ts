@@ -23,7 +23,7 @@ function isCorrupt(pageText: string): boolean {
   // Fonts that draw Devanagari over Latin codes yield words such as "vf/kfu;e".
   const isLegacyFont =
     getShare(COMMON_WORD) < MIN_COMMON_WORD_SHARE &&
-    getShare(/[a-z][/;'[A-Z][a-z]/) > MAX_BROKEN_WORD_SHARE;
+    getShare(/[a-z][/;'[][a-z]|^[a-z]+[A-Z][a-z]/) > MAX_BROKEN_WORD_SHARE;
   return isLegacyFont || getShare(BROKEN_WORD) > MAX_BROKEN_WORD_SHARE;
 }
 
@@ -51,7 +51,7 @@ export function checkTextLayer({ pages, isOcrText }: PdfText): DraftWarning[] {
   ];
 }
 
-/** Some versions of Word export quotation marks ―so‖, and dashes as Symbol font codes. */
+/** Some versions of Word export quotation marks ―so‖, and other marks as Symbol font codes. */
 export function repairPunctuation(pages: PdfText['pages']): PdfText['pages'] {
   const countRuns = (character: string): number =>
     pages.flat().filter((run) => run.text.includes(character)).length;
@@ -62,6 +62,8 @@ export function repairPunctuation(pages: PdfText['pages']): PdfText['pages'] {
     '‖': '”',
     '\uF0BE': '—',
     '\uF02D': '—',
+    '\uF02A': '*',
+    '\uF0B7': '•',
   };
   // Other documents use the same bar as the dash after a heading.
   if (countRuns('‖') > countRuns('―') / 2) replacements['―'] = '“';
@@ -69,7 +71,7 @@ export function repairPunctuation(pages: PdfText['pages']): PdfText['pages'] {
     runs.map((run) => ({
       ...run,
       text: run.text.replace(
-        /[‗„‟‖―\uF0BE\uF02D]/g,
+        /[‗„‟‖―\p{Co}]/gu,
         (character) => replacements[character] ?? character,
       ),
     })),

@@ -1,8 +1,14 @@
 import { createSectionWarning, type DraftWarning } from '../draft.js';
 import type { ParsedSection, ParseWarningCode } from '../schemas.js';
-import { compareSectionNumbers, getBaseNumber, isRegularNumber } from '../section-number.js';
+import {
+  compareSectionNumbers,
+  getBaseNumber,
+  isRegularNumber,
+  normalizeSectionNumber,
+} from '../section-number.js';
 
 const MIN_REPEATED_TEXT_LENGTH = 150;
+const LETTERED_OPENING = /(?<=(?:^|[a-z]{3}\.|\]) ?\[?)\d+-?[A-Z]{1,3}(?=\.? \[?[A-Z][a-z])/gm;
 
 /** Reports a run of absent numbers once, as "12–40". */
 function checkNumbering(numbers: string[]): DraftWarning[] {
@@ -42,6 +48,18 @@ function checkOrder(numbers: string[], listedNumbers: string[]): DraftWarning[] 
   });
 }
 
+/** A lettered section leaves no gap in the numbering, so one that has run into the text above is sought there. */
+function checkRunOnSections(
+  { number, text }: ParsedSection,
+  knownNumbers: string[],
+): DraftWarning[] {
+  return Array.from(text.matchAll(LETTERED_OPENING), ([match]) => normalizeSectionNumber(match))
+    .filter(
+      (other) => getBaseNumber(other) === getBaseNumber(number) && !knownNumbers.includes(other),
+    )
+    .map((other) => createSectionWarning('missing_section', other));
+}
+
 function checkContent(
   { number, heading, text, isRepealed }: ParsedSection,
   next: ParsedSection | undefined,
@@ -58,9 +76,11 @@ function checkContent(
 /** Checks the sections against the Arrangement of Sections and their own numbering. */
 export function checkSections(sections: ParsedSection[], listedNumbers: string[]): DraftWarning[] {
   const numbers = sections.map((section) => section.number);
+  const knownNumbers = [...numbers, ...listedNumbers];
   return [
     ...checkArrangement(numbers, listedNumbers),
-    ...checkNumbering([...numbers, ...listedNumbers]),
+    ...checkNumbering(knownNumbers),
+    ...sections.flatMap((section) => checkRunOnSections(section, knownNumbers)),
     ...checkOrder(numbers, listedNumbers),
     ...sections.flatMap((section, index) => checkContent(section, sections[index + 1])),
   ].sort((first, second) =>

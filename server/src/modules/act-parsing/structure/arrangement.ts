@@ -1,8 +1,10 @@
 import {
   ACT_NUMBER,
   ARRANGEMENT_HEADING,
+  DIVISION_HEADING,
   ENACTING_FORMULA,
   LONG_TITLE,
+  ORDER_HEADING,
   SCHEDULE_HEADING,
   STATEMENT_HEADING,
 } from '../layout/landmarks.js';
@@ -17,27 +19,41 @@ import { matchNumberedText, type SectionOpening } from './section-openings.js';
 export interface Arrangement {
   /** Each listed section's heading by its number, in the listed order. */
   headings: Map<string, string>;
+  /** The chapter heading that stands above a listed section, by that section's number. */
+  chapterLines: Map<string, SourceLine[]>;
   startIndex: number;
   endIndex: number;
 }
 
 const MIN_SHARED_WORD_SHARE = 0.6;
 const MAX_COMPARED_WORD_COUNT = 8;
-const END_LANDMARKS = [
-  SCHEDULE_HEADING,
-  STATEMENT_HEADING,
-  ACT_NUMBER,
-  LONG_TITLE,
-  ENACTING_FORMULA,
-];
+const COLUMN_LABEL = /^(?:sections?|articles?)\W*$/i;
+const FRONT_MATTER_LANDMARKS = [STATEMENT_HEADING, ACT_NUMBER, LONG_TITLE, ENACTING_FORMULA];
+const END_LANDMARKS = [SCHEDULE_HEADING, ...FRONT_MATTER_LANDMARKS];
+
+/** Counts the leading lines that go on to list the rules in a schedule's Orders. */
+function countRuleListLines(lines: SourceLine[]): number {
+  const landmarkIndex = lines.findIndex(({ text }) =>
+    FRONT_MATTER_LANDMARKS.some((pattern) => pattern.test(text)),
+  );
+  const listLines = lines.slice(0, Math.max(landmarkIndex, 0));
+  if (!listLines.some(({ text }) => ORDER_HEADING.test(text))) return 0;
+  return listLines.findLastIndex(({ text }) => matchNumberedText(text)) + 1;
+}
+
+function findChapterLines(lines: SourceLine[]): SourceLine[] {
+  const headingLines = lines.filter(({ text }) => !COLUMN_LABEL.test(text));
+  return DIVISION_HEADING.test(headingLines[0]?.text ?? '') ? headingLines : [];
+}
 
 /** Reads the table of contents from the lines above the first section. It is empty if absent. */
 export function readArrangement(lines: SourceLine[]): Arrangement {
   const headings = new Map<string, string>();
+  const chapterLines = new Map<string, SourceLine[]>();
   const startIndex = lines.findIndex(
     ({ text }) => ARRANGEMENT_HEADING.test(text) || /^1\. ?(?:Short )?title/i.test(text),
   );
-  if (startIndex < 0) return { headings, startIndex: 0, endIndex: 0 };
+  if (startIndex < 0) return { headings, chapterLines, startIndex: 0, endIndex: 0 };
 
   let endIndex = startIndex + 1;
   let lastNumber = '';
@@ -63,12 +79,14 @@ export function readArrangement(lines: SourceLine[]): Arrangement {
     if (entry) {
       for (const number of entry.numbers) headings.set(number, headings.get(number) ?? entry.text);
       lastNumber = entry.numbers[0];
+      chapterLines.set(lastNumber, findChapterLines(lines.slice(endIndex, startIndex + offset)));
     } else if (continuesEntry) {
       headings.set(lastNumber, joinLines([heading, text]));
     }
     if (entry || continuesEntry) endIndex = startIndex + offset + 1;
   }
-  return { headings, startIndex, endIndex };
+  endIndex += countRuleListLines(lines.slice(endIndex));
+  return { headings, chapterLines, startIndex, endIndex };
 }
 
 /** True if the Arrangement lists `opening`'s number with much the same heading. */

@@ -2,12 +2,14 @@ import type { ActDraft } from '../draft.js';
 import {
   ACT_NUMBER,
   isScheduleHeading,
+  ORDER_HEADING,
   SCHEDULE_HEADING,
   STATEMENT_HEADING,
 } from '../layout/landmarks.js';
 import { buildParagraphs, formatParagraphs, startsParagraph } from '../layout/paragraphs.js';
 import type { SourceLine } from '../layout/types.js';
 import { isUpperCase } from '../layout/typography.js';
+import type { ParsedSchedule } from '../schemas.js';
 import { formatTitle } from './divisions.js';
 
 export type BackMatter = Pick<ActDraft, 'schedules' | 'statementOfObjects' | 'notes'>;
@@ -41,27 +43,61 @@ function removeImprint(lines: SourceLine[]): SourceLine[] {
     : lines;
 }
 
+function listBlockStarts(lines: SourceLine[]): number[] {
+  const starts: number[] = [];
+  let heading = '';
+  for (const [index, { text }] of lines.entries()) {
+    // A long schedule may repeat its title on each page.
+    if (text === heading || !startsBackMatter(lines, index)) continue;
+    // The forms in an appendix have schedules of their own.
+    if (/^\W*appendix/i.test(heading) && /^(?:the )?schedule\W*$/i.test(text)) continue;
+    starts.push(index);
+    heading = text;
+  }
+  return starts;
+}
+
+/** Reads the paragraphs below a block's heading line, and the notes of the whole block. */
+function readBlock(lines: SourceLine[]): { texts: string[]; notes: string[] } {
+  return {
+    texts: buildParagraphs(lines.slice(1)).map((paragraph) => paragraph.text),
+    notes: [...new Set(lines.flatMap((line) => line.notes))],
+  };
+}
+
+/** A schedule of rules of court runs to hundreds of pages, so each of its Orders stands alone. */
+function readSchedule(lines: SourceLine[]): ParsedSchedule[] {
+  const [, title = '', remainder = ''] = SCHEDULE_HEADING.exec(lines[0]?.text ?? '') ?? [];
+  const starts = lines.flatMap(({ text }, index) =>
+    index === 0 || ORDER_HEADING.test(text) ? [index] : [],
+  );
+  return starts
+    .map((start, position) => {
+      const order = ORDER_HEADING.exec(lines[start]?.text ?? '')?.[1]?.replace(/[- ]/, '');
+      const { texts, notes } = readBlock(lines.slice(start, starts[position + 1]));
+      return {
+        title: formatTitle(title) + (order ? `, Order ${order}` : ''),
+        text: formatParagraphs(order ? texts : [remainder, ...texts]),
+        amendmentNotes: notes,
+      };
+    })
+    .filter(({ text, amendmentNotes }) => starts.length === 1 || text || amendmentNotes.length > 0);
+}
+
 /** Reads the lines below the last section. */
 export function readBackMatter(lines: SourceLine[]): BackMatter {
   const backMatter: BackMatter = { schedules: [], statementOfObjects: null, notes: [] };
-  const starts = [...lines.keys()]
-    .filter((index) => startsBackMatter(lines, index))
-    // A long schedule may repeat its title on each page.
-    .filter((start, position, all) => lines[start]?.text !== lines[all[position - 1] ?? -1]?.text);
+  const starts = listBlockStarts(lines);
 
   for (const [position, start] of starts.entries()) {
     const blockLines = removeImprint(lines.slice(start, starts[position + 1]));
     const heading = blockLines[0]?.text ?? '';
-    const texts = buildParagraphs(blockLines.slice(1)).map((paragraph) => paragraph.text);
-    const notes = [...new Set(blockLines.flatMap((line) => line.notes))];
-    const [, title, remainder = ''] = SCHEDULE_HEADING.exec(heading) ?? [];
-    if (title) {
-      backMatter.schedules.push({
-        title: formatTitle(title),
-        text: formatParagraphs([remainder, ...texts]),
-        amendmentNotes: notes,
-      });
-    } else if (STATEMENT_HEADING.test(heading) && backMatter.statementOfObjects === null) {
+    if (SCHEDULE_HEADING.test(heading)) {
+      backMatter.schedules.push(...readSchedule(blockLines));
+      continue;
+    }
+    const { texts, notes } = readBlock(blockLines);
+    if (STATEMENT_HEADING.test(heading) && backMatter.statementOfObjects === null) {
       backMatter.statementOfObjects = formatParagraphs(texts);
       backMatter.notes.push(...notes);
     } else {

@@ -1,7 +1,7 @@
-import { isEditorialNote, matchFootnoteStart } from '../layout/footnotes.js';
-import { formatParagraphs } from '../layout/paragraphs.js';
+import { formatParagraphs, splitRunOnParagraph } from '../layout/paragraphs.js';
 import type { ParsedChapter, ParsedSection } from '../schemas.js';
 import { REPEAL_STATEMENT, splitMarkedHeading, tidyHeading } from './headings.js';
+import { separateBracketedNotes, separateNoteParagraphs } from './inline-notes.js';
 import { separateStateAmendments } from './state-amendments.js';
 
 export interface SectionSource {
@@ -13,12 +13,8 @@ export interface SectionSource {
   subheading: string | null;
 }
 
-const REPEALED_CHAPTER = /^\[?CHAPTER [IVXL]+\b.*\b(?:Rep\.|Omitted) by/;
-
-/** State publishers print footnotes directly under the section, not at the foot of the page. */
-function isInlineNote(paragraph: string): boolean {
-  return isEditorialNote(paragraph) || REPEALED_CHAPTER.test(paragraph);
-}
+/** The dash after a heading, where it has wrapped onto the next line. */
+const LEADING_DASH = /^[—–-]\s+/;
 
 function isRepealedStub(heading: string, text: string): boolean {
   if (text.includes('\n')) return REPEAL_STATEMENT.test(text);
@@ -31,14 +27,16 @@ function isRepealedStub(heading: string, text: string): boolean {
 
 /** The last stage for every format: separates a section's own text from what is printed with it. */
 export function buildSection(source: SectionSource): ParsedSection {
-  const inlineNotes = source.paragraphs
-    .filter(isInlineNote)
-    .map((note) => matchFootnoteStart(note)?.text ?? note);
-  const { nationalParagraphs, stateAmendments } = separateStateAmendments(
-    source.paragraphs.filter((paragraph) => !isInlineNote(paragraph)),
+  const printed = separateNoteParagraphs(source.paragraphs);
+  const { nationalParagraphs, stateAmendments } = separateStateAmendments(printed.texts);
+  const national = separateBracketedNotes([source.heading, ...nationalParagraphs]);
+  const [headingText = '', ...paragraphs] = national.texts;
+  const heading = tidyHeading(headingText);
+  const [firstParagraph = '', ...otherParagraphs] = paragraphs.filter(Boolean);
+  // A bracketed note can hide the break between two provisions.
+  const text = formatParagraphs(
+    [firstParagraph.replace(LEADING_DASH, ''), ...otherParagraphs].flatMap(splitRunOnParagraph),
   );
-  const heading = tidyHeading(source.heading);
-  const text = formatParagraphs(nationalParagraphs);
   return {
     number: source.number,
     heading,
@@ -46,7 +44,7 @@ export function buildSection(source: SectionSource): ParsedSection {
     chapter: source.chapter,
     subheading: source.subheading,
     isRepealed: isRepealedStub(heading, text),
-    amendmentNotes: [...new Set([...source.notes, ...inlineNotes])],
+    amendmentNotes: [...new Set([...source.notes, ...printed.notes, ...national.notes])],
     stateAmendments,
   };
 }

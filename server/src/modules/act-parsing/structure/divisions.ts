@@ -1,3 +1,4 @@
+import { isEditorialNote, matchFootnoteStart } from '../layout/footnotes.js';
 import {
   DIVISION_HEADING,
   STATE_AMENDMENT_HEADING,
@@ -35,6 +36,7 @@ const MAX_SUBHEADING_LENGTH = 200;
 const MAX_TITLE_PARAGRAPH_COUNT = 5;
 const REPEAL_NOTE = /\b(?:Rep\.|Repealed|Omitted),? ?(?:by|ibid).*/is;
 const LETTERED_SUBHEADING = /^\(\w\) [A-Z][\w ,-]+$/;
+const SPACED_CAPITALS = /^[A-Z](?: [A-Z]){2,}$/;
 const CLOSING_PUNCTUATION = /[.;:,—–*।-][\])”’"\s]*$/;
 
 function isProvision({ text }: Paragraph): boolean {
@@ -49,7 +51,7 @@ function isSubheading(paragraph: Paragraph, above: Paragraph, contentsKeys: Set<
   const { text, isCentered } = paragraph;
   if (
     text.length > MAX_SUBHEADING_LENGTH ||
-    !/\p{L}{3}/u.test(text) ||
+    !/(?:\p{L} ?){3}/u.test(text) ||
     ILLUSTRATION_HEADING.test(above.text)
   )
     return false;
@@ -90,7 +92,8 @@ export function findTrailingHeadings(paragraphs: Paragraph[], contentsKeys: Set<
 }
 
 export function formatTitle(text: string): string {
-  return convertToTitleCase(tidyParagraph(tidyHeading(text)));
+  const title = tidyParagraph(tidyHeading(text));
+  return convertToTitleCase(SPACED_CAPITALS.test(title) ? title.replaceAll(' ', '') : title);
 }
 
 /** A division replaces the open one of its kind, with everything inside that one. */
@@ -107,14 +110,15 @@ export function applyHeadings(
   outline: Outline,
   paragraphs: Paragraph[],
 ): { outline: Outline; notes: string[] } {
+  const notes = paragraphs.flatMap((paragraph) => paragraph.notes);
   const groups: string[][] = [];
   for (const { text } of paragraphs) {
     if (groups.length === 0 || DIVISION_HEADING.test(text)) groups.push([]);
-    groups.at(-1)?.push(text);
+    if (isEditorialNote(text)) notes.push(matchFootnoteStart(text)?.text ?? text);
+    else groups.at(-1)?.push(text);
   }
 
   let current = outline;
-  const notes = paragraphs.flatMap((paragraph) => paragraph.notes);
   for (const groupTexts of groups) {
     if (REPEAL_NOTE.test(groupTexts.join(' '))) notes.push(tidyParagraph(groupTexts.join(' ')));
     const group = groupTexts.join('\n').replace(REPEAL_NOTE, '').split('\n').filter(Boolean);

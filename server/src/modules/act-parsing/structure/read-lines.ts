@@ -12,7 +12,7 @@ import { findBodyEnd, findFirstSection } from './body-bounds.js';
 import { buildSection } from './build-section.js';
 import { applyHeadings, EMPTY_OUTLINE, findTrailingHeadings, formatChapter } from './divisions.js';
 import { readFrontLines } from './front-matter.js';
-import { splitHeading, type HeadingSplit } from './headings.js';
+import { splitHeading, splitMarkedHeading, type HeadingSplit } from './headings.js';
 import { listOpenings, matchNumberedText, type SectionOpening } from './section-openings.js';
 import { selectSections } from './select-sections.js';
 
@@ -22,11 +22,15 @@ interface Body {
   /** The chapter heading and subheading above the first section. */
   leadingHeadings: Paragraph[];
   listedHeadings: Arrangement['headings'];
+  chapterLines: Arrangement['chapterLines'];
   contentsKeys: Set<string>;
 }
 
 /** Contents, lists and schedules are numbered too. */
 const MAX_NUMBERED_LINE_COUNT = 4 * MAX_ACT_SECTIONS;
+const MIN_HEADED_SHARE = 0.4;
+const STATUTORY_WORDING =
+  /\bthis (?:Act|Code|Sanhita|Adhiniyam|Ordinance|Constitution)\b|\bsub-(?:section|rule)|\bshall be punish|इस अधिनियम/i;
 
 function readOpeningParagraph(
   paragraph: string,
@@ -39,17 +43,27 @@ function readOpeningParagraph(
     : splitHeading(text, listedHeading);
 }
 
+/** A chapter heading that the body omits comes from the Arrangement. */
+function readOmittedChapter(listedLines: SourceLine[], bodyLines: SourceLine[]): Paragraph[] {
+  const [label] = listedLines;
+  if (!label || bodyLines.some(({ text }) => text.endsWith(label.text))) return [];
+  return buildParagraphs(listedLines);
+}
+
 function readSections({
   lines,
   openings,
   leadingHeadings,
   listedHeadings,
+  chapterLines,
   contentsKeys,
 }: Body): ParsedSection[] {
   let outline = EMPTY_OUTLINE;
   let headingParagraphs = leadingHeadings;
 
   return openings.flatMap(({ lineIndex, numbers }, index) => {
+    if (headingParagraphs.length === 0)
+      headingParagraphs = readOmittedChapter(chapterLines.get(numbers[0]) ?? [], lines);
     const applied = applyHeadings(outline, headingParagraphs);
     outline = applied.outline;
 
@@ -90,7 +104,14 @@ function findBodyStart(lines: SourceLine[]): number {
   if (firstSection) return firstSection.lineIndex;
 
   const headedOpenings = openings.filter((opening) => opening.hasHeading);
-  if (!headedOpenings[0] || headedOpenings.length < 0.4 * openings.length)
+  const isStatutory =
+    headedOpenings.some(({ text }) => splitMarkedHeading(text)) ||
+    lines.some(({ text }) => STATUTORY_WORDING.test(text));
+  if (
+    !headedOpenings[0] ||
+    !isStatutory ||
+    headedOpenings.length < MIN_HEADED_SHARE * openings.length
+  )
     throw new ActParseError('not_an_act', errorMessages.notAnAct);
   return headedOpenings[0].lineIndex;
 }
@@ -100,7 +121,12 @@ export function readLines(lines: SourceLine[]): ActDraft {
   const bodyStart = findBodyStart(lines);
   const [frontLines, actLines] = [lines.slice(0, bodyStart), lines.slice(bodyStart)];
 
-  const { headings: listedHeadings, startIndex, endIndex } = readArrangement(frontLines);
+  const {
+    headings: listedHeadings,
+    chapterLines,
+    startIndex,
+    endIndex,
+  } = readArrangement(frontLines);
   const contentsLines = frontLines.splice(startIndex, endIndex - startIndex);
   const contentsKeys = new Set(contentsLines.map((line) => getComparisonKey(line.text)));
   const listedNumbers = [...listedHeadings.keys()];
@@ -118,6 +144,7 @@ export function readLines(lines: SourceLine[]): ActDraft {
     openings,
     leadingHeadings,
     listedHeadings,
+    chapterLines,
     contentsKeys,
   });
   const backMatter = readBackMatter(actLines.slice(bodyEnd));

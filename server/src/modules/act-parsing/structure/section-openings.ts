@@ -23,17 +23,19 @@ export interface SectionOpening extends NumberedText {
 }
 
 const NUMBER = String.raw`\d{1,3}(?:[-– ]?[A-Z]{1,4}(?:-[A-Z])?)?`;
-const PREFIX = String.raw`^[[*†.\s]*(?:(?:Sections?|Article|धारा) )?`;
+const DOTTED_LETTER_NUMBER = String.raw`\d{1,3}\. ?[A-H](?=\. ?[A-Z][a-z]{2})`;
+const PREFIX = String.raw`^[[*†.\s]*(?:(?<=\[)\(|(?:Sections?|Article|धारा) )?`;
 const NUMBER_RANGE = new RegExp(
   String.raw`${PREFIX}(${NUMBER})\.?(?:, ?${NUMBER})* ?(?:to|and|&|[-–—,]) ?(${NUMBER})\b\.? ?(?=[x*] ?[x*]|(?<=to \w+\.)$|.*(?:\[|\b(?:Rep\b|[Rr]epealed|[Oo]mitted)))`,
 );
 const SINGLE_NUMBER = new RegExp(
-  String.raw`${PREFIX}(${NUMBER})\]? ?(?:[.:](?!\d)[. ]*(?:[—–-] ?)?| [—–-] (?=[A-Z]))`,
+  String.raw`${PREFIX}(${DOTTED_LETTER_NUMBER}|${NUMBER})\]? ?(?:[.:](?!\d)[. ]*(?:[—–-] ?)?| [—–-] (?=[A-Z]))`,
 );
 const UNDOTTED_NUMBER = new RegExp(
-  String.raw`^[[*\s]*(\d{1,3}(?:-?[A-Z]{1,3})?),? ?(?=[[“]?[A-Z][a-z].*(?:\. ?[—–―-]|\] ?(?:Rep|Omitted)))`,
+  String.raw`^[[*\s]*(\d{1,3}(?:-?[A-Z]{1,3})?),? ?(?=[[“]?[A-Z][a-z].*(?:\. ?[—–―-]| [—–] [A-Z(]|\] ?(?:Rep|Omitted)))`,
 );
 
+const DASHED_HEADING = /^(\p{Lu}[^:;—–]*?\p{L}) ?(?:[—–]+|--|- ) ?((?:\(1\)|\p{Lu}).*)/u;
 const MAX_HEADING_LINE_COUNT = 5;
 const INSERTION_FORMULA =
   /\b(?:inserted|substituted|added|insert|substitute)\b.{0,60}(?:namely|[:,] ?[—–-])\W*$/;
@@ -44,7 +46,7 @@ function createNumberList(
   last: string | undefined,
   listedNumbers: string[],
 ): NumberedText['numbers'] {
-  const number = normalizeSectionNumber(first.replace('–', '-'));
+  const number = normalizeSectionNumber(first.replace(/[–.]/, '-'));
   const range = last ? expandNumberRange(number, normalizeSectionNumber(last), listedNumbers) : [];
   return [number, ...range.slice(1)];
 }
@@ -70,6 +72,12 @@ function readOpeningText(firstText: string, lines: SourceLine[], index: number):
   return joinLines([firstText, ...followingTexts.slice(0, endIndex < 0 ? undefined : endIndex)]);
 }
 
+/** State publishers often leave out the full stop before the dash: "Tolls – A toll shall be paid." */
+function hasDashedHeading(text: string): boolean {
+  const [, heading = '', sentence = ''] = DASHED_HEADING.exec(text) ?? [];
+  return !OPERATIVE_VERB.test(heading) && OPERATIVE_VERB.test(sentence);
+}
+
 /** Web pages and state publishers set the heading on a line of its own, with no dash. */
 function isHeadingLine(text: string, line: SourceLine, next: SourceLine | undefined): boolean {
   const isPhrase =
@@ -77,15 +85,18 @@ function isHeadingLine(text: string, line: SourceLine, next: SourceLine | undefi
   if (!isPhrase || !next || isTableRow(next) || !startsParagraph(next, line)) return false;
   if (PROVISION_START.test(next.text)) return next.text.startsWith('(1)');
   return (
-    /^\p{Lu}/u.test(next.text) &&
+    /^[“"]?\p{Lu}/u.test(next.text) &&
     !isUpperCase(next.text) &&
     (OPERATIVE_VERB.test(next.text) || !next.isShort)
   );
 }
 
-function opensQuotation(line: SourceLine, previous: SourceLine | undefined): boolean {
+function opensStateAmendment(line: SourceLine, previous: SourceLine | undefined): boolean {
   if (STATE_AMENDMENT_HEADING.test(line.text)) return true;
-  if (line.isShort && startsParagraph(line, previous) && STATE_LABEL.test(line.text)) return true;
+  return line.isShort && startsParagraph(line, previous) && STATE_LABEL.test(line.text);
+}
+
+function opensQuotation(line: SourceLine, previous: SourceLine | undefined): boolean {
   return (
     /[:—–-]$/.test(line.text) && INSERTION_FORMULA.test(`${previous?.text ?? ''} ${line.text}`)
   );
@@ -107,6 +118,7 @@ function readOpening(
   const hasHeading =
     !!line.marginHeading ||
     (!/^[(\p{Ll}]/u.test(text) && !!splitMarkedHeading(text)) ||
+    hasDashedHeading(text) ||
     isHeadingLine(numbered.text, line, lines[lineIndex + 1]);
   return {
     numbers: numbered.numbers,
@@ -122,6 +134,7 @@ export function listOpenings(lines: SourceLine[], listedNumbers: string[] = []):
   const openings: SectionOpening[] = [];
   let isQuoted = false;
   let lastOwnNumber = 0;
+  let stateAmendedNumber = 0;
 
   for (const [lineIndex, line] of lines.entries()) {
     const opening = readOpening(lines, lineIndex, listedNumbers);
@@ -129,12 +142,18 @@ export function listOpenings(lines: SourceLine[], listedNumbers: string[] = []):
       // The closing quotation mark is often missing, so the act's next number also ends a quotation.
       const isNextNumber =
         opening.startsParagraph && opening.numbers[0] === String(lastOwnNumber + 1);
+      // A state's act has sections of its own, which stand outside its quotation marks.
+      const isStateSection =
+        stateAmendedNumber === lastOwnNumber && getBaseNumber(opening.numbers[0]) < lastOwnNumber;
       if (isNextNumber) isQuoted = false;
+      else if (isStateSection) isQuoted = true;
       if (isNextNumber || (opening.hasHeading && !isQuoted))
         lastOwnNumber = getBaseNumber(opening.numbers.at(-1) ?? '');
       openings.push({ ...opening, isQuoted });
     }
-    if (opensQuotation(line, lines[lineIndex - 1])) isQuoted = true;
+    const isStateHeading = opensStateAmendment(line, lines[lineIndex - 1]);
+    if (isStateHeading) stateAmendedNumber = lastOwnNumber;
+    if (isStateHeading || opensQuotation(line, lines[lineIndex - 1])) isQuoted = true;
     else if (STATE_ATTRIBUTION.test(line.text) || QUOTATION_END.test(line.text)) isQuoted = false;
   }
   return openings;

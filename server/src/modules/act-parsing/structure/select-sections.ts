@@ -10,6 +10,8 @@ const WEIGHTS = {
   /** Replaces `noHeading` in a document that marks no headings. */
   paragraphStart: 1,
   midParagraph: -1,
+  /** Lists and footnotes are seldom lettered, and a lettered section has no gap to fill. */
+  letteredNumber: 1,
   listedHeading: 7,
   listedNumber: 1,
   unlistedNumber: -1,
@@ -26,6 +28,10 @@ interface Chain {
   previous: Chain | null;
 }
 
+function isLettered(number: string): boolean {
+  return /[A-Z]$/.test(number);
+}
+
 function scoreOpening(
   opening: SectionOpening,
   headings: Arrangement['headings'],
@@ -33,6 +39,7 @@ function scoreOpening(
 ): number {
   let score = marksHeadings ? WEIGHTS.noHeading : WEIGHTS.paragraphStart;
   if (opening.hasHeading) score = WEIGHTS.heading;
+  else if (isLettered(opening.numbers[0])) score += WEIGHTS.letteredNumber;
   if (!opening.startsParagraph) score += WEIGHTS.midParagraph;
   if (opening.isQuoted) score += WEIGHTS.quoted;
   if (headings.size === 0) return score;
@@ -40,8 +47,11 @@ function scoreOpening(
   return score + (headings.has(opening.numbers[0]) ? WEIGHTS.listedNumber : WEIGHTS.unlistedNumber);
 }
 
-function scoreStep(previousBase: number, base: number): number {
-  return WEIGHTS.skippedNumber * Math.min(Math.max(base - previousBase - 1, 0), MAX_COUNTED_SKIPS);
+/** `expectedBase` is the base number that directly precedes the section: 10 for 11, and 11 for 11A. */
+function scoreStep(previousBase: number, expectedBase: number): number {
+  return (
+    WEIGHTS.skippedNumber * Math.min(Math.max(expectedBase - previousBase, 0), MAX_COUNTED_SKIPS)
+  );
 }
 
 /** Finds the subsequence of `openings` with rising numbers that has the highest total score. */
@@ -50,11 +60,11 @@ function findBestSequence(openings: SectionOpening[], scores: number[]): Set<Sec
   let bestChain: Chain | null = null;
   for (const [index, opening] of openings.entries()) {
     const [number] = opening.numbers;
-    const base = getBaseNumber(number);
+    const expectedBase = getBaseNumber(number) - (isLettered(number) ? 0 : 1);
     let previous: Chain | null = null;
-    let score = scoreStep(0, base);
+    let score = scoreStep(0, expectedBase);
     for (const chain of chains) {
-      const chainScore = chain.score + scoreStep(chain.lastBase, base);
+      const chainScore = chain.score + scoreStep(chain.lastBase, expectedBase);
       if (chainScore > score && compareSectionNumbers(chain.lastNumber, number) < 0)
         [previous, score] = [chain, chainScore];
     }
