@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { tsvector } from '../columns.js';
 import { actSections } from './acts.js';
@@ -25,20 +24,8 @@ export const sectionSearch = pgTable(
 );
 
 /** The vocabulary of published acts, for term weights, completion and spelling correction. */
-export const statuteWords = pgTable(
-  'statute_words',
-  {
-    word: text('word').primaryKey(),
-    term: text('term').notNull(),
-    sectionCount: integer('section_count').notNull(),
-    /** The word and each result of deleting one letter. Words one typo apart share an entry. */
-    deletions: text('deletions').array().notNull(),
-  },
-  (table) => [
-    index('statute_words_term_index').on(table.term),
-    index('statute_words_prefix_index').on(sql`${table.word} collate "C"`),
-    index('statute_words_deletions_index')
-      .using('gin', table.deletions)
-      .with({ fastupdate: 'off' }),
-  ],
-);
+export const statuteWords = pgTable('statute_words', {
+  word: text('word').primaryKey(),
+  term: text('term').notNull(),
+  sectionCount: integer('section_count').notNull(),
+});

@@ -45,12 +45,6 @@ export function toTerm(word: string): string {
   return term;
 }
 
-/** Returns `word` and each result of deleting one of its letters. */
-export function listDeletions(word: string): string[] {
-  const letters = Array.from(word);
-  return [...new Set([word, ...letters.map((_, index) => letters.toSpliced(index, 1).join(''))])];
-}
-
 /** Returns false for a stop word or a single letter, such as the label of a clause. */
 export function isContentTerm(term: string): boolean {
   return !STOP_WORDS.has(term) && !/^[a-z]$/.test(term);

@@ -9,7 +9,7 @@ import {
   createPairKeys,
   createWholeHeadingKey,
 } from './index-keys.js';
-import { isContentTerm, listDeletions, tokenizeText, toTerm } from './terms.js';
+import { isContentTerm, tokenizeText, toTerm } from './terms.js';
 
 type IndexedSection = Pick<SectionRow, 'id' | 'actId' | 'heading' | 'text'>;
 
@@ -52,7 +52,6 @@ async function updateWordCounts(tx: Transaction, countDeltas: Map<string, number
       word,
       sectionCount,
       term: toTerm(word),
-      deletions: listDeletions(word),
     }));
     await tx
       .insert(statuteWords)
