@@ -49,6 +49,11 @@ export function ReportSheet({ request, onClose }: ReportSheetProps): ReactElemen
       onClose={closeSheet}
       footer={
         <>
+          {/* The footer stays in view on a small phone, whatever the scroll offset. */}
+          <FieldCaption
+            fieldLabel={t('requests.report.reason')}
+            error={fieldState.error?.message}
+          />
           <ErrorNotice error={report.error} />
           <Button
             needsConnection
@@ -70,7 +75,6 @@ export function ReportSheet({ request, onClose }: ReportSheetProps): ReactElemen
             onPress={() => reason.onChange(id)}
           />
         ))}
-        <FieldCaption fieldLabel={t('requests.report.reason')} error={fieldState.error?.message} />
       </Column>
       <FormTextField
         multiline
