@@ -20,6 +20,7 @@ it.each([
   ['gurgaon', { name: 'Gurugram' }],
   ['इलाहा', { name: 'Prayagraj' }],
   ['गाजियाबाद', { name: 'Ghaziabad' }],
+  ['Hydrabad', { name: 'Hyderabad' }],
   ['navimum', { name: 'Navi Mumbai' }],
   ['chinchwad', { name: 'Pimpri-Chinchwad' }],
 ])('suggests first, for "%s", %o', async (q, expectedCity) => {

@@ -36,6 +36,7 @@ describe('filters', () => {
     [{ areas: 'tax,family' }, ['Imran', 'Meera']],
     [{ city: ' MUMBAI ' }, ['Meera']],
     [{ city: 'मुम्बई' }, ['Meera']],
+    [{ city: 'Mumbai, Maharashtra' }, ['Meera']],
     [{ city: 'bangalore' }, ['Imran']],
     [{ state: 'karnataka' }, ['Imran']],
     [{ lang: 'mr' }, ['Meera']],
@@ -83,6 +84,7 @@ describe('text', () => {
   it.each([
     ['Laxmi Choudhary', 'Lakshmi Chowdhury'],
     ['लक्ष्मी चौधरी', 'Lakshmi Chowdhury'],
+    ['राजे', 'Rajesh Sharma'],
     ['chowdhury l', 'Lakshmi Chowdhury'],
     ['Laksmhi', 'Lakshmi Chowdhury'],
     ['Adv. Mohd. Khan', 'Mohammed Khan'],
@@ -99,25 +101,78 @@ describe('text', () => {
     expect(await user.searchNames({ q })).toEqual([displayName]);
   });
 
-  it.each(['admiralty', 'Admiral', 'shipwrecks', 'Bombay Hi', 'lawyer in Poona', 'MAH/4321/2012'])(
-    '"%s" finds a profile by its other fields',
-    async (q) => {
-      await createListedAdvocate(app, {
-        bio: 'Admiralty and shipwreck.',
-        courts: ['Bombay High Court'],
-        enrolmentNo: 'MAH/4321/2012',
-      });
-      await createListedAdvocate(app, { displayName: 'Imran Shaikh', city: 'Nagpur' });
+  it.each([
+    'admiralty',
+    'Admiral',
+    'shipwrecks',
+    'Bombay Hi',
+    'lawyer in Poona',
+    'MAH/4321/2012',
+    '४३२१',
+    'मुंबई उच्च न्यायालय',
+    'Bombay HC',
+    'Tamil speaking lawyer',
+  ])('"%s" finds a profile by its other fields', async (q) => {
+    await createListedAdvocate(app, {
+      bio: 'Admiralty and shipwreck.',
+      courts: ['Bombay High Court'],
+      languages: ['ta'],
+      enrolmentNo: 'MAH/4321/2012',
+    });
+    await createListedAdvocate(app, { displayName: 'Imran Shaikh', city: 'Nagpur' });
 
-      expect(await user.searchNames({ q })).toEqual(['Meera Kulkarni']);
-    },
-  );
+    expect(await user.searchNames({ q })).toEqual(['Meera Kulkarni']);
+  });
 
   it.each(['%', "' | !a & (", '\\', '#', '😀', 'qzxwvk'])('"%s" finds nothing', async (q) => {
     await createListedAdvocate(app);
 
     expect(await user.searchNames({ q })).toEqual([]);
   });
+
+  it("finds a court under its city's current name", async () => {
+    await createListedAdvocate(app, { city: 'Nagpur', courts: ['Bombay High Court'] });
+
+    expect(await user.searchNames({ q: 'Mumbai High Court' })).toEqual(['Meera Kulkarni']);
+  });
+
+  it.each(['Hydrabad', 'तेलंगाना'])('"%s" finds an advocate in Hyderabad', async (q) => {
+    await createListedAdvocate(app, { city: 'Hyderabad', state: 'telangana' });
+    await createListedAdvocate(app, { displayName: 'Imran Shaikh' });
+
+    expect(await user.searchNames({ q })).toEqual(['Meera Kulkarni']);
+  });
+
+  it("lists a city's advocates before names that start like the city", async () => {
+    for (const displayName of ['Puneet Jain', 'Puneet Rao', 'Puneeta Das', 'Asha Punekar']) {
+      await createListedAdvocate(app, { displayName, city: 'Nagpur' });
+    }
+    await createListedAdvocate(app, { city: 'Pune' });
+
+    const names = await user.searchNames({ q: 'lawyer in Pune' });
+
+    expect([names[0], names.length]).toEqual(['Meera Kulkarni', 5]);
+  });
+
+  it('does not correct a name to one that is two edits away', async () => {
+    await createListedAdvocate(app, { displayName: 'Seema Singh' });
+
+    expect(await user.searchNames({ q: 'Sinha' })).toEqual([]);
+  });
+
+  it.each(['Anil Kumar', 'kumar anil', 'Advocate Anil Kumar'])(
+    '"%s" lists the whole name before longer names',
+    async (q) => {
+      for (const surname of ['Sharma', 'Singh', 'Yadav', 'Gupta', 'Jha']) {
+        await createListedAdvocate(app, { displayName: `Anil Kumar ${surname}` });
+      }
+      await createListedAdvocate(app, { displayName: 'Adv. Anil Kumar' });
+
+      const names = await user.searchNames({ q });
+
+      expect([names[0], names.length]).toEqual(['Adv. Anil Kumar', 6]);
+    },
+  );
 
   it('orders by exact name, similar name, other fields and then typing mistake', async () => {
     await createListedAdvocate(app, { displayName: 'Laxma Rao' });

@@ -1,8 +1,15 @@
-import { findKnownCities, isMajorCity, normalizeCityName } from '../cities/known-cities.js';
+import {
+  findKnownCities,
+  findMistypedCities,
+  isMajorCity,
+  normalizeCityName,
+} from '../cities/known-cities.js';
+import { countEdits } from '../problem-search/vocabulary.js';
 import { getCurrentYear, MIN_ENROLMENT_YEAR } from '../profiles/calendar.js';
 import type { Condition, Dictionary, TermGroup } from './dictionary.js';
 import type { Filters } from './schemas.js';
 import { LISTED_TERM, toTerm } from './search-terms.js';
+import { listFieldTerms, listSimilarNameTerms } from './synonyms.js';
 import { isRequestForAnyAdvocate } from './words.js';
 
 export function getMaxEnrolmentYear({ minYears = 0 }: Filters): number {
@@ -39,7 +46,12 @@ function listCorrections(word: string, dictionary: Dictionary): TermGroup {
   const typedTerm = toTerm.nameWord(word);
   return dictionary
     .listExpansions(typedTerm)
+    .filter((term) => countEdits(typedTerm, term) === 1)
     .filter((term) => dictionary.countProfiles(term) >= dictionary.countProfiles(typedTerm));
+}
+
+export function listCityCorrections(word: string): TermGroup {
+  return findMistypedCities(word).map(({ key }) => toTerm.city(key));
 }
 
 /** Returns the relevance tiers, best first. A profile is listed under the first one it matches. */
@@ -50,31 +62,38 @@ export function buildTextTiers(
 ): Condition[] {
   if (words.length === 0) return [];
 
-  const matchSimilarName = (word: string): TermGroup => [
-    toTerm.namePrefix(word),
-    toTerm.namePhonetic(word),
-  ];
+  // "Pune" means the city before it means the start of Puneet.
+  const matchCityOrSimilarName = (word: string): TermGroup =>
+    findKnownCities(word).length > 0
+      ? [toTerm.nameWord(word), ...listFieldTerms(word)]
+      : listSimilarNameTerms(word);
   const matchAnyField = (word: string): TermGroup => [
-    ...matchSimilarName(word),
-    toTerm.textWord(word),
+    ...listSimilarNameTerms(word),
+    ...listFieldTerms(word),
     ...dictionary.listExpansions(toTerm.textWord(word)),
     toTerm.locationPrefix(word),
   ];
   const matchWithTypo = (word: string): TermGroup => [
     ...matchAnyField(word),
     ...listCorrections(word, dictionary),
+    ...listCityCorrections(word),
   ];
 
-  const exactName = words.map((word) => [toTerm.nameWord(word)]);
+  const exactNameTiers = [[[toTerm.fullName(words)]], words.map((word) => [toTerm.nameWord(word)])];
   const anyField = words.map(matchAnyField);
-  if (isRequestForAnyAdvocate(words)) return [exactName, [[LISTED_TERM]]];
+  if (isRequestForAnyAdvocate(words)) return [...exactNameTiers, [[LISTED_TERM]]];
   if (!suggestedArea) {
-    return [exactName, words.map(matchSimilarName), anyField, words.map(matchWithTypo)];
+    return [
+      ...exactNameTiers,
+      words.map(matchCityOrSimilarName),
+      anyField,
+      words.map(matchWithTypo),
+    ];
   }
 
   const area = [toTerm.practiceArea(suggestedArea)];
   // Smaller cities are left out because some are everyday Hindi words: "chala gaya" is not Gaya.
   const cities = words.filter(isMajorCity).map(toTerm.textWord);
   const localTiers = cities.length > 0 ? [[area, cities]] : [];
-  return [exactName, [area, ...anyField], ...localTiers, [area], anyField];
+  return [...exactNameTiers, [area, ...anyField], ...localTiers, [area], anyField];
 }

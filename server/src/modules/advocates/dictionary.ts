@@ -1,6 +1,7 @@
 import type { Database } from '../../db/client.js';
 import { lookUpTerms } from './queries.js';
-import { getImpliedTerm, LISTED_TERM, MIN_COMPLETION_LENGTH, toTerm } from './search-terms.js';
+import { LISTED_TERM, listImpliedTerms, MIN_COMPLETION_LENGTH, toTerm } from './search-terms.js';
+import { listFieldTerms, listSimilarNameTerms } from './synonyms.js';
 
 /** A profile matches a group if it has one of the group's terms. */
 export type TermGroup = string[];
@@ -12,9 +13,8 @@ const CORRECTABLE_WORD = /^\D{4,}$/;
 function listWordTerms(word: string): string[] {
   return [
     toTerm.nameWord(word),
-    toTerm.namePrefix(word),
-    toTerm.namePhonetic(word),
-    toTerm.textWord(word),
+    ...listSimilarNameTerms(word),
+    ...listFieldTerms(word),
     toTerm.courtWord(word),
     toTerm.locationPrefix(word),
   ];
@@ -29,7 +29,7 @@ export class Dictionary {
   async loadTerms(db: Database, terms: string[], words: string[] = []): Promise<void> {
     const unfinishedWords = words.slice(-1).filter((word) => word.length >= MIN_COMPLETION_LENGTH);
     const rows = await lookUpTerms(db, {
-      terms: [LISTED_TERM, ...terms, ...words.flatMap(listWordTerms)],
+      terms: [LISTED_TERM, ...terms, toTerm.fullName(words), ...words.flatMap(listWordTerms)],
       prefixTerms: unfinishedWords.map(toTerm.textWord),
       nameTerms: words.filter((word) => CORRECTABLE_WORD.test(word)).map(toTerm.nameWord),
     });
@@ -79,7 +79,7 @@ export class Dictionary {
   /** Whether one of `others` is certain to match every profile that `condition` matches. */
   isContainedInAny(condition: Condition, others: Condition[]): boolean {
     const isCovered = (term: string, otherGroup: TermGroup): boolean =>
-      !this.hasTerm(term) || otherGroup.includes(term) || otherGroup.includes(getImpliedTerm(term));
+      !this.hasTerm(term) || listImpliedTerms(term).some((implied) => otherGroup.includes(implied));
     const isImplied = (otherGroup: TermGroup): boolean =>
       condition.some((group) => group.every((term) => isCovered(term, otherGroup)));
     return others.some((other) => other.every(isImplied));

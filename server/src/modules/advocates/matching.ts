@@ -3,7 +3,7 @@ import { buildFilterCondition, getMaxEnrolmentYear } from './conditions.js';
 import type { Condition, Dictionary } from './dictionary.js';
 import type { Match, Scan } from './queries.js';
 import { getRemainingRanges } from './rotation.js';
-import { formatTsquery, scanProfiles } from './scan.js';
+import { formatTsquery, scanProfiles, scanRareProfiles } from './scan.js';
 import type { Filters } from './schemas.js';
 import { LISTED_TERM } from './search-terms.js';
 
@@ -15,9 +15,6 @@ export interface Search {
 }
 
 type Position = Pick<Match, 'tierIndex' | 'accountId'>;
-
-/** Up to this many matches are read in one scan and then sorted, instead of in a scan per tier. */
-const MAX_SORTED_MATCHES = 80;
 
 function buildTiers({ filters, textTiers }: Search): Condition[] {
   const filterCondition = [[LISTED_TERM], ...buildFilterCondition(filters)];
@@ -43,23 +40,19 @@ function createScan(search: Search, matchQuery: string, rowLimit: number, afterI
   };
 }
 
-/** Returns all matches in order, or undefined if one short scan cannot provide them. */
+/** Returns the first matches of all tiers, or undefined if one short scan cannot provide them. */
 async function scanTiersTogether(
   db: Database,
   search: Search,
   tiers: Condition[],
+  matchLimit: number,
 ): Promise<Match[] | undefined> {
   const { dictionary } = search;
   const [widestTier, ...otherTiers] = listWidestTiers(dictionary, tiers);
   if (!widestTier) return [];
-  if (otherTiers.length > 0 || dictionary.estimateCount(widestTier) > MAX_SORTED_MATCHES) {
-    return undefined;
-  }
-
-  const scan = createScan(search, formatTsquery(widestTier), MAX_SORTED_MATCHES + 1);
-  const matches = await scanProfiles(db, dictionary, widestTier, scan);
-  if (matches.length > MAX_SORTED_MATCHES) return undefined;
-  return matches.sort((first, second) => first.tierIndex - second.tierIndex);
+  if (otherTiers.length > 0) return undefined;
+  const scan = createScan(search, formatTsquery(widestTier), matchLimit);
+  return scanRareProfiles(db, dictionary, widestTier, scan);
 }
 
 /** Returns up to `matchLimit` listed profiles that follow `after`, by tier and then by rotation. */
@@ -71,16 +64,20 @@ export async function findMatches(
 ): Promise<Match[]> {
   const { dictionary } = search;
   const tiers = buildTiers(search);
-  const allMatches = after ? undefined : await scanTiersTogether(db, search, tiers);
-  if (allMatches) return allMatches.slice(0, matchLimit);
+  const remainingTiers = [...tiers.entries()].filter(
+    ([tierIndex, tier]) =>
+      tierIndex >= (after?.tierIndex ?? 0) &&
+      dictionary.estimateCount(tier) > 0 &&
+      !dictionary.isContainedInAny(tier, tiers.slice(0, tierIndex)),
+  );
+  if (!after && remainingTiers.length > 1) {
+    const firstMatches = await scanTiersTogether(db, search, tiers, matchLimit);
+    if (firstMatches) return firstMatches;
+  }
 
   const matches: Match[] = [];
-  for (const [tierIndex, tier] of tiers.entries()) {
+  for (const [tierIndex, tier] of remainingTiers) {
     const earlierTiers = tiers.slice(0, tierIndex);
-    if (after && tierIndex < after.tierIndex) continue;
-    if (dictionary.estimateCount(tier) === 0) continue;
-    if (dictionary.isContainedInAny(tier, earlierTiers)) continue;
-
     const exclusions = earlierTiers.map((earlierTier) => `!(${formatTsquery(earlierTier)})`);
     const matchQuery = [formatTsquery(tier), ...exclusions].join('&');
     const afterId = tierIndex === after?.tierIndex ? after.accountId : undefined;

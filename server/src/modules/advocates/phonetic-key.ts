@@ -53,7 +53,9 @@ const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
 /** Hindi omits a word's last inherent vowel, except after a cluster as in Aditya or Krishna. */
 const SILENT_FINAL_VOWEL = /(?<![^aeiouAIU][lNrvy])a$/;
 
-function transliterateDevanagari(word: string): string {
+/** Returns a Devanagari word in Latin letters, and any other word unchanged. */
+export function romanizeWord(word: string): string {
+  if (!/\p{Script=Devanagari}/u.test(word)) return word;
   return sanscript
     .t(word.replaceAll('ॉ', 'ो').replaceAll('ऑ', 'ओ'), 'devanagari', 'itrans')
     .replace(/j~n/g, 'gy')
@@ -69,10 +71,7 @@ function transliterateDevanagari(word: string): string {
  * Soundex and Metaphone encode English: they separate Laxmi from Lakshmi and merge Sunil with Sonali.
  */
 export function getPhoneticKey(word: string): string {
-  const fullWord = IRREGULAR_SPELLINGS.get(word) ?? word;
-  const latinWord = /\p{Script=Devanagari}/u.test(fullWord)
-    ? transliterateDevanagari(fullWord)
-    : fullWord;
+  const latinWord = romanizeWord(IRREGULAR_SPELLINGS.get(word) ?? word);
   if (!/^[a-z]{3,}$/.test(latinWord)) return latinWord;
   return SPELLING_RULES.reduce(
     (key, [pattern, replacement]) => key.replace(pattern, replacement),

@@ -58,7 +58,7 @@ const TERM_LOOKUP = sql`(
   FROM unnest(${bindParameter('nameTerms', 'text[]')}) AS source, LATERAL (
     SELECT * FROM directory_terms
     WHERE typo_keys && list_typo_keys(source) AND term <> source
-    ORDER BY profile_count DESC, term LIMIT 5
+    ORDER BY profile_count DESC, term LIMIT 20
   ) AS corrections
 ) AS terms`;
 
@@ -132,8 +132,9 @@ const MATCH_COLUMNS = {
   accountId: sql<string>`account_id`,
   displayName: sql<string>`display_name`,
   photoId: sql<string | null>`photo_id`,
-  practiceAreas: sql<CardRow['practiceAreas']>`practice_areas`,
-  languages: sql<CardRow['languages']>`languages`,
+  // pg parses JSON several times faster than an array literal.
+  practiceAreas: sql<CardRow['practiceAreas']>`to_json(practice_areas)`,
+  languages: sql<CardRow['languages']>`to_json(languages)`,
   city: sql<string>`city`,
   state: sql<CardRow['state']>`state`,
   enrolmentYear: sql<number>`enrolment_year`,

@@ -4,7 +4,7 @@ import { PRACTICE_AREAS } from '../reference-data/practice-areas.js';
 import type { ReferenceEntry } from '../reference-data/reference-entry.js';
 import { STATES } from '../reference-data/states.js';
 import { getPhoneticKey } from './phonetic-key.js';
-import { splitWords } from './words.js';
+import { splitQueryWords, splitWords } from './words.js';
 
 type SearchableProfile = Pick<
   ProfileRow,
@@ -27,6 +27,8 @@ export const LISTED_TERM = 'listed';
 
 /** A search term is one fact about a profile. Its first letter says which kind of fact. */
 export const toTerm = {
+  /** Ignores the order of `words`, because some people write the surname first. */
+  fullName: (words: string[]): string => `f:${words.toSorted().join('-')}`,
   nameWord: (word: string): string => `n:${word}`,
   namePrefix: (prefix: string): string => `p:${prefix}`,
   namePhonetic: (word: string): string => `k:${getPhoneticKey(word)}`,
@@ -42,9 +44,11 @@ export const toTerm = {
   enrolmentDecade: (year: number): string => `d:${Math.floor(year / 10)}`,
 };
 
-/** A whole name word is also one of its own prefixes. Any other term implies only itself. */
-export function getImpliedTerm(term: string): string {
-  return term.replace(/^n:/, 'p:');
+/** Returns terms that every profile with `term` has, including `term`. */
+export function listImpliedTerms(term: string): string[] {
+  if (!/^[fn]:/.test(term)) return [term];
+  const words = term.slice(2).split('-');
+  return [term, ...words.map(toTerm.nameWord), ...words.map(toTerm.namePrefix)];
 }
 
 /** Quotes a term for a tsvector or tsquery literal, so that PostgreSQL takes it verbatim. */
@@ -68,6 +72,7 @@ function listNameTerms(displayName: string): string[] {
   const allWords = [...new Set([...words, ...splitWords(displayName.replaceAll("'", ' '))])];
   const joinedPairs = words.slice(1).map((_, index) => words.slice(index, index + 2).join(''));
   return [
+    toTerm.fullName(splitQueryWords(displayName)),
     ...allWords.map(toTerm.nameWord),
     ...allWords.flatMap(listPrefixes).map(toTerm.namePrefix),
     ...[...allWords, ...joinedPairs].map(toTerm.namePhonetic),

@@ -4,7 +4,7 @@ import { buildPage, decodeCursor } from '../../lib/pagination.js';
 import { Uuid } from '../../lib/schemas.js';
 import { suggestPracticeAreas, suggestsViolence } from '../problem-search/service.js';
 import { getCurrentDayNumber } from '../profiles/calendar.js';
-import { buildFilterCondition, buildTextTiers } from './conditions.js';
+import { buildFilterCondition, buildTextTiers, listCityCorrections } from './conditions.js';
 import { Dictionary } from './dictionary.js';
 import { isNameOrCourt } from './interpretation.js';
 import { findMatches } from './matching.js';
@@ -32,7 +32,7 @@ export async function searchAdvocates(db: Database, query: AdvocateQuery): Promi
 
   const dictionary = new Dictionary();
   const filterTerms = [...buildFilterCondition(query).flat(), ...listRelaxationTerms(query)];
-  await dictionary.loadTerms(db, filterTerms, words);
+  await dictionary.loadTerms(db, [...filterTerms, ...words.flatMap(listCityCorrections)], words);
 
   const isInterpreted = q !== '' && !literal && !isNameOrCourt(words, dictionary);
   const suggestedAreas = isInterpreted ? suggestPracticeAreas(q) : [];

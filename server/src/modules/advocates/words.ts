@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../../lib/text.js';
+import { convertDevanagariDigits, normalizeSearchText } from '../../lib/text.js';
 
 const MAX_WORD_LENGTH = 40;
 const WORD = new RegExp(`[\\p{L}\\p{M}\\p{N}]{1,${MAX_WORD_LENGTH}}`, 'gu');
@@ -15,12 +15,12 @@ const PROFESSION_WORDS = 'advocate advocates lawyer lawyers vakil vakeel एड�
 const QUERY_STOP_WORDS = new Set([
   ...PROFESSION_WORDS,
   ...'adv mr mrs ms miss dr shri smt ji श्री श्रीमती जी'.split(' '),
-  ...'in at of for the and near me best good top में के का की'.split(' '),
+  ...'in at of for the and near me best good top speaking में के का की'.split(' '),
 ]);
 
 /** Returns lower-case words without accents or apostrophes: `D’Souza` becomes `dsouza`. */
 export function splitWords(text: string): string[] {
-  const folded = normalizeSearchText(text)
+  const folded = convertDevanagariDigits(normalizeSearchText(text))
     .normalize('NFD')
     .replace(ACCENT_OR_NUKTA, '')
     .replace(DEVANAGARI_NASAL, ANUSVARA)

@@ -1,5 +1,6 @@
 import type { LocalizedText } from '../../lib/language.js';
 import { splitWords } from '../advocates/words.js';
+import { countEdits } from '../problem-search/vocabulary.js';
 import { STATE_IDS, type StateId } from '../reference-data/states.js';
 import { CITY_NAMES_BY_STATE, MAJOR_CITY_NAMES } from './city-names.js';
 
@@ -11,6 +12,8 @@ export interface KnownCity {
   names: { name: string; key: string; words: string[] }[];
 }
 
+/** Shorter names are one letter from too many other words: Kota, Kata and Kotak. */
+const MIN_CORRECTED_LENGTH = 6;
 const DEVANAGARI = /\p{Script=Devanagari}/u;
 
 /** Ignores case, accents, spacing and punctuation: `Navi  mumbai` becomes `navimumbai`. */
@@ -45,9 +48,26 @@ for (const city of KNOWN_CITIES) {
   }
 }
 
-/** A name can belong to several cities: Aurangabad is in Maharashtra and in Bihar. */
+/**
+ * A name can belong to several cities: Aurangabad is in Maharashtra and in Bihar. In "Andheri,
+ * Mumbai, Maharashtra" the first known part counts.
+ */
 export function findKnownCities(name: string): KnownCity[] {
-  return citiesByNameKey.get(normalizeCityName(name)) ?? [];
+  const matches = name.split(',').map((part) => citiesByNameKey.get(normalizeCityName(part)));
+  return matches.find((cities) => cities !== undefined) ?? [];
+}
+
+const correctableKeys = [...citiesByNameKey.keys()].filter(
+  (key) => key.length >= MIN_CORRECTED_LENGTH,
+);
+
+/** Returns the cities that are one typing mistake from `typedKey`, unless it names a city. */
+export function findMistypedCities(typedKey: string): KnownCity[] {
+  if (citiesByNameKey.has(typedKey)) return [];
+  const cities = correctableKeys
+    .filter((key) => key[0] === typedKey[0] && countEdits(typedKey, key) === 1)
+    .flatMap(findKnownCities);
+  return [...new Set(cities)];
 }
 
 export function isMajorCity(name: string): boolean {

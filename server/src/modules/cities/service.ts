@@ -4,7 +4,13 @@ import { directoryTerms } from '../../db/schema/directory-terms.js';
 import type { Language } from '../../lib/language.js';
 import { toTerm } from '../advocates/search-terms.js';
 import type { StateId } from '../reference-data/states.js';
-import { findKnownCities, KNOWN_CITIES, normalizeCityName } from './known-cities.js';
+import {
+  findKnownCities,
+  findMistypedCities,
+  KNOWN_CITIES,
+  normalizeCityName,
+  type KnownCity,
+} from './known-cities.js';
 import type { City } from './schemas.js';
 
 const MAX_SUGGESTIONS = 12;
@@ -28,14 +34,19 @@ async function listDirectoryCities(db: Database, keyPrefix: string): Promise<Cit
   return [...citiesByKey.values()];
 }
 
+function toCity({ label, state }: KnownCity, language: Language): City {
+  return { name: label.en, label: label[language], state };
+}
+
 function listKnownCities(keyPrefix: string, language: Language): City[] {
-  const suggestions = KNOWN_CITIES.flatMap(({ label, state, names }) => {
+  const suggestions = KNOWN_CITIES.flatMap((knownCity) => {
+    const { label, names } = knownCity;
     const match =
       names.find(({ key }) => key.startsWith(keyPrefix)) ??
       names.find(({ words }) => words.some((word) => word.startsWith(keyPrefix)));
     if (!match) return [];
     const isOtherName = match.name !== label.en && match.name !== label.hi;
-    const city = { name: label.en, label: label[language], state };
+    const city = toCity(knownCity, language);
     return {
       city: isOtherName ? { ...city, matchedName: match.name } : city,
       rank: match.key === keyPrefix ? 0 : match.key.startsWith(keyPrefix) ? 1 : 2,
@@ -53,6 +64,8 @@ export async function suggestCities(
   const keyPrefix = normalizeCityName(query);
   const cities = listKnownCities(keyPrefix, language);
   if (cities.length < MAX_SUGGESTIONS) cities.push(...(await listDirectoryCities(db, keyPrefix)));
+  if (cities.length === 0)
+    return findMistypedCities(keyPrefix).map((city) => toCity(city, language));
   return cities.slice(0, MAX_SUGGESTIONS);
 }
 
