@@ -61,6 +61,9 @@ describe('suggestPracticeAreas', () => {
     ['two edits in a long word', 'arbetrasion', 'arbitration'],
     ['an inflection', 'evicting', 'evict'],
     ['another romanisation', 'talaaq', 'talak'],
+    ['vowels spelt by ear', 'plot ki rejistari', 'plot ki registry'],
+    ['a half-letter nasal', 'जमाबन्दी', 'जमाबंदी'],
+    ['a one-letter postposition', 'jaan s marne ki dhamki', 'jaan se marne ki dhamki'],
     ['a nukta', 'ज़मानत', 'जमानत'],
     ['a zero-width joiner', 'कब्\u200Dजा', 'कब्जा'],
     ['a chat spelling', 'dost paise nhi de rha', 'dost paise nahi de raha'],
@@ -83,6 +86,8 @@ describe('suggestPracticeAreas', () => {
     'Sharan Bimal',
     'Amit Nigam',
     'DV Reddy',
+    'Sahil Kamra',
+    'Pyar Singh Negi',
     'Will Smith',
     'Sharma & Associates law firm',
     'सीमा यादव',
@@ -97,6 +102,19 @@ describe('suggestPracticeAreas', () => {
     '',
   ])('suggests nothing for "%s"', (query) => {
     expect(suggestPracticeAreas(query)).toEqual([]);
+  });
+
+  it('reads a term that is also a surname as a problem beside a complaint', () => {
+    expect(suggestPracticeAreas('Sunil Patwari')).toEqual([]);
+    expect(suggestPracticeAreas('patwari sunta nahi')[0]).toBe('land-revenue');
+  });
+
+  it('reads an English term that is written in Devanagari', () => {
+    expect(suggestPracticeAreas('कंपनी ने इंटर्नशिप नहीं दी')[0]).toBe('labour-employment');
+  });
+
+  it('does not read an expired document as a death', () => {
+    expect(suggestPracticeAreas('project registration expired')).not.toContain('wills-succession');
   });
 
   it('scores a phrase instead of the words in it', () => {
@@ -168,6 +186,10 @@ describe('suggestsViolence', () => {
     'wo mujhe maar dalega',
     'ladko ne mere sath galat kiya',
     'उसने मेरा गला दबाया',
+    'he comes home drunk and we hide',
+    'chaku se hamla kiya',
+    'i dont feel safe with my husband',
+    'मैं मर जाना चाहती हूँ',
     'बच्ची के साथ पड़ोसी ने गंदा काम किया',
   ])('is true for "%s"', (query) => {
     expect(suggestsViolence(query)).toBe(true);
@@ -182,6 +204,9 @@ describe('suggestsViolence', () => {
     'my brother is not in touch with us',
     'pita ki sampatti me beti ka hissa',
     'papa mar gaye',
+    'we were hit with a tax demand',
+    'bhai ne mera hissa maar liya',
+    'धमकी दी कि कोर्ट जाएगा',
   ])('is false for "%s"', (query) => {
     expect(suggestsViolence(query)).toBe(false);
   });

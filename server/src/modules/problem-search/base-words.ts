@@ -1,11 +1,12 @@
 import { UNSTEMMED_WORDS } from './terms/exceptions.js';
 import {
+  DEVANAGARI_VERB_ENDINGS,
   FILLER_WORDS,
   FORMS_BY_BASE_WORD,
-  HINDI_VERB_ENDINGS,
   HINDI_VERB_STEMS,
+  ROMANISED_VERB_ENDINGS,
 } from './terms/word-forms.js';
-import { getWordKey, isEnglishWord, splitTermList, splitWords } from './words.js';
+import { getWordKey, isDevanagari, isEnglishWord, splitTermList, splitWords } from './words.js';
 
 const fillerWords = new Set(splitTermList(FILLER_WORDS));
 
@@ -17,7 +18,8 @@ function getFormKey(word: string): string {
 function indexBaseWords(): Map<string, string> {
   const baseWordsByForm = new Map<string, string>();
   for (const stem of splitTermList(HINDI_VERB_STEMS)) {
-    const forms = splitTermList(HINDI_VERB_ENDINGS).map((ending) => stem + ending);
+    const endings = isDevanagari(stem) ? DEVANAGARI_VERB_ENDINGS : ROMANISED_VERB_ENDINGS;
+    const forms = splitTermList(endings).map((ending) => stem + ending);
     for (const key of forms.map(getFormKey)) {
       if (!isEnglishWord(key)) baseWordsByForm.set(key, stem);
     }
@@ -31,9 +33,12 @@ function indexBaseWords(): Map<string, string> {
 
 const baseWordsByForm = indexBaseWords();
 
-/** Like `splitWords`, but "never paid" gives "not", "pay", and "nikalne" gives "nikal". */
-export function splitBaseWords(text: string): string[] {
-  return splitWords(text)
-    .filter((word) => !fillerWords.has(word))
-    .map((word) => baseWordsByForm.get(getFormKey(word)) ?? word);
+/** Like `splitWords`, but also omits `FILLER_WORDS`. */
+export function splitContentWords(text: string): string[] {
+  return splitWords(text).filter((word) => !fillerWords.has(word));
+}
+
+/** Returns "not" for "never", "pay" for "paid" and "nikal" for "nikalne". */
+export function getBaseWord(word: string): string {
+  return baseWordsByForm.get(getFormKey(word)) ?? word;
 }

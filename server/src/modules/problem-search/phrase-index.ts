@@ -1,10 +1,7 @@
-import { splitBaseWords } from './base-words.js';
+import { getPhoneticKey } from '../advocates/phonetic-key.js';
+import { getBaseWord, splitContentWords } from './base-words.js';
 import { Vocabulary } from './vocabulary.js';
-
-interface TrieNode<Value> {
-  values: Set<Value>;
-  children: Map<string | undefined, TrieNode<Value>>;
-}
+import { isDevanagari } from './words.js';
 
 interface QueryWord {
   key: string | undefined;
@@ -15,33 +12,40 @@ export interface PhraseMatch<Value> {
   /** Word indexes in the query; `endIndex` is exclusive. */
   startIndex: number;
   endIndex: number;
-  values: ReadonlySet<Value>;
-  /** True if a word of the phrase was resolved by `Vocabulary.guessKey`. */
+  /** The same array for every occurrence of one phrase. */
+  values: readonly Value[];
+  /** True if a word of the query only resembles the word of the phrase. */
   isGuess: boolean;
 }
 
 /** Punctuation after a word of three or more letters, so that "N.I. Act" stays one phrase. */
 const CLAUSE_BOUNDARY = /(?<=[\p{L}\p{M}]{3})[.,;?!।]/u;
 const CLAUSE_SEPARATOR: QueryWord = { key: undefined, isGuess: false };
+/** Unrelated words often share a shorter phonetic key. */
+const MIN_PHONETIC_KEY_LENGTH = 5;
 
-function createNode<Value>(): TrieNode<Value> {
-  return { values: new Set(), children: new Map() };
-}
-
-/** A trie of phrases, keyed by word, that tolerates inflections, spelling variants and typos. */
+/** Finds phrases in a text despite inflections, spelling variants and typos. */
 export class PhraseIndex<Value> {
   private readonly vocabulary = new Vocabulary();
-  private readonly root = createNode<Value>();
+  private readonly keysByPhoneticKey = new Map<string, string>();
+  /** A phrase key is the keys of the phrase's words, each followed by a space. */
+  private readonly valuesByPhraseKey = new Map<string, readonly Value[]>();
+  private readonly phraseKeyPrefixes = new Set<string>();
 
-  addPhrase(phrase: string, values: Iterable<Value>): void {
-    let node = this.root;
-    for (const word of splitBaseWords(phrase)) {
-      const key = this.vocabulary.addWord(word);
-      const child = node.children.get(key) ?? createNode();
-      node.children.set(key, child);
-      node = child;
+  constructor(valuesByPhrase: ReadonlyMap<string, readonly Value[]>) {
+    const keysByWord = new Map<string, string>();
+    for (const [phrase, values] of valuesByPhrase) {
+      let phraseKey = '';
+      for (const word of splitContentWords(phrase)) {
+        const key = keysByWord.get(word) ?? this.vocabulary.addWord(getBaseWord(word));
+        keysByWord.set(word, key);
+        this.phraseKeyPrefixes.add(phraseKey);
+        phraseKey += `${key} `;
+      }
+      const otherValues = this.valuesByPhraseKey.get(phraseKey) ?? [];
+      this.valuesByPhraseKey.set(phraseKey, otherValues.concat(values));
     }
-    for (const value of values) node.values.add(value);
+    this.indexPhoneticKeys(keysByWord);
   }
 
   /** Returns every phrase in `text`, including nested ones. A phrase lies within one clause. */
@@ -49,27 +53,45 @@ export class PhraseIndex<Value> {
     const words = text
       .split(CLAUSE_BOUNDARY)
       .flatMap((clause) => [
-        ...splitBaseWords(clause).map((word) => this.resolveWord(word)),
+        ...splitContentWords(clause).map((word) => this.resolveWord(getBaseWord(word))),
         CLAUSE_SEPARATOR,
       ]);
     return words.flatMap((_word, startIndex) => this.findMatchesAt(words, startIndex));
   }
 
+  /** Skips Devanagari, which is slow to transliterate and mostly has a romanised equivalent. */
+  private indexPhoneticKeys(keysByWord: ReadonlyMap<string, string>): void {
+    for (const [word, key] of keysByWord) {
+      if (word.length < MIN_PHONETIC_KEY_LENGTH || isDevanagari(word)) continue;
+      const phoneticKey = getPhoneticKey(word);
+      if (
+        phoneticKey.length >= MIN_PHONETIC_KEY_LENGTH &&
+        !this.keysByPhoneticKey.has(phoneticKey)
+      ) {
+        this.keysByPhoneticKey.set(phoneticKey, key);
+      }
+    }
+  }
+
   private resolveWord(word: string): QueryWord {
     const key = this.vocabulary.findKey(word);
     if (key !== undefined) return { key, isGuess: false };
-    return { key: this.vocabulary.guessKey(word), isGuess: true };
+    const guessedKey =
+      this.keysByPhoneticKey.get(getPhoneticKey(word)) ?? this.vocabulary.guessKey(word);
+    return { key: guessedKey, isGuess: true };
   }
 
   private findMatchesAt(words: QueryWord[], startIndex: number): PhraseMatch<Value>[] {
     const matches: PhraseMatch<Value>[] = [];
-    let node = this.root.children.get(words[startIndex]?.key);
-    for (let endIndex = startIndex + 1; node; endIndex += 1) {
-      if (node.values.size > 0) {
-        const isGuess = words.slice(startIndex, endIndex).some((word) => word.isGuess);
-        matches.push({ startIndex, endIndex, values: node.values, isGuess });
-      }
-      node = node.children.get(words[endIndex]?.key);
+    let phraseKey = '';
+    let isGuess = false;
+    for (let index = startIndex; this.phraseKeyPrefixes.has(phraseKey); index += 1) {
+      const word = words[index];
+      if (word?.key === undefined) break;
+      phraseKey += `${word.key} `;
+      isGuess ||= word.isGuess;
+      const values = this.valuesByPhraseKey.get(phraseKey);
+      if (values) matches.push({ startIndex, endIndex: index + 1, values, isGuess });
     }
     return matches;
   }

@@ -22,8 +22,10 @@ const ENGLISH_WORDS = new Set(
   ].flat(),
 );
 
-/** Hindi has no fixed romanisation, and its vowel lengths and nukta are typed inconsistently. */
-const HINDI_SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
+type SpellingRules = readonly (readonly [pattern: RegExp, replacement: string])[];
+
+/** Hindi has no fixed romanisation. */
+const ROMANISED_SPELLING_RULES: SpellingRules = [
   [/ee/g, 'i'],
   [/oo/g, 'u'],
   [/ph/g, 'f'],
@@ -33,8 +35,12 @@ const HINDI_SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
   [/chch/g, 'ch'],
   [/([a-z])\1+/g, '$1'],
   [/(?<=[a-z]{4})(e|o|on)$/, 'a'],
+];
+
+/** Vowel lengths, nasal signs and the nukta are typed inconsistently. */
+const DEVANAGARI_SPELLING_RULES: SpellingRules = [
   [/\u093C/g, ''],
-  [/\u0901/g, '\u0902'],
+  [/\u0901|[नण]\u094D(?=[क-धस])|म\u094D(?=[प-भ])/g, '\u0902'],
   [/\u0940/g, '\u093F'],
   [/\u0942/g, '\u0941'],
   [/\u0949/g, '\u093E'],
@@ -65,21 +71,17 @@ export function isEnglishWord(word: string): boolean {
   return ENGLISH_WORDS.has(word);
 }
 
+export function isDevanagari(word: string): boolean {
+  return /\p{Script=Devanagari}/u.test(word);
+}
+
 /** Returns the form that the inflections and spelling variants of `word` share. */
 export function getWordKey(word: string): string {
-  const unstemmedWord = [word, word.replace(/s$/, '')].find((form) => unstemmedWords.has(form));
-  if (unstemmedWord !== undefined) {
-    return unstemmedWord;
-  }
-  if (isEnglishWord(word)) {
-    return stemmer(word);
-  }
+  if (unstemmedWords.has(word)) return word;
+  if (word.endsWith('s') && unstemmedWords.has(word.slice(0, -1))) return word.slice(0, -1);
+  if (isEnglishWord(word)) return stemmer(word);
   // Short words are mostly abbreviations, in which every letter counts: SSC and SC, PPF and PF.
-  if (/^[a-z]{1,3}$/.test(word)) {
-    return word;
-  }
-  return HINDI_SPELLING_RULES.reduce(
-    (key, [pattern, replacement]) => key.replace(pattern, replacement),
-    word,
-  );
+  if (/^[a-z]{1,3}$/.test(word)) return word;
+  const rules = isDevanagari(word) ? DEVANAGARI_SPELLING_RULES : ROMANISED_SPELLING_RULES;
+  return rules.reduce((key, [pattern, replacement]) => key.replace(pattern, replacement), word);
 }

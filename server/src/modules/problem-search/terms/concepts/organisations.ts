@@ -3,74 +3,92 @@
 export const LAWYER = `advocate, counsel, lawyer, vakil, अधिवक्ता, वकील`;
 
 export const EMPLOYER = `
-  boss, ceo, company, compny, consultancy, daftar, employer, employers, hr, kampani, management,
-  manager, mnc, office, old company, org, organisation, organization, previous company,
-  previous employer, seniors, seth, startup, supervisor, team lead, workplace, ऑफिस, कंपनी,
-  कम्पनी, दफ्तर, नियोक्ता, नियोजक, प्रबंधन, बॉस, मैनेजर, संस्थान, सीनियर, सेठ`;
+  boss, ceo, company, consultancy, current company, daftar, employer, employers, ex boss,
+  ex company, ex employer, factory owner, firm, hr, last company, management, manager, mnc,
+  new company, office, old company, old firm, org, organisation, organization, previous company,
+  previous employer, previous organisation, sahab, seniors, seth, startup, supervisor, team lead,
+  tl, workplace, एचआर, ऑफिस, कंपनी, दफ्तर, नियोक्ता, नियोजक, प्रबंधन, फैक्ट्री मालिक, बॉस,
+  मैनेजमेंट, मैनेजर, संस्थान, साहब, सीनियर, सुपरवाइजर, सेठ`;
 
 export const GOVERNMENT = `
-  central government, department, dept, gov, government, govt, ministry, psu, public sector,
-  railway, sarkaar, sarkar, sarkari, sarkari daftar, state government, vibhag, आयोग, मंत्रालय,
-  राजकीय, राज्य, रेलवे, विभाग, शासकीय, शासन, सरकार, सरकारी`;
+  central government, coal india, cpwd, department, government, government office, jal nigam,
+  ministry, psb, psu, public sector, pwd, railway, rajkiya, sarkar, sarkari, sarkari daftar,
+  srkari, state government, vibhag, zilla parishad, आयोग, गवर्नमेंट, जिला परिषद, डाक विभाग,
+  पीडब्ल्यूडी, मंत्रालय, राजकीय, राज्य, रेलवे, विभाग, शासकीय, शासन, सरकार, सरकारी`;
 
 export const LOCAL_AUTHORITY = `
-  bbmp, bdo, block office, bmc, cantonment, collector, corporation, corporator, councillor, dm,
-  ghmc, gram pradhan, kmc, mcd, mla, mukhiya, municipal, municipality, nagar nigam, nagar palika,
-  nagarpalika, nigam, panchayat, parshad, pmc, pradhan, prashasan, sarpanch, sdm, एसडीएम, कलेक्टर,
-  जिलाधिकारी, डीएम, नगर निगम, नगर पालिका, नगरपालिका, निगम, पंचायत, पार्षद, प्रधान, प्रशासन,
-  मुखिया, सरपंच`;
+  bbmp, bdo, block office, bmc, cantonment, civic body, collector, corporation, corporator,
+  councillor, dm, ghmc, gram pradhan, gram sachiv, gram sevak, gvmc, kmc, local body, mcd, mcg,
+  mcgm, mla, mukhiya, municipal, municipality, nagar nigam, nagar palika, nagar parishad,
+  nagarpalika, nigam, nmmc, panchayat, parshad, pcmc, pmc, pradhan, prashasan, sarpanch, sdm,
+  town planning, ward office, एसडीएम, कलेक्टर, ग्राम सचिव, जिलाधिकारी, डीएम, नगर निगम, नगर परिषद,
+  नगर पालिका, नगरपालिका, निगम, पंचायत, पार्षद, प्रधान, प्रशासन, बीडीओ, मुखिया, सरपंच`;
 
 export const PUBLIC_AUTHORITY = `
   ${GOVERNMENT}, ${LOCAL_AUTHORITY}, adhikari, authorities, authority, officials, अधिकारी,
   प्राधिकरण`;
 
 export const POLICE = `
-  asi, chowki, cid, constable, cop, crime branch, daroga, dsp, eow, grp, inspector, io, kotwali,
-  police, police station, policeman, policewale, pulis, rpf, sho, sipahi, sp office, thana, thane,
-  thanedar, इंस्पेक्टर, कोतवाली, चौकी, थाना, थानेदार, दरोगा, पुलिस, पुलिसवाले, सिपाही`;
+  acp office, asi, chauki, chowki, cid, commissioner of police, constable, cop, crime branch,
+  daroga, dcp, dsp, eow, grp, havaldar, head constable, inspector, io, kotwali, police,
+  police station, police wale, policeman, policewale, rpf, sho, sipahi, sp office, ssp,
+  sub inspector, thana, thanedar, इंस्पेक्टर, एसएचओ, एसपी, कोतवाली, चौकी, थाना, थानेदार, दरोगा,
+  पुलिस, पुलिसकर्मी, पुलिसवाले, सिपाही, हवलदार`;
 
 export const BANK = `
-  au bank, axis, bajaj, bajaj finance, bajaj finserv, bandhan bank, bank, bank of baroda, canara,
-  cholamandalam, citibank, dhfl, finance co, finance company, finance firm, finance wale,
-  financer, financier, hdfc, home credit, icici, idfc, iifl, indusind, kotak, lender, lic housing,
-  manappuram, muthoot, nbfc, piramal, pnb, rbl, sbi, shriram, tata capital, union bank, yes bank,
-  yono, फाइनेंस, फाइनेंस कंपनी, बजाज, बैंक`;
+  amex, au bank, axis, baink, bajaj, bajaj finance, bajaj finserv, bandhan bank, bank,
+  bank of baroda, bank of india, benk, canara, cholamandalam, citibank, dhfl, equitas,
+  federal bank, finance co, finance company, finance firm, finance wale, financer, financier,
+  fullerton, gramin bank, hdb, hdfc, hero fincorp, home credit, hsbc, icici, idbi, idfc, iifl,
+  indiabulls, indusind, iob, kotak, lender, lic housing, mahindra finance, manappuram, muthoot,
+  nbfc, piramal, pnb, rbl, sbi, shriram, standard chartered, tata capital, tvs credit, uco,
+  ujjivan, union bank, yes bank, yono, एचडीएफसी, एसबीआई, पीएनबी, फाइनेंस, फाइनेंस कंपनी, फाइनेंसर,
+  फायनेंस, बजाज, बैंक, मुथूट`;
 
 export const BUILDER = `
-  bildar, bptp, brigade group, builder, casagrand, colonizer, developer, dlf, emaar, infra,
-  infratech, jaypee, m3m, omaxe, parsvnath, promoter, puravankara, realtor, realty, supertech,
-  unitech, कॉलोनाइजर, डेवलपर, प्रमोटर, बिल्डर`;
+  bildar, bilder, bptp, brigade group, buider, builder, casagrand, coloniser, colonizer,
+  construction company, developer, dlf, emaar, infra, infratech, jaypee, land developer, m3m,
+  omaxe, parsvnath, promoter, puravankara, real estate company, realtor, realty, supertech,
+  unitech, कालोनाइजर, डेवलपर, प्रमोटर, बिल्डर, बिल्डर्स`;
 
 export const SOCIETY = `
-  aoa, apartment association, association, chairman, chs, co operative society, committee,
-  cooperative society, housing society, managing committee, office bearers, owners association,
-  rwa, secretary, society, sosaiti, treasurer, आरडब्ल्यूए, एसोसिएशन, सचिव, समिति, सोसाइटी,
-  सोसायटी`;
+  aoa, apartment association, association, building committee, building secretary, chairman, chs,
+  co operative society, committee, coop, cooperative society, gated community, housing society,
+  management committee, managing committee, mc, office bearers, owners association, president,
+  residents association, rwa, secretary, sociaty, society, socity, sosaiti, treasurer, अध्यक्ष,
+  आरडब्ल्यूए, एसोसिएशन, कमेटी, सचिव, समिति, सेक्रेटरी, सोसाइटी, सोसाईटी, सोसायटी`;
 
 export const EDUCATION_PROVIDER = `
-  academy, byjus, cbse, classes, coaching, college, edtech, hostel, icse, ignou, iit, institute,
-  nit, playschool, principal, school, tuition, university, vidyalaya, कॉलेज, कोचिंग, महाविद्यालय,
-  यूनिवर्सिटी, विद्यालय, विश्वविद्यालय, संस्थान, स्कूल`;
+  academy, board exam, byjus, cbse, classes, clg, coaching, colg, collage, college, daycare,
+  edtech, hostel, icse, ignou, iit, institute, institution, nios, nit, playschool, pre school,
+  principal, school, tuition, univ, university, vidyalaya, vtu, इंस्टीट्यूट, कालेज, कोचिंग, ट्यूशन,
+  महाविद्यालय, यूनिवर्सिटी, विद्यालय, विश्वविद्यालय, संस्थान, स्कूल`;
 
 export const CARE_PROVIDER = `
-  aiims, anaesthetist, aspatal, chemist, clinic, compounder, daktar, dentist, dermatologist, doc,
-  doctor, dr, gynaecologist, gynec, hospital, hospital wale, lab, medical store, nurse,
-  nursing home, pathology, pharmacy, physician, physiotherapist, radiologist, surgeon, अस्पताल,
-  कंपाउंडर, क्लिनिक, चिकित्सक, डाक्टर, डॉक्टर, नर्स, नर्सिंग होम, मेडिकल स्टोर, लैब, सर्जन,
-  हॉस्पिटल`;
+  aiims, anaesthetist, aspatal, asptal, cardiologist, chemist, clinic, compounder, dactor, daktar,
+  dentist, dermatologist, diagnostic centre, doc, doctar, docter, doctor, dr, gynac, gynaecologist,
+  gynec, haspatal, hospital, hospital wale, lab, medical college, medical staff, medical store,
+  nurse, nursing home, oncologist, ortho, paediatrician, pathology, pharmacy, phc, physician,
+  physiotherapist, radiologist, surgeon, vet, ward boy, अस्पताल, कंपाउंडर, क्लिनिक, चिकित्सक,
+  चिकित्सालय, डाक्टर, डेंटिस्ट, नर्स, नर्सिंग होम, मेडिकल स्टोर, लैब, सर्जन, स्वास्थ्य केंद्र,
+  हस्पताल, हॉस्पिटल`;
 
 export const BUSINESS_PARTY = `
-  aadhti, agency, architect, arhtiya, client, consultant, contractor, customer, distributor,
-  exporter, franchisor, freelancer, importer, influencer, interior designer, main contractor,
-  manufacturer, party, retailer, shipping line, stockist, sub contractor, subcontractor, supplier,
-  thekedar, trader, transporter, vendor, vyapari, wholesaler, आढ़तिया, आढ़ती, क्लाइंट, ठेकेदार,
-  पार्टी, व्यापारी, सप्लायर`;
+  aadhti, agency, architect, arhtiya, buyer company, client, consultant, contractor, customer,
+  distributor, exporter, franchisee, franchisor, freelancer, importer, influencer,
+  interior designer, main contractor, manufacturer, party, principal company, reseller, retailer,
+  service provider, shipping line, stockist, sub contractor, subcontractor, supplier, thekedar,
+  trader, transporter, vendor, vyapari, wholesale, wholesaler, आढ़तिया, आढ़ती, कस्टमर, क्लाइंट,
+  ट्रांसपोर्टर, ठेकेदार, डिस्ट्रीब्यूटर, थोक व्यापारी, पार्टी, वेंडर, व्यापारी, सप्लायर`;
 
 export const TRADESPERSON = `
-  astrologer, banquet, boutique, broker, cameraman, carpenter, caterer, cctv guy, consultant,
-  contractor, courier, darzi, decorator, dry cleaner, electrician, event planner, garage, gym,
-  hall, halwai, hotel, installer, interior, jeweller, laundry, makeup artist, marriage bureau,
-  mason, mechanic, mistri, mover, painter, parlour, pest control, photographer, plumber, resort,
-  restaurant, salon, sunar, tailor, technician, tent wale, thekedar, tour, travel agency,
-  travel agent, tutor, venue, video wale, videographer, wedding planner, workshop, कूरियर, जिम,
-  टूर, टेंट वाले, ठेकेदार, दर्जी, पार्लर, फोटोग्राफर, मिस्त्री, सुनार, हलवाई, होटल`;
+  architect, astrologer, banquet, banquet hall, beautician, boutique, broker, cameraman, carpenter,
+  caterer, catering, cctv guy, cctv wale, coaching, consultant, contractor, courier, darzi,
+  decorator, dry cleaner, electrician, event company, event planner, garage, gym, hall, halwai,
+  hotel, installer, interior, internet provider, jeweller, laundry, makeup artist, marriage bureau,
+  mason, matrimony, mechanic, mistri, mover, packers, painter, parlor, parlour, pest control,
+  photographer, plumber, repair shop, resort, restaurant, salon, service centre, showroom, sunar,
+  tailor, technician, tent wale, thekedar, tour, travel agency, travel agent, travels, tutor,
+  venue, video wale, videographer, wedding planner, workshop, कूरियर, कैटरर, जिम, टूर, टेंट वाले,
+  ट्रैवल एजेंट, ठेकेदार, दर्जी, पार्लर, पैकर्स, प्लंबर, फोटोग्राफर, मिस्त्री, मैकेनिक, मैरिज हॉल,
+  रेस्टोरेंट, सुनार, हलवाई, होटल`;

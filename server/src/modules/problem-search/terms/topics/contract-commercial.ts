@@ -1,51 +1,68 @@
+import { CANCELLATION } from '../concepts/actions.js';
 import { BUSINESS_PARTY, TRADESPERSON } from '../concepts/organisations.js';
-import { MONEY } from '../concepts/things.js';
+import { BUSINESS_PARTNER } from '../concepts/people.js';
+import { BUSINESS, MONEY } from '../concepts/things.js';
 import { DEFECT, DELAY, FRAUD, NEGATION, NOT_RETURNING } from '../concepts/wrongs.js';
 import type { WeightedTerms } from '../types.js';
 
 export const CONTRACT_COMMERCIAL_TERMS: WeightedTerms = {
   decisive: `
-    anubandh, b2b, bank guarantee, bill of lading, bilty, breach of agreement, breach of contract,
-    business dispute, c and f, charter party, cif, commercial court, commercial dispute,
-    contract act, contract manufacturing, credit note, dealership, debit note, defect liability,
-    demurrage, distributorship, exclusivity, facilitation council, fob, force majeure, franchise,
-    franchisee, franchisor, freight forwarder, frustration of contract, gem portal,
-    goods supplied, incoterms, letter of credit, letter of intent, liquidated damages,
-    lorry receipt, marketplace seller, master service, minimum guarantee, msa, msme, msmed,
-    non disclosure, payment gateway, performance guarantee, performance security,
-    price escalation, privacy policy, proforma, purchase order, rate contract, retention money,
-    revenue share, running bills, sale of goods, samadhaan, scope of work, seller account,
-    statement of work, super stockist, supplied goods, supply contract, terms and conditions,
-    terms of service, unpaid invoice, vendor agreement, white label, work order, works contract,
-    डिस्ट्रीब्यूटर, फ्रेंचाइजी, बिल्टी, वर्क ऑर्डर, व्यापारिक विवाद`,
+    agency agreement, anubandh, b2b, bank guarantee, bill of lading, bilty, breach of agreement,
+    breach of contract, business agreement, business contract, business dispute, c and f,
+    charter party, cif, commercial court, commercial dispute, commercial suit,
+    consultancy agreement, contract act, contract breach, contract manufacturing,
+    contract termination, credit note, dealership, debit note, defect liability, demurrage,
+    distribution agreement, distributorship, exclusivity, facilitation council, fob, force majeure,
+    franchise, franchisi, franchisor, freight forwarder, frenchaisi, frenchise,
+    frustration of contract, gem portal, goods supplied, incoterms, letter of credit,
+    letter of intent, liquidated damages, lorry receipt, marketplace seller, master service,
+    minimum guarantee, msa, msme, msmed, nda, non disclosure, payment gateway, payment terms,
+    penalty clause, performance guarantee, performance security, price escalation, privacy policy,
+    proforma, purchase order, ra bill, rate contract, retention money, revenue share,
+    running bills, sale of goods, samadhaan, scope of work, seller account, statement of work,
+    super stockist, supplied goods, supply contract, supply order, termination clause,
+    terms of service, trade dues, unpaid invoice, vendor agreement, white label, work order,
+    works contract, एमएसएमई, डिस्ट्रीब्यूटर, फ्रेंचाइज, फ्रेंचाइजी, फ्रैंचाइजी, बिल्टी, वर्क ऑर्डर,
+    व्यापारिक विवाद`,
   strong: `
-    distributor, freelance, freelancer, indemnity, main contractor, mou, nda, service agreement,
-    sub contractor, subcontractor, supplier, vendor, workmanship, अनुबंध, कॉन्ट्रैक्ट, टेंडर,
-    डीलरशिप, सप्लायर`,
+    business partner, consignment, distributor, emd, freelance, freelancer, indemnity,
+    main contractor, mou, sajhedar, service agreement, stockist, sub contractor, subcontractor,
+    supplier, transporter, vendor, wholesaler, work contract, workmanship, अनुबंध, कॉन्ट्रैक्ट,
+    टेंडर, डीलरशिप, सप्लायर, साझेदार`,
   moderate: `
-    app development, arhtiya, blacklisted, blacklisting, breach, bulk order, business deal,
-    business partner, carpenter, client, collaboration, commission agent, consignment,
-    consultancy fees, container, contract, contractor, customer, deal, deliverables, dhandha,
-    earnest money, emd, equipment, exclusive, export, exported, exporter, fabricator, freight,
-    goods, ikrarnama, imported, importer, indiamart, influencer, interior designer, invoice,
-    karobar, logistics, maal, machinery, manufacturer, milestone, outlet, outsourcing,
-    partnership, pending bills, poach, professional fees, purchase agreement, quotation,
-    raw material, retailer, retainer, retainership, shipment, shipping line, sla,
-    software project, sponsorship, stockist, supply agreement, tender, territory, theka, thekedar,
-    tie up, trader, transporter, unpaid bills, vyapar, vyapari, wholesale, wholesaler, आढ़ती,
-    इकरारनामा, एजेंसी, करार, कारोबार, ठेका, ठेकेदार, थोक, धंधा, पार्टी पेमेंट, माल, व्यवसाय,
-    व्यापार, व्यापारी, सप्लाई`,
+    aadhat, app development, arhtiya, blacklisted, blacklisting, brand deal, breach, bulk order,
+    business deal, carpenter, cashfree, client, cold storage, collab, collaboration,
+    commission agent, consultancy fees, container, contract, contractor, credit period, customer,
+    deal, deliverables, design work, dhandha, digital marketing, dispatch, dropshipping, dukandari,
+    earnest money, equipment, event management, exclusive, export, exported, exporter, fabrication,
+    fabricator, freight, goods, hisab kitab, ikrarnama, imported, importer, indiamart, influencer,
+    interior designer, invoice, job work, jobwork, karobar, ledger, logistics, maal, machinery,
+    manpower supply, manufacturer, marketing agency, milestone, milk supply, oil company, outlet,
+    outsourcing, partnership, partnership firm, payoneer, payout, payu, pending bills,
+    petrol pump dealer, poach, professional fees, purchase agreement, quotation, raw material,
+    razorpay, reseller, retailer, retainer, retainership, sales agent, shipment, shipping line,
+    sla, software project, sponsorship, stripe, supply, supply agreement, tender,
+    terms and conditions, territory, theka, thekedar, tie up, trader, unpaid bills, unsold stock,
+    vendor code, vyapar, vyapari, web development, website development, wholesale, आढ़त, आढ़ती,
+    इकरारनामा, एजेंसी, करार, कारोबार, कोल्ड स्टोरेज, क्लाइंट, ट्रांसपोर्टर, ठेका, ठेकेदार, थोक,
+    दुकानदारी, धंधा, पार्टनर, पार्टी पेमेंट, भुगतान, माल, वेंडर, व्यवसाय, व्यापार, व्यापारिक,
+    व्यापारी, सप्लाई, सप्लाय, हिसाब किताब`,
   weak: `
-    advance, agency, agreement, brand, business, buyer, clause, commercial, competitor,
-    consultant, draft, firm, material, order, partners, party, payment, profit, services, supply,
-    terms, एग्रीमेंट, पार्टी, बिजनेस, सौदा`,
+    advance, agency, agreement, as agreed, bakaya, batch, bills, brand, business, buyer, clause,
+    commercial, commission, competitor, conditions, consultant, deadline, delivery, draft, dues,
+    fees, firm, ghata, hisab, in writing, investment, loss, machine, mandi, material, nuksan, oral,
+    order, partner, partners, party, payment, profit, project, quantity, services, shart, stock,
+    supplied, terms, trade, unpaid, verbal, work done, एग्रीमेंट, घाटा, निवेश, नुकसान, पार्टी,
+    पेमेंट, बकाया, बिजनेस, मंडी, शर्त, सौदा, हिसाब`,
   situations: [
     [
       BUSINESS_PARTY,
       `${DEFECT}, ${DELAY}, ${MONEY}, ${NOT_RETURNING}, backed out, cancel, terminated`,
     ],
     [
-      `consignment, equipment, goods, invoice, maal, material, pending bills, stock, माल`,
+      `
+        consignment, equipment, goods, invoice, maal, machinery, material, pending bills, stock,
+        माल`,
       `${DEFECT}, ${NOT_RETURNING}, bhej, payment, supply, पेमेंट, भुगतान, भेज`,
     ],
     [
@@ -53,10 +70,7 @@ export const CONTRACT_COMMERCIAL_TERMS: WeightedTerms = {
       `${DELAY}, advance, एडवांस`,
       `${MONEY}, balance, hire, kaam, pay, work, काम`,
     ],
-    [
-      `business partner, partner, sajhedar, पार्टनर, साझेदार`,
-      `${FRAUD}, ${MONEY}, bound, hisab, liable, loan, sign, हिसाब`,
-    ],
+    [BUSINESS_PARTNER, `${FRAUD}, ${MONEY}, bound, hisab, liable, loan, sign, हिसाब`],
     [
       `consignment, export, exported, shipment, supplied`,
       `buyer, customer, party`,
@@ -65,9 +79,39 @@ export const CONTRACT_COMMERCIAL_TERMS: WeightedTerms = {
     [
       `agreement, contract, deal, एग्रीमेंट`,
       `
-        backed out, breach, break, checked, clause, draft, enforce, exit, penalty, review,
-        terminate, tod, vet, violated, तोड़`,
+        ${CANCELLATION}, binding, breach, break, checked, clause, draft, enforce, exit, lock in,
+        not following, not honouring, penalty, review, tod, unsigned, valid, vet, violated, तोड़,
+        शर्त`,
     ],
     [`agency, company, firm`, `advance le, take advance, एडवांस ले`, NEGATION],
+    [
+      `bills, invoice, payment, पेमेंट, बिल, भुगतान`,
+      `contract, project, supplied, supply, tender, theka, work order, टेंडर, ठेका, सप्लाई`,
+      `${NEGATION}, ${NOT_RETURNING}`,
+    ],
+    [
+      `${MONEY}, advance, एडवांस`,
+      `equipment, goods, maal, machine, machinery, material, stock, मशीन, माल`,
+      `nahi bhej, not delivered, not dispatched, not sending, not supplied, नहीं भेज`,
+    ],
+    [
+      `competitor, ex employee, rival`,
+      `poach, poaching, soliciting, stealing`,
+      `clients, customers, employees, staff`,
+    ],
+    [
+      `
+        did work, digital marketing, done work, freelance, kaam kar, project, service, services,
+        work done, worked, काम कर`,
+      `${BUSINESS_PARTY}, he, they`,
+      `not paying, paise nahi, payment nahi, unpaid, पेमेंट नहीं, पैसे नहीं`,
+    ],
+    [
+      `completed work, did work, finished work, kaam kar, work completed, काम कर`,
+      `${MONEY}, bill, बिल`,
+      NOT_RETURNING,
+    ],
+    [`${BUSINESS}, dairy, mill, डेयरी, मिल`, `payment, पेमेंट, भुगतान`, NOT_RETURNING],
+    [BUSINESS, CANCELLATION, `agency, outlet, petrol pump, एजेंसी, पेट्रोल पंप`],
   ],
 };

@@ -1,11 +1,13 @@
 import { COLLISION, DEMAND, MARRIAGE } from '../concepts/actions.js';
-import { HUSBAND, IN_LAWS, RELATIVE, SPOUSE_OR_IN_LAWS, WIFE } from '../concepts/people.js';
-import { JEWELLERY, MONEY, PAY, VEHICLE } from '../concepts/things.js';
+import { ELDER, HUSBAND, IN_LAWS, RELATIVE, SPOUSE_OR_IN_LAWS, WIFE } from '../concepts/people.js';
+import { BODY_PART, JEWELLERY, MONEY, PAY, VEHICLE, WEAPON } from '../concepts/things.js';
 import {
   BEATING,
   EXPULSION,
   FALSE_CASE,
   HARASSMENT,
+  INTOXICATION,
+  OBSTRUCTION,
   SEXUAL_MISCONDUCT,
   THREAT,
 } from '../concepts/wrongs.js';
@@ -13,58 +15,63 @@ import type { WeightedTerms } from '../types.js';
 
 export const DOMESTIC_VIOLENCE_TERMS: WeightedTerms = {
   decisive: `
-    304b, 498, 498a, 498ए, 85 bns, abusive father, abusive husband, abusive marriage,
-    abusive parents, abusive relationship, bhrun hatya, bns 85, caw cell, dahej, dahej pratadna,
-    domestic abuse, domestic violence, dowry, dowry death, dowry demand, dowry harassment, dv act,
-    dv case, dva, dvc, elder abuse, female foeticide, gharelu hinsa, istridhan, mahila ayog,
-    mahila thana, marital rape, matrimonial home, nari niketan, ncw, one stop centre,
-    protection officer, protection order, pwdva, residence order, sakhi centre, section 12 dv,
-    sex determination, shared household, shelter home, stree dhan, streedhan, stridhan,
-    wife beating, women cell, women commission, womens cell, घरेलू हिंसा, दहेज, परिवार परामर्श,
-    भ्रूण हत्या, महिला आयोग, महिला उत्पीड़न, महिला थाना, स्त्री धन, स्त्रीधन`,
+    3 4 dp, 304b, 498, 498 ए, 498a, 498ए, 85 bns, abusive father, abusive husband,
+    abusive marriage, abusive parents, abusive relationship, awps, bhrun hatya, bns 85, caw,
+    caw cell, d v act, dahej, dahej pratadna, dehej, dhej, domestic abuse, domestic violence,
+    dowery, dowri, dowry, dowry death, dowry demand, dowry harassment, dp act, dv act, dv case,
+    dva, dvc, elder abuse, female foeticide, gharelu hinsa, gharelu hinsha, istridhan, mahila ayog,
+    mahila cell, mahila police, mahila thana, marital rape, matrimonial home, monetary relief,
+    nari niketan, ncw, one stop centre, protection officer, protection order, pwdva,
+    residence order, right to residence, sakhi centre, section 12 dv, sex determination,
+    shared household, shelter home, stree dhan, stridhan, wife beating, woman cell, women cell,
+    women commission, women police, womens cell, womens police, घरेलू हिंसा, डोमेस्टिक वायलेंस,
+    दहेज, परिवार परामर्श, भ्रूण हत्या, महिला आयोग, महिला उत्पीड़न, महिला थाना, महिला पुलिस,
+    महिला सेल, वन स्टॉप सेंटर, संरक्षण अधिकारी, स्त्री धन, स्त्रीधन`,
   strong: `
     dv, in laws, inlaws, sasural, sasural wale, sasuralwale, ससुराल, ससुराल वाले, ससुरालवाले`,
   moderate: `
-    controlling, cruelty, emotional abuse, gaslighting, jethani, mahila helpline, marital abuse,
-    mental torture, mentally torturing, mother in law, nanad, narcissist, physical abuse,
-    pratadit, saas, sasur, starved, taane, taunt, toxic family, toxic parents, verbal abuse,
-    violence, जेठानी, ताने, ननद, प्रताड़ना, प्रताड़ित, महिला हेल्पलाइन, ससुर, सास, हिंसा`,
+    controlling, cruelty, devar, devrani, emotional abuse, father in law, financial abuse,
+    gaslighting, jeth, jethani, maar peet, mahila helpline, marital abuse, mental cruelty,
+    mental harassment, mental torture, mentally abusive, mentally torturing, mother in law, nanad,
+    nandoi, narcissist, physical abuse, physically abusive, pratadit, saas, sasu, sasur,
+    silent treatment, sister in law, starved, taane, taunt, toxic family, toxic parents,
+    verbal abuse, verbally abusive, violence, जेठ, जेठानी, ताने, देवर, देवरानी, ननद, प्रताड़ना,
+    प्रताड़ित, महिला हेल्पलाइन, ससुर, सास, सासु, हिंसा`,
   weak: `
-    ${BEATING}, ${HARASSMENT}, ${IN_LAWS}, alcoholic, bhabhi, daru, drunk, false, husband, pati,
-    sharab, दारू, पति, भाभी, शराब`,
+    ${BEATING}, ${EXPULSION}, ${HARASSMENT}, ${HUSBAND}, ${INTOXICATION}, ${IN_LAWS}, at home,
+    aurat, bardasht, bhabhi, bhukha, controls, crying, daily, darr, emotionally, false,
+    financially, ghar me, household, hungry, khana, kitchen, locked, mahila, mayke, mentally,
+    naukrani, physically, pregnant, roz, scared, servant, shelter, suffer, tolerate, औरत, खाना,
+    घर में, डर, नौकरानी, बर्दाश्त, भाभी, भूखा, महिला, मायके, रोज, रोती`,
   contrary: COLLISION,
   situations: [
     [
       `${MARRIAGE}, ${SPOUSE_OR_IN_LAWS}, live in, live in partner, live with, love marriage`,
-      `${BEATING}, jala, kill me, maarpeet, marpit, poison, zeher, जला, जहर, मारपीट`,
+      `${BEATING}, jala, kill me, poison, zeher, जला, जहर`,
     ],
-    [
-      `${SPOUSE_OR_IN_LAWS}, live in partner`,
-      `${BEATING}, ${HARASSMENT}, maarpeet, marpit, मारपीट`,
-    ],
+    [`${SPOUSE_OR_IN_LAWS}, live in partner`, `${BEATING}, ${HARASSMENT}`],
     [
       `${HUSBAND}, ${IN_LAWS}`,
       `
         ${EXPULSION}, band rakh, bhukha, confined, isolate, kaid, khana nahi, locked, no food,
         not allowed, not giving food, send me home, starve, कैद, खाना नहीं, बंद कर, बंद रख, भूखा`,
     ],
+    [`${HUSBAND}, ${IN_LAWS}`, `${INTOXICATION}, ${THREAT}, jaan se marne, जान से मारने`],
     [
       `${HUSBAND}, ${IN_LAWS}`,
       `
-        ${THREAT}, alcoholic, daru, drinks, drunk, jaan se marne, nasha, sharab, जान से मारने,
-        दारू, नशा, शराब`,
-    ],
-    [
-      `${HUSBAND}, ${IN_LAWS}`,
-      `${JEWELLERY}, abort, abortion, belongings, garbhpat, girl child, गर्भपात`,
+        ${JEWELLERY}, abort, abortion, bacha gira, belongings, certificates, garbhpat, girl child,
+        saman, गर्भपात, बच्चा गिरा, सामान`,
     ],
     [`${HUSBAND}, ${IN_LAWS}`, DEMAND, `${JEWELLERY}, ${MONEY}, ${VEHICLE}, gifts`],
     [
       `${HUSBAND}, ${IN_LAWS}`,
       `
-        ${SEXUAL_MISCONDUCT}, afraid, control, doubt, force, ja nahi de, jabardasti, kar nahi de,
-        nahi ja de, nahi kar de, not allowing, not let, scared, servant, shak, suspects,
-        unnatural, कर नहीं दे, जबरदस्ती, जा नहीं दे, नहीं कर दे, नहीं जा दे, नौकरानी, शक`,
+        ${OBSTRUCTION}, ${SEXUAL_MISCONDUCT}, afraid, baat nahi kar, checks phone, control, doubt,
+        force, isolates, ja nahi de, jabardasti, kaam karaya, kar nahi de, monitors, nahi ja de,
+        nahi kar de, naukrani, not allowing, scared, servant, shak, spying, suspects, tracks,
+        unnatural, कर नहीं दे, काम कराया, जबरदस्ती, जा नहीं दे, नहीं कर दे, नहीं जा दे, नौकरानी,
+        बात नहीं कर, शक`,
     ],
     [
       `${HUSBAND}, ${IN_LAWS}`,
@@ -77,12 +84,6 @@ export const DOMESTIC_VIOLENCE_TERMS: WeightedTerms = {
       `${RELATIVE}, daily, everyday, ghar, home, me, mujhe, roz, us, घर, मुझे, रोज`,
     ],
     [
-      `${BEATING}, ${EXPULSION}, ${HARASSMENT}`,
-      `
-        baby girl, banjh, beti hone, beti paida, childless, girl child, giving birth, infertile,
-        ladki hone, no child, बांझ, बेटी पैदा, बेटी होने, लड़की होने`,
-    ],
-    [
       `bahu, beta, daughter in law, son, बहू, बेटा`,
       `${BEATING}, ${EXPULSION}, ${HARASSMENT}`,
       `food, ghar, home, house, khana, old, senior citizen, खाना, घर`,
@@ -92,8 +93,8 @@ export const DOMESTIC_VIOLENCE_TERMS: WeightedTerms = {
       `beat me, burn me, choked, hit me, hurt me, kill me, raised hand, slap me`,
     ],
     [
-      `baap, dad, father, papa, pita, पापा, पिता, बाप`,
-      `maa, mom, mother, mummy, मम्मी, माँ`,
+      `abbu, baap, dad, daddy, father, papa, pita, pitaji, stepfather, पापा, पिता, पिताजी, बाप`,
+      `amma, ammi, maa, mom, mother, mum, mummy, मम्मी, माँ, माता`,
       `${BEATING}, ${HARASSMENT}`,
     ],
     [
@@ -102,5 +103,38 @@ export const DOMESTIC_VIOLENCE_TERMS: WeightedTerms = {
       `family members, ghar wale, gharwale, parents, parivar, whole family, घरवाले, परिवार`,
     ],
     [`${WIFE}, bahu, bhabhi, daughter in law, sister in law, बहू, भाभी`, FALSE_CASE],
+    [
+      `${ELDER}, admi, he, mard, आदमी, मर्द`,
+      INTOXICATION,
+      `
+        ${BEATING}, ${HARASSMENT}, ${THREAT}, afraid, breaks things, gali galoj, hide, hungama,
+        scared, tod fod, तोड़ फोड़, हंगामा`,
+    ],
+    [
+      `he`,
+      `${OBSTRUCTION}, checks phone, controls`,
+      `friends, go out, meet, parents, study, talk, work`,
+    ],
+    [`${HUSBAND}, ${IN_LAWS}, he`, `break, fractured, phod, tod, तोड़, फोड़`, BODY_PART],
+    [`aadmi, mard, आदमी, मर्द`, BEATING, `aaye din, daily, roz, rozana, आए दिन, रोज, रोजाना`],
+    [
+      `${ELDER}, bhai, brother, family, ghar wale, gharwale, घर वाले, घरवाले, भाई`,
+      `
+        band rakh, beat me, confined, hit me, house arrest, kaid, locked me, not letting me out,
+        slap me, कैद, बंद रख`,
+    ],
+    [`he, wo, वह, वो`, EXPULSION, `${THREAT}, me, mujhe, says, मुझे`],
+    [
+      `
+        baby girl, banjh, beti ho, beti paida, childless, girl child, giving birth, infertile,
+        ladki ho, ladki paida, no child, बांझ, बेटी पैदा, बेटी हो, लड़की पैदा, लड़की हो`,
+      `${BEATING}, ${EXPULSION}, ${HARASSMENT}`,
+    ],
+    [
+      `${HUSBAND}, ${IN_LAWS}`,
+      `from father, from parents, ghar se la, maike, mayke, pihar, पीहर, मायके`,
+      `${JEWELLERY}, ${MONEY}, ${VEHICLE}`,
+    ],
+    [`${HUSBAND}, ${IN_LAWS}`, WEAPON],
   ],
 };

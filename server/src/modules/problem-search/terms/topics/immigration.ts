@@ -1,53 +1,65 @@
-import { MONEY } from '../concepts/things.js';
+import { POLICE } from '../concepts/organisations.js';
+import { CHILD, FOREIGN_NATIONAL, SPOUSE } from '../concepts/people.js';
+import { DOCUMENT, FOREIGN_COUNTRY, MONEY } from '../concepts/things.js';
 import { NEGATION } from '../concepts/wrongs.js';
 import type { WeightedTerms } from '../types.js';
 
 export const IMMIGRATION_TERMS: WeightedTerms = {
   decisive: `
-    214b, 221g, asylum, become indian, born abroad, born in us, caa, d voter, dependent visa,
+    214b, 221g, adverse police report, asylum, b1 b2, become indian, blue card, born abroad,
+    born in us, bureau of immigration, caa, citizenship certificate, d voter, dependent visa,
     deport, deportation, deported, detention centre, donkey route, dual citizenship, e visa, ecnr,
-    ecr, emergency certificate, emigrate, emigration, entry ban, entry visa, exit permit,
-    express entry, foreigner registration, foreigners act, foreigners tribunal, frro,
-    illegal immigrant, ilr, immigration, iqama, ircc, kafeel, kafil, lmia, ltv,
-    misrepresentation ban, nagrikta, nationality, naturalisation, nrc, outpass, overstay,
-    overstayed, paspot, passport expired, passport office, passport officer, passport renewal,
-    pcc, permanent residency, pio card, police clearance, pr application, protector of emigrants,
-    refugee, renounce citizenship, renunciation, residence permit, rohingya, rpo, schengen, sevis,
-    spouse visa, stateless, student visa, study permit, surrender certificate, tourist visa,
-    unhcr, uscis, vfs, visa expired, visa extension, work permit, work visa, x visa, इमिग्रेशन,
-    कफील, घुसपैठिया, डिपोर्ट, नागरिकता, वर्क परमिट, शरणार्थी`,
+    ecr, emergency certificate, emigrate, emigration, emigration clearance, entry ban, entry visa,
+    exit permit, express entry, f1 visa, foreigner registration, foreigners act,
+    foreigners tribunal, frro, h4, illegal immigrant, ilr, immigration, immigration consultant,
+    indian citizenship, iqama, ircc, kabootarbazi, kafil, l1 visa, lmia, ltv,
+    misrepresentation ban, nagrikata, nagrikta, nationality, naturalisation, nrc, oci card,
+    outpass, overseas citizen, overstay, overstayed, paspot, passport application,
+    passport expired, passport office, passport officer, passport renewal, passport seva,
+    passport verification, pcc, permanent residency, pio card, police clearance, pr application,
+    pr visa, protector of emigrants, psk, reentry, refugee, renounce citizenship, renunciation,
+    residence permit, rohingya, rpo, schengen, sevis, spouse visa, stateless, student visa,
+    study permit, surrender certificate, tatkal passport, tourist visa, travel document, unhcr,
+    uscis, vfs, visa agent, visa expired, visa extension, visa fraud, visa interview, visa refusal,
+    visa rejection, visit visa, work permit, work visa, x visa, इमिग्रेशन, एनआरसी, ओसीआई, कफील,
+    कबूतरबाजी, घुसपैठिया, डिपोर्ट, नागरिकता, पासपोर्ट ऑफिस, वर्क परमिट, वीजा एजेंट, शरणार्थी, सीएए`,
   strong: `
-    apostille, citizenship, consulate, embassy, green card, h1b, oci, passport, visa, दूतावास,
-    पासपोर्ट, वीजा`,
+    adverse report, apostille, citizenship, consulate, dependent status, embassy, green card, h1b,
+    oci, pasport, passport, police verification report, tibet, visa, viza, दूतावास, पासपोर्ट, वीजा,
+    वीसा`,
   moderate: `
-    afghan, airport, bangladeshi, foreign citizen, foreign national, foreigner, gulf, kuwait, loc,
-    look out circular, migrate, nepali, pakistani, qatar, saudi, settle abroad, sponsor, tibetan,
-    travel ban, videsh, एयरपोर्ट, दुबई, विदेश, सऊदी`,
-  weak: `
-    abroad, american, australia, british, canada, canadian, citizen, dubai, foreign, germany,
-    london, malaysia, malaysian, nri, oman, overseas, singapore, uae, uk, usa, अमेरिका, कनाडा`,
+    ${FOREIGN_NATIONAL}, airport, emigrant, go abroad, gulf, high commission, immigrant,
+    indian citizen, indian origin, kuwait, loc, long term stay, look out circular, migrant,
+    migrate, naturalised, qatar, resettle, return to india, saudi, settle abroad, sponsor,
+    travel abroad, travel ban, videsh, एम्बेसी, एयरपोर्ट, दुबई, प्रवासी, विदेश, सऊदी`,
+  weak: `${FOREIGN_COUNTRY}, border, citizen, country, desh, nri, origin, देश`,
   situations: [
     [
-      `citizenship, oci, passport, visa, पासपोर्ट, वीजा`,
+      `citizenship, oci, pasport, passport, visa, viza, पासपोर्ट, वीजा`,
       `
         ${NEGATION}, adverse, application, apply, cancelled, correction, date of birth, expired,
         extend, hold, how to get, impounded, lost, name, rakh, reissue, renew, renewal, surrender,
         verification, रख, रद्द, वेरिफिकेशन`,
     ],
+    [FOREIGN_NATIONAL, `become, citizen, indian, live, register, rehna, settle, stay, work, रहना`],
     [
+      `${FOREIGN_COUNTRY}, airport, border`,
       `
-        afghan, american, bangladeshi, british, canadian, foreign citizen, foreign national,
-        foreigner, malaysian, nepali, nigerian, pakistani, russian, sri lankan, tibetan`,
-      `live, register, settle, stay, work`,
+        aa nahi de, ban, blacklisted, deported, detained, entry denied, fans, fasa, offloaded,
+        refused entry, send back, stranded, stuck, trapped, wapas la, आ नहीं दे, फंस, वापस ला`,
     ],
     [
-      `abroad, airport, border, dubai, gulf, kuwait, qatar, saudi, uae, videsh, दुबई, विदेश, सऊदी`,
-      `ban, blacklisted, fasa, offloaded, send back, stranded, stuck, फंसा`,
+      `${MONEY}, agent, consultancy, consultant, एजेंट`,
+      FOREIGN_COUNTRY,
+      `bhej, job, naukri, send, sending, work, नौकरी, भेज`,
     ],
+    [POLICE, `adverse, incomplete, not clear`, `address, renewal, report, verification`],
+    [`tatkal, तत्काल`, `${POLICE}, adverse, verification, वेरिफिकेशन`],
     [
-      `${MONEY}, agent, cash, consultancy, consultant, एजेंट`,
-      `abroad, canada, dubai, europe, gulf, videsh, कनाडा, दुबई, विदेश`,
-      `bhej, send, sending, भेज`,
+      `${FOREIGN_COUNTRY}, ${FOREIGN_NATIONAL}`,
+      `${CHILD}, ${SPOUSE}`,
+      `aadhaar, bharat, india, indian, आधार, भारत, भारतीय`,
+      `${DOCUMENT}, born, citizen, rehna, stay, रहना`,
     ],
   ],
 };

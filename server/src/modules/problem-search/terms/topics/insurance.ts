@@ -1,43 +1,56 @@
 import { DEATH } from '../concepts/actions.js';
-import { VEHICLE } from '../concepts/things.js';
+import { ILLNESS, VEHICLE } from '../concepts/things.js';
 import { NEGATION } from '../concepts/wrongs.js';
 import type { WeightedTerms } from '../types.js';
 
 export const INSURANCE_TERMS: WeightedTerms = {
   decisive: `
-    accidental cover, acko, ayushman, bajaj allianz, bima bharosa, bima lokpal, care health,
-    cashless, claim denied, claim intimation, claim pass, claim reject, claim rejected,
-    claim settlement, critical illness, death claim, discharge voucher, endowment plan,
-    fasal bima, free look, go digit, group cover, hdfc ergo, health insurance, icici lombard, idv,
-    insurance claim, insurance company, insurance ombudsman, insured, insurer, irda, irdai,
-    max life, medi assist, mediclaim, money back policy, new india assurance, niva bupa,
-    no claim bonus, oriental insurance, own damage, pmfby, pmjjby, policy holder, policy ka paisa,
-    policybazaar, policyholder, postal life, pre existing, preexisting, repudiated,
+    accidental cover, acko, ayushman, bajaj allianz, bike insurance, bima bharosa, bima claim,
+    bima company, bima lokpal, car insurance, care health, cashless, claim denied,
+    claim intimation, claim pass, claim reject, claim rejected, claim settlement, critical illness,
+    crop insurance, death benefit, death claim, discharge voucher, endowment plan, fasal bima,
+    free look, go digit, group cover, hdfc ergo, hdfc life, health insurance, health policy,
+    icici lombard, icici prudential, idv, iffco tokio, insurance agent, insurance claim,
+    insurance company, insurance ombudsman, insurance policy, insured, insurer, irda, irdai,
+    jeevan anand, jeevan bima, kotak life, lic claim, lic policy, manipal cigna, max life,
+    medi assist, medical insurance, mediclaim, money back policy, national insurance,
+    new india assurance, niva bupa, no claim bonus, oriental insurance, own damage, pmfby, pmjjby,
+    pnb metlife, policy holder, policy ka paisa, policy lapse, policy surrender, policybazaar,
+    policyholder, postal life, pre existing, preexisting, reliance general, repudiated,
     room rent capping, room rent limit, sbi life, star health, sub limit, sum assured,
-    surrender value, tata aig, term insurance, term plan, top up plan, total loss, tpa, ulip,
-    zero dep, आयुष्मान, कैशलेस, टर्म प्लान, फसल बीमा, बीमा कंपनी, बीमा लोकपाल, बीमाधारक, बीमित,
-    मेडिक्लेम`,
+    surrender value, tata aig, term insurance, term plan, top up plan, total loss, tpa,
+    travel insurance, ulip, united india, vehicle insurance, zero dep, आयुष्मान, इंश्योरेंस क्लेम,
+    कैशलेस, क्लेम खारिज, क्लेम रिजेक्ट, जीवन बीमा, टर्म प्लान, फसल बीमा, बीमा कंपनी, बीमा क्लेम,
+    बीमा राशि, बीमा लोकपाल, बीमाधारक, बीमित, मेडिक्लेम, स्वास्थ्य बीमा, हेल्थ इंश्योरेंस`,
   strong: `
-    bima, claim form, insurance, lic, life insurance, premium, survey report, इंश्योरेंस, एलआईसी,
-    क्लेम, पॉलिसी, प्रीमियम, बीमा`,
+    bima, claim form, inshorens, insurance, insurence, insurnce, lic, life insurance, mis selling,
+    mis sold, missold, polisi, premium, survey report, इंश्योरेंस, एलआईसी, क्लेम, पॉलिसी, प्रीमियम,
+    बीमा`,
   moderate: `
-    annuity, co pay, coverage, deductible, depreciation, endowment, exclusion, lapsed, maturity,
-    network hospital, not covered, policy, reimburse, reimbursement, surveyor, underwriter,
-    waiting period, इंश्योरेन्स, इन्शुरन्स, मैच्योरिटी, सर्वेयर`,
-  weak: `claim, cover, nominee, ombudsman`,
+    annuity, claim amount, claim pending, co pay, cover note, coverage, deductible, depreciation,
+    endowment, exclusion, grace period, hospitalisation, hospitalization, lapsed, maturity,
+    network hospital, not covered, paripakv, policy, portability, proposal form, reimburse,
+    reimbursement, rider benefit, surveyor, underwriter, waiting period, इंश्योरेन्स, इन्शुरन्स,
+    परिपक्व, मैच्योरिटी, सर्वेयर`,
+  weak: `
+    agent, claim, cover, covered, disclosed, flood, kist, loss, nominee, nuksan, ombudsman, payout,
+    plan, rejected, renewal, settle, एजेंट, खारिज, नुकसान`,
   situations: [
     [
       `
-        bima, health insurance, insurance, insurance claim, insurance company, insurer, lic,
-        life insurance, mediclaim, policy, premium, term plan, एलआईसी, पॉलिसी, प्रीमियम, बीमा`,
-      `${NEGATION}, claim, lapsed, mis sold, missold, settle, surrender, क्लेम, खारिज, दावा`,
+        bima, health insurance, insurance, insurance claim, insurance company, insurence, insurer,
+        lic, life insurance, mediclaim, policy, polisi, premium, term plan, इंश्योरेंस, एलआईसी,
+        पॉलिसी, प्रीमियम, बीमा`,
+      `
+        ${NEGATION}, claim, deducted, half, kaat, lapsed, maturity, mis sold, missold, only,
+        partial, refund, settle, surrender, क्लेम, दावा, मैच्योरिटी`,
     ],
     [
       `claim, क्लेम`,
       `
-        ${VEHICLE}, diabetes, disclosed, disease, fire, flood, hospital, surgery, surveyor,
-        अस्पताल`,
-      `${NEGATION}, खारिज`,
+        ${DEATH}, ${ILLNESS}, ${VEHICLE}, disclosed, fire, flood, hospital, surgery, surveyor,
+        theft, treatment, अस्पताल, इलाज`,
+      NEGATION,
     ],
     [
       `bima, cover, insurance, बीमा`,
@@ -56,6 +69,19 @@ export const INSURANCE_TERMS: WeightedTerms = {
       `claim, क्लेम`,
       `aag, accident, chori, fire, steal, theft, आग, चोरी`,
       `${VEHICLE}, godown, shop, दुकान`,
+    ],
+    [
+      `claim, क्लेम`,
+      `
+        approve, approved, declined, denied, pass, reject, rejected, settle, settled, खारिज, पास,
+        रिजेक्ट`,
+    ],
+    [
+      `company, कंपनी`,
+      `
+        der se bata, der se suchna, informed late, late bata, late intimation, देर से बता,
+        देर से सूचना`,
+      `${VEHICLE}, accident, chori, theft, चोरी`,
     ],
   ],
 };

@@ -1,9 +1,10 @@
-import { DEATH, DEMAND, RESIDING, VACATING } from '../concepts/actions.js';
-import { OWNER } from '../concepts/people.js';
-import { DEPOSIT, MONEY, PREMISES } from '../concepts/things.js';
+import { DEATH, DEMAND, RESIDING, SALE, VACATING } from '../concepts/actions.js';
+import { LANDLORD, OWNER, TENANT } from '../concepts/people.js';
+import { DEPOSIT, LEGAL_CASE, MONEY, PREMISES } from '../concepts/things.js';
 import {
   EXPULSION,
   HARASSMENT,
+  LEAKAGE,
   NEGATION,
   NOT_RETURNING,
   OCCUPATION,
@@ -13,43 +14,52 @@ import type { WeightedTerms } from '../types.js';
 
 export const RENT_TENANCY_TERMS: WeightedTerms = {
   decisive: `
-    arrears of rent, bhada karar, bhadekaru, bhadotri, bonafide requirement, co living,
-    dukan malik, eviction case, eviction notice, eviction suit, fair rent, holding over, kiraedar,
-    kiraya badha, kirayadar, kirayanama, kiraydar, kirayedar, kirayedari, lease agreement,
-    leave and licence, leave and license, lessee, lessor, lock in period, makan malik,
-    makan malkin, makanmalik, model tenancy, nestaway, nobroker, notice to quit, own use, pagadi,
-    pagdi, pagri, paying guest, personal necessity, pg owner, pg wale, protected tenant, pugree,
-    rent act, rent agreement, rent arrears, rent authority, rent control, rent controller,
-    rent court, rent deed, rent out, rent receipt, rental agreement, rental deposit, rented out,
-    renting out, standard rent, statutory tenant, sublease, sublet, subtenant, tenancy,
-    tenant verification, किरायदार, किराया बढ़, किरायानामा, किरायेदार, किरायेदारी, दुकान मालिक,
-    पगड़ी, पीजी, भाड़ेदार, मकान मालकिन, मकान मालिक, मकानमालिक, रेंट एग्रीमेंट`,
+    arrears of rent, bhada karar, bhadekaru, bhadotri, bhogyam, bonafide requirement, co living,
+    dukan malik, eviction case, eviction notice, eviction suit, fair rent, heavy deposit,
+    holding over, kiraedar, kiraya badha, kiraya baki, kirayadar, kirayanama, kiraydar, kiraye dar,
+    kirayedar, kirayedari, lease agreement, lease renewal, leave and licence, leave and license,
+    leave licence, leave license, lessee, lessor, lock in period, makan malik, makan malkin,
+    makanmalik, model tenancy, nestaway, nobroker, notice to quit, own use, pagadi, pagdi, pagri,
+    paying guest, personal necessity, pg owner, pg wale, protected tenant, pugree, rent act,
+    rent agreement, rent arrears, rent authority, rent control, rent controller, rent court,
+    rent deed, rent due, rent hike, rent increase, rent increment, rent out, rent receipt,
+    rental agreement, rental arrears, rental deposit, rented out, renting out, standard rent,
+    statutory tenant, sublease, sublet, subtenant, tenancy, tenant verification, unpaid rent,
+    किरायदार, किराया बकाया, किराया बढ़, किरायानामा, किराये दार, किरायेदार, किरायेदारी, दुकान मालिक,
+    पगड़ी, पीजी, भाड़ेदार, मकान मालकिन, मकान मालिक, मकानमालिक, रेंट एग्रीमेंट, रेंट कंट्रोल,
+    लीज एग्रीमेंट, लैंडलॉर्ड`,
   strong: `
-    house owner, khali kar, khali karwa, khali nahi, kiraya, kiraye, land lord, landlady,
-    landlord, lease deed, let out, licensee, licensor, rent, rental, renter, tenant, vacate,
-    किराया, खाली कर, खाली करवा, खाली नहीं, रेंट`,
+    bhade par, bhade se, cessed building, flatmate, ghar malik, house owner, khali kar,
+    khali karwa, khali nahi, kiraya, land lord, landlady, landlord, lease deed, let out, licensee,
+    licensor, pg, rent, rental, renter, tenant, tenent, vacate, किराया, खाली कर, खाली करवा,
+    खाली नहीं, भाड़े पर, रेंट`,
   moderate: `
-    11 mahine, 11 month, 11 months, 11 महीने, agreement expired, airbnb, arrears, bachelors,
-    bhada, brokerage, chawl, commercial space, deep cleaning, escalation, evict, eviction,
-    flat owner, flatmate, furnished, homestay, house hunting, kamra khali, lease, lease expired,
-    lease period, leased, licence expired, license expired, lock in, lodger, malkin, move out,
-    moved out, notice to vacate, occupant, occupier, office space, on lease, painting charges, pg,
-    repainting, room malik, room owner, room rent, roommate, security deposit, shifted out,
-    shop owner, stanza, unfurnished, vacating, warehouse, wear and tear, zolo, बेदखली, भाड़ा,
-    मालकिन, रूम, लीज`,
+    11 mahine, 11 month, 11 months, 11 महीने, agreement expired, airbnb, arrears, bachelors, bhada,
+    broker fee, brokerage, caution deposit, chawl, cleaning charges, commercial space,
+    deep cleaning, dukan wale, escalation, evict, eviction, flat owner, furnished, homestay,
+    house hunting, kamra khali, lease, lease expired, lease period, leased, licence expired,
+    licence lapsed, license expired, lock in, lockin, lodger, malkin, move out, moved out,
+    notice to leave, notice to vacate, occupant, occupier, office space, on lease,
+    painting charges, repainting, room malik, room owner, room partner, room rent, roommate,
+    security deposit, shifted out, shop owner, shop wale, stanza, sub meter, submeter, tolet,
+    unfurnished, vacating, warehouse, wear and tear, zolo, छात्रावास, दुकान वाले, बेदखली, भाड़ा,
+    मालकिन, रूम, लीज, सब मीटर`,
   weak: `
-    ${DEPOSIT}, bachelor, hostel, kamra, khali, malik, marammat, owner, premises, room, terms,
-    कमरा, खाली, मरम्मत, मालिक`,
+    ${DEPOSIT}, 1bhk, 1rk, agreement, bachelor, broker, chabi, damages, dukan, guests, hostel,
+    increase, kamra, keys, khali, lock, mahina, malik, marammat, monthly, non veg, owner, painting,
+    pets, premises, renew, room, shift, shifting, shop, staying, tala, terms, एग्रीमेंट, कमरा,
+    खाली, चाबी, ताला, दुकान, मरम्मत, महीना, मालिक`,
   contrary: DEATH,
   situations: [
-    [`${OWNER}, landlady, landlord, makan malik, मकान मालिक`, DEPOSIT],
+    [`${LANDLORD}, ${OWNER}`, DEPOSIT],
     [
       OWNER,
       `
-        ${EXPULSION}, ${VACATING}, agreement, arrears, badha, bijli, camera, chhat, cut,
-        electricity, entering, guests, hike, increase, key, leak, leaking, lock, locked, marammat,
-        notice, painting, pani, rent, repair, repairs, roof, saman, seepage, tala, tapak, water,
-        छत, टपकती, ताला, पानी, बढ़, बिजली, मरम्मत, सामान, सीलन`,
+        ${EXPULSION}, ${LEAKAGE}, ${VACATING}, agreement, arrears, badha, bijli, camera, chhat,
+        cut, deducting, electricity, entering, enters, fan, fittings, geyser, guests, hike, hra,
+        increase, inspection, kaat, key, leaking, lift, lock, locked, maintenance, marammat, meter,
+        non veg, notice, painting, pan, pani, pay for, rent, repair, repairs, roof, saman, tala,
+        visitors, water, काट, छत, ताला, पानी, बढ़, बिजली, मरम्मत, सामान`,
     ],
     [
       `${PREMISES}, hostel, jagah, pg, जगह`,
@@ -58,7 +68,10 @@ export const RENT_TENANCY_TERMS: WeightedTerms = {
         khali nahi, kiraya, lease, lease expired, let out, licence expired, license expired, rent,
         rental, vacate, किराया, खाली कर, खाली करवा, खाली नहीं`,
     ],
-    [`deposit, security deposit, डिपॉजिट`, `${NOT_RETURNING}, ${VACATING}, deducted, refund`],
+    [
+      `deposit, security, security amount, security deposit, security money, डिपॉजिट, सिक्योरिटी`,
+      `${NOT_RETURNING}, ${VACATING}, deducted, refund`,
+    ],
     [
       `kiraya, rent, rental, किराया, रेंट`,
       `
@@ -72,11 +85,11 @@ export const RENT_TENANCY_TERMS: WeightedTerms = {
       `${NOT_RETURNING}, ${VACATING}, deducted, kaat, left, काट`,
     ],
     [
-      `house owner, land lord, landlady, landlord, renter, tenant`,
+      `${LANDLORD}, ${TENANT}, sublet, subtenant`,
       `
-        ${DEMAND}, ${DEPOSIT}, ${EXPULSION}, ${HARASSMENT}, ${NEGATION}, ${OCCUPATION}, ${THREAT},
-        ${VACATING}, agreement, damage, khali kar, khali nahi, police, registration, renew,
-        renewal, rent, repairs, rights, stamp duty, खाली कर, खाली नहीं`,
+        ${DEATH}, ${DEMAND}, ${DEPOSIT}, ${EXPULSION}, ${HARASSMENT}, ${LEGAL_CASE}, ${MONEY},
+        ${NEGATION}, ${OCCUPATION}, ${SALE}, ${THREAT}, ${VACATING}, agreement, bill, damage,
+        police, registration, renew, renewal, rent, repairs, rights, stamp duty, बिल`,
     ],
     [
       `de, give, giving, let, दे`,
@@ -92,7 +105,22 @@ export const RENT_TENANCY_TERMS: WeightedTerms = {
       `${VACATING}, asked to leave`,
     ],
     [`dukandar, occupant, occupier, shopkeeper, दुकानदार`, `${EXPULSION}, ${VACATING}, out`],
-    [`${PREMISES}, pg`, `${RESIDING}, occupant`, `not paying, stopped paying`],
+    [
+      `${PREMISES}, pg`,
+      `${RESIDING}, occupant`,
+      `defaulting, nahi de, not paying, stopped paying, नहीं दे`,
+    ],
     [`hostel, pg, पीजी`, `${VACATING}, food, left, notice, refund`],
+    [
+      `agreement, lease, licence, license, एग्रीमेंट, लीज`,
+      `ended, expired, khatam, lapsed, over, खत्म`,
+      `khali nahi, nahi nikal, not leaving, not moving, not vacating, खाली नहीं, नहीं निकल`,
+    ],
+    [OWNER, PREMISES, `${DEPOSIT}, ${EXPULSION}, ${VACATING}`],
+    [
+      `${TENANT}, dukandar, family, shopkeeper, दुकानदार`,
+      PREMISES,
+      `agreement, clause, lease, एग्रीमेंट`,
+    ],
   ],
 };

@@ -1,3 +1,4 @@
+import { INQUIRING } from '../concepts/actions.js';
 import { PUBLIC_AUTHORITY } from '../concepts/organisations.js';
 import { NEGATION } from '../concepts/wrongs.js';
 import type { WeightedTerms } from '../types.js';
@@ -5,14 +6,20 @@ import type { WeightedTerms } from '../types.js';
 export const RIGHT_TO_INFORMATION_TERMS: WeightedTerms = {
   decisive: `
     8 1 j, action taken report, answer script, answer sheet, applied for information, cic, cpio,
-    deemed refusal, evaluated answer, file notings, first appellate, information commission,
-    information officer, inspection of records, jan suchna, pio, right to information, rti,
-    soochna adhikar, spio, suchna adhikar, suchna ayog, suo motu disclosure, आर टी आई, आरटीआई,
-    उत्तर पुस्तिका, जन सूचना, द्वितीय अपील, प्रथम अपील, राज्य सूचना, लोक सूचना, सूचना अधिकार,
-    सूचना अधिकारी, सूचना आयोग`,
+    deemed refusal, evaluated answer, file notings, first appellate, information act,
+    information commission, information officer, inspection of records, jan suchna, jansuchna, pio,
+    right to information, rti, spio, state information, suchana adhikar, suchna adhikar,
+    suchna ayog, suchna maang, suo motu disclosure, third party info, third party information,
+    आर टी आइ, आर टी आई, आरटीआइ, आरटीआई, उत्तर पुस्तिका, जन सूचना, जनसूचना, द्वितीय अपील,
+    प्रथम अपील, राज्य सूचना, लोक सूचना, सूचना अधिकार, सूचना अधिकारी, सूचना आयोग, सूचना मांग`,
   strong: `byora, postal order, suchna, ब्योरा, ब्यौरा, सूचना`,
-  moderate: `first appeal, jankari, public authority, public records, जानकारी`,
-  weak: `details, find out, info, information`,
+  moderate: `
+    attendance register, cut off list, first appeal, fund utilisation, government records, jankari,
+    muster roll, note sheet, notesheet, official records, public authority, public records, sic,
+    transparency, जानकारी, पारदर्शिता, मस्टर रोल`,
+  weak: `
+    30 days, 30 din, application, budget, details, find out, info, information, inspect, jawab,
+    kharch, pata kar, records, आवेदन, खर्च, जवाब, जानना, पता कर, फाइल, बजट, रिकॉर्ड`,
   situations: [
     [
       `right to information, rti, आरटीआई, सूचना अधिकार`,
@@ -23,20 +30,34 @@ export const RIGHT_TO_INFORMATION_TERMS: WeightedTerms = {
     [
       `${PUBLIC_AUTHORITY}, board, gram sabha, university, ग्राम सभा`,
       `
-        action taken, copy, expenditure, file status, find out, info, information, inspect,
-        jankari, pata kar, spending, spent, suchna, want to know, जानकारी, पता कर, ब्यौरा, सूचना`,
+        ${INQUIRING}, action taken, expenditure, file status, kitna kharch, spending, spent,
+        कितना खर्च`,
     ],
     [
       PUBLIC_AUTHORITY,
-      `details, documents, file, hisab, records, दस्तावेज, फाइल, रिकॉर्ड, हिसाब`,
-      `asked, know, maang, nikal, obtain, see, want, निकाल, मांग`,
+      `
+        bills, budget, details, documents, expenses, file, hisab, list, muster roll, records,
+        tender, दस्तावेज, फाइल, बजट, रिकॉर्ड, सूची, हिसाब`,
+      `asked, chahiye, copy, get, know, maang, nikal, obtain, see, want, चाहिए, नकल, निकाल, मांग`,
     ],
     [
       `information, jankari, suchna, जानकारी, सूचना`,
       `
-        30 days, 30 din, 30 दिन, adhuri, appeal, application, applying, denied, incomplete,
-        kharch, अधूरी, अपील, आवेदन, खर्च`,
+        30 days, 30 din, 30 दिन, adhuri, appeal, application, applying, charges, copying, denied,
+        fee, galat, incomplete, kharch, misleading, not available, not given, refused,
+        uplabdh nahi, अधूरी, अपील, आवेदन, उपलब्ध नहीं, खर्च, गलत, भ्रामक, शुल्क`,
     ],
     [`file, muster roll, records, register, फाइल, रजिस्टर`, `dekhna, inspect, want to see, देखना`],
+    [
+      `budget, funds, grant, kharch, spent, अनुदान, खर्च, बजट`,
+      `how much, kaha, kitna, where, कहां, कितना`,
+      `${INQUIRING}, know`,
+    ],
+    [
+      `application, complaint, shikayat, आवेदन, शिकायत`,
+      `action taken, kya karwai, status, क्या कार्यवाही, क्या कार्रवाई`,
+      `${INQUIRING}, kaise, know, कैसे`,
+    ],
+    [`ask, asked, maang, seek, sought, मांग`, `information, jankari, जानकारी`],
   ],
 };

@@ -1,56 +1,70 @@
-import { DEATH, SALE } from '../concepts/actions.js';
-import { CHILD, ELDER, GRANDPARENT, IN_LAWS, RELATIVE } from '../concepts/people.js';
-import { IMMOVABLE_PROPERTY, JEWELLERY, MONEY, SHARE } from '../concepts/things.js';
+import { DEATH, DEMAND, OWNERSHIP_TRANSFER, SALE } from '../concepts/actions.js';
+import { CHILD, ELDER, GRANDPARENT, IN_LAWS, RELATIVE, SPOUSE } from '../concepts/people.js';
+import {
+  IMMOVABLE_PROPERTY,
+  INSURANCE_POLICY,
+  JEWELLERY,
+  MONEY,
+  SHARE,
+} from '../concepts/things.js';
 import type { WeightedTerms } from '../types.js';
 
 export const WILLS_SUCCESSION_TERMS: WeightedTerms = {
   decisive: `
-    2005 amendment, administration bond, administrator of estate, attesting witness, bequeath,
-    bequest, cancel will, caveat in probate, challenge will, change will, class 1 heir,
-    class 2 heir, class i heir, class ii heir, codicil, contest will, coparcenary, coparcener,
-    deceased account, deceased holder, disinherit, draft will, estate planning, execute will,
-    executor, fake will, family member certificate, faraid, forged will, genuine will,
-    give everything, handwritten will, heir certificate, heirship, hindu succession, holograph,
-    indian succession, intestate, joint will, last will, leave everything, leaving will,
-    left will, legal heir, legatee, letter of administration, life estate, life interest,
-    living will, made will, make will, muslim inheritance, mutual will, new will, no will,
-    notarised will, notarized will, notary will, notional partition, oral will, original will,
-    per will, predeceased, prepare will, probate, produced will, register will, registered will,
-    residuary, sealed will, second will, sharia share, succession, succession certificate,
-    surviving member, survivorship, testament, testamentary, testator, through will,
-    transmission of shares, two wills, unclaimed deposit, unregistered will, uttaradhikar,
-    uttaradhikari, valid will, vanshavali, varasat, varisan, varisu, varsai, vashiyat, vasihat,
-    vasiyat, vasiyatnama, virasat, waris, waris praman, warisan, wasiyat, will copy, will deed,
-    will drafting, will registration, will valid, will witness, without will, write will,
-    written will, wrote will, इच्छापत्र, उत्तरजीवी, उत्तराधिकार, उत्तराधिकारियों, उत्तराधिकारी,
-    कुर्सीनामा, जायदाद में हक, प्रोबेट, फौती, मृत्यु प्रमाण, वंशावली, वरासत, वसीयत, वसीयतनामा,
-    वसीयती, वारिस, वारिसनामा, वारिसान, वारिसाना, विरासत, सहदायिक`,
+    2005 amendment, 2nd will, according to will, administration bond, administrator of estate,
+    attesting witness, beneficiary of will, bequeath, bequest, cancel will, caveat in probate,
+    challenge will, change will, class 1 heir, class 2 heir, class i heir, class ii heir, codicil,
+    contest will, coparcenary, coparcener, deceased account, deceased holder, disinherit,
+    draft will, estate planning, execute will, executor, executrix, fake will,
+    family member certificate, faraid, forged will, genuine will, give everything,
+    handwritten will, heir certificate, heirship, hindu succession, holograph, indian succession,
+    intestate, joint will, last will, last wishes, leave everything, leaving will, left will,
+    legal hair, legal heir, legal hier, legatee, letter of administration, life estate,
+    life interest, living will, make will, muslim inheritance, mutual will, new will, next of kin,
+    no will, notarised will, notarized will, notary will, notional partition, oral will,
+    original will, per will, predeceased, prepare will, probate, probet, produced will,
+    register will, registered will, residuary, sealed will, second will, sharia share, succession,
+    succession certificate, sucession, surviving member, survivorship, testament, testamentary,
+    testator, testatrix, through will, transmission of shares, two wills, unclaimed deposit,
+    unregistered will, uttaradhikar, uttaradhikari, uttradhikar, uttradhikari, valid will,
+    vanshavali, varasat, varisan, varisu, varsai, vashiyat, vasihat, vasihyat, vasiyat, vasiyath,
+    vasiyatnama, virasat, waris, waris praman, will copy, will deed, will drafting, will paper,
+    will registration, will valid, will witness, will writing, without will, write will, इच्छापत्र,
+    उत्तरजीवी, उत्तराधिकार, उत्तराधिकारियों, उत्तराधिकारी, कुर्सीनामा, जायदाद में हक,
+    पारिवारिक सदस्यता, पारिवारिक सूची, प्रोबेट, फौती, वंशावली, वरासत, वसीयत, वसीयतनामा, वसीयती,
+    वसीहत, वारिस, वारिसनामा, वारिसान, विरासत, सहदायिक`,
   strong: `
-    ancestral, by will, death certificate, deceased, heir, in will, inherit, inheritance, nominee,
-    of will, who gets, will property, नॉमिनी, पैतृक, विल`,
+    after i die, ancestral, by will, dadalai, deceased, heir, in will, inherit, inheritance,
+    nominee, of will, paitrak, petrik, when i die, who gets, will property, दादालाई, नॉमिनी, पैतृक,
+    पैत्रक, पैत्रिक, विल`,
   moderate: `
-    after death, after me, ancestors, bedakhal, beneficiary, birthright, childless, deathbed,
-    dementia, demise, devolve, died, disowned, dusri patni, either or survivor, estate,
-    family settlement, family tree, family trust, first wife, forefathers, grand daughter,
-    grand son, granddaughter, grandson, half brother, half sister, haq, heirs, issueless,
-    late father, late grandfather, late husband, late mother, left behind, legal representative,
-    lifetime, likh gaya, marne baad, married daughter, married sister, maternal grandfather,
-    mritak, nisantan, nomination, paitrik, partition, passed away, paternal grandfather, pota,
-    poti, private trust, pushtaini, sauteli, second wife, self acquired, siblings, step brother,
-    step mother, step sister, stepbrother, stepmother, successor, surviving, survivor, unclaimed,
-    undue influence, wealth, दूसरी पत्नी, नाती, निःसंतान, पुश्तैनी, पोता, पोती, बेदखल, मरने बाद,
-    मृतक, लिख गया, संपत्ति, सौतेली, स्वअर्जित, हक`,
+    after death, after me, ancestors, beaulad, bedakhal, beneficiary, birthright, childless,
+    death certificate, deathbed, dementia, demise, devolve, died, disowned, dusri patni,
+    either or survivor, estate, family settlement, family tree, family trust, first wife,
+    forefathers, grand daughter, grand son, grandchildren, granddaughter, grandson, half brother,
+    half sister, haq, heirs, iklauta, issueless, late father, late grandfather, late husband,
+    late mother, lawaris, left behind, legal representative, lifetime, likh gaya, marne baad,
+    married daughter, married sister, maternal grandfather, mritak, nisantan, nomination, paitrik,
+    partition, passed away, paternal grandfather, pota, poti, private trust, pushtaini, sauteli,
+    second wife, self acquired, siblings, step brother, step mother, step sister, stepbrother,
+    stepmother, successor, surviving, survivor, unclaimed, undue influence, wealth, इकलौता, इकलौती,
+    दूसरी पत्नी, नाती, निःसंतान, निसंतान, पुश्तैनी, पोता, पोती, बेऔलाद, बेदखल, मरने बाद, मृतक,
+    मृत्यु प्रमाण, लावारिस, लिख गया, विवाहित पुत्री, संपत्ति, सौतेली, स्वअर्जित, हक`,
   weak: `
-    ${DEATH}, ${GRANDPARENT}, alive, assets, aunt, behan, brother, death, distribution, divide,
-    fd, fds, grandfather, hissa, locker, sab kuch, share, sister, widow, will, बहन, विधवा, हिस्सा`,
+    ${DEATH}, ${GRANDPARENT}, alive, assets, aunt, barabar, behan, beti, bhai, bhatija, brother,
+    bua, daughter, descendants, distribute, distribution, divide, entitled, equal, equally,
+    everything, father, fd, funeral, generation, hissa, jeevit, kitna mil, locker, mama, mother,
+    nephew, niece, peedhi, rights, saara, sab kuch, share, sister, uncle, unmarried, widow, will,
+    wishes, zinda, अविवाहित, कितना मिल, जिंदा, जीवित, पिता, पीढ़ी, बराबर, बहन, बुआ, बेटी, भतीजा,
+    भाई, मामा, वंश, विधवा, सब कुछ, सारा, हिस्सा`,
   situations: [
     [DEATH, IMMOVABLE_PROPERTY],
     [
       DEATH,
       `
-        ${JEWELLERY}, ${MONEY}, ${SHARE}, account, bank, bank account, business, demat, deposits,
-        fd, fixed deposit, khata, locker, mutual funds, naam, nominee, pf, transfer, will, खाता,
-        नाम, बैंक`,
+        ${JEWELLERY}, ${MONEY}, ${OWNERSHIP_TRANSFER}, ${SHARE}, account, bank, bank account,
+        business, car, demat, deposits, fd, fixed deposit, khata, lic, locker, mutual funds,
+        nominee, pension arrears, pf, post office, ppf, will, खाता, बैंक`,
     ],
     [
       `${IN_LAWS}, ${RELATIVE}, dusri patni, first wife, second wife, दूसरी पत्नी, पहली पत्नी`,
@@ -61,9 +75,7 @@ export const WILLS_SUCCESSION_TERMS: WeightedTerms = {
     [
       ELDER,
       SHARE,
-      `
-        ${CHILD}, behan, bhai, brother, granddaughter, grandson, pota, sister, पोता, पोती, बहन,
-        भाई`,
+      `${CHILD}, behan, bhai, brother, granddaughter, grandson, pota, sister, पोता, पोती, बहन, भाई`,
     ],
     [
       `will`,
@@ -106,6 +118,45 @@ export const WILLS_SUCCESSION_TERMS: WeightedTerms = {
         after dad, after father, after mom, after mother, maa baad, papa baad, pati baad,
         pita baad, पति बाद, पापा बाद, पिता बाद, माँ बाद`,
       `${IMMOVABLE_PROPERTY}, ${JEWELLERY}, ${MONEY}`,
+    ],
+    [
+      SHARE,
+      `daughters, girls, ladki, ladkiyo, women, महिलाओं, लड़कियों, लड़की`,
+      `${IMMOVABLE_PROPERTY}, ${RELATIVE}, ancestral`,
+    ],
+    [
+      `${IMMOVABLE_PROPERTY}, ${MONEY}, everything, fd`,
+      `
+        after death, after lifetime, after me, go only to, go to, goes to, kise ja, kise mil,
+        kiska ho, kiske naam, kiski ho, kisko ja, kisko mil, pass on, who will get, किसका हो,
+        किसकी हो, किसके नाम, किसको जा, किसको मिल, किसे जा, किसे मिल`,
+    ],
+    [`vidhwa, widow, विधवा`, SHARE],
+    [
+      `after, baad, बाद`,
+      `${IMMOVABLE_PROPERTY}, everything, saara, sab kuch, सब कुछ, सारा`,
+      `${RELATIVE}, ${SPOUSE}`,
+      `de, get, go, mil, दे, मिल`,
+    ],
+    [
+      `behan, beta, beti, daughter, sister, son, widow, बहन, बेटा, बेटी, विधवा`,
+      `
+        how much get, kitna hissa, kitna mil, kya mil, what share, कितना मिल, कितना हिस्सा,
+        क्या मिल`,
+    ],
+    [`dusri patni, first wife, pehli patni, second wife, दूसरी पत्नी, पहली पत्नी`, SHARE],
+    [
+      `dusri patni, first wife, pehli patni, second wife, दूसरी पत्नी, पहली पत्नी`,
+      CHILD,
+      `${IMMOVABLE_PROPERTY}, ${SHARE}`,
+    ],
+    [ELDER, `${JEWELLERY}, fd, locker`, `behan, bhai, brother, siblings, sister, बहन, भाई`],
+    [ELDER, IMMOVABLE_PROPERTY, `deprived, excluded, left out, lose, vanchit, वंचित`],
+    [
+      DEATH,
+      `${RELATIVE}, ${SPOUSE}`,
+      DEMAND,
+      `${IMMOVABLE_PROPERTY}, ${INSURANCE_POLICY}, ${MONEY}`,
     ],
   ],
 };
