@@ -38,12 +38,12 @@ export async function openAct(actId: string): Promise<ActCopy> {
 async function replaceSavedAct(actId: string): Promise<void> {
   const isSameSession = createSessionCheck();
   const actDocument = await callApi('GET /acts/{id}/sections', { params: { id: actId } });
-  // An open screen moves to the new text before the earlier files are deleted.
-  queryClient.setQueryData<ActCopy>(
-    getActQueryKey(actId),
-    (openCopy) => openCopy && createMemoryCopy(actDocument),
-  );
+  const queryKey = getActQueryKey(actId);
+  // The save deletes the earlier files, so a screen that is open, or opens meanwhile, reads memory.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<ActCopy>(queryKey, createMemoryCopy(actDocument));
   await enqueueSave(actDocument, isSameSession);
+  queryClient.removeQueries({ queryKey, type: 'inactive' });
 }
 
 /** Downloads each saved act that has changed on the server, and returns their count. */
