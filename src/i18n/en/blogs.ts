@@ -43,11 +43,9 @@ export const blogs = {
     overwrite: 'Replace with mine',
   },
   editor: {
-    listTitle: 'Blogs',
     search: 'Search by title',
     emptyTitle: 'No articles yet',
     emptyHint: 'Write the first one. It stays a draft until you publish it.',
-    noMatchTitle: 'No articles match.',
     newTitle: 'New article',
     editTitle: 'Edit article',
     edited: 'Edited {{date}}',

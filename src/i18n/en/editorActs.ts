@@ -1,6 +1,6 @@
 export const editorActs = {
   search: 'Title, year or short name',
-  emptyTitle: 'No acts found',
+  emptyTitle: 'No acts yet',
   emptyMessage: 'Import the official file, or type a short act by hand.',
   newAct: 'New act',
   awaitsPreview: 'Import ready to check',

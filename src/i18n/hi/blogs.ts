@@ -43,11 +43,9 @@ export const blogs: typeof english = {
     overwrite: 'मेरे बदलाव रखें',
   },
   editor: {
-    listTitle: 'लेख',
     search: 'शीर्षक से खोजें',
     emptyTitle: 'अभी कोई लेख नहीं है',
     emptyHint: 'पहला लेख लिखें। पब्लिश करने तक वह ड्राफ़्ट रहेगा।',
-    noMatchTitle: 'कोई लेख नहीं मिला।',
     newTitle: 'नया लेख',
     editTitle: 'लेख बदलें',
     edited: 'आखिरी बदलाव: {{date}}',

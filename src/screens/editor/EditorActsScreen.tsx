@@ -1,24 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GradientHeader } from '../../components/layout/GradientHeader';
-import { Footer, Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { IconTile } from '../../components/ui/IconTile';
-import { PagedList } from '../../components/ui/PagedList';
-import { SearchField } from '../../components/ui/SearchField';
-import { Row } from '../../components/ui/Stack';
 import { StateCard } from '../../components/ui/StateCard';
 import { useEditorActList, type EditorActSummary } from '../../hooks/useEditorActs';
 import type { ScreenProps } from '../../navigation/types';
 import { EditorialCard } from './publishing/EditorialCard';
+import { EditorListScreen } from './publishing/EditorListScreen';
 
 export function EditorActsScreen({ navigation }: ScreenProps<'EditorActs'>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useEditorActList(searchText);
 
-  function renderAct({ item: act }: { item: EditorActSummary }): ReactElement {
+  function renderAct(act: EditorActSummary): ReactElement {
     const isOnlyImport = act.pendingEdition !== null && act.sectionCount === 0;
     return (
       <EditorialCard
@@ -39,42 +35,32 @@ export function EditorActsScreen({ navigation }: ScreenProps<'EditorActs'>): Rea
   }
 
   return (
-    <Screen>
-      <GradientHeader hasBackButton title={t('common.tabs.Acts')}>
-        <SearchField
-          needsConnection
-          placeholder={t('editorActs.search')}
-          onSearch={setSearchText}
+    <EditorListScreen
+      title={t('common.tabs.Acts')}
+      search={{ text: searchText, placeholder: t('editorActs.search'), onChange: setSearchText }}
+      query={query}
+      renderCard={renderAct}
+      emptyState={
+        <StateCard
+          icon="library-outline"
+          title={t('editorActs.emptyTitle')}
+          message={t('editorActs.emptyMessage')}
         />
-      </GradientHeader>
-      <PagedList
-        query={query}
-        renderItem={renderAct}
-        emptyState={
-          <StateCard
-            icon="library-outline"
-            title={t('editorActs.emptyTitle')}
-            message={t('editorActs.emptyMessage')}
-          />
-        }
+      }
+    >
+      <Button
+        fill
+        variant="tonal"
+        icon="add"
+        label={t('editorActs.newAct')}
+        onPress={() => navigation.navigate('ActDetails', {})}
       />
-      <Footer>
-        <Row wrap>
-          <Button
-            fill
-            variant="tonal"
-            icon="add"
-            label={t('editorActs.newAct')}
-            onPress={() => navigation.navigate('ActDetails', {})}
-          />
-          <Button
-            fill
-            icon="cloud-upload-outline"
-            label={t('editorActs.importTitle')}
-            onPress={() => navigation.navigate('ActImport')}
-          />
-        </Row>
-      </Footer>
-    </Screen>
+      <Button
+        fill
+        icon="cloud-upload-outline"
+        label={t('editorActs.importTitle')}
+        onPress={() => navigation.navigate('ActImport')}
+      />
+    </EditorListScreen>
   );
 }

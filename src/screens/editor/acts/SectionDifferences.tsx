@@ -1,4 +1,4 @@
-import { diffArrays } from 'diff/lib/diff/array.js';
+import { diffArrays } from 'diff';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
