@@ -17,7 +17,13 @@ const copy = createMemoryCopy(
       },
       { number: '498A', heading: 'Security deposit', text: 'किराया हर महीने देना होगा।' },
     ],
-    schedules: [{ title: 'The Schedule', text: 'Whitewashing | Landlord', amendmentNotes: [] }],
+    schedules: [
+      {
+        title: 'The Schedule',
+        text: 'Whitewashing | Landlord\nTaps | Tenant\nRoof | Landlord',
+        amendmentNotes: [],
+      },
+    ],
   }),
 );
 
@@ -44,6 +50,7 @@ describe('findInActs', () => {
     ['STA २', ['Interest']],
     ['किराया', ['Security deposit']],
     ['whitewash', ['The Schedule']],
+    ['schedule', ['The Schedule']],
     ['rent', []],
     ['(.*', []],
   ])('"%s" finds %j', async (searchText, expected) => {
@@ -60,6 +67,12 @@ describe('findInActs', () => {
     const [{ location }] = await findInCopy(searchText);
 
     expect(location.paragraphIndex).toBe(expected);
+  });
+
+  test('each matching row of a schedule is a result', async () => {
+    const results = await findInCopy('landlord');
+
+    expect(results.map(({ location }) => location.paragraphIndex)).toEqual([0, 2]);
   });
 
   test('an aborted search opens no further act', async () => {

@@ -58,6 +58,14 @@ scenario('reading an act', async ({ app, page, logins, capture }) => {
   await capture('section-hindi');
 });
 
+scenario('a cited sub-section', async ({ app, page, logins, capture }) => {
+  await app.open({ signedInAs: logins.user, screen: 'Acts' });
+  await page.getByRole('searchbox').fill('STA 6(3)');
+  await page.getByRole('searchbox').press('Enter');
+  await expect(page.getByRole('button', { name: 'earlier paragraphs' })).toBeVisible();
+  await capture('section-cited');
+});
+
 scenario('a repealed act', async ({ app, page, logins, capture }) => {
   await app.open({ signedInAs: logins.user, screen: 'Acts' });
   await page.getByRole('searchbox').fill('STA 6');

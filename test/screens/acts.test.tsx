@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { addAct, type StoredAct } from '../../dev/standIn/actFactories';
 import { addAccount } from '../../dev/standIn/factories';
-import { saveAct } from '../../src/stores/savedActStore';
+import { listSavedActs, saveAct } from '../../src/stores/savedActStore';
 import { startSession } from '../../src/stores/sessionStore';
 import { expectAccessibleControls } from '../support/accessibility';
 import { fillFields, pressControl } from '../support/interactions';
@@ -29,6 +29,12 @@ function renderSection({ act, items }: StoredAct, sectionId = items[0].id) {
 async function saveAndGoOffline(...storedActs: StoredAct[]) {
   for (const storedAct of storedActs) await saveAct(storedAct);
   await setSwitches({ offline: true });
+}
+
+function createPause() {
+  let resume = () => {};
+  const resumption = new Promise<void>((resolve) => (resume = resolve));
+  return { resumption, resume };
 }
 
 beforeEach(() => startSession(addAccount(standIn.state)));
@@ -199,6 +205,49 @@ describe('the reader', () => {
 
     expect(await screen.findByText('seven')).toBeVisible();
     expect(screen.getByText('two')).toBeVisible();
+  });
+
+  test('Compare shows only the sub-section that the table names', async () => {
+    const newAct = addAct(standIn.state, {
+      sections: [{ text: '(1) A definition.\n(2) A term of seven years.\n(3) A saving.' }],
+    });
+    for (const paragraph of newAct.items[0].paragraphs) paragraph.kind = 'subsection';
+    const counterpart = {
+      ...NO_COUNTERPART,
+      actId: newAct.act.id,
+      sectionId: newAct.items[0].id,
+      provision: '1(2)',
+      paragraphIndex: 1,
+    };
+    await renderSection(addAct(standIn.state, { sections: [{ counterparts: [counterpart] }] }));
+
+    await pressControl('Compare with NA 1(2)');
+
+    expect(await screen.findByText('(2) A term of seven years.')).toBeVisible();
+  });
+
+  test('an act that is opened while its new edition is being saved stays readable', async () => {
+    const storedAct = addAct(standIn.state);
+    await saveAct(storedAct);
+    storedAct.items[1].text = 'New text';
+    storedAct.act.contentVersion = 'new';
+    const { writeText } = services.files;
+    const writePause = createPause();
+    jest.spyOn(services.files, 'writeText').mockImplementationOnce(async (path, text) => {
+      await writePause.resumption;
+      return writeText(path, text);
+    });
+    await renderApp({ screen: 'Acts' });
+    await pressControl(/^Sample Tenancy Act/);
+    await screen.findByText('Short title');
+    writePause.resume();
+    await waitFor(async () =>
+      expect(await listSavedActs()).toMatchObject([{ contentVersion: 'new' }]),
+    );
+
+    await pressControl(/^Section 2/);
+
+    expect(await screen.findByText('New text')).toBeVisible();
   });
 
   test('the text size changes the statute text', async () => {

@@ -18,7 +18,7 @@ async function renderAtParagraph(paragraphIndex: number, firstParagraph = LONG_P
   await screen.findByText(CITED_PARAGRAPH);
 }
 
-test('long text before the cited paragraph is folded', async () => {
+test('long text before the cited paragraph is collapsed', async () => {
   await renderAtParagraph(1);
 
   expect(screen.queryByText(LONG_PARAGRAPH)).toBeNull();
@@ -30,7 +30,7 @@ test('short text before the cited paragraph stays in view', async () => {
   expect(screen.getByText('(1) A toll is payable.')).toBeOnTheScreen();
 });
 
-test('the folded paragraphs open on request', async () => {
+test('the collapsed paragraphs open on request', async () => {
   await renderAtParagraph(1);
 
   await pressControl('Show the earlier paragraph');

@@ -17,23 +17,34 @@ import { useReadingStyle } from '../../hooks/useReadingStyle';
 import type { ScreenProps } from '../../navigation/types';
 import type { Act, ActSection } from '../../services/acts/types';
 import { findWordDifferences } from '../../utils/findWordDifferences';
+import { selectCounterpartText, type ProvisionText } from '../../utils/selectCounterpartText';
 import type { TextRange } from '../../utils/textRanges';
 import { MissingText } from './acts/MissingText';
 
-interface SideCardProps {
-  side: 'old' | 'new';
+interface Side {
   act: Act;
   section: ActSection;
+}
+
+interface SideCardProps extends Side, ProvisionText {
+  side: 'old' | 'new';
   differences?: TextRange[];
 }
 
-function SideCard({ side, act, section, differences = [] }: SideCardProps): ReactElement {
+function SideCard({
+  side,
+  act,
+  section,
+  provision,
+  text,
+  differences = [],
+}: SideCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
       <Column>
         <SectionTitle
-          title={t(`acts.unit.${act.unitName}`, { number: section.number })}
+          title={t(`acts.unit.${act.unitName}`, { number: provision })}
           trailing={
             <Pill tone={side === 'old' ? 'warning' : 'success'} label={t(`acts.sides.${side}`)} />
           }
@@ -47,10 +58,32 @@ function SideCard({ side, act, section, differences = [] }: SideCardProps): Reac
       <HighlightedText
         variant="reading"
         style={useReadingStyle()}
-        text={section.text}
+        text={text}
         ranges={differences}
       />
     </Card>
+  );
+}
+
+function Comparison({ oldSide, newSide }: { oldSide: Side; newSide: Side }): ReactElement {
+  const { t } = useTranslation();
+  const oldPart = selectCounterpartText(oldSide.section, newSide.section);
+  const newPart = selectCounterpartText(newSide.section, oldSide.section);
+  const differences = useMemo(
+    () => findWordDifferences(oldPart.text, newPart.text),
+    [oldPart.text, newPart.text],
+  );
+  return (
+    <Screen>
+      <TopBar
+        title={t('acts.compare')}
+        subtitle={t(differences ? 'acts.compareHint' : 'acts.tooDifferent')}
+      />
+      <ScrollBody>
+        <SideCard side="old" {...oldSide} {...oldPart} differences={differences?.old} />
+        <SideCard side="new" {...newSide} {...newPart} differences={differences?.new} />
+      </ScrollBody>
+    </Screen>
   );
 }
 
@@ -62,12 +95,6 @@ export function CompareSectionsScreen({
   const newAct = useAct(params.new.actId);
   const oldSection = useSection(oldAct.data, params.old.sectionId);
   const newSection = useSection(newAct.data, params.new.sectionId);
-  const oldText = oldSection.data?.text;
-  const newText = newSection.data?.text;
-  const differences = useMemo(
-    () => (oldText && newText ? findWordDifferences(oldText, newText) : null),
-    [oldText, newText],
-  );
 
   if (!oldAct.data || !newAct.data)
     return <PlaceholderScreen title={t('acts.compare')} query={oldAct.data ? newAct : oldAct} />;
@@ -82,25 +109,9 @@ export function CompareSectionsScreen({
     );
 
   return (
-    <Screen>
-      <TopBar
-        title={t('acts.compare')}
-        subtitle={t(differences ? 'acts.compareHint' : 'acts.tooDifferent')}
-      />
-      <ScrollBody>
-        <SideCard
-          side="old"
-          act={oldAct.data.act}
-          section={oldSection.data}
-          differences={differences?.old}
-        />
-        <SideCard
-          side="new"
-          act={newAct.data.act}
-          section={newSection.data}
-          differences={differences?.new}
-        />
-      </ScrollBody>
-    </Screen>
+    <Comparison
+      oldSide={{ act: oldAct.data.act, section: oldSection.data }}
+      newSide={{ act: newAct.data.act, section: newSection.data }}
+    />
   );
 }

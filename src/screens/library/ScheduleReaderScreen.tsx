@@ -15,10 +15,10 @@ import type { Paragraph } from './acts/StatuteParagraph';
 
 const CELL_SEPARATOR = ' | ';
 
-/** A table row is too wide for a phone, so its cells are stacked beside one rule. */
 function createParagraph(line: string): Paragraph {
   const cells = line.split(CELL_SEPARATOR);
-  return { text: cells.filter(Boolean).join('\n'), isTableRow: cells.length > 1 };
+  if (cells.length > 1) return { text: line, cells: cells.filter(Boolean) };
+  return { text: line, kind: /[A-Z]{4}/.test(line) && !/[a-z]/.test(line) ? 'caption' : 'text' };
 }
 
 export function ScheduleReaderScreen({ route }: ScreenProps<'ScheduleReader'>): ReactElement {

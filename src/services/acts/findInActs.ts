@@ -15,18 +15,17 @@ export const MAX_FIND_RESULTS = 100;
 /** Better matches have lower ranks. */
 const RANKS = { number: 0, heading: 1, phrase: 2, words: 3 };
 
-/** A section or a schedule. */
+/** A section, or one line of a schedule. */
 interface Passage extends Pick<ActSection, 'number' | 'heading' | 'text' | 'notice'> {
-  location: { sectionId: string } | { scheduleIndex: number };
+  location: ({ sectionId: string } | { scheduleIndex: number }) & { paragraphIndex?: number };
 }
 
 /** Returns null if the act is no longer saved. */
 export type CopyOpener = () => Promise<ActCopy | null>;
 
+/** Its `location` has the line of the first match, unless the number or the heading matched. */
 export interface FindResult extends Omit<Passage, 'text'> {
   act: Act;
-  /** `paragraphIndex` is the line of the first match, unless the number or the heading matched. */
-  location: Passage['location'] & { paragraphIndex?: number };
   snippet: string;
   headingHighlights: TextRange[];
   snippetHighlights: TextRange[];
@@ -54,7 +53,10 @@ function createMatcher(act: Act, typedWords: string[]): (passage: Passage) => Ma
   const phrasePattern = createWordStartPattern(words.join('\\W+'));
   const anyWordPattern = createWordStartPattern(words.join('|'));
 
-  function rankPassage({ number, heading, text }: Passage): number | null {
+  function rankPassage(passage: Passage): number | null {
+    const { number, text, location } = passage;
+    // A schedule's title matches once, with its first line.
+    const heading = location.paragraphIndex ? '' : passage.heading;
     if (splitWords(number).join('') === typedNumber) return RANKS.number;
     if (!wordPatterns.every((pattern) => pattern.test(heading) || pattern.test(text))) return null;
     if (wordPatterns.every((pattern) => pattern.test(heading))) return RANKS.heading;
@@ -80,7 +82,13 @@ function listBatchReaders(copy: ActCopy): (() => Promise<Passage[]>)[] {
   const scheduleReaders = copy.scheduleTitles.map(
     (heading, scheduleIndex) => async (): Promise<Passage[]> => {
       const text = (await copy.readSchedule(scheduleIndex))?.text ?? '';
-      return [{ number: '', heading, text, notice: null, location: { scheduleIndex } }];
+      return text.split('\n').map((line, paragraphIndex) => ({
+        number: '',
+        heading,
+        text: line,
+        notice: null,
+        location: { scheduleIndex, paragraphIndex },
+      }));
     },
   );
   return [...sectionReaders, ...scheduleReaders];
@@ -96,7 +104,7 @@ function createResult({ act, passage, rank, offset }: Match, words: string[]): F
     number,
     heading,
     notice,
-    location: isTextMatch ? { ...location, paragraphIndex } : location,
+    location: isTextMatch ? { paragraphIndex, ...location } : location,
     snippet,
     headingHighlights: findWordRanges(heading, words),
     snippetHighlights: findWordRanges(snippet, words),

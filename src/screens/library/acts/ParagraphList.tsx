@@ -13,7 +13,7 @@ const MAX_PRECEDING_LENGTH = 250;
 
 export interface ParagraphListProps {
   paragraphs: Paragraph[];
-  /** The paragraph to mark. Long text before it is folded, so the heading's notices stay in view. */
+  /** The paragraph to mark. Long text before it is collapsed, so the heading's notices stay in view. */
   targetIndex?: number | null;
   heading: ReactElement;
   appendix: ReactElement;
@@ -26,29 +26,30 @@ export function ParagraphList({
   appendix,
 }: ParagraphListProps): ReactElement {
   const { t } = useTranslation();
-  const [isUnfolded, setIsUnfolded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const preceding = paragraphs.slice(0, targetIndex ?? 0);
   const precedingLength = preceding.reduce((length, { text }) => length + text.length, 0);
   // The server's `targetIndex` can lie past the end of an older saved copy.
-  const canFold = precedingLength > MAX_PRECEDING_LENGTH && preceding.length < paragraphs.length;
-  const foldedCount = canFold && !isUnfolded ? preceding.length : 0;
+  const canCollapse =
+    precedingLength > MAX_PRECEDING_LENGTH && preceding.length < paragraphs.length;
+  const collapsedCount = canCollapse && !isExpanded ? preceding.length : 0;
 
   return (
     <CardList
-      data={paragraphs.slice(foldedCount)}
+      data={paragraphs.slice(collapsedCount)}
       renderItem={({ item, index }) => (
-        <StatuteParagraph {...item} isMarked={foldedCount + index === targetIndex} />
+        <StatuteParagraph {...item} isMarked={collapsedCount + index === targetIndex} />
       )}
       ListHeaderComponent={
         <Column gap="md">
           {heading}
-          {foldedCount > 0 && (
+          {collapsedCount > 0 && (
             <Button
               isCompact
               variant="tonal"
               icon="chevron-expand-outline"
-              label={t('acts.showEarlierParagraphs', { count: foldedCount })}
-              onPress={() => setIsUnfolded(true)}
+              label={t('acts.showEarlierParagraphs', { count: collapsedCount })}
+              onPress={() => setIsExpanded(true)}
             />
           )}
         </Column>

@@ -56,6 +56,7 @@ export function ReaderFrame({
   ...listProps
 }: ReaderFrameProps): ReactElement {
   const { t } = useTranslation();
+  const [shortName] = act.shortNames;
   const actions = (
     <>
       <FindButton actId={act.id} />
@@ -65,7 +66,11 @@ export function ReaderFrame({
   );
   return (
     <Screen background="surface">
-      <TopBar title={act.shortNames[0] ?? act.name} subtitle={act.fullTitle} actions={actions} />
+      <TopBar
+        title={shortName ?? act.name}
+        subtitle={shortName ? act.fullTitle : String(act.year)}
+        actions={actions}
+      />
       <ProgressBar
         color="accent"
         height={3}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
+import { RowGroup } from '../../../components/ui/Card';
 import { RADII, SPACING } from '../../../constants/theme';
 import { useReadingStyle } from '../../../hooks/useReadingStyle';
 import { createThemedStyles } from '../../../hooks/useTheme';
@@ -11,7 +12,8 @@ import { splitByRanges } from '../../../utils/textRanges';
 
 export type Paragraph = Partial<ActSection['paragraphs'][number]> & {
   text: string;
-  isTableRow?: boolean;
+  /** Set for a row of a schedule's table. */
+  cells?: string[];
 };
 
 const ASIDE_KINDS: Paragraph['kind'][] = ['explanation', 'exception', 'illustration'];
@@ -21,10 +23,25 @@ function attachDashes(text: string): string {
   return text.replaceAll('—', '\u2060—');
 }
 
+/** A table row is too wide for a phone, so its cells are stacked. */
+function TableRow({ cells, isMarked }: { cells: string[]; isMarked: boolean }): ReactElement {
+  const styles = useStyles();
+  const readingStyle = useReadingStyle();
+  return (
+    <RowGroup style={[styles.tableRow, isMarked && styles.markedRow]}>
+      {cells.map((cell, index) => (
+        <AppText key={index} variant="reading" style={[readingStyle, styles.cell]}>
+          {cell}
+        </AppText>
+      ))}
+    </RowGroup>
+  );
+}
+
 export function StatuteParagraph({
   text,
   kind,
-  isTableRow,
+  cells,
   depth = 0,
   links = [],
   isMarked,
@@ -33,6 +50,7 @@ export function StatuteParagraph({
   const navigation = useNavigation();
   const readingStyle = useReadingStyle();
 
+  if (cells) return <TableRow cells={cells} isMarked={isMarked} />;
   if (kind === 'caption') {
     return (
       <AppText role="heading" variant="label" color="textSecondary">
@@ -44,7 +62,7 @@ export function StatuteParagraph({
     <View
       style={[
         { marginLeft: depth * SPACING.lg },
-        (isTableRow || ASIDE_KINDS.includes(kind)) && styles.aside,
+        ASIDE_KINDS.includes(kind) && styles.aside,
         isMarked && styles.marked,
       ]}
     >
@@ -85,5 +103,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomRightRadius: RADII.field,
     backgroundColor: colors.inset,
   },
+  tableRow: { borderRadius: RADII.field, backgroundColor: colors.inset, boxShadow: [] },
+  markedRow: { borderWidth: 2, borderColor: colors.accent },
+  cell: { paddingVertical: SPACING.sm },
   link: { color: colors.primary, textDecorationLine: 'underline' },
 }));
