@@ -67,6 +67,8 @@ export const scenario = test.extend<{ capture: Capture }, { logins: SeededSessio
       await page.emulateMedia({ colorScheme: 'dark' });
       await saveScreenshot(page, `${basePath}.dark.png`);
       await page.emulateMedia({ colorScheme: 'light' });
+      // react-native-web misses the change if the app renders before the next frame.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
 
       if (small) {
         await app.emulatePhone(SMALL_PHONE);

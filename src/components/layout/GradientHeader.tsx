@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { HEADER_GRADIENT, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
 import { useTopInset } from '../../hooks/useInsets';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Stack';
@@ -12,8 +13,6 @@ import { ScreenStatusBar } from './ScreenStatusBar';
 
 /** How far the first card of a ScrollBody overlaps its `hero` header. */
 export const HERO_OVERLAP = 36;
-
-const NARROW_SCREEN_WIDTH = 360;
 
 interface GradientHeaderProps {
   title?: string;
@@ -35,7 +34,7 @@ export function GradientHeader({
   children,
 }: GradientHeaderProps): ReactElement {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const padding = {
     paddingTop: useTopInset() + SPACING.md,
     paddingBottom: SPACING.xl + (isHero ? HERO_OVERLAP : 0),

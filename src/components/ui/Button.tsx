@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII, SPACING, type ColorPair, type Theme } from '../../constants/theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -41,11 +42,12 @@ function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant): Colo
 export function Button({
   variant = 'primary',
   isLoading = false,
-  isCompact = variant === 'text',
   ...props
 }: ButtonProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  // On a narrow phone, compact buttons keep a footer to one row above the keyboard.
+  const isCompact = useIsNarrowScreen() || (props.isCompact ?? variant === 'text');
   const isBlocked = !useIsOnline() && Boolean(props.needsConnection);
   const showsOfflineLabel = isBlocked && variant === 'primary';
   const { text, tint } = showsOfflineLabel ? theme.tones.neutral : getButtonColors(theme, variant);
@@ -80,13 +82,13 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     maxWidth: '100%',
     borderRadius: RADII.button,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  regular: { minHeight: 52, paddingHorizontal: SPACING.lg },
+  regular: { minHeight: 52, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   undimmed: { opacity: 1 },
   fill: { flexGrow: 1, flexShrink: 1 },
 });
