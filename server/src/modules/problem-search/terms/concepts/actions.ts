@@ -37,22 +37,23 @@ export const DEMAND = `
 
 export const SEPARATION = `
   abandoned, alag, apart, bhag, break up, bula, chala gaya, chali gayi, chali ja, chhod gaya, chod,
-  chutkara, come back, deserted, door rehna, end, get out, get rid, ghar se chali, gone back,
-  gone to, leave, leave me, left, lene nahi, living alone, maike, mayka, moved out, nahi aa,
-  nahi le ja, nahi rakh, nahi rehna, no contact, not accepting, not coming, not interested,
-  not living, not ready, not returning, not staying, not taking back, not talking, not want,
-  not willing, own home, parents home, parents house, pihar, rakh nahi, refusing to come,
+  chutkara, come back, contact nahi, deserted, door rehna, end, gayab, get out, get rid,
+  ghar se chali, gone back, gone to, leave, leave me, left, lene nahi, living alone, maike, mayka,
+  moved out, nahi aa, nahi le ja, nahi rakh, nahi rehna, no contact, not accepting, not coming,
+  not interested, not living, not ready, not returning, not staying, not taking back, not talking,
+  not want, not willing, own home, parents home, parents house, pihar, rakh nahi, refusing to come,
   refusing to live, rehna nahi, rishta khatam, run away, saath nahi, sath rehna, separate,
   separated, separately, split, stay away, staying away, staying with parents, walked out,
-  want out, wapas nahi, went away, went back, went to parents, with parents, अलग, चला गया, चली गई,
-  चली जा, छुटकारा, छोड़, दूर रहना, नहीं आ, नहीं रख, नहीं रहना, पीहर, बुला, भाग, मायका, रख नहीं,
-  रहना नहीं, रिश्ता खत्म, लेने नहीं, वापस नहीं, साथ नहीं, साथ रहना`;
+  want out, wapas nahi, went away, went back, went to parents, with parents, अलग, गायब, चला गया,
+  चली गई, चली जा, छुटकारा, छोड़, दूर रहना, नहीं आ, नहीं रख, नहीं रहना, पीहर, बुला, भाग, मायका,
+  रख नहीं, रहना नहीं, रिश्ता खत्म, लेने नहीं, वापस नहीं, संपर्क नहीं, साथ नहीं, साथ रहना`;
 
 export const QUITTING = `
   abscond, absconded, company chhod, istifa, job chod, join, joining, kaam chhod, leave company,
-  leave job, leaving company, left company, left job, naukri chod, put down papers, put papers,
-  quit, regine, relieve, resign, resignation, resin, rijain, serve, switch, tyagpatra, इस्तीफा,
-  कंपनी छोड़, काम छोड़, जॉब छोड़, त्यागपत्र, नौकरी छोड़, रिजाइन`;
+  leave job, leaving company, left company, left job, left without notice, naukri chod,
+  put down papers, put papers, quit, regine, relieve, resign, resignation, resin, rijain, serve,
+  switch, tyagpatra, without notice period, इस्तीफा, कंपनी छोड़, काम छोड़, जॉब छोड़, त्यागपत्र,
+  नौकरी छोड़, रिजाइन`;
 
 export const VACATING = `
   chod, evict, eviction, handed keys, khali, khali kar, khali karwa, khali nahi, leave, move out,
@@ -85,9 +86,9 @@ export const REFUND = `
   wapas, wapasi, रिफंड, लौटा, वापस, वापसी, वापिस`;
 
 export const OWNERSHIP_TRANSFER = `
-  add name, daan, donate, gift, in name, naam, naam chadha, naam ho, naam kar, naam kara,
-  naam karwa, naam par, name, register, registration, remove name, transfer, गिफ्ट, ट्रांसफर, दान,
-  नाम, नाम कर, नाम करवा, नाम करा, नाम चढ़ा, नाम पर, नाम हो`;
+  add name, daan, donate, gift, in name, likh, naam, naam chadha, naam ho, naam kar, naam kara,
+  naam karwa, naam par, name, register, registration, remove name, settled, transfer, गिफ्ट,
+  ट्रांसफर, दान, नाम, नाम कर, नाम करवा, नाम करा, नाम चढ़ा, नाम पर, नाम हो, लिख`;
 
 export const CONSTRUCTION = `
   alteration, bana, build, built, construct, construction, digging, excavation, extended,

@@ -3,12 +3,13 @@
 export const LAWYER = `advocate, counsel, lawyer, vakil, अधिवक्ता, वकील`;
 
 export const EMPLOYER = `
-  boss, ceo, company, consultancy, current company, daftar, employer, employers, ex boss,
-  ex company, ex employer, factory owner, firm, hr, last company, management, manager, mnc,
-  new company, office, old company, old firm, org, organisation, organization, previous company,
-  previous employer, previous organisation, sahab, seniors, seth, startup, supervisor, team lead,
-  tl, workplace, एचआर, ऑफिस, कंपनी, दफ्तर, नियोक्ता, नियोजक, प्रबंधन, फैक्ट्री मालिक, बॉस,
-  मैनेजमेंट, मैनेजर, संस्थान, साहब, सीनियर, सुपरवाइजर, सेठ`;
+  bhatta malik, boss, ceo, company, consultancy, current company, daftar, employer, employers,
+  ex boss, ex company, ex employer, factory malik, factory owner, firm, hotel malik, hr,
+  last company, management, manager, mill malik, mnc, new company, office, old company, old firm,
+  org, organisation, organization, previous company, previous employer, previous organisation,
+  sahab, seniors, seth, startup, supervisor, team lead, tl, workplace, एचआर, ऑफिस, कंपनी, दफ्तर,
+  नियोक्ता, नियोजक, प्रबंधन, फैक्ट्री मालिक, बॉस, भट्ठा मालिक, मिल मालिक, मैनेजमेंट, मैनेजर,
+  संस्थान, साहब, सीनियर, सुपरवाइजर, सेठ, होटल मालिक`;
 
 export const GOVERNMENT = `
   central government, coal india, cpwd, department, government, government office, jal nigam,
@@ -52,11 +53,12 @@ export const BUILDER = `
   unitech, कालोनाइजर, डेवलपर, प्रमोटर, बिल्डर, बिल्डर्स`;
 
 export const SOCIETY = `
-  aoa, apartment association, association, building committee, building secretary, chairman, chs,
-  co operative society, committee, coop, cooperative society, gated community, housing society,
-  management committee, managing committee, mc, office bearers, owners association, president,
-  residents association, rwa, secretary, sociaty, society, socity, sosaiti, treasurer, अध्यक्ष,
-  आरडब्ल्यूए, एसोसिएशन, कमेटी, सचिव, समिति, सेक्रेटरी, सोसाइटी, सोसाईटी, सोसायटी`;
+  aoa, apartment association, association, building committee, building secretary, building wale,
+  chairman, chs, co operative society, committee, coop, cooperative society, gated community,
+  housing society, management committee, managing committee, mc, office bearers,
+  owners association, president, residents association, rwa, secretary, sociaty, society,
+  society wale, socity, sosaiti, treasurer, अध्यक्ष, आरडब्ल्यूए, एसोसिएशन, कमेटी, बिल्डिंग वाले,
+  सचिव, समिति, सेक्रेटरी, सोसाइटी, सोसाइटी वाले, सोसाईटी, सोसायटी`;
 
 export const EDUCATION_PROVIDER = `
   academy, board exam, byjus, cbse, classes, clg, coaching, colg, collage, college, daycare,

@@ -12,8 +12,8 @@ export const HUSBAND = `
   हसबेंड, हसबैंड, हस्बेंड, हस्बैंड`;
 
 export const WIFE = `
-  begum, bibi, bivi, dharmpatni, ex wife, gharwali, lugai, missus, patni, wife, घरवाली, धर्मपत्नी,
-  पत्नि, बीबी, बीवी, बेगम, लुगाई, वाइफ`;
+  begum, bibi, bivi, dharmpatni, ex wife, gharwali, lugai, patni, wife, घरवाली, धर्मपत्नी, पत्नि,
+  बीबी, बीवी, बेगम, लुगाई, वाइफ`;
 
 export const IN_LAWS = `
   bahnoi, bahu, behnoi, brother in law, co sister, damad, daughter in law, devar, devrani,

@@ -71,10 +71,10 @@ export const JOB = `
   worker, कर्मचारी, जॉब, ड्यूटी, नोकरी, नौकरी, मुलाजिम, रोजगार, स्टाफ`;
 
 export const SHARE = `
-  adhikar, baant, bantwara, batwara, claim, distribute, divide, division, eligible, entitled,
-  equal, equally, hak, hakdar, half, haq, hisa, hisse, hissedari, part, partition, portion, right,
-  rights, share, shares, split, stake, अधिकार, बंटवारा, बटवारा, बराबर, बांट, शेयर, हक, हकदार,
-  हिस्सा, हिस्सेदारी`;
+  adhikar, baant, bantwara, batega, bategi, batwara, claim, distribute, divide, division, eligible,
+  entitled, equal, equally, hak, hakdar, half, haq, hisa, hisse, hissedari, part, partition,
+  portion, right, rights, share, shares, split, stake, अधिकार, बंटवारा, बंटे, बंटेगा, बंटेगी,
+  बटवारा, बटेगा, बटेगी, बराबर, बांट, शेयर, हक, हकदार, हिस्सा, हिस्सेदारी`;
 
 export const BANK_ACCOUNT = `
   account, atm, bank account, bank khata, card, credit card, current account, debit card, demat,
@@ -213,3 +213,7 @@ export const ILLNESS = `
   bimar, bimari, bipolar, bp, cancer, depression, diabetes, disease, disorder, epilepsy, hiv,
   illness, mansik, mental illness, mentally ill, mirgi, pagal, psychiatric, schizophrenia, sugar,
   thyroid, पागल, बीमार, बीमारी, मानसिक, मिर्गी, रोग`;
+
+export const LIVESTOCK = `
+  bakra, bakri, bhains, buffalo, cattle, cow, goat, maveshi, pashu, गाय, पशु, बकरा, बकरी, बैल,
+  भैंस, मवेशी`;

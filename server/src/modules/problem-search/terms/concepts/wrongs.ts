@@ -7,30 +7,32 @@ export const NEGATION = `
   मना, रिजेक्ट, रुक, रोक, लंबित, लटका`;
 
 export const NOT_RETURNING = `
-  aanakani, amount back, atka, avoiding, bahane, bakaya, baki, block kar, blocked me, daba, dakar,
-  de nahi, delaying, dene se, denying, disappeared, doob, dues, excuses, fas gaya, get back,
-  ghosted, ghuma, give back, hadap, holding, ignoring, inkar, it back, kept, kha gaya, kha liya,
-  lauta, lotaya, maar le, mana kar, mil nahi, money back, mukar, nahi aaya, nahi de, nahi kar,
-  nahi lauta, nahi lota, nahi mil, nahi utha, no payment, no refund, no reply, no response,
-  non payment, not answering, not attending calls, not cleared, not clearing, not credited,
-  not deposited, not getting, not giving, not issuing, not lifting, not paying, not picking,
-  not received, not refunding, not releasing, not repay, not repaying, not replying,
-  not responding, not return, not returning, not sending, not settling, not taking calls,
-  not transferring, outstanding, overdue, owes, pay back, pending, postponing, recover, refusing,
-  return money, rok, ruk, sitting on, stopped paying, stuck, switched off, tal matol, talmatol,
-  unpaid, vanished, want back, wapas, wapasi, withheld, withholding, अटक, आनाकानी, इंकार, इनकार,
-  खा गया, खा लिया, घुमा, टालमटोल, डूब, दबा, दे नहीं, देने से, नहीं आया, नहीं उठा, नहीं कर, नहीं दे,
-  नहीं मिल, नहीं लौटा, फंस गया, बकाया, बहाने, बाकी, मना, मार ले, मिल नहीं, मुकर, रुक, रोक, लौटा,
-  वापस, वापसी, वापिस, हड़प`;
+  aanakani, amount back, atka, avoiding, bahane, bakaya, baki, block kar, blocked me,
+  chakkar katwa, daba, dakar, de nahi, delaying, dene se, denying, disappeared, doob, dues,
+  excuses, fas gaya, get back, ghosted, ghuma, give back, hadap, hath khade, holding, ignoring,
+  inkar, it back, kept, kha gaya, kha liya, lauta, lotaya, maar le, mana kar, mil nahi, money back,
+  mukar, nahi aaya, nahi de, nahi kar, nahi lauta, nahi lota, nahi mil, nahi utha, no payment,
+  no refund, no reply, no response, non payment, not answering, not attending calls, not cleared,
+  not clearing, not credited, not deposited, not getting, not giving, not issuing, not lifting,
+  not paying, not picking, not received, not refunding, not releasing, not repay, not repaying,
+  not replying, not responding, not return, not returning, not sending, not settling,
+  not taking calls, not transferring, outstanding, overdue, owes, paise fasa, pay back, pending,
+  postponing, recover, refusing, return money, rok, ruk, sitting on, stopped paying, stuck,
+  switched off, taal, tal matol, talmatol, unpaid, vanished, want back, wapas, wapasi, withheld,
+  withholding, अटक, आनाकानी, इंकार, इनकार, खा गया, खा लिया, घुमा, चक्कर कटवा, टरका, टाल, टालमटोल,
+  डूब, दबा, दे नहीं, देने से, नहीं आया, नहीं उठा, नहीं कर, नहीं दे, नहीं मिल, नहीं लौटा, पैसा फंसा,
+  फंस गया, बकाया, बहाने, बाकी, मना, मार ले, मिल नहीं, मुकर, रुक, रोक, लौटा, वापस, वापसी, वापिस,
+  हड़प, हाथ खड़े`;
 
 export const FRAUD = `
-  420, bevkuf, bewakoof, bogus, cheat, cheated, cheater, chhal, chiting, chuna, conned, defrauded,
-  dhoka, dhokadhadi, dhokebaj, dhokha, dhokhadhadi, dhokhe se, duped, fabricated, fake, farjiwada,
-  farzi, fooled, forged, fraad, fraud, frauded, fraudster, fraudulent, fraudulently, froad, frod,
-  froud, ghotala, impersonated, jaali, jhansa, looted, lured, misled, misrepresented, nakli,
-  ripped off, scam, scammed, scammer, swindled, thag, thug, trapped, tricked, घोटाला, चीटिंग, चूना,
-  छल, जाली, ठग, धोखा, धोखाधड़ी, धोखे से, धोखेबाज, नकली, फर्जी, फर्जीवाड़ा, फेक, फ्राड, बेवकूफ,
-  स्कैम`;
+  420, ainth, aith, aitha, bahka, bevkuf, bewakoof, bogus, cheat, cheated, cheater, chhal, chiting,
+  chuna, conned, defrauded, dhoka, dhokadhadi, dhokebaj, dhokha, dhokhadhadi, dhokhe se, duped,
+  fabricated, fake, farjiwada, farzi, fooled, forged, fraad, fraud, frauded, fraudster, fraudulent,
+  fraudulently, froad, frod, froud, ghotala, gumrah, impersonated, jaali, jhansa, lalach de,
+  looted, lured, misled, misrepresented, nakli, ripped off, scam, scammed, scammer, swindled, thag,
+  thug, trapped, tricked, ullu bana, उल्लू बना, ऐंठ, गुमराह, घोटाला, चीटिंग, चूना, छल, जाली, ठग,
+  धोखा, धोखाधड़ी, धोखे से, धोखेबाज, नकली, फर्जी, फर्जीवाड़ा, फेक, फ्राड, बहका, बहकाकर, बेवकूफ,
+  लालच दे, स्कैम`;
 
 export const BEATING = `
   abuses physically, assault, attack, baal kheench, baal pakad, baandh kar, bahut peeta, banged me,
@@ -61,16 +63,17 @@ export const BEATING = `
 
 export const HARASSMENT = `
   abuse, abused me, abusing, abusive, apman, atyachar, bad words, badsaluki, badtamizi, beijjat,
-  beijjati, body shaming, bully, bura bhala, chillata, cruel, cruelty, curse, dukh,
+  beijjati, body shaming, bully, bura bhala, chillata, cruel, cruelty, curse, dukh, dutkar,
   filthy language, foul language, gali, gali galoch, galiya, galiyan, gandi baat, harasment,
-  harass, harassment, harrass, hell, humiliate, ill treat, insult, jalil, jeena mushkil,
-  jina haram, mental torture, mentally harassed, mentally torturing, misbehave, mistreat,
-  mistreated, mocking, nagging, paresan, pareshan, pratadit, pratadna, pratarit, presan, preshan,
-  sata, scold, screams, shaming, shouting, taane, tana, tang, tarchar, taunt, torcher, torture,
-  tortured, tourcher, trouble, troubling, utpidan, verbal abuse, verbally abused, yelling, zulm,
-  अत्याचार, अपमान, अपशब्द, अभद्र, उत्पीड़न, क्रूरता, गालियां, गालियों, गाली, गाली गलौज, चिल्लाता,
-  जलील, जीना हराम, जुल्म, टार्चर, तंग, ताना, दुख, दुखी, दुर्व्यवहार, परेशान, प्रताड़ना, प्रताड़ित,
-  बदतमीजी, बदसलूकी, बुरा भला, बेइज्जत, बेइज्जती, सता`;
+  harass, harassment, harrass, hell, humiliate, ill treat, insult, jalil, jeena dubhar,
+  jeena mushkil, jina haram, kosti, mental torture, mentally harassed, mentally torturing,
+  misbehave, mistreat, mistreated, mocking, nagging, nicha dikha, paresan, pareshan, pratadit,
+  pratadna, pratarit, presan, preshan, sata, scold, screams, shaming, shouting, sunate, sunati,
+  taane, tana, tang, tarchar, taunt, torcher, torture, tortured, tourcher, trouble, troubling,
+  utpidan, verbal abuse, verbally abused, yelling, zulm, अत्याचार, अपमान, अपशब्द, अभद्र, उत्पीड़न,
+  कोसती, क्रूरता, गालियां, गालियों, गाली, गाली गलौज, चिल्लाता, जलील, जीना दूभर, जीना मुश्किल,
+  जीना हराम, जुल्म, टार्चर, तंग, ताना, दुख, दुखी, दुत्कार, दुर्व्यवहार, नीचा दिखा, परेशान,
+  प्रताड़ना, प्रताड़ित, बदतमीजी, बदसलूकी, बुरा भला, बेइज्जत, बेइज्जती, सता, सुनाती, सुनाते`;
 
 export const THREAT = `
   blackmail, damki, dara, darata, dekh lenge, dekh lunga, dhamaki, dhamka, dhamki, dhamkiya,
@@ -136,29 +139,31 @@ export const EXPULSION = `
   घर से भगा, घुसने नहीं, निकाल, बाहर कर, बेघर, बेदखल, भगा, रहने नहीं`;
 
 export const OCCUPATION = `
-  captured, claiming ownership, daba, dabang, encroach, fenced, forcibly, gher, grab, hadap,
-  hathiya, illegally, jabardasti, jabran, jam gaya, jot le, kabza, locked, not leaving,
-  not vacating, occupied, occupying, possession, refusing to leave, seized, sitting, snatched,
-  squatter, squatting, taken over, taking over, tala, trespass, usurped, अवैध, कब्जा, काबिज, घेर,
-  जबरदस्ती, जबरन, जोत ले, ताला, दबा, हड़प, हथिया`;
+  captured, claiming ownership, daba, dabang, dakhal, encroach, fenced, forcibly, gher, grab,
+  hadap, hak jata, hathiya, illegally, jabardasti, jabran, jam gaya, jhopdi daal, jot le, kabza,
+  khunta, locked, not leaving, not vacating, occupied, occupying, possession, refusing to leave,
+  seized, sitting, snatched, squatter, squatting, taken over, taking over, tala, trespass, usurped,
+  अवैध, कब्जा, काबिज, खूंटा, घेर, जबरदस्ती, जबरन, जोत ले, झोपड़ी डाल, ताला, दखल, दबा, हक जता, हड़प,
+  हथिया`;
 
 export const DELAY = `
-  aadha, abandoned, adhura, atka, atki, beech me, delay, delayed, deri, dragging, half, half done,
-  incomplete, late, latka, midway, nahi bana, nahi ho, no progress, not built, not complete,
-  not completed, not done, not finished, not given, not handed, not ready, not started, on hold,
-  overdue, pura nahi, slow, stalled, stopped, stuck, unfinished, waiting, अटका, अधूरा, आधा, देरी,
-  नहीं बना, पूरा नहीं, बीच में, लटका, लेट, विलंब`;
+  aadha, abandoned, adhura, adhuri, atka, atki, beech me, delay, delayed, deri, dragging, half,
+  half done, incomplete, late, latka, midway, nahi bana, nahi ho, no progress, not built,
+  not complete, not completed, not done, not finished, not given, not handed, not ready,
+  not started, on hold, overdue, pura nahi, slow, stalled, stopped, stuck, unfinished, waiting,
+  अटका, अधूरा, अधूरी, आधा, देरी, नहीं बना, पूरा नहीं, बीच में, लटका, लेट, विलंब`;
 
 export const DEFECT = `
-  bad, band ho, bekar, bigad, blast, breakdown, broken, chal nahi, cracked, crumbling, damaged,
-  defect, defective, different, duplicate, expired, exploded, faded, fat gaya, faulty, fungus,
-  ghatiya, heating, inferior, kaam nahi, keeda, kharab, kharabi, khrab, leaking, low quality,
-  malfunction, missing parts, nakli, not charging, not cooling, not fixed, not repairing,
-  not starting, not switching, not working, overheating, peeling, poor, poor quality, problem,
-  refurbished, repair, replace, ruined, rusted, scratches, second hand, shrunk, spoiled, stale,
-  stopped, stopped working, substandard, toot, torn, used piece, worms, wrong, काम नहीं, कीड़ा,
-  खराब, खराबी, गड़बड़, घटिया, चल नहीं, टूट, डिफेक्ट, डुप्लीकेट, नकली, फट गया, फफूंद, बंद हो, बिगड़,
-  बेकार`;
+  awaz aa, bad, band ho, bekar, bigad, blast, breakdown, broken, chal nahi, cracked, crumbling,
+  damaged, defect, defective, different, duplicate, expired, exploded, faded, fat gaya, faulty,
+  fungus, ghatiya, heating, inferior, jal gaya, kaam nahi, keeda, kharab, kharabi, khrab, leaking,
+  low quality, malfunction, milawat, missing parts, nakli, not charging, not cooling, not fixed,
+  not repairing, not starting, not switching, not working, overheating, peeling, poor,
+  poor quality, problem, purana nikla, rang utar, refurbished, repair, replace, ruined, rusted,
+  scratches, second hand, shrunk, spoiled, stale, stopped, stopped working, substandard, toot,
+  torn, used piece, worms, wrong, आवाज आ, काम नहीं, कीड़ा, खराब, खराबी, गड़बड़, घटिया, चल नहीं,
+  जल गया, टूट, डिफेक्ट, डुप्लीकेट, नकली, पुराना निकला, फट गया, फटा, फटी, फफूंद, बंद हो, बिगड़,
+  बेकार, मिलावट, रंग उतर, सड़ा`;
 
 export const INJURY = `
   amputated, apahij, bedridden, broken leg, chot, chot lag, coma, critical, crushed, cut off,

@@ -49,5 +49,9 @@ export const ARBITRATION_MEDIATION_TERMS: WeightedTerms = {
       `neutral, retired judge, umpire`,
       `decide, dispute, faisla, vivad, फैसला, विवाद`,
     ],
+    [
+      `biradari, elders, panch, panchayat, पंच, पंचायत, बिरादरी`,
+      `decided, faisla, samjhauta, settled, फैसला, समझौता`,
+    ],
   ],
 };

@@ -28,9 +28,10 @@ export const CONSUMER_TERMS: WeightedTerms = {
     wrong product, wrong size, उपभोक्ता, उपभोक्ता फोरम, एक्सपायरी, एमआरपी, कंज्यूमर, कम तौल, कैरेट,
     प्रिंट रेट, फीस वापस, वारंटी, सर्विस सेंटर, सेवा में कमी, स्मार्ट मीटर, हॉलमार्क`,
   strong: `
-    airline, amazon, bijli bill, blinkit, customer care, customer support, defective,
-    electricity bill, flipkart, grahak, not delivered, refund, service charge, urban company,
-    zepto, ग्राहक, बिजली बिल, रिफंड`,
+    airline, amazon, bijli bill, bike rental, blinkit, car rental, customer care, customer support,
+    defective, electricity bill, flipkart, furlenco, furniture rental, grahak, not delivered,
+    refund, rental car, rentomojo, service charge, urban company, zepto, zoomcar, ग्राहक,
+    बिजली बिल, रिफंड`,
   moderate: `
     aakash institute, ac, act fibernet, admission consultant, adulterated, agoda, air asia,
     air conditioner, airtel, akasa, album, amusement park, apple, appliance, asus, auto pay,
@@ -73,13 +74,13 @@ export const CONSUMER_TERMS: WeightedTerms = {
   weak: `
     ${EDUCATION_PROVIDER}, ${PRODUCT}, advertisement, ather, banquet, bekar, bijli, bill, booked,
     booking, bought, brand, broken, cancellation, charged, charges, colour, commission, connection,
-    course, covered, customer, daam, damaged, delivered, delivery, dell, diesel, duplicate,
-    electricity, exchange, extra, fare, godrej, guarantee, hotel, hp, internet, juice, khana,
-    kharab, kharida, kimat, mahindra, meal, meter, nakli, network, not working, order, ordered,
-    package, packed, parcel, petrol, philips, plan, poor, post office, prepaid, price, promised,
-    purchase, quality, receipt, repair, ruined, seat, seller, service, size, sony, spa, speed,
-    store, tatkal, ticket, trip, tuta, uniform, vigyapan, कनेक्शन, कीमत, खराब, खरीदा, टिकट, टूटा,
-    दाम, नकली, पेट्रोल, बिजली, बिल, बेकार, रसीद, विज्ञापन`,
+    course, covered, customer, damaged, delivered, delivery, dell, diesel, duplicate, electricity,
+    exchange, extra, fare, godrej, guarantee, hotel, hp, internet, juice, khana, kharab, kharida,
+    kimat, mahindra, meal, meter, nakli, network, not working, order, ordered, package, packed,
+    parcel, petrol, philips, plan, poor, post office, prepaid, price, promised, purchase, quality,
+    receipt, repair, ruined, seat, seller, service, size, sony, spa, speed, store, tatkal, ticket,
+    trip, tuta, uniform, vigyapan, कनेक्शन, कीमत, खराब, खरीदा, टिकट, टूटा, दाम, नकली, पेट्रोल,
+    बिजली, बिल, बेकार, रसीद, विज्ञापन`,
   situations: [
     [PRODUCT, DEFECT],
     [
@@ -90,9 +91,9 @@ export const CONSUMER_TERMS: WeightedTerms = {
     [
       VEHICLE,
       `
-        battery, booking, dealer, defect, delivery, engine, faulty, gearbox, kharab, mileage,
-        repainted, service, service centre, servicing, showroom, spare, warranty, इंजन, खराब, डीलर,
-        शोरूम, सर्विस`,
+        battery, booking, dealer, defect, delivery, diesel, engine, faulty, gearbox, kharab,
+        mileage, petrol, repainted, service, service centre, servicing, showroom, spare, warranty,
+        इंजन, खराब, डीजल, डीलर, पेट्रोल, शोरूम, सर्विस`,
     ],
     [
       EDUCATION_PROVIDER,

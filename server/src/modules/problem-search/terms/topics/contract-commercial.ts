@@ -2,7 +2,7 @@ import { CANCELLATION } from '../concepts/actions.js';
 import { BUSINESS_PARTY, TRADESPERSON } from '../concepts/organisations.js';
 import { BUSINESS_PARTNER } from '../concepts/people.js';
 import { BUSINESS, MONEY } from '../concepts/things.js';
-import { DEFECT, DELAY, FRAUD, NEGATION, NOT_RETURNING } from '../concepts/wrongs.js';
+import { CONCEALMENT, DEFECT, DELAY, FRAUD, NEGATION, NOT_RETURNING } from '../concepts/wrongs.js';
 import type { WeightedTerms } from '../types.js';
 
 export const CONTRACT_COMMERCIAL_TERMS: WeightedTerms = {
@@ -27,25 +27,25 @@ export const CONTRACT_COMMERCIAL_TERMS: WeightedTerms = {
   strong: `
     business partner, consignment, distributor, emd, freelance, freelancer, indemnity,
     main contractor, mou, sajhedar, service agreement, stockist, sub contractor, subcontractor,
-    supplier, transporter, vendor, wholesaler, work contract, workmanship, अनुबंध, कॉन्ट्रैक्ट,
-    टेंडर, डीलरशिप, सप्लायर, साझेदार`,
+    supplier, supply, transporter, vendor, wholesaler, work contract, workmanship, अनुबंध,
+    कॉन्ट्रैक्ट, टेंडर, डीलरशिप, सप्लायर, साझेदार`,
   moderate: `
-    aadhat, app development, arhtiya, blacklisted, blacklisting, brand deal, breach, bulk order,
-    business deal, carpenter, cashfree, client, cold storage, collab, collaboration,
+    aadhat, app development, arhtiya, bhugtan, blacklisted, blacklisting, brand deal, breach,
+    bulk order, business deal, carpenter, cashfree, client, cold storage, collab, collaboration,
     commission agent, consultancy fees, container, contract, contractor, credit period, customer,
     deal, deliverables, design work, dhandha, digital marketing, dispatch, dropshipping, dukandari,
     earnest money, equipment, event management, exclusive, export, exported, exporter, fabrication,
     fabricator, freight, goods, hisab kitab, ikrarnama, imported, importer, indiamart, influencer,
-    interior designer, invoice, job work, jobwork, karobar, ledger, logistics, maal, machinery,
-    manpower supply, manufacturer, marketing agency, milestone, milk supply, oil company, outlet,
-    outsourcing, partnership, partnership firm, payoneer, payout, payu, pending bills,
-    petrol pump dealer, poach, professional fees, purchase agreement, quotation, raw material,
-    razorpay, reseller, retailer, retainer, retainership, sales agent, shipment, shipping line,
-    sla, software project, sponsorship, stripe, supply, supply agreement, tender,
+    interior designer, invoice, jcb, job work, jobwork, karobar, ledger, logistics, maal,
+    machinery, manpower supply, manufacturer, marketing agency, milestone, milk supply,
+    oil company, outlet, outsourcing, partnership, partnership firm, payoneer, payout, payu,
+    pending bills, petrol pump dealer, poach, professional fees, purchase agreement, quotation,
+    raw material, razorpay, reseller, retailer, retainer, retainership, sales agent, shipment,
+    shipping line, sla, software project, sponsorship, stripe, supply agreement, tender,
     terms and conditions, territory, theka, thekedar, tie up, trader, unpaid bills, unsold stock,
     vendor code, vyapar, vyapari, web development, website development, wholesale, आढ़त, आढ़ती,
-    इकरारनामा, एजेंसी, करार, कारोबार, कोल्ड स्टोरेज, क्लाइंट, ट्रांसपोर्टर, ठेका, ठेकेदार, थोक,
-    दुकानदारी, धंधा, पार्टनर, पार्टी पेमेंट, भुगतान, माल, वेंडर, व्यवसाय, व्यापार, व्यापारिक,
+    इकरारनामा, एजेंसी, करार, कारोबार, कोल्ड स्टोरेज, क्लाइंट, जेसीबी, ट्रांसपोर्टर, ठेका, ठेकेदार,
+    थोक, दुकानदारी, धंधा, पार्टनर, पार्टी पेमेंट, भुगतान, माल, वेंडर, व्यवसाय, व्यापार, व्यापारिक,
     व्यापारी, सप्लाई, सप्लाय, हिसाब किताब`,
   weak: `
     advance, agency, agreement, as agreed, bakaya, batch, bills, brand, business, buyer, clause,
@@ -70,7 +70,12 @@ export const CONTRACT_COMMERCIAL_TERMS: WeightedTerms = {
       `${DELAY}, advance, एडवांस`,
       `${MONEY}, balance, hire, kaam, pay, work, काम`,
     ],
-    [BUSINESS_PARTNER, `${FRAUD}, ${MONEY}, bound, hisab, liable, loan, sign, हिसाब`],
+    [
+      BUSINESS_PARTNER,
+      `
+        ${CONCEALMENT}, ${FRAUD}, ${MONEY}, bound, dukan, hisab, liable, loan, maal, sign, stock,
+        दुकान, माल, हिसाब`,
+    ],
     [
       `consignment, export, exported, shipment, supplied`,
       `buyer, customer, party`,
@@ -113,5 +118,13 @@ export const CONTRACT_COMMERCIAL_TERMS: WeightedTerms = {
     ],
     [`${BUSINESS}, dairy, mill, डेयरी, मिल`, `payment, पेमेंट, भुगतान`, NOT_RETURNING],
     [BUSINESS, CANCELLATION, `agency, outlet, petrol pump, एजेंसी, पेट्रोल पंप`],
+    [
+      `kaam, theka, work, काम, ठेका`,
+      `adhura, adhuri, beech me chhod, incomplete, unfinished, अधूरा, अधूरी, बीच में छोड़`,
+    ],
+    [
+      `crane, generator, jcb, machine, shuttering, truck, जेसीबी, ट्रक, मशीन, शटरिंग`,
+      `bhada, hire, kiraya, किराया, भाड़ा`,
+    ],
   ],
 };

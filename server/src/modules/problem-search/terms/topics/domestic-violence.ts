@@ -126,8 +126,9 @@ export const DOMESTIC_VIOLENCE_TERMS: WeightedTerms = {
     [`he, wo, वह, वो`, EXPULSION, `${THREAT}, me, mujhe, says, मुझे`],
     [
       `
-        baby girl, banjh, beti ho, beti paida, childless, girl child, giving birth, infertile,
-        ladki ho, ladki paida, no child, बांझ, बेटी पैदा, बेटी हो, लड़की पैदा, लड़की हो`,
+        baby girl, bacha nahi, banjh, beta nahi, beti ho, beti paida, childless, girl child,
+        giving birth, infertile, ladka nahi, ladki ho, ladki paida, no child, बच्चा नहीं, बांझ,
+        बेटा नहीं, बेटी पैदा, बेटी हो, लड़का नहीं, लड़की पैदा, लड़की हो`,
       `${BEATING}, ${EXPULSION}, ${HARASSMENT}`,
     ],
     [

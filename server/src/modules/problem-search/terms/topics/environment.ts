@@ -19,10 +19,11 @@ export const ENVIRONMENT_TERMS: WeightedTerms = {
     tiger reserve, tnpcb, tree authority, tree cutting, tree felling, tree officer, untreated,
     water body, wetland, wildlife, अभयारण्य, अवैध कटाई, आवारा कुत्ते, ईंट भट्ठा, एनजीटी, क्रशर,
     खनन, जलस्रोत, डंपिंग, ध्वनि प्रदूषण, पराली, पर्यावरण, पशु क्रूरता, पेड़ कटाई, प्रदूषण,
-    बालू माफिया, भूजल, रेत माफिया, लाउडस्पीकर, वन संरक्षण, वन्यजीव, वायु प्रदूषण, हरे पेड़`,
+    बालू माफिया, ब्लास्टिंग, भूजल, रेत माफिया, लाउडस्पीकर, वन संरक्षण, वन्यजीव, वायु प्रदूषण,
+    हरे पेड़`,
   strong: `
-    badbu, dhuan, dumping, fumes, ganda pani, garbage, loudspeaker, mobile tower, noise, quarry,
-    sewage, shor, stray dogs, street dog, गंदा पानी, धुआं, बदबू, मोबाइल टावर, शोर`,
+    badbu, dhuan, dumping, fumes, ganda pani, garbage, khadan, loudspeaker, mobile tower, noise,
+    quarry, sewage, shor, stray dogs, street dog, खदान, गंदा पानी, धुआं, बदबू, मोबाइल टावर, शोर`,
   moderate: `
     aara machine, aatishbaji, asthma, atta chakki, awara, bajri, banyan, barking, bhonpu,
     biomedical, borewell, carcass, cattle, cement plant, chakki, chemical, chimney, climate,

@@ -1,7 +1,7 @@
 import { POLICE } from '../concepts/organisations.js';
 import { CHILD, FOREIGN_NATIONAL, SPOUSE } from '../concepts/people.js';
-import { DOCUMENT, FOREIGN_COUNTRY, MONEY } from '../concepts/things.js';
-import { NEGATION } from '../concepts/wrongs.js';
+import { DOCUMENT, FOREIGN_COUNTRY, LEGAL_CASE, MONEY } from '../concepts/things.js';
+import { MISTAKE, NEGATION } from '../concepts/wrongs.js';
 import type { WeightedTerms } from '../types.js';
 
 export const IMMIGRATION_TERMS: WeightedTerms = {
@@ -28,25 +28,30 @@ export const IMMIGRATION_TERMS: WeightedTerms = {
     oci, pasport, passport, police verification report, tibet, visa, viza, दूतावास, पासपोर्ट, वीजा,
     वीसा`,
   moderate: `
-    ${FOREIGN_NATIONAL}, airport, emigrant, go abroad, gulf, high commission, immigrant,
-    indian citizen, indian origin, kuwait, loc, long term stay, look out circular, migrant,
-    migrate, naturalised, qatar, resettle, return to india, saudi, settle abroad, sponsor,
-    travel abroad, travel ban, videsh, एम्बेसी, एयरपोर्ट, दुबई, प्रवासी, विदेश, सऊदी`,
+    ${FOREIGN_NATIONAL}, airport, bahar bhej, emigrant, go abroad, gulf, high commission,
+    immigrant, indian citizen, indian origin, kuwait, loc, long term stay, look out circular,
+    migrant, migrate, naturalised, qatar, resettle, return to india, saudi, settle abroad, sponsor,
+    tourist, travel abroad, travel ban, videsh, एम्बेसी, एयरपोर्ट, टूरिस्ट, दुबई, प्रवासी,
+    बाहर भेज, विदेश, सऊदी`,
   weak: `${FOREIGN_COUNTRY}, border, citizen, country, desh, nri, origin, देश`,
   situations: [
     [
-      `citizenship, oci, pasport, passport, visa, viza, पासपोर्ट, वीजा`,
       `
-        ${NEGATION}, adverse, application, apply, cancelled, correction, date of birth, expired,
-        extend, hold, how to get, impounded, lost, name, rakh, reissue, renew, renewal, surrender,
-        verification, रख, रद्द, वेरिफिकेशन`,
+        citizenship, oci, pasport, passport, passport application, passport renewal, pcc, visa,
+        viza, पासपोर्ट, वीजा`,
+      `
+        ${LEGAL_CASE}, ${MISTAKE}, ${NEGATION}, adverse, application, apply, cancelled,
+        date of birth, declare, disclose, expired, extend, hold, how to get, impounded, lost,
+        mention, name, rakh, reissue, renew, renewal, surrender, tell, verification, रख, रद्द,
+        वेरिफिकेशन`,
     ],
     [FOREIGN_NATIONAL, `become, citizen, indian, live, register, rehna, settle, stay, work, रहना`],
     [
       `${FOREIGN_COUNTRY}, airport, border`,
       `
-        aa nahi de, ban, blacklisted, deported, detained, entry denied, fans, fasa, offloaded,
-        refused entry, send back, stranded, stuck, trapped, wapas la, आ नहीं दे, फंस, वापस ला`,
+        aa nahi de, ban, blacklisted, deported, detained, entry denied, fans, fasa, jail, jail me,
+        offloaded, refused entry, send back, stranded, stuck, trapped, wapas la, आ नहीं दे, जेल,
+        जेल में, फंस, वापस ला`,
     ],
     [
       `${MONEY}, agent, consultancy, consultant, एजेंट`,
@@ -61,5 +66,6 @@ export const IMMIGRATION_TERMS: WeightedTerms = {
       `aadhaar, bharat, india, indian, आधार, भारत, भारतीय`,
       `${DOCUMENT}, born, citizen, rehna, stay, रहना`,
     ],
+    [FOREIGN_COUNTRY, `can i go, can i travel, can i visit, ja sakta, ja sakti, जा सकता, जा सकती`],
   ],
 };

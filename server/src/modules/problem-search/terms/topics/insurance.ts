@@ -1,6 +1,6 @@
 import { DEATH } from '../concepts/actions.js';
 import { ILLNESS, VEHICLE } from '../concepts/things.js';
-import { NEGATION } from '../concepts/wrongs.js';
+import { NEGATION, NOT_RETURNING } from '../concepts/wrongs.js';
 import type { WeightedTerms } from '../types.js';
 
 export const INSURANCE_TERMS: WeightedTerms = {
@@ -42,8 +42,8 @@ export const INSURANCE_TERMS: WeightedTerms = {
         lic, life insurance, mediclaim, policy, polisi, premium, term plan, इंश्योरेंस, एलआईसी,
         पॉलिसी, प्रीमियम, बीमा`,
       `
-        ${NEGATION}, claim, deducted, half, kaat, lapsed, maturity, mis sold, missold, only,
-        partial, refund, settle, surrender, क्लेम, दावा, मैच्योरिटी`,
+        ${NEGATION}, ${NOT_RETURNING}, claim, deducted, half, kaat, lapsed, maturity, mis sold,
+        missold, only, partial, refund, settle, surrender, क्लेम, दावा, मैच्योरिटी`,
     ],
     [
       `claim, क्लेम`,
@@ -82,6 +82,11 @@ export const INSURANCE_TERMS: WeightedTerms = {
         der se bata, der se suchna, informed late, late bata, late intimation, देर से बता,
         देर से सूचना`,
       `${VEHICLE}, accident, chori, theft, चोरी`,
+    ],
+    [
+      `agent, एजेंट`,
+      `kist, premium, किस्त, प्रीमियम`,
+      `jama nahi, kha gaya, not deposited, खा गया, जमा नहीं`,
     ],
   ],
 };

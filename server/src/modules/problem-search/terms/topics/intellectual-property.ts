@@ -54,7 +54,9 @@ export const INTELLECTUAL_PROPERTY_TERMS: WeightedTerms = {
     ],
     [
       `copy, duplicate, fake, nakli, नकली`,
-      `brand, label, naam se, packaging, packing, नाम से, ब्रांड`,
+      `
+        brand, label, marka, naam se, packaging, packing, sticker, नाम से, ब्रांड, मार्का, लेबल,
+        स्टीकर`,
     ],
     [
       `copy, imitate, nakal, कॉपी, नकल`,
@@ -113,5 +115,7 @@ export const INTELLECTUAL_PROPERTY_TERMS: WeightedTerms = {
       `hubahu, jaisa, like ours, same as, similar to, जैसा, हूबहू`,
       `design, label, packaging, packet, packing, product, डिजाइन, पैकिंग, पैकेट`,
     ],
+    [`mark, naam, name, नाम`, `istemal, use, using, इस्तेमाल`, `register, रजिस्टर`],
+    [`naam, name, नाम`, `label, logo, marka, packing, sticker, पैकिंग, मार्का, लेबल, स्टीकर`, SALE],
   ],
 };

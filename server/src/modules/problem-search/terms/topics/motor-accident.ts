@@ -1,5 +1,5 @@
 import { DEATH } from '../concepts/actions.js';
-import { COMPENSATION, VEHICLE } from '../concepts/things.js';
+import { COMPENSATION, DOCUMENT, VEHICLE } from '../concepts/things.js';
 import { INJURY } from '../concepts/wrongs.js';
 import type { WeightedTerms } from '../types.js';
 
@@ -52,8 +52,9 @@ export const MOTOR_ACCIDENT_TERMS: WeightedTerms = {
     [
       VEHICLE,
       `
-        chalan, fines, fitness, impounded, licence, license, ownership, permit, rc, registration,
-        rto, seized, towed, आरसी, चालान, जब्त, सीज`,
+        ${DOCUMENT}, chalan, fines, fitness, helmet, impounded, licence, license, ownership,
+        permit, pollution certificate, rc, registration, rto, seized, towed, आरसी, चालान, जब्त,
+        सीज`,
     ],
     [VEHICLE, `bech, sell, बेच`, `naam, name, transfer, ट्रांसफर, नाम`],
     [

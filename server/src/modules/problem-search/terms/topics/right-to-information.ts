@@ -36,9 +36,11 @@ export const RIGHT_TO_INFORMATION_TERMS: WeightedTerms = {
     [
       PUBLIC_AUTHORITY,
       `
-        bills, budget, details, documents, expenses, file, hisab, list, muster roll, records,
-        tender, दस्तावेज, फाइल, बजट, रिकॉर्ड, सूची, हिसाब`,
-      `asked, chahiye, copy, get, know, maang, nikal, obtain, see, want, चाहिए, नकल, निकाल, मांग`,
+        bills, budget, details, documents, expenses, file, hisab, hisab kitab, list, muster roll,
+        records, tender, दस्तावेज, फाइल, बजट, रिकॉर्ड, सूची, हिसाब, हिसाब किताब`,
+      `
+        asked, chahiye, copy, dekhna, get, know, maang, nikal, obtain, see, want, चाहिए, देखना,
+        नकल, निकाल, मांग`,
     ],
     [
       `information, jankari, suchna, जानकारी, सूचना`,

@@ -25,8 +25,8 @@ export const TAX_TERMS: WeightedTerms = {
     जी एस टी, जीएसटी, टीडीएस, टेक्स, टैक्स, नोटबंदी, पूंजीगत लाभ, बिक्री कर, वाणिज्य कर,
     संपत्ति कर, सीमा शुल्क, सेल टैक्स, हाउस टैक्स`,
   strong: `
-    cash deposit, customs, faceless, hra, income wale, it officer, it people, it wale, ito, vat,
-    आईटी वाले`,
+    cash deposit, cash jama, customs, faceless, hra, income wale, it officer, it people, it wale,
+    ito, nakad jama, vat, आईटी वाले, कैश जमा, नकद जमा`,
   moderate: `
     accountant, agricultural income, ais, assessee, assessment, bill book, black money, ca,
     cash deposits, cash limit, cash transaction, chartered accountant, clubbing, commercial rate,
@@ -61,7 +61,7 @@ export const TAX_TERMS: WeightedTerms = {
     ],
     [`return, रिटर्न`, `bhar, file, filed, filing, भर, भरना, भरा`, `refund, रिफंड`],
     [
-      `deposit, deposited, jama, transaction, जमा`,
+      `cash deposit, deposit, deposited, jama, nakad jama, transaction, जमा, नकद जमा`,
       MONEY,
       `department, vibhag, विभाग`,
       `notice, नोटिस`,
@@ -90,5 +90,7 @@ export const TAX_TERMS: WeightedTerms = {
     [`cash, nakad, कैश, नकद`, MONEY, `accept, dikkat, legal, limit, problem, दिक्कत`],
     [`duty, ड्यूटी`, `import, parcel, shipment, पार्सल`],
     [`deductions, donation, exemption, hra`, `bogus, claimed, fake`],
+    [`cash deposit, cash jama, nakad jama, कैश जमा, नकद जमा`, `notice, नोटिस`],
+    [`bina bill, without bill, without invoice, बिना बिल`, `goods, maal, truck, ट्रक, माल`],
   ],
 };
