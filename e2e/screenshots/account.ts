@@ -29,3 +29,17 @@ scenario('change password', async ({ app, page, logins, capture }) => {
   await expect(page.getByText(/incorrect/).first()).toBeVisible();
   await capture('change-password-refused');
 });
+
+scenario('session expiry', async ({ app, page, logins, capture }) => {
+  await app.refuseRoute('GET /advocates', 'Please sign in again.', 401);
+  await app.open({ signedInAs: logins.user });
+  await expect(page.getByText('Your session has ended.')).toBeVisible();
+  await capture('session-expired');
+});
+
+scenario('error boundary', async ({ app, page, logins, capture }) => {
+  await app.stubRoute('GET /advocates', { items: [{}], nextCursor: null });
+  await app.open({ signedInAs: logins.user });
+  await expect(page.getByRole('button', { name: 'Start again' })).toBeVisible();
+  await capture('error-boundary');
+});

@@ -28,6 +28,9 @@ scenario('importing an edition', async ({ api, app, page, logins, capture }) => 
   const launchOptions = { signedInAs: logins.editor, screen: 'ActImport' } as const;
   await app.open(launchOptions);
   await capture('import');
+  await page.getByRole('radio', { name: 'Pasted text' }).click();
+  await capture('import-text');
+  await page.getByRole('radio', { name: 'A file' }).click();
   await chooseFile(page, 'Choose file', {
     name: 'act.pdf',
     mimeType: 'application/pdf',
@@ -49,6 +52,10 @@ scenario('importing an edition', async ({ api, app, page, logins, capture }) => 
   await page.getByRole('button', { name: 'Section 1, Licence' }).click();
   await expect(page.getByText('Published now')).toBeVisible();
   await capture('section-changed');
+  await page.getByRole('button', { name: 'Notice: None' }).click();
+  await page.getByRole('radio', { name: 'Struck down' }).click();
+  await page.getByRole('textbox', { name: 'What readers must know' }).fill('By a court in 2020.');
+  await capture('section-notice');
   await api.call('DELETE /editor/acts/{id}', { as: logins.editor, params: { id } });
 });
 

@@ -69,6 +69,9 @@ scenario('downloads', async ({ app, page, logins, capture }) => {
     await page.getByRole('button', { name: `Download ${name}` }).click();
     await expect(page.getByRole('button', { name: `Open or share ${name}` })).toBeVisible();
   }
+  await app.open({ screen: 'Acts' });
+  await page.getByRole('button', { name: 'Sample Tenancy Act' }).click();
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   await app.open({ screen: 'Downloads' });
   await capture('downloads', { small: true, largeText: true });
 

@@ -45,3 +45,14 @@ scenario('profile review', async ({ api, app, page, logins, capture }) => {
   await page.getByRole('button', { name: 'Not on the roll' }).click();
   await capture('reject', { small: true });
 });
+
+scenario('revocation and erasure', async ({ app, page, logins, capture }) => {
+  const params = { accountId: logins.advocate.account.id };
+  await app.open({ signedInAs: logins.editor, screen: 'ProfileReview', params });
+  await page.getByRole('button', { name: 'Revoke verification' }).click();
+  await page.getByRole('button', { name: 'Revoke and hide' }).click();
+  await capture('revoke-invalid');
+  await app.open({ screen: 'DeletionQueue' });
+  await page.getByRole('button', { name: 'Erase the data of' }).click();
+  await capture('erase-confirmation');
+});

@@ -12,6 +12,7 @@ import { Column, Row } from '../../../components/ui/Stack';
 import { useReferenceLabel } from '../../../hooks/useReferenceData';
 import type { QueuedProfile } from '../../../hooks/useVerification';
 import { formatDate } from '../../../utils/formatDate';
+import { formatLocation } from '../../../utils/formatLocation';
 
 interface ProfileSummaryProps {
   profile: QueuedProfile;
@@ -36,7 +37,7 @@ export function ProfileSummary({ profile, hasChevron }: ProfileSummaryProps): Re
           <IconLine icon="ribbon-outline" text={profile.enrolmentNo} />
           <IconLine
             icon="location-outline"
-            text={`${profile.city}, ${getLabel('states', profile.state)}`}
+            text={formatLocation(profile.city, getLabel('states', profile.state))}
           />
         </Column>
         {hasChevron && <Icon name="chevron-forward" size={18} />}

@@ -13,12 +13,13 @@ import { buildDeepLink } from '../../../navigation/deepLinks';
 import { getServices } from '../../../services/registry';
 import { showError } from '../../../stores/feedbackStore';
 import { formatDate } from '../../../utils/formatDate';
+import { formatLocation } from '../../../utils/formatLocation';
 
 export function AdvocateHero({ advocate }: { advocate: Advocate }): ReactElement {
   const { t } = useTranslation();
   const getLabel = useReferenceLabel();
   const { accountId, displayName } = advocate;
-  const location = [advocate.city, getLabel('states', advocate.state)].filter(Boolean).join(', ');
+  const location = formatLocation(advocate.city, getLabel('states', advocate.state));
 
   function shareProfile(): void {
     const link = buildDeepLink({ name: 'AdvocateDetail', params: { accountId } });
