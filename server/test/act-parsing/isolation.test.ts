@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { MAX_CONCURRENT_PARSES, MAX_QUEUED_PARSES } from '../../src/modules/act-parsing/limits.js';
 import { parseActIsolated } from '../../src/modules/act-parsing/parse-act-isolated.js';
 import { parseAct } from '../../src/modules/act-parsing/parse-act.js';
-import { FIRST_SECTION } from './fixtures.js';
+import { createPdf, FIRST_SECTION } from './fixtures.js';
 
 const input = { bytes: Buffer.from(FIRST_SECTION), fileName: '' };
 
@@ -15,6 +15,17 @@ describe('parseActIsolated', () => {
     await expect(
       parseActIsolated({ ...input, bytes: Buffer.from('Dear Sir') }),
     ).rejects.toMatchObject({ name: 'ActParseError', code: 'not_an_act' });
+  });
+
+  it('refuses corrupt page objects without a crash', async () => {
+    const pdf = await createPdf([[FIRST_SECTION], [FIRST_SECTION], [FIRST_SECTION]]);
+    const source = pdf
+      .toString('latin1')
+      .replaceAll('obj\n<<\n/Type /Page\n', 'xxx\n<<\n/Type /Page\n');
+
+    await expect(
+      parseActIsolated({ ...input, bytes: Buffer.from(source, 'latin1') }),
+    ).rejects.toMatchObject({ code: 'damaged_pdf' });
   });
 
   it('stops at the timeout', async () => {

@@ -42,6 +42,7 @@ describe('section openings', () => {
     '2A. Children. (1) No toll shall be due.',
     '2. A. Children.—(1) No toll shall be due.',
     '[2-A Children – (1) No toll shall be due.',
+    '2A- Children - (1) No toll shall be due.',
     '[(2A. Children.—(1) No toll shall be due.',
     '2A. Children.\n- (1)No toll shall be due.',
     '**2A. Children.**—(1) No toll shall be due.',
@@ -100,6 +101,16 @@ describe('section openings', () => {
       '“8A. Lights.—Every ferry shall carry a light.',
       '8B. Horns.—Every ferry shall carry a horn.”.',
       '3. Repeal.—The Ordinance is hereby repealed.',
+    );
+
+    expect(listNumbers(act)).toEqual(['1', '2', '3']);
+  });
+
+  it('does not take a section that omits another for a footnote', async () => {
+    const act = await parseLines(
+      FIRST_SECTION,
+      '2. Section 8 of the principal Act shall be omitted.',
+      '3. Fine.—It is ten rupees.',
     );
 
     expect(listNumbers(act)).toEqual(['1', '2', '3']);

@@ -111,6 +111,14 @@ describe('JSON', () => {
     expect(act.sections[1]?.chapter).toEqual({ label: 'Chapter I', title: 'General' });
   });
 
+  it('removes a footnote marker that stands on a line of its own', async () => {
+    const text = 'A toll is due.\n4\n[(2) A child is exempt.]';
+
+    const act = await parseLines(JSON.stringify([{ section: 1, text }]));
+
+    expect(act.sections[0]?.text).toBe('A toll is due.\n(2) A child is exempt.');
+  });
+
   it('removes characters that PostgreSQL cannot store', async () => {
     const act = await parseLines(JSON.stringify([{ section: 1, text: 'A\u0000 toll\ud800.' }]));
 

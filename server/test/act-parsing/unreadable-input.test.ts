@@ -8,6 +8,8 @@ import {
 import { checkTextLayer } from '../../src/modules/act-parsing/pdf/text-layer.js';
 import { createPdf, drawPdf, FIRST_SECTION, listWarnings, parseBytes } from './fixtures.js';
 
+const LEGACY_FONT_PAGE = Array<string>(8).fill('bl vf/kfu;e dk laf{kIr uke ukSdk vf/kfu;e gS');
+
 function createImage(): Promise<Buffer> {
   return sharp({ create: { width: 8, height: 8, channels: 3, background: 'grey' } })
     .jpeg()
@@ -19,9 +21,16 @@ async function createScan(): Promise<Buffer> {
   return drawPdf((document) => document.addPage().image(image, 0, 0, { width: 595 }));
 }
 
+/** Overwrites the last match of `pattern` with text that is not valid in a PDF. */
+async function createCorruptPdf(pattern: RegExp): Promise<Buffer> {
+  const bytes = await createPdf([[FIRST_SECTION], [FIRST_SECTION]], { compress: false });
+  const offset = [...bytes.toString('latin1').matchAll(pattern)].at(-1)?.index ?? 0;
+  return bytes.fill(')', offset, offset + 2);
+}
+
 function checkPageText(text: string): unknown {
   const runs = [{ text: text.repeat(10), left: 0, right: 500, baseline: 100, fontSize: 10 }];
-  return checkTextLayer({ pages: [runs], isOcrText: false });
+  return checkTextLayer({ pages: [runs], isOcrText: false }).warnings;
 }
 
 describe('refused input', () => {
@@ -37,12 +46,9 @@ describe('refused input', () => {
       'damaged_pdf',
       async () => (await createPdf([[FIRST_SECTION]])).subarray(0, -200),
     ],
+    ['a PDF with a corrupt content stream', 'damaged_pdf', () => createCorruptPdf(/^BT$/gm)],
     ['a PDF with no structure', 'damaged_pdf', () => '%PDF-1.4\nnoise\n%%EOF'],
-    [
-      'a PDF in a legacy Hindi font',
-      'corrupt_text_layer',
-      () => createPdf([Array<string>(8).fill('bl vf/kfu;e dk laf{kIr uke ukSdk vf/kfu;e gS')]),
-    ],
+    ['a PDF in a legacy Hindi font', 'corrupt_text_layer', () => createPdf([LEGACY_FONT_PAGE])],
     [
       'a PDF of a form',
       'not_an_act',
@@ -98,6 +104,15 @@ describe('a doubtful text layer', () => {
     ]);
 
     expect(listWarnings(await parseBytes(bytes))).toEqual(['unreadable_page']);
+  });
+
+  it('leaves out a page in a legacy Hindi font, with a warning', async () => {
+    const act = await parseBytes(await createPdf([[FIRST_SECTION], LEGACY_FONT_PAGE]));
+
+    expect(act).toMatchObject({
+      sections: [{ text: 'This Act may be called the Ferries Act, 2020.' }],
+      warnings: [{ code: 'unreadable_page' }],
+    });
   });
 
   it('warns of the invisible text that OCR adds', async () => {

@@ -126,7 +126,9 @@ export function readTable<Column extends string>(
   if (!header) throw createMissingColumnsError(layout);
 
   const names = header.names.map(getComparisonKey);
-  const duplicateName = names.find((name, index) => name !== '' && names.indexOf(name) < index);
+  const duplicateName = names
+    .toSorted()
+    .find((name, index, sorted) => name !== '' && name === sorted[index - 1]);
   if (duplicateName)
     throw new ActParseError('malformed_file', errorMessages.duplicateColumn(duplicateName));
 

@@ -12,9 +12,9 @@ import { readLines } from '../structure/read-lines.js';
 export async function readPdf(bytes: Uint8Array): Promise<ActDraft> {
   const { pages, isOcrText } = await extractText(bytes);
   const phrasePages = repairPunctuation(pages.map(buildPhrases));
-  const warnings = checkTextLayer({ pages: phrasePages, isOcrText });
+  const { pages: readablePages, warnings } = checkTextLayer({ pages: phrasePages, isOcrText });
 
-  const rowPages = removeRunningHeaders(phrasePages.map(buildRows));
+  const rowPages = removeRunningHeaders(readablePages.map(buildRows));
   const bodyFontSize = findBodyFontSize(rowPages.flat());
   const footnotePages = rowPages.map((rows) => rows.splice(findFootnoteArea(rows, bodyFontSize)));
   const bodyPages = separateMargins(rowPages);

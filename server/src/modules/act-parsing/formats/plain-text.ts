@@ -6,6 +6,7 @@ import {
   matchFootnoteStart,
   type PageText,
 } from '../layout/footnotes.js';
+import { joinDetachedMarkers } from '../layout/markers.js';
 import { convertTextToLines } from '../layout/paragraphs.js';
 import { removeRunningHeaders } from '../layout/running-headers.js';
 import type { SourceLine } from '../layout/types.js';
@@ -15,9 +16,6 @@ import { removeMarkup } from './markup.js';
 
 /** Text copied from a PDF keeps its page breaks as form feeds, or as page numbers alone on a line. */
 const PAGE_BREAK = /\f|^[ \t]*\d{1,4}[ \t]*$/m;
-
-/** Copying often breaks the line between a raised marker and its bracket. */
-const DETACHED_MARKER = /(?<!\d)(\d{1,2})[ \t]*\n[ \t]*(?=\[(?!Vide)|\*)/g;
 
 function isSectionOpening({ text }: SourceLine): boolean {
   return (
@@ -57,8 +55,7 @@ function separateFootnotes(lines: SourceLine[]): PageText {
 }
 
 export function readPlainText(text: string): ActDraft {
-  const pages = removeMarkup(text)
-    .replace(DETACHED_MARKER, '$1 ')
+  const pages = joinDetachedMarkers(removeMarkup(text))
     .split(PAGE_BREAK)
     .map((page) => convertTextToLines(page.trim().split('\n')))
     .filter((lines) => lines.length > 0);

@@ -20,8 +20,8 @@ const ASTERISK_MARKER = /(?<!\* ?)\*(?! ?\*)/;
 const EDITORIAL_OPENING = new RegExp(
   '^(?:(?:Subs|Ins|Rep)\\b[.,]? ?(?:by|ibid|,|vide|for)|Vide\\b|See (?:now|Gazette|[Nn]otif)|' +
     '(?:Substituted|Inserted|Added|Ad[ao]pted|Omitted|Repealed|Deleted|Re-?numbered),? (?:by|ibid|vide|as|and|Act)|(?:(?:The |This )?Act (?:has )?c|C)[ao]me in ?to force|' +
-    '(?:The|Certain|These?|This) (?:\\S+ ){0,2}?(?:words?|brackets|figures?|provisos?|Explanation)\\b.*\\b(?:omitted|rep|ins|subs|added|(?:was|were) \\w+)\\b[.,]* (?:by|ibid|for)|' +
-    '(?:Cls?\\.|Ss?\\.|Clauses?|Sub[- ](?:clause|section|rule)s?|Sections?|Proviso|Explanation) .{0,40}\\b(?:omitted|(?:inserted|substituted) by|rep\\.|ins\\.|subs\\.|re-?numbered|re-?lettered|(?:was|were) \\w+ed)|' +
+    '(?:The|Certain|These?|This) (?:\\S+ ){0,2}?(?:words?|brackets|figures?|provisos?|Explanation|definitions?|heading|cl|para)\\b.*\\b(?:omitted|rep|ins|subs|added|(?:was|were) \\w+)\\b[.,]* (?:by|ibid|for)|' +
+    '(?:Cls?\\.|Ss?\\.|Clauses?|Sub[- ](?:clause|section|rule)s?|Sections?|Proviso|Explanation) .{0,40}\\b(?<!shall be )(?:omitted|(?:inserted|substituted) by|rep\\.|ins\\.|subs\\.|re-?numbered|re-?lettered|(?:was|were) \\w+ed)|' +
     '[^[\\]—–]{0,80}(?<!\\.-.*)\\bby Act \\d+ of \\d{4},? w\\.e\\.f|' +
     '\\d{1,2}(?:st|nd|rd|th) .{0,20}\\d{4}.*\\bvide\\b)',
 );

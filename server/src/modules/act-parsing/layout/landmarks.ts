@@ -73,7 +73,7 @@ const ORDINAL = '[a-z]+(?:st|nd|rd|th)';
 
 /** Captures the title, and any text that follows it on the same line. */
 export const SCHEDULE_HEADING = new RegExp(
-  String.raw`^[[* ]*((?:the ?)?(?:${ORDINAL} ?)?(?:schedules?|appendix|annexure)(?: ?[-–—]? ?(?:[IVX]+[- ]?[A-C]?|\d+|[A-H])\b)?|(?:\S+ )?अनुसूची)\]?` +
+  String.raw`^[[* ]*((?:the ?)?(?:${ORDINAL} ?)?(?:schedules?|appendix|annexure)(?: ?[-–—]? ?(?:[IVX]+[- ]?[A-C]?|\d+|[A-H])\b)?|(?:\S{1,20} )?अनुसूची)\]?` +
     String.raw`(?:[.*\] ]*$|[.:\] ]*(?:${DASH}|-)? ?((?:[[(] ?see|\[|Rep\b|Omitted).*))`,
   'i',
 );

@@ -14,8 +14,15 @@ const FLATTENED_MARKERS = [
   // "inserted words]1", as state publishers close them
   /(?<=\])\d{1,2}(?=[\s\],;]|\.?$)/g,
   // "such date1 as"
-  /\d(?=[ ,]|$)(?<=\b[a-z]{4,}\d)(?<!(?:sections?|articles?|rules?|clauses?|than|from|within)\d)/g,
+  /\d(?=[ ,—]|$)(?<=\b[a-z]{4,}\d)(?<!(?:sections?|articles?|rules?|clauses?|than|from|within)\d)/g,
 ];
+
+const DETACHED_MARKER = /(?<!\d)(\d{1,2})[ \t]*\n[ \t]*(?=\[(?!Vide)|\*)/g;
+
+/** Copying often breaks the line between a raised marker and its bracket. */
+export function joinDetachedMarkers(text: string): string {
+  return text.replace(DETACHED_MARKER, '$1 ');
+}
 
 export function convertToSuperscript(text: string): string {
   return text.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit)));

@@ -8,7 +8,7 @@ import {
   STATE_AMENDMENT_HEADING,
   STATE_ATTRIBUTION,
 } from './landmarks.js';
-import { extractMarkers, removeUnpairedBrackets } from './markers.js';
+import { extractMarkers, joinDetachedMarkers, removeUnpairedBrackets } from './markers.js';
 import { continuesTableRow, formatTableRow, isTableRow } from './tables.js';
 import type { Paragraph, SourceLine } from './types.js';
 import { cleanText, isUpperCase, joinLines } from './typography.js';
@@ -135,8 +135,8 @@ export function splitRunOnParagraph(text: string): string[] {
 
 /** Splits a table cell or JSON value into paragraphs, whether it is wrapped, run on or neither. */
 export function splitTextIntoParagraphs(text: string): string[] {
-  return buildParagraphs(convertTextToLines(text.split(/\r\n?|\n/))).flatMap((paragraph) =>
-    splitRunOnParagraph(paragraph.text),
+  return buildParagraphs(convertTextToLines(joinDetachedMarkers(text).split(/\r\n?|\n/))).flatMap(
+    (paragraph) => splitRunOnParagraph(paragraph.text),
   );
 }
 

@@ -16,7 +16,7 @@ const PAGE_NUMBER = /^[-– ]*(?:page )?\d{1,4}(?: ?(?:of|\/) ?\d{1,3})?[-– ]*
 
 /** Headers that are known without repetition: the Gazette's, and "(Part III.—Fundamental Rights)". */
 const PUBLISHER_HEADER =
-  /^.{0,25}GAZETTE\b.{0,15}EXTRA ?ORDINARY|^\((?:Part [IVX]+[A-C]?\.? ?[—–-].*|\w+ Schedule\.?)\)$/;
+  /^.{0,25}(?:GAZETTE\b.{0,15}EXTRA ?ORDINARY|भारत ?का ?राजपत्र[ :]*असाधारण)|^\((?:Part [IVX]+[A-C]?\.? ?[—–-].*|\w+ Schedule\.?)\)$/;
 
 /** Reduces a line to what stays the same from page to page. The act's own lines reduce to "". */
 function getHeaderKey(text = ''): string {

@@ -1,8 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   getDocument,
   OPS,
   Util,
   VerbosityLevel,
+  type PDFDocumentLoadingTask,
+  type PDFDocumentProxy,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { ActParseError } from '../errors.js';
@@ -19,6 +22,7 @@ export interface PdfText {
 
 const MAX_UPRIGHT_SLOPE = 0.1;
 const INVISIBLE_RENDERING_MODE = 3;
+const PREFETCH_ERROR_NAMES = ['XRefEntryException', 'FormatError', 'ParserEOFException'];
 
 /** PDF.js repairs a cut-off file in silence, which would lose the act's last pages. */
 function isTruncated(bytes: Buffer): boolean {
@@ -58,31 +62,60 @@ function convertLibraryError(cause: unknown): ActParseError {
     : new ActParseError('damaged_pdf', errorMessages.damagedPdf, { cause });
 }
 
+async function readPages(
+  textDocument: PDFDocumentProxy,
+  drawingDocument: PDFDocumentProxy,
+): Promise<PdfText> {
+  const pageCount = textDocument.numPages;
+  if (pageCount > MAX_ACT_PAGES)
+    throw new ActParseError('too_many_pages', errorMessages.tooManyPages);
+  const pages: TextRun[][] = [];
+  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
+    const runs = await readRuns(await textDocument.getPage(pageNumber));
+    pages.push(await repairLetterSpacing(runs, () => drawingDocument.getPage(pageNumber)));
+  }
+  const middlePage = await drawingDocument.getPage(Math.ceil(pageCount / 2));
+  return { pages, isOcrText: await hasInvisibleText(middlePage) };
+}
+
+function openDocument(
+  bytes: Uint8Array,
+  options: { stopAtErrors?: boolean; maxImageSize?: number },
+): PDFDocumentLoadingTask {
+  return getDocument({
+    // PDF.js detaches the buffer that it is given.
+    data: new Uint8Array(bytes),
+    isEvalSupported: false,
+    verbosity: VerbosityLevel.ERRORS,
+    ...options,
+  });
+}
+
+/**
+ * PDF.js prefetches page objects without a rejection handler, so a corrupt one would end the
+ * process. The same error reaches `getPage`, which reports it.
+ */
+function ignorePrefetchRejection(reason: unknown): void {
+  if (!(reason instanceof Error && PREFETCH_ERROR_NAMES.includes(reason.name))) throw reason;
+}
+
 export async function extractText(bytes: Uint8Array): Promise<PdfText> {
   if (isTruncated(Buffer.from(bytes)))
     throw new ActParseError('damaged_pdf', errorMessages.truncatedPdf);
 
-  const loadingTask = getDocument({
-    // PDF.js detaches the buffer that it is given.
-    data: new Uint8Array(bytes),
-    isEvalSupported: false,
-    maxImageSize: 0,
-    verbosity: VerbosityLevel.ERRORS,
-  });
+  // Without `stopAtErrors` a corrupt page is cut short in silence. With it, a skipped image is an
+  // error too, so drawing operators come from a second document.
+  const textTask = openDocument(bytes, { stopAtErrors: true });
+  const drawingTask = openDocument(bytes, { maxImageSize: 0 });
+  process.on('unhandledRejection', ignorePrefetchRejection);
   try {
-    const document = await loadingTask.promise;
-    if (document.numPages > MAX_ACT_PAGES)
-      throw new ActParseError('too_many_pages', errorMessages.tooManyPages);
-    const pages: TextRun[][] = [];
-    for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
-      const page = await document.getPage(pageNumber);
-      pages.push(await repairLetterSpacing(await readRuns(page), page));
-    }
-    const middlePage = await document.getPage(Math.ceil(document.numPages / 2));
-    return { pages, isOcrText: await hasInvisibleText(middlePage) };
+    return await readPages(...(await Promise.all([textTask.promise, drawingTask.promise])));
   } catch (error) {
     throw error instanceof ActParseError ? error : convertLibraryError(error);
   } finally {
-    await loadingTask.destroy();
+    await Promise.all([textTask.destroy(), drawingTask.destroy()]);
+    // Node reports unhandled rejections only once the microtask queue is empty.
+    await setImmediate();
+    process.off('unhandledRejection', ignorePrefetchRejection);
   }
 }

@@ -23,13 +23,16 @@ async function readDrawnText(page: PDFPageProxy): Promise<string> {
  * PDF.js takes wide letter spacing for word gaps ("Tru stee ca n not"). On a page that shows this,
  * each run is respaced to match the space glyphs that the page really draws.
  */
-export async function repairLetterSpacing(runs: TextRun[], page: PDFPageProxy): Promise<TextRun[]> {
+export async function repairLetterSpacing(
+  runs: TextRun[],
+  loadPage: () => Promise<PDFPageProxy>,
+): Promise<TextRun[]> {
   const hasStrayLetter = runs.some((run) => STRAY_LETTER.test(run.text));
   const needsRepair = (run: TextRun): boolean =>
     hasStrayLetter || SPLIT_SECTION_NUMBER.test(run.text);
   if (!runs.some(needsRepair)) return runs;
 
-  const drawnText = await readDrawnText(page);
+  const drawnText = await readDrawnText(await loadPage());
   const compactText = drawnText.replace(/\s/g, '');
   // Some PDFs draw no space glyphs, and there the gaps are the only word breaks.
   if (compactText.length > (1 - MIN_SPACE_SHARE) * drawnText.length) return runs;

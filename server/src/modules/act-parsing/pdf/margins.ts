@@ -14,7 +14,7 @@ export interface SplitPage {
   marginNotes: MarginNote[];
 }
 
-export const NUMBERED_ROW = /^[^\p{L}\d(]{0,4}\d+-?[A-Z]{0,3} ?\./u;
+export const NUMBERED_ROW = /^[^\p{L}\d(]{0,4}\d+-?[A-Z]{0,3} ?(?:\.|\(1\) [A-Z])/u;
 
 const ACT_CITATION = /^(?:\S+ ){0,3}?(?:\d+|[IVXLC]+) ?of ?\d{4}\W*$/;
 const MIN_BODY_PHRASE_LENGTH = 45;
@@ -46,7 +46,8 @@ function findColumnWidth(pages: TextRun[][]): number {
       ? [right - Math.min(...listBodyPhrases(phrases).map((phrase) => phrase.left))]
       : [];
   });
-  return findQuantile(widths, 0.5);
+  // Most pages of an amending act hold only indented text, so the median is too narrow.
+  return findQuantile(widths, 0.75);
 }
 
 function groupNotes(phrases: TextRun[], numberedPhrases: TextRun[]): MarginNote[] {

@@ -14,7 +14,7 @@ import { formatTitle } from './divisions.js';
 
 export type BackMatter = Pick<ActDraft, 'schedules' | 'statementOfObjects' | 'notes'>;
 
-export const RULES_TITLE = /^THE [^a-z]* (?:RULES|REGULATIONS),? ?\d{4}\W*$/;
+export const RULES_TITLE = /^[A-Z][^a-z]* (?:RULES|REGULATIONS),? ?\d{4}\W*$/;
 
 const NOTIFICATION_HEADING = /^NOTIFICATIONS?\W*[IVX]*$/;
 const PRESS_IMPRINT = /^(?:UPLOADED|PRINTED) ?BY ?THE .*PRESS/;

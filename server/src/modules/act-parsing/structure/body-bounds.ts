@@ -1,5 +1,6 @@
 import { ENACTING_FORMULA } from '../layout/landmarks.js';
 import type { SourceLine } from '../layout/types.js';
+import { isUpperCase } from '../layout/typography.js';
 import { getBaseNumber } from '../section-number.js';
 import { isListedOpening, type Arrangement } from './arrangement.js';
 import { RULES_TITLE, startsBackMatter } from './back-matter.js';
@@ -33,6 +34,11 @@ export function findFirstSection(
   });
 }
 
+/** Rules are never quoted whole, but a chapter's title in capitals can wrap onto their name. */
+function startsAppendedRules(lines: SourceLine[], index: number): boolean {
+  return RULES_TITLE.test(lines[index]?.text ?? '') && !isUpperCase(lines[index - 1]?.text ?? '');
+}
+
 /** Returns the index of the first line after the sections. A schedule quoted in a section is passed over. */
 export function findBodyEnd(
   lines: SourceLine[],
@@ -46,10 +52,9 @@ export function findBodyEnd(
   const lastListedIndex = Math.max(0, ...firstIndexes.values());
   const ownOpenings = openings.filter((opening) => opening.hasHeading && !opening.isQuoted);
 
-  const endIndex = lines.findIndex(({ text }, index) => {
+  const endIndex = lines.findIndex((_, index) => {
     if (index <= lastListedIndex || !startsBackMatter(lines, index)) return false;
-    // Appended rules have their own numbering, which can continue the act's by coincidence.
-    if (headings.size > 0 || RULES_TITLE.test(text)) return true;
+    if (headings.size > 0 || startsAppendedRules(lines, index)) return true;
     const before = ownOpenings.findLast((opening) => opening.lineIndex < index);
     const after = ownOpenings.find((opening) => opening.lineIndex > index);
     return !before || after?.numbers[0] !== String(getBaseNumber(before.numbers[0]) + 1);

@@ -73,7 +73,8 @@ export function splitHeading(paragraph: string, listedHeading = ''): HeadingSpli
 
 /** Removes amendment marks and the closing punctuation. "etc." keeps its full stop. */
 export function tidyHeading(heading: string): string {
-  return cleanText(heading.replace(/[[\]]/g, '').replace(/(?<=\p{L}.*)\*|\*(?=.*\p{L})/gu, ' '))
+  const words = /\p{L}/u.test(heading) ? heading.replaceAll('*', ' ') : heading;
+  return cleanText(words.replace(/[[\]]/g, ''))
     .replace(/^[\s.:—–―-]+|[\s.:;,—–―─_-]+$/g, '')
     .replace(/ (?=[,;])/g, '')
     .replace(/\betc$/i, '$&.');

@@ -4,7 +4,7 @@ const REPEALED_CHAPTER = /^\[?CHAPTER [IVXL]+\b.*\b(?:Rep\.|Omitted) by/;
 
 /** Law sites print the note in brackets after the amended words. Captures the note. */
 const BRACKETED_NOTE =
-  / ?\[+((?:Substituted|Inserted|Added|Omitted ["'“‘]|The words? |Section \w+ re-?numbered)[^[\]]{0,300}\bby [^[\]]{1,600})\]+/g;
+  / ?\[{1,2}((?:Substituted|Inserted|Added|Omitted ["'“‘]|The words? |Section \w+ re-?numbered)[^[\]]{0,300}\bby [^[\]]{1,600})\]{1,2}/g;
 
 /** State publishers print footnotes directly under the section, not at the foot of the page. */
 function isNoteParagraph(paragraph: string): boolean {

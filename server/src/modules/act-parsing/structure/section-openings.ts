@@ -26,13 +26,13 @@ const NUMBER = String.raw`\d{1,3}(?:[-– ]?[A-Z]{1,4}(?:-[A-Z])?)?`;
 const DOTTED_LETTER_NUMBER = String.raw`\d{1,3}\. ?[A-H](?=\. ?[A-Z][a-z]{2})`;
 const PREFIX = String.raw`^[[*†.\s]*(?:(?<=\[)\(|(?:Sections?|Article|धारा) )?`;
 const NUMBER_RANGE = new RegExp(
-  String.raw`${PREFIX}(${NUMBER})\.?(?:, ?${NUMBER})* ?(?:to|and|&|[-–—,]) ?(${NUMBER})\b\.? ?(?=[x*] ?[x*]|(?<=to \w+\.)$|.*(?:\[|\b(?:Rep\b|[Rr]epealed|[Oo]mitted)))`,
+  String.raw`${PREFIX}(${NUMBER})\.?(?:, ?${NUMBER}){0,20} ?(?:to|and|&|[-–—,]) ?(${NUMBER})\b\.? ?(?=[x*] ?[x*]|(?<=to \w+\.)$|.*(?:\[|\b(?:Rep\b|[Rr]epealed|[Oo]mitted)))`,
 );
 const SINGLE_NUMBER = new RegExp(
-  String.raw`${PREFIX}(${DOTTED_LETTER_NUMBER}|${NUMBER})\]? ?(?:[.:](?!\d)[. ]*(?:[—–-] ?)?| [—–-] (?=[A-Z]))`,
+  String.raw`${PREFIX}(${DOTTED_LETTER_NUMBER}|${NUMBER})\]? ?(?:[.:](?!\d)[. ]*(?:[—–-] ?)?|[—–-] (?=[A-Z]))`,
 );
 const UNDOTTED_NUMBER = new RegExp(
-  String.raw`^[[*\s]*(\d{1,3}(?:-?[A-Z]{1,3})?),? ?(?=[[“]?[A-Z][a-z].*(?:\. ?[—–―-]| [—–] [A-Z(]|\] ?(?:Rep|Omitted)))`,
+  String.raw`^[[*\s]*(\d{1,3}(?:-?[A-Z]{1,3})?),? ?(?=\(1\) [A-Z]|[[“]?[A-Z][a-z].*(?:\. ?[—–―-]| [—–] [A-Z(]|\] ?(?:Rep|Omitted)))`,
 );
 
 const DASHED_HEADING = /^(\p{Lu}[^:;—–]*?\p{L}) ?(?:[—–]+|--|- ) ?((?:\(1\)|\p{Lu}).*)/u;
