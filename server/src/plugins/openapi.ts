@@ -1,6 +1,14 @@
 import fastifySwagger, { type SwaggerTransform } from '@fastify/swagger';
 import fastifyPlugin from 'fastify-plugin';
-import { ErrorResponse } from '../lib/schemas.js';
+import { Type, type TObject } from 'typebox';
+import { ErrorResponse, FileContent } from '../lib/schemas.js';
+
+declare module 'fastify' {
+  interface FastifySchema {
+    /** The text fields of a multipart body. The handler validates them after `readUpload`. */
+    uploadFields?: TObject;
+  }
+}
 
 interface ObjectSchema {
   properties: Record<string, { default?: unknown }>;
@@ -8,12 +16,9 @@ interface ObjectSchema {
 }
 
 /** Upload routes declare no body schema, because `readUpload` parses the body in the handler. */
-const UPLOAD_BODY = {
-  type: 'object',
-  required: ['file'],
-  properties: { file: { type: 'string', format: 'binary' } },
-  additionalProperties: { type: 'string' },
-};
+function describeUploadBody(uploadFields?: TObject): TObject {
+  return Type.Object({ file: FileContent, ...uploadFields?.properties });
+}
 
 /** A parameter with a default is always present for the handler but optional for the client. */
 function makeDefaultsOptional(schema: ObjectSchema): ObjectSchema {
@@ -31,7 +36,9 @@ const describeRoute: SwaggerTransform = ({ schema, url, route }) => {
     schema: {
       ...schema,
       ...(querystring && { querystring: makeDefaultsOptional(querystring) }),
-      ...(schema.consumes?.includes('multipart/form-data') && { body: UPLOAD_BODY }),
+      ...(schema.consumes?.includes('multipart/form-data') && {
+        body: describeUploadBody(schema.uploadFields),
+      }),
       'x-access': access,
       security: access === 'public' ? [] : [{ session: [] }],
       response: {

@@ -1,4 +1,5 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import { Type } from 'typebox';
 import { BYTES_PER_MEGABYTE, readUpload } from '../../lib/uploads.js';
 import { MAX_ACT_BYTES } from '../act-parsing/limits.js';
 import { importActSource, readImportFields } from './import-source.js';
@@ -12,8 +13,9 @@ const importRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
     {
       config: { access: 'editor' },
       schema: {
-        summary: 'Import a file as a pending edition. Fields: file, and optionally title and year',
+        summary: 'Import a file as a pending edition',
         consumes: ['multipart/form-data'],
+        uploadFields: Type.Omit(PastedAct, ['text']),
         response: { 201: EditionPreview },
       },
     },

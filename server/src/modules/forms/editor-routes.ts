@@ -64,10 +64,9 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
       config,
       schema: {
         summary: 'Create a form from a PDF or DOCX file',
-        description:
-          'Multipart fields: `file`, `title`, `category` and, optionally, `description`, ' +
-          '`practiceAreas` (comma-separated), `awaitingReview` and `published` (default true).',
+        description: '`published` defaults to true.',
         consumes: ['multipart/form-data'],
+        uploadFields: FormInput,
         headers: IdempotencyHeaders,
         response: { 201: EditorForm },
       },
@@ -113,9 +112,8 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
       config,
       schema: {
         summary: "Replace a form's file",
-        description:
-          'Multipart fields: `file` and, optionally, `revision` and any field of POST /editor/forms.',
         consumes: ['multipart/form-data'],
+        uploadFields: FormChanges,
         params: IdParams,
         response: { 200: EditorForm },
       },
