@@ -12,6 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { PracticeAreaId } from '../../modules/reference-data/practice-areas.js';
 import { tsvector } from '../columns.js';
+import { accounts } from './accounts.js';
 import { legalForms } from './forms.js';
 
 export const blogs = pgTable(
@@ -51,6 +52,18 @@ export const blogTags = pgTable('blog_tags', {
   tag: text('tag').primaryKey(),
   blogCount: integer('blog_count').notNull(),
 });
+
+/** The account names under which an editor has appeared as a blog's author. */
+export const blogAuthorNames = pgTable(
+  'blog_author_names',
+  {
+    accountId: uuid('account_id')
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    name: text('name').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.accountId, table.name] })],
+);
 
 /** A link names its section by key and is resolved on read, so the act may be loaded later. */
 export const blogSectionLinks = pgTable(
