@@ -121,6 +121,10 @@ describe('suggestPracticeAreas', () => {
     expect(suggestPracticeAreas('property tax')).toEqual(['tax']);
   });
 
+  it('scores the words in a phrase that only indicates violence', () => {
+    expect(suggestPracticeAreas('abusive in laws')[0]).toBe('domestic-violence');
+  });
+
   it('ignores "will" as an auxiliary verb', () => {
     expect(suggestPracticeAreas('my father will not agree')).toEqual([]);
   });

@@ -59,6 +59,13 @@ export function isWeighted(match: TermMatch): boolean {
   return match.values.some((termList) => weightedLists.has(termList));
 }
 
+/** A phrase that only indicates violence must not hide the words in it from the practice areas. */
+function hidesNestedTerms(match: TermMatch): boolean {
+  return match.values.some(
+    (termList) => weightedLists.has(termList) && termList !== TERMS_BY_TOPIC.violence.decisive,
+  );
+}
+
 /** Omits a term inside a weighted phrase: "property tax" does not match "property". */
 export function findTermMatches(text: string): TermMatch[] {
   const allMatches = termIndex.findMatches(text.replace(AMOUNT, ' rupees '));
@@ -66,6 +73,6 @@ export function findTermMatches(text: string): TermMatch[] {
   const topicalMatches = allMatches.filter(
     (match) => !neutralMatches.some((neutralMatch) => isOverlapping(match, neutralMatch)),
   );
-  const weightedMatches = topicalMatches.filter(isWeighted);
-  return topicalMatches.filter((match) => !weightedMatches.some((outer) => isNested(match, outer)));
+  const outerMatches = topicalMatches.filter(hidesNestedTerms);
+  return topicalMatches.filter((match) => !outerMatches.some((outer) => isNested(match, outer)));
 }

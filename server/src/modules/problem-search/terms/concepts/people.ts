@@ -21,10 +21,9 @@ export const IN_LAWS = `
   in laws, inlaw, inlaws, jeth, jethani, jija, jijaji, jiju, mother in law, motherinlaw, nanad,
   nanand, nandoi, pati ghar wale, pati gharwale, saali, saas, sala, samdhi, sasral, sasu, sasu maa,
   sasuma, sasur, sasural, sasural wale, sasuraliye, sasuralwale, sasurji, sil, sister in law,
-  son in law, susral, wife brother, wife family, wife father, wife mother, wife parents, जीजा,
-  जीजाजी, जेठ, जेठानी, दामाद, देवर, देवरानी, ननद, ननदोई, पति घरवाले, पुत्रवधू, बहनोई, बहू, समधी,
-  ससुर, ससुरजी, ससुराल, ससुराल वाले, ससुरालवाले, ससुरालियों, ससुरालीजन, साला, साली, सास, सासु,
-  सासू मां`;
+  son in law, susral, जीजा, जीजाजी, जेठ, जेठानी, दामाद, देवर, देवरानी, ननद, ननदोई, पति घरवाले,
+  पुत्रवधू, बहनोई, बहू, समधी, ससुर, ससुरजी, ससुराल, ससुराल वाले, ससुरालवाले, ससुरालियों, ससुरालीजन,
+  साला, साली, सास, सासु, सासू मां`;
 
 export const SPOUSE_OR_IN_LAWS = `${IN_LAWS}, ${SPOUSE}`;
 
@@ -93,11 +92,12 @@ export const OWNER = `
 
 export const ASSAILANT = `
   ${CHILD}, ${FRIEND}, ${NEIGHBOUR}, ${OWNER}, ${PRONOUN}, ${RELATIVE}, ${ROMANTIC_PARTNER},
-  ${SPOUSE_OR_IN_LAWS}, ${STRANGER}, badmash, boss, classmates, coach, dabang, doctor, driver,
-  employer, gang, goons, guard, gunde, hume, landlord, maid, makan malik, manager, master, maulvi,
-  me, mob, mujh, mujhe, nanny, partner, police, priest, senior, seniors, servant, sir, staff,
-  stepdad, teacher, tenant, tutor, unhone, us, warden, उन्होंने, गुंडे, टीचर, ड्राइवर, दबंग, पुलिस,
-  बदमाश, मकान मालिक, मास्टर, मुझ, वार्डन, शिक्षक, सर, हमें`;
+  ${SPOUSE_OR_IN_LAWS}, ${STRANGER}, auto wale, badmash, boss, cab wale, classmates, coach,
+  conductor, dabang, delivery boy, doctor, driver, employer, gang, goons, guard, gunde, hume,
+  landlord, maid, makan malik, manager, master, maulvi, me, mob, mujh, mujhe, nanny, partner,
+  police, priest, senior, seniors, servant, sir, staff, stepdad, teacher, tenant, tutor, unhone,
+  us, warden, उन्होंने, ऑटो वाले, कंडक्टर, कैब वाले, गुंडे, टीचर, ड्राइवर, दबंग, पुलिस, बदमाश,
+  मकान मालिक, मास्टर, मुझ, वार्डन, शिक्षक, सर, हमें`;
 
 export const LANDLORD = `
   dukan malik, house owner, land lady, land lord, landlady, landlord, lessor, licensor,

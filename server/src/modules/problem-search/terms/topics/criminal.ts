@@ -1,4 +1,4 @@
-import { DEMAND, MARRIAGE, SIGNING } from '../concepts/actions.js';
+import { COLLISION, DEMAND, MARRIAGE, SIGNING } from '../concepts/actions.js';
 import { POLICE, PUBLIC_AUTHORITY } from '../concepts/organisations.js';
 import {
   CHILD,
@@ -165,6 +165,7 @@ export const CRIMINAL_TERMS: WeightedTerms = {
     somebody, someone, spa, statement, stranger, summons, surrender, testify, trial, unknown,
     unsafe, vanished, witness, zabardasti, अज्ञात, अनजान, आग, किसी, खतरा, खून, घटना, चोट, जबरदस्ती,
     जुर्माना, झगड़ा, झूठा, झूठी, डर, पेशी, बयान, रिपोर्ट, लड़का, लड़की, लड़ाई, शक, शिकायत, सबूत`,
+  contrary: COLLISION,
   situations: [
     [
       POLICE,
