@@ -98,7 +98,11 @@ export async function createPersonWithData(app: FastifyInstance) {
   await sendAs(app, client, `POST /requests/${received.id}/block`);
 
   await setEditorFlag(app.db, values.email, true);
-  const blog = await sendAs(app, person, 'POST /editor/blogs', { ...BLOG_INPUT, published: true });
+  const blog = await sendAs(app, person, 'POST /editor/blogs', {
+    ...BLOG_INPUT,
+    authorName: `${values.name} (${values.displayName})`,
+    published: true,
+  });
   await sendAs(app, person, 'POST /bookmarks', { kind: 'blog', targetId: blog.id });
 
   await postLogin(app, values.email, 'wrong password');

@@ -9,6 +9,7 @@ import { recordAuditEntry } from '../audit/service.js';
 import { assertCurrentRevision, classifyChange, requireText } from '../editorial/editing.js';
 import { editorialMessages } from '../editorial/messages.js';
 import { buildSearchVector } from '../editorial/text-search.js';
+import { recordAuthorName } from './author-names.js';
 import { listLinkedForms, replaceFormLinks } from './form-links.js';
 import { summarizeMarkdown } from './markdown.js';
 import { blogMessages } from './messages.js';
@@ -109,6 +110,7 @@ export function createBlog(
     await tx.insert(blogs).values({ ...values, id });
     await replaceSectionLinks(tx, id, input.sectionLinks ?? []);
     await replaceFormLinks(tx, id, input.formIds ?? []);
+    if (editorId) await recordAuthorName(tx, editorId, values.authorName);
     await recordAuditEntry(tx, {
       editorId,
       action: 'blog.create',
@@ -145,6 +147,7 @@ export function updateBlog(
       .where(eq(blogs.id, blogId));
     if (changes.sectionLinks) await replaceSectionLinks(tx, blogId, changes.sectionLinks);
     if (changes.formIds) await replaceFormLinks(tx, blogId, changes.formIds);
+    if (editorId) await recordAuthorName(tx, editorId, values.authorName);
     await recordAuditEntry(tx, {
       editorId,
       action: `blog.${classifyChange(before, values)}`,

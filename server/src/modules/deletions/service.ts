@@ -10,6 +10,7 @@ import { createKeyset, type Page } from '../../lib/pagination.js';
 import { getAccountDirectoryKey, type Storage } from '../../lib/storage.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { endAllSessions } from '../auth/sessions.js';
+import { eraseAuthorNames } from '../blogs/author-names.js';
 import { cancelQueuedMail } from '../mail/queue.js';
 import { messages } from './messages.js';
 import type { DeletionQueueItem, DeletionQueueQuery, DeletionRequest } from './schemas.js';
@@ -55,7 +56,7 @@ export async function listDeletionRequests(
   return keyset.toPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 
-/** Erases the account's rows, through ON DELETE CASCADE, and its files. Idempotent. */
+/** Erases the account's rows, through ON DELETE CASCADE, its files and its bylines. Idempotent. */
 export async function completeDeletion(
   db: Database,
   storage: Storage,
@@ -73,6 +74,7 @@ export async function completeDeletion(
 
     await recordAuditEntry(tx, { editorId: editor.id, action: 'deletion.complete', targetId: id });
     if (request.accountId) {
+      await eraseAuthorNames(tx, request.accountId);
       await tx.delete(accounts).where(eq(accounts.id, request.accountId));
       // Before the commit: after a crash the request is still open, and no file is orphaned.
       await storage.remove(getAccountDirectoryKey(request.accountId));
