@@ -59,6 +59,18 @@ function prepareRecordQuery(
   name: string,
   condition: SQL | undefined,
 ): Statement<RequestRecord> {
+  // Given a plain join, the planner may read a whole conversation to find its last message.
+  const lastMessages = db
+    .select({ senderSide: conversationMessages.senderSide, text: conversationMessages.text })
+    .from(conversationMessages)
+    .where(
+      and(
+        eq(conversationMessages.requestId, contactRequests.id),
+        eq(conversationMessages.sequence, contactRequests.lastSequence),
+      ),
+    )
+    .limit(1)
+    .as('last_messages');
   return db
     .select({
       request: contactRequests,
@@ -80,8 +92,8 @@ function prepareRecordQuery(
         practiceAreas: advocateProfiles.practiceAreas,
       },
       lastMessage: {
-        senderSide: conversationMessages.senderSide,
-        excerpt: sql<string>`left(${conversationMessages.text}, ${EXCERPT_LENGTH})`,
+        senderSide: lastMessages.senderSide,
+        excerpt: sql<string>`left(${lastMessages.text}, ${EXCERPT_LENGTH})`,
       },
     })
     .from(contactRequests)
@@ -105,13 +117,7 @@ function prepareRecordQuery(
       advocateProfiles,
       and(eq(advocateProfiles.accountId, contactRequests.advocateId), advocateProfiles.visible),
     )
-    .leftJoin(
-      conversationMessages,
-      and(
-        eq(conversationMessages.requestId, contactRequests.id),
-        eq(conversationMessages.sequence, contactRequests.lastSequence),
-      ),
-    )
+    .leftJoinLateral(lastMessages, sql`true`)
     .where(condition)
     .orderBy(...requestKeyset.orderBy)
     .limit(ROW_LIMIT_PLACEHOLDER)
