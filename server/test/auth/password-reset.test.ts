@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, expect, test, vi } from 'vitest';
 import type { AccountRow } from '../../src/db/schema/accounts.js';
@@ -184,20 +183,21 @@ test('a code typed in Devanagari digits is accepted', async () => {
   expect((await postReset(email, typedCode)).statusCode).toBe(204);
 });
 
-test('of several codes requested before any is delivered, the last to arrive works', async () => {
+test('if a code is requested while another is being sent, the last to arrive works', async () => {
+  await runMailDelivery(app);
   const { email } = await createAccount(app);
-  await postForgot(email);
-  await postForgot(email);
   const deliveredBodies: string[] = [];
-  const delaysMs = [300, 0];
-  const mailer: Mailer = {
-    async send({ recipient, body }) {
-      if (recipient !== email) return;
-      await setTimeout(delaysMs.shift());
-      deliveredBodies.push(body);
-    },
-    close: vi.fn(),
-  };
+  const send = vi.fn<Mailer['send']>(async ({ body }) => {
+    deliveredBodies.push(body);
+  });
+  const mailer = { send, close: vi.fn() };
+  // A second instance runs its delivery before the first mail arrives.
+  send.mockImplementationOnce(async ({ body }) => {
+    await postForgot(email);
+    await deliverQueuedMail(app.db, mailer);
+    deliveredBodies.push(body);
+  });
+  await postForgot(email);
 
   await deliverQueuedMail(app.db, mailer);
 
