@@ -37,12 +37,23 @@ export function requireForm<Form>(form: Form | undefined): Form {
 
 const LABEL = sql`lower(' ' || ${legalForms.title} || ' ' || ${legalForms.category})`;
 
+const IS_ACCESSIBLE = sql`(${legalForms.published} or ${sql.placeholder('includesDrafts')})`;
+
+// MATERIALIZED makes PostgreSQL compute these columns once per word, and not for each form.
+const TYPED_WORDS = sql`typed_words as materialized (
+  select word, tsvector_to_array(to_tsvector('english', word)) as stems,
+    not exists (
+      select from ${legalForms} where ${IS_ACCESSIBLE} and strpos(${LABEL}, ' ' || word) > 0
+    ) as may_be_misspelt
+  from unnest(${sql.placeholder('words')}::text[]) word)`;
+
 /** Each typed word must begin a word of the form, share its stem, or be a close misspelling. */
 const MATCHES_TYPED_WORDS = sql`not exists (
-  select from unnest(${sql.placeholder('words')}::text[]) word
+  with ${TYPED_WORDS}
+  select from typed_words
   where not (strpos(${LABEL}, ' ' || word) > 0
-    or tsvector_to_array(to_tsvector('english', word)) <@ tsvector_to_array(${searchVector})
-    or word_similarity(word, ${LABEL}) > ${MIN_WORD_SIMILARITY}))`;
+    or stems <@ tsvector_to_array(${searchVector})
+    or (may_be_misspelt and word_similarity(word, ${LABEL}) > ${MIN_WORD_SIMILARITY})))`;
 
 const IS_AFTER_POSITION = sql`(${listOrder}) > (
   lower(${sql.placeholder('category')}), lower(${sql.placeholder('title')}),
@@ -52,13 +63,7 @@ const getPageQuery = prepareOnce((db) =>
   db
     .select(formColumns)
     .from(legalForms)
-    .where(
-      and(
-        sql`(${legalForms.published} or ${sql.placeholder('includesDrafts')})`,
-        MATCHES_TYPED_WORDS,
-        IS_AFTER_POSITION,
-      ),
-    )
+    .where(and(IS_ACCESSIBLE, MATCHES_TYPED_WORDS, IS_AFTER_POSITION))
     .orderBy(listOrder)
     .limit(ROW_LIMIT_PLACEHOLDER)
     .prepare('list_forms'),

@@ -5,7 +5,7 @@ import type { ProfileRow, StoredCertificate } from '../../db/schema/profiles.js'
 import type { Caller } from '../../lib/caller.js';
 import { getAccountDirectoryKey, type Storage } from '../../lib/storage.js';
 import { encodeCertificate, encodePhoto } from './images.js';
-import { findProfile } from './queries.js';
+import { findPhotoAccess, findProfile } from './queries.js';
 import { toProfile } from './responses.js';
 import { PHOTO_SIZES, type CertificateParams, type PhotoParams, type Profile } from './schemas.js';
 import { changeOwnProfile, createProfileNotFoundError } from './service.js';
@@ -99,7 +99,7 @@ export async function authorizePhoto(
   caller: Caller,
   params: PhotoParams,
 ): Promise<string> {
-  const profile = await findProfile(db, params.accountId);
+  const profile = await findPhotoAccess(db, params.accountId);
   const isAllowed = profile?.visible || isOwnerOrEditor(caller, params.accountId);
   if (!isAllowed || profile?.photoId !== params.photoId) throw createProfileNotFoundError();
   return getPhotoKey(params);

@@ -22,6 +22,23 @@ export async function findProfile(
   return profile;
 }
 
+const getPhotoAccessQuery = prepareOnce((db) =>
+  db
+    .select({ visible: advocateProfiles.visible, photoId: advocateProfiles.photoId })
+    .from(advocateProfiles)
+    .where(eq(advocateProfiles.accountId, sql.placeholder('accountId')))
+    .prepare('find_photo_access'),
+);
+
+/** Runs for every thumbnail of a list, so it reads no other column. */
+export async function findPhotoAccess(
+  db: Executor,
+  accountId: string,
+): Promise<Pick<ProfileRow, 'visible' | 'photoId'> | undefined> {
+  const [access] = await getPhotoAccessQuery(db).execute({ accountId });
+  return access;
+}
+
 /**
  * Returns false once deletion is requested. The lock makes a concurrent deletion request wait, so
  * that a write in progress cannot list a profile which that request has hidden.
