@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { builderDelayGuide } from '../../src/modules/starter-library/guides/builder-delay.js';
+import { divorceAndMaintenanceGuide } from '../../src/modules/starter-library/guides/divorce-and-maintenance.js';
 import { STARTER_GUIDES } from '../../src/modules/starter-library/guides/index.js';
+import { onlineFraudGuide } from '../../src/modules/starter-library/guides/online-fraud.js';
+import { rightToInformationGuide } from '../../src/modules/starter-library/guides/right-to-information.js';
 
 describe.each(STARTER_GUIDES)('the guide $title', ({ bodyMarkdown, sectionLinks }) => {
   it('covers first steps, documents, time limits and state law', () => {
@@ -18,4 +22,13 @@ describe.each(STARTER_GUIDES)('the guide $title', ({ bodyMarkdown, sectionLinks 
 
     expect(new Set(sectionLinks.map((link) => link.sectionNumber))).toEqual(new Set(citedNumbers));
   });
+});
+
+it.each([
+  [divorceAndMaintenanceGuide, "**30 days** from a Family Court's judgment"],
+  [builderDelayGuide, 'District Commission only if you paid up to **₹50 lakh**'],
+  [onlineFraudGuide, 'within **45 days** of receiving your complaint'],
+  [rightToInformationGuide, 'from the day the decision on the first appeal was due'],
+])('the guide $0.title states the limit $1', ({ bodyMarkdown }, expectedText) => {
+  expect(bodyMarkdown).toContain(expectedText);
 });

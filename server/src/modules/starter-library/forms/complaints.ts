@@ -7,13 +7,21 @@ export const consumerComplaint: FormDefinition = {
   title: 'Consumer complaint',
   category,
   description:
-    'Template of a complaint to the District Consumer Commission about defective goods or poor service. File it within two years.',
+    'Template of a complaint about defective goods or poor service. File it within two years: in the District Commission if you paid up to ₹50 lakh, the State Commission up to ₹2 crore, and the National Commission above that.',
   practiceAreas: ['consumer', 'insurance', 'medical-negligence', 'real-estate'],
   blocks: [
     { kind: 'title', text: 'Consumer complaint' },
-    { kind: 'centered', text: 'Under section 35 of the Consumer Protection Act, 2019' },
-    { kind: 'heading', text: 'Before the District Consumer Disputes Redressal Commission' },
-    { kind: 'fields', labels: ['District', 'Complaint no. (office use)'] },
+    { kind: 'centered', text: 'Under section 35, 47 or 58 of the Consumer Protection Act, 2019' },
+    { kind: 'heading', text: 'Before the Consumer Disputes Redressal Commission (tick one)' },
+    {
+      kind: 'checklist',
+      items: [
+        'District Commission: I paid up to Rs. 50 lakh',
+        'State Commission: I paid more than Rs. 50 lakh, up to Rs. 2 crore',
+        'National Commission: I paid more than Rs. 2 crore',
+      ],
+    },
+    { kind: 'fields', labels: ['District or state', 'Complaint no. (office use)'] },
     { kind: 'heading', text: 'Complainant' },
     { kind: 'fields', labels: CONTACT_LABELS },
     { kind: 'heading', text: 'Opposite party (seller, manufacturer or service provider)' },
@@ -24,14 +32,14 @@ export const consumerComplaint: FormDefinition = {
       labels: ['Goods or service', 'Invoice number and date', 'Amount paid (Rs.)'],
     },
     { kind: 'heading', text: 'The defect, deficiency or unfair practice, in order of date' },
-    { kind: 'lines', lineCount: 9 },
+    { kind: 'lines', lineCount: 6 },
     { kind: 'heading', text: 'Jurisdiction and limitation', startsPage: true },
     {
       kind: 'clauses',
       items: [
         'I am a consumer under section 2(7) of the Act. I did not obtain the goods or service for resale or for a commercial purpose.',
         'I complained to the opposite party on [date], and the matter has not been put right.',
-        'The amount paid is within the limit of this Commission. I live or work, or the opposite party carries on business, or the cause of action arose, in this district.',
+        'The amount paid is within the limit of this Commission. I live or work, or the opposite party carries on business, or the cause of action arose, within its jurisdiction.',
         'The cause of action arose on [date], and this complaint is filed within the two years allowed by section 69.',
         'I have filed no other case on the same facts.',
       ],

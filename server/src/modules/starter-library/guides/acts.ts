@@ -5,6 +5,7 @@ const ACTS = {
   bnss: ['Bharatiya Nagarik Suraksha Sanhita', 2023],
   consumer: ['Consumer Protection Act', 2019],
   domesticViolence: ['Protection of Women from Domestic Violence Act', 2005],
+  familyCourts: ['Family Courts Act', 1984],
   hinduMarriage: ['Hindu Marriage Act', 1955],
   hinduSuccession: ['Hindu Succession Act', 1956],
   indianSuccession: ['Indian Succession Act', 1925],

@@ -25,7 +25,9 @@ That choice comes from section 18 of the Real Estate (Regulation and Development
 4. File a complaint with your state's Real Estate Regulatory Authority (section 31). An association of buyers can also file one.
 5. If the builder ignores the order, ask the authority to recover the money as arrears of land revenue (section 40).
 
-A Consumer Commission is another route, because RERA adds to other laws (section 88). A civil court cannot hear matters that the authority can decide (section 79).
+A Consumer Commission is another route, because RERA adds to other laws (section 88). Go to the District Commission only if you paid up to **₹50 lakh**. Under rules made in 2021, the State Commission takes cases above that, up to **₹2 crore**, and the National Commission takes larger ones.
+
+A civil court cannot hear matters that the authority can decide (section 79).
 
 ## Other rights
 

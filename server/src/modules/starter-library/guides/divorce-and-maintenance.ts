@@ -9,6 +9,7 @@ export const divorceAndMaintenanceGuide: GuideDefinition = {
   forms: [legalAidApplication, affidavit, vakalatnama],
   sectionLinks: [
     ...linkSections('hinduMarriage', ['13', '13B', '14', '19', '24', '25', '26', '28']),
+    ...linkSections('familyCourts', ['19']),
     ...linkSections('bnss', ['144']),
   ],
   bodyMarkdown: `
@@ -38,7 +39,7 @@ Separately, a wife, child or parent who cannot support themselves can ask a Magi
 
 - **1 year** from the wedding before you can file for divorce, except in cases of exceptional hardship or depravity (section 14).
 - **6 to 18 months** after a mutual consent petition for the second motion. Ask your advocate whether the court can waive the wait.
-- **90 days** to appeal against a decree (section 28). An appeal from a Family Court may have a shorter limit, so ask on the day of the decree.
+- **30 days** from a Family Court's judgment to appeal (section 19 of the Family Courts Act). The period is 90 days under section 28 of the Hindu Marriage Act, but do not count on it unless your advocate confirms that it applies.
 - **1 year** from the day a payment falls due to ask the Magistrate to recover it (section 144).
 
 ## Documents to bring
@@ -50,6 +51,6 @@ Separately, a wife, child or parent who cannot support themselves can ask a Magi
 
 ## Where state law differs
 
-Goa and Uttarakhand have their own civil codes for marriage and divorce. Check whether your state has adopted one.
+Some states, including Goa and Uttarakhand, have their own civil codes for marriage and divorce, and others have passed one. Ask whether such a code is in force in your state, because it can replace the rules above.
 `,
 };

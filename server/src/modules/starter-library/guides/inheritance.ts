@@ -56,6 +56,6 @@ The time to challenge a deed or a will can be much shorter, so ask as soon as yo
 
 ## Where state law differs
 
-Goa and Uttarakhand have their own succession rules. Check whether your state has adopted a civil code too. State land laws can change who inherits farm land, and court fees differ by state.
+Some states, including Goa and Uttarakhand, have their own succession rules, and others have passed a civil code. Ask whether one is in force in your state, because it can replace the rules above. State land laws can change who inherits farm land, and court fees differ by state.
 `,
 };

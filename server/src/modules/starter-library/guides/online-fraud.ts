@@ -29,7 +29,8 @@ Do not pay anyone who offers to recover the money for a fee.
 
 - Report to **both** your bank and 1930 **today**. The Reserve Bank of India's protections depend on how fast you report.
 - For transactions from 1 January 2027, those protections generally need a report within **5 calendar days** of the transaction. For earlier ones, the period for full protection was **3 working days** from the bank's alert.
-- If the bank rejects your complaint, or does not reply in time, you can go to the RBI Ombudsman. The bank has **30 days**, or longer where the Reserve Bank allows it. You then have **90 days** from the end of that time or from the bank's last reply.
+- For transactions from 1 January 2027, the bank must decide within **45 days** of receiving your complaint, or **60 days** if the transaction was cross-border. For earlier ones, it had up to 90 days. Its own policy may set a shorter time.
+- If the bank rejects your complaint, or does not reply in time, you can go to the RBI Ombudsman. You have **90 days** from the end of the bank's time or from its last reply, whichever is later. The bank's time can be as short as 30 days, so to be safe, count from the 30th day.
 
 ## Will the bank repay you?
 
