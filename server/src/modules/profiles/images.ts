@@ -4,11 +4,11 @@ import { createFieldError } from '../../lib/api-error.js';
 import { assertCompleteDocument, detectExtension } from '../../lib/file-content.js';
 import type { LocalizedText } from '../../lib/language.js';
 import { createTaskQueue } from '../../lib/task-queue.js';
-import { profileMessages } from './messages.js';
+import { MAX_IMAGE_MEGAPIXELS, profileMessages } from './messages.js';
 import type { PhotoSize } from './schemas.js';
 
 const IMAGE_EXTENSIONS = ['jpg', 'png', 'webp'];
-const MAX_INPUT_PIXELS = 65_000_000;
+const MAX_INPUT_PIXELS = MAX_IMAGE_MEGAPIXELS * 1_000_000;
 const PHOTO_SIDE_PIXELS = 512;
 const THUMBNAIL_SIDE_PIXELS = 160;
 const CERTIFICATE_SIDE_PIXELS = 2400;

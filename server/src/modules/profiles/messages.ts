@@ -1,5 +1,8 @@
 import type { LocalizedText } from '../../lib/language.js';
 
+/** A camera sold as 64 megapixels has slightly more. */
+export const MAX_IMAGE_MEGAPIXELS = 65;
+
 export const profileMessages = {
   notFound: { en: 'This profile is not available.', hi: 'यह प्रोफ़ाइल उपलब्ध नहीं है।' },
   incomplete: {
@@ -19,12 +22,12 @@ export const profileMessages = {
     hi: `${minYear} से ${maxYear} के बीच का साल लिखें।`,
   }),
   invalidPhoto: {
-    en: "We couldn't read this photo. Choose a JPEG, PNG or WebP image of up to 64 megapixels.",
-    hi: 'यह फ़ोटो खुल नहीं सकी। 64 मेगापिक्सल तक की JPEG, PNG या WebP फ़ोटो चुनें।',
+    en: `We couldn't read this photo. Choose a JPEG, PNG or WebP image of up to ${MAX_IMAGE_MEGAPIXELS} megapixels.`,
+    hi: `यह फ़ोटो खुल नहीं सकी। ${MAX_IMAGE_MEGAPIXELS} मेगापिक्सल तक की JPEG, PNG या WebP फ़ोटो चुनें।`,
   },
   invalidCertificate: {
-    en: "We couldn't read this file. Choose a PDF, or a JPEG, PNG or WebP image of up to 64 megapixels.",
-    hi: 'यह फ़ाइल खुल नहीं सकी। PDF या 64 मेगापिक्सल तक की JPEG, PNG या WebP फ़ोटो चुनें।',
+    en: `We couldn't read this file. Choose a PDF, or a JPEG, PNG or WebP image of up to ${MAX_IMAGE_MEGAPIXELS} megapixels.`,
+    hi: `यह फ़ाइल खुल नहीं सकी। PDF या ${MAX_IMAGE_MEGAPIXELS} मेगापिक्सल तक की JPEG, PNG या WebP फ़ोटो चुनें।`,
   },
 };
 
