@@ -18,7 +18,7 @@ const SORTED_MATCH_COST = 2;
 
 /** A condition with this many expected matches has them all read and sorted. */
 const MAX_RARE_MATCH_COUNT = 80;
-/** A scan gives up after this many times the rows that the estimate requires. */
+/** A scan aborts after this many times the rows that the estimate requires. */
 const ESTIMATE_MARGIN = 2;
 
 export function formatTsquery(condition: Condition, termPrefix = ''): string {
