@@ -57,6 +57,18 @@ test('a changed section shows only the paragraphs that differ', async ({ api, ap
   await expect(page.getByText('A licence is valid for one year.', { exact: true })).toBeVisible();
 });
 
+test('the preview keeps the as-of date that the editor types', async ({ api, app, page }) => {
+  await app.open({ signedInAs: await api.getEditor(), screen: 'ActImport' });
+  const rows = [['1', 'Fees', 'No fee is payable.']];
+  await chooseFile(page, 'Choose file', buildActFile('sample-piers-act-2020.csv', rows));
+  await page.getByRole('button', { name: 'Summary and details' }).click();
+
+  await page.getByRole('textbox', { name: 'Text as of' }).fill('3 March 2026');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('Text as of 3 Mar 2026')).toBeVisible();
+});
+
 test('pasted text opens the preview', async ({ api, app, page }) => {
   await app.open({ signedInAs: await api.getEditor(), screen: 'ActImport' });
   await page.getByRole('radio', { name: 'Pasted text' }).click();

@@ -51,15 +51,20 @@ export function useEditorAct(id: string | undefined): UseQueryResult<EditorAct> 
   });
 }
 
-/** Creates an act when there is no `id`. */
+/** Creates an act when there is no `id`. With `isEdition`, the date goes to the pending edition. */
 export function useSaveActDetails(
   id: string | undefined,
+  isEdition: boolean,
 ): UseMutationResult<EditorAct, Error, ActDetails> {
-  return useLibraryMutation((body: ActDetails) =>
-    id
-      ? callApi('PATCH /editor/acts/{id}', { params: { id }, body })
-      : callApi('POST /editor/acts', { body }),
-  );
+  return useLibraryMutation(async (details: ActDetails) => {
+    if (!id) return callApi('POST /editor/acts', { body: details });
+    const params = { id };
+    if (!isEdition) return callApi('PATCH /editor/acts/{id}', { params, body: details });
+
+    const { asOfDate = null, ...actDetails } = details;
+    await callApi('PATCH /editor/acts/{id}/edition', { params, body: { asOfDate } });
+    return callApi('PATCH /editor/acts/{id}', { params, body: actDetails });
+  });
 }
 
 export function useSetActPublished(id: string): UseMutationResult<EditorAct, Error, boolean> {

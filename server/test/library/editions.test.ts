@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { publishWithFootnoteNotices } from '../../src/modules/act-editions/footnote-notices.js';
 import type { EditionPreview } from '../../src/modules/act-editions/schemas.js';
 import { importAct, publishEdition } from '../../src/modules/act-editions/service.js';
 import { buildParsedAct, createAct, getSectionId, type ActOverrides } from '../support/acts.js';
@@ -266,4 +267,77 @@ describe('a later edition', () => {
       pendingEdition: { sectionCount: 1 },
     });
   });
+});
+
+describe('an edition without notes or chapters', () => {
+  const annotations = {
+    amendmentNotes: ['Subs. by Act 2 of 2021.'],
+    stateAmendments: [{ state: 'Goa', text: 'For "ten", read "five".' }],
+  };
+  const chapter = { label: 'Chapter I', title: 'Preliminary' };
+
+  function createAnnotatedAct() {
+    return createAct(app.db, {
+      notes: ['Extended to Goa.'],
+      sections: [{ number: '1', chapter, ...annotations }],
+    });
+  }
+
+  test('keeps them where the wording is the same', async () => {
+    const act = await createAnnotatedAct();
+    await importEdition(act, { sections: [{ number: '1' }] });
+
+    await publishPendingEdition(act.id);
+
+    expect(await readAct(act.id)).toMatchObject({
+      act: { notes: ['Extended to Goa.'] },
+      chapters: [chapter],
+      items: [annotations],
+    });
+  });
+
+  test('warns that a reworded section loses its notes', async () => {
+    const act = await createAnnotatedAct();
+
+    const preview = await importEdition(act, { sections: [{ number: '1', text: 'Reworded.' }] });
+
+    expect(listWarningCodes(preview)).toEqual(['notes_removed']);
+  });
+});
+
+describe("an edition's typed as-of date", () => {
+  async function createDatedEdition() {
+    const act = await createAct(app.db, { asOfDate: '2024-01-01' });
+    await importEdition(act);
+    await edit(`PATCH /editor/acts/${act.id}/edition`, { asOfDate: '2026-03-03' });
+    return act;
+  }
+
+  test('does not date the published text', async () => {
+    const { id } = await createDatedEdition();
+
+    expect((await readAct(id)).act.asOfDate).toBe('2024-01-01');
+  });
+
+  test("replaces the parser's date when the edition is published", async () => {
+    const { id } = await createDatedEdition();
+
+    await publishPendingEdition(id);
+
+    expect((await readAct(id)).act.asOfDate).toBe('2026-03-03');
+  });
+});
+
+test("publishing without a review quotes a hint's footnote as the section's notice", async () => {
+  const preview = await importEdition(
+    { title: 'Unreviewed Act' },
+    { noticeHints: [{ sectionNumber: '2', kind: 'not_in_force', note: 'Except section 2.' }] },
+  );
+
+  await publishWithFootnoteNotices(app.db, preview);
+
+  expect((await readAct(preview.actId)).items).toMatchObject([
+    { notice: null },
+    { notice: { kind: 'other', text: 'A footnote in the source says: Except section 2.' } },
+  ]);
 });

@@ -100,6 +100,7 @@ export const ACCESS_RULES: { allowed: ActorName[]; routes: string[] }[] = [
       'PATCH /editor/acts/{id}',
       'DELETE /editor/acts/{id}',
       'GET /editor/acts/{id}/edition',
+      'PATCH /editor/acts/{id}/edition',
       'DELETE /editor/acts/{id}/edition',
       'POST /editor/acts/{id}/edition/publish',
       'POST /editor/acts/{id}/edition/sections',

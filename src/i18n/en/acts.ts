@@ -24,7 +24,7 @@ export const acts = {
   notices: {
     struck_down: 'Struck down',
     not_in_force: 'Not yet in force',
-    other: 'Editor’s notice',
+    other: 'Important note',
   },
   saved: 'Saved',
   asOf: 'Text as of {{date}}',

@@ -23,7 +23,7 @@ export const acts: typeof english = {
     article_other: '{{count}} अनुच्छेद',
   },
   status: { in_force: 'लागू है', repealed: 'रद्द' },
-  notices: { struck_down: 'अदालत ने रद्द किया', not_in_force: 'अभी लागू नहीं', other: 'एडिटर की सूचना' },
+  notices: { struck_down: 'अदालत ने रद्द किया', not_in_force: 'अभी लागू नहीं', other: 'ज़रूरी सूचना' },
   saved: 'सेव है',
   asOf: '{{date}} तक का पाठ',
   undated: 'पाठ की तारीख पता नहीं',

@@ -11,8 +11,8 @@ import type { ScreenLoaders } from '../types';
 export type EditorActParams = {
   EditorActs: undefined;
   EditorAct: { actId: string };
-  /** Without `actId`, it creates an act. */
-  ActDetails: { actId?: string };
+  /** Without `actId`, it creates an act. With `edition`, the date is the pending edition's. */
+  ActDetails: { actId?: string; edition?: { asOfDate: string | null } };
   ActImport: undefined;
   EditionPreview: { actId: string };
   EditorSection: SectionTarget & { suggestedNotice?: EditorSection['notice'] };

@@ -18,16 +18,20 @@ import {
 } from '../../validation/acts';
 import { ActDetailFields } from './acts/ActDetailFields';
 
-interface ActDetailsFormProps extends Pick<ScreenProps<'ActDetails'>, 'navigation'> {
+interface ActDetailsFormProps extends ScreenProps<'ActDetails'> {
   /** Undefined for a new act. */
   act: EditorAct | undefined;
 }
 
-function ActDetailsForm({ act, navigation }: ActDetailsFormProps): ReactElement {
+function ActDetailsForm({ act, navigation, route }: ActDetailsFormProps): ReactElement {
   const { t } = useTranslation();
-  const form = useValidatedForm(actDetailsSchema, convertActToValues(act));
+  const { edition } = route.params;
+  const form = useValidatedForm(
+    actDetailsSchema,
+    convertActToValues(act && { ...act, ...edition }),
+  );
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
-  const saveDetails = useSaveActDetails(act?.id);
+  const saveDetails = useSaveActDetails(act?.id, edition !== undefined);
 
   function handleSaved({ id }: EditorAct): void {
     showSuccess(t('editorActs.detailsSaved'));
@@ -54,10 +58,11 @@ function ActDetailsForm({ act, navigation }: ActDetailsFormProps): ReactElement 
   );
 }
 
-export function ActDetailsScreen({ navigation, route }: ScreenProps<'ActDetails'>): ReactElement {
+export function ActDetailsScreen(props: ScreenProps<'ActDetails'>): ReactElement {
   const { t } = useTranslation();
-  const query = useEditorAct(route.params.actId);
-  if (route.params.actId && !query.data)
+  const { actId } = props.route.params;
+  const query = useEditorAct(actId);
+  if (actId && !query.data)
     return <PlaceholderScreen title={t('editorActs.details')} query={query} />;
-  return <ActDetailsForm act={query.data} navigation={navigation} />;
+  return <ActDetailsForm {...props} act={query.data} />;
 }

@@ -102,7 +102,7 @@ export function EditionPreviewScreen({ route }: ScreenProps<'EditionPreview'>): 
       <TopBar title={t('editorActs.previewTitle')} subtitle={preview.fileName} />
       <EditorSectionList isEdition act={act} sections={sections} onRefresh={query.refetch}>
         <EditionWarnings preview={preview} />
-        <ActSummaryCard act={act}>
+        <ActSummaryCard isEdition act={act}>
           {scheduleTitles.length > 0 && (
             <Pill label={t('editorActs.scheduleCount', { count: scheduleTitles.length })} />
           )}

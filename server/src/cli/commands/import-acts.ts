@@ -4,9 +4,9 @@ import { Command } from 'commander';
 import { withDatabase, type Database } from '../../db/client.js';
 import { unwrapQueryError } from '../../db/errors.js';
 import { ApiError } from '../../lib/api-error.js';
+import { publishWithFootnoteNotices } from '../../modules/act-editions/footnote-notices.js';
 import { importActSource, readImportFields } from '../../modules/act-editions/import-source.js';
 import type { EditionPreview } from '../../modules/act-editions/schemas.js';
-import { publishEdition } from '../../modules/act-editions/service.js';
 
 interface ImportOptions {
   publish?: boolean;
@@ -40,24 +40,16 @@ async function importFile(db: Database, path: string, options: ImportOptions): P
   for (const { message } of preview.warnings) console.log(`  warning: ${message}`);
 
   if (options.publish && (options.acceptWarnings || preview.warnings.length === 0)) {
-    await publishEdition(db, null, preview.actId, preview.revision);
+    for (const number of await publishWithFootnoteNotices(db, preview)) {
+      console.log(`  notice: section ${number} quotes a footnote about its validity.`);
+    }
     console.log(`  published: ${describeEdition(preview)}`);
-  } else {
-    console.log(
-      `  ${preview.isFirstEdition ? 'draft' : 'pending edition'}: ${describeEdition(preview)}`,
-    );
-    if (options.publish)
-      console.log('  Review the warnings in the Editor area, or pass --accept-warnings.');
+    return;
   }
-
-  const hintedNumbers = preview.noticeHints
-    .filter((hint) => !hint.hasNotice)
-    .map((hint) => hint.sectionNumber);
-  if (hintedNumbers.length > 0) {
-    console.log(
-      `  Footnotes suggest a notice for section ${[...new Set(hintedNumbers)].join(', ')}.`,
-    );
-  }
+  const state = preview.isFirstEdition ? 'draft' : 'pending edition';
+  console.log(`  ${state}: ${describeEdition(preview)}`);
+  if (options.publish)
+    console.log('  Review the warnings in the Editor area, or pass --accept-warnings.');
 }
 
 export const command = new Command('import-acts')

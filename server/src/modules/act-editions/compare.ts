@@ -9,11 +9,23 @@ export interface ComparedSection extends SectionComparison {
   section: EditorSection;
 }
 
+/** A table or pasted text often has no notes or chapters, which must not erase the current ones. */
+function inheritAnnotations(current: EditorSection, imported: EditorSection): EditorSection {
+  const { chapter, subheading } = imported.chapter || imported.subheading ? imported : current;
+  const section = { ...imported, chapter, subheading };
+  if (!hasSameWording(current, imported)) return section;
+
+  const { amendmentNotes } = imported.amendmentNotes.length > 0 ? imported : current;
+  const { stateAmendments } = imported.stateAmendments.length > 0 ? imported : current;
+  return { ...section, amendmentNotes, stateAmendments };
+}
+
 function compareSection(
   current: EditorSection | undefined,
-  pending: EditorSection,
+  imported: EditorSection,
 ): ComparedSection {
-  if (!current) return { change: 'added', current: null, pending, section: pending };
+  if (!current) return { change: 'added', current: null, pending: imported, section: imported };
+  const pending = inheritAnnotations(current, imported);
   const isUnchanged =
     hasSameWording(current, pending) &&
     isDeepStrictEqual(current.amendmentNotes, pending.amendmentNotes) &&

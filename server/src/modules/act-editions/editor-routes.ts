@@ -9,8 +9,13 @@ import {
 } from '../acts/editor-schemas.js';
 import { addSection, changeSection, removeSection } from '../acts/section-edits.js';
 import { getEditionPreview, getSectionComparison } from './preview.js';
-import { EditionPreview, PublishEditionBody, SectionComparison } from './schemas.js';
-import { discardEdition, editEditionSections, publishEdition } from './service.js';
+import {
+  EditionChanges,
+  EditionPreview,
+  PublishEditionBody,
+  SectionComparison,
+} from './schemas.js';
+import { discardEdition, editEditionSections, publishEdition, setEditionDate } from './service.js';
 
 const editionRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
   const { db } = fastify;
@@ -26,6 +31,23 @@ const editionRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
       },
     },
     ({ params, language }) => getEditionPreview(db, params.id, language),
+  );
+
+  fastify.patch(
+    '/editor/acts/:id/edition',
+    {
+      config: { access: 'editor' },
+      schema: {
+        summary: "Set the pending edition's as-of date",
+        params: IdParams,
+        body: EditionChanges,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ account, params, body }, reply) => {
+      await setEditionDate(db, account, params.id, body.asOfDate);
+      return reply.code(204).send();
+    },
   );
 
   fastify.post(

@@ -45,6 +45,10 @@ export const editionMessages = {
     en: `This edition lacks ${count} of the current sections. Their notices and bookmarks would be lost.`,
     hi: `इस संस्करण में मौजूदा धाराओं में से ${count} नहीं हैं। उनकी सूचनाएँ और बुकमार्क हट जाएँगे।`,
   }),
+  notesRemoved: (numbers: string): LocalizedText => ({
+    en: `These sections would lose amendment notes or state amendments: ${numbers}.`,
+    hi: `इन धाराओं से संशोधन के नोट या राज्यों के संशोधन हट जाएँगे: ${numbers}।`,
+  }),
   schedulesRemoved: (editionCount: number, currentCount: number): LocalizedText => ({
     en: `This edition has fewer schedules (${editionCount}) than the current text (${currentCount}).`,
     hi: `इस संस्करण में अनुसूचियाँ (${editionCount}) मौजूदा पाठ (${currentCount}) से कम हैं।`,

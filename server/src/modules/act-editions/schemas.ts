@@ -23,6 +23,8 @@ export const PastedAct = Type.Object({
   year: Type.Optional(ActYear),
 });
 
+export const EditionChanges = Type.Object({ asOfDate: Nullable(IsoDate) });
+
 export const PublishEditionBody = Type.Object({ revision: Uuid });
 
 export const SectionChange = StringEnum(['added', 'changed', 'removed', 'unchanged']);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { Value } from 'typebox/value';
-import type { Database } from '../../db/client.js';
+import type { Database, Transaction } from '../../db/client.js';
 import { actEditions, acts } from '../../db/schema/acts.js';
 import { ApiError, createFieldError } from '../../lib/api-error.js';
 import type { Language } from '../../lib/language.js';
@@ -72,16 +72,41 @@ function applyEdit(
   const isNoticeEdited = !isDeepStrictEqual(before?.notice ?? null, section.notice);
   const isWordingEdited =
     !before || !sections.includes(section) || !hasSameWording(before, section);
-  // Correcting, adding or removing a section settles the parser's warnings about it.
-  const settledNumbers = isWordingEdited ? [before?.number, section.number] : [];
+  // Correcting, adding or removing a section resolves the parser's warnings about it.
+  const resolvedNumbers = isWordingEdited ? [before?.number, section.number] : [];
   return {
     ...content,
     sections,
     noticeEditedIds: content.noticeEditedIds.concat(isNoticeEdited ? section.id : []),
     warnings: content.warnings.filter(
-      ({ sectionNumber }) => sectionNumber === null || !settledNumbers.includes(sectionNumber),
+      ({ sectionNumber }) => sectionNumber === null || !resolvedNumbers.includes(sectionNumber),
     ),
   };
+}
+
+async function saveEditedContent(
+  tx: Transaction,
+  actId: string,
+  content: EditionContent,
+): Promise<void> {
+  await tx
+    .update(actEditions)
+    .set({ content, sectionCount: content.sections.length, revision: randomUUID(), isEdited: true })
+    .where(eq(actEditions.actId, actId));
+}
+
+export function setEditionDate(
+  db: Database,
+  editor: Editor,
+  actId: string,
+  asOfDate: string | null,
+): Promise<void> {
+  return writeLibrary(db, async (tx) => {
+    const { content } = await loadEdition(tx, actId);
+    if (asOfDate === content.asOfDate) return;
+    await saveEditedContent(tx, actId, { ...content, asOfDate });
+    await auditAct(tx, editor, 'act.update', (await loadActWithSections(tx, actId)).act);
+  });
 }
 
 export function editEditionSections(
@@ -97,15 +122,7 @@ export function editEditionSections(
       ({ pending }) => pending ?? [],
     );
     const result = edit(pendingSections);
-    await tx
-      .update(actEditions)
-      .set({
-        content: applyEdit(content, pendingSections, result),
-        sectionCount: result.sections.length,
-        revision: randomUUID(),
-        isEdited: true,
-      })
-      .where(eq(actEditions.actId, actId));
+    await saveEditedContent(tx, actId, applyEdit(content, pendingSections, result));
     await auditAct(tx, editor, 'act.update', act);
     return result.section;
   });
@@ -134,7 +151,7 @@ export async function publishEdition(
         published: true,
         asOfDate: content.asOfDate ?? (before.sections.length === 0 ? act.asOfDate : null),
         schedules: content.schedules,
-        notes: content.notes,
+        notes: content.notes.length > 0 ? content.notes : act.notes,
         // These are fixed at enactment, so an edition that omits them does not erase them.
         actNumber: content.actNumber ?? act.actNumber,
         longTitle: content.longTitle ?? act.longTitle,

@@ -26,6 +26,14 @@ function undoesCorrection(act: ActRow, { current, pending, section }: ComparedSe
   return current.isCorrected && (!pending || !hasSameWording(current, pending));
 }
 
+function losesNotes({ current, pending }: ComparedSection): boolean {
+  if (!current || !pending) return false;
+  return (
+    pending.amendmentNotes.length < current.amendmentNotes.length ||
+    pending.stateAmendments.length < current.stateAmendments.length
+  );
+}
+
 function listReplacementWarnings(
   act: ActRow,
   { asOfDate, schedules }: EditionContent,
@@ -44,6 +52,13 @@ function listReplacementWarnings(
   const removedCount = comparedSections.filter(({ change }) => change === 'removed').length;
   if (removedCount > 0) {
     warnings.push(createWarning('sections_removed', editionMessages.sectionsRemoved(removedCount)));
+  }
+  const numbersLosingNotes = comparedSections
+    .filter(losesNotes)
+    .map(({ section }) => section.number);
+  if (numbersLosingNotes.length > 0) {
+    const message = editionMessages.notesRemoved(numbersLosingNotes.join(', '));
+    warnings.push(createWarning('notes_removed', message));
   }
   if (schedules.length < act.schedules.length) {
     const message = editionMessages.schedulesRemoved(schedules.length, act.schedules.length);

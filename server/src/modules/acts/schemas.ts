@@ -34,9 +34,11 @@ export const ActSummary = Type.Object({
 });
 export type ActSummary = Static<typeof ActSummary>;
 
+export const MAX_NOTICE_LENGTH = 1000;
+
 export const SectionNotice = Type.Object({
   kind: StringEnum(['struck_down', 'not_in_force', 'other']),
-  text: Type.String({ minLength: 1, maxLength: 1000 }),
+  text: Type.String({ minLength: 1, maxLength: MAX_NOTICE_LENGTH }),
 });
 export type SectionNotice = Static<typeof SectionNotice>;
 

@@ -12,13 +12,16 @@ import { formatDate } from '../../../utils/formatDate';
 
 interface ActSummaryCardProps {
   act: EditorActSummary;
+  /** `act.asOfDate` is the date of a pending edition. */
+  isEdition?: boolean;
   /** More pills. */
   children?: ReactNode;
 }
 
-export function ActSummaryCard({ act, children }: ActSummaryCardProps): ReactElement {
+export function ActSummaryCard({ act, isEdition, children }: ActSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const edition = isEdition ? { asOfDate: act.asOfDate } : undefined;
   return (
     <Card>
       <AppText variant="heading">{act.fullTitle}</AppText>
@@ -39,7 +42,7 @@ export function ActSummaryCard({ act, children }: ActSummaryCardProps): ReactEle
         variant="tonal"
         icon="create-outline"
         label={t('editorActs.details')}
-        onPress={() => navigation.navigate('ActDetails', { actId: act.id })}
+        onPress={() => navigation.navigate('ActDetails', { actId: act.id, edition })}
       />
     </Card>
   );

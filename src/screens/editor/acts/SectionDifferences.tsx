@@ -16,8 +16,14 @@ interface SectionDifferencesProps {
   onKeepCurrent: () => void;
 }
 
-function listParagraphs({ heading, text }: EditorSection): string[] {
-  return [heading, ...text.split('\n')];
+function listParagraphs(section: EditorSection): string[] {
+  const stateAmendments = section.stateAmendments.map(({ state, text }) => `${state}: ${text}`);
+  return [
+    section.heading,
+    ...section.text.split('\n'),
+    ...section.amendmentNotes,
+    ...stateAmendments,
+  ];
 }
 
 /** Returns the paragraphs that only `current` has, and those that only `pending` has. */
