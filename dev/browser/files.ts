@@ -1,6 +1,6 @@
 import axios from 'axios';
-import { REQUEST_TIMEOUT_MS } from '../../src/constants/limits';
 import type { FileService } from '../../src/services/device/types';
+import { runWithIdleTimeout } from '../../src/services/runWithIdleTimeout';
 import { FILE_CACHE_NAME, toFileCacheKey, toFilePath } from './storageKeys';
 
 // Cache Storage holds large binary values and persists across page loads. It is flat, so a
@@ -54,14 +54,18 @@ export const browserFileService: FileService = {
     );
   },
 
-  async downloadFile(url, path, { headers, signal, onProgress }) {
-    const response = await axios.get<Blob>(url, {
-      headers,
-      signal,
-      responseType: 'blob',
-      timeout: REQUEST_TIMEOUT_MS,
-      onDownloadProgress: ({ progress }) => onProgress(progress ?? 0),
-    });
+  async downloadFile(url, path, options) {
+    const response = await runWithIdleTimeout(options.signal, (signal, restartTimer) =>
+      axios.get<Blob>(url, {
+        headers: options.headers,
+        signal,
+        responseType: 'blob',
+        onDownloadProgress({ progress = 0 }) {
+          restartTimer();
+          options.onProgress(progress);
+        },
+      }),
+    );
     await writeFile(path, response.data);
   },
 };

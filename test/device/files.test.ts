@@ -155,7 +155,7 @@ describe('downloadFile', () => {
 
     jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
 
-    await expect(result).rejects.toThrow('aborted');
+    await expect(result).rejects.toMatchObject({ code: 'timeout' });
     await expectNoFileRemains();
   });
 

@@ -28,6 +28,10 @@ function isErrorBody(body: unknown): body is ErrorBody {
   return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
 }
 
+export function createTimeoutError(): ApiError {
+  return new ApiError(null, { code: 'timeout', message: t('common.timeoutError') });
+}
+
 export function convertAxiosError({ code, response }: AxiosError): ApiError {
   if (response) {
     // A proxy's error page has no error body of ours.
@@ -37,7 +41,7 @@ export function convertAxiosError({ code, response }: AxiosError): ApiError {
     return new ApiError(response.status, body);
   }
   return code === AxiosError.ECONNABORTED || code === AxiosError.ETIMEDOUT
-    ? new ApiError(null, { code: 'timeout', message: t('common.timeoutError') })
+    ? createTimeoutError()
     : new ApiError(null, { code: 'unreachable', message: t('common.offline') });
 }
 

@@ -1,11 +1,12 @@
-import { create, isAxiosError, isCancel } from 'axios';
+import { create, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { REQUEST_TIMEOUT_MS } from '../../constants/limits';
 import { getLanguage } from '../../i18n';
 import { expireSession, useSessionStore } from '../../stores/sessionStore';
 import type { PickedFile } from '../device/types';
 import { getServices } from '../registry';
-import { convertAxiosError } from './ApiError';
+import { runWithIdleTimeout } from '../runWithIdleTimeout';
+import { ApiError, convertAxiosError } from './ApiError';
 import type { ApiRoute, BodyOf, ParamsOf, QueryOf, ResponseOf } from './types';
 
 export interface CallOptions<Route extends ApiRoute> {
@@ -18,15 +19,20 @@ export interface CallOptions<Route extends ApiRoute> {
   onUploadProgress?: (fraction: number) => void;
 }
 
-/** A file of several megabytes cannot cross a slow mobile connection within the usual timeout. */
-const UPLOAD_TIMEOUT_MS = 180_000;
+/** These routes parse or index a whole act or mapping table before they respond. */
+const SLOW_ROUTES: ApiRoute[] = [
+  'POST /editor/acts/import',
+  'POST /editor/acts/import-text',
+  'POST /editor/acts/{id}/edition/publish',
+  'POST /editor/mappings',
+];
+const SLOW_RESPONSE_TIMEOUT_MS = 180_000;
 
 const httpClient = create();
 
 httpClient.interceptors.response.use(undefined, async (error: unknown) => {
   if (isCancel(error) || !isAxiosError(error)) throw error;
   const apiError = convertAxiosError(error);
-  if (apiError.status === null) getServices().network.refreshState();
 
   // A late response to an earlier session's request must not end the current session.
   const { token } = useSessionStore.getState();
@@ -60,18 +66,35 @@ function fillPathTemplate(pathTemplate: string, params: object = {}): string {
   );
 }
 
+/** A large body may take any time to send, so `responseTimeoutMs` starts after its last byte. */
+function sendUpload(
+  config: AxiosRequestConfig,
+  responseTimeoutMs: number,
+  options: Pick<CallOptions<ApiRoute>, 'signal' | 'onUploadProgress'>,
+): Promise<AxiosResponse> {
+  return runWithIdleTimeout(options.signal, (signal, restartTimer) =>
+    httpClient.request({
+      ...config,
+      signal,
+      onUploadProgress({ progress = 0 }) {
+        restartTimer(progress < 1 ? REQUEST_TIMEOUT_MS : responseTimeoutMs);
+        options.onUploadProgress?.(progress);
+      },
+    }),
+  );
+}
+
 /** Calls one route once. Rejects with an ApiError, unless `options.signal` aborted the call. */
 export async function callApi<Route extends ApiRoute>(
   route: Route,
   options: CallOptions<Route> = {},
 ): Promise<ResponseOf<Route>> {
   const [method, pathTemplate = ''] = route.split(' ');
-  const { onUploadProgress } = options;
   const body: unknown = options.body;
-  const isUpload = body instanceof FormData;
-  const contentType = isUpload ? 'multipart/form-data' : 'application/json';
-
-  const response = await httpClient.request<ResponseOf<Route>>({
+  const contentType = body instanceof FormData ? 'multipart/form-data' : 'application/json';
+  const isUpload = body instanceof FormData || options.onUploadProgress !== undefined;
+  const timeout = SLOW_ROUTES.includes(route) ? SLOW_RESPONSE_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+  const config: AxiosRequestConfig = {
     adapter: getServices().httpAdapter,
     baseURL: getServices().apiUrl,
     method,
@@ -84,9 +107,15 @@ export async function callApi<Route extends ApiRoute>(
       'Content-Type': body === undefined ? false : contentType,
       ...options.headers,
     },
-    signal: options.signal,
-    timeout: isUpload || onUploadProgress ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
-    onUploadProgress: onUploadProgress && ((event): void => onUploadProgress(event.progress ?? 0)),
-  });
-  return response.data;
+  };
+
+  try {
+    const response: AxiosResponse<ResponseOf<Route>> = isUpload
+      ? await sendUpload(config, timeout, options)
+      : await httpClient.request({ ...config, timeout, signal: options.signal });
+    return response.data;
+  } catch (error) {
+    if (error instanceof ApiError && error.status === null) getServices().network.refreshState();
+    throw error;
+  }
 }

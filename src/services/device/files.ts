@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { REQUEST_TIMEOUT_MS } from '../../constants/limits';
+import { runWithIdleTimeout } from '../runWithIdleTimeout';
 import type { DownloadOptions, FileService } from './types';
 
 export function resolveFile(path: string): File {
@@ -15,32 +15,23 @@ function createParentDirectory(file: File): void {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
 }
 
-/** `File.downloadFileAsync` has no timeout, so a timer that each chunk restarts aborts it. */
+/** `File.downloadFileAsync` has no timeout of its own. */
 async function downloadWithIdleTimeout(
   url: string,
   destination: File,
-  { headers, signal, onProgress }: DownloadOptions,
+  options: DownloadOptions,
 ): Promise<void> {
-  const controller = new AbortController();
-  const abortDownload = (): void => controller.abort();
-  if (signal.aborted) abortDownload();
-  signal.addEventListener('abort', abortDownload);
-  let idleTimer = setTimeout(abortDownload, REQUEST_TIMEOUT_MS);
-  try {
-    await File.downloadFileAsync(url, destination, {
-      headers,
-      signal: controller.signal,
+  await runWithIdleTimeout(options.signal, (signal, restartTimer) =>
+    File.downloadFileAsync(url, destination, {
+      headers: options.headers,
+      signal,
       onProgress({ bytesWritten, totalBytes }) {
-        clearTimeout(idleTimer);
-        idleTimer = setTimeout(abortDownload, REQUEST_TIMEOUT_MS);
+        restartTimer();
         // totalBytes is -1 when the response has no Content-Length.
-        if (totalBytes > 0) onProgress(bytesWritten / totalBytes);
+        if (totalBytes > 0) options.onProgress(bytesWritten / totalBytes);
       },
-    });
-  } finally {
-    clearTimeout(idleTimer);
-    signal.removeEventListener('abort', abortDownload);
-  }
+    }),
+  );
 }
 
 export const fileService: FileService = {
