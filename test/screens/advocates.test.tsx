@@ -1,7 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addAccount, addAdvocate } from '../../dev/standIn/factories';
 import { expectAccessibleControls } from '../support/accessibility';
+import { pressAndroidBack } from '../support/backButton';
 import { fillFields, pressControl } from '../support/interactions';
 import { failRoute, renderApp, services, setSwitches, standIn } from '../support/renderApp';
 
@@ -128,12 +128,11 @@ describe('Advocate Search', () => {
   });
 
   test("Android's back button closes a sheet", async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderApp({ signedInAs: addAccount(standIn.state) });
     await pressControl('Filters');
     await screen.findByText('Show advocates');
 
-    act(() => void addListener.mock.lastCall?.[1]());
+    await pressAndroidBack();
 
     await waitFor(() => expect(screen.queryByText('Show advocates')).toBeNull());
   });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
+import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
 import { useBottomInset } from '../../hooks/useInsets';
 import { useFeedbackStore } from '../../stores/feedbackStore';
@@ -15,6 +16,8 @@ import { Column, Row } from './Stack';
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Asks before closing. */
+  hasUnsavedChanges?: boolean;
   /** Stays above the scrolling content. */
   header?: ReactNode;
   /** Stays below the scrolling content, and above the keyboard. */
@@ -31,6 +34,7 @@ interface SheetProps {
 export function Sheet({
   title,
   onClose,
+  hasUnsavedChanges,
   header,
   footer,
   isTall,
@@ -47,19 +51,23 @@ export function Sheet({
   // The portal is above every screen, including one that a deep link opens over this sheet's own.
   if (!useIsFocused()) return null;
 
+  async function requestClose(): Promise<void> {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  }
+
   return (
     <Overlay
       label={title}
       position="flex-end"
       isCovered={hasConfirmation}
-      onClose={onClose}
+      onClose={() => void requestClose()}
       panelStyle={[styles.panel, isTall && styles.tall, { paddingBottom }]}
     >
       <Row style={styles.titleRow}>
         <AppText role="heading" variant="heading" style={styles.title}>
           {title}
         </AppText>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        <IconButton icon="close" label={t('common.close')} onPress={() => void requestClose()} />
       </Row>
       {header ? <Column style={styles.section}>{header}</Column> : null}
       <View {...viewportProps} style={styles.viewport}>

@@ -10,6 +10,7 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { FormTextField } from '../../components/ui/TextField';
 import { useRequestResetCode } from '../../hooks/useAuth';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
 import { forgotPasswordSchema } from '../../validation/auth';
@@ -21,10 +22,16 @@ export function ForgotPasswordScreen({
   const { t } = useTranslation();
   const form = useValidatedForm(forgotPasswordSchema, route.params);
   const requestCode = useRequestResetCode();
+  useDiscardGuard(form.formState.isDirty);
 
-  const openCodeForm = form.handleSubmit((values) => navigation.navigate('ResetPassword', values));
+  function openCodeForm(values: { email: string }): void {
+    // A submitted email is no longer an unsaved change.
+    form.reset(values);
+    navigation.navigate('ResetPassword', values);
+  }
+
   const sendCode = form.handleSubmit((values) =>
-    requestCode.mutate(values, { onSuccess: () => navigation.navigate('ResetPassword', values) }),
+    requestCode.mutate(values, { onSuccess: () => openCodeForm(values) }),
   );
 
   return (
@@ -42,7 +49,11 @@ export function ForgotPasswordScreen({
             onSubmitEditing={() => void sendCode()}
           />
         </Card>
-        <Button variant="text" label={t('auth.haveCode')} onPress={openCodeForm} />
+        <Button
+          variant="text"
+          label={t('auth.haveCode')}
+          onPress={form.handleSubmit(openCodeForm)}
+        />
       </ScrollBody>
       <SubmitFooter label={t('auth.sendCode')} mutation={requestCode} onPress={sendCode} />
     </Screen>

@@ -11,6 +11,7 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { FormTextField } from '../../components/ui/TextField';
 import { useRequestResetCode, useResetPassword, useSignIn } from '../../hooks/useAuth';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
 import { showError, showSuccess } from '../../stores/feedbackStore';
@@ -26,9 +27,11 @@ export function ResetPasswordScreen({
   const resetPassword = useResetPassword();
   const requestCode = useRequestResetCode();
   const signIn = useSignIn();
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
 
   function signInWithNewPassword(password: string): void {
     showSuccess(t('auth.passwordChanged'));
+    allowLeave();
     // The code is spent, so after a failed sign-in only the Sign in screen can continue.
     signIn.mutate({ email, password }, { onError: () => navigation.popTo('SignIn') });
   }

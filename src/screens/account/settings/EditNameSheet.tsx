@@ -6,7 +6,6 @@ import { ErrorNotice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
 import { FormTextField } from '../../../components/ui/TextField';
 import { useUpdateAccount } from '../../../hooks/useAccountSettings';
-import { confirmDiscard } from '../../../hooks/useDiscardGuard';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { showSuccess } from '../../../stores/feedbackStore';
 import type { Account } from '../../../stores/sessionStore';
@@ -21,16 +20,11 @@ export function EditNameSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const form = useValidatedForm(editNameSchema, { name: account.name });
-  const { isDirty } = form.formState;
   const update = useUpdateAccount();
 
   function handleSaved(): void {
     showSuccess(t('account.nameSaved'));
     onClose();
-  }
-
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   const submitForm = form.handleSubmit((values) =>
@@ -40,7 +34,8 @@ export function EditNameSheet({
   return (
     <Sheet
       title={t('account.editName')}
-      onClose={() => void requestClose()}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
       footer={
         <Button
           needsConnection

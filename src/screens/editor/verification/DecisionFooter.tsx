@@ -5,6 +5,7 @@ import { Footer } from '../../../components/layout/Screen';
 import { Button } from '../../../components/ui/Button';
 import { ErrorNotice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Stack';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import {
   useDecideProfile,
@@ -25,6 +26,7 @@ export function DecisionFooter({ review, onDecided }: DecisionFooterProps): Reac
   const { t } = useTranslation();
   const { mutate, reset, isPending, error } = useDecideProfile(review);
   const reasonForm = useValidatedForm(reasonSchema, { reason: '' });
+  const { allowLeave } = useDiscardGuard(reasonForm.formState.isDirty);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const canApprove = review.status === 'pending';
   const canRefuse = canApprove || review.status === 'verified';
@@ -41,6 +43,7 @@ export function DecisionFooter({ review, onDecided }: DecisionFooterProps): Reac
       onSuccess: () => {
         setIsSheetOpen(false);
         showSuccess(successText);
+        allowLeave();
         onDecided();
       },
     });

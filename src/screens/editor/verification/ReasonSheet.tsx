@@ -34,7 +34,8 @@ export function ReasonSheet({
   const { t } = useTranslation();
 
   function appendReason(text: string): void {
-    form.setValue('reason', `${form.getValues('reason')} ${text}`.trim(), { shouldValidate: true });
+    const reason = `${form.getValues('reason')} ${text}`.trim();
+    form.setValue('reason', reason, { shouldDirty: true, shouldValidate: true });
   }
 
   const footer = (

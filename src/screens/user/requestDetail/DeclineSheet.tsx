@@ -6,7 +6,6 @@ import { ErrorNotice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
 import { FormTextField } from '../../../components/ui/TextField';
 import { MAX_DECLINE_NOTE_LENGTH } from '../../../constants/requests';
-import { confirmDiscard } from '../../../hooks/useDiscardGuard';
 import { useDeclineRequest, type ContactRequest } from '../../../hooks/useRequests';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { declineSchema } from '../../../validation/requests';
@@ -22,14 +21,11 @@ export function DeclineSheet({ request, onClose }: DeclineSheetProps): ReactElem
   const decline = useDeclineRequest(request.id);
   const submitForm = form.handleSubmit((values) => decline.mutate(values, { onSuccess: onClose }));
 
-  async function closeSheet(): Promise<void> {
-    if (!form.getValues('note') || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={t('requests.decline.title')}
-      onClose={closeSheet}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
       footer={
         <>
           <ErrorNotice error={decline.error} />

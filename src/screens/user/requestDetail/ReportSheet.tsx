@@ -11,7 +11,6 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { Column } from '../../../components/ui/Stack';
 import { FormTextField } from '../../../components/ui/TextField';
 import { MAX_REPORT_DETAILS_LENGTH, REPORT_REASONS } from '../../../constants/requests';
-import { confirmDiscard } from '../../../hooks/useDiscardGuard';
 import { useReportCounterpart } from '../../../hooks/useReports';
 import type { ContactRequest } from '../../../hooks/useRequests';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -39,14 +38,11 @@ export function ReportSheet({ request, onClose }: ReportSheetProps): ReactElemen
     () => Keyboard.dismiss(),
   );
 
-  async function closeSheet(): Promise<void> {
-    if (!form.getValues('details') || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={t('requests.report.title', { name: getCounterpart(request).name })}
-      onClose={closeSheet}
+      hasUnsavedChanges={form.formState.dirtyFields.details}
+      onClose={onClose}
       footer={
         <>
           {/* The footer stays in view on a small phone, whatever the scroll offset. */}
