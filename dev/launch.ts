@@ -7,7 +7,7 @@ import { restoreSession, startSession, useSessionStore } from '../src/stores/ses
 
 export type Session = ResponseOf<'POST /auth/login'>;
 
-type ScreenParams = StackParams & TabParams;
+export type ScreenParams = StackParams & TabParams;
 
 type ScreenTarget =
   | { screen?: undefined; params?: undefined }

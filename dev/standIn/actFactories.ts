@@ -82,3 +82,23 @@ export function addAct(state: StandInState, options: ActOptions = {}): StoredAct
   state.acts.push(storedAct);
   return storedAct;
 }
+
+/** Adds an unpublished act whose sample sections await review, and returns those sections. */
+export function addFirstEdition(state: StandInState, name: string): ActSection[] {
+  const { act } = addAct(state, { name, sections: [], published: false });
+  const sections = SAMPLE_SECTIONS.map((section, order) => buildSection(act.id, order, section));
+  state.editionSectionsByActId.set(act.id, sections);
+  return sections;
+}
+
+/** Adds an entry to the editor's list of mapping tables. It gives no section a counterpart. */
+export function addMappingTable(state: StandInState): void {
+  state.mappingTables.push({
+    id: createId(),
+    oldAct: { title: 'Sample Rent Act, 1975', shortName: 'SRA', actId: null },
+    newAct: { title: 'Sample Tenancy Act, 2024', shortName: 'STA', actId: null },
+    fileName: 'sample-mappings.csv',
+    rowCount: SAMPLE_SECTIONS.length,
+    importedAt: new Date().toISOString(),
+  });
+}

@@ -1,6 +1,6 @@
 import { TEST_LOGINS } from '../seed/logins';
 import type { ProfileInput } from '../testInputs';
-import { addAct } from './actFactories';
+import { addAct, addMappingTable } from './actFactories';
 import { addAccount, addAdvocate, addEditor } from './factories';
 import { addBlog, addForm } from './publishingFactories';
 import { addAcceptedRequest, addRequest } from './requestFactories';
@@ -42,6 +42,7 @@ export function seedStandIn(state: StandInState): void {
   for (const profile of OTHER_ADVOCATES) addAdvocate(state, profile);
 
   addAct(state);
+  addMappingTable(state);
   addForm(state);
   const notice = addForm(state, { title: 'Notice to return a deposit', category: 'Property' });
   addBlog(state, { practiceArea: 'rent-tenancy', forms: [notice] });

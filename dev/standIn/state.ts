@@ -1,4 +1,5 @@
-import type { ResponseOf } from '../../src/services/api/types';
+import type { ActSection } from '../../src/services/acts/types';
+import type { ItemOf, ResponseOf } from '../../src/services/api/types';
 import type { StoredAct } from './actFactories';
 import type { StoredBlock, StoredRequest } from './requestTypes';
 import type { Account, Profile } from './types';
@@ -15,6 +16,8 @@ export class StandInState {
   profiles: Profile[] = [];
   /** Each profile as it was at its last approval. */
   approvedProfilesByAccountId = new Map<string, Profile>();
+  /** Newest first. */
+  auditEntries: ItemOf<'GET /editor/audit'>[] = [];
 
   /** Most recently active first. */
   requests: StoredRequest[] = [];
@@ -22,6 +25,8 @@ export class StandInState {
   reports: ResponseOf<'GET /editor/reports/{id}'>[] = [];
 
   acts: StoredAct[] = [];
+  editionSectionsByActId = new Map<string, ActSection[]>();
+  mappingTables: ItemOf<'GET /editor/mappings'>[] = [];
   blogs: ResponseOf<'GET /editor/blogs/{id}'>[] = [];
   forms: ResponseOf<'GET /editor/forms/{id}'>[] = [];
   bookmarks: ResponseOf<'POST /bookmarks'>[] = [];

@@ -1,3 +1,4 @@
+import { SAMPLE_REQUEST } from '../../dev/standIn/requestFactories';
 import { TEST_PASSWORD } from '../../dev/testInputs';
 import { expect, test } from './fixtures';
 
@@ -119,4 +120,17 @@ test('a completed deletion is marked done and names no account', async ({ api })
   expect(items).toContainEqual(
     expect.objectContaining({ id, status: 'done', accountId: null, account: null }),
   );
+});
+
+test("the export holds the caller's account and requests only", async ({ api }) => {
+  const user = await api.createAccount();
+  const body = { ...SAMPLE_REQUEST, advocateId: (await api.createListedAdvocate()).account.id };
+  const { id } = await api.call('POST /requests', { as: user, body });
+  await api.call('POST /requests', { as: await api.createAccount(), body });
+
+  expect(await api.call('GET /me/export', { as: user })).toMatchObject({
+    account: { email: user.account.email },
+    profile: null,
+    requests: [{ id, subject: body.subject }],
+  });
 });

@@ -1,3 +1,4 @@
+import { createPortraitUpload } from '../../dev/seed/images';
 import { buildProfileInput } from '../../dev/testInputs';
 import { expect, test } from './fixtures';
 
@@ -123,3 +124,29 @@ for (const { body, status, visible } of [
     });
   });
 }
+
+test("an uploaded photo appears on the advocate's listing", async ({ api }) => {
+  const advocate = await api.createListedAdvocate();
+  const body = await createPortraitUpload('long', 0);
+
+  const { photoUrl } = await api.call('POST /me/photo', { as: advocate, body });
+
+  const listing = await api.call('GET /advocates/{accountId}', {
+    as: await api.createAccount(),
+    params: { accountId: advocate.account.id },
+  });
+  expect(photoUrl).toEqual(expect.any(String));
+  expect(listing.photoUrl).toBe(photoUrl);
+});
+
+test('an approval is the newest entry of the audit log', async ({ api }) => {
+  await api.createListedAdvocate({ displayName: 'Nandini Bose' });
+
+  const { items } = await api.call('GET /editor/audit', { as: await api.getEditor() });
+
+  expect(items[0]).toMatchObject({
+    action: 'profile.approve',
+    editorName: 'Devika Rao',
+    targetTitle: 'Nandini Bose',
+  });
+});

@@ -47,6 +47,6 @@ export const actHandlers: Handlers = {
       .filter(({ fullTitle }) => containsText([fullTitle], q));
     const forms = filterPublished(state.forms).filter(({ title }) => containsText([title], q));
     const blogs = filterPublished(state.blogs).filter(({ title }) => containsText([title], q));
-    return { acts, sections, forms, blogs, practiceAreas: [], mappingNotes: [] };
+    return { acts, sections, forms, blogs, practiceAreas: [], suggestsViolence: false, mappingNotes: [] };
   },
 };

@@ -10,15 +10,15 @@ import type { StandInState } from '../state';
 import { containsText } from '../text';
 import type { Handlers } from '../types';
 
-function findAct(state: StandInState, actId: string): StoredAct {
+export function findAct(state: StandInState, actId: string): StoredAct {
   return requireFound(state.acts.find(({ act }) => act.id === actId));
 }
 
-function toEditorSection(section: ActSection): EditorSection {
+export function toEditorSection(section: ActSection): EditorSection {
   return { ...section, chapter: null, isCorrected: false };
 }
 
-function toEditorAct({ act, items, published }: StoredAct): EditorAct {
+export function toEditorAct({ act, items, published }: StoredAct): EditorAct {
   return {
     ...act,
     published,

@@ -4,6 +4,7 @@ import { paginate } from '../paginate';
 import type { StandInState } from '../state';
 import { containsText } from '../text';
 import type { Account, Handlers, Profile } from '../types';
+import { recordDecision } from './audit';
 import { findProfile, IDENTITY_FIELDS, updateProfile } from './profiles';
 
 function getProfileToDecide(state: StandInState, editor: Account, accountId: string): Profile {
@@ -90,19 +91,25 @@ export const verificationHandlers: Handlers = {
   'POST /editor/profiles/{accountId}/approve': ({ state, account, params, body }) => {
     const profile = getProfileToDecide(state, account, params.accountId);
     assertPendingRevision(profile, body.revision);
-    return approveProfile(state, profile);
+    approveProfile(state, profile);
+    recordDecision(state, account, 'profile.approve', profile);
+    return profile;
   },
 
   'POST /editor/profiles/{accountId}/reject': ({ state, account, params, body }) => {
     const profile = getProfileToDecide(state, account, params.accountId);
     assertPendingRevision(profile, body.revision);
-    return rejectProfile(profile, body.reason);
+    rejectProfile(profile, body.reason);
+    recordDecision(state, account, 'profile.reject', profile);
+    return profile;
   },
 
   'POST /editor/profiles/{accountId}/revoke': ({ state, account, params, body }) => {
     const profile = getProfileToDecide(state, account, params.accountId);
     if (profile.status !== 'verified')
       throw new StandInError(409, 'profile_not_verified', verificationMessages.notVerified.en);
-    return rejectProfile(profile, body.reason);
+    rejectProfile(profile, body.reason);
+    recordDecision(state, account, 'profile.revoke', profile);
+    return profile;
   },
 };

@@ -1,0 +1,27 @@
+import type { ItemOf } from '../../../src/services/api/types';
+import { createId } from '../createId';
+import { paginate } from '../paginate';
+import type { StandInState } from '../state';
+import type { Account, Handlers, Profile } from '../types';
+
+/** Decisions on profiles are the only actions that the in-memory API logs. */
+export function recordDecision(
+  state: StandInState,
+  editor: Account,
+  action: ItemOf<'GET /editor/audit'>['action'],
+  profile: Profile,
+): void {
+  state.auditEntries.unshift({
+    id: createId(),
+    action,
+    editorId: editor.id,
+    editorName: editor.name,
+    targetId: profile.accountId,
+    targetTitle: profile.displayName,
+    createdAt: new Date().toISOString(),
+  });
+}
+
+export const auditHandlers: Handlers = {
+  'GET /editor/audit': ({ state, query }) => paginate(state.auditEntries, query),
+};
