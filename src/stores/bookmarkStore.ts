@@ -68,6 +68,11 @@ export async function setBookmarked(bookmark: Bookmark, isBookmarked: boolean): 
   }));
 }
 
+export async function countPendingBookmarkChanges(): Promise<number> {
+  await waitForHydration(useBookmarkStore);
+  return useBookmarkStore.getState().pendingChanges.length;
+}
+
 async function sendChange({ bookmark, isBookmarked }: BookmarkChange): Promise<void> {
   const target = { kind: bookmark.kind, targetId: bookmark.targetId };
   try {

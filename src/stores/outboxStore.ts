@@ -13,6 +13,11 @@ export const useOutboxStore = createAccountStore<{ messages: OutboxMessage[] }>(
   initialState: { messages: [] },
 });
 
+export async function countOutboxMessages(): Promise<number> {
+  await waitForHydration(useOutboxStore);
+  return useOutboxStore.getState().messages.length;
+}
+
 export async function addToOutbox(message: OutboxMessage): Promise<void> {
   await waitForHydration(useOutboxStore);
   await useOutboxStore.setState(({ messages }) => ({ messages: [...messages, message] }));

@@ -1,10 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { addAccount, addEditor } from '../../dev/standIn/factories';
 import { TEST_PASSWORD } from '../../dev/testInputs';
 import { DARK_THEME } from '../../src/constants/theme';
+import { setBookmarked } from '../../src/stores/bookmarkStore';
+import { addToOutbox } from '../../src/stores/outboxStore';
 import { expectAccessibleControls } from '../support/accessibility';
 import { fillFields, pressControl } from '../support/interactions';
-import { renderApp, services, standIn } from '../support/renderApp';
+import { renderApp, services, setSwitches, standIn } from '../support/renderApp';
 
 function renderAccount(signedInAs = addAccount(standIn.state)) {
   return renderApp({ signedInAs, screen: 'Account' });
@@ -49,6 +51,54 @@ test('a wrong current password does not sign the person out', async () => {
   expect(await services.token.readToken()).not.toBeNull();
 });
 
+test('the export shares a file with the account in it', async () => {
+  await renderAccount();
+
+  await pressControl(/^Export my data/);
+
+  await waitFor(() => expect(services.sharing.shareFile).toHaveBeenCalled());
+  const [path] = jest.mocked(services.sharing.shareFile).mock.calls[0];
+  expect(JSON.parse(await services.files.readText(path)).account.name).toBe('Asha Verma');
+});
+
+describe('the sign-out confirmation', () => {
+  beforeEach(async () => {
+    await renderAccount();
+    await setSwitches({ offline: true });
+  });
+
+  test('counts unsent messages', async () => {
+    for (const id of ['1', '2']) await addToOutbox({ id, requestId: '3', text: 'Hello' });
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByText(/not been sent yet: • 2 messages The acts/)).toBeOnTheScreen();
+  });
+
+  test('counts unsent bookmark changes', async () => {
+    const bookmark = {
+      kind: 'blog',
+      targetId: '1',
+      title: 'Bail',
+      source: '',
+      section: null,
+    } as const;
+    await act(() => setBookmarked(bookmark, true));
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByText(/not been sent yet: • 1 bookmark change /)).toBeOnTheScreen();
+  });
+
+  test('has no warning when everything was sent', async () => {
+    await pressControl('Sign out');
+
+    expect(
+      await screen.findByText(/^The acts, forms and articles that you saved/),
+    ).toBeOnTheScreen();
+  });
+});
+
 test('the Editor area is absent for an account without the editor flag', async () => {
   await renderAccount();
 
@@ -83,7 +133,7 @@ test('the audit log names the action, its target and its editor', async () => {
     targetTitle: 'Meera Kulkarni',
     createdAt: '2027-01-04T10:00:00Z',
   } as const;
-  standIn.handlers['GET /editor/audit'] = () => ({ items: [entry], nextCursor: null });
+  standIn.state.auditEntries.push(entry);
 
   await renderApp({ signedInAs: addEditor(standIn.state), screen: 'AuditLog' });
 
@@ -103,4 +153,11 @@ test("About shows the operator's grievance contact", async () => {
 
   expect(await screen.findByText('officer@example.com')).toBeVisible();
   expectAccessibleControls();
+});
+
+test("the privacy notice discloses sign-in addresses and editors' access to drafts", async () => {
+  await renderApp({ screen: 'About' });
+
+  expect(await screen.findByText(/for 90 days.*internet address/)).toBeVisible();
+  expect(screen.getByText(/Editors can open.*even a draft/)).toBeVisible();
 });

@@ -30,7 +30,7 @@ export const account = {
     'Every other phone will need your password again. This one stays signed in.',
   signedOutOthers: 'Other devices signed out',
   exportData: 'Export my data',
-  exportDataHint: 'One file with everything we hold about you',
+  exportDataHint: 'Your details in one file, with no photo or certificate',
   exporting: 'Preparing your file…',
   requestDeletion: 'Request data deletion',
   deletionTitle: 'Delete your data?',
@@ -40,6 +40,13 @@ export const account = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'The acts, forms and articles that you saved will be removed from this phone.',
+  unsent: {
+    warning: 'You will lose what has not been sent yet:',
+    messages_one: '{{count}} message',
+    messages_other: '{{count}} messages',
+    bookmarkChanges_one: '{{count}} bookmark change',
+    bookmarkChanges_other: '{{count}} bookmark changes',
+  },
   about: {
     title: 'About Pairvi',
     version: 'Version {{version}}',
@@ -48,11 +55,11 @@ export const account = {
     privacy: {
       collected: {
         title: 'What we keep',
-        text: 'Your name, email, requests, messages, reports and bookmarks. For advocates, also the profile, photo and certificate. We use them only to run Pairvi, and we do not store what you search for.',
+        text: 'Your name, email, requests, messages, reports, bookmarks and the people you block. For advocates, also the profile, photo and certificate. To protect your account, we keep when you signed in and, for 90 days, a scrambled (hashed) form of each internet address that you signed in from. We use all this only to run Pairvi, and we do not store what you search for.',
       },
       shared: {
         title: 'Who sees it',
-        text: 'An advocate sees your name and request, and your email or phone only after accepting. Editors see submitted profiles, and a request and its messages if either side reports it. Nothing is sold or used for advertising.',
+        text: 'An advocate sees your name and request, and your email or phone only after accepting. Editors can open any advocate’s profile and certificate, even a draft. If either side reports a request, editors see it, its messages and both people’s names and emails. They also see your name and email if you ask for deletion. Nothing is sold or used for advertising.',
       },
       rights: {
         title: 'Your choices',

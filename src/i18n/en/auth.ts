@@ -23,7 +23,7 @@ export const auth = {
     advocate: 'Make a profile and receive requests. An editor checks your enrolment first.',
   },
   privacyNotice:
-    'We keep your name, email and what you send, only to run Pairvi. An advocate sees your email after accepting your request. You can export or delete your data in Account. By creating an account you agree to this.',
+    'We keep your name, email, sign-in records and what you send, only to run Pairvi. An advocate sees your email after accepting your request. You can export or delete your data in Account. By creating an account you agree to this.',
   grievanceContact: 'Questions or complaints: {{contact}}',
   readPrivacyNotice: 'Read the privacy notice',
   forgotIntroduction:

@@ -4,18 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { signOut, useAccount } from '../../hooks/useAuth';
+import { useAccount } from '../../hooks/useAuth';
 import { useUnreadCounts } from '../../hooks/useUnreadCounts';
 import type { TabScreenProps } from '../../navigation/types';
-import { askConfirmation, showError } from '../../stores/feedbackStore';
 import { IdentityCard } from './settings/IdentityCard';
 import { PracticeLinks } from './settings/PracticeLinks';
 import { PreferenceSettings } from './settings/PreferenceSettings';
 import { PrivacyActions } from './settings/PrivacyActions';
+import { SignOutButton } from './settings/SignOutButton';
 
 export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactElement | null {
   const { t } = useTranslation();
@@ -23,15 +22,6 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
   const unreadCounts = useUnreadCounts();
   // The screen stays mounted during the transition to Sign in.
   if (!account) return null;
-
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('account.signOutTitle'),
-      message: t('account.signOutMessage'),
-      confirmLabel: t('account.signOut'),
-    });
-    if (isConfirmed) await signOut().catch(showError);
-  }
 
   return (
     <Screen>
@@ -85,12 +75,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
             onPress={() => navigation.navigate('About')}
           />
         </RowGroup>
-        <Button
-          variant="tonal"
-          icon="log-out-outline"
-          label={t('account.signOut')}
-          onPress={confirmSignOut}
-        />
+        <SignOutButton />
       </ScrollBody>
     </Screen>
   );
