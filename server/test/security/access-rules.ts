@@ -49,7 +49,6 @@ export const ACCESS_RULES: { allowed: ActorName[]; routes: string[] }[] = [
       'GET /requests/mine',
       'GET /requests/unread',
       'GET /search',
-      'GET /sections/{id}',
     ],
   },
   {

@@ -9,8 +9,8 @@ import { BYTES_PER_MEGABYTE } from '../../lib/uploads.js';
 import { buildActDocument } from './document.js';
 import { loadCatalog } from './load-catalog.js';
 import { createActNotFoundError } from './queries.js';
-import { ActDocument, ActListQuery, ActSummary, SectionLocation } from './schemas.js';
-import { listActs, locateSection } from './service.js';
+import { ActDocument, ActListQuery, ActSummary } from './schemas.js';
+import { listActs } from './service.js';
 
 const compress = promisify(gzip);
 const decompress = promisify(gunzip);
@@ -72,19 +72,6 @@ const actRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
       });
       return sendCompressedJson(reply, document);
     },
-  );
-
-  fastify.get(
-    '/sections/:id',
-    {
-      config: { access: 'account' },
-      schema: {
-        summary: 'Find the act that a section belongs to',
-        params: IdParams,
-        response: { 200: SectionLocation },
-      },
-    },
-    (request) => locateSection(fastify.db, request.params.id),
   );
 };
 

@@ -131,12 +131,3 @@ export const ActDocument = Type.Object({
   nextCursor: Type.Null(),
 });
 export type ActDocument = Static<typeof ActDocument>;
-
-export const SectionLocation = Type.Object({
-  id: Uuid,
-  actId: Uuid,
-  actTitle: Type.String(),
-  number: Type.String(),
-  heading: Type.String(),
-});
-export type SectionLocation = Static<typeof SectionLocation>;

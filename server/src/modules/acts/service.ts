@@ -1,13 +1,9 @@
-import { and, eq } from 'drizzle-orm';
 import { Type } from 'typebox';
 import type { Database } from '../../db/client.js';
-import { acts, actSections } from '../../db/schema/acts.js';
 import { buildPage, decodeCursor, type Page } from '../../lib/pagination.js';
-import { formatFullTitle } from './act-title.js';
 import type { ActCatalog } from './catalog.js';
 import { loadCatalog } from './load-catalog.js';
-import { createSectionNotFoundError } from './queries.js';
-import type { ActListQuery, ActSummary, SectionLocation } from './schemas.js';
+import type { ActListQuery, ActSummary } from './schemas.js';
 
 const Offset = Type.Integer({ minimum: 0, maximum: 1_000_000 });
 
@@ -25,20 +21,4 @@ export async function listActs(db: Database, query: ActListQuery): Promise<Page<
     ({ id }) => requestedIds?.has(id) ?? true,
   );
   return buildPage(matches.slice(offset, offset + limit + 1), limit, () => offset + limit);
-}
-
-export async function locateSection(db: Database, sectionId: string): Promise<SectionLocation> {
-  const [row] = await db
-    .select({
-      id: actSections.id,
-      actId: actSections.actId,
-      number: actSections.number,
-      heading: actSections.heading,
-      act: { title: acts.title, year: acts.year, unitName: acts.unitName },
-    })
-    .from(actSections)
-    .innerJoin(acts, eq(acts.id, actSections.actId))
-    .where(and(eq(actSections.id, sectionId), eq(acts.published, true)));
-  if (!row) throw createSectionNotFoundError();
-  return { ...row, actTitle: formatFullTitle(row.act) };
 }
