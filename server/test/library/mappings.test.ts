@@ -164,6 +164,7 @@ describe('a mapping file', () => {
 
   test.each([
     ['IPC,230 to 235,BNS,178,', 'Line 2: "230 to 235" is not a section number'],
+    ['IPC,33,BNS,2-Jan,', 'Line 2: "2-Jan" is not a section number'],
     ['IPC,420,BNS,318,319(4)', 'Line 2: the sub-section "319(4)"'],
     ['Ferry Act,1,BNS,1,', 'Line 2: "Ferry Act" does not identify an act'],
     ['BNS,318,IPC,420,', 'Line 2: the new act must be a different act'],

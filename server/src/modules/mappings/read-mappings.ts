@@ -45,6 +45,9 @@ const COLUMNS = {
 const NO_VALUE =
   /^(?:[-–—]*|#?n\.?\/?a\.?|nil|none|null|deleted|omitted|repealed|new|no equivalent)$/i;
 
+/** A spreadsheet turns "2-1" into the date "2-Jan", which looks like a section number. */
+const RANGE_OR_DATE = /\b(?:to|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\b/i;
+
 function createRefusal(message: LocalizedText): ActParseError {
   return new ActParseError('malformed_file', message);
 }
@@ -92,7 +95,7 @@ function readSections(
   const value = isNumeric ? String(Number(text)) : text.replace(/\.$|(?<=\d) (?=[a-z]\b)/gi, '');
   const [citation] = value.length > MAX_CELL_LENGTH ? [] : findCitations(value, 'typed');
   const isWholeCell =
-    citation?.start === 0 && citation.end === value.length && !/\bto\b/i.test(value);
+    citation?.start === 0 && citation.end === value.length && !RANGE_OR_DATE.test(value);
   if (!isWholeCell && !NO_VALUE.test(value)) {
     throw createRefusal(
       mappingMessages.invalidSection(lineNumber, value.slice(0, MAX_CELL_LENGTH)),
