@@ -52,6 +52,11 @@ describe('typed citations', () => {
     ['न्याय संहिता धारा 70', 'BNS 70'],
     ['एविडेंस एक्ट धारा 24', 'Evidence Act 24'],
     ['dand prakriya sanhita dhara 125', 'CrPC 125'],
+    ['BNS equivalent of IPC 498A', 'IPC 498A'],
+    ['द.प्र.स. की धारा 319', 'CrPC 319'],
+    ['इंडियन पीनल कोड धारा 186', 'IPC 186'],
+    ['art 243 ZA', '? 243ZA'],
+    ['13(1)(i-a) of Hindu Marriage Act', 'HMA 13(1)(i-a)'],
     ['punishment under 420 IPC', 'IPC 420'],
     ['Art. 19(1)(a) of the Constitution of India, 1950', 'Constitution 19(1)(a)'],
     ['Article 21', '? 21'],
@@ -81,6 +86,10 @@ describe('typed citations', () => {
     'section 5 of the Kerala Consumer Protection Act',
   ])('"%s" cites nothing', (query) => {
     expect(readCitations(query)).toEqual([]);
+  });
+
+  test('a letter after the number does not name an act', () => {
+    expect(readCitations('section 304 B')).toEqual(['? 304B']);
   });
 
   test('a list may cite several acts', () => {

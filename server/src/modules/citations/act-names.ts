@@ -4,8 +4,10 @@ import { isEnglishWord } from '../problem-search/words.js';
 
 const CONNECTIVES = new Set('the of and on for from to in at का की के'.split(' '));
 /** Words that say "this is a statute" without saying which. */
-const STATUTE_WORDS = new Set(['act', 'code', 'अधिनियम', 'एक्ट', 'ऐक्ट', 'कानून', 'kanoon']);
-const COUNTRY_WORDS = new Set(['india', 'indian']);
+const STATUTE_WORDS = new Set(['act', 'code', 'अधिनियम', 'एक्ट', 'ऐक्ट', 'कोड', 'कानून', 'kanoon']);
+const COUNTRY_WORDS = new Set(['india', 'indian', 'इंडियन']);
+/** Anusvara and nukta, which people often leave out: दं.प्र.सं. is also typed द.प्र.स. */
+const OPTIONAL_HINDI_MARKS = /\u0902|\u093C/g;
 
 /** Splits a name into lower-case words. "Cr.P.C." gives "cr", "p" and "c". */
 export function splitNameWords(name: string): string[] {
@@ -38,7 +40,8 @@ export function joinNameKey(words: string[]): string {
   return words
     .filter(isDistinctiveWord)
     .map((word) => (word.length > 5 ? word.replace(/s$/, '') : word))
-    .join('');
+    .join('')
+    .replace(OPTIONAL_HINDI_MARKS, '');
 }
 
 /** "N.I. Act" and "NI" share a key, as do "Code of Civil Procedure" and "Civil Procedure Code". */

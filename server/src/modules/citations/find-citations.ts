@@ -25,13 +25,13 @@ export type CitationStyle = 'statute' | 'typed';
 const WORD_START = String.raw`(?<![\p{L}\p{M}\p{N}])`;
 const WORD_END = String.raw`(?![\p{L}\p{M}\p{N}])`;
 const NUMBER = String.raw`\d{1,4}(?:-?[a-z]{1,3})?${WORD_END}`;
-const SUBSECTION = String.raw`(?:\s?\(\s?(?:\d{1,3}[a-z]{0,2}|[a-z]{1,2}|[ivx]{3,5})\s?\))*`;
+const SUBSECTION = String.raw`(?:\s?\(\s?(?:\d{1,3}(?:-?[a-z]{1,2})?|(?:[a-z]{1,2}|[ivx]{3,5})(?:-[a-z])?)\s?\))*`;
 const LIST_SEPARATOR = String.raw`\s?(?:,?\s?(?:and|or|to|read with|r/w)\s|[,/&+]\s?)`;
 const LIST = `${NUMBER}${SUBSECTION}(?:${LIST_SEPARATOR}${NUMBER}${SUBSECTION})*`;
 
 /** The letter classes accept abbreviations and typos: "secn", "secton", "artical". */
 const TYPED_SECTION = String.raw`sec[tion]{0,5}s?|u[/\\.]ss?|us|ss?|§§?|dh?aa?ra|da(?:f|ph)a|धारा|दफ़?ा|सेक्शन`;
-const TYPED_ARTICLE = 'arti?[ck][ael]{1,3}s?|arts?|anuchh?ed|anucched|अनुच्छेद|आर्टिकल';
+const TYPED_ARTICLE = 'arti?[ck][ael]{1,3}s?|arts?|anuchh?ed|anucched|अनु(?:(?:च्)?छेद)?|आर्टिकल';
 /** "Order 7 Rule 11" and "Chapter 5" are numbered apart from sections. */
 const OTHER_UNIT = String.raw`\b(?:order|rule|chapter|part|schedule|form|clause|sub-?\s?section|o|r)\.?\s?\(?`;
 
@@ -45,6 +45,10 @@ const CITATION_PATTERNS: Record<CitationStyle, RegExp> = {
     'giu',
   ),
 };
+const NUMBERED_UNIT_PATTERN = new RegExp(
+  String.raw`(?:${OTHER_UNIT}|${WORD_START}(?:${TYPED_SECTION}|${TYPED_ARTICLE})[\s.]*)\d`,
+  'iu',
+);
 const PROVISION_PATTERN = new RegExp(`(${NUMBER})(${SUBSECTION})`, 'giu');
 
 function readProvisions(list: string, offset: number): Provision[] {
@@ -71,4 +75,9 @@ export function findCitations(text: string, style: CitationStyle): Citation[] {
       end,
     };
   });
+}
+
+/** Returns true if `text` has a number after a unit word of any kind: "section 5", "Order 7". */
+export function hasNumberedUnit(text: string): boolean {
+  return NUMBERED_UNIT_PATTERN.test(text);
 }

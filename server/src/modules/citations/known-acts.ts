@@ -24,14 +24,14 @@ function createCriminalCodeRepeal(replacedBy: string): KnownAct['repeal'] {
 
 // prettier-ignore
 const ENTRIES: Entry[] = [
-  ['Bharatiya Nyaya Sanhita', 2023, 'BNS, Nyaya Sanhita, बीएनएस, भारतीय न्याय संहिता', 'criminal'],
-  ['Indian Penal Code', 1860, 'IPC, आईपीसी, भारतीय दंड संहिता, भारतीय दण्ड संहिता, भादवि, भा.दं.सं.', 'criminal',
+  ['Bharatiya Nyaya Sanhita', 2023, 'BNS, Nyaya Sanhita, बीएनएस, भारतीय न्याय संहिता, भा.न्या.सं.', 'criminal'],
+  ['Indian Penal Code', 1860, 'IPC, आईपीसी, भारतीय दंड संहिता, भारतीय दण्ड संहिता, भादवि, भा.दं.सं., Tazirat-e-Hind', 'criminal',
     createCriminalCodeRepeal('Bharatiya Nyaya Sanhita, 2023')],
-  ['Bharatiya Nagarik Suraksha Sanhita', 2023, 'BNSS, Nagarik Suraksha Sanhita, बीएनएसएस, भारतीय नागरिक सुरक्षा संहिता', 'criminal'],
+  ['Bharatiya Nagarik Suraksha Sanhita', 2023, 'BNSS, Nagarik Suraksha Sanhita, बीएनएसएस, भारतीय नागरिक सुरक्षा संहिता, भा.ना.सु.सं.', 'criminal'],
   ['Code of Criminal Procedure', 1973, 'CrPC, सीआरपीसी, दंड प्रक्रिया संहिता, दण्ड प्रक्रिया संहिता, दं.प्र.सं.', 'criminal',
     createCriminalCodeRepeal('Bharatiya Nagarik Suraksha Sanhita, 2023')],
   ['Constitution of India', 1949, 'Constitution, COI, Samvidhan, संविधान, भारतीय संविधान, भारत का संविधान', 'constitutional'],
-  ['Code of Civil Procedure', 1908, 'CPC, सीपीसी, सिविल प्रक्रिया संहिता', 'civil'],
+  ['Code of Civil Procedure', 1908, 'CPC, सीपीसी, सिविल प्रक्रिया संहिता, दीवानी प्रक्रिया संहिता, व्यवहार प्रक्रिया संहिता', 'civil'],
   ['Bharatiya Sakshya Adhiniyam', 2023, 'BSA, Sakshya Adhiniyam, बीएसए, भारतीय साक्ष्य अधिनियम'],
   ['Indian Evidence Act', 1872, 'Evidence Act, IEA, IE Act, साक्ष्य अधिनियम', undefined,
     createCriminalCodeRepeal('Bharatiya Sakshya Adhiniyam, 2023')],
@@ -44,7 +44,7 @@ const ENTRIES: Entry[] = [
   ['Motor Vehicles Act', 1988, 'MV Act, MVA, मोटर वाहन अधिनियम, मोटर यान अधिनियम', 'motor-accident'],
   ['Indian Contract Act', 1872, 'Contract Act, ICA, संविदा अधिनियम', 'contract-commercial'],
   ['Transfer of Property Act', 1882, 'TP Act, TPA, TOPA, संपत्ति अंतरण अधिनियम', 'property'],
-  ['Limitation Act', 1963, 'Limitation Act, परिसीमा अधिनियम', 'civil'],
+  ['Limitation Act', 1963, 'Limitation Act, परिसीमा अधिनियम, मियाद अधिनियम', 'civil'],
   ['Specific Relief Act', 1963, 'SRA, SR Act', 'civil'],
   ['Protection of Children from Sexual Offences Act', 2012, 'POCSO Act, पॉक्सो', 'criminal'],
   ['Narcotic Drugs and Psychotropic Substances Act', 1985, 'NDPS Act, एनडीपीएस', 'criminal'],

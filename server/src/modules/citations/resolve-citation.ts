@@ -21,18 +21,42 @@ const ACT_SEPARATOR =
   /(?<=[a-z.]{3})(?:[,;]| and| &| r\/w| read with) (?=(?:u\/s|s|sec|sections?)?\.? ?\d{1,3}(?!\d))/i;
 const MAX_CITED_ACTS = 5;
 const MAX_NAME_WORDS = 14;
+/** The "B" of "section 304 B" is not the start of "Bharatiya". */
+const MIN_PREFIX_LENGTH = 3;
 const MAX_MENTION_SEARCH_WORDS = 24;
 
-/** Finds the longest run of `words` that is exactly an act's title or short name. */
-export function findActMention(catalog: ActCatalog, words: string[]): ActMention | undefined {
+/** Returns the runs of `words` that are exactly an act's title or short name, longest first. */
+export function listActMentions(catalog: ActCatalog, words: string[]): ActMention[] {
+  const mentions: ActMention[] = [];
   const wordCount = Math.min(words.length, MAX_MENTION_SEARCH_WORDS);
   for (let length = Math.min(wordCount, MAX_NAME_WORDS); length > 0; length -= 1) {
     for (let start = 0; start + length <= wordCount; start += 1) {
-      const acts = catalog.findByNameKey(joinNameKey(words.slice(start, start + length)), null);
-      if (acts.length > 0) return { acts, start, end: start + length };
+      const end = start + length;
+      if (mentions.some((mention) => mention.start < end && start < mention.end)) continue;
+      const acts = catalog.findByNameKey(joinNameKey(words.slice(start, end)), null);
+      if (acts.length > 0) mentions.push({ acts, start, end });
     }
   }
-  return undefined;
+  return mentions;
+}
+
+/**
+ * Finds the name that the number belongs to. A title must touch the number, or "5 Kerala Consumer
+ * Act" would cite the central act. A major act's abbreviation need not: "482 quashing CrPC".
+ */
+function findCitedMention(catalog: ActCatalog, reading: CitationReading): ActMention | undefined {
+  const { unitName, provisions, wordsBefore, wordsAfter } = reading;
+  const words = [...wordsBefore, ...wordsAfter];
+  const mentions = listActMentions(catalog, words);
+  const adjacentMention = mentions.find(
+    ({ start, end }) => start <= wordsBefore.length && wordsBefore.length <= end,
+  );
+  const mayBeQuantity = unitName === null && provisions[0]?.numberKey.length === 1;
+  if (adjacentMention || mayBeQuantity || words.some(isStatuteWord)) return adjacentMention;
+  return mentions.find(
+    ({ acts, start, end }) =>
+      acts.some(({ knownAct }) => knownAct) && isAbbreviation(words.slice(start, end)),
+  );
 }
 
 function resolveReading(catalog: ActCatalog, reading: CitationReading): ResolvedCitation | null {
@@ -46,13 +70,15 @@ function resolveReading(catalog: ActCatalog, reading: CitationReading): Resolved
     otherWords,
   });
 
-  const mention = findActMention(catalog, words);
+  const mention = findCitedMention(catalog, reading);
   const otherWords = mention ? words.toSpliced(mention.start, mention.end - mention.start) : words;
   if (otherWords.length === 0) return resolveTo(mention?.acts ?? (year ? catalog.acts : null), []);
 
   const hasStatuteWord = words.some(isStatuteWord);
   if ((unitName || hasStatuteWord || words.length > 1) && words.length <= MAX_NAME_WORDS) {
-    const similarActs = words.some(isDistinctiveWord)
+    const similarActs = words.some(
+      (word) => word.length >= MIN_PREFIX_LENGTH && isDistinctiveWord(word),
+    )
       ? catalog.searchNames(words.join(' '), ['title'])
       : [];
     if (similarActs.length > 0) return resolveTo(similarActs, []);
@@ -63,15 +89,7 @@ function resolveReading(catalog: ActCatalog, reading: CitationReading): Resolved
         [],
       );
   }
-  if (mention) {
-    // A title must touch the number: "5 Kerala Consumer Act" does not cite the central Consumer Act.
-    const touchesNumber = mention.start <= wordsBefore.length && wordsBefore.length <= mention.end;
-    const isStandalone =
-      !hasStatuteWord &&
-      mention.acts.some(({ knownAct }) => knownAct) &&
-      isAbbreviation(words.slice(mention.start, mention.end));
-    if (touchesNumber || isStandalone) return resolveTo(mention.acts, otherWords);
-  }
+  if (mention) return resolveTo(mention.acts, otherWords);
   return hasStatuteWord ? null : resolveTo(null, words);
 }
 

@@ -35,7 +35,7 @@ const FILLER_WORDS = new Set(
 /** Each rewrite is a guess at where the section number ends and the act's name begins. */
 const REWRITES: readonly (readonly [RegExp, string])[] = [
   // "498 A" and "304(B)" mean 498A and 304B.
-  [/(\d)(?: ?- ?| )([a-z]|a[a-e]|d[ab])(?![a-z/])/g, '$1$2'],
+  [/(\d)(?: ?- ?| )([a-z]|a[a-e]|d[ab]|z[a-t])(?![a-z/])/g, '$1$2'],
   [/(\d) ?\(([a-z]{1,2})\)/g, '$1$2 '],
   // "302ipc" and "498aipc" lack the space before the name.
   [/(\d)-?([a-z]{2,})/g, '$1 $2'],
