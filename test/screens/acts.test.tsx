@@ -53,9 +53,10 @@ describe('the Acts tab', () => {
     expect(await screen.findByText('Sample Wage Act')).toBeVisible();
   });
 
-  test('a search about domestic violence offers Help now', async () => {
+  test('a search about violence offers Help now', async () => {
     standIn.handlers['GET /search'] = () => ({
-      practiceAreas: [{ id: 'domestic-violence', label: 'Domestic violence' }],
+      practiceAreas: [],
+      suggestsViolence: true,
       acts: [],
       sections: [],
       mappingNotes: [],

@@ -92,6 +92,13 @@ describe('a citation', () => {
     ]);
   });
 
+  test('of a schedule offers the act and no section', async () => {
+    expect(await search('Order 7 Rule 11 BNS')).toMatchObject({
+      acts: [{ name: 'Bharatiya Nyaya Sanhita' }],
+      sections: [],
+    });
+  });
+
   test('of an act that is not loaded offers no other act', async () => {
     expect(await listHits('section 138 of the Companies Act')).toEqual([]);
   });
@@ -110,7 +117,6 @@ describe('words', () => {
     ['a wrong first letter', 'novable', 'BNS 303'],
     ['two wrong letters in a long word', 'refandeble', 'MTA 7'],
     ['synonyms', 'forcing people', 'BNS 138'],
-    ["a word of the act's title", 'tenancy fine', 'MTA 5'],
     ['words within a named act', 'penalty BNS', 'BNS 303'],
     ['Hindi text', 'सूचना', 'MTA 6'],
     ['an everyday term', 'cheque bounce', 'NI Act 138'],
@@ -144,6 +150,33 @@ describe('words', () => {
     const act = await createAct(app.db, { sections });
 
     expect((await search('judical separation')).sections[0]?.id).toBe(getSectionId(act, '2'));
+  });
+
+  test('find their definition before their uses', async () => {
+    const sections = [
+      { number: '2', text: `${FILLER}\n(a) “mineral oil” means petroleum.` },
+      { number: '3', text: 'Mineral oil is stored apart from other mineral oil.' },
+    ];
+    const act = await createAct(app.db, { sections });
+
+    expect((await search('mineral oil')).sections[0]?.id).toBe(getSectionId(act, '2'));
+  });
+
+  test("count a word of the act's title as part of each section", async () => {
+    const section = { number: '1', heading: 'Licence' };
+    await createAct(app.db, {
+      title: 'Canal Act',
+      sections: [section, { number: '2', text: `${FILLER}Ferry.` }],
+    });
+    const act = await createAct(app.db, { title: 'Ferry Act', sections: [section] });
+
+    expect((await search('ferry licence')).sections[0]?.actId).toBe(act.id);
+  });
+
+  test('match a hyphenated word that is typed as one', async () => {
+    const act = await createAct(app.db, { sections: [{ number: '1', heading: 'Sub-letting' }] });
+
+    expect((await search('subletting')).sections[0]?.actId).toBe(act.id);
   });
 
   test('find a phrase although hundreds of sections have its words', async () => {
@@ -233,6 +266,13 @@ describe('other results', () => {
       forms: [{ id: form.id }],
       sections: [{ number: '7', match: 'topic' }],
     });
+  });
+
+  test.each([
+    ['I was raped', true],
+    ['cheque bounce', false],
+  ])('for "%s" have suggestsViolence %s', async (query, expected) => {
+    expect((await search(query)).suggestsViolence).toBe(expected);
   });
 
   test("label a practice area in the reader's language", async () => {

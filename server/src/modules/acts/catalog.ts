@@ -7,6 +7,7 @@ import {
   splitNameWords,
 } from '../citations/act-names.js';
 import { findKnownAct, KNOWN_ACTS, type KnownAct } from '../citations/known-acts.js';
+import { isEnglishWord } from '../problem-search/words.js';
 import { tokenizeText, toTerm } from '../search/terms.js';
 import { formatFullTitle, splitTitle } from './act-title.js';
 import type { ActSummary } from './schemas.js';
@@ -51,7 +52,8 @@ export class ActCatalog {
     searchOptions: {
       combineWith: 'AND',
       prefix: true,
-      fuzzy: (word) => word.length >= MIN_FUZZY_WORD_LENGTH && MAX_EDITS_PER_LETTER,
+      fuzzy: (word) =>
+        word.length >= MIN_FUZZY_WORD_LENGTH && !isEnglishWord(word) && MAX_EDITS_PER_LETTER,
     },
   });
 

@@ -23,6 +23,8 @@ interface CitedSection extends SectionReference {
 
 const MAX_PROVISIONS = 12;
 const MAX_CANDIDATE_ACTS = 50;
+/** A large library has a page of candidates for a bare number, which would hide its counterparts. */
+const MAX_CANDIDATES_BEFORE_MAPPINGS = 4;
 /** With more words around it, a number is part of a sentence. */
 const MAX_WORDS_BESIDE_BARE_NUMBER = 3;
 
@@ -148,7 +150,13 @@ export async function findCitationMatches(
       : [],
   );
   return {
-    matches: [...citationMatches.map((match) => ({ ...match, isUnambiguous })), ...mappingMatches],
+    matches: citationMatches
+      .map((match): SectionMatch => ({ ...match, isUnambiguous }))
+      .toSpliced(
+        namesAct ? citationMatches.length : MAX_CANDIDATES_BEFORE_MAPPINGS,
+        0,
+        ...mappingMatches,
+      ),
     mappingNotes: mappings.filter(({ sectionId }) => sectionId === null),
     isWholeQuery,
   };

@@ -5,7 +5,6 @@ import {
   createWholeHeadingKey,
 } from './index-keys.js';
 import { listAlternatives, type QueryTerm } from './query-terms.js';
-import { isContentTerm } from './terms.js';
 
 /** Beyond the rarest few, a required term costs an index scan and excludes almost nothing. */
 const MAX_REQUIRED_TERMS = 6;
@@ -18,7 +17,7 @@ export const MIN_QUOTED_TERMS = 4;
 function listRarestTerms(queryTerms: QueryTerm[], count: number): QueryTerm[] {
   const distinctTerms = new Map(queryTerms.map((term) => [listAlternatives(term).join(), term]));
   return [...distinctTerms.values()]
-    .filter((term) => listAlternatives(term).every(isContentTerm))
+    .filter(({ isStopWord }) => !isStopWord)
     .sort((a, b) => a.sectionCount - b.sectionCount)
     .slice(0, count);
 }
@@ -49,6 +48,10 @@ function requirePhrase(queryTerms: QueryTerm[]): string {
     .join(' & ');
 }
 
+export function requireWholeHeading(queryTerms: QueryTerm[]): string {
+  return createWholeHeadingKey(queryTerms.flatMap(({ spellings }) => spellings[0] ?? []));
+}
+
 /** The tsqueries that need every word as typed: as the heading, in it, as a phrase, anywhere. */
 export function listStrictConditions(queryTerms: QueryTerm[]): string[] {
   const spellingLists = listRarestTerms(queryTerms, MAX_REQUIRED_TERMS).map(
@@ -60,7 +63,7 @@ export function listStrictConditions(queryTerms: QueryTerm[]): string[] {
     .join(' & ');
   const asPhrase = requirePhrase(queryTerms);
   return [
-    createWholeHeadingKey(queryTerms.flatMap(({ spellings }) => spellings[0] ?? [])),
+    requireWholeHeading(queryTerms),
     ...(queryTerms.length >= MIN_QUOTED_TERMS ? [asPhrase, inHeading] : [inHeading, asPhrase]),
     spellingLists.map(requireAny).join(' & '),
   ].filter(Boolean);
@@ -80,6 +83,7 @@ export function listRelaxedConditions(queryTerms: QueryTerm[]): string[] {
     inHeading[0] ?? '',
     requireCount(anywhere.slice(0, 3), 2),
     anywhere[0] ?? '',
+    inHeading[1] ?? '',
   ].filter(Boolean);
 }
 

@@ -12,6 +12,7 @@ export function createHeadingKey(term: string): string {
   return `^${term}`;
 }
 
+/** A phrase that a section defines is indexed as one more heading of that section. */
 export function createWholeHeadingKey(terms: string[]): string {
   return `=${terms.filter(isContentTerm).slice(0, MAX_WHOLE_HEADING_TERMS).join('_')}`;
 }

@@ -19,12 +19,14 @@ export const getCandidatesQuery = prepareOnce((db) => {
     .select({
       id: sql<string>`section_id`,
       actId: sql<string>`act_id`,
+      hasWholeHeading: sql<boolean>`has_whole_heading`,
       headingTermCount: sql<number>`heading_term_count`,
       termCount: sql<number>`term_count`,
       positions: sql<string>`ts_filter(setweight(positions, 'A', ${placeholder('terms')}::text[]), '{a}')`,
     })
     .from(
-      sql`(select matches.* from unnest(${placeholder('conditions')}::tsquery[]) as condition, lateral (
+      sql`(select matches.*, condition = ${placeholder('wholeHeadingKey')}::tsquery as has_whole_heading
+      from unnest(${placeholder('conditions')}::tsquery[]) as condition, lateral (
         select ${sectionId}, ${actId}, ${headingTermCount}, ${termCount}, ${positions}
         from ${sectionSearch} where ${keys} @@ condition limit ${MAX_CANDIDATES}
       ) as matches limit ${MAX_CANDIDATES}) as candidates`,

@@ -8,16 +8,26 @@ export interface QueryTerm {
   /** The word's own term, or those of its completion and corrections. */
   spellings: string[];
   synonyms: string[];
+  isStopWord: boolean;
   /** About how many sections contain a spelling or a synonym. */
   sectionCount: number;
 }
 
+const HYPHENATED_PREFIX = /^(?:counter|cross|house|self|sub|non|pre|re|co|ex)(?=.{5})/;
 const MIN_LENGTH_FOR_COMPLETION = 3;
 const MIN_LENGTH_FOR_CORRECTION = 4;
 /** The statutes have typos too, so a word this rare is also corrected. */
 const MAX_MISPRINT_SECTION_COUNT = 2;
 /** A query with more unknown words than this is in another language, not mistyped. */
 const MAX_MISSPELT_WORDS = 3;
+
+/** Statutes write "sub-letting" and "non-bailable", which are indexed as two words each. */
+function splitCompound(vocabulary: StatuteVocabulary, word: string): string[] {
+  const prefix = HYPHENATED_PREFIX.exec(word)?.[0];
+  if (!prefix || vocabulary.countSections(toTerm(word)) > 0) return [word];
+  const rest = word.slice(prefix.length);
+  return vocabulary.hasWord(rest) ? [prefix, rest] : [word];
+}
 
 function listCorrectedTerms(
   vocabulary: StatuteVocabulary,
@@ -36,25 +46,27 @@ function listCorrectedTerms(
   // "Bounce" is absent from the statutes, but it is not a typo of "ounce".
   const mayBeTypo = word.length >= MIN_LENGTH_FOR_CORRECTION && !isEnglishWord(word);
   const corrections = mayBeTypo ? vocabulary.listCorrections(word) : [];
-  return (completion ? [completion, ...corrections] : corrections)
-    .map(toTerm)
-    .filter(isContentTerm);
+  const terms = (completion ? [completion, ...corrections] : corrections).map(toTerm);
+  // "Undr" is "under" rather than "undo", but "theif" is "thief" rather than "their".
+  const stopWord = terms.find((term) => !isContentTerm(term) && term.length > word.length);
+  return stopWord ? [stopWord] : terms.filter(isContentTerm);
 }
 
 /**
  * Returns the terms of each word. A word that no section has is completed or corrected, unless
- * `isExact` is set, and is left out if that fails and it has no synonym.
+ * `isExact` is set.
  */
 export function resolveQueryTerms(
   vocabulary: StatuteVocabulary,
-  words: string[],
+  typedWords: string[],
   isExact: boolean,
 ): QueryTerm[] {
+  const words = typedWords.flatMap((word) => splitCompound(vocabulary, word));
   const isKnownTerm = (term: string): boolean => vocabulary.countSections(term) > 0;
   const unknownWords = words.filter((word) => !vocabulary.hasWord(word) && !isEnglishWord(word));
   const canCorrect = !isExact && unknownWords.length <= MAX_MISSPELT_WORDS;
 
-  return words.flatMap((word, index) => {
+  return words.map((word, index) => {
     const term = toTerm(word);
     const synonyms = listSynonyms(term).filter(isKnownTerm);
     const correctedTerms = canCorrect
@@ -65,7 +77,8 @@ export function resolveQueryTerms(
       (sum, alternative) => sum + vocabulary.countSections(alternative),
       0,
     );
-    return sectionCount > 0 ? { spellings, synonyms, sectionCount } : [];
+    const isStopWord = ![term, ...spellings].every(isContentTerm);
+    return { spellings, synonyms, isStopWord, sectionCount };
   });
 }
 

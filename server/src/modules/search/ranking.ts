@@ -1,8 +1,8 @@
 import type { QueryTerm } from './query-terms.js';
 
 export interface Candidate {
-  /** The terms of the act's title. */
-  titleTerms: string[];
+  /** True if the query is the section's heading or a phrase that the section defines. */
+  hasWholeHeading: boolean;
   headingTermCount: number;
   termCount: number;
   /** A tsvector of the query's terms in the section: `'theft':1A,9A 'hous':4A`. */
@@ -43,20 +43,31 @@ const AVERAGE_TERM_COUNT = 150;
 /** Keeps an everyday word that one section happens to use from outweighing the rest of a query. */
 const RARITY_SMOOTHING = 0.005;
 const SYNONYM_CONFIDENCE = 0.85;
-const SIGNAL_WEIGHTS = { coverage: 3.5, frequency: 4, heading: 2.5, proximity: 1.5, phrase: 1 };
+const SIGNAL_WEIGHTS = {
+  coverage: 3.5,
+  frequency: 4,
+  heading: 2.5,
+  wholeHeading: 3,
+  proximity: 1.5,
+  phrase: 1,
+};
 
 /** Inverse document frequency: the rarer a term, the more it weighs. */
 export function weighTerm(sectionCount: number, totalSectionCount: number): number {
   return Math.log(1 + 1 / (sectionCount / (totalSectionCount + 1) + RARITY_SMOOTHING));
 }
 
-function readPositions(tsvector: string, term: string): number[] {
-  const label = `'${term}':`;
-  const start = tsvector.indexOf(label);
-  if (start < 0) return [];
-  const end = tsvector.indexOf(' ', start);
-  const list = tsvector.slice(start + label.length, end < 0 ? undefined : end);
-  return list.split(',').map((position) => parseInt(position, 10));
+function readPositions(tsvector: string, terms: string[]): number[] {
+  const positions: number[] = [];
+  for (const term of terms) {
+    const label = `'${term}':`;
+    const start = tsvector.indexOf(label);
+    if (start < 0) continue;
+    const end = tsvector.indexOf(' ', start);
+    const list = tsvector.slice(start + label.length, end < 0 ? undefined : end);
+    for (const position of list.split(',')) positions.push(parseInt(position, 10));
+  }
+  return positions;
 }
 
 /** Returns the weighted mean of `measure` over the terms. */
@@ -89,27 +100,31 @@ function measureProximity(matches: TermMatch[]): number {
   }, 0);
 }
 
-function matchTerm(candidate: Candidate, term: WeightedTerm, queryIndex: number): TermMatch {
-  const literalPositions = term.spellings.flatMap((spelling) =>
-    readPositions(candidate.positions, spelling),
-  );
-  const synonymPositions = term.synonyms.flatMap((synonym) =>
-    readPositions(candidate.positions, synonym),
-  );
-  return {
-    queryIndex,
-    weight: term.weight,
-    confidence: literalPositions.length > 0 ? 1 : SYNONYM_CONFIDENCE,
-    isInTitle: term.spellings.some((spelling) => candidate.titleTerms.includes(spelling)),
-    literalPositions,
-    positions: [...literalPositions, ...synonymPositions].sort((a, b) => a - b),
-  };
+function matchTerms(tsvector: string, titleTerms: string[], terms: WeightedTerm[]): TermMatch[] {
+  return terms.map(({ spellings, synonyms, weight }, queryIndex) => {
+    const literalPositions = readPositions(tsvector, spellings);
+    return {
+      queryIndex,
+      weight,
+      confidence: literalPositions.length > 0 ? 1 : SYNONYM_CONFIDENCE,
+      isInTitle: spellings.some((spelling) => titleTerms.includes(spelling)),
+      literalPositions,
+      positions:
+        spellings.length === 1 && synonyms.length === 0
+          ? literalPositions
+          : literalPositions.concat(readPositions(tsvector, synonyms)).sort((a, b) => a - b),
+    };
+  });
 }
 
 /** Scores a section by which terms it has, how often, where and how close together. */
-export function scoreCandidate(candidate: Candidate, terms: WeightedTerm[]): Relevance {
+export function scoreCandidate(
+  candidate: Candidate,
+  titleTerms: string[],
+  terms: WeightedTerm[],
+): Relevance {
   const { headingTermCount, termCount } = candidate;
-  const allMatches = terms.map((term, queryIndex) => matchTerm(candidate, term, queryIndex));
+  const allMatches = matchTerms(candidate.positions, titleTerms, terms);
   const matches = allMatches.filter(({ weight }) => weight > 0);
   const isInHeading = ({ positions }: TermMatch): boolean =>
     (positions[0] ?? Infinity) <= headingTermCount;
@@ -140,6 +155,7 @@ export function scoreCandidate(candidate: Candidate, terms: WeightedTerm[]): Rel
     SIGNAL_WEIGHTS.coverage * coverage +
     SIGNAL_WEIGHTS.frequency * frequency +
     (SIGNAL_WEIGHTS.heading * headingCoverage * (2 + headingPrecision)) / 3 +
+    SIGNAL_WEIGHTS.wholeHeading * Number(candidate.hasWholeHeading) +
     SIGNAL_WEIGHTS.proximity * measureProximity(matches) +
     SIGNAL_WEIGHTS.phrase * Number(isPhrase);
   return {

@@ -52,6 +52,7 @@ export type MappingNote = Static<typeof MappingNote>;
 
 export const SearchResults = Type.Object({
   practiceAreas: Type.Array(Type.Object({ id: Type.String(), label: Type.String() })),
+  suggestsViolence: Type.Boolean({ description: 'The query describes violence or a threat.' }),
   acts: Type.Array(ActSummary),
   sections: Type.Array(SectionHit),
   mappingNotes: Type.Array(MappingNote, {

@@ -2,11 +2,12 @@ import type { Database } from '../../db/client.js';
 import type { Language } from '../../lib/language.js';
 import { normalizeLine } from '../../lib/text.js';
 import { loadCatalog } from '../acts/load-catalog.js';
+import type { ActSummary } from '../acts/schemas.js';
 import { searchActs } from '../acts/service.js';
 import type { BlogSummary } from '../blogs/schemas.js';
 import { listLinkedSectionIds, searchBlogs } from '../blogs/search.js';
 import { searchForms } from '../forms/search.js';
-import { suggestPracticeAreas } from '../problem-search/service.js';
+import { suggestPracticeAreas, suggestsViolence } from '../problem-search/service.js';
 import { PRACTICE_AREAS } from '../reference-data/practice-areas.js';
 import { findCitationMatches, type CitationMatches } from './citation-matches.js';
 import type { ActCatalog } from '../acts/catalog.js';
@@ -39,6 +40,17 @@ async function findGuideSections(
   return sectionIds.map((id) => ({ id, match: 'topic' }));
 }
 
+/** "Order 7 Rule 11 CPC" matches no title or section, but the act's Schedule has the answer. */
+function listActResults(
+  catalog: ActCatalog,
+  query: string,
+  namedActId: string | undefined,
+): ActSummary[] {
+  const titleMatches = searchActs(catalog, query).slice(0, MAX_ACTS);
+  const namedAct = namedActId && catalog.findById(namedActId)?.summary;
+  return namedAct && titleMatches.length === 0 ? [namedAct] : titleMatches;
+}
+
 export async function searchLibrary(
   db: Database,
   { q, limit }: SearchQuery,
@@ -46,7 +58,15 @@ export async function searchLibrary(
 ): Promise<SearchResults> {
   const text = normalizeLine(q);
   if (!text)
-    return { practiceAreas: [], acts: [], sections: [], mappingNotes: [], forms: [], blogs: [] };
+    return {
+      practiceAreas: [],
+      suggestsViolence: false,
+      acts: [],
+      sections: [],
+      mappingNotes: [],
+      forms: [],
+      blogs: [],
+    };
 
   const areaIds = suggestPracticeAreas(text);
   const editorialSearch = { text, practiceAreas: areaIds, limit: MAX_EDITORIAL_RESULTS };
@@ -70,7 +90,12 @@ export async function searchLibrary(
     practiceAreas: areaIds
       .flatMap((areaId) => PRACTICE_AREAS.find(({ id }) => id === areaId) ?? [])
       .map(({ id, label }) => ({ id, label: label[language] })),
-    acts: searchActs(catalog, text).slice(0, MAX_ACTS),
+    suggestsViolence: suggestsViolence(text),
+    acts: listActResults(
+      catalog,
+      text,
+      citations.matches.length > 0 ? undefined : words.namedActId,
+    ),
     sections: await loadSectionHits(db, catalog, matches.slice(0, limit), words.terms),
     mappingNotes: citations.mappingNotes,
     forms,

@@ -4,6 +4,7 @@ import {
   listRelaxedConditions,
   listStrictConditions,
   MIN_QUOTED_TERMS,
+  requireWholeHeading,
   restrictToAct,
 } from './conditions.js';
 import { getCandidatesQuery } from './queries.js';
@@ -18,7 +19,7 @@ export interface TextSearch {
   text: string;
   /** Restricts the search to one act. */
   actId?: string;
-  /** Turns off completion and spelling correction. */
+  /** Requires every word as typed: no completion, correction or synonym. */
   isExact?: boolean;
 }
 
@@ -33,12 +34,17 @@ export interface TextMatches {
   isComplete: boolean;
 }
 
-type RankedMatch = SectionMatch & Relevance;
+interface RankedMatch extends SectionMatch {
+  relevance: Relevance;
+  /** The relevance score, with a bonus for the act. */
+  score: number;
+}
 
 export const NO_TEXT_MATCHES: TextMatches = { terms: [], all: [], quoted: [], isComplete: false };
 
 const MAX_QUERY_WORDS = 32;
-const MIN_COVERAGE = 0.3;
+const MIN_KNOWN_FRACTION = 0.5;
+const MIN_COVERAGE = 0.25;
 const MAJOR_ACT_BONUS = 0.3;
 const IN_FORCE_BONUS = 0.15;
 
@@ -54,12 +60,13 @@ async function rankCandidates(
 ): Promise<RankedMatch[]> {
   if (conditions.length === 0) return [];
   const terms = weightedTerms.flatMap(listAlternatives);
-  const rows = await getCandidatesQuery(db).execute({ conditions, terms });
+  const wholeHeadingKey = requireWholeHeading(weightedTerms);
+  const rows = await getCandidatesQuery(db).execute({ conditions, terms, wholeHeadingKey });
   return removeDuplicates(rows).flatMap((row) => {
     const act = catalog.findById(row.actId);
     if (!act) return [];
-    const relevance = scoreCandidate({ ...row, titleTerms: act.titleTerms }, weightedTerms);
-    return { ...relevance, id: row.id, match: 'text', score: relevance.score + getActBonus(act) };
+    const relevance = scoreCandidate(row, act.titleTerms, weightedTerms);
+    return { id: row.id, match: 'text', relevance, score: relevance.score + getActBonus(act) };
   });
 }
 
@@ -70,36 +77,40 @@ export async function findTextMatches(
 ): Promise<TextMatches> {
   const words = tokenizeText(text).slice(0, MAX_QUERY_WORDS);
   if (!words.some(isContentTerm)) return NO_TEXT_MATCHES;
-  const queryTerms = resolveQueryTerms(await loadVocabulary(db, catalog), words, isExact).map(
-    (term) => ({
+  const wordTerms = resolveQueryTerms(await loadVocabulary(db, catalog), words, isExact);
+  const queryTerms = wordTerms
+    .filter(({ sectionCount }) => sectionCount > 0)
+    .map((term) => ({
       ...term,
-      weight: listAlternatives(term).every(isContentTerm)
-        ? weighTerm(term.sectionCount, catalog.sectionCount)
-        : 0,
-    }),
-  );
-  const contentTerms = queryTerms.filter(({ weight }) => weight > 0);
+      weight: term.isStopWord ? 0 : weighTerm(term.sectionCount, catalog.sectionCount),
+    }));
+  const contentTerms = queryTerms.filter(({ isStopWord }) => !isStopWord);
+  const knownFraction =
+    contentTerms.length / (wordTerms.filter(({ isStopWord }) => !isStopWord).length || 1);
   // With most words unknown, the rest would match by accident.
-  if (words.length - queryTerms.length > contentTerms.length) return NO_TEXT_MATCHES;
+  if (knownFraction < MIN_KNOWN_FRACTION) return NO_TEXT_MATCHES;
 
-  const rank = (conditions: string[]): Promise<RankedMatch[]> =>
+  const rankMatches = (conditions: string[]): Promise<RankedMatch[]> =>
     rankCandidates(db, catalog, queryTerms, actId ? restrictToAct(conditions, actId) : conditions);
 
-  const strictMatches = await rank(listStrictConditions(queryTerms));
+  const strictMatches = await rankMatches(listStrictConditions(queryTerms));
   const hasStatutoryWording = strictMatches.some(
-    (match) => match.isPhrase || match.hasAllTermsInHeading,
+    ({ relevance }) => relevance.isPhrase || relevance.hasAllTermsInHeading,
   );
-  const relaxedMatches = hasStatutoryWording ? [] : await rank(listRelaxedConditions(queryTerms));
+  const relaxedMatches =
+    isExact || hasStatutoryWording ? [] : await rankMatches(listRelaxedConditions(queryTerms));
   const matches = removeDuplicates([...strictMatches, ...relaxedMatches])
-    .filter(({ coverage }) => coverage >= MIN_COVERAGE)
+    .filter(({ relevance }) => relevance.coverage * knownFraction >= MIN_COVERAGE)
     .sort((a, b) => b.score - a.score);
   return {
     terms: contentTerms.flatMap((term) =>
       hasStatutoryWording ? term.spellings : listAlternatives(term),
     ),
     all: matches,
-    quoted: queryTerms.length >= MIN_QUOTED_TERMS ? matches.filter(({ isPhrase }) => isPhrase) : [],
-    isComplete:
-      queryTerms.length === words.length && matches.some(({ hasAllTerms }) => hasAllTerms),
+    quoted:
+      queryTerms.length >= MIN_QUOTED_TERMS
+        ? matches.filter(({ relevance }) => relevance.isPhrase)
+        : [],
+    isComplete: knownFraction === 1 && matches.some(({ relevance }) => relevance.hasAllTerms),
   };
 }

@@ -17,9 +17,16 @@ type IndexedSection = Pick<SectionRow, 'id' | 'actId' | 'heading' | 'text'>;
 const MAX_INDEXED_CHARACTERS = 80_000;
 /** Other requests run between batches. */
 const SECTIONS_PER_BATCH = 25;
+const DEFINED_PHRASE = /[“"]\w[^“”"\n]{1,60}[”"](?=[^\n]{0,80}\b(?:means|includes|denotes)\b)/g;
 
 function listWords({ heading, text }: IndexedSection): string[] {
   return tokenizeText(`${heading} ${text}`.slice(0, MAX_INDEXED_CHARACTERS));
+}
+
+/** Returns the terms of each phrase that `text` defines: “goods” means… */
+function listDefinedPhrases(text: string): string[][] {
+  const phrases = text.slice(0, MAX_INDEXED_CHARACTERS).match(DEFINED_PHRASE) ?? [];
+  return phrases.map((phrase) => tokenizeText(phrase).map(toTerm));
 }
 
 function createIndexRow(
@@ -31,6 +38,7 @@ function createIndexRow(
   const keys = new Set([
     createActKey(section.actId),
     createWholeHeadingKey(headingTerms),
+    ...listDefinedPhrases(section.text).map(createWholeHeadingKey),
     ...headingTerms.filter(isContentTerm).map(createHeadingKey),
     ...terms.filter(isContentTerm),
     ...createPairKeys(terms),

@@ -2,12 +2,15 @@ import type { Database } from '../../db/client.js';
 import type { ActCatalog } from '../acts/catalog.js';
 import { lookUpSections } from '../acts/queries.js';
 import { isAbbreviation, isStatuteWord, splitNameWords } from '../citations/act-names.js';
-import { findActMention } from '../citations/resolve-citation.js';
+import { hasNumberedUnit } from '../citations/find-citations.js';
+import { listActMentions } from '../citations/resolve-citation.js';
 import { findTopics, listTopicAddresses, type TopicMatch } from './everyday-terms.js';
 import type { SectionMatch } from './schemas.js';
 import { findTextMatches, NO_TEXT_MATCHES } from './text-matches.js';
 
 export interface WordMatches {
+  /** The act that the query names beside its other words. */
+  namedActId?: string;
   /** The terms to highlight. */
   terms: string[];
   /** Sections that the query quotes. */
@@ -26,13 +29,13 @@ interface ActScope {
   isExplicit: boolean;
 }
 
-/** How many results a doubtful interpretation may take before the next one gets its turn. */
+/** The number of text matches that may precede the sections of a topic or a guide. */
 const LEADING_MATCH_COUNT = 3;
 
 /** Reads "cheating BNS" or "appeal under the RTI Act" as a search within that act. */
 function findActScope(catalog: ActCatalog, query: string): ActScope | undefined {
   const words = splitNameWords(query);
-  const mention = findActMention(catalog, words);
+  const [mention] = listActMentions(catalog, words);
   const publishedActs = mention?.acts.filter(({ summary }) => summary) ?? [];
   const act = publishedActs.find(({ year }) => words.includes(String(year))) ?? publishedActs[0];
   if (!mention || !act?.summary) return undefined;
@@ -81,10 +84,12 @@ export async function findWordMatches(
   const topics = topicScope ? findTopics(topicScope.text) : queryTopics;
   const [topic] = topics;
   const isTopicQuery = topic?.isWholeQuery ?? false;
+  // A section with only some words of a term, an act's name or a citation is no answer to it.
+  const isExact = isTopicQuery || scope?.text === '' || hasNumberedUnit(query);
 
   const [literal, scoped, topicSections] = await Promise.all([
-    findTextMatches(db, catalog, { text: query, isExact: isTopicQuery }),
-    scope ? findTextMatches(db, catalog, { ...scope, isExact: isTopicQuery }) : NO_TEXT_MATCHES,
+    findTextMatches(db, catalog, { text: query, isExact }),
+    scope ? findTextMatches(db, catalog, { ...scope, isExact }) : NO_TEXT_MATCHES,
     findTopicSections(db, catalog, topics, topicScope?.actId),
   ]);
   // Where a topic's own acts are not in the library, its wording finds the subject in others.
@@ -112,6 +117,7 @@ export async function findWordMatches(
       ? interleaveMatches(textMatches, topicMatches)
       : interleaveMatches(topicMatches, leadingMatches.slice(0, topicMatches.length));
   return {
+    namedActId: scope?.isExplicit ? scope.actId : undefined,
     terms: [...new Set([...literal.terms, ...scoped.terms, ...reworded.terms])],
     quoted: isTopicQuery ? [] : literal.quoted,
     strong: isTopicQuery ? [...topicMatches, ...textMatches] : mixedMatches,

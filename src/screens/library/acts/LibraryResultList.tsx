@@ -90,7 +90,7 @@ export function LibraryResultList({ searchText }: { searchText: string }): React
   const search = useLibrarySearch(searchText);
   return (
     <ScrollBody key={searchText}>
-      {search.data?.practiceAreas[0]?.id === 'domestic-violence' && <HelpNowNotice />}
+      {search.data?.suggestsViolence && <HelpNowNotice />}
       {search.data ? <ResultGroups {...search.data} /> : <QueryPlaceholder query={search} />}
     </ScrollBody>
   );

@@ -17,10 +17,10 @@ const THINGS = `
   jail prison lockup > imprisonment prison jail custody; fine > penalty; penalty > fine punishment;
   sentence > punishment; crime > offence; case lawsuit > suit proceeding; sue suing > suit;
   house home flat apartment shop > premises dwelling building household; plot > land;
-  asset belongings goods stuff > property; cash > money; dues loan > debt; salary > wages remuneration;
+  asset belongings goods stuff > property; cash > money; dues loan > debt borrow; salary > wages remuneration;
   car bike scooter truck lorry > vehicle; boat ship > vessel; plane > aircraft; road street path > way;
   gun knife pistol > weapon firearm; bomb firecracker > explosive; medicine > drug; drugging > poison stupefying;
-  dog cat cow pet cattle > animal; paper paperwork > document; check > cheque; contract > agreement;
+  dog cat cow pet cattle > animal; paper paperwork > document; photocopy xerox > copy secondary; check > cheque; contract > agreement;
   email online digital internet whatsapp sms computer > electronic; video photo filming > image photograph;
   magazine > book newspaper; porn vulgar dirty > obscene; sex > sexual intercourse; wedding > marriage;
   marry married > marriage; abortion > miscarriage; virus covid epidemic illness sick > disease infection;
@@ -58,7 +58,8 @@ const ACTIONS = `
   identify recognise > identification identity; sign > signature; assume > presume; presume > presumption;
   allow > permit; evict vacate > eviction possession; live stay > reside; enter > entry trespass;
   elope lure > entice; treat > treatment; work > labour; convict > conviction; acquit > acquittal;
-  enforce > execution; forgive > pardon; bury > disposal; spy peep > watch voyeurism`;
+  enforce > execution; forgive > pardon; bury > disposal; tear > destroy; renovate > repair; humiliate > insult dishonour;
+  spy peep > watch voyeurism`;
 
 const QUALITIES = `
   fake bogus spurious > false forged counterfeit; wrong > incorrect wrongful false; illegal > unlawful;
@@ -68,5 +69,16 @@ const QUALITIES = `
   secret confidential > disclosure privileged; abroad overseas > outside foreign; twice > again once; unfair > undue;
   dangerous > endanger; faulty > defect; biased > impartiality`;
 
+/** Pairs that the stemmer leaves apart. */
+const DERIVED_FORMS = `
+  forfeiture > forfeit; forfeit > forfeiture; seizure > seize; disclose > disclosure; disclosure > disclose;
+  thief > theft; robber > robbery; dacoit > dacoity; forgery > forged; bribery > bribe; cruel > cruelty;
+  tenancy > tenant; tenant > tenancy; payment > pay paid; sale > sell sold; detention > detain; death > dead dies;
+  suspend > suspension; suspension > suspend; revoke > revocation; revocation > revoke; omit > omission;
+  produce > production; disqualify > disqualification; qualify > qualification; maintain > maintenance;
+  restrain > restraint; serve > service; guardian > guardianship; citizen > citizenship; acquittal > acquitted;
+  dissolve > dissolution; succeed > succession; defend > defence; signature > signed; trial > tried triable;
+  dishonest > dishonestly; corrupt > corruptly; endorse > indorse; indorse > endorse`;
+
 /** Entries end with a semicolon. Each has everyday words, ">", and the words that statutes use. */
-export const SYNONYMS = [PEOPLE, THINGS, ACTIONS, QUALITIES].join(';');
+export const SYNONYMS = [PEOPLE, THINGS, ACTIONS, QUALITIES, DERIVED_FORMS].join(';');
