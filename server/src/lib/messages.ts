@@ -57,10 +57,10 @@ export const validationMessages = {
     en: "This contains a character that can't be saved.",
     hi: 'इसमें ऐसा अक्षर है जो सेव नहीं हो सकता।',
   },
-  checkFields: (fields: string): LocalizedText => ({
-    en: `Please check these details: ${fields}.`,
-    hi: `कृपया यह जानकारी जाँचें: ${fields}।`,
-  }),
+  invalidRequest: {
+    en: "The app sent something that isn't valid. Refresh or update it, and try again.",
+    hi: 'ऐप ने जो जानकारी भेजी वह सही नहीं है। इसे रीफ़्रेश या अपडेट करके फिर कोशिश करें।',
+  },
 };
 
 /** Keyed by JSON Schema keyword. */

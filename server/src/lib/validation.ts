@@ -1,13 +1,21 @@
 import { Ajv, type ErrorObject, type Options } from 'ajv';
 import ajvFormats from 'ajv-formats';
 import type { Static, TSchema } from 'typebox';
-import { ApiError, createFieldError } from './api-error.js';
+import { ApiError } from './api-error.js';
+import { FIELD_LABELS } from './field-labels.js';
 import type { LocalizedText } from './language.js';
 import { limitMessages, validationMessages } from './messages.js';
 import { findUnstorableText } from './text.js';
 
-/** Applies defaults to `value` in place and returns the refusal, if it is invalid. */
+/** Trims `value` and applies defaults, in place, and returns the refusal if it is invalid. */
 type Validator = (value: unknown) => ApiError | undefined;
+
+interface InputSchema {
+  format?: string;
+  maxLength?: number;
+  items?: InputSchema;
+  properties?: Record<string, InputSchema>;
+}
 
 const MAX_REPORTED_ERRORS = 20;
 
@@ -41,24 +49,47 @@ function getFieldMessage({ keyword, params }: ErrorObject): LocalizedText {
   return limitMessages[keyword]?.(Number(params.limit)) ?? validationMessages.invalid;
 }
 
-function createValidationError(errors: ErrorObject[]): ApiError {
+/** The message labels the first field's error, so that it can be shown apart from that field. */
+export function createValidationError(fieldErrors: Record<string, LocalizedText>): ApiError {
+  const [message = validationMessages.invalidRequest] = Object.entries(fieldErrors).flatMap(
+    ([path, error]) => {
+      const label = FIELD_LABELS[path.replace(/\..*/, '')];
+      return label ? { en: `${label.en}: ${error.en}`, hi: `${label.hi}: ${error.hi}` } : [];
+    },
+  );
+  return new ApiError(400, 'validation_failed', message, fieldErrors);
+}
+
+function collectFieldErrors(errors: ErrorObject[]): Record<string, LocalizedText> {
   const fieldErrors: Record<string, LocalizedText> = {};
   for (const error of errors.slice(0, MAX_REPORTED_ERRORS)) {
     fieldErrors[getFieldName(error)] ??= getFieldMessage(error);
   }
-  const message = validationMessages.checkFields(Object.keys(fieldErrors).join(', '));
-  return new ApiError(400, 'validation_failed', message, fieldErrors);
+  return fieldErrors;
+}
+
+/** Trims, in place, each string that has a length limit, except passwords. */
+function trimStrings(schema: InputSchema, value: unknown): void {
+  if (typeof value !== 'object' || value === null) return;
+  for (const [key, child] of Object.entries(value)) {
+    const childSchema = schema.items ?? schema.properties?.[key];
+    if (!childSchema || childSchema.format === 'password') continue;
+    if (typeof child === 'string' && childSchema.maxLength) Reflect.set(value, key, child.trim());
+    else trimStrings(childSchema, child);
+  }
 }
 
 export function compileValidator(schema: object, source: keyof typeof ajvBySource): Validator {
   const validate = ajvBySource[source].compile(schema);
   return (value) => {
+    trimStrings(schema, value);
     // Ajv coerces "1e999" to Infinity without checking its range. The second pass refuses it.
     const isValid = validate(value) && (source === 'json' || validate(value));
-    if (!isValid) return createValidationError(validate.errors ?? []);
+    if (!isValid) return createValidationError(collectFieldErrors(validate.errors ?? []));
     const invalidPath = findUnstorableText(value);
     return (
-      invalidPath && createFieldError(invalidPath.join('.'), validationMessages.invalidCharacter)
+      invalidPath &&
+      createValidationError({ [invalidPath.join('.')]: validationMessages.invalidCharacter })
     );
   };
 }

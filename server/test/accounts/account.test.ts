@@ -33,7 +33,7 @@ test('PATCH /me cannot change the role or the editor flag', async () => {
 test('PATCH /me refuses a blank name', async () => {
   const { response } = await patchNewAccount({ name: '  ' });
 
-  expect(response.json().fieldErrors).toEqual({ name: 'Enter your name.' });
+  expect(response.json().fieldErrors).toEqual({ name: 'This is required.' });
 });
 
 test('the grievance contact is available before registration', async () => {

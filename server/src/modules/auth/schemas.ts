@@ -2,8 +2,8 @@ import { Type, type Static } from 'typebox';
 import { Account, AccountName, AccountRole } from '../accounts/schemas.js';
 
 const Email = Type.String({ minLength: 1, maxLength: 254 });
-const Password = Type.String({ minLength: 1, maxLength: 128 });
-const NewPassword = Type.String({ minLength: 8, maxLength: 128 });
+const Password = Type.String({ format: 'password', minLength: 1, maxLength: 128 });
+const NewPassword = Type.String({ format: 'password', minLength: 8, maxLength: 128 });
 
 export const RegisterBody = Type.Object({
   name: AccountName,

@@ -1,6 +1,7 @@
 import { Type } from 'typebox';
-import { ApiError, createFieldError } from '../../lib/api-error.js';
+import { ApiError } from '../../lib/api-error.js';
 import { validationMessages } from '../../lib/messages.js';
+import { createValidationError } from '../../lib/validation.js';
 import { editorialMessages } from './messages.js';
 
 export const Revision = Type.Integer({
@@ -18,7 +19,7 @@ export function assertCurrentRevision(row: { revision: number }, expectedRevisio
 
 /** Refuses text that normalisation has left empty, which a schema's minLength does not catch. */
 export function requireText(field: string, text: string): string {
-  if (text === '') throw createFieldError(field, validationMessages.required);
+  if (text === '') throw createValidationError({ [field]: validationMessages.required });
   return text;
 }
 
