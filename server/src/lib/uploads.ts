@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { ApiError, createFieldError } from './api-error.js';
 import { commonMessages, validationMessages } from './messages.js';
 import { findUnstorableText } from './text.js';
+import { createValidationError } from './validation.js';
 
 export interface Upload {
   bytes: Buffer;
@@ -21,7 +22,8 @@ async function collectParts(parts: AsyncIterable<Multipart>): Promise<Upload | u
   let file: Omit<Upload, 'fields'> | undefined;
   for await (const part of parts) {
     if (part.type === 'field') {
-      fields[part.fieldname] = String(part.value);
+      // OpenAPI clients send a list as repeated fields, which become one comma-separated value.
+      fields[part.fieldname] = [fields[part.fieldname], String(part.value)].filter(Boolean).join();
       continue;
     }
     // React Native percent-encodes the file name.
@@ -50,7 +52,8 @@ export async function readUpload(
   if (!upload) throw createFieldError(FILE_FIELD, commonMessages.fileRequired);
   if (upload.bytes.length === 0) throw createFieldError(FILE_FIELD, commonMessages.fileEmpty);
   const invalidPath = findUnstorableText({ ...upload.fields, [FILE_FIELD]: upload.fileName });
-  if (invalidPath)
-    throw createFieldError(invalidPath.join('.'), validationMessages.invalidCharacter);
+  if (invalidPath) {
+    throw createValidationError({ [invalidPath.join('.')]: validationMessages.invalidCharacter });
+  }
   return upload;
 }

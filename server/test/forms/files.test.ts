@@ -10,6 +10,7 @@ import { formMessages } from '../../src/modules/forms/messages.js';
 import { createAccount, createEditor } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 import { createDocxBytes, createForm, createPdfBytes } from '../support/forms.js';
+import { sendAs } from '../support/send.js';
 import { createMultipartBody } from '../support/uploads.js';
 
 const app = await createTestApp();
@@ -84,6 +85,16 @@ test('multipart fields are parsed, and a category takes its existing spelling', 
     awaitingReview: true,
     published: false,
   });
+});
+
+test('practice areas sent as repeated fields are all kept', async () => {
+  const payload = createMultipartBody(pdfBytes, { title: 'Affidavit', category: 'Court' });
+  payload.append('practiceAreas', 'civil');
+  payload.append('practiceAreas', 'family');
+
+  const form = await sendAs(app, editor, 'POST /editor/forms', payload);
+
+  expect(form.practiceAreas).toEqual(['civil', 'family']);
 });
 
 test.each([

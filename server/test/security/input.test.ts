@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { FIELD_LABELS } from '../../src/lib/field-labels.js';
 import { encodeCursor } from '../../src/lib/pagination.js';
 import { createTestApp } from '../support/app.js';
 import { getAllowedActors } from './access-rules.js';
@@ -19,8 +20,11 @@ const operations = listOperations(app).filter(({ fields }) => fields.length > 0)
 
 const SAMPLE_COUNT = Number(process.env.FUZZ_SAMPLE_COUNT ?? 8);
 const FUZZ_SEED = Number(process.env.FUZZ_SEED ?? 20240701);
-// Each accepted request to this route starts a parser process.
-const SAMPLE_COUNT_BY_ROUTE: Record<string, number> = { 'POST /editor/acts/import-text': 2 };
+// Each accepted request to these routes starts a parser process.
+const SAMPLE_COUNT_BY_ROUTE: Record<string, number> = {
+  'POST /editor/acts/import': 2,
+  'POST /editor/acts/import-text': 2,
+};
 
 const UUID = '0b9e6c1e-5d0a-4c53-9f0e-2f6f3f1c7a11';
 const INVALID_VALUES = [
@@ -45,9 +49,11 @@ const INVALID_CURSORS = [null, 1e30, [1e30, UUID], [0, 'id'], ['\0', '', UUID], 
   encodeCursor,
 );
 
-function listInvalidValues({ name, location, schema }: Field): unknown[] {
+function listInvalidValues({ isUpload }: Operation, { name, location, schema }: Field): unknown[] {
+  // A multipart body carries only text, so a number or an object would be a valid string.
+  const isMultipartString = isUpload && location === 'body' && schema.type === 'string';
   return [
-    ...INVALID_VALUES,
+    ...INVALID_VALUES.filter((value) => !isMultipartString || typeof value === 'string'),
     ...(INVALID_BY_FORMAT[schema.format ?? ''] ?? []),
     ...(name === 'cursor' ? INVALID_CURSORS : []),
     ...(location === 'query' ? SPECIAL_TEXTS : []),
@@ -101,6 +107,18 @@ test('every input has an upper bound', () => {
   expect(unboundedPaths).toEqual([]);
 });
 
+test('every input that a person types has a label for error messages', () => {
+  const unlabelledNames = operations
+    .flatMap(({ fields }) => fields)
+    .filter(({ schema }) => !schema.enum && schema.type !== 'boolean' && schema.format !== 'uuid')
+    .map(({ name }) => name)
+    .filter((name) => !FIELD_LABELS[name]);
+
+  expect(new Set(unlabelledNames)).toEqual(
+    new Set(['cursor', 'idempotency-key', 'ids', 'limit', 'revision']),
+  );
+});
+
 for (const operation of operations) {
   describe(operation.route, () => {
     test('answers generated valid input without a 5xx', async () => {
@@ -116,7 +134,7 @@ for (const operation of operations) {
 
     test('answers an invalid value in any one field without a 5xx', async () => {
       const inputFactories = operation.fields.flatMap((field) =>
-        listInvalidValues(field).map((value) => (scenario: Scenario) => {
+        listInvalidValues(operation, field).map((value) => (scenario: Scenario) => {
           const input = createPlainInput(operation, scenario);
           input[field.location][field.name] = value;
           return input;

@@ -43,7 +43,8 @@ export interface Operation {
 export type Input = Record<Location, Record<string, unknown>>;
 
 function listFields({ parameters = [], requestBody }: OpenApiOperation): Field[] {
-  const { properties = {}, required = [] } = requestBody?.content['application/json']?.schema ?? {};
+  const { properties = {}, required = [] } =
+    Object.values(requestBody?.content ?? {})[0]?.schema ?? {};
   return [
     ...parameters.map(({ name, schema, ...parameter }) => ({
       location: parameter.in as Location,
@@ -74,14 +75,28 @@ export function listOperations(app: FastifyInstance): Operation[] {
   );
 }
 
+function stringifyValue(value: unknown): string {
+  return typeof value === 'string' ? value : JSON.stringify(value);
+}
+
 function encodeValue(value: unknown): string {
-  const text = typeof value === 'string' ? value : JSON.stringify(value);
   // The round trip replaces an unpaired surrogate, which a URL cannot carry.
-  return encodeURIComponent(Buffer.from(text).toString());
+  return encodeURIComponent(Buffer.from(stringifyValue(value)).toString());
+}
+
+/** A list is sent as repeated fields, which is OpenAPI's default. */
+function encodeMultipartBody(fields: Input['body'] = {}): FormData {
+  const body = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    for (const item of [value].flat()) {
+      body.append(name, item instanceof File ? item : stringifyValue(item));
+    }
+  }
+  return body;
 }
 
 export function buildRequest(
-  { method, path, fields }: Operation,
+  { method, path, fields, isUpload }: Operation,
   input: Partial<Input>,
   sessionHeaders: Record<string, string> = {},
 ): InjectOptions {
@@ -92,10 +107,11 @@ export function buildRequest(
     name,
     encodeValue(value),
   ]);
+  const body = isUpload ? encodeMultipartBody(input.body) : input.body;
   return {
     method: method as InjectOptions['method'],
     url: `${path.replace(/\{(\w+)\}/g, (_match, name) => encodeValue(input.path?.[name]))}?${query.join('&')}`,
     headers: { ...Object.fromEntries(headers), ...sessionHeaders },
-    payload: fields.some(({ location }) => location === 'body') ? input.body : undefined,
+    payload: fields.some(({ location }) => location === 'body') ? body : undefined,
   };
 }

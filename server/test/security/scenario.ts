@@ -9,7 +9,7 @@ import {
   TEST_PASSWORD,
   type TestAccount,
 } from '../support/accounts.js';
-import { buildParsedAct, createAct, createMappings } from '../support/acts.js';
+import { buildParsedAct, createAct, createMappings, MAPPING_HEADER } from '../support/acts.js';
 import { createBlog } from '../support/blogs.js';
 import { createForm, createPdfBytes } from '../support/forms.js';
 import { createAdvocate, createListedAdvocate, type TestAdvocate } from '../support/profiles.js';
@@ -28,13 +28,17 @@ export interface Actors {
   editor: TestAccount;
 }
 
-/** Values, by field name, that refer to stored resources. */
+/** Values, by field name, that refer to stored resources, and a valid `file` for an upload. */
 type References = Record<string, unknown>;
 type ResourceFactory = (app: FastifyInstance, actors: Actors) => Promise<References>;
 
 export interface Scenario {
   actors: Actors;
   references: References;
+}
+
+function createFile(name: string, content: Uint8Array | string): File {
+  return new File([Buffer.from(content)], name);
 }
 
 /** The first factory whose key starts the route's path creates the resources that it needs. */
@@ -45,6 +49,8 @@ const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
     const profile = await findProfile(app.db, advocate.id);
     return { photoId: profile?.photoId, certificateId: profile?.certificate?.id };
   },
+  '/me/photo': async () => ({ file: createFile('photo.png', await createPngBytes()) }),
+  '/me/certificate': async () => ({ file: createFile('certificate.pdf', createPdfBytes()) }),
   '/requests/{id}/messages': async (app, actors) => {
     const { id } = await createAcceptedRequest(app, {}, actors);
     return { id, messageId: (await postMessage(app, actors.user, id)).json().id };
@@ -66,8 +72,11 @@ const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
   },
   '/forms': async (app) => {
     const { id, revision } = await createForm(app);
-    return { id, revision };
+    return { id, revision, file: createFile('form.pdf', createPdfBytes()) };
   },
+  '/acts/import': async () => ({
+    file: createFile('road-tolls-act-1999.csv', 'section,heading,text\n1,Tolls,A toll is payable.'),
+  }),
   '/acts/{id}/edition': async (app) => {
     const {
       actId: id,
@@ -82,9 +91,10 @@ const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
   },
   '/sections': async (app) => ({ id: (await createAct(app.db)).sections[0]?.id }),
   '/mappings': async (app) => {
-    await createMappings(app.db, ['IPC,302,BNS,103,']);
+    const row = 'IPC,302,BNS,103,';
+    await createMappings(app.db, [row]);
     const [table] = await app.db.select().from(mappingTables);
-    return { id: table?.id };
+    return { id: table?.id, file: createFile('mappings.csv', `${MAPPING_HEADER}\n${row}`) };
   },
   '/profiles/{accountId}/revoke': async () => ({}),
   '/profiles': async (app) => {

@@ -58,18 +58,23 @@ const INVALID_BODIES = [
   ],
 ];
 
-async function sendUpload(operation: Operation, payload: FormData | string, headers = {}) {
+/** Without `payload`, sends the valid input that the input tests vary. */
+async function sendUpload(operation: Operation, payload?: FormData | string, headers = {}) {
   const scenario = await createScenario(app, operation);
   const actor = scenario.actors[getAllowedActors(operation.route)[0]!];
   const request = buildRequest(operation, createPlainInput(operation, scenario), {
     ...actor?.headers,
     ...headers,
   });
-  return app.inject({ ...request, payload });
+  return app.inject({ ...request, payload: payload ?? request.payload });
 }
 
 for (const operation of listOperations(app).filter(({ isUpload }) => isUpload)) {
   describe(operation.route, () => {
+    test('accepts a valid file with the fields that OpenAPI requires', async () => {
+      expect((await sendUpload(operation)).statusCode).toBeLessThan(300);
+    });
+
     test.each(INVALID_FILES)(
       'refuses %s with a field error',
       async (_description, fileName, bytes) => {
