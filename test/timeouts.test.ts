@@ -87,6 +87,7 @@ describe.each([
     reportProgress(1);
 
     await expectTimeoutAfter(180_000, handleError);
+    expect(requestConfig.timeout).toBeGreaterThan(180_000);
   });
 });
 

@@ -28,6 +28,9 @@ const SLOW_ROUTES: ApiRoute[] = [
 ];
 const SLOW_RESPONSE_TIMEOUT_MS = 180_000;
 
+/** Without a request timeout, iOS's default of 60 s would end the wait for a slow response. */
+const UPLOAD_TOTAL_TIMEOUT_MS = 3_600_000;
+
 const httpClient = create();
 
 httpClient.interceptors.response.use(undefined, async (error: unknown) => {
@@ -66,7 +69,7 @@ function fillPathTemplate(pathTemplate: string, params: object = {}): string {
   );
 }
 
-/** A large body may take any time to send, so `responseTimeoutMs` starts after its last byte. */
+/** A large body takes minutes on a slow connection, so `responseTimeoutMs` starts after its last byte. */
 function sendUpload(
   config: AxiosRequestConfig,
   responseTimeoutMs: number,
@@ -76,6 +79,7 @@ function sendUpload(
     httpClient.request({
       ...config,
       signal,
+      timeout: UPLOAD_TOTAL_TIMEOUT_MS,
       onUploadProgress({ progress = 0 }) {
         restartTimer(progress < 1 ? REQUEST_TIMEOUT_MS : responseTimeoutMs);
         options.onUploadProgress?.(progress);
