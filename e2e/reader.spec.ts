@@ -20,6 +20,29 @@ test('acceptance 9: an opened act is readable offline, and search is disabled', 
   await expect(page.getByText('A licence is valid for one year.')).toBeVisible();
 });
 
+test('an opened act is readable after a relaunch with the server stopped', async ({
+  api,
+  app,
+  backend,
+  page,
+}) => {
+  const { id: actId } = await publishAct(api, 'Sample Harbours Act');
+  await app.open({
+    signedInAs: await api.createAccount(),
+    screen: 'ActContents',
+    params: { actId },
+  });
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+
+  await backend.stop();
+  await app.open({ screen: 'Acts' });
+
+  await expect(page.getByRole('alert')).toContainText("You're offline.");
+  await page.getByRole('button', { name: 'Sample Harbours Act' }).click();
+  await page.getByRole('button', { name: 'Section 1, Licence' }).click();
+  await expect(page.getByText('A licence is valid for one year.')).toBeVisible();
+});
+
 test('a citation goes straight to its section, whose link opens another', async ({
   api,
   app,

@@ -17,6 +17,8 @@ export const test = base.extend<{ app: AppDriver }, { backend: Backend; api: Tes
     const app = new AppDriver(page, await context.newCDPSession(page), backend.apiUrl);
     await app.emulatePhone(STANDARD_PHONE);
     await provide(app);
+    // Later tests share the server, which this one may have stopped. Teardown runs after a failure too.
+    await backend.start();
     expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);
   },
 });
