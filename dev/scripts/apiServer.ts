@@ -48,8 +48,6 @@ export function createApiServer(options: ApiServerOptions): ApiServer {
     env: {
       LOG_LEVEL: 'warn',
       ...process.env,
-      // @fastify/autoload does not detect tsx when it is loaded with --import.
-      FASTIFY_AUTOLOAD_TYPESCRIPT: '1',
       INIT_CWD: ROOT_DIRECTORY,
       DATABASE_URL: options.databaseUrl,
       HOST: options.host,
