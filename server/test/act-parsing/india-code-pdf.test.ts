@@ -54,6 +54,9 @@ const PAGES: (string | PdfLine)[][] = [
   ],
   [
     'THE SCHEDULE',
+    { text: 'Vehicle', top: 100 },
+    { text: 'Toll due', left: 300, top: 100 },
+    { text: 'Paid to', left: 360, top: 100 },
     { text: '1. A cart drawn by', top: 120 },
     { text: 'two bullocks.', isWrapped: true },
     { text: 'Twenty rupees for', left: 300, top: 120 },
@@ -143,7 +146,7 @@ describe('an India Code PDF', () => {
     expect(act.schedules).toMatchObject([
       {
         title: 'The Schedule',
-        text: '1. A cart drawn by two bullocks. | Twenty rupees for each crossing.',
+        text: 'Vehicle | Toll due | Paid to\n1. A cart drawn by two bullocks. | Twenty rupees for each crossing.',
       },
     ]);
   });

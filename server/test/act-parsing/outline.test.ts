@@ -30,6 +30,26 @@ describe('chapters', () => {
     expect(act.sections[1]?.chapter).toEqual(EXPECTED_CHAPTER);
   });
 
+  it.each([
+    ['TOLLS AND FINES', 'TOLLSAND FINES'],
+    ['TOLLSAND FINES', 'TOLLS AND FINES'],
+  ])(
+    'chooses the right spacing if the Arrangement has %j and the body %j',
+    async (listed, printed) => {
+      const act = await parseLines(
+        'ARRANGEMENT OF SECTIONS',
+        '1. Short title.',
+        `CHAPTER II\n${listed}`,
+        '2. Recovery.',
+        FIRST_SECTION,
+        `CHAPTER II\n${printed}`,
+        '2. Recovery.—All tolls and fines are recovered as arrears.',
+      );
+
+      expect(act.sections[1]?.chapter).toEqual(EXPECTED_CHAPTER);
+    },
+  );
+
   it("gives a note below the title to the chapter's first section", async () => {
     const act = await parseLines(
       FIRST_SECTION,

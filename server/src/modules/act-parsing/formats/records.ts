@@ -1,6 +1,6 @@
 import { createActWarning, createDraft, type ActDraft, type DraftWarning } from '../draft.js';
 import { ActParseError } from '../errors.js';
-import { DIVISION_HEADING } from '../layout/landmarks.js';
+import { DIVISION_HEADING } from '../layout/line-patterns.js';
 import { extractMarkers } from '../layout/markers.js';
 import { splitTextIntoParagraphs } from '../layout/paragraphs.js';
 import { cleanText, convertToTitleCase, getComparisonKey } from '../layout/typography.js';
@@ -10,7 +10,7 @@ import type { NamedCells, TableLayout } from '../read-table.js';
 import type { ParsedChapter } from '../schemas.js';
 import { normalizeSectionNumber } from '../section-number.js';
 import { buildSection, type SectionSource } from '../structure/build-section.js';
-import { splitHeading, splitMarkedHeading, tidyHeading } from '../structure/headings.js';
+import { splitHeading, splitMarkedHeading, normalizeHeading } from '../structure/headings.js';
 import { removeMarkup } from './markup.js';
 
 const SECTION_COLUMNS = {
@@ -85,7 +85,7 @@ function readChapter({ chapter, chapterTitle }: SectionRecord['cells']): ParsedC
     label: isBareNumber
       ? `Chapter ${name.toUpperCase()}`
       : name.replace(/^\p{L}+/u, convertToTitleCase),
-    title: convertToTitleCase(tidyHeading(chapterTitle)),
+    title: convertToTitleCase(normalizeHeading(chapterTitle)),
   };
 }
 
@@ -110,7 +110,7 @@ function readSectionSource({ cells }: SectionRecord, hasEmbeddedHeadings: boolea
     paragraphs: [opening.text, ...otherParagraphs],
     notes: cells.notes.split('\n').map(cleanText).filter(Boolean),
     chapter: readChapter(cells),
-    subheading: tidyHeading(cells.subheading) || null,
+    subheading: normalizeHeading(cells.subheading) || null,
   };
 }
 

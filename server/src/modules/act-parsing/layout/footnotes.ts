@@ -65,7 +65,7 @@ function groupFootnotes(lines: string[], previousFootnote: Footnote | undefined)
   return footnotes;
 }
 
-function claimMarkedLines(lines: SourceLine[], marker: string): SourceLine[] {
+function resolveMarker(lines: SourceLine[], marker: string): SourceLine[] {
   const markedLines = lines.filter((line) => line.markers.includes(marker));
   if (markedLines.length > 0 || marker !== '*') return markedLines;
 
@@ -88,7 +88,7 @@ export function attachFootnotes(pages: PageText[]): SourceLine[] {
     const previous = attachments.at(-1);
     let fallbackLines = page.lines.length > 0 ? page.lines.slice(0, 1) : (previous?.lines ?? []);
     for (const footnote of groupFootnotes(page.footnoteLines, previous?.footnote)) {
-      const markedLines = claimMarkedLines(page.lines, footnote.marker);
+      const markedLines = resolveMarker(page.lines, footnote.marker);
       const lines = markedLines.length > 0 ? markedLines : fallbackLines;
       attachments.push({ footnote, lines });
       fallbackLines = lines.slice(0, 1);

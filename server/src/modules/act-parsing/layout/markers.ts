@@ -50,12 +50,12 @@ export function extractMarkers(line: string): { text: string; markers: string[] 
  */
 export function removeUnpairedBrackets(text: string): string {
   const openOffsets: number[] = [];
-  const strayOffsets: number[] = [];
+  const unmatchedOffsets: number[] = [];
   for (const { 0: bracket, index } of text.matchAll(/[[\]]/g)) {
     if (bracket === '[') openOffsets.push(index);
-    else if (openOffsets.pop() === undefined) strayOffsets.push(index);
+    else if (openOffsets.pop() === undefined) unmatchedOffsets.push(index);
   }
-  const unpairedOffsets = new Set([...openOffsets, ...strayOffsets]);
+  const unpairedOffsets = new Set([...openOffsets, ...unmatchedOffsets]);
   if (unpairedOffsets.size === 0) return text;
   return cleanText(
     text.replace(/[[\]]/g, (bracket, offset: number) =>

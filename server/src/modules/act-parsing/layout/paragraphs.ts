@@ -7,7 +7,7 @@ import {
   SCHEDULE_HEADING,
   STATE_AMENDMENT_HEADING,
   STATE_ATTRIBUTION,
-} from './landmarks.js';
+} from './line-patterns.js';
 import { extractMarkers, joinDetachedMarkers, removeUnpairedBrackets } from './markers.js';
 import { continuesTableRow, formatTableRow, isTableRow } from './tables.js';
 import type { Paragraph, SourceLine } from './types.js';
@@ -26,8 +26,8 @@ const NUMBERED_HEADING = /^\[?\d.*\. ?[—–]/;
 const OMISSION_ROW = /^[[\] ]*\*[*[\] .;]*$/;
 const STANDALONE_LINES = [STATE_AMENDMENT_HEADING, ILLUSTRATION_HEADING, OMISSION_ROW, AS_OF_DATE];
 const CLAUSE_END = /(?:[.;:—–―।*]|[,:. -]-|[,;]\]? ?\[?(?:or|and))[\]”’"]*$/;
-const DANGLING_WORD = /\b(?:the|an?|(?:sub-)?(?:section|clause|article)s?|Chapter)$/;
-const DANGLING_PREPOSITION = /\b(?:of|to|by|in|for|with|such|dated)$/;
+const INCOMPLETE_PHRASE_END = /\b(?:the|an?|(?:sub-)?(?:section|clause|article)s?|Chapter)$/;
+const TRAILING_PREPOSITION = /\b(?:of|to|by|in|for|with|such|dated)$/;
 const NUMERIC_DATE = /^\d{1,2}[.-]\d{1,2}[.-]\d{4}/;
 const HEADING_WORDS = /^(?:[A-Z]\. ?[—–-] ?)?[\p{L} ,]+$/u;
 const COMMA_END = /(?<!\)),\]*$/;
@@ -57,7 +57,7 @@ export function startsParagraph(line: SourceLine, previous: SourceLine | undefin
   const { text } = line;
   if (STATE_ATTRIBUTION.test(text) || isEditorialNote(text)) return true;
 
-  if (DANGLING_WORD.test(previous.text) && !NUMBERED_HEADING.test(text)) return false;
+  if (INCOMPLETE_PHRASE_END.test(previous.text) && !NUMBERED_HEADING.test(text)) return false;
 
   const followsClause = CLAUSE_END.test(previous.text);
   const followsComma = COMMA_END.test(previous.text);
@@ -71,14 +71,14 @@ export function startsParagraph(line: SourceLine, previous: SourceLine | undefin
   if ([NUMBERED_ITEM, DIVISION_HEADING, LONG_TITLE].some((pattern) => pattern.test(text))) {
     return followsClause || followsBreak;
   }
-  if (DANGLING_PREPOSITION.test(previous.text) && !NUMBERED_ITEM.test(previous.text)) return false;
+  if (TRAILING_PREPOSITION.test(previous.text) && !NUMBERED_ITEM.test(previous.text)) return false;
   if (NUMERIC_DATE.test(text) && !previous.isShort) return false;
   const looksLikeHeading = line.isCentered || (line.isShort && HEADING_WORDS.test(text));
   return followsBreak || (followsClause && looksLikeHeading);
 }
 
 /** Gives dashes and omission marks one spelling, and puts a provision's label first. */
-export function tidyParagraph(text: string): string {
+export function normalizeParagraph(text: string): string {
   const unbracketed = PROVISION_START.test(text) ? text.replace(/^[[ ]+/, '') : text;
   return removeUnpairedBrackets(unbracketed)
     .replace(UNSPACED_LABEL, '$& ')
@@ -142,7 +142,7 @@ export function splitTextIntoParagraphs(text: string): string[] {
 
 export function formatParagraphs(paragraphs: string[]): string {
   return paragraphs
-    .map(tidyParagraph)
+    .map(normalizeParagraph)
     .filter((text) => /[^\s.]/.test(text))
     .join('\n');
 }

@@ -4,7 +4,7 @@ import {
   SCHEDULE_HEADING,
   STATE_AMENDMENT_HEADING,
   STATE_LABEL,
-} from './landmarks.js';
+} from './line-patterns.js';
 
 const EDGE_LINE_COUNT = 3;
 const MIN_PAGE_SHARE = 0.4;

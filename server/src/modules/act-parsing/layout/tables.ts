@@ -1,4 +1,4 @@
-import { DIVISION_HEADING } from './landmarks.js';
+import { DIVISION_HEADING } from './line-patterns.js';
 import { extractMarkers } from './markers.js';
 import type { Cell, SourceLine } from './types.js';
 import { joinLines } from './typography.js';

@@ -5,7 +5,7 @@ export interface Cell {
   text: string;
 }
 
-/** A line of the act's own text, after page furniture and footnotes have been taken out. */
+/** A line of the act's own text, after running headers, page numbers and footnotes have been taken out. */
 export interface SourceLine {
   text: string;
   /** Footnote markers that were removed from `text`. */

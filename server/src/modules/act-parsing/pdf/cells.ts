@@ -7,6 +7,7 @@ const ALIGNMENT_TOLERANCE_POINTS = 1.5;
 
 // Distances are multiples of the font size.
 const MIN_UNALIGNED_CELL_GAP = 3;
+const MIN_HEADER_CELL_GAP = 1.5;
 const MAX_WRAPPED_ROW_SPACING = 1.45;
 
 /** A hanging clause number or an omission mark stands apart from its text without being a cell. */
@@ -32,15 +33,17 @@ export function splitIntoCells(rows: Row[]): Cell[][] {
     .filter((row) => !isSpreadByJustification(row))
     .flatMap((row) => row.phrases.slice(1).map((phrase) => phrase.left));
 
-  function startsColumn(phrase: TextRun, previous: Cell): boolean {
+  function startsColumn(phrase: TextRun, previous: Cell, isInTable: boolean): boolean {
     if (HANGING_LABEL.test(previous.text) || !/[\p{L}\d]/u.test(phrase.text)) return false;
     // Typists push the first half of "sub-section" out to the margin with spaces.
     if (/^\p{Ll}+-$/u.test(phrase.text)) return false;
     const alignedCount = columnStarts.filter(
       (start) => Math.abs(start - phrase.left) < ALIGNMENT_TOLERANCE_POINTS,
     ).length;
-    const isFarApart = phrase.left - previous.right > MIN_UNALIGNED_CELL_GAP * phrase.fontSize;
-    if (!isFarApart) return alignedCount >= MIN_ALIGNED_CELL_COUNT;
+    const gap = (phrase.left - previous.right) / phrase.fontSize;
+    // A centred column header does not align with the cells below it.
+    if (isInTable && gap > MIN_HEADER_CELL_GAP && /^\p{Lu}\p{Ll}+ /u.test(phrase.text)) return true;
+    if (gap <= MIN_UNALIGNED_CELL_GAP) return alignedCount >= MIN_ALIGNED_CELL_COUNT;
     return alignedCount > 1 || !/^\p{Ll}/u.test(phrase.text);
   }
 
@@ -50,7 +53,8 @@ export function splitIntoCells(rows: Row[]): Cell[][] {
       const previous = cells.at(-1);
       if (
         !previous ||
-        (startsColumn(phrase, previous) && !isCrossedFromBelow(phrase, rows[index + 1]))
+        (startsColumn(phrase, previous, cells.length > 1) &&
+          !isCrossedFromBelow(phrase, rows[index + 1]))
       ) {
         cells.push({ left: phrase.left, right: phrase.right, text: phrase.text });
       } else {

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import {
   getDocument,
+  GlobalWorkerOptions,
   OPS,
   Util,
   VerbosityLevel,
@@ -23,6 +24,9 @@ export interface PdfText {
 const MAX_UPRIGHT_SLOPE = 0.1;
 const INVISIBLE_RENDERING_MODE = 3;
 const PREFETCH_ERROR_NAMES = ['XRefEntryException', 'FormatError', 'ParserEOFException'];
+
+// The TypeScript loader builds a source map for the worker at each start, in proportion to its size.
+GlobalWorkerOptions.workerSrc = 'pdfjs-dist/legacy/build/pdf.worker.min.mjs';
 
 /** PDF.js repairs a cut-off file in silence, which would lose the act's last pages. */
 function isTruncated(bytes: Buffer): boolean {

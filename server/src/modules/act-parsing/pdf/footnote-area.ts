@@ -4,7 +4,7 @@ import {
   isEditorialNote,
   matchFootnoteStart,
 } from '../layout/footnotes.js';
-import { STATE_ATTRIBUTION } from '../layout/landmarks.js';
+import { STATE_ATTRIBUTION } from '../layout/line-patterns.js';
 import { extractMarkers } from '../layout/markers.js';
 import { findMainFontSize } from './geometry.js';
 import type { Row } from './rows.js';
@@ -32,7 +32,7 @@ function isUnmarkedFootnote(rows: Row[], index: number): boolean {
   return !STATE_ATTRIBUTION.test(row.text) && hasEditorialOpening(row.text);
 }
 
-/** Small numbered rows may also be a schedule's entries, so a footnote needs a second sign. */
+/** Small numbered rows may also be a schedule's entries, so a footnote needs a second feature. */
 function isFirstFootnote(rows: Row[], index: number): boolean {
   const [above, row] = [rows[index - 1], rows[index]];
   const start = row && matchFootnoteStart(row.text);

@@ -4,7 +4,7 @@ import type { TextRun } from './geometry.js';
 /** A glyph, or a number that moves the next one. */
 type ShownItem = { unicode: string } | number;
 
-const STRAY_LETTER = /[a-z] [b-w] [a-z]/;
+const ISOLATED_LETTER = /[a-z] [b-w] [a-z]/;
 const SPLIT_SECTION_NUMBER = /^\d+ \d+ ?[A-Z]* \./;
 const MAX_WORD_LENGTH = 18;
 const MIN_SPACE_SHARE = 0.14;
@@ -27,9 +27,9 @@ export async function repairLetterSpacing(
   runs: TextRun[],
   loadPage: () => Promise<PDFPageProxy>,
 ): Promise<TextRun[]> {
-  const hasStrayLetter = runs.some((run) => STRAY_LETTER.test(run.text));
+  const hasIsolatedLetter = runs.some((run) => ISOLATED_LETTER.test(run.text));
   const needsRepair = (run: TextRun): boolean =>
-    hasStrayLetter || SPLIT_SECTION_NUMBER.test(run.text);
+    hasIsolatedLetter || SPLIT_SECTION_NUMBER.test(run.text);
   if (!runs.some(needsRepair)) return runs;
 
   const drawnText = await readDrawnText(await loadPage());

@@ -16,7 +16,7 @@ const MIN_FULL_ROW_COUNT = 5;
 const PARAGRAPH_GAP_RATIO = 1.15;
 
 // Distances are multiples of the font size.
-const MIN_SHORTFALL = 6;
+const MIN_SHORT_LINE_INDENT = 6;
 const MIN_CENTERED_INDENT = 3;
 const CENTERING_TOLERANCE = 2.2;
 const MAX_HEADING_OFFSET = 2.5;
@@ -72,7 +72,7 @@ function attachMarginNote(note: MarginNote, rows: Row[], lines: SourceLine[]): v
   }
 }
 
-/** Turns a page's geometry into the layout signs that the later stages read. */
+/** Turns a page's geometry into the layout features that the later stages read. */
 export function convertRowsToLines(
   rows: Row[],
   marginNotes: MarginNote[],
@@ -86,7 +86,7 @@ export function convertRowsToLines(
     const above = rows[index - 1] ?? row;
     const spacing = (row.baseline - above.baseline) / Math.max(row.fontSize, above.fontSize);
     const indent = (row.left - column.left) / row.fontSize;
-    const shortfall = (column.right - row.right) / row.fontSize;
+    const rightIndent = (column.right - row.right) / row.fontSize;
     // Line spacing varies within a page, so a gap after a full line in mid-sentence means nothing.
     const isWrapped =
       column.right - above.right < row.fontSize && /\p{Ll}(?<!\bor|\band)$/u.test(above.text);
@@ -96,9 +96,9 @@ export function convertRowsToLines(
       markers,
       notes: [],
       hasGapAbove: !isWrapped && spacing > PARAGRAPH_GAP_RATIO * style.lineSpacing,
-      isShort: shortfall > MIN_SHORTFALL,
+      isShort: rightIndent > MIN_SHORT_LINE_INDENT,
       isCentered:
-        indent > MIN_CENTERED_INDENT && Math.abs(indent - shortfall) < CENTERING_TOLERANCE,
+        indent > MIN_CENTERED_INDENT && Math.abs(indent - rightIndent) < CENTERING_TOLERANCE,
       cells: cells[index],
     };
   });

@@ -26,7 +26,7 @@ function findShortTitle({ sections }: ActDraft): string | undefined {
   return name ? `The ${convertToTitleCase(name)}` : HINDI_SHORT_TITLE_CLAUSE.exec(text)?.[1];
 }
 
-/** The short title has the official spelling, but a title that the file declares outranks a garbled one. */
+/** The short title has the official spelling, but a title that the file declares outranks a corrupt one. */
 function chooseContentTitle(draft: ActDraft): string | undefined {
   const shortTitle = findShortTitle(draft);
   if (!draft.title) return shortTitle;

@@ -7,7 +7,7 @@ import {
   ORDER_HEADING,
   SCHEDULE_HEADING,
   STATEMENT_HEADING,
-} from '../layout/landmarks.js';
+} from '../layout/line-patterns.js';
 import type { SourceLine } from '../layout/types.js';
 import { getComparisonKey, joinLines } from '../layout/typography.js';
 import type { ParsedSection } from '../schemas.js';
@@ -28,15 +28,15 @@ export interface Arrangement {
 const MIN_SHARED_WORD_SHARE = 0.6;
 const MAX_COMPARED_WORD_COUNT = 8;
 const COLUMN_LABEL = /^(?:sections?|articles?)\W*$/i;
-const FRONT_MATTER_LANDMARKS = [STATEMENT_HEADING, ACT_NUMBER, LONG_TITLE, ENACTING_FORMULA];
-const END_LANDMARKS = [SCHEDULE_HEADING, ...FRONT_MATTER_LANDMARKS];
+const FRONT_MATTER_PATTERNS = [STATEMENT_HEADING, ACT_NUMBER, LONG_TITLE, ENACTING_FORMULA];
+const END_PATTERNS = [SCHEDULE_HEADING, ...FRONT_MATTER_PATTERNS];
 
 /** Counts the leading lines that go on to list the rules in a schedule's Orders. */
 function countRuleListLines(lines: SourceLine[]): number {
-  const landmarkIndex = lines.findIndex(({ text }) =>
-    FRONT_MATTER_LANDMARKS.some((pattern) => pattern.test(text)),
+  const frontMatterIndex = lines.findIndex(({ text }) =>
+    FRONT_MATTER_PATTERNS.some((pattern) => pattern.test(text)),
   );
-  const listLines = lines.slice(0, Math.max(landmarkIndex, 0));
+  const listLines = lines.slice(0, Math.max(frontMatterIndex, 0));
   if (!listLines.some(({ text }) => ORDER_HEADING.test(text))) return 0;
   return listLines.findLastIndex(({ text }) => matchNumberedText(text)) + 1;
 }
@@ -65,7 +65,7 @@ export function readArrangement(lines: SourceLine[]): Arrangement {
     if (
       restartsNumbering ||
       (lastNumber !== '' &&
-        END_LANDMARKS.some((pattern) => pattern.test(text)) &&
+        END_PATTERNS.some((pattern) => pattern.test(text)) &&
         !/^\p{Ll}|^Schedule\.$/u.test(text))
     )
       break;

@@ -5,7 +5,7 @@ import {
   ORDER_HEADING,
   SCHEDULE_HEADING,
   STATEMENT_HEADING,
-} from '../layout/landmarks.js';
+} from '../layout/line-patterns.js';
 import { buildParagraphs, formatParagraphs, startsParagraph } from '../layout/paragraphs.js';
 import type { SourceLine } from '../layout/types.js';
 import { isUpperCase } from '../layout/typography.js';

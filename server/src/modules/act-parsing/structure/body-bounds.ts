@@ -1,4 +1,4 @@
-import { ENACTING_FORMULA } from '../layout/landmarks.js';
+import { ENACTING_FORMULA } from '../layout/line-patterns.js';
 import type { SourceLine } from '../layout/types.js';
 import { isUpperCase } from '../layout/typography.js';
 import { getBaseNumber } from '../section-number.js';

@@ -1,6 +1,6 @@
 import { formatParagraphs, splitRunOnParagraph } from '../layout/paragraphs.js';
 import type { ParsedChapter, ParsedSection } from '../schemas.js';
-import { REPEAL_STATEMENT, splitMarkedHeading, tidyHeading } from './headings.js';
+import { REPEAL_STATEMENT, splitMarkedHeading, normalizeHeading } from './headings.js';
 import { separateBracketedNotes, separateNoteParagraphs } from './inline-notes.js';
 import { separateStateAmendments } from './state-amendments.js';
 
@@ -31,7 +31,7 @@ export function buildSection(source: SectionSource): ParsedSection {
   const { nationalParagraphs, stateAmendments } = separateStateAmendments(printed.texts);
   const national = separateBracketedNotes([source.heading, ...nationalParagraphs]);
   const [headingText = '', ...paragraphs] = national.texts;
-  const heading = tidyHeading(headingText);
+  const heading = normalizeHeading(headingText);
   const [firstParagraph = '', ...otherParagraphs] = paragraphs.filter(Boolean);
   // A bracketed note can hide the break between two provisions.
   const text = formatParagraphs(

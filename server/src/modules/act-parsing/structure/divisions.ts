@@ -3,18 +3,18 @@ import {
   DIVISION_HEADING,
   STATE_AMENDMENT_HEADING,
   STATE_ATTRIBUTION,
-} from '../layout/landmarks.js';
+} from '../layout/line-patterns.js';
 import {
   ILLUSTRATION_HEADING,
   OPERATIVE_VERB,
   PROVISION_START,
-  tidyParagraph,
+  normalizeParagraph,
 } from '../layout/paragraphs.js';
 import { CELL_SEPARATOR } from '../layout/tables.js';
 import type { Paragraph } from '../layout/types.js';
 import { convertToTitleCase, getComparisonKey, isUpperCase } from '../layout/typography.js';
 import type { ParsedChapter } from '../schemas.js';
-import { tidyHeading } from './headings.js';
+import { normalizeHeading } from './headings.js';
 
 export interface Division {
   /** "Chapter" or "Part". */
@@ -92,7 +92,7 @@ export function findTrailingHeadings(paragraphs: Paragraph[], contentsKeys: Set<
 }
 
 export function formatTitle(text: string): string {
-  const title = tidyParagraph(tidyHeading(text));
+  const title = normalizeParagraph(normalizeHeading(text));
   return convertToTitleCase(SPACED_CAPITALS.test(title) ? title.replaceAll(' ', '') : title);
 }
 
@@ -120,7 +120,8 @@ export function applyHeadings(
 
   let current = outline;
   for (const groupTexts of groups) {
-    if (REPEAL_NOTE.test(groupTexts.join(' '))) notes.push(tidyParagraph(groupTexts.join(' ')));
+    if (REPEAL_NOTE.test(groupTexts.join(' ')))
+      notes.push(normalizeParagraph(groupTexts.join(' ')));
     const group = groupTexts.join('\n').replace(REPEAL_NOTE, '').split('\n').filter(Boolean);
     const [, kind, number = '', inlineTitle] = DIVISION_HEADING.exec(group[0] ?? '') ?? [];
     const texts = kind ? [...(inlineTitle ? [inlineTitle] : []), ...group.slice(1)] : group;

@@ -9,8 +9,8 @@ import {
   LONG_TITLE,
   SCHEDULE_HEADING,
   STATEMENT_HEADING,
-} from '../layout/landmarks.js';
-import { buildParagraphs, formatParagraphs, tidyParagraph } from '../layout/paragraphs.js';
+} from '../layout/line-patterns.js';
+import { buildParagraphs, formatParagraphs, normalizeParagraph } from '../layout/paragraphs.js';
 import type { Paragraph, SourceLine } from '../layout/types.js';
 import { findTrailingHeadings } from './divisions.js';
 
@@ -87,7 +87,7 @@ export function readFrontMatter(paragraphs: string[]): FrontMatter {
     title: title?.replace(/\.$/, '') ?? null,
     year: year ? Number(year) : null,
     actNumber: number ? `${number} of ${year}` : null,
-    longTitle: longTitle ? tidyParagraph(longTitle) : null,
+    longTitle: longTitle ? normalizeParagraph(longTitle) : null,
     enactmentDate: findDate(enactmentDate),
     asOfDate: findDate(asOfDate),
     preamble: formatParagraphs(preamble) || null,

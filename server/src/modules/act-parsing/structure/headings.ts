@@ -72,7 +72,7 @@ export function splitHeading(paragraph: string, listedHeading = ''): HeadingSpli
 }
 
 /** Removes amendment marks and the closing punctuation. "etc." keeps its full stop. */
-export function tidyHeading(heading: string): string {
+export function normalizeHeading(heading: string): string {
   const words = /\p{L}/u.test(heading) ? heading.replaceAll('*', ' ') : heading;
   return cleanText(words.replace(/[[\]]/g, ''))
     .replace(/^[\s.:—–―-]+|[\s.:;,—–―─_-]+$/g, '')

@@ -1,5 +1,9 @@
 import { isEditorialNote } from '../layout/footnotes.js';
-import { STATE_AMENDMENT_HEADING, STATE_ATTRIBUTION, STATE_LABEL } from '../layout/landmarks.js';
+import {
+  STATE_AMENDMENT_HEADING,
+  STATE_ATTRIBUTION,
+  STATE_LABEL,
+} from '../layout/line-patterns.js';
 import { OPERATIVE_VERB, PROVISION_START, startsParagraph } from '../layout/paragraphs.js';
 import { isTableRow } from '../layout/tables.js';
 import type { SourceLine } from '../layout/types.js';

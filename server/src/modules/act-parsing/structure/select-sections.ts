@@ -2,7 +2,7 @@ import { compareSectionNumbers, getBaseNumber } from '../section-number.js';
 import { isListedOpening, type Arrangement } from './arrangement.js';
 import type { SectionOpening } from './section-openings.js';
 
-/** What each sign adds to the evidence that a numbered line opens a section. */
+/** What each feature adds to the evidence that a numbered line opens a section. */
 const WEIGHTS = {
   heading: 3,
   /** Less than `skippedNumber` costs, so a line with no heading is taken only to fill a gap. */

@@ -3,7 +3,7 @@ import {
   STATE_ATTRIBUTION,
   STATE_LABEL,
   STATE_NAME,
-} from '../layout/landmarks.js';
+} from '../layout/line-patterns.js';
 import { formatParagraphs, PROVISION_START } from '../layout/paragraphs.js';
 import { convertToTitleCase } from '../layout/typography.js';
 import type { StateAmendment } from '../schemas.js';
