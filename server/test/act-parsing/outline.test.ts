@@ -106,6 +106,19 @@ describe('schedules', () => {
     expect(act.notes).toEqual([]);
   });
 
+  it("reads on in the Arrangement when an entry wraps onto a schedule's name", async () => {
+    const act = await parseLines(
+      'ARRANGEMENT OF SECTIONS',
+      '1. Short title and the rivers in the',
+      'First Schedule.',
+      '2. Tolls.',
+      FIRST_SECTION,
+      SECOND_SECTION,
+    );
+
+    expect(act.warnings).toEqual([]);
+  });
+
   it("keeps a form's schedule inside its appendix", async () => {
     const act = await parseLines(FIRST_SECTION, 'APPENDIX A', 'Seize these:', 'SCHEDULE', 'Oars.');
 

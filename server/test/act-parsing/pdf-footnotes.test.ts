@@ -23,4 +23,22 @@ describe('a footnote in a PDF', () => {
       amendmentNotes: [NOTE],
     });
   });
+
+  it('continues at the foot of a page that has no footnote of its own', async () => {
+    const bytes = await createPdf([
+      [
+        FIRST_SECTION,
+        '2. Tolls.—Whoever crosses a river by a public ferry shall pay ^1^[ten rupees].',
+        { text: '1. Subs. by Act 4 of 2022, s. 2,', fontSize: 9, top: 740 },
+      ],
+      [
+        '3. Fine.—Whoever fails to pay the toll shall be punished with fine.',
+        { text: 'for “one rupee” (w.e.f. 1-4-2022).', fontSize: 9, top: 740 },
+      ],
+    ]);
+
+    expect((await parseBytes(bytes)).sections[1]?.amendmentNotes).toEqual([
+      'Subs. by Act 4 of 2022, s. 2, for “one rupee” (w.e.f. 1-4-2022).',
+    ]);
+  });
 });

@@ -203,6 +203,12 @@ describe('section text', () => {
     });
   });
 
+  it('removes a marker that is repeated after the closing bracket', async () => {
+    const act = await parseLines(FIRST_SECTION, '2. Tolls.—A toll (of 1[ten rupees]1) is due.');
+
+    expect(act.sections[1]?.text).toBe('A toll (of [ten rupees]) is due.');
+  });
+
   it('keeps a cited number that stands before a bracket', async () => {
     const act = await parseLines(
       FIRST_SECTION,

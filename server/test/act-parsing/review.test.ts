@@ -20,6 +20,7 @@ describe('warnings', () => {
       ['ARRANGEMENT OF SECTIONS', '1. Short title.', FIRST_SECTION, createSection('2')],
     ],
     ['missing_section 2A', [FIRST_SECTION, `${createSection('2')}[${createSection('2-A')}]`]],
+    ['missing_section 3', [FIRST_SECTION, createSection('2'), createSection('3A')]],
     ['duplicate_section 2', [FIRST_SECTION, createSection('2'), createSection('2')]],
     ['out_of_order 2', [FIRST_SECTION, createSection('3'), createSection('2')]],
     ['empty_section 2', [FIRST_SECTION, '2. Tolls.—', createSection('3')]],

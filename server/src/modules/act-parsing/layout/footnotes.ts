@@ -54,8 +54,9 @@ export function hasEditorialWording(line: string): boolean {
 /** Groups lines into footnotes. Lines above the first marker continue `previousFootnote`. */
 function groupFootnotes(lines: string[], previousFootnote: Footnote | undefined): Footnote[] {
   const footnotes: Footnote[] = [];
+  const startsUnmarked = hasEditorialOpening(joinLines(lines.slice(0, 2)));
   for (const line of lines) {
-    const current = footnotes.at(-1) ?? (hasEditorialOpening(line) ? undefined : previousFootnote);
+    const current = footnotes.at(-1) ?? (startsUnmarked ? undefined : previousFootnote);
     const continuesCitation = /\b(?:ss?|sec|No|p)\.$/.test(current?.lines.at(-1) ?? '');
     const start = continuesCitation ? null : matchFootnoteStart(line);
     if (start) footnotes.push({ marker: start.marker, lines: [start.text] });

@@ -12,7 +12,7 @@ const FLATTENED_MARKERS = [
   // "1[inserted words]" and "2***", but not the number in "section 37 [and 38]"
   /(?<!\d|\b(?:sections?|articles?|rules?) (?!\d+\[\d)|\b(?:Act|of|and|to|or) (?=\d+ ))[1-9]\d?(?= ?(?:\[|\* ?\*))/g,
   // "inserted words]1", as state publishers close them
-  /(?<=\])\d{1,2}(?=[\s\],;]|\.?$)/g,
+  /(?<=\])\d{1,2}(?=[\s\](),;:]|[—-][a-z]|\.?$)/g,
   // "such date1 as"
   /\d(?=[ ,—]|$)(?<=\b[a-z]{4,}\d)(?<!(?:sections?|articles?|rules?|clauses?|than|from|within)\d)/g,
 ];

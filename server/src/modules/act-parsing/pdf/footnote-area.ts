@@ -6,6 +6,7 @@ import {
 } from '../layout/footnotes.js';
 import { STATE_ATTRIBUTION } from '../layout/line-patterns.js';
 import { extractMarkers } from '../layout/markers.js';
+import { joinLines } from '../layout/typography.js';
 import { findMainFontSize } from './geometry.js';
 import type { Row } from './rows.js';
 
@@ -25,11 +26,17 @@ function isSeparated(rows: Row[], index: number): boolean {
   return !!above && !!row && row.baseline - above.baseline > MIN_SEPARATION * row.fontSize;
 }
 
-/** A note's marker can be absent, or be a symbol that the text layer lacks. */
+function readTwoRows(rows: Row[], index: number): string {
+  return joinLines(rows.slice(index, index + 2).map((row) => row.text));
+}
+
+/** A note has no marker if the text layer lacks its symbol, or if it began on the previous page. */
 function isUnmarkedFootnote(rows: Row[], index: number): boolean {
   const [above, row] = [rows[index - 1], rows[index]];
   if (!above || !row || row.fontSize >= above.fontSize || !isSeparated(rows, index)) return false;
-  return !STATE_ATTRIBUTION.test(row.text) && hasEditorialOpening(row.text);
+  if (STATE_ATTRIBUTION.test(row.text)) return false;
+  const isRemainder = /^\p{Ll}/u.test(row.text) && !!rows.at(-1)?.text.includes('w.e.f');
+  return isRemainder || hasEditorialOpening(readTwoRows(rows, index));
 }
 
 /** Small numbered rows may also be a schedule's entries, so a footnote needs a second feature. */
@@ -44,7 +51,7 @@ function isFirstFootnote(rows: Row[], index: number): boolean {
     .slice(0, index)
     .some(({ text }) => extractMarkers(text).markers.includes(start.marker));
   const isSmaller = !!above && row.fontSize < above.fontSize;
-  const isEditorial = hasEditorialWording(`${row.text} ${rows[index + 1]?.text ?? ''}`);
+  const isEditorial = hasEditorialWording(readTwoRows(rows, index));
   return isCited
     ? isSmaller || isEditorial
     : isEditorial && (isSmaller || isSeparated(rows, index));

@@ -17,8 +17,9 @@ function checkNumbering(numbers: string[]): DraftWarning[] {
   );
   return bases.flatMap((base, index) => {
     const firstAbsent = (bases[index - 1] ?? 0) + 1;
-    if (firstAbsent >= base) return [];
-    const range = firstAbsent === base - 1 ? `${firstAbsent}` : `${firstAbsent}–${base - 1}`;
+    const lastAbsent = numbers.includes(`${base}`) ? base - 1 : base;
+    if (firstAbsent > lastAbsent) return [];
+    const range = firstAbsent === lastAbsent ? `${firstAbsent}` : `${firstAbsent}–${lastAbsent}`;
     return [{ ...createSectionWarning('missing_section', range), sectionNumber: `${firstAbsent}` }];
   });
 }

@@ -62,15 +62,11 @@ export function readArrangement(lines: SourceLine[]): Arrangement {
       matchNumberedText(text) ??
       matchNumberedText(text.replace(/^(\d{1,3}[A-Z]{0,3}),? ?(?=\[|[A-Z][a-z])/, '$1. '));
     const restartsNumbering = entry?.numbers[0] === '1' && getBaseNumber(lastNumber) > 1;
-    if (
-      restartsNumbering ||
-      (lastNumber !== '' &&
-        END_PATTERNS.some((pattern) => pattern.test(text)) &&
-        !/^\p{Ll}|^Schedule\.$/u.test(text))
-    )
-      break;
-
     const heading = headings.get(lastNumber) ?? '';
+    const isWrappedHeading = /^\p{Ll}|^Schedule\.$/u.test(text) || heading.endsWith(' the');
+    const isEndHeading = !isWrappedHeading && END_PATTERNS.some((pattern) => pattern.test(text));
+    if (restartsNumbering || (lastNumber !== '' && isEndHeading)) break;
+
     const continuesEntry =
       endIndex === startIndex + offset &&
       lastNumber !== '' &&
