@@ -1,5 +1,5 @@
 import JSZip from 'jszip';
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.min.mjs';
 import { describe, expect, it } from 'vitest';
 import { STARTER_FORMS } from '../../src/modules/starter-library/forms/index.js';
 import type { Block } from '../../src/modules/starter-library/forms/types.js';

@@ -8,7 +8,7 @@ import {
   type PDFDocumentLoadingTask,
   type PDFDocumentProxy,
   type PDFPageProxy,
-} from 'pdfjs-dist/legacy/build/pdf.mjs';
+} from 'pdfjs-dist/legacy/build/pdf.min.mjs';
 import { ActParseError } from '../errors.js';
 import { MAX_ACT_PAGES } from '../limits.js';
 import { errorMessages } from '../messages.js';
@@ -25,7 +25,7 @@ const MAX_UPRIGHT_SLOPE = 0.1;
 const INVISIBLE_RENDERING_MODE = 3;
 const PREFETCH_ERROR_NAMES = ['XRefEntryException', 'FormatError', 'ParserEOFException'];
 
-// The TypeScript loader builds a source map for the worker at each start, in proportion to its size.
+// The minified builds save memory, because tsx makes a source map of each at every start.
 GlobalWorkerOptions.workerSrc = 'pdfjs-dist/legacy/build/pdf.worker.min.mjs';
 
 /** PDF.js repairs a cut-off file in silence, which would lose the act's last pages. */

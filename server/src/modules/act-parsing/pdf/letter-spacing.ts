@@ -1,4 +1,4 @@
-import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.min.mjs';
 import type { TextRun } from './geometry.js';
 
 /** A glyph, or a number that moves the next one. */
