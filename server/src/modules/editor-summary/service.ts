@@ -20,16 +20,19 @@ async function countQueue(db: Database, query: QueueQuery): Promise<number> {
 }
 
 export async function getEditorSummary(db: Database, editor: Caller): Promise<EditorSummary> {
+  // Each order makes the planner start from the queue's index, and not scan the joined table.
   const pendingProfiles = db
     .select({ id: accounts.id })
     .from(advocateProfiles)
     .innerJoin(accounts, eq(accounts.id, advocateProfiles.accountId))
-    .where(and(eq(advocateProfiles.status, 'pending'), not(accounts.deletionRequested)));
+    .where(and(eq(advocateProfiles.status, 'pending'), not(accounts.deletionRequested)))
+    .orderBy(advocateProfiles.submittedAt);
   const openReports = db
     .select({ id: reports.id })
     .from(reports)
     .innerJoin(contactRequests, eq(contactRequests.id, reports.requestId))
-    .where(and(eq(reports.status, 'open'), excludeOwnRequests(editor)));
+    .where(and(eq(reports.status, 'open'), excludeOwnRequests(editor)))
+    .orderBy(reports.createdAt);
   const openDeletions = db
     .select({ id: deletionRequests.id })
     .from(deletionRequests)
