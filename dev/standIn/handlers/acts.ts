@@ -47,6 +47,14 @@ export const actHandlers: Handlers = {
       .filter(({ fullTitle }) => containsText([fullTitle], q));
     const forms = filterPublished(state.forms).filter(({ title }) => containsText([title], q));
     const blogs = filterPublished(state.blogs).filter(({ title }) => containsText([title], q));
-    return { acts, sections, forms, blogs, practiceAreas: [], suggestsViolence: false, mappingNotes: [] };
+    return {
+      acts,
+      sections,
+      forms,
+      blogs,
+      practiceAreas: [],
+      suggestsViolence: false,
+      mappingNotes: [],
+    };
   },
 };
