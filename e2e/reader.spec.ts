@@ -26,7 +26,7 @@ test('an opened act is readable after a relaunch with the server stopped', async
   backend,
   page,
 }) => {
-  const { id: actId } = await publishAct(api, 'Sample Harbours Act');
+  const { id: actId } = await publishAct(api, 'Sample Bridges Act');
   await app.open({
     signedInAs: await api.createAccount(),
     screen: 'ActContents',
@@ -38,7 +38,7 @@ test('an opened act is readable after a relaunch with the server stopped', async
   await app.open({ screen: 'Acts' });
 
   await expect(page.getByRole('alert')).toContainText("You're offline.");
-  await page.getByRole('button', { name: 'Sample Harbours Act' }).click();
+  await page.getByRole('button', { name: 'Sample Bridges Act' }).click();
   await page.getByRole('button', { name: 'Section 1, Licence' }).click();
   await expect(page.getByText('A licence is valid for one year.')).toBeVisible();
 });
