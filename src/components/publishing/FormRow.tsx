@@ -206,7 +206,7 @@ export const FormRow = memo(function FormRow({ form }: FormRowProps): ReactEleme
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { justifyContent: 'flex-end', paddingVertical: SPACING.md },
   // With large text or on a narrow phone, Retry wraps to a line of its own.
-  texts: { minWidth: 132 },
+  texts: { minWidth: '50%' },
   indicator: {
     width: MIN_TOUCH_SIZE - 6,
     height: MIN_TOUCH_SIZE - 6,
