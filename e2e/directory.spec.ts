@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TEST_PASSWORD } from '../dev/testInputs';
+import { chooseFile } from './support/fileChooser';
 import { expect, test } from './support/fixtures';
 
 const NO_RESULTS = 'No advocates match. Try fewer filters.';
@@ -143,9 +144,7 @@ test('a picked photo is uploaded to the profile', async ({ api, app, page }) => 
   const advocate = await api.createAccount({ role: 'advocate' });
   await app.open({ signedInAs: advocate, screen: 'ProfileEditor' });
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Add photo' }).click();
-  await (await fileChooser).setFiles('assets/icon.png');
+  await chooseFile(page, 'Add photo', 'assets/icon.png');
 
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
 });

@@ -1,6 +1,6 @@
-import { publishAct } from './support/acts';
+import { buildActFile, publishAct } from './support/acts';
+import { chooseFile } from './support/fileChooser';
 import { expect, test } from './support/fixtures';
-import { buildActFile, chooseFile } from './support/sampleActs';
 
 test('an editor imports a file, corrects a section and publishes the act', async ({
   api,

@@ -1,6 +1,6 @@
-import { publishAct } from '../support/acts';
+import { buildActFile, publishAct } from '../support/acts';
+import { chooseFile } from '../support/fileChooser';
 import { captureQueryStates } from '../support/queryStates';
-import { buildActFile, chooseFile } from '../support/sampleActs';
 import { expect, scenario } from '../support/scenario';
 
 const EDITION_FILE = buildActFile('sample-harbours-act-2020.csv', [

@@ -15,3 +15,9 @@ export async function publishAct(api: TestApi, title: string, shortNames: string
     await api.call('POST /editor/acts/{id}/sections', { as: editor, params: { id }, body });
   return api.call('POST /editor/acts/{id}/publish', { as: editor, params: { id } });
 }
+
+/** Returns an invented act as CSV, with one row per `[number, heading, text]`. */
+export function buildActFile(name: string, rows: string[][]) {
+  const lines = [['Section', 'Heading', 'Text'], ...rows].map((row) => row.join(','));
+  return { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
+}

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { SAMPLE_PDF } from '../../dev/standIn/sampleFiles';
 import type { BodyOf } from '../../src/services/api/types';
 import type { TestApi } from '../../dev/testApi';
+import { chooseFile } from './fileChooser';
 
 export const PDF_BYTES = Buffer.from(SAMPLE_PDF);
 export const DOCX_BYTES = readFileSync(path.join(__dirname, 'blank-form.docx'));
@@ -33,7 +34,5 @@ export async function createForm(api: TestApi, title: string, published = true) 
 }
 
 export async function chooseFormFile(page: Page, name: string, buffer: Buffer): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose file' }).click();
-  await (await fileChooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+  await chooseFile(page, 'Choose file', { name, buffer, mimeType: 'application/octet-stream' });
 }
