@@ -77,7 +77,7 @@ test('only one of several simultaneous edits is saved', async () => {
   expect(responses.map((response) => response.statusCode).sort()).toEqual([200, 409, 409]);
 });
 
-test('tags lose spaces, hash signs and repeats', async () => {
+test('tags are trimmed, stripped of hash signs and deduplicated', async () => {
   const response = await postBlog({ tags: [' Rent ', '#Deposit', 'rent', ''] });
 
   expect(response.json().tags).toEqual(['Rent', 'Deposit']);

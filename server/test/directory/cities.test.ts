@@ -27,7 +27,7 @@ it.each([
   expect((await suggestCities(q))[0]).toMatchObject(expectedCity);
 });
 
-it("suggests a listed profile's town once, in its commonest spelling", async () => {
+it("suggests a listed profile's unknown city once, in its commonest spelling", async () => {
   for (const city of ['Phaltan', 'Phaltan', 'PHALTAN']) await createListedAdvocate(app, { city });
 
   expect(await suggestCities('phal')).toEqual([
@@ -35,7 +35,7 @@ it("suggests a listed profile's town once, in its commonest spelling", async () 
   ]);
 });
 
-it('does not suggest the town of a profile that is not listed', async () => {
+it('does not suggest the unknown city of a profile that is not listed', async () => {
   await createAdvocate(app, { city: 'Lonand' });
 
   expect(await suggestCities('lonand')).toEqual([]);

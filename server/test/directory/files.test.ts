@@ -174,7 +174,7 @@ describe.each(['/me/photo', '/me/certificate'])('%s', (url) => {
     expect(await listStoredFiles(advocate)).toEqual([]);
   });
 
-  it('raises the revision, so that an editor approves only the file they saw', async () => {
+  it('increments the revision, so that an editor approves only the file they saw', async () => {
     const advocate = await createAdvocate(app, { status: 'pending' });
 
     const response = await uploadFile(advocate, url, jpeg);

@@ -87,7 +87,7 @@ describe('saving a profile', () => {
     expect(response.json()).toMatchObject({ state: 'kerala', barCouncil: 'punjab-haryana' });
   });
 
-  it('raises the revision once for each of several simultaneous saves', async () => {
+  it('increments the revision once for each of several simultaneous saves', async () => {
     const advocate = await registerAdvocate();
 
     await Promise.all(['a', 'b', 'c', 'd'].map((bio) => advocate.put('/me/profile', { bio })));
@@ -175,7 +175,7 @@ describe('visibility', () => {
     },
   );
 
-  it('removes a hidden profile from search and from its address', async () => {
+  it('removes a hidden profile from search and from the detail endpoint', async () => {
     const advocate = await createListedAdvocate(app, { displayName: 'Zubin Wadia' });
 
     await createClient(app, advocate).put('/me/profile/visibility', { visible: false });

@@ -1,4 +1,5 @@
 import sanscriptModule from '@indic-transliteration/sanscript';
+import { isDevanagari } from '../problem-search/words.js';
 
 // The package's types declare a `default` property that its CommonJS build does not have.
 const sanscript = sanscriptModule as unknown as typeof sanscriptModule.default;
@@ -55,7 +56,7 @@ const SILENT_FINAL_VOWEL = /(?<![^aeiouAIU][lNrvy])a$/;
 
 /** Returns a Devanagari word in Latin letters, and any other word unchanged. */
 export function romanizeWord(word: string): string {
-  if (!/\p{Script=Devanagari}/u.test(word)) return word;
+  if (!isDevanagari(word)) return word;
   return sanscript
     .t(word.replaceAll('ॉ', 'ो').replaceAll('ऑ', 'ओ'), 'devanagari', 'itrans')
     .replace(/j~n/g, 'gy')

@@ -5,7 +5,7 @@ import { hasMatch, type Search } from './matching.js';
 import type { Filters, Relaxation } from './schemas.js';
 import { toTerm } from './search-terms.js';
 
-/** Filters in the order in which a person would give them up. */
+/** Filters in removal order, least important first. */
 const RELAXATION_ORDER = ['minYears', 'lang', 'city', 'state', 'areas', 'q'] as const;
 
 /** Loading these terms with the search's own saves `findRelaxation` a round trip. */
@@ -13,7 +13,7 @@ export function listRelaxationTerms({ city }: Filters): string[] {
   return city ? findKnownCities(city).map(({ state }) => toTerm.state(state)) : [];
 }
 
-/** Returns the smallest single change to a search that finds someone. */
+/** Returns the smallest single change to `search.filters` that yields a match. */
 export async function findRelaxation(
   db: Database,
   search: Search,

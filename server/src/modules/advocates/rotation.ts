@@ -1,6 +1,6 @@
+import { NIL_UUID } from '../../lib/pagination.js';
 import type { Scan } from './queries.js';
 
-const MIN_UUID = '00000000-0000-0000-0000-000000000000';
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 /** Its multiples spread evenly over a circle, so consecutive days start far apart. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
@@ -11,7 +11,7 @@ function getRotationStartId(dayNumber: number): string {
   return (
     Math.floor(fraction * 2 ** 32)
       .toString(16)
-      .padStart(8, '0') + MIN_UUID.slice(8)
+      .padStart(8, '0') + NIL_UUID.slice(8)
   );
 }
 
@@ -24,5 +24,5 @@ export function getRemainingRanges(
   const afterId = lastSeenId ?? startId;
   return afterId < startId
     ? { afterIds: [afterId], lastIds: [startId] }
-    : { afterIds: [afterId, MIN_UUID], lastIds: [MAX_UUID, startId] };
+    : { afterIds: [afterId, NIL_UUID], lastIds: [MAX_UUID, startId] };
 }

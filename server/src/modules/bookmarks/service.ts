@@ -12,7 +12,7 @@ import type { Bookmark, BookmarkTarget } from './schemas.js';
 
 const newestFirst = createKeyset(bookmarks.createdAt, bookmarks.id, 'desc');
 
-/** Skips a bookmark whose target is not published. It returns if the target is published again. */
+/** Omits a bookmark while its target is unpublished. The bookmark's row is kept. */
 async function selectBookmarks(
   db: Executor,
   condition: SQL | undefined,

@@ -1,6 +1,7 @@
 import type { LocalizedText } from '../../lib/language.js';
 import { splitWords } from '../advocates/words.js';
 import { countEdits } from '../problem-search/vocabulary.js';
+import { isDevanagari } from '../problem-search/words.js';
 import { STATE_IDS, type StateId } from '../reference-data/states.js';
 import { CITY_NAMES_BY_STATE, MAJOR_CITY_NAMES } from './city-names.js';
 
@@ -14,7 +15,6 @@ export interface KnownCity {
 
 /** Shorter names are one letter from too many other words: Kota, Kata and Kotak. */
 const MIN_CORRECTED_LENGTH = 6;
-const DEVANAGARI = /\p{Script=Devanagari}/u;
 
 /** Ignores case, accents, spacing and punctuation: `Navi  mumbai` becomes `navimumbai`. */
 export function normalizeCityName(name: string): string {
@@ -26,7 +26,7 @@ function parseCity(entry: string, state: StateId): KnownCity {
   const [currentName = entry] = names;
   return {
     key: normalizeCityName(currentName),
-    label: { en: currentName, hi: names.find((name) => DEVANAGARI.test(name)) ?? currentName },
+    label: { en: currentName, hi: names.find(isDevanagari) ?? currentName },
     state,
     names: names.map((name) => ({ name, key: normalizeCityName(name), words: splitWords(name) })),
   };

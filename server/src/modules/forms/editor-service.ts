@@ -15,7 +15,7 @@ import { getFileKey, storeFormFile } from './files.js';
 import { formColumns, requireForm, selectFormPage } from './queries.js';
 import type { EditorForm, FormChanges, FormInput, FormListQuery } from './schemas.js';
 
-interface FormDependencies {
+export interface FormDependencies {
   db: Database;
   storage: Storage;
 }

@@ -12,7 +12,7 @@ import {
 import { CertificateParams, PhotoParams, Profile } from './schemas.js';
 
 const UPLOAD_LIMITS = { maxBytes: 10 * BYTES_PER_MEGABYTE };
-// A new photo has a new address. `private` keeps a shared proxy from serving a hidden one.
+// A new photo has a new URL. `private` keeps a shared proxy from serving a hidden one.
 const PHOTO_CACHE_CONTROL = 'private, max-age=86400';
 
 const routes: FastifyPluginAsyncTypebox = async (fastify) => {

@@ -1,20 +1,13 @@
 import { and, eq } from 'drizzle-orm';
-import type { Database } from '../../db/client.js';
 import { blogs } from '../../db/schema/blogs.js';
 import { legalForms } from '../../db/schema/forms.js';
-import type { Storage } from '../../lib/storage.js';
 import { createBlog } from '../blogs/editor-service.js';
-import { createForm } from '../forms/editor-service.js';
+import { createForm, type FormDependencies } from '../forms/editor-service.js';
 import { STARTER_FORMS } from './forms/index.js';
 import type { FormDefinition } from './forms/types.js';
 import { STARTER_GUIDES } from './guides/index.js';
 import { renderDocx } from './render-docx.js';
 import { renderPdf } from './render-pdf.js';
-
-interface Dependencies {
-  db: Database;
-  storage: Storage;
-}
 
 interface StoredForm {
   definition: FormDefinition;
@@ -34,7 +27,7 @@ const RENDERERS = [
   ['docx', renderDocx],
 ] as const;
 
-async function loadForms({ db, storage }: Dependencies): Promise<StoredForm[]> {
+async function loadForms({ db, storage }: FormDependencies): Promise<StoredForm[]> {
   const storedForms: StoredForm[] = [];
   for (const definition of STARTER_FORMS) {
     for (const [fileType, renderFile] of RENDERERS) {
@@ -53,7 +46,7 @@ async function loadForms({ db, storage }: Dependencies): Promise<StoredForm[]> {
 }
 
 /** Stores the guides and forms as drafts. An item whose title is already stored is left unchanged. */
-export async function loadStarterLibrary({ db, storage }: Dependencies): Promise<LoadResult> {
+export async function loadStarterLibrary({ db, storage }: FormDependencies): Promise<LoadResult> {
   const storedForms = await loadForms({ db, storage });
   let newGuideCount = 0;
   for (const { forms, ...guide } of STARTER_GUIDES) {
