@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsActSaved } from '../../hooks/useActs';
 import type { Act, SectionEntry } from '../../services/acts/types';
-import { formatDate } from '../../utils/formatDate';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Stack';
+import { ActDatePill } from './ActDatePill';
 
 /** The status, date and saved state of an act, or of one `section` of it. */
 export function ActPills({ act, section }: { act: Act; section?: SectionEntry }): ReactElement {
@@ -21,12 +21,7 @@ export function ActPills({ act, section }: { act: Act; section?: SectionEntry })
           label={t(`acts.status.${status}`)}
         />
       )}
-      <Pill
-        tone="neutral"
-        label={
-          act.asOfDate ? t('acts.asOf', { date: formatDate(act.asOfDate) }) : t('acts.undated')
-        }
-      />
+      <ActDatePill asOfDate={act.asOfDate} />
       {isSaved && <Pill tone="neutral" icon="cloud-done-outline" label={t('acts.saved')} />}
     </Row>
   );

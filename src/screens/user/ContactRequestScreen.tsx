@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Footer, Screen } from '../../components/layout/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { SubmitFooter } from '../../components/layout/SubmitFooter';
 import { TopBar } from '../../components/layout/TopBar';
 import { Avatar } from '../../components/ui/Avatar';
-import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { ErrorNotice, Notice } from '../../components/ui/Notice';
+import { Notice } from '../../components/ui/Notice';
 import { FormTextField } from '../../components/ui/TextField';
 import { MAX_REQUEST_MESSAGE_LENGTH } from '../../constants/requests';
 import { useAdvocate } from '../../hooks/useAdvocates';
@@ -88,15 +88,7 @@ export function ContactRequestScreen({ route }: ScreenProps<'ContactRequest'>): 
         </Card>
         <ContactMethodCard form={form} />
       </ScrollBody>
-      <Footer>
-        <ErrorNotice error={sendRequest.error} />
-        <Button
-          needsConnection
-          label={t('requests.form.send')}
-          isLoading={sendRequest.isPending}
-          onPress={submitForm}
-        />
-      </Footer>
+      <SubmitFooter label={t('requests.form.send')} mutation={sendRequest} onPress={submitForm} />
     </Screen>
   );
 }

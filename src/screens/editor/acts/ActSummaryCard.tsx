@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActDatePill } from '../../../components/acts/ActDatePill';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Pill } from '../../../components/ui/Pill';
 import { Row } from '../../../components/ui/Stack';
 import type { EditorActSummary } from '../../../hooks/useEditorActs';
-import { formatDate } from '../../../utils/formatDate';
 
 interface ActSummaryCardProps {
   act: EditorActSummary;
@@ -29,12 +29,7 @@ export function ActSummaryCard({ act, isEdition, children }: ActSummaryCardProps
         <Pill label={t(`acts.unitCount.${act.unitName}`, { count: act.sectionCount })} />
         {children}
         {act.status === 'repealed' && <Pill tone="warning" label={t('acts.status.repealed')} />}
-        <Pill
-          tone="neutral"
-          label={
-            act.asOfDate ? t('acts.asOf', { date: formatDate(act.asOfDate) }) : t('acts.undated')
-          }
-        />
+        <ActDatePill asOfDate={act.asOfDate} />
       </Row>
       <AppText color="textSecondary">{act.shortDescription || t('editorActs.detailsHint')}</AppText>
       <Button

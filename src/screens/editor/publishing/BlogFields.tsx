@@ -29,10 +29,9 @@ export function BlogFields({ form }: { form: UseFormReturn<BlogValues> }): React
         <FormTextField
           form={form}
           name="bodyMarkdown"
-          multiline
+          isLongText
           label={t('blogs.editor.body')}
           hint={t('blogs.editor.bodyHint')}
-          contentStyle={styles.body}
         />
         <FormTextField
           form={form}
@@ -55,8 +54,4 @@ export function BlogFields({ form }: { form: UseFormReturn<BlogValues> }): React
   );
 }
 
-const styles = StyleSheet.create({
-  title: { minHeight: 76 },
-  // A fixed height makes long text scroll in the field, which keeps the cursor above the keyboard.
-  body: { height: 220 },
-});
+const styles = StyleSheet.create({ title: { minHeight: 76 } });
