@@ -11,7 +11,7 @@ describe('parseActIsolated', () => {
     expect(await parseActIsolated(input)).toEqual(await parseAct(input));
   });
 
-  it('passes on a refusal with its code', async () => {
+  it('propagates an ActParseError with its code', async () => {
     await expect(
       parseActIsolated({ ...input, bytes: Buffer.from('Dear Sir') }),
     ).rejects.toMatchObject({ name: 'ActParseError', code: 'not_an_act' });

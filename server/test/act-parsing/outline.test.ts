@@ -106,7 +106,7 @@ describe('schedules', () => {
     expect(act.notes).toEqual([]);
   });
 
-  it("reads on in the Arrangement when an entry wraps onto a schedule's name", async () => {
+  it("continues the Arrangement when an entry wraps onto a schedule's name", async () => {
     const act = await parseLines(
       'ARRANGEMENT OF SECTIONS',
       '1. Short title and the rivers in the',

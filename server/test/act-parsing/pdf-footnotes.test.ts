@@ -8,7 +8,7 @@ describe('a footnote in a PDF', () => {
     ['an asterisk', '*', `*. ${NOTE}`],
     ['a starred number', '^1^', `*1. ${NOTE}`],
     ['no marker', '', NOTE],
-  ])('leaves the sentence when it has %s', async (_, marker, footnote) => {
+  ])('is removed from the section text when it has %s', async (_, marker, footnote) => {
     const bytes = await createPdf([
       [FIRST_SECTION],
       [

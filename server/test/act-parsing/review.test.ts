@@ -29,7 +29,7 @@ describe('warnings', () => {
     expect(listWarnings(await parseLines(...lines))).toEqual([expected]);
   });
 
-  it('words a warning in the requested language', async () => {
+  it('localizes a warning to the requested language', async () => {
     const bytes = Buffer.from(`${FIRST_SECTION}\n${createSection('3')}`);
 
     const act = await parseAct({ bytes, fileName: '', language: 'hi' });

@@ -95,7 +95,7 @@ describe('refused input', () => {
   });
 });
 
-describe('a doubtful text layer', () => {
+describe('text layer validation', () => {
   it('warns of a page with no text', async () => {
     const bytes = await createPdf([
       [FIRST_SECTION],
@@ -137,7 +137,7 @@ describe('a doubtful text layer', () => {
     expect(() => checkPageText('केन् द्रीय सरकार द्व ारा दकया र् या है ')).toThrow('corrupt');
   });
 
-  it('accepts sound Devanagari', () => {
+  it('accepts well-formed Devanagari', () => {
     expect(checkPageText('केन्द्रीय सरकार द्वारा किया गया है ')).toEqual([]);
   });
 });

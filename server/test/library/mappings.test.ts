@@ -125,7 +125,7 @@ describe('counterparts', () => {
     expect((await edit('GET /editor/mappings')).items).toMatchObject([{ rowCount: 3 }]);
   });
 
-  test('go when the table is deleted', async () => {
+  test('are removed when the table is deleted', async () => {
     const { items } = await edit('GET /editor/mappings');
 
     await edit(`DELETE /editor/mappings/${items[0].id}`);

@@ -83,7 +83,7 @@ describe('a whole act', () => {
     );
   });
 
-  test('costs a 304 while it is unchanged', async () => {
+  test('returns 304 while it is unchanged', async () => {
     const { etag } = (await app.inject({ url, headers })).headers;
     await createAct(app.db);
 

@@ -235,7 +235,7 @@ describe('the index', () => {
     expect(await listHits('turmerik')).toEqual([]);
   });
 
-  test('forgets the words of a deleted act', async () => {
+  test('removes the words of a deleted act', async () => {
     const { id } = await createAct(app.db, { sections: [{ number: '1', text: 'Cardamom.' }] });
 
     await edit(`DELETE /editor/acts/${id}`);
@@ -243,7 +243,7 @@ describe('the index', () => {
     expect(await app.db.$count(statuteWords, eq(statuteWords.word, 'cardamom'))).toBe(0);
   });
 
-  test('takes a section of the greatest length', async () => {
+  test('accepts a section of the maximum length', async () => {
     const text = Array.from({ length: 40_000 }, (_, index) => `w${index.toString(36)}`).join(' ');
     const act = await createAct(app.db, { sections: [{ number: '1', heading: 'Glossary', text }] });
 

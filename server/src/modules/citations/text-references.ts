@@ -40,7 +40,8 @@ const LIST_GAP =
   /^(?:[\s,;()[\]]|(?<=\()\w{1,4}\)|\b(?:and|or|to|of|the|read with|sub-? ?sections?|(?:sub-)?clauses?|provisos?|first|second|explanation|both|inclusive|but excluding|as the case may be)\b)*$/i;
 const CLAUSE_BOUNDARY = /[.;:]|\b(?:shall|may|is|are|appl(?:y|ies))\b/;
 const MAX_LIST_GAP_LENGTH = 120;
-const MAX_DOUBTFUL_GAP_LENGTH = 80;
+const MAX_AMBIGUOUS_GAP_LENGTH = 80;
+const MAX_LOOKBEHIND_LENGTH = 60;
 
 /** "the Limitation Act, 1877 (15 of 1877), section 22". */
 const PRECEDING_ACT = new RegExp(String.raw`${STATUTE},? \d{4}(?: ?\([^()]*\))?,? (?:in )?$`);
@@ -80,8 +81,8 @@ function inheritScope(gap: string, nextScope: Scope | null): Scope | null {
     return nextScope;
   }
   // In "under section 4 or under section 9 of the X Act", section 4 may belong to either act.
-  const isDoubtful = gap.length <= MAX_DOUBTFUL_GAP_LENGTH && !CLAUSE_BOUNDARY.test(gap);
-  return nextScope !== 'self' && isDoubtful ? 'unknown' : null;
+  const isAmbiguous = gap.length <= MAX_AMBIGUOUS_GAP_LENGTH && !CLAUSE_BOUNDARY.test(gap);
+  return nextScope !== 'self' && isAmbiguous ? 'unknown' : null;
 }
 
 function readStatedScopes(text: string, citations: Citation[]): (Scope | null)[] {
@@ -114,7 +115,9 @@ export function findTextReferences(text: string, unitName: UnitName): TextRefere
       citation.unitName === unitName &&
       citation.start < foreignContextStart &&
       !citation.provisions.some(({ numberKey }) => foreignNumberKeys.has(numberKey)) &&
-      !PRECEDING_ACT.test(text.slice(Math.max(0, citation.start - 60), citation.start));
+      !PRECEDING_ACT.test(
+        text.slice(Math.max(0, citation.start - MAX_LOOKBEHIND_LENGTH), citation.start),
+      );
     const statedScope = statedScopes[index];
     if (statedScope && statedScope !== 'self') {
       for (const { numberKey } of citation.provisions) foreignNumberKeys.add(numberKey);

@@ -1,6 +1,7 @@
 import type { Database } from '../../db/client.js';
 import type { Language } from '../../lib/language.js';
 import { normalizeLine } from '../../lib/text.js';
+import type { ActCatalog } from '../acts/catalog.js';
 import { loadCatalog } from '../acts/load-catalog.js';
 import type { ActSummary } from '../acts/schemas.js';
 import { searchActs } from '../acts/service.js';
@@ -10,7 +11,6 @@ import { searchForms } from '../forms/search.js';
 import { suggestPracticeAreas, suggestsViolence } from '../problem-search/service.js';
 import { PRACTICE_AREAS } from '../reference-data/practice-areas.js';
 import { findCitationMatches, type CitationMatches } from './citation-matches.js';
-import type { ActCatalog } from '../acts/catalog.js';
 import type { SearchQuery, SearchResults, SectionMatch } from './schemas.js';
 import { loadSectionHits, removeDuplicates } from './section-hits.js';
 import { findWordMatches, type WordMatches } from './word-matches.js';

@@ -54,6 +54,9 @@ export function measureBodyStyle(rows: Row[]): BodyStyle {
 
 /** A heading belongs to the nearest numbered row; any other note, to the row beside it. */
 function attachMarginNote(note: MarginNote, rows: Row[], lines: SourceLine[]): void {
+  const { text, markers } = extractMarkers(note.text);
+  if (!/\p{L}/u.test(text)) return;
+
   const distances = rows.map((row) => Math.abs(row.baseline - note.baseline) / row.fontSize);
   const nearestLines = lines
     .map((line, index) => ({ line, distance: distances[index] ?? Infinity }))
@@ -63,11 +66,10 @@ function attachMarginNote(note: MarginNote, rows: Row[], lines: SourceLine[]): v
       distance < MAX_HEADING_OFFSET && !line.marginHeading && NUMBERED_ROW.test(line.text),
   )?.line;
 
-  const { text, markers } = extractMarkers(note.text);
-  if (sectionLine && !note.isCitation && /\p{L}/u.test(text)) {
+  if (sectionLine && !note.isCitation) {
     sectionLine.marginHeading = text;
     sectionLine.markers.push(...markers);
-  } else if (/\p{L}/u.test(text)) {
+  } else {
     nearestLines[0]?.line.notes.push(text);
   }
 }
