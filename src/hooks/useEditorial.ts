@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { ApiError } from '../services/api/ApiError';
+import { hasErrorCode } from '../services/api/ApiError';
 import { askConfirmation, showError, showSuccess } from '../stores/feedbackStore';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useExclusiveMutation } from './useExclusiveMutation';
@@ -79,7 +79,7 @@ export function useEditorialActions<Values extends FieldValues>({
         options.submitItem(values, { published, base: item, headers }),
       );
     } catch (error) {
-      const isConflict = error instanceof ApiError && error.code === 'stale_revision';
+      const isConflict = hasErrorCode(error, 'stale_revision');
       if (!item || !isConflict || !(await confirmOverwrite())) throw error;
       await options.submitItem(values, { published, base: await options.fetchItem(item.id) });
     }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { ApiError } from '../services/api/ApiError';
+import { hasErrorCode } from '../services/api/ApiError';
 
 type IdempotentCall = <Result>(
   sendAttempt: (headers: Record<string, string>) => Promise<Result>,
@@ -16,8 +16,7 @@ export function useIdempotentCall(): IdempotentCall {
       return await sendAttempt({ 'Idempotency-Key': idempotencyKey });
     } catch (error) {
       // The person now knows that the earlier text arrived, so another tap means a new item.
-      if (error instanceof ApiError && error.code === 'idempotency_key_reused')
-        setIdempotencyKey(randomUUID());
+      if (hasErrorCode(error, 'idempotency_key_reused')) setIdempotencyKey(randomUUID());
       throw error;
     }
   };

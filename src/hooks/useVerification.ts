@@ -37,7 +37,7 @@ export function useVerificationQueue(
   });
 }
 
-/** Never refreshes unasked: a decision must carry the revision that the editor has read. */
+/** No automatic refetch: a decision must carry the revision that the editor has read. */
 export function useProfileReview(accountId: string): UseQueryResult<ProfileReview> {
   return useQuery({
     queryKey: ['verification', 'review', accountId],

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { ApiError, getErrorMessage } from '../services/api/ApiError';
+import { getErrorMessage, hasErrorCode } from '../services/api/ApiError';
 import { callApi } from '../services/api/client';
 import type { ItemOf } from '../services/api/types';
 import { showError, showSnackbar } from './feedbackStore';
@@ -80,7 +80,7 @@ async function sendChange({ bookmark, isBookmarked }: BookmarkChange): Promise<v
     else await callApi('DELETE /bookmarks', { query: target });
   } catch (error) {
     // A change to a target that is no longer published is dropped, because no retry can succeed.
-    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+    if (!hasErrorCode(error, 'not_found')) throw error;
   }
 }
 
@@ -132,7 +132,7 @@ async function fetchBookmarks(cursor?: string): Promise<Bookmark[]> {
   return nextCursor ? [...items, ...(await fetchBookmarks(nextCursor))] : items;
 }
 
-/** Sends this phone's changes, then takes in those made on other phones. */
+/** Uploads `pendingChanges`, then replaces `bookmarks` with the server's list. */
 export async function synchronizeBookmarks(): Promise<void> {
   await uploadBookmarkChanges();
   await enqueueJob(async (isSameSession) => {

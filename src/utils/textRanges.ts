@@ -9,7 +9,7 @@ export interface TextSpan<Range> {
   range?: Range;
 }
 
-/** Cuts `text` at `ranges`, which must be sorted and must not overlap. */
+/** Splits `text` at `ranges`, which must be sorted and must not overlap. */
 export function splitByRanges<Range extends TextRange>(
   text: string,
   ranges: readonly Range[],

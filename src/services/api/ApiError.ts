@@ -50,6 +50,10 @@ export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : t('common.unexpectedError');
 }
 
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 export function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 404;
 }

@@ -4,7 +4,7 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     // A failed read shows Retry after one timeout instead of after several.
     queries: { retry: false },
-    // The default network mode would hold an offline write and send it later, unasked.
+    // The default network mode would pause an offline mutation and resume it on reconnection.
     mutations: { retry: false, networkMode: 'always' },
   },
 });
