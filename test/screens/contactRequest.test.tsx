@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addAccount, addAdvocate } from '../../dev/standIn/factories';
 import { SAMPLE_REQUEST } from '../../dev/standIn/requestFactories';
 import { expectAccessibleControls } from '../support/accessibility';
+import { pressControl } from '../support/interactions';
 import { loseNextResponse } from '../support/loseNextResponse';
 import { failRoute, renderApp, setSwitches, standIn } from '../support/renderApp';
 
@@ -16,10 +17,6 @@ async function renderForm(message: string = SAMPLE_REQUEST.message) {
   fireEvent.changeText(screen.getByLabelText('Message'), message);
 }
 
-function pressSend() {
-  fireEvent.press(screen.getByRole('button', { name: 'Send request' }));
-}
-
 test('the form says what Accept reveals and warns against confidential details', async () => {
   await renderForm();
 
@@ -31,7 +28,7 @@ test('the form says what Accept reveals and warns against confidential details',
 test("a request carries the search's subject and area, and is confirmed", async () => {
   await renderForm();
 
-  pressSend();
+  await pressControl('Send request');
 
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
   expect(standIn.state.requests).toMatchObject([
@@ -42,7 +39,7 @@ test("a request carries the search's subject and area, and is confirmed", async 
 test('a message under 20 characters is not sent', async () => {
   await renderForm('Please help.');
 
-  pressSend();
+  await pressControl('Send request');
 
   expect(await screen.findByText('Write at least 20 characters.')).toBeOnTheScreen();
   expect(standIn.state.requests).toEqual([]);
@@ -50,20 +47,20 @@ test('a message under 20 characters is not sent', async () => {
 
 test('the phone method asks for a number', async () => {
   await renderForm();
-  fireEvent.press(screen.getByRole('radio', { name: 'Phone' }));
+  await pressControl('Phone', 'radio');
 
-  pressSend();
+  await pressControl('Send request');
 
   expect(await screen.findByText(/Enter a phone number/)).toBeOnTheScreen();
 });
 
 test('a number is not sent after another method is chosen', async () => {
   await renderForm();
-  fireEvent.press(screen.getByRole('radio', { name: 'Phone' }));
+  await pressControl('Phone', 'radio');
   fireEvent.changeText(screen.getByLabelText('Your phone number'), '98765 43210');
-  fireEvent.press(screen.getByRole('radio', { name: 'Email' }));
+  await pressControl('Email', 'radio');
 
-  pressSend();
+  await pressControl('Send request');
 
   await screen.findByText('Request sent');
   expect(standIn.state.requests[0]?.internal.phone).toBeUndefined();
@@ -73,7 +70,7 @@ test("a refusal shows the server's message and keeps the text", async () => {
   failRoute('POST /requests', "This advocate isn't taking new requests.", 403);
   await renderForm();
 
-  pressSend();
+  await pressControl('Send request');
 
   expect(await screen.findByText("This advocate isn't taking new requests.")).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(SAMPLE_REQUEST.message);
@@ -82,10 +79,10 @@ test("a refusal shows the server's message and keeps the text", async () => {
 test('sending again after a lost response creates one request', async () => {
   loseNextResponse('POST /requests');
   await renderForm();
-  pressSend();
+  await pressControl('Send request');
   await screen.findByText(/That took too long/);
 
-  pressSend();
+  await pressControl('Send request');
 
   await screen.findByText('Request sent');
   expect(standIn.state.requests).toHaveLength(1);
@@ -102,7 +99,7 @@ test('sending is disabled offline', async () => {
 test('leaving with typed text asks first', async () => {
   await renderForm();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressControl('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

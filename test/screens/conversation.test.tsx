@@ -5,19 +5,16 @@ import { MESSAGE_POLL_INTERVAL_MS } from '../../src/constants/requests';
 import { signOut } from '../../src/hooks/useAuth';
 import { useOutboxStore } from '../../src/stores/outboxStore';
 import { expectAccessibleControls } from '../support/accessibility';
+import { pressControl } from '../support/interactions';
 import { loseNextResponse } from '../support/loseNextResponse';
 import { renderApp, setSwitches, standIn } from '../support/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Opens, from My requests, a conversation that holds one message from the advocate. */
 async function renderConversation() {
   const request = addAcceptedRequest(standIn.state);
   addMessage(standIn.state, request.advocate, request.requestId, 'Any receipts?');
   await renderApp({ signedInAs: request.user, screen: 'MyRequests' });
-  await pressButton(/2 unread/);
+  await pressControl(/2 unread/);
   await screen.findByLabelText(/^Meera Kulkarni, Any receipts/);
   return request;
 }
@@ -67,10 +64,10 @@ test('a message over the limit stays in the field', async () => {
 test('a failed message is still there, with Retry, after leaving the screen', async () => {
   await renderConversation();
   await writeMessageOffline('Yes, two.');
-  await pressButton('Back');
-  await pressButton(/, Accepted,/);
+  await pressControl('Back');
+  await pressControl(/, Accepted,/);
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   await screen.findByLabelText(/^You, Yes, two., \d/);
   expect(listStoredTexts()).toEqual(['Yes, two.', 'Any receipts?']);
@@ -80,7 +77,7 @@ test('the list marks a conversation that has a failed message', async () => {
   await renderConversation();
   await writeMessageOffline('Yes, two.');
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(await screen.findByText('Message not sent')).toBeOnTheScreen();
 });
@@ -90,7 +87,7 @@ test('Retry after a lost response stores the message once', async () => {
   loseNextResponse('POST /requests/{id}/messages');
   await writeMessage('Yes, two.');
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   await screen.findByLabelText(/^You, Yes, two., \d/);
   expect(listStoredTexts()).toEqual(['Yes, two.', 'Any receipts?']);
@@ -100,9 +97,9 @@ test('a failed message can be deleted', async () => {
   await renderConversation();
   await writeMessageOffline('Yes, two.');
 
-  await pressButton('Delete');
+  await pressControl('Delete');
   await screen.findByText('Delete this message?');
-  await pressButton('Delete');
+  await pressControl('Delete');
 
   await waitFor(() => expect(useOutboxStore.getState().messages).toEqual([]));
 });

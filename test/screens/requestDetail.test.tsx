@@ -10,6 +10,7 @@ import {
   type AddedRequest,
 } from '../../dev/standIn/requestFactories';
 import { expectAccessibleControls } from '../support/accessibility';
+import { pressControl } from '../support/interactions';
 import { failRoute, renderApp, services, standIn } from '../support/renderApp';
 
 async function renderDetail(request: AddedRequest, side: 'user' | 'advocate') {
@@ -21,18 +22,14 @@ async function renderDetail(request: AddedRequest, side: 'user' | 'advocate') {
   await screen.findByText(SAMPLE_REQUEST.message);
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 describe('the advocate', () => {
   test('sees a request as read in the inbox after opening it', async () => {
     await renderApp({ signedInAs: addRequest(standIn.state).advocate });
-    await pressButton('Inbox, 1 unread');
+    await pressControl('Inbox, 1 unread');
 
-    await pressButton(/, Sent,/);
+    await pressControl(/, Sent,/);
     await screen.findByText('Read');
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(await screen.findByRole('button', { name: /, Read,/ })).toBeOnTheScreen();
     expectAccessibleControls();
@@ -41,7 +38,7 @@ describe('the advocate', () => {
   test('filters the inbox', async () => {
     await renderApp({ signedInAs: addAcceptedRequest(standIn.state).advocate, screen: 'Inbox' });
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'To answer' }));
+    await pressControl('To answer', 'radio');
 
     expect(await screen.findByText('Nothing to answer')).toBeOnTheScreen();
   });
@@ -51,7 +48,7 @@ describe('the advocate', () => {
     await renderDetail(request, 'advocate');
     expect(screen.queryByText(request.user.account.email)).not.toBeOnTheScreen();
 
-    await pressButton('Accept');
+    await pressControl('Accept');
 
     expect(await screen.findByText(request.user.account.email)).toBeOnTheScreen();
     expectAccessibleControls();
@@ -63,7 +60,7 @@ describe('the advocate', () => {
       'advocate',
     );
 
-    await pressButton('Call');
+    await pressControl('Call');
 
     expect(services.sharing.openUrl).toHaveBeenCalledWith('tel:+919876543210');
   });
@@ -71,13 +68,13 @@ describe('the advocate', () => {
   test('declines with a note that a failed attempt kept', async () => {
     const restoreRoute = failRoute('POST /inbox/{id}/decline', 'Try later.');
     await renderDetail(addRequest(standIn.state), 'advocate');
-    await pressButton('Decline');
+    await pressControl('Decline');
     fireEvent.changeText(await screen.findByLabelText('Note (optional)'), 'I am away.');
-    await pressButton('Decline request');
+    await pressControl('Decline request');
     await screen.findByText('Try later.');
     restoreRoute();
 
-    await pressButton('Decline request');
+    await pressControl('Decline request');
 
     expect(await screen.findByText('Declined')).toBeOnTheScreen();
     expect(standIn.state.requests).toMatchObject([{ declineNote: 'I am away.' }]);
@@ -98,7 +95,7 @@ describe('the user', () => {
   test('is led from an empty list to the directory', async () => {
     await renderApp({ signedInAs: addAccount(standIn.state), screen: 'MyRequests' });
 
-    await pressButton('Find an advocate');
+    await pressControl('Find an advocate');
 
     expect(await screen.findByRole('tab', { name: 'Advocates' })).toBeSelected();
   });
@@ -106,8 +103,8 @@ describe('the user', () => {
   test('withdraws a sent request', async () => {
     await renderDetail(addRequest(standIn.state), 'user');
 
-    await pressButton('Withdraw request');
-    await pressButton('Withdraw');
+    await pressControl('Withdraw request');
+    await pressControl('Withdraw');
 
     expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
   });
@@ -115,7 +112,7 @@ describe('the user', () => {
   test('clears the badge by opening a decided request', async () => {
     await renderDetail(addAcceptedRequest(standIn.state), 'user');
 
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(await screen.findByRole('button', { name: 'My requests' })).toBeOnTheScreen();
     expect(standIn.state.requests[0]?.internal.unreadIds.user).toEqual([]);
@@ -127,7 +124,7 @@ describe('the user', () => {
     addAdvocate(standIn.state, { displayName: 'Imran Shaikh', practiceAreas: ['tax'] });
     await renderDetail(request, 'user');
 
-    await pressButton('Tax');
+    await pressControl('Tax');
 
     expect(await screen.findByText('Imran Shaikh')).toBeOnTheScreen();
     expect(screen.getByRole('tab', { name: 'Advocates' })).toBeSelected();
@@ -138,9 +135,9 @@ describe('blocking and reporting', () => {
   test('a block replaces Message with Unblock', async () => {
     await renderDetail(addAcceptedRequest(standIn.state), 'user');
 
-    await pressButton(/^Block,/);
+    await pressControl(/^Block,/);
     await screen.findByText('Block Meera Kulkarni?');
-    await pressButton('Block');
+    await pressControl('Block');
 
     expect(await screen.findByRole('button', { name: 'Unblock' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Message' })).not.toBeOnTheScreen();
@@ -152,16 +149,16 @@ describe('blocking and reporting', () => {
     standIn.state.blocks.push({ blockerId: user.account.id, accountId, name, createdAt });
     await renderApp({ signedInAs: user, screen: 'BlockedPeople' });
 
-    await pressButton(`Unblock ${name}`);
+    await pressControl(`Unblock ${name}`);
 
     expect(await screen.findByText('You have not blocked anyone')).toBeOnTheScreen();
   });
 
   test('a report needs a reason', async () => {
     await renderDetail(addRequest(standIn.state), 'user');
-    await pressButton(/^Report,/);
+    await pressControl(/^Report,/);
 
-    await pressButton('Send report');
+    await pressControl('Send report');
 
     expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
     expectAccessibleControls();
@@ -169,10 +166,10 @@ describe('blocking and reporting', () => {
 
   test('a report is sent with its reason', async () => {
     await renderDetail(addRequest(standIn.state), 'advocate');
-    await pressButton(/^Report,/);
-    fireEvent.press(await screen.findByRole('radio', { name: 'Spam or advertising' }));
+    await pressControl(/^Report,/);
+    await pressControl('Spam or advertising', 'radio');
 
-    await pressButton('Send report');
+    await pressControl('Send report');
 
     await screen.findByText('Report sent to the editors');
     expect(standIn.state.reports).toMatchObject([{ reason: 'spam', reported: { side: 'user' } }]);
@@ -184,10 +181,10 @@ describe('blocking and reporting', () => {
     createReport(standIn.state, user.account, requestId, { reason: 'fraud' });
     await renderApp({ signedInAs: addEditor(standIn.state), screen: 'ReportQueue' });
 
-    await pressButton(/Fraud or a scam/);
+    await pressControl(/Fraud or a scam/);
     await screen.findByText('Pay me first.');
     expectAccessibleControls();
-    await pressButton('Uphold');
+    await pressControl('Uphold');
 
     expect(await screen.findByText('No reports to review')).toBeOnTheScreen();
   });
