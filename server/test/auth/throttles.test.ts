@@ -100,7 +100,7 @@ test("a known address keeps its ten attempts after the account's limit", async (
   expect(await guessPasswords(email, 12, () => '198.51.100.1')).toEqual({ checkedCount: 10 });
 });
 
-test('the limit lifts after ten minutes', async () => {
+test('the counter resets after ten minutes', async () => {
   const { email } = await createAccount(app);
   await guessPasswords(email, 30);
   await app.db
@@ -110,7 +110,7 @@ test('the limit lifts after ten minutes', async () => {
   expect((await postLogin(app, email, TEST_PASSWORD, ATTACKER_ADDRESS)).statusCode).toBe(200);
 });
 
-test('X-Forwarded-For does not lift the registration limit by default', async () => {
+test('X-Forwarded-For does not bypass the registration limit by default', async () => {
   const server = await createTestApp({ AUTH_RATE_LIMIT_PER_MINUTE: '1' });
 
   expect(await registerThroughProxy(server, ['192.0.2.1', '192.0.2.2'])).toEqual([201, 429]);

@@ -12,8 +12,8 @@ const client = createClient(app);
 const editor = await createEditor(app);
 
 const PARTIES = [
-  { leavingSide: 'user', remainingSide: 'advocate', listUrl: '/inbox' },
-  { leavingSide: 'advocate', remainingSide: 'user', listUrl: '/requests/mine' },
+  { deletedSide: 'user', remainingSide: 'advocate', listUrl: '/inbox' },
+  { deletedSide: 'advocate', remainingSide: 'user', listUrl: '/requests/mine' },
 ] as const;
 
 async function eraseAccount(account: TestAccount): Promise<void> {
@@ -50,27 +50,27 @@ describe('an account that is not a party, even an editor,', async () => {
 });
 
 describe.each(PARTIES)(
-  'when the $leavingSide leaves',
-  ({ leavingSide, remainingSide, listUrl }) => {
+  'when the $deletedSide requests deletion',
+  ({ deletedSide, remainingSide, listUrl }) => {
     it('keeps the request readable but closed after the deletion request', async () => {
       const request = await createAcceptedRequest(app);
 
-      await client.post(request[leavingSide], '/me/deletion');
+      await client.post(request[deletedSide], '/me/deletion');
 
       const list = await client.get(request[remainingSide], listUrl);
       expect(list.json().items).toMatchObject([{ id: request.id, contactState: 'unavailable' }]);
-      expect(list.body).not.toContain(request[leavingSide].email);
+      expect(list.body).not.toContain(request[deletedSide].email);
       expect((await postMessage(app, request[remainingSide], request.id)).statusCode).toBe(403);
     });
 
     it('leaves empty lists and no badge after erasure', async () => {
       const request = await createAcceptedRequest(app);
       const remainingParty = request[remainingSide];
-      await postMessage(app, request[leavingSide], request.id);
+      await postMessage(app, request[deletedSide], request.id);
       await client.post(remainingParty, `/requests/${request.id}/report`, { reason: 'spam' });
       await client.post(remainingParty, `/requests/${request.id}/block`);
 
-      await eraseAccount(request[leavingSide]);
+      await eraseAccount(request[deletedSide]);
 
       expect((await client.get(remainingParty, listUrl)).json().items).toEqual([]);
       expect((await client.get(remainingParty, '/blocks')).json().items).toEqual([]);

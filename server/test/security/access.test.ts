@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createTestApp } from '../support/app.js';
 import { ACCESS_RULES, ACTOR_NAMES, getAllowedActors, type ActorName } from './access-rules.js';
 import { buildRequest, listOperations } from './operations.js';
-import { createPlainInput, createScenario } from './scenario.js';
+import { createMinimalInput, createScenario } from './scenario.js';
 
 const app = await createTestApp();
 const operations = listOperations(app);
@@ -29,7 +29,7 @@ for (const operation of operations) {
   test(`${operation.route} admits only the actors of its rule`, async () => {
     const allowedActors = getAllowedActors(operation.route);
     const scenario = await createScenario(app, operation);
-    const input = createPlainInput(operation, scenario);
+    const input = createMinimalInput(operation, scenario);
     // Refused actors go first: after an allowed DELETE, a 404 would prove nothing.
     const refusedActors = ACTOR_NAMES.filter((name) => !allowedActors.includes(name));
 

@@ -12,7 +12,7 @@ import { sendAs } from '../support/send.js';
 const app = await createTestApp();
 
 /** Returns every row of every table that the catalogue lists, and every path in storage. */
-async function dumpEverything() {
+async function dumpDatabaseAndStorage() {
   const tables = await app.db.execute<{ name: string }>(
     sql`select relid::regclass as name from pg_stat_user_tables`,
   );
@@ -25,11 +25,11 @@ async function dumpEverything() {
 }
 
 const { person, editor, client, colleague } = await createPersonWithData(app);
-const dumpBefore = await dumpEverything();
+const dumpBefore = await dumpDatabaseAndStorage();
 const deletion = await sendAs(app, person, 'POST /me/deletion');
 const directoryAfterRequest = await sendAs(app, editor, 'GET /advocates');
 await sendAs(app, editor, `POST /editor/deletions/${deletion.id}/complete`);
-const dumpAfter = await dumpEverything();
+const dumpAfter = await dumpDatabaseAndStorage();
 
 test('before erasure the dump holds every personal value', () => {
   expect(findPersonalValues(dumpBefore.databaseText)).toEqual(Object.keys(PERSONAL_VALUES));

@@ -13,7 +13,7 @@ import {
   type JsonSchema,
   type Operation,
 } from './operations.js';
-import { applyReferences, createPlainInput, createScenario, type Scenario } from './scenario.js';
+import { applyReferences, createMinimalInput, createScenario, type Scenario } from './scenario.js';
 
 const app = await createTestApp();
 const operations = listOperations(app).filter(({ fields }) => fields.length > 0);
@@ -77,7 +77,7 @@ async function findServerErrors(
     );
     const { statusCode } = await app.inject(request);
     if (statusCode >= 500) failedRequests.push({ url: request.url, payload: request.payload });
-    // A successful write may have used up the resource, or made its revision stale.
+    // A successful write may have deleted the resource, or changed its status or revision.
     if (statusCode < 300 && operation.method !== 'GET') scenario = undefined;
   }
   return failedRequests;
@@ -135,7 +135,7 @@ for (const operation of operations) {
     test('answers an invalid value in any one field without a 5xx', async () => {
       const inputFactories = operation.fields.flatMap((field) =>
         listInvalidValues(operation, field).map((value) => (scenario: Scenario) => {
-          const input = createPlainInput(operation, scenario);
+          const input = createMinimalInput(operation, scenario);
           input[field.location][field.name] = value;
           return input;
         }),

@@ -89,7 +89,6 @@ const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
     const { id, sections } = await createAct(app.db);
     return { id, sectionId: sections[0]?.id };
   },
-  '/sections': async (app) => ({ id: (await createAct(app.db)).sections[0]?.id }),
   '/mappings': async (app) => {
     const row = 'IPC,302,BNS,103,';
     await createMappings(app.db, [row]);
@@ -153,19 +152,19 @@ export function applyReferences(
   return result;
 }
 
-function createPlainValue({ enum: options, type, minimum }: JsonSchema): unknown {
+function createMinimalValue({ enum: options, type, minimum }: JsonSchema): unknown {
   if (options) return options[0];
   if (type === 'integer') return minimum;
   return type === 'boolean' ? true : '12';
 }
 
 /** Returns a valid input with only the required fields. */
-export function createPlainInput(operation: Operation, scenario: Scenario): Input {
+export function createMinimalInput(operation: Operation, scenario: Scenario): Input {
   const input: Input = { path: {}, query: {}, header: {}, body: {} };
   for (const { location, name, schema } of operation.fields.filter(
     ({ isRequired }) => isRequired,
   )) {
-    const value = createPlainValue(schema);
+    const value = createMinimalValue(schema);
     input[location][name] =
       typeof value === 'string' ? value.padEnd(schema.minLength ?? 0, ' plain text') : value;
   }

@@ -6,7 +6,7 @@ import { createDocxBytes, createPdfBytes } from '../support/forms.js';
 import { createMultipartBody, createPngBytes } from '../support/uploads.js';
 import { getAllowedActors } from './access-rules.js';
 import { buildRequest, listOperations, type Operation } from './operations.js';
-import { createPlainInput, createScenario } from './scenario.js';
+import { createMinimalInput, createScenario } from './scenario.js';
 
 const app = await createTestApp();
 const TEXT_FIELDS = { title: 'Sample Act', year: '2020', category: 'Court', revision: '1' };
@@ -62,7 +62,7 @@ const INVALID_BODIES = [
 async function sendUpload(operation: Operation, payload?: FormData | string, headers = {}) {
   const scenario = await createScenario(app, operation);
   const actor = scenario.actors[getAllowedActors(operation.route)[0]!];
-  const request = buildRequest(operation, createPlainInput(operation, scenario), {
+  const request = buildRequest(operation, createMinimalInput(operation, scenario), {
     ...actor?.headers,
     ...headers,
   });
