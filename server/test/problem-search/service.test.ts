@@ -1,9 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import {
-  suggestPracticeAreas,
-  suggestsViolence,
-} from '../../src/modules/problem-search/service.js';
+import { suggestPracticeAreas, suggestsViolence } from './support.js';
 import type { PracticeAreaId } from '../../src/modules/reference-data/practice-areas.js';
 
 const QUERIES_BY_AREA: Record<PracticeAreaId, [english: string, romanised: string, hindi: string]> =

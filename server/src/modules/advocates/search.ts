@@ -2,7 +2,7 @@ import { Type } from 'typebox';
 import type { Database } from '../../db/client.js';
 import { buildPage, decodeCursor } from '../../lib/pagination.js';
 import { Uuid } from '../../lib/schemas.js';
-import { suggestPracticeAreas, suggestsViolence } from '../problem-search/service.js';
+import { classifyProblem } from '../problem-search/service.js';
 import { getCurrentDayNumber } from '../profiles/calendar.js';
 import { buildFilterCondition, buildTextTiers, listCityCorrections } from './conditions.js';
 import { Dictionary } from './dictionary.js';
@@ -34,8 +34,9 @@ export async function searchAdvocates(db: Database, query: AdvocateQuery): Promi
   const filterTerms = [...buildFilterCondition(query).flat(), ...listRelaxationTerms(query)];
   await dictionary.loadTerms(db, [...filterTerms, ...words.flatMap(listCityCorrections)], words);
 
-  const isInterpreted = q !== '' && !literal && !isNameOrCourt(words, dictionary);
-  const suggestedAreas = isInterpreted ? suggestPracticeAreas(q) : [];
+  const problem = q === '' ? undefined : classifyProblem(q);
+  const isInterpreted = problem && !literal && !isNameOrCourt(words, dictionary);
+  const suggestedAreas = isInterpreted ? problem.practiceAreas : [];
   const [firstArea] = suggestedAreas;
   if (firstArea) await dictionary.loadTerms(db, [toTerm.practiceArea(firstArea)]);
 
@@ -54,7 +55,7 @@ export async function searchAdvocates(db: Database, query: AdvocateQuery): Promi
   return {
     ...page,
     suggestedAreas: firstArea ? suggestedAreas : undefined,
-    suggestsViolence: q !== '' && suggestsViolence(q),
+    suggestsViolence: problem?.suggestsViolence ?? false,
     relaxation: items.length === 0 ? await findRelaxation(db, search) : undefined,
   };
 }

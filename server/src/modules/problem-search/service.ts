@@ -5,19 +5,22 @@ const MAX_SUGGESTIONS = 3;
 /** An area after the first needs this fraction of the first area's score. */
 const MIN_RELATIVE_SCORE = 0.5;
 
-/** Returns the practice areas that `text` describes, best first; empty if it describes none. */
-export function suggestPracticeAreas(text: string): PracticeAreaId[] {
-  const ranking = [...scoreTopics(text)]
+export interface ProblemClassification {
+  /** Best first; empty if the text describes none. */
+  practiceAreas: PracticeAreaId[];
+  /** True if the text describes violence or a threat to someone's safety. */
+  suggestsViolence: boolean;
+}
+
+export function classifyProblem(text: string): ProblemClassification {
+  const scores = scoreTopics(text);
+  const ranking = [...scores]
     .flatMap(([topic, score]) => (topic === 'violence' ? [] : [{ area: topic, score }]))
     .sort((first, second) => second.score - first.score);
   const minScore = Math.max(WEIGHTS.weak, (ranking[0]?.score ?? 0) * MIN_RELATIVE_SCORE);
-  return ranking
+  const practiceAreas = ranking
     .filter(({ score }) => score >= minScore)
     .slice(0, MAX_SUGGESTIONS)
     .map(({ area }) => area);
-}
-
-/** Returns true if `text` describes violence or a threat to someone's safety. */
-export function suggestsViolence(text: string): boolean {
-  return (scoreTopics(text).get('violence') ?? 0) >= WEIGHTS.situation;
+  return { practiceAreas, suggestsViolence: (scores.get('violence') ?? 0) >= WEIGHTS.situation };
 }

@@ -8,7 +8,7 @@ import { searchActs } from '../acts/service.js';
 import type { BlogSummary } from '../blogs/schemas.js';
 import { listLinkedSectionIds, searchBlogs } from '../blogs/search.js';
 import { searchForms } from '../forms/search.js';
-import { suggestPracticeAreas, suggestsViolence } from '../problem-search/service.js';
+import { classifyProblem } from '../problem-search/service.js';
 import { PRACTICE_AREAS } from '../reference-data/practice-areas.js';
 import { findCitationMatches, type CitationMatches } from './citation-matches.js';
 import type { SearchQuery, SearchResults, SectionMatch } from './schemas.js';
@@ -68,7 +68,7 @@ export async function searchLibrary(
       blogs: [],
     };
 
-  const areaIds = suggestPracticeAreas(text);
+  const { practiceAreas: areaIds, suggestsViolence } = classifyProblem(text);
   const editorialSearch = { text, practiceAreas: areaIds, limit: MAX_EDITORIAL_RESULTS };
   const [{ catalog, citations, words }, blogs, forms] = await Promise.all([
     findSections(db, text),
@@ -90,7 +90,7 @@ export async function searchLibrary(
     practiceAreas: areaIds
       .flatMap((areaId) => PRACTICE_AREAS.find(({ id }) => id === areaId) ?? [])
       .map(({ id, label }) => ({ id, label: label[language] })),
-    suggestsViolence: suggestsViolence(text),
+    suggestsViolence,
     acts: listActResults(
       catalog,
       text,
