@@ -14,7 +14,7 @@ export async function publishWithFootnoteNotices(
   { actId, noticeHints }: EditionPreview,
 ): Promise<string[]> {
   const openHints = noticeHints.filter(({ hasNotice }) => !hasNotice);
-  for (const { sectionId } of openHints) {
+  for (const sectionId of new Set(openHints.map((hint) => hint.sectionId))) {
     const notes = openHints.filter((hint) => hint.sectionId === sectionId).map(({ note }) => note);
     const text = `A footnote in the source says: ${notes.join(' ')}`.slice(0, MAX_NOTICE_LENGTH);
     await editEditionSections(db, null, actId, (sections) =>
