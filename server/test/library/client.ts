@@ -20,6 +20,10 @@ export async function createLibraryClient() {
       sendAs(app, reader, `GET /search?q=${encodeURIComponent(query)}`),
     /** Fails the test unless the request succeeds. */
     edit: (route: string, payload?: object) => sendAs(app, editor, route, payload),
+    async publishPendingEdition(actId: string): Promise<void> {
+      const { revision } = await sendAs(app, editor, `GET /editor/acts/${actId}/edition`);
+      await sendAs(app, editor, `POST /editor/acts/${actId}/edition/publish`, { revision });
+    },
     postAsEditor: (url: string, payload?: InjectOptions['payload'], language = 'en') =>
       app.inject({
         method: 'POST',

@@ -4,20 +4,10 @@ import { publishWithFootnoteNotices } from '../../src/modules/act-editions/footn
 import type { EditionPreview } from '../../src/modules/act-editions/schemas.js';
 import { importAct, publishEdition } from '../../src/modules/act-editions/service.js';
 import { buildParsedAct, createAct, getSectionId, type ActOverrides } from '../support/acts.js';
-import { createMultipartBody } from '../support/uploads.js';
 import { createLibraryClient } from './client.js';
 
-const { app, readAct, edit, postAsEditor } = await createLibraryClient();
-const CSV = 'section,heading,text\n1,Short title,This is the title.\n2,Tolls,A toll is payable.';
+const { app, readAct, edit, postAsEditor, publishPendingEdition } = await createLibraryClient();
 const notice = { kind: 'not_in_force', text: 'Not yet notified.' };
-
-function uploadFile(fileName: string, content = CSV, fields = {}, language = 'en') {
-  return postAsEditor(
-    '/editor/acts/import',
-    createMultipartBody(Buffer.from(content), fields, fileName),
-    language,
-  );
-}
 
 function importEdition(
   { title }: { title: string },
@@ -29,11 +19,6 @@ function importEdition(
     buildParsedAct({ title, asOfDate: '2025-01-01', ...overrides }),
     'edition.csv',
   );
-}
-
-async function publishPendingEdition(actId: string): Promise<void> {
-  const { revision } = await edit(`GET /editor/acts/${actId}/edition`);
-  await edit(`POST /editor/acts/${actId}/edition/publish`, { revision });
 }
 
 function editPendingSection(preview: EditionPreview, number: string, changes: object) {
@@ -48,54 +33,6 @@ function listWarningCodes({ warnings }: EditionPreview): string[] {
 }
 
 describe('a first import', () => {
-  test('of a file makes a draft with a preview', async () => {
-    const response = await uploadFile('road-tolls-act-1999.csv');
-
-    expect(response.json()).toMatchObject({
-      act: { fullTitle: 'Road Tolls Act, 1999', published: false },
-      isFirstEdition: true,
-      warnings: [],
-      counts: { added: 2 },
-    });
-  });
-
-  test('takes the title from a file name that the phone percent-encoded', async () => {
-    const response = await uploadFile(encodeURIComponent('Canal Tolls Act, 1998.csv'));
-
-    expect(response.json()).toMatchObject({ act: { fullTitle: 'Canal Tolls Act, 1998' } });
-  });
-
-  test('of pasted text is readable once published', async () => {
-    const text = '1. Short title.—This is the title.\n2. Tolls.—A toll is payable.';
-    const { actId } = await edit('POST /editor/acts/import-text', {
-      text,
-      title: 'Pasted Act',
-      year: 2001,
-    });
-
-    await publishPendingEdition(actId);
-
-    expect((await readAct(actId)).items[1]).toMatchObject({
-      heading: 'Tolls',
-      text: 'A toll is payable.',
-    });
-  });
-
-  test('asks in Hindi for a year that the file lacks', async () => {
-    const response = await uploadFile('bridge-act.csv', CSV, {}, 'hi');
-
-    expect(response.json().fieldErrors).toEqual({ year: expect.stringContaining('साल') });
-  });
-
-  test('of a file that is not an act stores nothing', async () => {
-    const response = await uploadFile('recipes-act-2000.csv', 'dish,price\nPoha,40');
-
-    expect([response.statusCode, (await edit('GET /editor/acts?q=recipes')).items]).toEqual([
-      422,
-      [],
-    ]);
-  });
-
   test('leaves no act behind when it is discarded', async () => {
     const { actId } = await importEdition({ title: 'Discarded Act' });
 
