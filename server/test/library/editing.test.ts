@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { removeSection } from '../../src/modules/acts/section-edits.js';
+import { editActSections } from '../../src/modules/acts/section-service.js';
 import { createAct, getSectionId } from '../support/acts.js';
 import { createLibraryClient } from './client.js';
 
@@ -55,6 +57,16 @@ describe('an act', () => {
     const { id } = await edit('POST /editor/acts', { title: 'Empty Act', year: 2000 });
 
     expect((await postAsEditor(`/editor/acts/${id}/publish`)).json().code).toBe('act_empty');
+  });
+
+  test('that is published keeps its last section', async () => {
+    const act = await createAct(app.db, { sections: [{ number: '1' }] });
+
+    const deletion = editActSections(app.db, null, act.id, (sections) =>
+      removeSection(sections, getSectionId(act, '1')),
+    );
+
+    await expect(deletion).rejects.toMatchObject({ status: 409, code: 'act_empty' });
   });
 
   test('cannot repeat the title and year of another, however it is spelt', async () => {

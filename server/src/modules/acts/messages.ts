@@ -30,6 +30,10 @@ export const actMessages = {
     en: 'Write what readers should know about this section.',
     hi: 'लिखें कि पढ़ने वालों को इस धारा के बारे में क्या पता होना चाहिए।',
   },
+  lastSection: {
+    en: 'A published act needs at least one section. Unpublish it first.',
+    hi: 'प्रकाशित कानून में कम से कम एक धारा होनी चाहिए। पहले उसे अप्रकाशित करें।',
+  },
   nothingToPublish: {
     en: 'This act has no sections yet. Add one, or review and publish its imported text.',
     hi: 'इस कानून में अभी कोई धारा नहीं है। धारा जोड़ें, या इम्पोर्ट किया हुआ पाठ जाँचकर प्रकाशित करें।',

@@ -2,10 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { and, eq, getTableColumns, notInArray, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client.js';
 import { acts, actSections } from '../../db/schema/acts.js';
+import { ApiError } from '../../lib/api-error.js';
 import { splitIntoBatches } from '../../lib/batches.js';
 import { normalizeSectionNumber } from '../act-parsing/section-number.js';
 import type { EditorSection } from './editor-schemas.js';
 import { changeAct, type Editor } from './library-write.js';
+import { actMessages } from './messages.js';
 import { createSectionNotFoundError, type ActWithSections } from './queries.js';
 import type { SectionEdit } from './section-edits.js';
 
@@ -69,6 +71,9 @@ export function editActSections(
 ): Promise<EditorSection> {
   return changeAct(db, { editor, actId, action: 'act.update' }, async (tx, before) => {
     const { sections, section } = edit(before.sections);
+    if (before.act.published && sections.length === 0) {
+      throw new ApiError(409, 'act_empty', actMessages.lastSection);
+    }
     await saveSections(tx, before, sections);
     await recordDeletedNumbers(tx, before, sections);
     return section;
