@@ -36,6 +36,14 @@ export function CardList<Item>({
   );
 }
 
+/** The loading or error state of the next page. Retry requests only that page. */
+export function NextPagePlaceholder({ query }: { query: PagedQuery<ListPage> }): ReactElement {
+  const { error, isFetching, fetchNextPage } = query;
+  return (
+    <QueryPlaceholder skeletonCount={1} query={{ error, isFetching, refetch: fetchNextPage }} />
+  );
+}
+
 interface PagedListProps<Page extends ListPage> extends Omit<
   CardListProps<Page['items'][number]>,
   'data'
@@ -50,7 +58,7 @@ export function PagedList<Page extends ListPage>({
   emptyState,
   ...props
 }: PagedListProps<Page>): ReactElement {
-  const { data, error, isFetching, hasNextPage, fetchNextPage } = query;
+  const { data } = query;
   const items = useMemo(() => listPageItems(data), [data]);
 
   return (
@@ -62,14 +70,7 @@ export function PagedList<Page extends ListPage>({
       ListEmptyComponent={
         data && !query.isPlaceholderData ? emptyState : <QueryPlaceholder query={query} />
       }
-      ListFooterComponent={
-        hasNextPage ? (
-          <QueryPlaceholder
-            skeletonCount={1}
-            query={{ error, isFetching, refetch: fetchNextPage }}
-          />
-        ) : null
-      }
+      ListFooterComponent={query.hasNextPage ? <NextPagePlaceholder query={query} /> : null}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { Footer, Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TopBar } from '../../components/layout/TopBar';
@@ -10,7 +11,6 @@ import { Button } from '../../components/ui/Button';
 import { Divider } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
-import { QueryPlaceholder } from '../../components/ui/QueryPlaceholder';
 import { useBlog } from '../../hooks/useBlogs';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useReferenceLabel } from '../../hooks/useReferenceData';
@@ -58,12 +58,9 @@ export function BlogReaderScreen({ route }: ScreenProps<'BlogReader'>): ReactEle
   const isOnline = useIsOnline();
 
   if (!blog) {
-    return (
-      <Screen>
-        <TopBar title={t('blogs.article')} />
-        <ScrollBody>{!isReadingSavedCopy && <QueryPlaceholder query={query} />}</ScrollBody>
-      </Screen>
-    );
+    const { error, refetch } = query;
+    const isFetching = query.isFetching || isReadingSavedCopy;
+    return <PlaceholderScreen title={t('blogs.article')} query={{ error, isFetching, refetch }} />;
   }
 
   const area = blog.practiceArea;

@@ -44,7 +44,10 @@ export function SectionDifferences({
   onKeepCurrent,
 }: SectionDifferencesProps): ReactElement {
   const { t } = useTranslation();
-  const { oldText, newText } = findChangedParagraphs(current, pending);
+  const { oldText, newText } = useMemo(
+    () => findChangedParagraphs(current, pending),
+    [current, pending],
+  );
   const differences = useMemo(() => findWordDifferences(oldText, newText), [oldText, newText]);
   return (
     <Card>

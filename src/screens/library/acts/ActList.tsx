@@ -6,7 +6,7 @@ import type { FlatList } from 'react-native';
 import { ActCard } from '../../../components/acts/ActCard';
 import { ContinueReadingCard } from '../../../components/acts/ContinueReadingCard';
 import { Button } from '../../../components/ui/Button';
-import { CardList } from '../../../components/ui/PagedList';
+import { CardList, NextPagePlaceholder } from '../../../components/ui/PagedList';
 import { QueryPlaceholder } from '../../../components/ui/QueryPlaceholder';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { Column } from '../../../components/ui/Stack';
@@ -55,6 +55,12 @@ export function ActList(): ReactElement {
     );
   }
 
+  function renderFooter(): ReactElement | null {
+    if (!isOnline && savedActs.length > 0) return null;
+    if (!query.data) return <QueryPlaceholder query={query} />;
+    return query.hasNextPage ? <NextPagePlaceholder query={query} /> : null;
+  }
+
   return (
     <CardList
       ref={listRef}
@@ -79,11 +85,7 @@ export function ActList(): ReactElement {
           />
         )
       }
-      ListFooterComponent={
-        (!query.data || query.hasNextPage) && (isOnline || savedActs.length === 0) ? (
-          <QueryPlaceholder query={query} skeletonCount={query.data ? 1 : undefined} />
-        ) : null
-      }
+      ListFooterComponent={renderFooter()}
     />
   );
 }
