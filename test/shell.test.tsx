@@ -2,7 +2,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { addAccount, addAdvocate } from '../dev/standIn/factories';
 import { TEST_PASSWORD } from '../dev/testInputs';
 import { openDeepLink } from '../src/navigation/actions';
-import { showSuccess } from '../src/stores/feedbackStore';
+import { askConfirmation, showSuccess } from '../src/stores/feedbackStore';
 import { expireSession } from '../src/stores/sessionStore';
 import { fillFields, pressControl } from './support/interactions';
 import { renderApp, setSwitches, standIn } from './support/renderApp';
@@ -64,4 +64,13 @@ test('a confirmation hides the sheet under it from screen readers', async () => 
 
   await pressControl('Keep editing');
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Asha Rao');
+});
+
+test('a second confirmation declines the one that it replaces', async () => {
+  const confirmation = { title: 'Delete?', message: 'It is permanent.', confirmLabel: 'Delete' };
+  const firstAnswer = askConfirmation(confirmation);
+
+  void askConfirmation(confirmation);
+
+  expect(await firstAnswer).toBe(false);
 });

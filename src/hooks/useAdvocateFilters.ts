@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { TabParams } from '../navigation/types';
 import { useLastCityStore } from '../stores/lastCityStore';
-import { useHasHydrated } from '../stores/persistence';
+import { saveChanges, useHasHydrated } from '../stores/persistence';
 import type { AdvocateFilters } from './useAdvocates';
 
 export interface FilterControls {
@@ -49,7 +49,7 @@ export function useAdvocateFilters(preset: TabParams['Advocates']): FilterContro
   function updateFilters(changes: AdvocateFilters): void {
     setFilters((current) => ({ ...current, ...changes }));
     if ('q' in changes) setSearchFieldKey(searchFieldKey + 1);
-    if ('city' in changes) useLastCityStore.setState({ city: changes.city });
+    if ('city' in changes) saveChanges(useLastCityStore, { city: changes.city });
   }
 
   return {

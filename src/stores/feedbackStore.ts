@@ -49,9 +49,14 @@ export function dismissSnackbar(): void {
   useFeedbackStore.setState({ snackbar: null });
 }
 
+function declineOpenConfirmation(): void {
+  useFeedbackStore.getState().confirmation?.onAnswer(false);
+}
+
 /** Opens a dialog and resolves to true if the person confirms. */
 export function askConfirmation(confirmation: Confirmation): Promise<boolean> {
   Keyboard.dismiss();
+  declineOpenConfirmation();
   return new Promise((resolve) => {
     function onAnswer(isConfirmed: boolean): void {
       useFeedbackStore.setState({ confirmation: null });
@@ -64,7 +69,7 @@ export function askConfirmation(confirmation: Confirmation): Promise<boolean> {
 /** Closes the snackbar and declines the open confirmation. Both outlive the screen that opened them. */
 export function dismissFeedback(): void {
   dismissSnackbar();
-  useFeedbackStore.getState().confirmation?.onAnswer(false);
+  declineOpenConfirmation();
 }
 
 export function changeOverlayCount(increment: 1 | -1): void {

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
+import { t } from 'i18next';
 import { useSyncExternalStore } from 'react';
 import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
 import { persist, type PersistStorage, type StorageValue } from 'zustand/middleware';
 
 import { getServices } from '../services/registry';
+import { showSnackbar } from './feedbackStore';
 
 /** Every file that belongs to the signed-in account is stored under this FileService path. */
 export const ACCOUNT_DIRECTORY = 'account';
@@ -83,6 +85,13 @@ export function createAccountStore<State extends object>(
 export async function waitForHydration<State>(store: PersistedStore<State>): Promise<void> {
   if (store.persist.hasHydrated()) return;
   await new Promise((resolve) => store.persist.onFinishHydration(resolve));
+}
+
+/** Applies `changes` at once, and tells the person if the phone cannot store them. */
+export function saveChanges<State>(store: PersistedStore<State>, changes: Partial<State>): void {
+  Promise.resolve(store.setState(changes)).catch(() =>
+    showSnackbar({ kind: 'error', text: t('common.storageFull') }),
+  );
 }
 
 export function useHasHydrated<State>(store: PersistedStore<State>): boolean {

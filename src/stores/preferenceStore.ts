@@ -1,4 +1,4 @@
-import { createPersistedStore } from './persistence';
+import { createPersistedStore, saveChanges } from './persistence';
 
 export type Language = 'en' | 'hi';
 export type ThemeMode = 'system' | 'light' | 'dark';
@@ -16,9 +16,9 @@ export const usePreferenceStore = createPersistedStore<Preferences>({
 });
 
 export function setThemeMode(themeMode: ThemeMode): void {
-  usePreferenceStore.setState({ themeMode });
+  saveChanges(usePreferenceStore, { themeMode });
 }
 
 export function setLanguage(language: Language | null): void {
-  usePreferenceStore.setState({ language });
+  saveChanges(usePreferenceStore, { language });
 }

@@ -1,5 +1,10 @@
 import type { Act } from '../services/acts/types';
-import { createAccountStore, createPersistedStore, waitForHydration } from './persistence';
+import {
+  createAccountStore,
+  createPersistedStore,
+  saveChanges,
+  waitForHydration,
+} from './persistence';
 
 const MAX_POSITION_COUNT = 50;
 
@@ -39,5 +44,5 @@ export const useTextSizeStore = createPersistedStore<{ textSize: TextSize }>({
 });
 
 export function setTextSize(textSize: TextSize): void {
-  useTextSizeStore.setState({ textSize });
+  saveChanges(useTextSizeStore, { textSize });
 }

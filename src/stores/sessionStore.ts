@@ -4,7 +4,12 @@ import { queryClient } from '../services/api/queryClient';
 import type { ResponseOf } from '../services/api/types';
 import { getServices } from '../services/registry';
 import { dismissFeedback } from './feedbackStore';
-import { clearAccountData, createPersistedStore, waitForHydration } from './persistence';
+import {
+  clearAccountData,
+  createPersistedStore,
+  saveChanges,
+  waitForHydration,
+} from './persistence';
 
 export type Account = ResponseOf<'GET /me'>;
 export type SessionEndReason = 'expired' | 'signedOut' | 'deletionRequested';
@@ -67,7 +72,7 @@ export async function startSession(
 export function updateAccount(account: Account): void {
   if (useSessionStore.getState().account?.id !== account.id) return;
   useSessionStore.setState({ account });
-  useStoredSession.setState({ account });
+  saveChanges(useStoredSession, { account });
 }
 
 async function discardCredentials(endReason: SessionEndReason): Promise<void> {

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addAccount, addEditor } from '../../dev/standIn/factories';
 import { TEST_PASSWORD } from '../../dev/testInputs';
@@ -29,6 +30,16 @@ test('the dark theme applies at once', async () => {
   await pressControl('Dark', 'radio');
 
   expect(screen.getByText('Settings')).toHaveStyle({ color: DARK_THEME.colors.text });
+});
+
+test('a theme that the phone cannot store shows a message', async () => {
+  await renderAccount();
+  await screen.findByText('Settings');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('No space left on device'));
+
+  await pressControl('Light', 'radio');
+
+  expect(await screen.findByText(/could not store the change/)).toBeVisible();
 });
 
 test('email updates can be turned off', async () => {

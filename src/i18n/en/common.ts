@@ -48,4 +48,5 @@ export const common = {
     Acts: 'Acts',
     Account: 'Account',
   },
+  storageFull: 'This phone could not store the change. Free some space.',
 };

@@ -44,4 +44,5 @@ export const common: typeof english = {
   invalidPhone: '98765 43210 जैसा फ़ोन नंबर लिखें।',
   passwordTooShort: 'कम से कम {{min}} अक्षर रखें।',
   tabs: { Advocates: 'वकील', Blogs: 'लेख', Forms: 'फ़ॉर्म', Acts: 'कानून', Account: 'खाता' },
+  storageFull: 'यह बदलाव फ़ोन में सेव नहीं हुआ। थोड़ी जगह खाली करें।',
 };
