@@ -53,7 +53,12 @@ function ActDetailsForm({ act, navigation, route }: ActDetailsFormProps): ReactE
       <ScrollBody>
         <ActDetailFields form={form} />
       </ScrollBody>
-      <SubmitFooter label={t('common.save')} mutation={saveDetails} onPress={submitForm} />
+      <SubmitFooter
+        form={form}
+        label={t('common.save')}
+        mutation={saveDetails}
+        onPress={submitForm}
+      />
     </Screen>
   );
 }

@@ -93,7 +93,12 @@ function SectionForm({ navigation, route, editable, superseded }: SectionFormPro
         )}
         <SectionFields form={form} />
       </ScrollBody>
-      <SubmitFooter label={t('common.save')} mutation={saveSection} onPress={submitForm} />
+      <SubmitFooter
+        form={form}
+        label={t('common.save')}
+        mutation={saveSection}
+        onPress={submitForm}
+      />
     </Screen>
   );
 }

@@ -88,7 +88,12 @@ export function ContactRequestScreen({ route }: ScreenProps<'ContactRequest'>): 
         </Card>
         <ContactMethodCard form={form} />
       </ScrollBody>
-      <SubmitFooter label={t('requests.form.send')} mutation={sendRequest} onPress={submitForm} />
+      <SubmitFooter
+        form={form}
+        label={t('requests.form.send')}
+        mutation={sendRequest}
+        onPress={submitForm}
+      />
     </Screen>
   );
 }
