@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { LaunchOptions, ScreenParams, Session } from '../../dev/launch';
 import { addAct, addFirstEdition, addMappingTable } from '../../dev/standIn/actFactories';
-import { addAdvocate, addEditor } from '../../dev/standIn/factories';
+import { addAccount, addAdvocate, addEditor } from '../../dev/standIn/factories';
 import { recordDecision } from '../../dev/standIn/handlers/audit';
 import { createReport } from '../../dev/standIn/handlers/reports';
 import { addBlog, addForm } from '../../dev/standIn/publishingFactories';
@@ -13,6 +13,7 @@ import {
 } from '../../dev/standIn/requestFactories';
 import { TestApi } from '../../dev/testApi';
 import { en } from '../../src/i18n/en';
+import { navigationRef } from '../../src/navigation/actions';
 import { expectAccessibleControls } from '../support/accessibility';
 import { renderApp, standIn } from '../support/renderApp';
 
@@ -72,7 +73,6 @@ async function addSampleData() {
   };
 }
 
-// The type requires a case for every screen that a navigator registers.
 const SCREEN_CASES: { [Name in ScreenName]: (data: SampleData) => ScreenCase<Name> } = {
   SignIn: () => ({ expectedText: 'Sign in' }),
   Register: () => ({ expectedText: 'I am joining as' }),
@@ -202,6 +202,18 @@ const SCREEN_CASES: { [Name in ScreenName]: (data: SampleData) => ScreenCase<Nam
   }),
   EditorMappings: ({ editor }) => ({ signedInAs: editor, expectedText: /SRA/ }),
 };
+
+test.each([
+  ['without a session', () => undefined],
+  ['with a session', () => addAccount(standIn.state)],
+])('every screen that is registered %s has a case', async (_description, createSession) => {
+  await renderApp({ signedInAs: createSession() });
+
+  const { routeNames, routes } = navigationRef.getRootState();
+  const screenNames = [...routeNames, ...(routes[0].state?.routeNames ?? [])];
+
+  expect(screenNames.filter((name) => name !== 'Home' && !(name in SCREEN_CASES))).toEqual([]);
+});
 
 test.each(Object.entries(SCREEN_CASES))('%s has accessible controls', async (name, buildCase) => {
   const { expectedText, ...launchOptions } = buildCase(await addSampleData());
