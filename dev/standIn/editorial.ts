@@ -14,7 +14,7 @@ export function reviseItem<Item extends { revision: number }>(
   item: Item,
   changes: Partial<Item>,
 ): Item {
-  if (changes.revision !== item.revision) {
+  if (changes.revision !== undefined && changes.revision !== item.revision) {
     throw new StandInError(409, 'stale_revision', editorialMessages.staleRevision.en);
   }
   return Object.assign(item, changes, {
