@@ -1,6 +1,7 @@
 import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { Type } from 'typebox';
 import type { Database, Executor } from '../../db/client.js';
+import { MAX_INTEGER } from '../../db/columns.js';
 import { prepareOnce } from '../../db/prepared.js';
 import { getOnlyRow } from '../../db/rows.js';
 import { conversationMessages } from '../../db/schema/requests.js';
@@ -22,8 +23,7 @@ import type { ConversationMessage, NewMessage } from './schemas.js';
 
 type MessageRow = typeof conversationMessages.$inferSelect;
 
-const MAX_SEQUENCE = 2 ** 31 - 1;
-const SequenceCursor = Type.Integer({ minimum: 0, maximum: MAX_SEQUENCE });
+const SequenceCursor = Type.Integer({ minimum: 0, maximum: MAX_INTEGER });
 
 const getStatements = prepareOnce((db) => {
   const isInConversation = eq(conversationMessages.requestId, sql.placeholder('requestId'));
@@ -59,9 +59,9 @@ export async function selectMessagePage(
   db: Executor,
   requestId: string,
   { cursor, limit }: PageQuery,
-  maxSequence = MAX_SEQUENCE,
+  maxSequence = MAX_INTEGER,
 ): Promise<Page<ConversationMessage>> {
-  const cursorSequence = cursor ? decodeCursor(SequenceCursor, cursor) : MAX_SEQUENCE;
+  const cursorSequence = cursor ? decodeCursor(SequenceCursor, cursor) : MAX_INTEGER;
   const rows = await getStatements(db).list.execute({
     requestId,
     maxSequence: Math.min(cursorSequence, maxSequence),

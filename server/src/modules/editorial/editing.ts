@@ -1,4 +1,5 @@
 import { Type } from 'typebox';
+import { MAX_INTEGER } from '../../db/columns.js';
 import { ApiError } from '../../lib/api-error.js';
 import { validationMessages } from '../../lib/messages.js';
 import { createValidationError } from '../../lib/validation.js';
@@ -6,7 +7,7 @@ import { editorialMessages } from './messages.js';
 
 export const Revision = Type.Integer({
   minimum: 1,
-  maximum: 2 ** 31 - 1,
+  maximum: MAX_INTEGER,
   description: 'Rises with each save. A change based on an earlier revision is refused with 409.',
 });
 

@@ -1,4 +1,5 @@
 import { Type, type Static } from 'typebox';
+import { MAX_INTEGER } from '../../db/columns.js';
 import { PageQuery } from '../../lib/pagination.js';
 import { Nullable, StringEnum } from '../../lib/schemas.js';
 import { Profile } from '../profiles/schemas.js';
@@ -20,7 +21,7 @@ export const REVIEWED_FIELDS = [
   'officeEmail',
 ] as const;
 
-const revision = Type.Integer({ minimum: 0, maximum: 2 ** 31 - 1 });
+const revision = Type.Integer({ minimum: 0, maximum: MAX_INTEGER });
 const reason = Type.String({ minLength: 1, maxLength: 500 });
 
 export const ApproveBody = Type.Object({ revision });
