@@ -4,10 +4,15 @@ import { create } from 'zustand';
 import { getErrorMessage } from '../services/api/ApiError';
 import { getServices } from '../services/registry';
 
+interface FeedbackAction {
+  label: string;
+  onPress: () => void;
+}
+
 export interface SnackbarMessage {
   kind: 'success' | 'error';
   text: string;
-  action?: { label: string; onPress: () => void };
+  action?: FeedbackAction;
 }
 
 export interface Confirmation {
@@ -16,6 +21,8 @@ export interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** A third choice, which declines the confirmation. */
+  alternative?: FeedbackAction;
 }
 
 interface Feedback {

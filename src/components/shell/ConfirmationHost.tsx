@@ -7,13 +7,19 @@ import { useFeedbackStore } from '../../stores/feedbackStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Overlay } from '../ui/Overlay';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 
 export function ConfirmationHost(): ReactElement | null {
   const { t } = useTranslation();
   const confirmation = useFeedbackStore((feedback) => feedback.confirmation);
   if (!confirmation) return null;
-  const { title, message, confirmLabel, cancelLabel, isDestructive, onAnswer } = confirmation;
+  const { title, message, confirmLabel, cancelLabel, isDestructive, alternative, onAnswer } =
+    confirmation;
+
+  function chooseAlternative(): void {
+    onAnswer(false);
+    alternative?.onPress();
+  }
 
   return (
     <Overlay
@@ -28,20 +34,23 @@ export function ConfirmationHost(): ReactElement | null {
         </AppText>
         <AppText color="textSecondary">{message}</AppText>
       </ScrollView>
-      <Row wrap>
-        <Button
-          fill
-          variant="tonal"
-          label={cancelLabel ?? t('common.cancel')}
-          onPress={() => onAnswer(false)}
-        />
-        <Button
-          fill
-          variant={isDestructive ? 'danger' : 'primary'}
-          label={confirmLabel}
-          onPress={() => onAnswer(true)}
-        />
-      </Row>
+      <Column gap="sm">
+        {alternative && <Button label={alternative.label} onPress={chooseAlternative} />}
+        <Row wrap>
+          <Button
+            fill
+            variant="tonal"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={() => onAnswer(false)}
+          />
+          <Button
+            fill
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
+        </Row>
+      </Column>
     </Overlay>
   );
 }

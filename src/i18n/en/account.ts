@@ -46,6 +46,8 @@ export const account = {
     messages_other: '{{count}} messages',
     bookmarkChanges_one: '{{count}} bookmark change',
     bookmarkChanges_other: '{{count}} bookmark changes',
+    drafts_one: '{{count}} unfinished draft',
+    drafts_other: '{{count}} unfinished drafts',
   },
   about: {
     title: 'About Pairvi',

@@ -49,4 +49,6 @@ export const common = {
     Account: 'Account',
   },
   storageFull: 'This phone could not store the change. Free some space.',
+  finishLater: 'Finish later',
+  draftRestored: 'Your unsaved changes are back.',
 };

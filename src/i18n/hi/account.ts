@@ -47,6 +47,8 @@ export const account: typeof english = {
     messages_other: '{{count}} संदेश',
     bookmarkChanges_one: 'बुकमार्क का {{count}} बदलाव',
     bookmarkChanges_other: 'बुकमार्क के {{count}} बदलाव',
+    drafts_one: '{{count}} अधूरा ड्राफ़्ट',
+    drafts_other: '{{count}} अधूरे ड्राफ़्ट',
   },
   about: {
     title: 'पैरवी के बारे में',

@@ -45,4 +45,6 @@ export const common: typeof english = {
   passwordTooShort: 'कम से कम {{min}} अक्षर रखें।',
   tabs: { Advocates: 'वकील', Blogs: 'लेख', Forms: 'फ़ॉर्म', Acts: 'कानून', Account: 'खाता' },
   storageFull: 'यह बदलाव फ़ोन में सेव नहीं हुआ। थोड़ी जगह खाली करें।',
+  finishLater: 'बाद में पूरा करें',
+  draftRestored: 'आपके अधूरे बदलाव वापस आ गए हैं।',
 };

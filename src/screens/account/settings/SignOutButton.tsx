@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { signOut } from '../../../hooks/useAuth';
 import { countPendingBookmarkChanges } from '../../../stores/bookmarkStore';
+import { countDrafts } from '../../../stores/draftStore';
 import { askConfirmation, showError } from '../../../stores/feedbackStore';
 import { countOutboxMessages } from '../../../stores/outboxStore';
 
@@ -14,6 +15,7 @@ export function SignOutButton(): ReactElement {
   async function listUnsentData(): Promise<string[]> {
     const counts = [
       ['messages', await countOutboxMessages()],
+      ['drafts', await countDrafts()],
       ['bookmarkChanges', await countPendingBookmarkChanges()],
     ] as const;
     return counts

@@ -1,8 +1,8 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useExclusiveMutation } from '../../../hooks/useExclusiveMutation';
+import { useFormDraft } from '../../../hooks/useFormDraft';
 import { useSaveProfile, useSubmitProfile, type Profile } from '../../../hooks/useOwnProfile';
 import { showFieldErrors, useValidatedForm } from '../../../hooks/useValidatedForm';
 import { askConfirmation, showSuccess } from '../../../stores/feedbackStore';
@@ -35,7 +35,7 @@ export function useProfileForm(
 ): ProfileForm {
   const { t } = useTranslation();
   const form = useValidatedForm(profileSchema, convertProfileToValues(profile));
-  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { allowLeave } = useFormDraft(form, 'profile');
   const { mutateAsync: saveProfile } = useSaveProfile();
   const { mutateAsync: submitProfile } = useSubmitProfile();
 
@@ -50,7 +50,7 @@ export function useProfileForm(
     const typedValues = form.getValues();
     const { status } = await saveProfile(convertValuesToChanges(values));
     // Text that was typed while the request was in flight stays, and counts as unsaved.
-    form.reset(typedValues, { keepValues: true });
+    form.reset(typedValues, { keepValues: true, keepIsSubmitted: true });
     if (intent === 'save')
       return showSuccess(t(status === 'draft' ? 'profile.draftSaved' : 'profile.changesSaved'));
 
