@@ -47,14 +47,14 @@ function AuditEntryCard({ action, targetTitle, editorName, createdAt }: AuditEnt
         <IconTile icon={SUBJECT_ICONS[subject]} tone={VERB_TONES[verb]} />
         <Column fill>
           <AppText variant="subheading">
-            {t('account.audit.entry', {
-              subject: t(`account.audit.subjects.${subject}`),
-              verb: t(`account.audit.verbs.${verb}`),
+            {t('moderation.audit.entry', {
+              subject: t(`moderation.audit.subjects.${subject}`),
+              verb: t(`moderation.audit.verbs.${verb}`),
             })}
           </AppText>
           {targetTitle ? <AppText variant="caption">{targetTitle}</AppText> : null}
           <AppText variant="caption" color="textSecondary">
-            {editorName ?? t('account.audit.operator')} · {formatDateTime(createdAt)}
+            {editorName ?? t('moderation.audit.operator')} · {formatDateTime(createdAt)}
           </AppText>
         </Column>
       </Row>
@@ -74,8 +74,8 @@ export function AuditLogScreen(): ReactElement {
         emptyState={
           <StateCard
             icon="receipt-outline"
-            title={t('account.audit.emptyTitle')}
-            message={t('account.audit.emptyMessage')}
+            title={t('moderation.audit.emptyTitle')}
+            message={t('moderation.audit.emptyMessage')}
           />
         }
       />

@@ -26,18 +26,18 @@ const STATUSES = ['open', 'done'] as const;
 function DeletionCard({ id, account, createdAt, completedAt }: DeletionRequest): ReactElement {
   const { t } = useTranslation();
   const completeDeletion = useCompleteDeletion();
-  const name = account?.name ?? t('account.deletions.erasedAccount');
+  const name = account?.name ?? t('moderation.deletions.erasedAccount');
 
   async function confirmErasure(): Promise<void> {
     const isConfirmed = await askConfirmation({
-      title: t('account.deletions.eraseTitle', { name }),
-      message: t('account.deletions.eraseMessage'),
-      confirmLabel: t('account.deletions.erase'),
+      title: t('moderation.deletions.eraseTitle', { name }),
+      message: t('moderation.deletions.eraseMessage'),
+      confirmLabel: t('moderation.deletions.erase'),
       isDestructive: true,
     });
     if (isConfirmed)
       completeDeletion.mutate(id, {
-        onSuccess: () => showSuccess(t('account.deletions.erased')),
+        onSuccess: () => showSuccess(t('moderation.deletions.erased')),
         onError: showError,
       });
   }
@@ -51,12 +51,12 @@ function DeletionCard({ id, account, createdAt, completedAt }: DeletionRequest):
           <IconLine icon="mail-outline" text={account?.email ?? ''} />
           <IconLine
             icon="calendar-outline"
-            text={t('account.deletions.requestedOn', { date: formatDate(createdAt) })}
+            text={t('moderation.deletions.requestedOn', { date: formatDate(createdAt) })}
           />
           {completedAt ? (
             <IconLine
               icon="trash-outline"
-              text={t('account.deletions.erasedOn', { date: formatDate(completedAt) })}
+              text={t('moderation.deletions.erasedOn', { date: formatDate(completedAt) })}
             />
           ) : null}
         </Column>
@@ -67,8 +67,8 @@ function DeletionCard({ id, account, createdAt, completedAt }: DeletionRequest):
           needsConnection
           variant="dangerTonal"
           icon="trash-outline"
-          label={t('account.deletions.erase')}
-          accessibilityLabel={t('account.deletions.eraseLabel', { name })}
+          label={t('moderation.deletions.erase')}
+          accessibilityLabel={t('moderation.deletions.eraseLabel', { name })}
           isLoading={completeDeletion.isPending}
           onPress={confirmErasure}
         />
@@ -88,7 +88,7 @@ export function DeletionQueueScreen(): ReactElement {
       <ChoiceBar
         options={STATUSES}
         value={status}
-        getLabel={(option) => t(`account.deletions.statuses.${option}`)}
+        getLabel={(option) => t(`moderation.deletions.statuses.${option}`)}
         onChange={setStatus}
       />
       <PagedList
@@ -98,8 +98,8 @@ export function DeletionQueueScreen(): ReactElement {
           <StateCard
             tone="success"
             icon="checkmark-done"
-            title={t('account.deletions.emptyTitle')}
-            message={t('account.deletions.emptyMessage')}
+            title={t('moderation.deletions.emptyTitle')}
+            message={t('moderation.deletions.emptyMessage')}
           />
         }
       />

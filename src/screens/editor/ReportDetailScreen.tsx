@@ -30,7 +30,7 @@ export function ReportDetailScreen({
   const { t } = useTranslation();
   const query = useReport(route.params.reportId);
   const resolution = useResolveReport(route.params.reportId);
-  const title = t('requests.reportQueue.detailTitle');
+  const title = t('moderation.reportQueue.detailTitle');
 
   if (!query.data || isNotFoundError(query.error))
     return <PlaceholderScreen title={title} query={query} />;
@@ -39,7 +39,7 @@ export function ReportDetailScreen({
   function resolveReport(outcome: ReportOutcome): void {
     resolution.mutate(outcome, {
       onSuccess: () => {
-        showSuccess(t(`requests.reportQueue.results.${outcome}`));
+        showSuccess(t(`moderation.reportQueue.results.${outcome}`));
         navigation.goBack();
       },
       onError: showError,
@@ -56,7 +56,7 @@ export function ReportDetailScreen({
             trailing={
               <Pill
                 tone={REPORT_STATUS_TONES[report.status]}
-                label={t(`requests.reportQueue.statuses.${report.status}`)}
+                label={t(`moderation.reportQueue.statuses.${report.status}`)}
               />
             }
           />
@@ -64,7 +64,7 @@ export function ReportDetailScreen({
         </Card>
         <ReportParties report={report} />
         <EvidenceCard report={report} />
-        {report.status === 'open' && <Notice message={t('requests.reportQueue.decisionHint')} />}
+        {report.status === 'open' && <Notice message={t('moderation.reportQueue.decisionHint')} />}
       </ScrollBody>
       {report.status === 'open' && (
         <Footer>
@@ -75,7 +75,7 @@ export function ReportDetailScreen({
                 fill
                 needsConnection
                 variant={outcome === 'upheld' ? 'primary' : 'tonal'}
-                label={t(`requests.reportQueue.actions.${outcome}`)}
+                label={t(`moderation.reportQueue.actions.${outcome}`)}
                 disabled={resolution.isPending}
                 isLoading={resolution.isPending && resolution.variables === outcome}
                 onPress={() => resolveReport(outcome)}

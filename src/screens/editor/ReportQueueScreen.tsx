@@ -24,11 +24,11 @@ function ReportCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { reported, reporter } = report;
-  const subjectLine = t('requests.reportQueue.about', {
+  const subjectLine = t('moderation.reportQueue.about', {
     name: reported.name,
     side: t(`requests.sides.${reported.side}`),
   });
-  const originLine = `${t('requests.reportQueue.from', { name: reporter.name })} · ${formatRecentDate(report.createdAt)}`;
+  const originLine = `${t('moderation.reportQueue.from', { name: reporter.name })} · ${formatRecentDate(report.createdAt)}`;
   return (
     <RowGroup>
       <ListRow
@@ -48,11 +48,11 @@ export function ReportQueueScreen({ navigation }: ScreenProps<'ReportQueue'>): R
   const query = useReportQueue(status);
   return (
     <Screen>
-      <TopBar title={t('requests.reportQueue.title')} />
+      <TopBar title={t('moderation.reportQueue.title')} />
       <ChoiceBar
         options={STATUSES}
         value={status}
-        getLabel={(option) => t(`requests.reportQueue.statuses.${option}`)}
+        getLabel={(option) => t(`moderation.reportQueue.statuses.${option}`)}
         onChange={setStatus}
       />
       <PagedList
@@ -67,8 +67,8 @@ export function ReportQueueScreen({ navigation }: ScreenProps<'ReportQueue'>): R
         emptyState={
           <StateCard
             icon="flag-outline"
-            title={t(`requests.reportQueue.emptyTitles.${status}`)}
-            message={t('requests.reportQueue.emptyMessage')}
+            title={t(`moderation.reportQueue.emptyTitles.${status}`)}
+            message={t('moderation.reportQueue.emptyMessage')}
           />
         }
       />

@@ -26,7 +26,7 @@ export function ConversationScreen({
   const messageQuery = useMessages(requestId);
 
   if (!requestQuery.data || isNotFoundError(requestQuery.error)) {
-    return <PlaceholderScreen title={t('requests.conversation.title')} query={requestQuery} />;
+    return <PlaceholderScreen title={t('conversation.title')} query={requestQuery} />;
   }
   const request = requestQuery.data;
   const { name, listing } = getCounterpart(request);
@@ -40,7 +40,7 @@ export function ConversationScreen({
         actions={
           <IconButton
             icon="information-circle-outline"
-            label={t('requests.conversation.details')}
+            label={t('conversation.details')}
             onPress={() => navigation.navigate('RequestDetail', { requestId }, { pop: true })}
           />
         }

@@ -15,7 +15,9 @@ export function EvidenceCard({ report }: { report: ReportDetail }): ReactElement
   const { t } = useTranslation();
   const { evidence, reporter, reported } = report;
   if (!evidence)
-    return <Notice icon="lock-closed-outline" message={t('requests.reportQueue.evidenceClosed')} />;
+    return (
+      <Notice icon="lock-closed-outline" message={t('moderation.reportQueue.evidenceClosed')} />
+    );
 
   const entries = [
     { senderSide: 'user', text: evidence.message, label: t('requests.detail.title') },
@@ -29,7 +31,7 @@ export function EvidenceCard({ report }: { report: ReportDetail }): ReactElement
   return (
     <Card>
       <Column>
-        <SectionTitle title={t('requests.reportQueue.evidence')} />
+        <SectionTitle title={t('moderation.reportQueue.evidence')} />
         <AppText color="textSecondary">{evidence.subject}</AppText>
       </Column>
       {entries.map(({ senderSide, text, label }, index) => {

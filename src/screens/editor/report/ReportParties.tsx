@@ -23,12 +23,12 @@ export function ReportParties({ report }: { report: QueuedReport }): ReactElemen
             key={partyKey}
             leading={<Avatar name={name} size={46} />}
             title={name}
-            subtitle={`${t(`requests.sides.${side}`)} · ${t(`requests.reportQueue.${partyKey}`)}`}
+            subtitle={`${t(`requests.sides.${side}`)} · ${t(`moderation.reportQueue.${partyKey}`)}`}
             trailing={
               <IconButton
                 variant="tinted"
                 icon="mail-outline"
-                label={t('requests.reportQueue.emailPerson', { name })}
+                label={t('moderation.reportQueue.emailPerson', { name })}
                 onPress={() => composeEmail(email)}
               />
             }
@@ -38,8 +38,8 @@ export function ReportParties({ report }: { report: QueuedReport }): ReactElemen
       {report.reported.side === 'advocate' && (
         <ListRow
           icon="shield-checkmark-outline"
-          title={t('requests.reportQueue.reviewProfile')}
-          subtitle={t('requests.reportQueue.reviewProfileHint')}
+          title={t('moderation.reportQueue.reviewProfile')}
+          subtitle={t('moderation.reportQueue.reviewProfileHint')}
           onPress={() =>
             navigation.navigate('ProfileReview', { accountId: report.reported.accountId })
           }

@@ -22,7 +22,7 @@ export function Composer({ requestId }: { requestId: string }): ReactElement {
   const [draft, setDraft] = useState('');
   const text = draft.trim();
   const isTooLong = text.length > MAX_CONVERSATION_MESSAGE_LENGTH;
-  const label = t('requests.conversation.placeholder');
+  const label = t('conversation.placeholder');
   useDiscardGuard(text !== '');
 
   function sendDraft(): void {
@@ -47,7 +47,7 @@ export function Composer({ requestId }: { requestId: string }): ReactElement {
         <IconButton
           variant="filled"
           icon="arrow-up"
-          label={t('requests.conversation.send')}
+          label={t('conversation.send')}
           disabled={text === '' || isTooLong}
           onPress={sendDraft}
         />

@@ -46,12 +46,12 @@ function ConversationStart({
           <Pill
             tone="success"
             icon="checkmark-circle-outline"
-            label={t('requests.conversation.accepted', { date: formatDate(decidedAt) })}
+            label={t('conversation.accepted', { date: formatDate(decidedAt) })}
           />
         )}
         {isEmpty && (
           <AppText isCentered variant="caption" color="textSecondary">
-            {t('requests.conversation.noMessages')}
+            {t('conversation.noMessages')}
           </AppText>
         )}
       </Column>

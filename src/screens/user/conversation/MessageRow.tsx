@@ -26,12 +26,12 @@ export function MessageRow({ request, message, showsDate }: MessageRowProps): Re
     <Column>
       {showsDate && (
         <AppText isCentered variant="tag" color="textSecondary" style={styles.date}>
-          {isToday(createdAt) ? t('requests.conversation.today') : formatDate(createdAt)}
+          {isToday(createdAt) ? t('conversation.today') : formatDate(createdAt)}
         </AppText>
       )}
       <MessageBubble
         variant={isOwnMessage ? 'sent' : 'received'}
-        senderName={isOwnMessage ? t('requests.conversation.you') : getCounterpart(request).name}
+        senderName={isOwnMessage ? t('conversation.you') : getCounterpart(request).name}
         text={message.text}
         caption={formatTime(createdAt)}
       />

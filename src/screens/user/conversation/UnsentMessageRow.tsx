@@ -16,13 +16,13 @@ export function UnsentMessageRow({ message }: { message: UnsentMessage }): React
   const { t } = useTranslation();
   const { retryMessage, deleteMessage } = useOutboxActions(message.requestId);
   const cause = message.error ? ` ${getErrorMessage(message.error)}` : '';
-  const failure = message.isSending ? undefined : t('requests.conversation.notSent') + cause;
+  const failure = message.isSending ? undefined : t('conversation.notSent') + cause;
   useAnnouncement(failure);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await askConfirmation({
-      title: t('requests.conversation.deleteTitle'),
-      message: t('requests.conversation.deleteMessage'),
+      title: t('conversation.deleteTitle'),
+      message: t('conversation.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
@@ -33,9 +33,9 @@ export function UnsentMessageRow({ message }: { message: UnsentMessage }): React
     <Column gap="xs" style={styles.row}>
       <MessageBubble
         variant="unsent"
-        senderName={t('requests.conversation.you')}
+        senderName={t('conversation.you')}
         text={message.text}
-        caption={message.isSending ? t('requests.conversation.sending') : undefined}
+        caption={message.isSending ? t('conversation.sending') : undefined}
       />
       {failure ? (
         <>

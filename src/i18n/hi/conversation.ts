@@ -1,0 +1,16 @@
+import type { conversation as english } from '../en/conversation';
+
+export const conversation: typeof english = {
+  title: 'बातचीत',
+  details: 'अनुरोध की जानकारी, ब्लॉक या शिकायत',
+  today: 'आज',
+  you: 'आप',
+  accepted: '{{date}} को अनुरोध स्वीकार हुआ',
+  noMessages: 'अभी कोई संदेश नहीं है। पहला संदेश नीचे लिखें।',
+  placeholder: 'संदेश लिखें',
+  send: 'संदेश भेजें',
+  sending: 'भेज रहे हैं…',
+  notSent: 'नहीं गया।',
+  deleteTitle: 'यह संदेश मिटा दें?',
+  deleteMessage: 'यह भेजा नहीं गया है, और जो लिखा है वह मिट जाएगा।',
+};
