@@ -12,6 +12,7 @@ export class StandInState {
   resetCodesByAccountId = new Map<string, string>();
   responsesByIdempotencyKey = new Map<string, unknown>();
   deletionRequests: ResponseOf<'POST /me/deletion'>[] = [];
+  suspendedAccountIds = new Set<string>();
 
   profiles: Profile[] = [];
   /** Each profile as it was at its last approval. */

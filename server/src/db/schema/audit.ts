@@ -1,12 +1,18 @@
 import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from './accounts.js';
+import { reportReason, reportStatus } from './reports.js';
 
 export const AUDIT_ACTIONS = [
   'profile.approve',
   'profile.reject',
   'profile.revoke',
+  'profile.reopen',
   'deletion.complete',
   'report.resolve',
+  'report.reopen',
+  'report.erase',
+  'account.suspend',
+  'account.reinstate',
   'blog.create',
   'blog.update',
   'blog.publish',
@@ -37,6 +43,8 @@ export const auditEntries = pgTable(
     action: text('action', { enum: AUDIT_ACTIONS }).notNull(),
     targetId: text('target_id'),
     targetTitle: text('target_title'),
+    reportReason: reportReason('report_reason'),
+    reportStatus: reportStatus('report_status'),
     createdAt: timestamp('created_at', { withTimezone: true, precision: 3 }).notNull().defaultNow(),
   },
   (table) => [index().on(table.createdAt, table.id), index().on(table.editorId)],
