@@ -34,6 +34,16 @@ export interface StoredCertificate {
 /** Reviewed fields by name. Each value is a list of strings, which is empty for an unset field. */
 export type ProfileSnapshot = Record<string, string[]>;
 
+export interface ProfileDecision {
+  action: 'approve' | 'reject' | 'revoke';
+  /** An ISO timestamp. */
+  decidedAt: string;
+  /** Empty for an approval. */
+  reason: string;
+  /** Null for a refusal that predates the `decisions` column. */
+  snapshot: ProfileSnapshot | null;
+}
+
 export const advocateProfiles = pgTable(
   'advocate_profiles',
   {
@@ -64,6 +74,9 @@ export const advocateProfiles = pgTable(
     showEmail: boolean('show_email').notNull().default(false),
     certificate: jsonb('certificate').$type<StoredCertificate>(),
     rejectionReason: text('rejection_reason'),
+    /** Newest first. Undoing a decision removes it. */
+    decisions: jsonb('decisions').$type<ProfileDecision[]>().notNull().default([]),
+    /** Read-only: the last approval that predates the `decisions` column. */
     approvedSnapshot: jsonb('approved_snapshot').$type<ProfileSnapshot>(),
     submittedAt: timestamp('submitted_at', { withTimezone: true, precision: 3 }),
     verifiedAt: timestamp('verified_at', { withTimezone: true, precision: 3 }),
