@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../components/ui/IconButton';
+import { useAccount } from '../../../hooks/useAuth';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+
+interface CorrectSectionButtonProps {
+  actId: string;
+  sectionId: string;
+}
+
+/** Opens a published section for correction. Renders nothing unless the account is an editor. */
+export function CorrectSectionButton(target: CorrectSectionButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const account = useAccount();
+  if (!account?.isEditor) return null;
+  return (
+    <IconButton
+      icon="create-outline"
+      variant="tinted"
+      label={t('editorActs.editSection')}
+      disabled={!isOnline}
+      onPress={() => navigation.navigate('EditorSection', { ...target, isEdition: false })}
+    />
+  );
+}
