@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   index,
   integer,
@@ -51,6 +52,8 @@ export const contactRequests = pgTable(
     lastSequence: integer('last_sequence').notNull().default(REQUEST_SEQUENCE),
     userReadSequence: integer('user_read_sequence').notNull().default(REQUEST_SEQUENCE),
     advocateReadSequence: integer('advocate_read_sequence').notNull().default(0),
+    userArchived: boolean('user_archived').notNull().default(false),
+    advocateArchived: boolean('advocate_archived').notNull().default(false),
     createdAt: timestamp('created_at', { withTimezone: true, precision: 3 }).notNull().defaultNow(),
     decidedAt: timestamp('decided_at', { withTimezone: true, precision: 3 }),
     lastActivityAt: timestamp('last_activity_at', { withTimezone: true, precision: 3 })
@@ -74,6 +77,9 @@ export const contactRequests = pgTable(
     index('contact_requests_inbox_accepted_index')
       .on(table.advocateId, table.lastActivityAt, table.id)
       .where(sql`${table.status} = 'accepted'`),
+    index('contact_requests_inbox_archived_index')
+      .on(table.advocateId, table.lastActivityAt, table.id)
+      .where(sql`${table.advocateArchived}`),
   ],
 );
 

@@ -1,0 +1,3 @@
+ALTER TABLE "contact_requests" ADD COLUMN "user_archived" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "contact_requests" ADD COLUMN "advocate_archived" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX "contact_requests_inbox_archived_index" ON "contact_requests" USING btree ("advocate_id","last_activity_at","id") WHERE "contact_requests"."advocate_archived";
