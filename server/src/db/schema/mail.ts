@@ -3,7 +3,8 @@ import { accounts } from './accounts.js';
 
 /** A reset mail is composed at delivery, so the queue never holds a usable code. */
 export type MailContent =
-  { kind: 'notification'; subject: string; body: string } | { kind: 'password_reset' };
+  | { kind: 'notification'; subject: string; body: string; recipient?: string }
+  | { kind: 'password_reset' };
 
 export const mailQueue = pgTable(
   'mail_queue',

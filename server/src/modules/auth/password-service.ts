@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client.js';
 import { getOnlyRow } from '../../db/rows.js';
-import { accounts } from '../../db/schema/accounts.js';
+import { accounts, type AccountRow } from '../../db/schema/accounts.js';
 import { ApiError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
 import { parseEmail } from '../../lib/contact-details.js';
@@ -69,33 +69,44 @@ export async function resetPassword(
   });
 }
 
+/** Counts a password attempt. The caller clears it with `recordSuccessfulAttempt`. */
+export async function verifyCurrentPassword(
+  db: Database,
+  caller: Caller,
+  password: string,
+  address: string,
+): Promise<AccountRow> {
+  await throttleAttempt(db, 'password', { email: caller.email, address });
+  const account = await getAccount(db, caller);
+  if (!(await verifyPassword(account.passwordHash, password))) throw createWrongPasswordError();
+  return account;
+}
+
+/** Locks the account's row. Throws if its password has changed since `account` was read. */
+export async function lockUnchangedAccount(tx: Transaction, account: AccountRow): Promise<void> {
+  const [lockedAccount] = await tx
+    .select({ passwordHash: accounts.passwordHash })
+    .from(accounts)
+    .where(eq(accounts.id, account.id))
+    .for('no key update');
+  if (lockedAccount?.passwordHash !== account.passwordHash) throw createWrongPasswordError();
+}
+
 export async function changePassword(
   db: Database,
   caller: Caller,
   input: ChangePasswordBody,
-  device: { address: string; sessionTokenHash: string },
+  { address, sessionTokenHash }: { address: string; sessionTokenHash: string },
 ): Promise<void> {
-  const attempt = { email: caller.email, address: device.address };
-  await throttleAttempt(db, 'password', attempt);
-  const account = await getAccount(db, caller);
-  if (!(await verifyPassword(account.passwordHash, input.currentPassword))) {
-    throw createWrongPasswordError();
-  }
+  const account = await verifyCurrentPassword(db, caller, input.currentPassword, address);
   await assertUncommonPassword('newPassword', input.newPassword);
 
   const passwordHash = await hashPassword(input.newPassword);
   await db.transaction(async (tx) => {
-    // A reset or change that committed during hashing has invalidated `currentPassword`.
-    const [lockedAccount] = await tx
-      .select({ passwordHash: accounts.passwordHash })
-      .from(accounts)
-      .where(eq(accounts.id, caller.id))
-      .for('no key update');
-    if (lockedAccount?.passwordHash !== account.passwordHash) throw createWrongPasswordError();
-
+    await lockUnchangedAccount(tx, account);
     await storePasswordHash(tx, caller.id, passwordHash);
     await revokeResetCode(tx, caller.id);
-    await endOtherSessions(tx, caller.id, device.sessionTokenHash);
-    await recordSuccessfulAttempt(tx, caller.id, attempt);
+    await endOtherSessions(tx, caller.id, sessionTokenHash);
+    await recordSuccessfulAttempt(tx, caller.id, { email: caller.email, address });
   });
 }

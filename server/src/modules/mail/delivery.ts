@@ -72,7 +72,8 @@ async function claimDueMail(db: Database): Promise<ClaimedMail[]> {
 
 async function composeMail(db: Database, claimed: ClaimedMail): Promise<Mail> {
   const { id, accountId, content, recipient, language } = claimed;
-  if (content.kind === 'notification') return { ...content, id, recipient };
+  if (content.kind === 'notification')
+    return { ...content, id, recipient: content.recipient ?? recipient };
   const { subject, body } = createResetMail(await issueResetCode(db, accountId));
   // Each attempt has a new code, so a mailbox must not discard it as a repeat.
   return { id: randomUUID(), recipient, subject: subject[language], body: body[language] };

@@ -10,15 +10,19 @@ export interface Notification {
   body: LocalizedText;
 }
 
-/** Queues a mail in the account's language, whatever its notification setting. */
+/**
+ * Queues a mail in the account's language, whatever its notification setting. Without `recipient`,
+ * it goes to the email that the account has at delivery.
+ */
 export async function enqueueMail(
   tx: Executor,
   { id, language }: AccountRow,
   { subject, body }: Notification,
+  recipient?: string,
 ): Promise<void> {
   await tx.insert(mailQueue).values({
     accountId: id,
-    content: { kind: 'notification', subject: subject[language], body: body[language] },
+    content: { kind: 'notification', subject: subject[language], body: body[language], recipient },
   });
 }
 
