@@ -8,6 +8,7 @@ import { errorsPlugin, sendError } from './plugins/errors.js';
 import { httpPlugin } from './plugins/http.js';
 import { languagePlugin } from './plugins/language.js';
 import { loadSheddingPlugin } from './plugins/load-shedding.js';
+import { mailerPlugin } from './plugins/mailer.js';
 import { openApiPlugin } from './plugins/openapi.js';
 import { rateLimitPlugin } from './plugins/rate-limit.js';
 import { importRoutePlugins } from './plugins/routes.js';
@@ -43,6 +44,7 @@ export async function buildApp(config: Config, logStream?: LogStream): Promise<F
   await app.register(storagePlugin);
   await app.register(authenticationPlugin);
   await app.register(rateLimitPlugin);
+  await app.register(mailerPlugin);
   await app.register(backgroundJobsPlugin);
   await app.register(openApiPlugin);
   for (const routePlugin of await importRoutePlugins()) await app.register(routePlugin);

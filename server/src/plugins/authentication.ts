@@ -3,6 +3,7 @@ import { ApiError } from '../lib/api-error.js';
 import type { Caller } from '../lib/caller.js';
 import { commonMessages } from '../lib/messages.js';
 import { hashToken, prepareSessionLookup } from '../modules/auth/sessions.js';
+import { assertAllowedWhileSuspended } from '../modules/suspensions/restrictions.js';
 
 export type Access = 'public' | 'account' | 'advocate' | 'editor';
 
@@ -46,6 +47,10 @@ export const authenticationPlugin = fastifyPlugin(async (fastify) => {
     if (!account) throw new ApiError(401, 'unauthenticated', commonMessages.sessionEnded);
 
     assertAccess(account, access);
+    if (account.suspended) {
+      const route = `${request.method} ${request.routeOptions.url}`;
+      assertAllowedWhileSuspended(route, fastify.config.grievanceContact);
+    }
     request.account = account;
     request.sessionTokenHash = tokenHash;
   });

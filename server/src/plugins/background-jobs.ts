@@ -2,13 +2,9 @@ import fastifyPlugin from 'fastify-plugin';
 import { deleteExpiredRows } from '../db/cleanup.js';
 import { scheduleBackgroundJob } from '../lib/background-job.js';
 import { deleteUndeliverableMail, deliverQueuedMail } from '../modules/mail/delivery.js';
-import { createMailer } from '../modules/mail/mailer.js';
 
 export const backgroundJobsPlugin = fastifyPlugin(async (fastify) => {
-  const { db, config } = fastify;
-  const mailer = createMailer(config);
-  // onClose hooks run in reverse order, so this one follows the last delivery.
-  fastify.addHook('onClose', async () => mailer.close());
+  const { db, mailer } = fastify;
 
   scheduleBackgroundJob(fastify, {
     name: 'mail delivery',

@@ -11,6 +11,8 @@ import {
 } from 'drizzle-orm/pg-core';
 import { contactRequests, requestSide } from './requests.js';
 
+export const OPEN_REPORT_INDEX = 'reports_open_index';
+
 export const reportReason = pgEnum('report_reason', [
   'harassment',
   'fraud',
@@ -38,7 +40,7 @@ export const reports = pgTable(
   (table) => [
     index('reports_request_index').on(table.requestId),
     index('reports_queue_index').on(table.status, table.createdAt, table.id),
-    uniqueIndex('reports_open_index')
+    uniqueIndex(OPEN_REPORT_INDEX)
       .on(table.requestId, table.reporterSide)
       .where(sql`${table.status} = 'open'`),
   ],

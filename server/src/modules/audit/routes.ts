@@ -1,7 +1,6 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
-import { Type } from 'typebox';
-import { Page, PageQuery } from '../../lib/pagination.js';
-import { AuditEntry } from './schemas.js';
+import { Page } from '../../lib/pagination.js';
+import { AuditEntry, AuditQuery } from './schemas.js';
 import { listAuditEntries } from './service.js';
 
 const routes: FastifyPluginAsyncTypebox = async (fastify) => {
@@ -11,11 +10,11 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
       config: { access: 'editor' },
       schema: {
         summary: 'List editor actions, newest first',
-        querystring: Type.Object(PageQuery),
+        querystring: AuditQuery,
         response: { 200: Page(AuditEntry) },
       },
     },
-    (request) => listAuditEntries(fastify.db, request.query),
+    (request) => listAuditEntries(fastify.db, request.account, request.query),
   );
 };
 

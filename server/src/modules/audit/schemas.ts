@@ -1,5 +1,7 @@
 import { Type, type Static } from 'typebox';
 import { AUDIT_ACTIONS } from '../../db/schema/audit.js';
+import { reportReason, reportStatus } from '../../db/schema/reports.js';
+import { PageQuery } from '../../lib/pagination.js';
 import { DateTime, Nullable, StringEnum, Uuid } from '../../lib/schemas.js';
 
 export const AuditEntry = Type.Object({
@@ -11,8 +13,30 @@ export const AuditEntry = Type.Object({
   ),
   targetId: Nullable(Type.String()),
   targetTitle: Nullable(
-    Type.String({ description: "The content's title, or the account's name until it is erased" }),
+    Type.String({
+      description:
+        "The content's title, or the affected or reported account's name until it is erased",
+    }),
   ),
+  reportReason: Nullable(StringEnum(reportReason.enumValues)),
+  reportStatus: Nullable(StringEnum(reportStatus.enumValues)),
   createdAt: DateTime,
 });
 export type AuditEntry = Static<typeof AuditEntry>;
+
+export const AuditQuery = Type.Object({
+  ...PageQuery,
+  kind: Type.Optional(
+    StringEnum(
+      ['profile', 'report', 'account', 'deletion', 'blog', 'form', 'act', 'mappings', 'editor'],
+      { description: 'The part of `action` before the dot' },
+    ),
+  ),
+  q: Type.Optional(
+    Type.String({
+      maxLength: 200,
+      description: 'Each word must occur in `targetTitle` or `editorName`',
+    }),
+  ),
+});
+export type AuditQuery = Static<typeof AuditQuery>;

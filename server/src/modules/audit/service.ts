@@ -1,10 +1,16 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ilike, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../db/client.js';
+import { escapeLikePattern } from '../../db/like.js';
 import { accounts } from '../../db/schema/accounts.js';
 import { auditEntries, type AUDIT_ACTIONS } from '../../db/schema/audit.js';
-import { createKeyset, type Page, type PageQuery } from '../../lib/pagination.js';
-import type { AuditEntry } from './schemas.js';
+import { reports } from '../../db/schema/reports.js';
+import { contactRequests } from '../../db/schema/requests.js';
+import type { Caller } from '../../lib/caller.js';
+import { createKeyset, type Page } from '../../lib/pagination.js';
+import { normalizeLine } from '../../lib/text.js';
+import { excludeOwnRequests, reportedAccountId } from '../reports/conditions.js';
+import type { AuditEntry, AuditQuery } from './schemas.js';
 
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
@@ -15,32 +21,49 @@ export interface NewAuditEntry {
   targetId: string | null;
   /** For editorial content only. Entries outlive erasure, so they hold no personal data. */
   targetTitle?: string;
+  reportReason?: AuditEntry['reportReason'];
+  /** The report's status after the action. */
+  reportStatus?: AuditEntry['reportStatus'];
 }
 
 export async function recordAuditEntry(tx: Executor, entry: NewAuditEntry): Promise<void> {
   await tx.insert(auditEntries).values(entry);
 }
 
+const keyset = createKeyset(auditEntries.createdAt, auditEntries.id);
+const editors = alias(accounts, 'editors');
+const targets = alias(accounts, 'targets');
+
+const entryKind = sql`split_part(${auditEntries.action}, '.', 1)`;
+const targetReportId = sql`case when ${entryKind} = 'report' then ${auditEntries.targetId}::uuid end`;
+const targetAccountId = sql`
+  case when ${entryKind} in ('profile', 'account', 'editor') then ${auditEntries.targetId}::uuid
+  else ${reportedAccountId} end`;
+const targetTitle = sql<string | null>`coalesce(${auditEntries.targetTitle}, ${targets.name})`;
+
+function matchEveryWord(searchText: string): SQL | undefined {
+  const names = sql`concat_ws(' ', ${targetTitle}, ${editors.name})`;
+  const words = normalizeLine(searchText).split(' ').filter(Boolean);
+  return and(...words.map((word) => ilike(names, `%${escapeLikePattern(word)}%`)));
+}
+
 /** Names are joined when read, not stored, so they disappear with an erased account. */
 export async function listAuditEntries(
   db: Executor,
-  { cursor, limit }: PageQuery,
+  editor: Caller,
+  { kind, q = '', cursor, limit }: AuditQuery,
 ): Promise<Page<AuditEntry>> {
-  const keyset = createKeyset(auditEntries.createdAt, auditEntries.id);
-  const editors = alias(accounts, 'editors');
-  const targets = alias(accounts, 'targets');
-  const targetAccountId = sql`
-    case when ${auditEntries.action} ~ '^(profile|editor)' then ${auditEntries.targetId}::uuid end`;
   const rows = await db
-    .select({
-      ...getTableColumns(auditEntries),
-      editorName: editors.name,
-      targetTitle: sql<string | null>`coalesce(${auditEntries.targetTitle}, ${targets.name})`,
-    })
+    .select({ ...getTableColumns(auditEntries), editorName: editors.name, targetTitle })
     .from(auditEntries)
     .leftJoin(editors, eq(editors.id, auditEntries.editorId))
+    .leftJoin(reports, eq(reports.id, targetReportId))
+    .leftJoin(
+      contactRequests,
+      and(eq(contactRequests.id, reports.requestId), excludeOwnRequests(editor)),
+    )
     .leftJoin(targets, eq(targets.id, targetAccountId))
-    .where(keyset.after(cursor))
+    .where(and(kind && eq(entryKind, kind), matchEveryWord(q), keyset.after(cursor)))
     .orderBy(...keyset.orderBy)
     .limit(limit + 1);
   return keyset.toPage(rows, limit, (row) => [row.createdAt, row.id]);

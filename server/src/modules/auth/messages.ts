@@ -5,6 +5,10 @@ export const RESET_CODE_LIFETIME_MINUTES = 30;
 
 export const messages = {
   badCredentials: { en: 'Email or password is incorrect.', hi: 'ईमेल या पासवर्ड गलत है।' },
+  deletionPending: {
+    en: 'You asked us to delete this account, so it is closed. Once an editor has erased it, you can register again with this email.',
+    hi: 'आपने यह खाता मिटाने का अनुरोध किया था, इसलिए यह बंद है। एडिटर के इसे मिटा देने के बाद आप इसी ईमेल से नया खाता बना सकते हैं।',
+  },
   emailTaken: {
     en: 'An account with this email already exists. Try signing in.',
     hi: 'इस ईमेल से खाता पहले से बना है। साइन इन करके देखें।',

@@ -1,4 +1,4 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client.js';
 import { accounts, type AccountRow } from '../../db/schema/accounts.js';
 import { ApiError } from '../../lib/api-error.js';
@@ -11,8 +11,8 @@ import type { LoginBody, RegisterBody, Session } from './schemas.js';
 import { createSession } from './sessions.js';
 import { recordSuccessfulAttempt, throttleAttempt } from './throttles.js';
 
-function createBadCredentialsError(): ApiError {
-  return new ApiError(401, 'bad_credentials', messages.badCredentials);
+function createBadCredentialsError(message = messages.badCredentials): ApiError {
+  return new ApiError(401, 'bad_credentials', message);
 }
 
 async function startSession(
@@ -57,8 +57,8 @@ export async function registerAccount(
 export async function logIn(db: Database, input: LoginBody, address: string): Promise<Session> {
   const email = parseEmail(input.email, 'email');
   await throttleAttempt(db, 'password', { email, address });
-  const isActiveAccount = and(eq(accounts.email, email), not(accounts.deletionRequested));
-  const [account] = await db.select().from(accounts).where(isActiveAccount);
+  const hasEmail = eq(accounts.email, email);
+  const [account] = await db.select().from(accounts).where(hasEmail);
   const isCorrect = await verifyPassword(account?.passwordHash, input.password);
   if (!account || !isCorrect) throw createBadCredentialsError();
 
@@ -67,9 +67,11 @@ export async function logIn(db: Database, input: LoginBody, address: string): Pr
     const [unchangedAccount] = await tx
       .select()
       .from(accounts)
-      .where(and(isActiveAccount, eq(accounts.passwordHash, account.passwordHash)))
+      .where(and(hasEmail, eq(accounts.passwordHash, account.passwordHash)))
       .for('share');
     if (!unchangedAccount) throw createBadCredentialsError();
+    if (unchangedAccount.deletionRequested)
+      throw createBadCredentialsError(messages.deletionPending);
     return startSession(tx, unchangedAccount, address);
   });
 }

@@ -27,13 +27,13 @@ export async function createSession(db: Executor, accountId: string): Promise<st
 /** The lookup runs on every request and is never cached, so an ended session fails at once. */
 export function prepareSessionLookup(
   db: Database,
-): (tokenHash: string) => Promise<Caller | undefined> {
-  const { id, email, name, role, isEditor } = accounts;
+): (tokenHash: string) => Promise<(Caller & { suspended: boolean }) | undefined> {
+  const { id, email, name, role, isEditor, suspended } = accounts;
   const renewedExpiry = sql`least(now() + ${INACTIVITY_TIMEOUT}, ${sessions.createdAt} + ${MAX_LIFETIME})`;
   // Renewing at most once a day keeps reads free of writes.
   const isRenewalDue = sql<boolean>`${sessions.expiresAt} < ${renewedExpiry} - interval '1 day'`;
   const query = db
-    .select({ account: { id, email, name, role, isEditor }, isRenewalDue })
+    .select({ account: { id, email, name, role, isEditor, suspended }, isRenewalDue })
     .from(sessions)
     .innerJoin(accounts, eq(accounts.id, sessions.accountId))
     .where(

@@ -5,7 +5,7 @@ import { DeletionQueueItem, DeletionQueueQuery, DeletionRequest } from './schema
 import { completeDeletion, listDeletionRequests, requestDeletion } from './service.js';
 
 const routes: FastifyPluginAsyncTypebox = async (fastify) => {
-  const { db, storage } = fastify;
+  const { db, storage, mailer } = fastify;
 
   fastify.post(
     '/me/deletion',
@@ -29,7 +29,7 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
         response: { 200: Page(DeletionQueueItem) },
       },
     },
-    (request) => listDeletionRequests(db, request.query),
+    (request) => listDeletionRequests(db, request.account, request.query),
   );
 
   fastify.post(
@@ -42,7 +42,21 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
         response: { 200: DeletionRequest },
       },
     },
-    (request) => completeDeletion(db, storage, request.account, request.params.id),
+    async ({ account, params, log }) => {
+      const { deletionRequest, confirmationMail } = await completeDeletion(
+        db,
+        storage,
+        account,
+        params.id,
+      );
+      // One attempt, not awaited. The queue would store the erased address for its retries.
+      if (confirmationMail) {
+        mailer
+          .send(confirmationMail)
+          .catch((error: unknown) => log.warn({ err: error }, 'Erasure mail failed'));
+      }
+      return deletionRequest;
+    },
   );
 };
 

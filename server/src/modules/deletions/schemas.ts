@@ -23,6 +23,9 @@ export const DeletionQueueItem = Type.Object({
       { description: 'Null once the account is erased' },
     ),
   ),
+  openReportCount: Type.Integer({
+    description: 'Open reports about or from the account, which erasure removes',
+  }),
 });
 export type DeletionQueueItem = Static<typeof DeletionQueueItem>;
 

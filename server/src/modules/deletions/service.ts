@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import type { Database } from '../../db/client.js';
+import type { Database, Transaction } from '../../db/client.js';
 import { getOnlyRow } from '../../db/rows.js';
-import { accounts } from '../../db/schema/accounts.js';
+import { accounts, type AccountRow } from '../../db/schema/accounts.js';
 import { deletionRequests } from '../../db/schema/deletions.js';
 import { advocateProfiles } from '../../db/schema/profiles.js';
 import { ApiError } from '../../lib/api-error.js';
@@ -11,8 +12,10 @@ import { getAccountDirectoryKey, type Storage } from '../../lib/storage.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { endAllSessions } from '../auth/sessions.js';
 import { eraseAuthorNames } from '../blogs/author-names.js';
+import type { Mail } from '../mail/mailer.js';
 import { cancelQueuedMail } from '../mail/queue.js';
-import { messages } from './messages.js';
+import { erasureMail, messages } from './messages.js';
+import { buildOpenReportCount, recordErasedReports } from './open-reports.js';
 import type { DeletionQueueItem, DeletionQueueQuery, DeletionRequest } from './schemas.js';
 
 /** Ends all sessions and hides the profile. An editor erases the data later. */
@@ -36,6 +39,7 @@ export async function requestDeletion(db: Database, caller: Caller): Promise<Del
 /** The open queue is ordered oldest first; any other listing newest first. */
 export async function listDeletionRequests(
   db: Database,
+  editor: Caller,
   { status, cursor, limit }: DeletionQueueQuery,
 ): Promise<Page<DeletionQueueItem>> {
   const keyset = createKeyset(
@@ -47,6 +51,7 @@ export async function listDeletionRequests(
     .select({
       ...getTableColumns(deletionRequests),
       account: { name: accounts.name, email: accounts.email, role: accounts.role },
+      openReportCount: buildOpenReportCount(db, editor, deletionRequests.accountId),
     })
     .from(deletionRequests)
     .leftJoin(accounts, eq(accounts.id, deletionRequests.accountId))
@@ -56,13 +61,35 @@ export async function listDeletionRequests(
   return keyset.toPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 
-/** Erases the account's rows, through ON DELETE CASCADE, its files and its bylines. Idempotent. */
+/** Erases the account's rows, through ON DELETE CASCADE, its files and its bylines. */
+async function eraseAccount(
+  tx: Transaction,
+  storage: Storage,
+  editor: Caller,
+  accountId: string,
+): Promise<AccountRow> {
+  await recordErasedReports(tx, editor, accountId);
+  await eraseAuthorNames(tx, accountId);
+  const account = getOnlyRow(
+    await tx.delete(accounts).where(eq(accounts.id, accountId)).returning(),
+  );
+  // Before the commit: after a crash the request is still open, and no file is orphaned.
+  await storage.remove(getAccountDirectoryKey(accountId));
+  return account;
+}
+
+function createConfirmationMail({ email, language }: AccountRow): Mail {
+  const { subject, body } = erasureMail;
+  return { id: randomUUID(), recipient: email, subject: subject[language], body: body[language] };
+}
+
+/** Idempotent. Only the call that erases the account returns a `confirmationMail` to send. */
 export async function completeDeletion(
   db: Database,
   storage: Storage,
   editor: Caller,
   id: string,
-): Promise<DeletionRequest> {
+): Promise<{ deletionRequest: DeletionRequest; confirmationMail?: Mail }> {
   return db.transaction(async (tx) => {
     const [request] = await tx
       .select()
@@ -70,21 +97,22 @@ export async function completeDeletion(
       .where(eq(deletionRequests.id, id))
       .for('update');
     if (!request) throw new ApiError(404, 'not_found', messages.notFound);
-    if (request.status === 'done') return request;
+    if (request.status === 'done') return { deletionRequest: request };
 
     await recordAuditEntry(tx, { editorId: editor.id, action: 'deletion.complete', targetId: id });
-    if (request.accountId) {
-      await eraseAuthorNames(tx, request.accountId);
-      await tx.delete(accounts).where(eq(accounts.id, request.accountId));
-      // Before the commit: after a crash the request is still open, and no file is orphaned.
-      await storage.remove(getAccountDirectoryKey(request.accountId));
-    }
-    return getOnlyRow(
+    const account = request.accountId
+      ? await eraseAccount(tx, storage, editor, request.accountId)
+      : undefined;
+    const deletionRequest = getOnlyRow(
       await tx
         .update(deletionRequests)
         .set({ status: 'done', completedAt: sql`now()` })
         .where(eq(deletionRequests.id, id))
         .returning(),
     );
+    const confirmationMail = account?.mailNotifications
+      ? createConfirmationMail(account)
+      : undefined;
+    return { deletionRequest, confirmationMail };
   });
 }

@@ -7,7 +7,7 @@ import { advocateProfiles } from '../../db/schema/profiles.js';
 import { reports } from '../../db/schema/reports.js';
 import { contactRequests } from '../../db/schema/requests.js';
 import type { Caller } from '../../lib/caller.js';
-import { excludeOwnRequests } from '../reports/editor-service.js';
+import { excludeOwnRequests } from '../reports/conditions.js';
 import { MAX_QUEUE_COUNT, type EditorSummary } from './schemas.js';
 
 interface QueueQuery {

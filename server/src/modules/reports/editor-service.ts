@@ -1,5 +1,5 @@
-import { and, eq, ne, type SQL } from 'drizzle-orm';
-import type { Database } from '../../db/client.js';
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { Executor } from '../../db/client.js';
 import { reports } from '../../db/schema/reports.js';
 import {
   contactRequests,
@@ -9,12 +9,13 @@ import {
 import { ApiError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
 import { createKeyset, type Page } from '../../lib/pagination.js';
-import { recordAuditEntry } from '../audit/service.js';
 import { selectMessagePage } from '../conversations/service.js';
 import { advocateAccounts, userAccounts } from '../requests/queries.js';
 import { SIDES } from '../requests/sides.js';
+import { excludeOwnRequests, hasParty } from './conditions.js';
+import { getReportHistory } from './history.js';
 import { reportMessages } from './messages.js';
-import type { QueuedReport, ReportDetail, ReportQuery, ReportResolution } from './schemas.js';
+import type { QueuedReport, ReportDetail, ReportQuery } from './schemas.js';
 
 const EVIDENCE_MESSAGE_COUNT = 50;
 
@@ -28,13 +29,8 @@ interface ReportRecord {
 const openKeyset = createKeyset(reports.createdAt, reports.id, 'asc');
 const resolvedKeyset = createKeyset(reports.createdAt, reports.id, 'desc');
 
-/** Excludes the requests in which `editor` is the user or the advocate. */
-export function excludeOwnRequests(editor: Caller): SQL | undefined {
-  return and(ne(contactRequests.userId, editor.id), ne(contactRequests.advocateId, editor.id));
-}
-
 function selectReportRecords(
-  db: Database,
+  db: Executor,
   editor: Caller,
   {
     condition,
@@ -59,7 +55,7 @@ function selectReportRecords(
 }
 
 async function getReportRecord(
-  db: Database,
+  db: Executor,
   editor: Caller,
   reportId: string,
 ): Promise<ReportRecord> {
@@ -86,14 +82,26 @@ function toQueuedReport({ report, request, user, advocateEmail }: ReportRecord):
   };
 }
 
-export async function listReports(
-  db: Database,
+export async function getQueuedReport(
+  db: Executor,
   editor: Caller,
-  { status, cursor, limit }: ReportQuery,
+  reportId: string,
+): Promise<QueuedReport> {
+  return toQueuedReport(await getReportRecord(db, editor, reportId));
+}
+
+export async function listReports(
+  db: Executor,
+  editor: Caller,
+  { status, accountId, cursor, limit }: ReportQuery,
 ): Promise<Page<QueuedReport>> {
   const keyset = status === 'open' ? openKeyset : resolvedKeyset;
   const records = await selectReportRecords(db, editor, {
-    condition: and(eq(reports.status, status), keyset.after(cursor)),
+    condition: and(
+      eq(reports.status, status),
+      accountId ? hasParty(accountId) : undefined,
+      keyset.after(cursor),
+    ),
     orderBy: keyset.orderBy,
     limit: limit + 1,
   });
@@ -103,13 +111,15 @@ export async function listReports(
 
 /** A conversation with an advocate is confidential, so editors read only what was reported. */
 export async function getReport(
-  db: Database,
+  db: Executor,
   editor: Caller,
   reportId: string,
 ): Promise<ReportDetail> {
   const record = await getReportRecord(db, editor, reportId);
   const { report, request } = record;
-  if (report.status !== 'open') return { ...toQueuedReport(record), evidence: null };
+  const queuedReport = toQueuedReport(record);
+  const history = await getReportHistory(db, editor, queuedReport.reported.accountId, report.id);
+  if (report.status !== 'open') return { ...queuedReport, history, evidence: null };
 
   const query = { limit: EVIDENCE_MESSAGE_COUNT };
   const { items } = await selectMessagePage(db, request.id, query, report.lastSequence);
@@ -119,27 +129,5 @@ export async function getReport(
     declineNote: report.lastSequence >= DECISION_SEQUENCE ? request.declineNote : null,
     messages: items.toReversed(),
   };
-  return { ...toQueuedReport(record), evidence };
-}
-
-export async function resolveReport(
-  db: Database,
-  editor: Caller,
-  reportId: string,
-  { status }: ReportResolution,
-): Promise<ReportDetail> {
-  const { report } = await getReportRecord(db, editor, reportId);
-  await db.transaction(async (tx) => {
-    const { rowCount } = await tx
-      .update(reports)
-      .set({ status })
-      .where(and(eq(reports.id, report.id), eq(reports.status, 'open')));
-    if (!rowCount) throw new ApiError(409, 'already_resolved', reportMessages.alreadyResolved);
-    await recordAuditEntry(tx, {
-      editorId: editor.id,
-      action: 'report.resolve',
-      targetId: report.id,
-    });
-  });
-  return getReport(db, editor, reportId);
+  return { ...queuedReport, history, evidence };
 }

@@ -13,4 +13,12 @@ export const reportMessages = {
     en: 'This report has already been resolved.',
     hi: 'इस शिकायत पर फ़ैसला हो चुका है।',
   },
-} satisfies Record<string, LocalizedText>;
+  undoUnavailable: (minutes: number): LocalizedText => ({
+    en: `Only the editor who decided can undo it, and only within ${minutes} minutes.`,
+    hi: `फ़ैसला वही एडिटर वापस ले सकते हैं जिन्होंने उसे लिया था, और वह भी ${minutes} मिनट के अंदर।`,
+  }),
+  reportedAgain: {
+    en: 'This request has been reported again. Decide on the new report instead.',
+    hi: 'इस अनुरोध की फिर से शिकायत हुई है। नई शिकायत पर फ़ैसला करें।',
+  },
+};

@@ -1,7 +1,8 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Page } from '../../lib/pagination.js';
 import { IdParams } from '../../lib/schemas.js';
-import { getReport, listReports, resolveReport } from './editor-service.js';
+import { reopenReport, resolveReport, suspendReportedAccount } from './decisions.js';
+import { getReport, listReports } from './editor-service.js';
 import {
   NewReport,
   QueuedReport,
@@ -36,6 +37,7 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
       config: { access: 'editor' },
       schema: {
         summary: 'List reports: open ones oldest first, resolved ones newest first',
+        description: '`accountId` keeps the reports about or from that account.',
         querystring: ReportQuery,
         response: { 200: Page(QueuedReport) },
       },
@@ -68,6 +70,33 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
       },
     },
     (request) => resolveReport(fastify.db, request.account, request.params.id, request.body),
+  );
+
+  fastify.post(
+    '/editor/reports/:id/suspend',
+    {
+      config: { access: 'editor' },
+      schema: {
+        summary: 'Suspend the reported account, and uphold the report if it is open',
+        params: IdParams,
+        response: { 200: ReportDetail },
+      },
+    },
+    ({ account, params }) =>
+      suspendReportedAccount(fastify.db, account, params.id, fastify.config.grievanceContact),
+  );
+
+  fastify.post(
+    '/editor/reports/:id/reopen',
+    {
+      config: { access: 'editor' },
+      schema: {
+        summary: 'Undo the decision that the caller has just made on a report',
+        params: IdParams,
+        response: { 200: ReportDetail },
+      },
+    },
+    (request) => reopenReport(fastify.db, request.account, request.params.id),
   );
 };
 

@@ -39,8 +39,15 @@ export const QueuedReport = Type.Object({
 });
 export type QueuedReport = Static<typeof QueuedReport>;
 
+export const ReportHistory = Type.Object(
+  { openReportCount: Type.Integer(), upheldReportCount: Type.Integer(), suspended: Type.Boolean() },
+  { description: 'The reports against an account. A report is not counted in its own history.' },
+);
+export type ReportHistory = Static<typeof ReportHistory>;
+
 export const ReportDetail = Type.Object({
   ...QueuedReport.properties,
+  history: ReportHistory,
   evidence: Nullable(
     Type.Object(
       {
@@ -58,6 +65,7 @@ export type ReportDetail = Static<typeof ReportDetail>;
 export const ReportQuery = Type.Object({
   ...PageQuery,
   status: StringEnum(reportStatus.enumValues, { default: 'open' }),
+  accountId: Type.Optional(Uuid),
 });
 export type ReportQuery = Static<typeof ReportQuery>;
 

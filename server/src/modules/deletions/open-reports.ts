@@ -1,0 +1,37 @@
+import { and, count, eq, sql, type AnyColumn, type SQL } from 'drizzle-orm';
+import type { Executor, Transaction } from '../../db/client.js';
+import { reports } from '../../db/schema/reports.js';
+import { contactRequests } from '../../db/schema/requests.js';
+import type { Caller } from '../../lib/caller.js';
+import { recordAuditEntry } from '../audit/service.js';
+import { excludeOwnRequests, hasParty } from '../reports/conditions.js';
+
+/** Builds a subquery that counts the open reports about or from an account that `editor` may see. */
+export function buildOpenReportCount(
+  db: Executor,
+  editor: Caller,
+  accountId: AnyColumn,
+): SQL<number> {
+  const subquery = db
+    .select({ reportCount: count() })
+    .from(reports)
+    .innerJoin(contactRequests, eq(contactRequests.id, reports.requestId))
+    .where(and(eq(reports.status, 'open'), hasParty(accountId), excludeOwnRequests(editor)));
+  return sql`${subquery}`.mapWith(Number);
+}
+
+/** Logs each report that erasing `accountId` removes undecided. A decided one has its entry already. */
+export async function recordErasedReports(
+  tx: Transaction,
+  editor: Caller,
+  accountId: string,
+): Promise<void> {
+  const entries = await tx
+    .select({ targetId: reports.id, reportReason: reports.reason, reportStatus: reports.status })
+    .from(reports)
+    .innerJoin(contactRequests, eq(contactRequests.id, reports.requestId))
+    .where(and(eq(reports.status, 'open'), hasParty(accountId)));
+  for (const entry of entries) {
+    await recordAuditEntry(tx, { ...entry, editorId: editor.id, action: 'report.erase' });
+  }
+}
