@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { parseAct } from '../../src/modules/act-parsing/parse-act.js';
+import { checkSections } from '../../src/modules/act-parsing/review/checks.js';
 import { FIRST_SECTION, listWarnings, parseLines } from './fixtures.js';
 
 const LONG_TEXT = 'The toll shall be paid before the ferry leaves. '.repeat(4);
@@ -36,6 +37,31 @@ describe('warnings', () => {
 
     expect(act.warnings[0]?.message).toContain('धारा 2');
   });
+
+  it('names the unit of an act that has articles', async () => {
+    const act = await parseLines(
+      '1. Name.—In this article, a ferry is a boat.',
+      createSection('3'),
+    );
+
+    expect(act.warnings.at(-1)?.localizedMessage).toEqual({
+      en: 'Article 2 was not found, although the contents or the numbering call for it.',
+      hi: 'अनुच्छेद 2 नहीं मिला, जबकि विषय-सूची या क्रम के हिसाब से इसे होना चाहिए।',
+    });
+  });
+
+  it('gives each warning the index of its own section when a number repeats', async () => {
+    const { sections } = await parseLines(
+      'section,heading,text',
+      '1,Tolls,',
+      '1,Tolls,A toll is due.',
+    );
+
+    expect(checkSections(sections, [], 'section')).toMatchObject([
+      { code: 'duplicate_section', sectionIndex: 1 },
+      { code: 'empty_section', sectionIndex: 0 },
+    ]);
+  });
 });
 
 describe('title and year', () => {
@@ -57,6 +83,14 @@ describe('title and year', () => {
     });
 
     expect(act).toMatchObject({ title: 'Boats Act', year: 2001 });
+  });
+
+  it("keep the content's own title when the caller gives another", async () => {
+    const bytes = Buffer.from(FIRST_SECTION);
+
+    const act = await parseAct({ bytes, fileName: '', title: 'Boats Act', year: 2001 });
+
+    expect(act.statedTitle).toBe('The Ferries Act, 2020');
   });
 
   it('raise warnings when nothing gives them', async () => {

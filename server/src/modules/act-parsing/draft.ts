@@ -1,5 +1,5 @@
-import { warningMessages } from './messages.js';
-import type { ParsedAct, ParseWarning, ParseWarningCode } from './schemas.js';
+import type { ParsedAct, ParseWarning } from './schemas.js';
+import { actWarningMessages } from './warning-messages.js';
 
 export type DraftWarning = Omit<ParseWarning, 'message'>;
 
@@ -32,10 +32,9 @@ export function createDraft(fields: Partial<ActDraft>): ActDraft {
   };
 }
 
-export function createActWarning(code: ParseWarningCode, subject = ''): DraftWarning {
-  return { code, sectionNumber: null, localizedMessage: warningMessages[code](subject) };
-}
-
-export function createSectionWarning(code: ParseWarningCode, sectionNumber: string): DraftWarning {
-  return { ...createActWarning(code, sectionNumber), sectionNumber };
+export function createActWarning(
+  code: keyof typeof actWarningMessages,
+  subject = '',
+): DraftWarning {
+  return { code, sectionNumber: null, localizedMessage: actWarningMessages[code](subject) };
 }

@@ -27,7 +27,7 @@ export async function parseAct(input: ParseActInput): Promise<ParsedAct> {
     ...(identity.title === null ? [createActWarning('missing_title')] : []),
     ...(identity.year === null ? [createActWarning('missing_year')] : []),
     ...draft.warnings,
-    ...checkSections(draft.sections, listedNumbers),
+    ...checkSections(draft.sections, listedNumbers, identity.unitName),
   ];
   return {
     ...content,

@@ -71,6 +71,11 @@ export type ParseWarning = Static<typeof ParseWarning>;
 export const ParsedAct = Type.Object({
   title: Nullable(Type.String({ description: 'Such as "The Limitation Act, 1963".' })),
   year: Nullable(Type.Integer()),
+  statedTitle: Type.Optional(
+    Type.String({
+      description: 'The title and year in the content, even if `title` overrides it.',
+    }),
+  ),
   actNumber: Nullable(Type.String({ description: 'Such as "36 of 1963".' })),
   longTitle: Nullable(Type.String()),
   enactmentDate: Nullable(IsoDate),

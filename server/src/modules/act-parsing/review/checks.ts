@@ -1,17 +1,31 @@
-import { createSectionWarning, type DraftWarning } from '../draft.js';
-import type { ParsedSection, ParseWarningCode } from '../schemas.js';
+import type { DraftWarning } from '../draft.js';
+import type { ParsedAct, ParsedSection } from '../schemas.js';
 import {
   compareSectionNumbers,
   getBaseNumber,
   isRegularNumber,
   normalizeSectionNumber,
 } from '../section-number.js';
+import { sectionWarningMessages, UNIT_WORDS } from '../warning-messages.js';
+
+export interface SectionWarning extends DraftWarning {
+  /** The index of the section among those checked; null if the section is missing. */
+  sectionIndex: number | null;
+}
+
+interface Defect {
+  code: keyof typeof sectionWarningMessages;
+  number: string;
+  /** Replaces `number` in the message. */
+  range?: string;
+  index?: number;
+}
 
 const MIN_REPEATED_TEXT_LENGTH = 150;
 const LETTERED_OPENING = /(?<=(?:^|[a-z]{3}\.|\]) ?\[?)\d+-?[A-Z]{1,3}(?=\.? \[?[A-Z][a-z])/gm;
 
 /** Reports a run of absent numbers once, as "12–40". */
-function checkNumbering(numbers: string[]): DraftWarning[] {
+function checkNumbering(numbers: string[]): Defect[] {
   const bases = [...new Set(numbers.filter(isRegularNumber).map(getBaseNumber))].sort(
     (first, second) => first - second,
   );
@@ -20,62 +34,69 @@ function checkNumbering(numbers: string[]): DraftWarning[] {
     const lastAbsent = numbers.includes(`${base}`) ? base - 1 : base;
     if (firstAbsent > lastAbsent) return [];
     const range = firstAbsent === lastAbsent ? `${firstAbsent}` : `${firstAbsent}–${lastAbsent}`;
-    return [{ ...createSectionWarning('missing_section', range), sectionNumber: `${firstAbsent}` }];
+    return [{ code: 'missing_section', number: `${firstAbsent}`, range }];
   });
 }
 
-function checkArrangement(numbers: string[], listedNumbers: string[]): DraftWarning[] {
+function checkArrangement(numbers: string[], listedNumbers: string[]): Defect[] {
   if (listedNumbers.length === 0) return [];
   const found = new Set(numbers);
   const listed = new Set(listedNumbers);
   return [
     ...[...listed]
       .filter((number) => !found.has(number))
-      .map((number) => createSectionWarning('missing_section', number)),
+      .map((number): Defect => ({ code: 'missing_section', number })),
     ...[...found]
       .filter((number) => !listed.has(number))
-      .map((number) => createSectionWarning('unlisted_section', number)),
+      .map((number): Defect => ({
+        code: 'unlisted_section',
+        number,
+        index: numbers.indexOf(number),
+      })),
   ];
 }
 
-function checkOrder(numbers: string[], listedNumbers: string[]): DraftWarning[] {
-  return numbers.flatMap((number, index) => {
-    if (numbers.indexOf(number) < index) return [createSectionWarning('duplicate_section', number)];
-    if (!isRegularNumber(number)) return [createSectionWarning('unusual_number', number)];
+function checkOrder(numbers: string[], listedNumbers: string[]): Defect[] {
+  return numbers.flatMap((number, index): Defect[] => {
+    if (numbers.indexOf(number) < index) return [{ code: 'duplicate_section', number, index }];
+    if (!isRegularNumber(number)) return [{ code: 'unusual_number', number, index }];
     const previous = numbers[index - 1] ?? '';
     if (!isRegularNumber(previous) || compareSectionNumbers(previous, number) < 0) return [];
     const isListedOrder = listedNumbers[listedNumbers.indexOf(number) - 1] === previous;
-    return isListedOrder ? [] : [createSectionWarning('out_of_order', number)];
+    return isListedOrder ? [] : [{ code: 'out_of_order', number, index }];
   });
 }
 
 /** A lettered section leaves no gap in the numbering, so one that has run into the text above is sought there. */
-function checkRunOnSections(
-  { number, text }: ParsedSection,
-  knownNumbers: string[],
-): DraftWarning[] {
+function checkRunOnSections({ number, text }: ParsedSection, knownNumbers: string[]): Defect[] {
   return Array.from(text.matchAll(LETTERED_OPENING), ([match]) => normalizeSectionNumber(match))
     .filter(
       (other) => getBaseNumber(other) === getBaseNumber(number) && !knownNumbers.includes(other),
     )
-    .map((other) => createSectionWarning('missing_section', other));
+    .map((other) => ({ code: 'missing_section', number: other }));
 }
 
 function checkContent(
   { number, heading, text, isRepealed }: ParsedSection,
-  next: ParsedSection | undefined,
-): DraftWarning[] {
+  index: number,
+  sections: ParsedSection[],
+): Defect[] {
   if (isRepealed) return [];
-  const codes: ParseWarningCode[] = [];
+  const next = sections[index + 1];
+  const codes: Defect['code'][] = [];
   if (text === '') codes.push('empty_section');
   if (text.length >= MIN_REPEATED_TEXT_LENGTH && text === next?.text && number !== next.number)
     codes.push('repeated_text');
   if (heading === '') codes.push('missing_heading');
-  return codes.map((code) => createSectionWarning(code, number));
+  return codes.map((code) => ({ code, number, index }));
 }
 
 /** Checks the sections against the Arrangement of Sections and their own numbering. */
-export function checkSections(sections: ParsedSection[], listedNumbers: string[]): DraftWarning[] {
+export function checkSections(
+  sections: ParsedSection[],
+  listedNumbers: string[],
+  unitName: ParsedAct['unitName'],
+): SectionWarning[] {
   const numbers = sections.map((section) => section.number);
   const knownNumbers = [...numbers, ...listedNumbers];
   return [
@@ -83,8 +104,13 @@ export function checkSections(sections: ParsedSection[], listedNumbers: string[]
     ...checkNumbering(knownNumbers),
     ...sections.flatMap((section) => checkRunOnSections(section, knownNumbers)),
     ...checkOrder(numbers, listedNumbers),
-    ...sections.flatMap((section, index) => checkContent(section, sections[index + 1])),
-  ].sort((first, second) =>
-    compareSectionNumbers(first.sectionNumber ?? '', second.sectionNumber ?? ''),
-  );
+    ...sections.flatMap(checkContent),
+  ]
+    .sort((first, second) => compareSectionNumbers(first.number, second.number))
+    .map(({ code, number, range, index }) => ({
+      code,
+      sectionNumber: number,
+      sectionIndex: index ?? null,
+      localizedMessage: sectionWarningMessages[code](range ?? number, UNIT_WORDS[unitName]),
+    }));
 }

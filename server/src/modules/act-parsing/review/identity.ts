@@ -49,28 +49,32 @@ function inferUnitName({ sections }: ActDraft): ParsedAct['unitName'] {
   return countSections('this article') > countSections('this section') ? 'article' : 'section';
 }
 
+/** An act is cited with its year; a constitution is not. */
+function formatCitedTitle(
+  title: string,
+  year: number | null,
+  unitName: ParsedAct['unitName'],
+): string {
+  const name = title.replace(TRAILING_YEAR, '').replaceAll(' Of ', ' of ');
+  return name && year && unitName === 'section' ? `${name}, ${year}` : name;
+}
+
 /** Takes the title and year from the caller, else from the content, else from the file's name. */
 export function resolveIdentity(
   draft: ActDraft,
   input: ParseActInput,
-): Pick<ParsedAct, 'title' | 'year' | 'unitName'> {
+): Pick<ParsedAct, 'title' | 'statedTitle' | 'year' | 'unitName'> {
   const unitName = draft.unitName ?? inferUnitName(draft);
   const givenTitle = cleanText(input.title ?? '');
   const contentTitle = chooseContentTitle(draft);
+  const contentYear = findYear(contentTitle) ?? findYear(draft.title) ?? draft.year;
   const fileTitle = convertFileNameToTitle(input.fileName);
-  const year =
-    input.year ??
-    findYear(givenTitle) ??
-    findYear(contentTitle) ??
-    findYear(draft.title) ??
-    draft.year ??
-    findYear(fileTitle) ??
-    null;
-  if (givenTitle) return { title: givenTitle, year, unitName };
-
-  const name =
-    (contentTitle ?? fileTitle)?.replace(TRAILING_YEAR, '').replaceAll(' Of ', ' of ') ?? null;
-  // An act is cited with its year; a constitution is not.
-  const title = name && year && unitName === 'section' ? `${name}, ${year}` : name;
-  return { title, year, unitName };
+  const year = input.year ?? findYear(givenTitle) ?? contentYear ?? findYear(fileTitle) ?? null;
+  const foundTitle = contentTitle ?? fileTitle;
+  return {
+    title: givenTitle || (foundTitle ? formatCitedTitle(foundTitle, year, unitName) : null),
+    statedTitle: contentTitle && formatCitedTitle(contentTitle, contentYear, unitName),
+    year,
+    unitName,
+  };
 }
