@@ -4,10 +4,10 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const TYPESCRIPT_FILES = ['**/*.ts', '**/*.tsx'];
 const APP_SOURCE_FILES = ['App.tsx', 'index.ts', 'src/**'];
 
-/** Forbids relative imports that enter one of `directoryNames`. */
+/** Forbids relative imports that enter one of `directoryNames`, except those of server/src/shared. */
 function forbidImportsFrom(directoryNames, paths = []) {
   const pattern = {
-    regex: `^(\\.{1,2}/)+(${directoryNames.join('|')})(/|$)`,
+    regex: `^(\\.{1,2}/)+(?!server/src/shared/)(${directoryNames.join('|')})(/|$)`,
     message: `Production code here must not import from ${directoryNames.join('/, ')}/.`,
   };
   return ['error', { paths, patterns: [pattern] }];

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { ActCatalog } from '../../src/modules/acts/catalog.js';
 import { listNameKeys } from '../../src/modules/citations/act-names.js';
-import { findCitations } from '../../src/modules/citations/find-citations.js';
+import { findCitations } from '../../src/shared/find-citations.js';
 import { KNOWN_ACTS, suggestShortNames } from '../../src/modules/citations/known-acts.js';
 import { resolveTypedCitation } from '../../src/modules/citations/resolve-citation.js';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findCitedParagraph } from '../../src/modules/acts/paragraph-labels.js';
+import { findCitedParagraph } from '../../src/shared/paragraph-labels.js';
 import { describeParagraphs } from '../../src/modules/acts/paragraphs.js';
 
 test.each([

@@ -1,11 +1,7 @@
 import MiniSearch from 'minisearch';
 import type { MappingTableRow } from '../../db/schema/mappings.js';
-import {
-  createNameKey,
-  isDistinctiveWord,
-  listNameKeys,
-  splitNameWords,
-} from '../citations/act-names.js';
+import { isDistinctiveWord, splitNameWords } from '../../shared/name-keys.js';
+import { createNameKey, listNameKeys } from '../citations/act-names.js';
 import { findKnownAct, KNOWN_ACTS, type KnownAct } from '../citations/known-acts.js';
 import { isEnglishWord } from '../problem-search/words.js';
 import { tokenizeText, toTerm } from '../search/terms.js';

@@ -1,5 +1,5 @@
+import { isDistinctiveWord, isStatuteWord, splitNameWords } from '../../shared/name-keys.js';
 import { getPhoneticKey } from '../advocates/phonetic-key.js';
-import { isDistinctiveWord, isStatuteWord, splitNameWords } from './act-names.js';
 import { KNOWN_ACTS, type KnownAct } from './known-acts.js';
 
 /** Shorter keys are shared by unrelated names: "IT Act" and "Tea Act". */

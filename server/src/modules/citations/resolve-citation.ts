@@ -1,7 +1,13 @@
+import { convertDevanagariDigits, normalizeSearchText } from '../../lib/text.js';
+import { isDistinctiveWord, isStatuteWord, joinNameKey } from '../../shared/name-keys.js';
+import {
+  readTypedCitation,
+  splitCitedActs,
+  type CitationReading,
+} from '../../shared/typed-citation.js';
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
-import { isAbbreviation, isDistinctiveWord, isStatuteWord, joinNameKey } from './act-names.js';
+import { isAbbreviation } from './act-names.js';
 import { findKnownActBySound } from './phonetic-names.js';
-import { readTypedCitation, type CitationReading } from './typed-citation.js';
 
 export interface ActMention {
   acts: CatalogAct[];
@@ -16,14 +22,15 @@ export interface ResolvedCitation extends Pick<CitationReading, 'unitName' | 'pr
   otherWords: string[];
 }
 
-/** What separates the citations of two acts, as an FIR lists them: "498A IPC and 3/4 DP Act". */
-const ACT_SEPARATOR =
-  /(?<=[a-z.]{3})(?:[,;]| and| &| r\/w| read with) (?=(?:u\/s|s|sec|sections?)?\.? ?\d{1,3}(?!\d))/i;
-const MAX_CITED_ACTS = 5;
 const MAX_NAME_WORDS = 14;
 /** The "B" of "section 304 B" is not the start of "Bharatiya". */
 const MIN_PREFIX_LENGTH = 3;
 const MAX_MENTION_SEARCH_WORDS = 24;
+
+/** Returns `query` in the form that the citation grammar reads. */
+export function normalizeCitation(query: string): string {
+  return convertDevanagariDigits(normalizeSearchText(query));
+}
 
 /** Returns the runs of `words` that are exactly an act's title or short name, longest first. */
 export function listActMentions(catalog: ActCatalog, words: string[]): ActMention[] {
@@ -95,7 +102,7 @@ function resolveReading(catalog: ActCatalog, reading: CitationReading): Resolved
 
 /** Returns the readings of `query` that leave the fewest words unexplained, with their acts. */
 function resolveBestReadings(catalog: ActCatalog, query: string): ResolvedCitation[] {
-  const citations = readTypedCitation(query).flatMap(
+  const citations = readTypedCitation(normalizeCitation(query)).flatMap(
     (reading) => resolveReading(catalog, reading) ?? [],
   );
   const minWordCount = Math.min(...citations.map(({ otherWords }) => otherWords.length));
@@ -105,9 +112,7 @@ function resolveBestReadings(catalog: ActCatalog, query: string): ResolvedCitati
 
 /** Returns the citations that `query` may mean, most likely first; empty if it is not a citation. */
 export function resolveTypedCitation(catalog: ActCatalog, query: string): ResolvedCitation[] {
-  const parts = query
-    .split(ACT_SEPARATOR, MAX_CITED_ACTS)
-    .map((part) => resolveBestReadings(catalog, part));
+  const parts = splitCitedActs(query).map((part) => resolveBestReadings(catalog, part));
   const isList =
     parts.length === 1 || parts.every((citations) => citations.some(({ acts }) => acts));
   return isList ? parts.flat() : resolveBestReadings(catalog, query);

@@ -1,4 +1,4 @@
-import { findCitations, type Citation, type UnitName } from './find-citations.js';
+import { findCitations, type Citation, type UnitName } from '../../shared/find-citations.js';
 
 export interface CitedAct {
   name: string;

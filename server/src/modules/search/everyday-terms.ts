@@ -1,7 +1,7 @@
+import { readTypedCitation } from '../../shared/typed-citation.js';
 import type { ActCatalog } from '../acts/catalog.js';
 import type { SectionAddress } from '../acts/queries.js';
 import { findKnownAct, type KnownAct } from '../citations/known-acts.js';
-import { readTypedCitation } from '../citations/typed-citation.js';
 import type { SectionReference } from '../mappings/counterparts.js';
 import { countEdits, Vocabulary } from '../problem-search/vocabulary.js';
 import { isEnglishWord, splitTermList, splitWords } from '../problem-search/words.js';
@@ -47,7 +47,7 @@ function splitTopicWords(text: string): string[] {
 
 function parseSections(citations: string): TopicSection[] {
   return citations.split('; ').flatMap((citation) => {
-    const [reading] = readTypedCitation(citation);
+    const [reading] = readTypedCitation(citation.toLowerCase());
     const knownAct = reading && findKnownAct(reading.wordsBefore.join(' '), null);
     if (!knownAct) throw new Error(`Topic citation "${citation}" does not name a known act`);
     return reading.provisions.map(({ numberKey }, index) => ({

@@ -1,6 +1,6 @@
 import type { Database } from '../../db/client.js';
+import { findCitedParagraph } from '../../shared/paragraph-labels.js';
 import type { ActCatalog } from '../acts/catalog.js';
-import { findCitedParagraph } from '../acts/paragraph-labels.js';
 import { getHitSectionsQuery } from './queries.js';
 import type { SectionHit, SectionMatch } from './schemas.js';
 import { createSnippet, createTermFinder, type Snippet, type TermFinder } from './snippets.js';

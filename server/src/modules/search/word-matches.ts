@@ -1,8 +1,9 @@
 import type { Database } from '../../db/client.js';
+import { hasNumberedUnit } from '../../shared/find-citations.js';
+import { isStatuteWord, splitNameWords } from '../../shared/name-keys.js';
 import type { ActCatalog } from '../acts/catalog.js';
 import { lookUpSections } from '../acts/queries.js';
-import { isAbbreviation, isStatuteWord, splitNameWords } from '../citations/act-names.js';
-import { hasNumberedUnit } from '../citations/find-citations.js';
+import { isAbbreviation } from '../citations/act-names.js';
 import { listActMentions } from '../citations/resolve-citation.js';
 import { findTopics, listTopicAddresses, type TopicMatch } from './everyday-terms.js';
 import type { SectionMatch } from './schemas.js';

@@ -1,5 +1,3 @@
-import { normalizeSectionNumber } from '../act-parsing/section-number.js';
-
 export type UnitName = 'section' | 'article';
 
 export interface Provision {
@@ -22,16 +20,18 @@ export interface Citation {
 /** Statutes spell out the unit word. People abbreviate it, translate it or leave it out. */
 export type CitationStyle = 'statute' | 'typed';
 
-const WORD_START = String.raw`(?<![\p{L}\p{M}\p{N}])`;
-const WORD_END = String.raw`(?![\p{L}\p{M}\p{N}])`;
+export const WORD_START = String.raw`(?<![\p{L}\p{M}\p{N}])`;
+export const WORD_END = String.raw`(?![\p{L}\p{M}\p{N}])`;
 const NUMBER = String.raw`\d{1,4}(?:-?[a-z]{1,3})?${WORD_END}`;
 const SUBSECTION = String.raw`(?:\s?\(\s?(?:\d{1,3}(?:-?[a-z]{1,2})?|(?:[a-z]{1,2}|[ivx]{3,5})(?:-[a-z])?)\s?\))*`;
+export const PROVISION = NUMBER + SUBSECTION;
 const LIST_SEPARATOR = String.raw`\s?(?:,?\s?(?:and|or|to|read with|r/w)\s|[,/&+]\s?)`;
-const LIST = `${NUMBER}${SUBSECTION}(?:${LIST_SEPARATOR}${NUMBER}${SUBSECTION})*`;
+const LIST = `${PROVISION}(?:${LIST_SEPARATOR}${PROVISION})*`;
 
 /** The letter classes accept abbreviations and typos: "secn", "secton", "artical". */
 const TYPED_SECTION = String.raw`sec[tion]{0,5}s?|u[/\\.]ss?|us|ss?|§§?|dh?aa?ra|da(?:f|ph)a|धारा|दफ़?ा|सेक्शन`;
-const TYPED_ARTICLE = 'arti?[ck][ael]{1,3}s?|arts?|anuchh?ed|anucched|अनु(?:(?:च्)?छेद)?|आर्टिकल';
+export const TYPED_ARTICLE =
+  'arti?[ck][ael]{1,3}s?|arts?|anuchh?ed|anucched|अनु(?:(?:च्)?छेद)?|आर्टिकल';
 /** "Order 7 Rule 11" and "Chapter 5" are numbered apart from sections. */
 const OTHER_UNIT = String.raw`\b(?:order|rule|chapter|part|schedule|form|clause|sub-?\s?section|o|r)\.?\s?\(?`;
 
@@ -51,11 +51,16 @@ const NUMBERED_UNIT_PATTERN = new RegExp(
 );
 const PROVISION_PATTERN = new RegExp(`(${NUMBER})(${SUBSECTION})`, 'giu');
 
-function readProvisions(list: string, offset: number): Provision[] {
+/** Turns "498-a" into "498A". */
+export function toNumberKey(number: string): string {
+  return number.replace(/^0+(?=\d)|-/g, '').toUpperCase();
+}
+
+export function readProvisions(list: string, offset: number): Provision[] {
   return [...list.matchAll(PROVISION_PATTERN)].map((match) => {
     const [text, number = '', subsection = ''] = match;
     return {
-      numberKey: normalizeSectionNumber(number),
+      numberKey: toNumberKey(number),
       subsection: subsection.replaceAll(' ', ''),
       start: offset + match.index,
       end: offset + match.index + text.length,

@@ -1,6 +1,5 @@
-import { convertDevanagariDigits, normalizeSearchText } from '../../lib/text.js';
-import { splitNameWords } from './act-names.js';
-import { findCitations, type UnitName } from './find-citations.js';
+import { findCitations, type UnitName } from './find-citations.ts';
+import { splitNameWords } from './name-keys.ts';
 
 /** One way to read a query as a citation. The act's name is among the surrounding words. */
 export interface CitationReading {
@@ -11,7 +10,12 @@ export interface CitationReading {
   wordsAfter: string[];
 }
 
-const YEAR = /(?<!\d)(?:1[6-9]|20)\d\d(?!\d)/;
+/** What separates the citations of two acts, as an FIR lists them: "498A IPC and 3/4 DP Act". */
+const ACT_SEPARATOR =
+  /(?<=[a-z.]{3})(?:[,;]| and| &| r\/w| read with) (?=(?:u\/s|s|sec|sections?)?\.? ?\d{1,3}(?!\d))/i;
+const MAX_CITED_ACTS = 5;
+
+export const YEAR = /(?<!\d)(?:1[6-9]|20)\d\d(?!\d)/;
 const ACT_NUMBER = /\((?:act )?(?:no\.? ?)?\d+ of \d{4}\)/;
 const LEADING_SUBSECTION = /\b(?:sub-? ?section|clause) ?\(?\w{1,4}\)? of /g;
 const TRAILING_SUBSECTION = /(?<=[\d)][a-z]?),? (?:sub-? ?section|clause) ?\(?(\w{1,3})\b\)?/g;
@@ -45,14 +49,20 @@ const REWRITES: readonly (readonly [RegExp, string])[] = [
 ];
 
 function normalizeQuery(query: string): string {
-  return convertDevanagariDigits(normalizeSearchText(query))
+  return query
     .replace(ACT_NUMBER, ' ')
     .replace(LEADING_SUBSECTION, '')
     .replace(TRAILING_SUBSECTION, '($1)')
     .replace(/(?<=[\p{L}\p{M}])(?=\d)/gu, ' ');
 }
 
-function splitOtherWords(text: string): string[] {
+/** Turns "498ए" into "498a". */
+export function convertHindiSuffixes(text: string): string {
+  return text.replace(HINDI_WORD_AFTER_NUMBER, (word) => LATIN_LETTERS[word] ?? word);
+}
+
+/** Returns the words of `text` that may name an act or a subject. */
+export function splitOtherWords(text: string): string[] {
   const words = splitNameWords(text);
   // A single letter can be a filler ("r/w") or part of an abbreviation ("R.T.I.").
   return words.filter(
@@ -84,14 +94,22 @@ function readCitation(text: string, year: number | null): CitationReading | null
   };
 }
 
-/** Returns the ways to read `query` as a citation, literal first; empty if it has no number. */
+/** Splits `query` where the citations of another act may start. */
+export function splitCitedActs(query: string): string[] {
+  return query.split(ACT_SEPARATOR, MAX_CITED_ACTS);
+}
+
+/**
+ * Returns the ways to read `query` as a citation, literal first; empty if it has no number.
+ * `query` must be in lower case, with single spaces and ASCII digits.
+ */
 export function readTypedCitation(query: string): CitationReading[] {
   const normalized = normalizeQuery(query)
     // The last letter of "B.N.S. 103" is not the abbreviation of "section".
     .replace(/(?<=\b[a-z])\.(?=[a-z]\b)/g, '');
   const year = YEAR.exec(normalized)?.[0];
   const text = normalized.replace(YEAR, ' ');
-  const latinText = text.replace(HINDI_WORD_AFTER_NUMBER, (word) => LATIN_LETTERS[word] ?? word);
+  const latinText = convertHindiSuffixes(text);
   const variants = new Set([
     text,
     latinText,
