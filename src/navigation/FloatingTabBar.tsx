@@ -5,11 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../components/ui/AppText';
+import { CountBadge } from '../components/ui/CountBadge';
 import { Icon } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
 import { RADII, SPACING } from '../constants/theme';
+import { useQueuedItemCount } from '../hooks/useEditorSummary';
 import { useIsKeyboardOpen } from '../hooks/useIsKeyboardOpen';
 import { createThemedStyles, useTheme } from '../hooks/useTheme';
+import { useUnreadCounts } from '../hooks/useUnreadCounts';
 import { getServices } from '../services/registry';
 import type { TabParams } from './types';
 
@@ -32,6 +35,11 @@ export function FloatingTabBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const { mine, inbox } = useUnreadCounts();
+  const badgeCounts: Partial<Record<keyof TabParams, number>> = {
+    Advocates: mine + inbox,
+    Account: useQueuedItemCount(),
+  };
   if (useIsKeyboardOpen()) return null;
 
   function selectTab(route: { key: string; name: string }): void {
@@ -51,6 +59,7 @@ export function FloatingTabBar({
       <View role="tablist" style={[styles.bar, { bottom: insets.bottom + SPACING.sm }]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParams;
+          const count = badgeCounts[name] ?? 0;
           const isSelected = index === state.index;
           const colorName = isSelected ? 'primary' : 'textSecondary';
           return (
@@ -59,6 +68,7 @@ export function FloatingTabBar({
               role="tab"
               label={t(`common.tabs.${name}`)}
               aria-selected={isSelected}
+              aria-valuetext={count > 0 ? t('common.waitingCount', { count }) : undefined}
               onPress={() => selectTab(route)}
               style={styles.tab}
             >
@@ -71,6 +81,7 @@ export function FloatingTabBar({
                   size={21}
                   color={colors[colorName]}
                 />
+                <CountBadge count={count} style={styles.badge} />
               </View>
               <AppText variant="tag" color={colorName} maxFontSizeMultiplier={1.15}>
                 {t(`common.tabs.${name}`)}
@@ -107,4 +118,5 @@ const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
     borderRadius: RADII.field,
   },
   selectedIndicator: { backgroundColor: colors.primaryTint },
+  badge: { position: 'absolute', top: -6, right: -6 },
 }));

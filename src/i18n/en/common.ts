@@ -51,4 +51,6 @@ export const common = {
   storageFull: 'This phone could not store the change. Free some space.',
   finishLater: 'Finish later',
   draftRestored: 'Your unsaved changes are back.',
+  connectionDropped: 'The connection dropped. Try again.',
+  waitingCount: '{{count}} waiting',
 };

@@ -47,4 +47,6 @@ export const common: typeof english = {
   storageFull: 'यह बदलाव फ़ोन में सेव नहीं हुआ। थोड़ी जगह खाली करें।',
   finishLater: 'बाद में पूरा करें',
   draftRestored: 'आपके अधूरे बदलाव वापस आ गए हैं।',
+  connectionDropped: 'इंटरनेट कट गया था। फिर कोशिश करें।',
+  waitingCount: '{{count}} बाकी',
 };

@@ -9,8 +9,7 @@ import { RowGroup } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { ErrorNotice } from '../../components/ui/Notice';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { useEditorSummary } from '../../hooks/useVerification';
+import { useEditorSummary } from '../../hooks/useEditorSummary';
 
 const DESTINATIONS = {
   VerificationQueue: { icon: 'shield-checkmark-outline', tone: 'success' },
@@ -45,7 +44,6 @@ function DestinationRow({ screen, count }: DestinationRowProps): ReactElement {
 export function EditorHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: summary, error, refetch } = useEditorSummary();
-  useRefetchOnFocus(refetch);
 
   return (
     <Screen>
