@@ -59,6 +59,16 @@ describe('Register', () => {
     expectAccessibleControls();
   });
 
+  test('the email typed on Sign in is carried over', async () => {
+    await renderApp();
+    await fillFields({ Email: 'asha@example.com' });
+
+    await pressControl('Create account');
+
+    await screen.findByText('I am joining as');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('asha@example.com');
+  });
+
   test('a new user lands on Home', async () => {
     await renderApp();
     await pressControl('Create account');

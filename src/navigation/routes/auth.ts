@@ -6,7 +6,7 @@ import type { ScreenLoaders } from '../types';
 
 export type AuthParams = {
   SignIn: undefined;
-  Register: undefined;
+  Register: { email: string } | undefined;
   ForgotPassword: { email: string };
   ResetPassword: { email: string };
 };

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GradientHeader } from '../../components/layout/GradientHeader';
+import { HeaderChip } from '../../components/layout/HeaderChip';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { RowGroup } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useAccount } from '../../hooks/useAuth';
+import { useQueuedItemCount } from '../../hooks/useEditorSummary';
 import { useUnreadCounts } from '../../hooks/useUnreadCounts';
 import type { TabScreenProps } from '../../navigation/types';
 import { IdentityCard } from './settings/IdentityCard';
@@ -20,12 +22,27 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
   const { t } = useTranslation();
   const account = useAccount();
   const unreadCounts = useUnreadCounts();
+  const queuedItemCount = useQueuedItemCount();
   // The screen stays mounted during the transition to Sign in.
   if (!account) return null;
 
   return (
     <Screen>
-      <ScrollBody hero={<GradientHeader isHero title={t('common.tabs.Account')} />}>
+      <ScrollBody
+        hero={
+          <GradientHeader
+            isHero
+            title={t('common.tabs.Account')}
+            actions={
+              <HeaderChip
+                icon="call"
+                label={t('help.title')}
+                onPress={() => navigation.navigate('HelpNow')}
+              />
+            }
+          />
+        }
+      >
         <IdentityCard account={account} />
         {account.isEditor && (
           <RowGroup>
@@ -34,6 +51,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
               tone="pending"
               title={t('verification.editorTitle')}
               subtitle={t('verification.editorSubtitle')}
+              badgeCount={queuedItemCount}
               onPress={() => navigation.navigate('EditorHome')}
             />
           </RowGroup>
@@ -62,13 +80,6 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
         <PreferenceSettings account={account} />
         <PrivacyActions />
         <RowGroup>
-          <ListRow
-            icon="call"
-            tone="warning"
-            title={t('help.title')}
-            subtitle={t('auth.helpSubtitle')}
-            onPress={() => navigation.navigate('HelpNow')}
-          />
           <ListRow
             icon="information-circle-outline"
             title={t('account.about.title')}

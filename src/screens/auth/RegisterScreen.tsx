@@ -15,16 +15,17 @@ import { FormTextField } from '../../components/ui/TextField';
 import { useRegister } from '../../hooks/useAuth';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
+import type { ScreenProps } from '../../navigation/types';
 import { registerSchema, ROLES } from '../../validation/auth';
 import { PrivacySummary } from './PrivacySummary';
 
 const ROLE_ICONS = { user: 'person-outline', advocate: 'briefcase-outline' } as const;
 
-export function RegisterScreen(): ReactElement {
+export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement {
   const { t } = useTranslation();
   const form = useValidatedForm(registerSchema, {
     name: '',
-    email: '',
+    email: route.params?.email ?? '',
     password: '',
     role: 'user',
   });

@@ -74,7 +74,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           <Button
             variant="tonal"
             label={t('auth.createAccount')}
-            onPress={() => navigation.navigate('Register')}
+            onPress={() => navigation.navigate('Register', { email: form.getValues('email') })}
           />
         </Card>
         <RowGroup>

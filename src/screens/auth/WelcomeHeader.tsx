@@ -1,16 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BrandMark } from '../../components/BrandMark';
 import { GradientHeader } from '../../components/layout/GradientHeader';
+import { HeaderChip } from '../../components/layout/HeaderChip';
 import { AppText } from '../../components/ui/AppText';
-import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Stack';
-import { Touchable } from '../../components/ui/Touchable';
-import { RADII, SPACING } from '../../constants/theme';
-import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { SPACING } from '../../constants/theme';
 import { getLanguage } from '../../i18n';
 import { setLanguage } from '../../stores/preferenceStore';
+
+/** In a shorter window, the card that leads to Help now shows only after a scroll. */
+const HELP_CARD_OFFSET = 720;
 
 function toggleLanguage(): void {
   setLanguage(getLanguage() === 'hi' ? 'en' : 'hi');
@@ -18,8 +21,9 @@ function toggleLanguage(): void {
 
 export function WelcomeHeader(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  const needsHelpShortcut = height < HELP_CARD_OFFSET * fontScale;
   return (
     <GradientHeader isHero>
       <Row gap="md" style={styles.brandRow}>
@@ -33,30 +37,25 @@ export function WelcomeHeader(): ReactElement {
         >
           {t('common.appName')}
         </AppText>
-        <Touchable label={t('auth.otherLanguage')} onPress={toggleLanguage}>
-          <Row gap="xs" style={styles.languageSwitch}>
-            <Icon name="language" size={15} color={colors.onHeader} />
-            <AppText variant="label" color="onHeader" maxFontSizeMultiplier={1.3}>
-              {t('auth.otherLanguage')}
-            </AppText>
-          </Row>
-        </Touchable>
+        <HeaderChip icon="language" label={t('auth.otherLanguage')} onPress={toggleLanguage} />
       </Row>
-      <AppText color="onHeaderSecondary" style={styles.tagline}>
-        {t('auth.tagline')}
-      </AppText>
+      {needsHelpShortcut ? (
+        <HeaderChip
+          icon="call"
+          label={t('help.title')}
+          onPress={() => navigation.navigate('HelpNow')}
+        />
+      ) : (
+        <AppText color="onHeaderSecondary" style={styles.tagline}>
+          {t('auth.tagline')}
+        </AppText>
+      )}
     </GradientHeader>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   brandRow: { marginTop: SPACING.lg },
   name: { flex: 1, fontSize: 32, lineHeight: 48 },
   tagline: { marginVertical: SPACING.xs, fontSize: 17, lineHeight: 26 },
-  languageSwitch: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 6,
-    borderRadius: RADII.field,
-    backgroundColor: colors.headerControl,
-  },
-}));
+});
