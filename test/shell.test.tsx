@@ -1,6 +1,8 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { addAccount, addAdvocate } from '../dev/standIn/factories';
+import { addAccount, addAdvocate, addEditor } from '../dev/standIn/factories';
+import { addRequest } from '../dev/standIn/requestFactories';
 import { TEST_PASSWORD } from '../dev/testInputs';
+import { REQUEST_POLL_INTERVAL_MS } from '../src/constants/requests';
 import { openDeepLink } from '../src/navigation/actions';
 import { askConfirmation, showSuccess } from '../src/stores/feedbackStore';
 import { expireSession } from '../src/stores/sessionStore';
@@ -73,4 +75,46 @@ test('a second confirmation declines the one that it replaces', async () => {
   void askConfirmation(confirmation);
 
   expect(await firstAnswer).toBe(false);
+});
+
+test('opening a sheet closes the snackbar that would cover it', async () => {
+  await renderAccount();
+  await act(async () => showSuccess('Asha is blocked'));
+
+  await pressControl('Edit name');
+
+  expect(screen.queryByText('Asha is blocked')).toBeNull();
+});
+
+test('the tab bar counts unread requests while another tab is open', async () => {
+  const advocate = addAdvocate(standIn.state);
+  await renderApp({ signedInAs: advocate, screen: 'Acts' });
+
+  addRequest(standIn.state, { advocate });
+  await act(() => jest.advanceTimersByTimeAsync(2 * REQUEST_POLL_INTERVAL_MS));
+
+  expect(screen.getByRole('tab', { name: 'Advocates' })).toHaveAccessibilityValue({
+    text: '1 waiting',
+  });
+});
+
+test("the tab bar counts an editor's queued items", async () => {
+  addAdvocate(standIn.state, { status: 'pending' });
+
+  await renderApp({ signedInAs: addEditor(standIn.state) });
+
+  expect(
+    await screen.findByRole('tab', { name: 'Account', value: { text: '1 waiting' } }),
+  ).toBeVisible();
+});
+
+test('a write that failed offline stops saying so after reconnection', async () => {
+  await renderApp({ signedInAs: addAccount(standIn.state), screen: 'ChangePassword' });
+  await fillFields({ 'Current password': TEST_PASSWORD, 'New password': 'a-new-password' });
+  await setSwitches({ offline: true });
+  await fireEventAsync(screen.getByLabelText('New password'), 'submitEditing');
+
+  await setSwitches({ offline: false });
+
+  expect(await screen.findByText('The connection dropped. Try again.')).toBeVisible();
 });

@@ -14,11 +14,14 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 
-import { HEADER_GRADIENT, SPACING } from '../../constants/theme';
+import { HEADER_GRADIENT, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
 import { useScrollEndPadding, useTopInset } from '../../hooks/useInsets';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Stack';
+import { BackButton } from './BackButton';
 import { HERO_OVERLAP } from './GradientHeader';
 
 export interface ScrollBodyHandle {
@@ -28,6 +31,8 @@ export interface ScrollBodyHandle {
 interface ScrollBodyProps {
   /** A GradientHeader with `isHero`, which scrolls with the content. */
   hero?: ReactNode;
+  /** Shown with a Back button once the hero has scrolled away. */
+  compactTitle?: string;
   onRefresh?: () => Promise<unknown>;
   /** The height to keep in view under the focused field. The default shows its error or hint. */
   fieldClearance?: number;
@@ -35,9 +40,21 @@ interface ScrollBodyProps {
   children: ReactNode;
 }
 
+function CompactHeader({ title }: { title: string }): ReactElement {
+  return (
+    <Row style={styles.compactHeader}>
+      <BackButton variant="onHeader" />
+      <AppText variant="heading" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {title}
+      </AppText>
+    </Row>
+  );
+}
+
 /** The padded, scrolling body of a screen. It keeps the focused field above the keyboard. */
 export function ScrollBody({
   hero,
+  compactTitle,
   onRefresh,
   fieldClearance,
   ref,
@@ -45,6 +62,7 @@ export function ScrollBody({
 }: ScrollBodyProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const [isScrolled, setIsScrolled] = useState(false);
+  const [isHeroHidden, setIsHeroHidden] = useState(false);
   const animated = !useReducedMotion();
   const topInset = useTopInset();
   const paddingBottom = useScrollEndPadding();
@@ -60,7 +78,9 @@ export function ScrollBody({
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     recordOffset(event);
-    setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.md);
+    const offset = event.nativeEvent.contentOffset.y;
+    setIsScrolled(offset > SPACING.md);
+    setIsHeroHidden(offset > SPACING.md + MIN_TOUCH_SIZE);
   }
 
   return (
@@ -79,13 +99,18 @@ export function ScrollBody({
           {children}
         </View>
       </ScrollView>
-      {hero && isScrolled ? <View style={[styles.statusBarCover, { height: topInset }]} /> : null}
+      {hero && isScrolled ? (
+        <View style={[styles.statusBarCover, { paddingTop: topInset }]}>
+          {compactTitle && isHeroHidden ? <CompactHeader title={compactTitle} /> : null}
+        </View>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
+  compactHeader: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xs },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   overlapping: { marginTop: -HERO_OVERLAP, paddingTop: 0 },
   // Keeps the light status bar icons on a dark background once the hero has scrolled away.

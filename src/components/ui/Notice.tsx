@@ -4,8 +4,8 @@ import { Surface } from 'react-native-paper';
 
 import { RADII, SPACING, type Tone } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useTheme } from '../../hooks/useTheme';
-import { getErrorMessage } from '../../services/api/ApiError';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -66,7 +66,7 @@ export function Notice({
 
 /** Shows and announces a failed write's message. Renders nothing without an `error`. */
 export function ErrorNotice({ error }: { error: unknown }): ReactElement | null {
-  const message = error ? getErrorMessage(error) : undefined;
+  const message = useErrorMessage(error);
   useAnnouncement(message);
   return message ? <Notice tone="error" message={message} /> : null;
 }

@@ -15,7 +15,7 @@ import { SPACING } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTheme } from '../../hooks/useTheme';
-import { changeOverlayCount } from '../../stores/feedbackStore';
+import { changeOverlayCount, dismissSnackbar } from '../../stores/feedbackStore';
 
 const TRANSITION_MS = 180;
 
@@ -53,6 +53,7 @@ export function Overlay({
 
   useEffect(() => {
     Keyboard.dismiss();
+    dismissSnackbar();
     changeOverlayCount(1);
     Animated.timing(progress, {
       toValue: 1,

@@ -1,14 +1,17 @@
 import { useState, type ReactElement, type RefCallback } from 'react';
 import { useController, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput as NativeTextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { createThemedStyles, useKeyboardAppearance } from '../../hooks/useTheme';
 import { FieldCaption } from './FieldCaption';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
+
+const MAX_HEIGHT_ABOVE_KEYBOARD = 220;
 
 /** The keyboard and autofill settings of each kind of field. */
 const KIND_PROPS = {
@@ -52,6 +55,8 @@ export function TextField({
   const { t } = useTranslation();
   const styles = useStyles();
   const keyboardAppearance = useKeyboardAppearance();
+  const halfWindowHeight = useWindowDimensions().height / 2;
+  const longTextHeight = useIsKeyboardOpen() ? MAX_HEIGHT_ABOVE_KEYBOARD : halfWindowHeight;
   const [isRevealed, setIsRevealed] = useState(false);
   const isPassword = kind === 'currentPassword' || kind === 'newPassword';
 
@@ -68,12 +73,13 @@ export function TextField({
         outlineStyle={styles.outline}
         contentStyle={[
           props.multiline && styles.multiline,
-          isLongText && styles.longText,
+          isLongText && { height: longTextHeight },
           isPassword && styles.password,
         ]}
         left={icon && <TextInput.Icon icon={icon} size={20} aria-hidden tabIndex={-1} />}
         {...KIND_PROPS[kind]}
         {...props}
+
         style={[styles.input, props.style]}
       />
       {isPassword && (
@@ -135,8 +141,8 @@ export function FormTextField<Values extends FieldValues>({
 const useStyles = createThemedStyles(({ colors }) => ({
   input: { backgroundColor: colors.surface },
   outline: { borderRadius: RADII.field },
-  multiline: { minHeight: 132, maxHeight: 220 },
-  longText: { height: 220 },
+  multiline: { minHeight: 132, maxHeight: MAX_HEIGHT_ABOVE_KEYBOARD },
+
   password: { marginRight: MIN_TOUCH_SIZE - SPACING.md },
   // Paper's own trailing button is smaller than the minimum target.
   toggle: { position: 'absolute', top: 7, right: SPACING.xs },

@@ -21,7 +21,10 @@ export function AboutScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScrollBody hero={<GradientHeader isHero hasBackButton title={t('account.about.title')} />}>
+      <ScrollBody
+        compactTitle={t('account.about.title')}
+        hero={<GradientHeader isHero hasBackButton title={t('account.about.title')} />}
+      >
         <Card>
           <Row gap="md">
             <BrandMark />
