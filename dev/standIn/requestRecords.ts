@@ -48,7 +48,11 @@ export function getContactState(
       ({ blockerId, accountId }) => blockerId === blocker.id && accountId === blocked.id,
     );
   if (hasBlocked(account, counterpart)) return 'blocked';
-  return hasBlocked(counterpart, account) || counterpart.deletionRequested ? 'unavailable' : 'open';
+  return hasBlocked(counterpart, account) ||
+    counterpart.deletionRequested ||
+    state.suspendedAccountIds.has(counterpart.id)
+    ? 'unavailable'
+    : 'open';
 }
 
 export function toContactRequest(
@@ -70,10 +74,15 @@ export function toContactRequest(
     findProfile(state, request.advocateId),
   );
   const [message] = internal.messages;
+  const report = state.reports.findLast(
+    ({ requestId, reporter }) => requestId === request.id && reporter.side === callerSide,
+  );
   return {
     ...fields,
     callerSide,
     contactState,
+    isArchived: internal.isArchived[callerSide],
+    reportStatus: report?.status ?? null,
     unreadCount: internal.unreadIds[callerSide].length,
     lastMessage: message ? { senderSide: message.senderSide, excerpt: message.text } : null,
     requester: isRevealed ? { name, email, phone: internal.phone } : { name },
@@ -107,6 +116,7 @@ export function recordEvent(
 ): void {
   request.internal.unreadIds[senderSide] = [];
   request.internal.unreadIds[COUNTERPART_SIDES[senderSide]].push(eventId);
+  request.internal.isArchived = { user: false, advocate: false };
   request.lastActivityAt = new Date().toISOString();
   state.requests = [request, ...state.requests.filter((other) => other !== request)];
 }

@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import {
+  MAX_HISTORY_LENGTH,
   MAX_MESSAGE_LENGTH,
   MAX_SENT_PER_ADVOCATE,
   MIN_MESSAGE_LENGTH,
@@ -13,6 +14,7 @@ import {
   assertContactOpen,
   getContactState,
   getRequest,
+  getSide,
   listRequests,
   markEventsRead,
   recordEvent,
@@ -20,13 +22,16 @@ import {
 } from '../requestRecords';
 import type { ContactRequest, Side, StoredRequest } from '../requestTypes';
 import type { StandInState } from '../state';
+import { containsText } from '../text';
 import type { Account, Handlers } from '../types';
 import { findProfile } from './profiles';
 
 const INBOX_FILTERS: Record<string, (request: ContactRequest) => boolean> = {
-  unread: ({ unreadCount }) => unreadCount > 0,
-  pending: ({ decidedAt }) => decidedAt === null,
-  accepted: ({ status }) => status === 'accepted',
+  unread: ({ unreadCount, isArchived }) => unreadCount > 0 && !isArchived,
+  pending: ({ decidedAt, contactState, isArchived }) =>
+    decidedAt === null && contactState !== 'blocked' && !isArchived,
+  accepted: ({ status, isArchived }) => status === 'accepted' && !isArchived,
+  archived: ({ isArchived }) => isArchived,
 };
 
 function getRecipientName(state: StandInState, user: Account, advocateId: string): string {
@@ -40,10 +45,23 @@ function getRecipientName(state: StandInState, user: Account, advocateId: string
   return profile.displayName;
 }
 
+function getReplaceableRequest(
+  state: StandInState,
+  user: Account,
+  requestId: string,
+): StoredRequest {
+  const request = getRequest(state, user, requestId, ['user']);
+  if (request.internal.isArchived.user)
+    throw new StandInError(409, 'already_replaced', requestMessages.alreadyReplaced.en);
+  if (request.status !== 'sent' && request.status !== 'withdrawn')
+    throw new StandInError(409, 'already_opened', requestMessages.openedBeforeReplacement.en);
+  return request;
+}
+
 export function createRequest(
   state: StandInState,
   user: Account,
-  { phone, ...body }: BodyOf<'POST /requests'>,
+  { phone, replacedRequestId, ...body }: BodyOf<'POST /requests'>,
 ): StoredRequest {
   const ownRequests = listRequests(state, user, 'user');
   const message = body.message.trim();
@@ -54,8 +72,11 @@ export function createRequest(
     );
   }
   const advocateName = getRecipientName(state, user, body.advocateId);
+  const replacedRequest =
+    replacedRequestId && getReplaceableRequest(state, user, replacedRequestId);
   const unopenedRequests = ownRequests.filter(
-    ({ advocateId, status }) => advocateId === body.advocateId && status === 'sent',
+    ({ id, advocateId, status }) =>
+      advocateId === body.advocateId && status === 'sent' && id !== replacedRequestId,
   );
   if (unopenedRequests.length >= MAX_SENT_PER_ADVOCATE) {
     throw new StandInError(
@@ -63,6 +84,11 @@ export function createRequest(
       'request_limit',
       requestMessages.requestLimit(MAX_SENT_PER_ADVOCATE).en,
     );
+  }
+
+  if (replacedRequest) {
+    replacedRequest.status = 'withdrawn';
+    replacedRequest.internal.isArchived.user = true;
   }
 
   const createdAt = new Date().toISOString();
@@ -80,6 +106,7 @@ export function createRequest(
     internal: {
       advocateName,
       phone: parsePhoneNumberFromString(phone ?? '', 'IN')?.number,
+      isArchived: { user: false, advocate: false },
       unreadIds: { user: [], advocate: [] },
       messages: [],
     },
@@ -116,9 +143,26 @@ function listResponses(state: StandInState, account: Account, side: Side): Conta
   );
 }
 
+function listUnarchived(state: StandInState, account: Account, side: Side): ContactRequest[] {
+  return listResponses(state, account, side).filter(({ isArchived }) => !isArchived);
+}
+
 function countUnreadEvents(state: StandInState, account: Account, side: Side): number {
-  return listRequests(state, account, side).flatMap(({ internal }) => internal.unreadIds[side])
-    .length;
+  return listUnarchived(state, account, side).reduce(
+    (sum, { unreadCount }) => sum + unreadCount,
+    0,
+  );
+}
+
+export function setRequestArchived(
+  state: StandInState,
+  account: Account,
+  requestId: string,
+  isArchived: boolean,
+): ContactRequest {
+  const request = getRequest(state, account, requestId);
+  request.internal.isArchived[getSide(request, account)] = isArchived;
+  return toContactRequest(state, account, request);
 }
 
 export const requestHandlers: Handlers = {
@@ -126,7 +170,7 @@ export const requestHandlers: Handlers = {
     toContactRequest(state, account, createRequest(state, account, body)),
 
   'GET /requests/mine': ({ state, account, query }) =>
-    paginate(listResponses(state, account, 'user'), query),
+    paginate(listUnarchived(state, account, 'user'), query),
 
   'GET /requests/unread': ({ state, account }) => ({
     mine: countUnreadEvents(state, account, 'user'),
@@ -150,8 +194,27 @@ export const requestHandlers: Handlers = {
     return toContactRequest(state, account, request);
   },
 
+  'POST /requests/{id}/archive': ({ state, account, params }) =>
+    setRequestArchived(state, account, params.id, true),
+
+  'DELETE /requests/{id}/archive': ({ state, account, params }) =>
+    setRequestArchived(state, account, params.id, false),
+
+  'GET /advocates/{accountId}/history': ({ state, account, params }) => ({
+    isBlocked: state.blocks.some(
+      ({ blockerId, accountId }) => blockerId === account.id && accountId === params.accountId,
+    ),
+    requests: listUnarchived(state, account, 'user')
+      .filter(({ advocateId, status }) => advocateId === params.accountId && status !== 'withdrawn')
+      .slice(0, MAX_HISTORY_LENGTH),
+  }),
+
   'GET /inbox': ({ state, account, query }) => {
-    const requests = listResponses(state, account, 'advocate');
+    if (!query.filter && !query.q)
+      return paginate(listUnarchived(state, account, 'advocate'), query);
+    const requests = listResponses(state, account, 'advocate').filter(({ requester, subject }) =>
+      containsText([requester.name, subject], query.q),
+    );
     const matchesFilter = query.filter && INBOX_FILTERS[query.filter];
     return paginate(matchesFilter ? requests.filter(matchesFilter) : requests, query);
   },

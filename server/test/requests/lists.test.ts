@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import type { Page } from '../../src/lib/pagination.js';
 import type { ContactRequest } from '../../src/modules/requests/schemas.js';
-import type { TestAccount } from '../support/accounts.js';
+import { createAccount, type TestAccount } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 import { createListedAdvocate } from '../support/profiles.js';
 import { createAcceptedRequest, createSentRequest, postMessage } from '../support/requests.js';
@@ -50,6 +50,49 @@ describe('the inbox', async () => {
   it('takes one query after the session lookup, whatever the page size', async () => {
     expect(await countQueries(advocate, '/inbox?limit=1')).toBe(2);
     expect(await countQueries(advocate, '/inbox?limit=100')).toBe(2);
+  });
+});
+
+describe('the requests to answer', () => {
+  it('omit those of a person whom the advocate blocked', async () => {
+    const { id, advocate } = await createSentRequest(app);
+
+    await client.post(advocate, `/requests/${id}/block`);
+
+    expect(await listSubjects(advocate, '/inbox?filter=pending')).toEqual([]);
+  });
+});
+
+describe('a search of the inbox', async () => {
+  const advocate = await createListedAdvocate(app);
+  const user = await createAccount(app, { name: "Neelam D'Souza" });
+  const hindiSubject = 'बच्\u200Dचे की कस्टडी';
+  await createAcceptedRequest(app, { subject: 'Accident claim' }, { user, advocate });
+  await createSentRequest(app, { subject: 'Interest at 24%' }, { user, advocate });
+  await createSentRequest(app, { subject: hindiSubject }, { advocate });
+  await createSentRequest(app, { subject: 'Accident, to another advocate' }, { user });
+
+  it.each([
+    ['ACCID', ['Accident claim']],
+    ['d’souza', ['Interest at 24%', 'Accident claim']],
+    [' claim  neelam ', ['Accident claim']],
+    ['%', ['Interest at 24%']],
+    ['बच्चे', [hindiSubject]],
+    ['divorce', []],
+  ])('for %j finds %j', async (searchText, expected) => {
+    expect(await listSubjects(advocate, `/inbox?q=${encodeURIComponent(searchText)}`)).toEqual(
+      expected,
+    );
+  });
+
+  it("does not match the requester's private email", async () => {
+    expect(await listSubjects(advocate, `/inbox?q=${user.email}`)).toEqual([]);
+  });
+
+  it('stays within a filter', async () => {
+    expect(await listSubjects(advocate, '/inbox?q=neelam&filter=accepted')).toEqual([
+      'Accident claim',
+    ]);
   });
 });
 

@@ -37,6 +37,8 @@ describe('an account that is not a party, even an editor,', async () => {
     ['post', '/requests/:id/messages/read', { messageId }],
     ['post', '/requests/:id/read', undefined],
     ['post', '/requests/:id/withdraw', undefined],
+    ['post', '/requests/:id/archive', undefined],
+    ['delete', '/requests/:id/archive', undefined],
     ['post', '/requests/:id/block', undefined],
     ['post', '/requests/:id/report', { reason: 'spam' }],
     ['post', '/inbox/:id/read', undefined],

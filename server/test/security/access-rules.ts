@@ -44,6 +44,7 @@ export const ACCESS_RULES: { allowed: ActorName[]; routes: string[] }[] = [
       'PATCH /me',
       'POST /me/deletion',
       'GET /me/export',
+      'PUT /me/email',
       'PUT /me/password',
       'DELETE /me/sessions/others',
       'POST /requests',

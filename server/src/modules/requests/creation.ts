@@ -14,8 +14,9 @@ import { MAX_SENT_PER_ADVOCATE, MIN_MESSAGE_LENGTH } from './limits.js';
 import { newRequestMail, requestMessages } from './messages.js';
 import type { ContactRequest, NewRequest } from './schemas.js';
 import { getRequest } from './service.js';
+import { withdrawReplacedRequest } from './transitions.js';
 
-type RequestContent = Pick<ContactRequestRow, keyof NewRequest>;
+type RequestContent = Pick<ContactRequestRow, Exclude<keyof NewRequest, 'replacedRequestId'>>;
 
 export interface CreationOptions {
   /** The most requests that one account may send in 24 hours. */
@@ -98,7 +99,7 @@ export async function createRequest(
   { dailyLimit, idempotencyKey }: CreationOptions,
 ): Promise<ContactRequest> {
   const content = normalizeContent(input);
-  const { advocateId } = content;
+  const { advocateId, replacedRequestId } = input;
   const userId = caller.id;
   if (advocateId === userId) throw new ApiError(403, 'self_request', requestMessages.selfRequest);
 
@@ -113,12 +114,13 @@ export async function createRequest(
     const { id, isRetry } = await reserveResourceId(tx, {
       accountId: userId,
       idempotencyKey,
-      content,
+      content: { ...content, replacedRequestId },
       conflictMessage: requestMessages.idempotencyKeyReused,
     });
     if (isRetry) return getRequest(tx, caller, id);
 
     const advocateName = await getRecipientName(tx, userId, advocateId);
+    if (replacedRequestId) await withdrawReplacedRequest(tx, caller, replacedRequestId);
     await assertWithinLimits(tx, userId, advocateId, dailyLimit);
     await tx.insert(contactRequests).values({ ...content, id, userId, advocateName });
     await enqueueNotification(tx, advocateId, newRequestMail);

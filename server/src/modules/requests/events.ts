@@ -9,7 +9,7 @@ import { SIDES } from './sides.js';
 
 /**
  * Records a decision or message from the caller's side and returns its sequence number.
- * The counterpart gets mail only for the first event that they have not read.
+ * The request leaves both archives. The counterpart gets mail only for their first unread event.
  */
 export async function recordReply(tx: Transaction, request: ContactRequest): Promise<number> {
   const sender = SIDES[request.callerSide];
@@ -21,6 +21,8 @@ export async function recordReply(tx: Transaction, request: ContactRequest): Pro
       .set({
         lastSequence: nextSequence,
         [sender.readSequenceKey]: nextSequence,
+        userArchived: false,
+        advocateArchived: false,
         lastActivityAt: sql`now()`,
       })
       .where(eq(contactRequests.id, request.id))

@@ -25,6 +25,7 @@ const ExportedRequest = Type.Object({
     'declineNote',
     'createdAt',
     'decidedAt',
+    'isArchived',
   ]).properties,
   advocateName: Type.String(),
   phone: Nullable(Type.String()),
@@ -53,7 +54,11 @@ export async function exportRequestData(
   );
   return {
     // The phone number is the requester's data, not the advocate's.
-    requests: requestRows.map((row) => (row.userId === accountId ? row : { ...row, phone: null })),
+    requests: requestRows.map((row) =>
+      row.userId === accountId
+        ? { ...row, isArchived: row.userArchived }
+        : { ...row, isArchived: row.advocateArchived, phone: null },
+    ),
     messages: await db
       .select(getTableColumns(conversationMessages))
       .from(conversationMessages)

@@ -41,6 +41,14 @@ export const requestMessages = {
     en: "The advocate has opened this request, so it can't be withdrawn.",
     hi: 'वकील यह अनुरोध खोल चुके हैं, इसलिए इसे वापस नहीं लिया जा सकता।',
   },
+  openedBeforeReplacement: {
+    en: 'The advocate has already opened your earlier request, so it stays as it was. You can send this as a new request.',
+    hi: 'वकील आपका पिछला अनुरोध खोल चुके हैं, इसलिए वह वैसा ही रहेगा। आप इसे नए अनुरोध के रूप में भेज सकते हैं।',
+  },
+  alreadyReplaced: {
+    en: 'This request was already sent again or removed. Check My requests.',
+    hi: 'यह अनुरोध पहले ही दोबारा भेजा या हटाया जा चुका है। "मेरे अनुरोध" देखें।',
+  },
   counterpartBlocked: {
     en: "You've blocked this person. Unblock them first.",
     hi: 'आपने इन्हें ब्लॉक किया है। पहले इन्हें अनब्लॉक करें।',

@@ -1,31 +1,26 @@
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Executor, Transaction } from '../../db/client.js';
 import { prepareOnce, type Statement } from '../../db/prepared.js';
-import { getOnlyRow } from '../../db/rows.js';
 import { accounts, type AccountRow } from '../../db/schema/accounts.js';
 import { blocks } from '../../db/schema/blocks.js';
 import { advocateProfiles, type ProfileRow } from '../../db/schema/profiles.js';
+import { reports } from '../../db/schema/reports.js';
 import {
   contactRequests,
   conversationMessages,
   type ContactRequestRow,
   type RequestSide,
 } from '../../db/schema/requests.js';
-import {
-  createKeyset,
-  ROW_LIMIT_PLACEHOLDER,
-  type Page,
-  type PageQuery,
-} from '../../lib/pagination.js';
-import { MAX_UNREAD_TOTAL } from './limits.js';
-import type { InboxFilter } from './schemas.js';
-import { isAccessibleTo, isUnreadBy, SIDES } from './sides.js';
+import { createKeyset, ROW_LIMIT_PLACEHOLDER } from '../../lib/pagination.js';
+import type { ContactRequest } from './schemas.js';
+import { isAccessibleTo } from './sides.js';
 
 const EXCERPT_LENGTH = 120;
 
 interface Party {
   deletionRequested: boolean;
+  suspended: boolean;
   hasBlockedCounterpart: boolean;
 }
 
@@ -39,6 +34,8 @@ export interface RequestRecord {
     'accountId' | 'displayName' | 'photoId' | 'city' | 'practiceAreas'
   > | null;
   lastMessage: { senderSide: RequestSide; excerpt: string } | null;
+  /** Of the account that the record was selected for. */
+  reportStatus: ContactRequest['reportStatus'];
 }
 
 export const userAccounts = alias(accounts, 'user_accounts');
@@ -46,15 +43,13 @@ export const advocateAccounts = alias(accounts, 'advocate_accounts');
 
 // Blocks are joined: given EXISTS and a large inbox, the planner hashes the whole blocks table.
 const userBlocks = alias(blocks, 'user_blocks');
-const advocateBlocks = alias(blocks, 'advocate_blocks');
+export const advocateBlocks = alias(blocks, 'advocate_blocks');
 
-export type RequestList = RequestSide | InboxFilter;
-
-const requestKeyset = createKeyset(contactRequests.lastActivityAt, contactRequests.id);
-const ACCOUNT_ID = sql.placeholder('accountId');
+export const requestKeyset = createKeyset(contactRequests.lastActivityAt, contactRequests.id);
+export const ACCOUNT_ID = sql.placeholder('accountId');
 
 /** Selects the matching requests, most recently active first. */
-function prepareRecordQuery(
+export function prepareRecordQuery(
   db: Executor,
   name: string,
   condition: SQL | undefined,
@@ -71,6 +66,13 @@ function prepareRecordQuery(
     )
     .limit(1)
     .as('last_messages');
+  const callerSide = sql`case when ${contactRequests.userId} = ${ACCOUNT_ID} then 'user' else 'advocate' end::request_side`;
+  const latestReport = db
+    .select({ status: reports.status })
+    .from(reports)
+    .where(and(eq(reports.requestId, contactRequests.id), eq(reports.reporterSide, callerSide)))
+    .orderBy(desc(reports.createdAt))
+    .limit(1);
   return db
     .select({
       request: contactRequests,
@@ -78,10 +80,12 @@ function prepareRecordQuery(
         name: userAccounts.name,
         email: userAccounts.email,
         deletionRequested: userAccounts.deletionRequested,
+        suspended: userAccounts.suspended,
         hasBlockedCounterpart: isNotNull(userBlocks.blockerId).mapWith(Boolean),
       },
       advocate: {
         deletionRequested: advocateAccounts.deletionRequested,
+        suspended: advocateAccounts.suspended,
         hasBlockedCounterpart: isNotNull(advocateBlocks.blockerId).mapWith(Boolean),
       },
       listedProfile: {
@@ -95,6 +99,7 @@ function prepareRecordQuery(
         senderSide: lastMessages.senderSide,
         excerpt: sql<string>`left(${lastMessages.text}, ${EXCERPT_LENGTH})`,
       },
+      reportStatus: sql<ContactRequest['reportStatus']>`${latestReport}`,
     })
     .from(contactRequests)
     .innerJoin(userAccounts, eq(userAccounts.id, contactRequests.userId))
@@ -124,38 +129,11 @@ function prepareRecordQuery(
     .prepare(name);
 }
 
-function prepareUnreadCount(db: Executor, side: RequestSide): Statement<{ total: number }> {
-  const readSequence = contactRequests[SIDES[side].readSequenceKey];
-  const unreadRequests = db
-    .select({
-      unreadCount: sql`${contactRequests.lastSequence} - ${readSequence}`.as('unread_count'),
-    })
-    .from(contactRequests)
-    .where(and(isAccessibleTo(ACCOUNT_ID, side), isUnreadBy(side)))
-    .orderBy(...requestKeyset.orderBy)
-    .limit(MAX_UNREAD_TOTAL)
-    .as('unread_requests');
-  return db
-    .select({ total: sql`coalesce(sum(${unreadRequests.unreadCount}), 0)`.mapWith(Number) })
-    .from(unreadRequests)
-    .prepare(`count_${side}_unread_events`);
-}
-
 const getStatements = prepareOnce((db) => {
   const isRequested = and(
     eq(contactRequests.id, sql.placeholder('requestId')),
     isAccessibleTo(ACCOUNT_ID),
   );
-  const prepareList = (
-    list: RequestList,
-    side: RequestSide,
-    filter?: SQL,
-  ): Statement<RequestRecord> =>
-    prepareRecordQuery(
-      db,
-      `list_${list}_requests`,
-      and(isAccessibleTo(ACCOUNT_ID, side), filter, requestKeyset.afterPlaceholder),
-    );
   return {
     find: prepareRecordQuery(db, 'find_request', isRequested),
     lock: db
@@ -164,22 +142,6 @@ const getStatements = prepareOnce((db) => {
       .where(isRequested)
       .for('no key update')
       .prepare('lock_request'),
-    lists: {
-      user: prepareList('user', 'user'),
-      advocate: prepareList('advocate', 'advocate'),
-      // Each filter is the literal predicate of a partial index.
-      unread: prepareList('unread', 'advocate', isUnreadBy('advocate')),
-      pending: prepareList(
-        'pending',
-        'advocate',
-        sql`${contactRequests.status} in ('sent', 'read')`,
-      ),
-      accepted: prepareList('accepted', 'advocate', sql`${contactRequests.status} = 'accepted'`),
-    },
-    unreadCounts: {
-      user: prepareUnreadCount(db, 'user'),
-      advocate: prepareUnreadCount(db, 'advocate'),
-    },
   };
 });
 
@@ -199,28 +161,4 @@ export async function lockRequestRow(
   requestId: string,
 ): Promise<void> {
   await getStatements(tx).lock.execute({ accountId, requestId });
-}
-
-export async function selectRequestPage(
-  db: Executor,
-  accountId: string,
-  list: RequestList,
-  query: PageQuery,
-): Promise<Page<RequestRecord>> {
-  const values = { accountId, ...requestKeyset.toPlaceholderValues(query) };
-  const records = await getStatements(db).lists[list].execute(values);
-  return requestKeyset.toPage(records, query.limit, ({ request }) => [
-    request.lastActivityAt,
-    request.id,
-  ]);
-}
-
-/** Returns the number of unread events, up to MAX_UNREAD_TOTAL. */
-export async function countUnreadEvents(
-  db: Executor,
-  accountId: string,
-  side: RequestSide,
-): Promise<number> {
-  const { total } = getOnlyRow(await getStatements(db).unreadCounts[side].execute({ accountId }));
-  return Math.min(total, MAX_UNREAD_TOTAL);
 }

@@ -4,11 +4,11 @@ import type { RequestRecord } from './queries.js';
 import type { ContactRequest, ContactState } from './schemas.js';
 import { SIDES } from './sides.js';
 
-// Being blocked and a deletion request share one state, so that nobody learns of a block.
+// Being blocked, a deletion request and a suspension share one state, so that nobody learns of a block.
 function getContactState(record: RequestRecord, callerSide: RequestSide): ContactState {
   if (record[callerSide].hasBlockedCounterpart) return 'blocked';
   const counterpart = record[SIDES[callerSide].counterpart];
-  return counterpart.hasBlockedCounterpart || counterpart.deletionRequested
+  return counterpart.hasBlockedCounterpart || counterpart.deletionRequested || counterpart.suspended
     ? 'unavailable'
     : 'open';
 }
@@ -26,7 +26,8 @@ export function toContactRequest(record: RequestRecord, callerId: string): Conta
   const callerSide = request.userId === callerId ? 'user' : 'advocate';
   const contactState = getContactState(record, callerSide);
   const revealsContactDetails =
-    callerSide === 'user' || (request.status === 'accepted' && contactState === 'open');
+    callerSide === 'user' ||
+    (request.status === 'accepted' && contactState === 'open' && !record.advocate.suspended);
   return {
     id: request.id,
     userId: request.userId,
@@ -42,6 +43,8 @@ export function toContactRequest(record: RequestRecord, callerId: string): Conta
     lastActivityAt: request.lastActivityAt,
     callerSide,
     contactState,
+    isArchived: request[SIDES[callerSide].archivedKey],
+    reportStatus: record.reportStatus,
     unreadCount: request.lastSequence - request[SIDES[callerSide].readSequenceKey],
     lastMessage: record.lastMessage,
     requester: {

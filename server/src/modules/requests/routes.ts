@@ -3,10 +3,11 @@ import { Type } from 'typebox';
 import { IdempotencyHeaders } from '../../lib/idempotency.js';
 import { Page, PageQuery } from '../../lib/pagination.js';
 import { IdParams } from '../../lib/schemas.js';
+import { AccountIdParams } from '../profiles/schemas.js';
 import { createRequest } from './creation.js';
-import { ContactRequest, NewRequest, UnreadCounts } from './schemas.js';
-import { getRequest, getUnreadCounts, listOwnRequests } from './service.js';
-import { markDecisionRead, withdrawRequest } from './transitions.js';
+import { ContactHistory, ContactRequest, NewRequest, UnreadCounts } from './schemas.js';
+import { getContactHistory, getRequest, getUnreadCounts, listOwnRequests } from './service.js';
+import { markDecisionRead, setRequestArchived, withdrawRequest } from './transitions.js';
 
 const routes: FastifyPluginAsyncTypebox = async (fastify) => {
   fastify.post(
@@ -91,6 +92,46 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
       },
     },
     (request) => withdrawRequest(fastify.db, request.account, request.params.id),
+  );
+
+  fastify.post(
+    '/requests/:id/archive',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: "Take a request off the caller's list until its next decision or message",
+        params: IdParams,
+        response: { 200: ContactRequest },
+      },
+    },
+    (request) => setRequestArchived(fastify.db, request.account, request.params.id, true),
+  );
+
+  fastify.delete(
+    '/requests/:id/archive',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: "Return an archived request to the caller's list",
+        params: IdParams,
+        response: { 200: ContactRequest },
+      },
+    },
+    (request) => setRequestArchived(fastify.db, request.account, request.params.id, false),
+  );
+
+  fastify.get(
+    '/advocates/:accountId/history',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary:
+          "Get the caller's latest requests to an advocate, and whether the caller blocked them",
+        params: AccountIdParams,
+        response: { 200: ContactHistory },
+      },
+    },
+    (request) => getContactHistory(fastify.db, request.account, request.params.accountId),
   );
 };
 

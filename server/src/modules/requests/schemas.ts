@@ -1,11 +1,14 @@
 import { Type, type Static } from 'typebox';
+import { reportStatus } from '../../db/schema/reports.js';
 import { contactMethod, requestSide, requestStatus } from '../../db/schema/requests.js';
 import { PageQuery } from '../../lib/pagination.js';
 import { DateTime, Nullable, StringEnum, Uuid } from '../../lib/schemas.js';
 import { PracticeArea } from '../reference-data/schemas.js';
 import {
   MAX_DECLINE_NOTE_LENGTH,
+  MAX_HISTORY_LENGTH,
   MAX_MESSAGE_LENGTH,
+  MAX_SEARCH_LENGTH,
   MAX_SUBJECT_LENGTH,
   MAX_UNREAD_TOTAL,
   MIN_MESSAGE_LENGTH,
@@ -16,7 +19,7 @@ export const Side = StringEnum(requestSide.enumValues);
 
 const ContactState = StringEnum(['open', 'blocked', 'unavailable'], {
   description:
-    '`blocked`: the caller blocked the counterpart. `unavailable`: the counterpart blocked the caller or requested deletion.',
+    '`blocked`: the caller blocked the counterpart. `unavailable`: the counterpart blocked the caller, requested deletion or is suspended.',
 });
 export type ContactState = Static<typeof ContactState>;
 
@@ -35,6 +38,12 @@ export const ContactRequest = Type.Object({
   lastActivityAt: DateTime,
   callerSide: Side,
   contactState: ContactState,
+  isArchived: Type.Boolean({ description: 'Whether the caller archived the request.' }),
+  reportStatus: Nullable(
+    StringEnum(reportStatus.enumValues, {
+      description: "The status of the caller's latest report on the request.",
+    }),
+  ),
   unreadCount: Type.Integer(),
   lastMessage: Nullable(Type.Object({ excerpt: Type.String(), senderSide: Side })),
   requester: Type.Object(
@@ -68,6 +77,7 @@ export const NewRequest = Type.Object({
   preferredMethod: ContactMethod,
   phone: Type.Optional(Nullable(Type.String({ maxLength: 30 }))),
   practiceArea: Type.Optional(Nullable(PracticeArea)),
+  replacedRequestId: Type.Optional(Uuid),
 });
 export type NewRequest = Static<typeof NewRequest>;
 
@@ -78,11 +88,30 @@ export const DeclineBody = Nullable(
   }),
 );
 
-const InboxFilter = StringEnum(['unread', 'pending', 'accepted']);
+const InboxFilter = StringEnum(['unread', 'pending', 'accepted', 'archived']);
 export type InboxFilter = Static<typeof InboxFilter>;
 
-export const InboxQuery = Type.Object({ ...PageQuery, filter: Type.Optional(InboxFilter) });
+export const InboxQuery = Type.Object({
+  ...PageQuery,
+  filter: Type.Optional(InboxFilter),
+  q: Type.Optional(
+    Type.String({
+      maxLength: MAX_SEARCH_LENGTH,
+      description:
+        "Words of the requester's name or the subject. Without `filter`, archived requests match too.",
+    }),
+  ),
+});
 export type InboxQuery = Static<typeof InboxQuery>;
+
+export const ContactHistory = Type.Object({
+  isBlocked: Type.Boolean({ description: 'Whether the caller blocked the advocate.' }),
+  requests: Type.Array(ContactRequest, {
+    maxItems: MAX_HISTORY_LENGTH,
+    description: 'Most recently active first, without withdrawn and archived requests.',
+  }),
+});
+export type ContactHistory = Static<typeof ContactHistory>;
 
 const UnreadTotal = Type.Integer({ minimum: 0, maximum: MAX_UNREAD_TOTAL });
 export const UnreadCounts = Type.Object({ mine: UnreadTotal, inbox: UnreadTotal });

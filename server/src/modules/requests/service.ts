@@ -1,18 +1,20 @@
+import { and, eq } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client.js';
+import { blocks } from '../../db/schema/blocks.js';
 import type { RequestSide } from '../../db/schema/requests.js';
 import { ApiError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
 import type { Page, PageQuery } from '../../lib/pagination.js';
-import { requestMessages } from './messages.js';
 import {
   countUnreadEvents,
-  findRequestRecord,
-  lockRequestRow,
-  selectRequestPage,
-  type RequestList,
-} from './queries.js';
+  selectInboxPage,
+  selectRequestHistory,
+  selectSentPage,
+} from './list-queries.js';
+import { requestMessages } from './messages.js';
+import { findRequestRecord, lockRequestRow, type RequestRecord } from './queries.js';
 import { toContactRequest } from './response.js';
-import type { ContactRequest, InboxQuery, UnreadCounts } from './schemas.js';
+import type { ContactHistory, ContactRequest, InboxQuery, UnreadCounts } from './schemas.js';
 
 /** Throws 404 unless the caller is a party to the request, on `side` if that is given. */
 export async function getRequest(
@@ -49,30 +51,41 @@ export function assertContactOpen({ contactState }: ContactRequest): void {
   }
 }
 
-async function listRequests(
-  db: Executor,
-  caller: Caller,
-  list: RequestList,
-  query: PageQuery,
-): Promise<Page<ContactRequest>> {
-  const page = await selectRequestPage(db, caller.id, list, query);
+function toRequestPage(page: Page<RequestRecord>, caller: Caller): Page<ContactRequest> {
   return { ...page, items: page.items.map((record) => toContactRequest(record, caller.id)) };
 }
 
-export function listOwnRequests(
+export async function listOwnRequests(
   db: Executor,
   caller: Caller,
   query: PageQuery,
 ): Promise<Page<ContactRequest>> {
-  return listRequests(db, caller, 'user', query);
+  return toRequestPage(await selectSentPage(db, caller.id, query), caller);
 }
 
-export function listInbox(
+export async function listInbox(
   db: Executor,
   caller: Caller,
   query: InboxQuery,
 ): Promise<Page<ContactRequest>> {
-  return listRequests(db, caller, query.filter ?? 'advocate', query);
+  return toRequestPage(await selectInboxPage(db, caller.id, query), caller);
+}
+
+/** Holds only the caller's own data, so an unknown or hidden `advocateId` is not an error. */
+export async function getContactHistory(
+  db: Executor,
+  caller: Caller,
+  advocateId: string,
+): Promise<ContactHistory> {
+  const records = await selectRequestHistory(db, caller.id, advocateId);
+  const blockCount = await db.$count(
+    blocks,
+    and(eq(blocks.blockerId, caller.id), eq(blocks.blockedId, advocateId)),
+  );
+  return {
+    isBlocked: blockCount > 0,
+    requests: records.map((record) => toContactRequest(record, caller.id)),
+  };
 }
 
 export async function getUnreadCounts(db: Executor, caller: Caller): Promise<UnreadCounts> {

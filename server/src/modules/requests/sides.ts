@@ -3,10 +3,16 @@ import { contactRequests, type RequestSide } from '../../db/schema/requests.js';
 
 /** For each side of a request, the keys of its columns in `contactRequests`. */
 export const SIDES = {
-  user: { accountIdKey: 'userId', readSequenceKey: 'userReadSequence', counterpart: 'advocate' },
+  user: {
+    accountIdKey: 'userId',
+    readSequenceKey: 'userReadSequence',
+    archivedKey: 'userArchived',
+    counterpart: 'advocate',
+  },
   advocate: {
     accountIdKey: 'advocateId',
     readSequenceKey: 'advocateReadSequence',
+    archivedKey: 'advocateArchived',
     counterpart: 'user',
   },
 } as const;
@@ -38,4 +44,8 @@ export function isAccessibleTo(
 
 export function isUnreadBy(side: RequestSide): SQL {
   return sql`${contactRequests[SIDES[side].readSequenceKey]} < ${contactRequests.lastSequence}`;
+}
+
+export function isArchivedBy(side: RequestSide): SQL {
+  return sql`${contactRequests[SIDES[side].archivedKey]}`;
 }

@@ -9,6 +9,7 @@ import { advanceReadSequence, recordReply } from './events.js';
 import { requestMessages } from './messages.js';
 import type { ContactRequest } from './schemas.js';
 import { assertContactOpen, getRequest, lockRequest } from './service.js';
+import { SIDES } from './sides.js';
 
 // Repeating a transition succeeds and changes nothing, so Retry after a timeout is safe.
 
@@ -16,6 +17,8 @@ interface Decision {
   status: 'accepted' | 'declined';
   declineNote: string | null;
 }
+
+const WITHDRAWAL = { status: 'withdrawn', advocateReadSequence: REQUEST_SEQUENCE } as const;
 
 async function updateRequest(
   tx: Transaction,
@@ -92,10 +95,33 @@ export function withdrawRequest(
     if (request.status === 'withdrawn') return request;
     if (request.status !== 'sent')
       throw new ApiError(409, 'already_opened', requestMessages.alreadyOpened);
-    return updateRequest(tx, caller, requestId, {
-      status: 'withdrawn',
-      advocateReadSequence: REQUEST_SEQUENCE,
-    });
+    return updateRequest(tx, caller, requestId, WITHDRAWAL);
+  });
+}
+
+/** Withdraws and archives the request that `tx` replaces, so that both changes commit or neither. */
+export async function withdrawReplacedRequest(
+  tx: Transaction,
+  caller: Caller,
+  requestId: string,
+): Promise<void> {
+  const { status, isArchived } = await lockRequest(tx, caller, requestId, 'user');
+  if (isArchived) throw new ApiError(409, 'already_replaced', requestMessages.alreadyReplaced);
+  if (status !== 'sent' && status !== 'withdrawn') {
+    throw new ApiError(409, 'already_opened', requestMessages.openedBeforeReplacement);
+  }
+  await updateRequest(tx, caller, requestId, { ...WITHDRAWAL, userArchived: true });
+}
+
+export function setRequestArchived(
+  db: Database,
+  caller: Caller,
+  requestId: string,
+  isArchived: boolean,
+): Promise<ContactRequest> {
+  return db.transaction(async (tx) => {
+    const { callerSide } = await lockRequest(tx, caller, requestId);
+    return updateRequest(tx, caller, requestId, { [SIDES[callerSide].archivedKey]: isArchived });
   });
 }
 
