@@ -3,6 +3,7 @@ import { commonMessages } from '../../server/src/lib/messages';
 import type { ApiRoute } from '../../src/services/api/types';
 import { matchRoute } from '../routeTemplates';
 import { StandInError } from './errors';
+import { enforceSuspension } from './handlers/suspensions';
 import type { StandInState } from './state';
 import type { Account, Handlers, StandInRequest } from './types';
 
@@ -54,7 +55,11 @@ export function dispatchRequest(
   const { route, params } = findRoute(handlers, method, path);
   const getHeader = (name: string): string | undefined => config.headers.get(name)?.toString();
   const token = getHeader('Authorization')?.replace('Bearer ', '') ?? '';
-  if (!PUBLIC_PATH_PATTERN.test(path)) authorize(authenticate(state, token), path);
+  if (!PUBLIC_PATH_PATTERN.test(path)) {
+    const account = authenticate(state, token);
+    authorize(account, path);
+    enforceSuspension(state, account, route);
+  }
 
   const request: Record<keyof StandInRequest<ApiRoute>, unknown> = {
     state,

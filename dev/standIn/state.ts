@@ -15,15 +15,15 @@ export class StandInState {
   suspendedAccountIds = new Set<string>();
 
   profiles: Profile[] = [];
-  /** Each profile as it was at its last approval. */
-  approvedProfilesByAccountId = new Map<string, Profile>();
+  /** Newest first. */
+  decisionsByAccountId = new Map<string, ResponseOf<'GET /me/export'>['profileDecisions']>();
   /** Newest first. */
   auditEntries: ItemOf<'GET /editor/audit'>[] = [];
 
   /** Most recently active first. */
   requests: StoredRequest[] = [];
   blocks: StoredBlock[] = [];
-  reports: ResponseOf<'GET /editor/reports/{id}'>[] = [];
+  reports: Omit<ResponseOf<'GET /editor/reports/{id}'>, 'history'>[] = [];
 
   acts: StoredAct[] = [];
   editionSectionsByActId = new Map<string, ActSection[]>();

@@ -11,12 +11,28 @@ const STAND_IN_RESET_CODE = '12345678';
 
 const MIN_PASSWORD_LENGTH = 8;
 
+export const GRIEVANCE_CONTACT = 'grievance@example.com';
+
 function normalizeEmail(email: string): string {
   return email.trim().toLowerCase();
 }
 
 function findAccount(state: StandInState, email: string): Account | undefined {
   return state.accounts.find((account) => account.email === normalizeEmail(email));
+}
+
+function parseUnusedEmail(state: StandInState, email: string): string {
+  if (!email.includes('@')) throw createFieldError('email', 'Enter a valid email address.');
+  const message = messages.emailTaken.en;
+  if (findAccount(state, email))
+    throw new StandInError(409, 'email_taken', message, { email: message });
+  return normalizeEmail(email);
+}
+
+function assertCurrentPassword(state: StandInState, account: Account, password: string): void {
+  if (state.passwordsByAccountId.get(account.id) === password) return;
+  const message = messages.wrongPassword.en;
+  throw new StandInError(403, 'wrong_password', message, { currentPassword: message });
 }
 
 function setPassword(
@@ -47,15 +63,9 @@ export function registerAccount(
   { name, email, password, role }: BodyOf<'POST /auth/register'>,
   isEditor = false,
 ): Session {
-  if (!email.includes('@')) throw createFieldError('email', 'Enter a valid email address.');
-  if (findAccount(state, email)) {
-    throw new StandInError(409, 'email_taken', messages.emailTaken.en, {
-      email: messages.emailTaken.en,
-    });
-  }
   const account: Account = {
     id: createId(),
-    email: normalizeEmail(email),
+    email: parseUnusedEmail(state, email),
     name: name.trim(),
     role,
     isEditor,
@@ -74,12 +84,11 @@ export const authHandlers: Handlers = {
 
   'POST /auth/login': ({ state, body }) => {
     const account = findAccount(state, body.email);
-    if (
-      !account ||
-      account.deletionRequested ||
-      state.passwordsByAccountId.get(account.id) !== body.password
-    ) {
+    if (!account || state.passwordsByAccountId.get(account.id) !== body.password) {
       throw new StandInError(401, 'bad_credentials', messages.badCredentials.en);
+    }
+    if (account.deletionRequested) {
+      throw new StandInError(401, 'bad_credentials', messages.deletionPending.en);
     }
     return startSession(state, account);
   },
@@ -105,12 +114,15 @@ export const authHandlers: Handlers = {
     endSessions(state, account.id);
   },
 
+  'PUT /me/email': ({ state, account, token, body }) => {
+    assertCurrentPassword(state, account, body.currentPassword);
+    account.email = parseUnusedEmail(state, body.email);
+    endSessions(state, account.id, token);
+    return account;
+  },
+
   'PUT /me/password': ({ state, account, token, body }) => {
-    if (state.passwordsByAccountId.get(account.id) !== body.currentPassword) {
-      throw new StandInError(403, 'wrong_password', messages.wrongPassword.en, {
-        currentPassword: messages.wrongPassword.en,
-      });
-    }
+    assertCurrentPassword(state, account, body.currentPassword);
     setPassword(state, account.id, body.newPassword, 'newPassword');
     endSessions(state, account.id, token);
   },
@@ -119,5 +131,5 @@ export const authHandlers: Handlers = {
     endSessions(state, account.id, token),
   'GET /me': ({ account }) => account,
   'PATCH /me': ({ account, body }) => Object.assign(account, body),
-  'GET /privacy': () => ({ version: '1', grievanceContact: 'grievance@example.com' }),
+  'GET /privacy': () => ({ version: '1', grievanceContact: GRIEVANCE_CONTACT }),
 };

@@ -9,9 +9,14 @@ export const dataExportHandlers: Handlers = {
     return {
       exportedAt: new Date().toISOString(),
       // The in-memory API records neither consent nor the dates of a session.
-      account: { ...account, consentVersion: null },
+      account: {
+        ...account,
+        consentVersion: null,
+        suspended: state.suspendedAccountIds.has(account.id),
+      },
       sessions: [],
       profile: findProfile(state, account.id) ?? null,
+      profileDecisions: state.decisionsByAccountId.get(account.id) ?? [],
       bookmarks: state.bookmarks.filter(({ accountId }) => accountId === account.id),
       requests: sentRequests.map(({ internal: { advocateName, phone = null }, ...request }) => ({
         ...request,

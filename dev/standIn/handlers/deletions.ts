@@ -4,6 +4,7 @@ import { paginate } from '../paginate';
 import type { Handlers } from '../types';
 import { endSessions } from './auth';
 import { findProfile } from './profiles';
+import { listReports } from './reports';
 
 export const deletionHandlers: Handlers = {
   'POST /me/deletion': ({ state, account }) => {
@@ -29,6 +30,9 @@ export const deletionHandlers: Handlers = {
       .map((request) => ({
         ...request,
         account: state.accounts.find(({ id }) => id === request.accountId) ?? null,
+        openReportCount: request.accountId
+          ? listReports(state, 'open', request.accountId).length
+          : 0,
       }));
     return paginate(items, query);
   },
@@ -37,6 +41,10 @@ export const deletionHandlers: Handlers = {
     const request = requireFound(state.deletionRequests.find(({ id }) => id === params.id));
     state.accounts = state.accounts.filter(({ id }) => id !== request.accountId);
     state.profiles = state.profiles.filter(({ accountId }) => accountId !== request.accountId);
+    state.reports = state.reports.filter(
+      ({ reported, reporter }) =>
+        reported.accountId !== request.accountId && reporter.accountId !== request.accountId,
+    );
     return Object.assign(request, {
       accountId: null,
       status: 'done',

@@ -17,6 +17,7 @@ import { profileHandlers } from './profiles';
 import { referenceDataHandlers } from './referenceData';
 import { reportHandlers } from './reports';
 import { requestHandlers } from './requests';
+import { suspensionHandlers } from './suspensions';
 import { verificationHandlers } from './verification';
 
 export const HANDLERS: Handlers = {
@@ -38,5 +39,6 @@ export const HANDLERS: Handlers = {
   ...referenceDataHandlers,
   ...reportHandlers,
   ...requestHandlers,
+  ...suspensionHandlers,
   ...verificationHandlers,
 };

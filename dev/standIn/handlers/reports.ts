@@ -6,8 +6,10 @@ import { COUNTERPART_SIDES, getParty, getRequest, getSide } from '../requestReco
 import type { Side } from '../requestTypes';
 import type { StandInState } from '../state';
 import type { Account, Handlers } from '../types';
+import { suspendAccount } from './suspensions';
 
-type Report = ResponseOf<'GET /editor/reports/{id}'>;
+type ReportDetail = ResponseOf<'GET /editor/reports/{id}'>;
+type Report = StandInState['reports'][number];
 
 export function createReport(
   state: StandInState,
@@ -43,18 +45,70 @@ function getReport(state: StandInState, reportId: string): Report {
   return requireFound(state.reports.find(({ id }) => id === reportId));
 }
 
+/** With `accountId`, keeps only the reports about or from that account. */
+export function listReports(
+  state: StandInState,
+  status: Report['status'],
+  accountId?: string,
+): Report[] {
+  return state.reports
+    .filter((report) => report.status === status)
+    .filter(
+      ({ reported, reporter }) =>
+        !accountId || [reported.accountId, reporter.accountId].includes(accountId),
+    );
+}
+
+export function getReportHistory(
+  state: StandInState,
+  accountId: string,
+  excludedReportId?: string,
+): ReportDetail['history'] {
+  const countReports = (status: Report['status']): number =>
+    listReports(state, status).filter(
+      ({ id, reported }) => reported.accountId === accountId && id !== excludedReportId,
+    ).length;
+  return {
+    openReportCount: countReports('open'),
+    upheldReportCount: countReports('upheld'),
+    suspended: state.suspendedAccountIds.has(accountId),
+  };
+}
+
+function toReportDetail(state: StandInState, report: Report): ReportDetail {
+  return {
+    ...report,
+    history: getReportHistory(state, report.reported.accountId, report.id),
+    evidence: report.status === 'open' ? report.evidence : null,
+  };
+}
+
+function setReportStatus(
+  state: StandInState,
+  reportId: string,
+  status: Report['status'],
+): ReportDetail {
+  return toReportDetail(state, Object.assign(getReport(state, reportId), { status }));
+}
+
 export const reportHandlers: Handlers = {
   'POST /requests/{id}/report': ({ state, account, params, body }) =>
     createReport(state, account, params.id, body),
 
   'GET /editor/reports': ({ state, query }) =>
-    paginate(
-      state.reports.filter(({ status }) => status === (query.status ?? 'open')),
-      query,
-    ),
+    paginate(listReports(state, query.status ?? 'open', query.accountId), query),
 
-  'GET /editor/reports/{id}': ({ state, params }) => getReport(state, params.id),
+  'GET /editor/reports/{id}': ({ state, params }) =>
+    toReportDetail(state, getReport(state, params.id)),
 
   'POST /editor/reports/{id}/resolve': ({ state, params, body }) =>
-    Object.assign(getReport(state, params.id), { status: body.status, evidence: null }),
+    setReportStatus(state, params.id, body.status),
+
+  'POST /editor/reports/{id}/reopen': ({ state, params }) =>
+    setReportStatus(state, params.id, 'open'),
+
+  'POST /editor/reports/{id}/suspend': ({ state, params }) => {
+    suspendAccount(state, getReport(state, params.id).reported.accountId);
+    return setReportStatus(state, params.id, 'upheld');
+  },
 };

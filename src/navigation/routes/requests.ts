@@ -6,17 +6,25 @@ import { ContactRequestScreen } from '../../screens/user/ContactRequestScreen';
 import { ConversationScreen } from '../../screens/user/ConversationScreen';
 import { MyRequestsScreen } from '../../screens/user/MyRequestsScreen';
 import { RequestDetailScreen } from '../../screens/user/RequestDetailScreen';
+import type { ContactRequestValues } from '../../validation/requests';
 import type { ScreenLoaders } from '../types';
 
 export type RequestParams = {
   /** `subject` and `practiceArea` come from the search that led to the advocate. */
-  ContactRequest: { advocateId: string; subject?: string; practiceArea?: string };
+  ContactRequest: {
+    advocateId: string;
+    subject?: string;
+    practiceArea?: string;
+    /** A sent or withdrawn request that the form starts from. */
+    replacedRequest?: { id: string; values: ContactRequestValues };
+  };
   MyRequests: undefined;
   Inbox: undefined;
   RequestDetail: { requestId: string };
   Conversation: { requestId: string };
   BlockedPeople: undefined;
-  ReportQueue: undefined;
+  /** Parameters limit the queue to the reports about or from one person. */
+  ReportQueue: { accountId: string; name: string; status: 'open' | 'upheld' } | undefined;
   ReportDetail: { reportId: string };
 };
 

@@ -1,60 +1,72 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
-import { TopBar } from '../../components/layout/TopBar';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
+import { ChoiceBar } from '../../components/ui/ChoiceBar';
+import type { IconName } from '../../components/ui/Icon';
 import { IconTile } from '../../components/ui/IconTile';
 import { PagedList } from '../../components/ui/PagedList';
+import { SearchField } from '../../components/ui/SearchField';
 import { Column, Row } from '../../components/ui/Stack';
 import { StateCard } from '../../components/ui/StateCard';
 import type { Tone } from '../../constants/theme';
-import { useAuditLog, type AuditEntry } from '../../hooks/useAuditLog';
+import { useAuditLog, type AuditEntry, type AuditKind } from '../../hooks/useAuditLog';
 import { formatDateTime } from '../../utils/formatDate';
 
-type SplitAction<Action> = Action extends `${infer Subject}.${infer Verb}`
-  ? [Subject, Verb]
-  : never;
-type ActionParts = SplitAction<AuditEntry['action']>;
-
-const SUBJECT_ICONS = {
+const KIND_ICONS: Record<AuditKind, IconName> = {
   profile: 'shield-checkmark-outline',
-  deletion: 'trash-outline',
   report: 'flag-outline',
+  account: 'ban-outline',
+  deletion: 'trash-outline',
   blog: 'newspaper-outline',
   form: 'document-text-outline',
   act: 'library-outline',
   mappings: 'swap-horizontal',
   editor: 'key-outline',
-} as const;
+};
+const KIND_OPTIONS = [undefined, ...(Object.keys(KIND_ICONS) as AuditKind[])];
 
-const VERB_TONES: Partial<Record<ActionParts[1], Tone>> = {
+type VerbOf<Action> = Action extends `${AuditKind}.${infer Verb}` ? Verb : never;
+type AuditVerb = VerbOf<AuditEntry['action']>;
+
+const VERB_TONES: Partial<Record<AuditVerb, Tone>> = {
   approve: 'success',
   publish: 'success',
+  reinstate: 'success',
   unpublish: 'warning',
   reject: 'error',
   revoke: 'error',
+  suspend: 'error',
   delete: 'error',
+  erase: 'error',
 };
 
-function AuditEntryCard({ action, targetTitle, editorName, createdAt }: AuditEntry): ReactElement {
+function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactElement {
   const { t } = useTranslation();
-  const [subject, verb] = action.split('.') as ActionParts;
+  const { reportReason, reportStatus } = entry;
+  const [kind, verb] = entry.action.split('.') as [AuditKind, AuditVerb];
+  const title =
+    verb === 'resolve' && reportStatus
+      ? t(`moderation.reportQueue.results.${reportStatus}`)
+      : t('moderation.audit.entry', {
+          subject: t(`moderation.audit.subjects.${kind}`),
+          verb: t(`moderation.audit.verbs.${verb}`),
+        });
+  const target = [entry.targetTitle, reportReason && t(`requests.report.reasons.${reportReason}`)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Card>
       <Row accessible gap="md">
-        <IconTile icon={SUBJECT_ICONS[subject]} tone={VERB_TONES[verb]} />
+        <IconTile icon={KIND_ICONS[kind]} tone={VERB_TONES[verb]} />
         <Column fill>
-          <AppText variant="subheading">
-            {t('moderation.audit.entry', {
-              subject: t(`moderation.audit.subjects.${subject}`),
-              verb: t(`moderation.audit.verbs.${verb}`),
-            })}
-          </AppText>
-          {targetTitle ? <AppText variant="caption">{targetTitle}</AppText> : null}
+          <AppText variant="subheading">{title}</AppText>
+          {target ? <AppText variant="caption">{target}</AppText> : null}
           <AppText variant="caption" color="textSecondary">
-            {editorName ?? t('moderation.audit.operator')} · {formatDateTime(createdAt)}
+            {entry.editorName ?? t('moderation.audit.operator')} · {formatDateTime(entry.createdAt)}
           </AppText>
         </Column>
       </Row>
@@ -64,18 +76,34 @@ function AuditEntryCard({ action, targetTitle, editorName, createdAt }: AuditEnt
 
 export function AuditLogScreen(): ReactElement {
   const { t } = useTranslation();
-  const auditLog = useAuditLog();
+  const [kind, setKind] = useState<AuditKind>();
+  const [searchText, setSearchText] = useState('');
+  const auditLog = useAuditLog(kind, searchText);
+  const emptyState = kind || searchText ? 'noMatch' : 'empty';
   return (
     <Screen>
-      <TopBar title={t('verification.destinations.AuditLog.title')} />
+      <GradientHeader hasBackButton title={t('verification.destinations.AuditLog.title')}>
+        <SearchField
+          needsConnection
+          placeholder={t('moderation.audit.searchPlaceholder')}
+          onSearch={setSearchText}
+        />
+      </GradientHeader>
+      <ChoiceBar
+        options={KIND_OPTIONS}
+        value={kind}
+        getLabel={(option) => t(`moderation.audit.kinds.${option ?? 'all'}`)}
+        onChange={setKind}
+      />
       <PagedList
+        key={`${kind}/${searchText}`}
         query={auditLog}
-        renderItem={({ item }) => <AuditEntryCard {...item} />}
+        renderItem={({ item }) => <AuditEntryCard entry={item} />}
         emptyState={
           <StateCard
             icon="receipt-outline"
-            title={t('moderation.audit.emptyTitle')}
-            message={t('moderation.audit.emptyMessage')}
+            title={t(`moderation.audit.${emptyState}Title`)}
+            message={t(`moderation.audit.${emptyState}Message`)}
           />
         }
       />

@@ -1,15 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/layout/Screen';
 import { TopBar } from '../../components/layout/TopBar';
 import { AppText } from '../../components/ui/AppText';
-import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ChoiceBar } from '../../components/ui/ChoiceBar';
 import { IconLine } from '../../components/ui/IconLine';
 import { IconTile } from '../../components/ui/IconTile';
+import { Notice } from '../../components/ui/Notice';
 import { PagedList } from '../../components/ui/PagedList';
 import { Column, Row } from '../../components/ui/Stack';
 import { StateCard } from '../../components/ui/StateCard';
@@ -18,41 +19,32 @@ import {
   useDeletionQueue,
   type DeletionRequest,
 } from '../../hooks/useDeletions';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { askConfirmation, showError, showSuccess } from '../../stores/feedbackStore';
 import { formatDate } from '../../utils/formatDate';
+import { AccountSummary } from './report/AccountSummary';
 
 const STATUSES = ['open', 'done'] as const;
 
-function DeletionCard({ id, account, createdAt, completedAt }: DeletionRequest): ReactElement {
+function RequestDateLine({ createdAt }: Pick<DeletionRequest, 'createdAt'>): ReactElement {
   const { t } = useTranslation();
-  const completeDeletion = useCompleteDeletion();
-  const name = account?.name ?? t('moderation.deletions.erasedAccount');
+  return (
+    <IconLine
+      icon="calendar-outline"
+      text={t('moderation.deletions.requestedOn', { date: formatDate(createdAt) })}
+    />
+  );
+}
 
-  async function confirmErasure(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('moderation.deletions.eraseTitle', { name }),
-      message: t('moderation.deletions.eraseMessage'),
-      confirmLabel: t('moderation.deletions.erase'),
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      completeDeletion.mutate(id, {
-        onSuccess: () => showSuccess(t('moderation.deletions.erased')),
-        onError: showError,
-      });
-  }
-
+function ErasedAccountCard({ createdAt, completedAt }: DeletionRequest): ReactElement {
+  const { t } = useTranslation();
   return (
     <Card>
       <Row gap="md">
-        {account ? <Avatar name={name} /> : <IconTile icon="checkmark-done" tone="success" />}
+        <IconTile icon="checkmark-done" tone="success" />
         <Column fill>
-          <AppText variant="subheading">{name}</AppText>
-          <IconLine icon="mail-outline" text={account?.email ?? ''} />
-          <IconLine
-            icon="calendar-outline"
-            text={t('moderation.deletions.requestedOn', { date: formatDate(createdAt) })}
-          />
+          <AppText variant="subheading">{t('moderation.deletions.erasedAccount')}</AppText>
+          <RequestDateLine createdAt={createdAt} />
           {completedAt ? (
             <IconLine
               icon="trash-outline"
@@ -61,18 +53,65 @@ function DeletionCard({ id, account, createdAt, completedAt }: DeletionRequest):
           ) : null}
         </Column>
       </Row>
-      {!completedAt && (
-        <Button
-          isCompact
-          needsConnection
-          variant="dangerTonal"
-          icon="trash-outline"
-          label={t('moderation.deletions.erase')}
-          accessibilityLabel={t('moderation.deletions.eraseLabel', { name })}
-          isLoading={completeDeletion.isPending}
-          onPress={confirmErasure}
+    </Card>
+  );
+}
+
+function DeletionCard(request: DeletionRequest): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const completeDeletion = useCompleteDeletion();
+  const { account, accountId, openReportCount } = request;
+  if (!account || !accountId) return <ErasedAccountCard {...request} />;
+
+  const { name } = account;
+  const hasOpenReports = openReportCount > 0;
+  const openReportQueue = (): void =>
+    navigation.navigate('ReportQueue', { accountId, name, status: 'open' });
+
+  async function confirmErasure(): Promise<void> {
+    const message = t('moderation.deletions.eraseMessage');
+    const isConfirmed = await askConfirmation({
+      title: t('moderation.deletions.eraseTitle', { name }),
+      message,
+      confirmLabel: t('moderation.deletions.erase'),
+      isDestructive: true,
+      ...(hasOpenReports && {
+        message: `${t('moderation.deletions.reportWarning', { count: openReportCount })} ${message}`,
+        alternative: { label: t('moderation.deletions.reviewReports'), onPress: openReportQueue },
+      }),
+    });
+    if (isConfirmed)
+      completeDeletion.mutate(request.id, {
+        onSuccess: () => showSuccess(t('moderation.deletions.erased')),
+        onError: showError,
+      });
+  }
+
+  return (
+    <Card>
+      <AccountSummary account={account}>
+        <RequestDateLine createdAt={request.createdAt} />
+      </AccountSummary>
+      {hasOpenReports && (
+        <Notice
+          tone="warning"
+          icon="flag-outline"
+          title={t('moderation.history.open', { count: openReportCount })}
+          message={t('moderation.deletions.decideFirst')}
+          onPress={openReportQueue}
         />
       )}
+      <Button
+        isCompact
+        needsConnection
+        variant="dangerTonal"
+        icon="trash-outline"
+        label={t('moderation.deletions.erase')}
+        accessibilityLabel={t('moderation.deletions.eraseLabel', { name })}
+        isLoading={completeDeletion.isPending}
+        onPress={confirmErasure}
+      />
     </Card>
   );
 }
@@ -81,6 +120,7 @@ export function DeletionQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const [status, setStatus] = useState<DeletionRequest['status']>('open');
   const queue = useDeletionQueue(status);
+  useRefetchOnFocus(queue.refetch);
 
   return (
     <Screen>

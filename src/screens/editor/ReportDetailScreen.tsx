@@ -13,12 +13,18 @@ import { Pill } from '../../components/ui/Pill';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Row } from '../../components/ui/Stack';
 import { REPORT_STATUS_TONES } from '../../constants/requests';
-import { useReport, useResolveReport, type ReportOutcome } from '../../hooks/useReports';
+import {
+  useReopenReport,
+  useReport,
+  useResolveReport,
+  type ReportOutcome,
+} from '../../hooks/useReports';
 import type { ScreenProps } from '../../navigation/types';
 import { isNotFoundError } from '../../services/api/ApiError';
 import { showError, showSuccess } from '../../stores/feedbackStore';
 import { formatDateTime } from '../../utils/formatDate';
 import { EvidenceCard } from './report/EvidenceCard';
+import { ReportHistoryNotice } from './report/ReportHistoryNotice';
 import { ReportParties } from './report/ReportParties';
 
 const OUTCOMES: ReportOutcome[] = ['dismissed', 'upheld'];
@@ -30,6 +36,7 @@ export function ReportDetailScreen({
   const { t } = useTranslation();
   const query = useReport(route.params.reportId);
   const resolution = useResolveReport(route.params.reportId);
+  const reopening = useReopenReport(route.params.reportId);
   const title = t('moderation.reportQueue.detailTitle');
 
   if (!query.data || isNotFoundError(query.error))
@@ -39,7 +46,10 @@ export function ReportDetailScreen({
   function resolveReport(outcome: ReportOutcome): void {
     resolution.mutate(outcome, {
       onSuccess: () => {
-        showSuccess(t(`moderation.reportQueue.results.${outcome}`));
+        showSuccess(t(`moderation.reportQueue.results.${outcome}`), {
+          label: t('bookmarks.undo'),
+          onPress: reopening.mutate,
+        });
         navigation.goBack();
       },
       onError: showError,
@@ -62,6 +72,11 @@ export function ReportDetailScreen({
           />
           {report.details ? <AppText selectable>{report.details}</AppText> : null}
         </Card>
+        <ReportHistoryNotice
+          accountId={report.reported.accountId}
+          name={report.reported.name}
+          history={report.history}
+        />
         <ReportParties report={report} />
         <EvidenceCard report={report} />
         {report.status === 'open' && <Notice message={t('moderation.reportQueue.decisionHint')} />}

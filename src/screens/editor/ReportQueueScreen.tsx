@@ -3,75 +3,34 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/layout/Screen';
 import { TopBar } from '../../components/layout/TopBar';
-import { RowGroup } from '../../components/ui/Card';
 import { ChoiceBar } from '../../components/ui/ChoiceBar';
-import { ListRow } from '../../components/ui/ListRow';
-import { PagedList } from '../../components/ui/PagedList';
-import { StateCard } from '../../components/ui/StateCard';
-import { REPORT_STATUS_TONES } from '../../constants/requests';
-import { useReportQueue, type QueuedReport } from '../../hooks/useReports';
 import type { ScreenProps } from '../../navigation/types';
-import { formatRecentDate } from '../../utils/formatDate';
+import { ReportList } from './report/ReportList';
+import { SuspendedAccountList } from './report/SuspendedAccountList';
 
 const STATUSES = ['open', 'upheld', 'dismissed'] as const;
+const LISTS = [...STATUSES, 'suspended'] as const;
 
-function ReportCard({
-  report,
-  onPress,
-}: {
-  report: QueuedReport;
-  onPress: () => void;
-}): ReactElement {
+export function ReportQueueScreen({ route: { params } }: ScreenProps<'ReportQueue'>): ReactElement {
   const { t } = useTranslation();
-  const { reported, reporter } = report;
-  const subjectLine = t('moderation.reportQueue.about', {
-    name: reported.name,
-    side: t(`requests.sides.${reported.side}`),
-  });
-  const originLine = `${t('moderation.reportQueue.from', { name: reporter.name })} · ${formatRecentDate(report.createdAt)}`;
-  return (
-    <RowGroup>
-      <ListRow
-        icon="flag-outline"
-        tone={REPORT_STATUS_TONES[report.status]}
-        title={t(`requests.report.reasons.${report.reason}`)}
-        subtitle={`${subjectLine}\n${originLine}`}
-        onPress={onPress}
-      />
-    </RowGroup>
-  );
-}
-
-export function ReportQueueScreen({ navigation }: ScreenProps<'ReportQueue'>): ReactElement {
-  const { t } = useTranslation();
-  const [status, setStatus] = useState<QueuedReport['status']>('open');
-  const query = useReportQueue(status);
+  const [list, setList] = useState<(typeof LISTS)[number]>(params?.status ?? 'open');
   return (
     <Screen>
-      <TopBar title={t('moderation.reportQueue.title')} />
+      <TopBar
+        title={t('moderation.reportQueue.title')}
+        subtitle={params && t('moderation.reportQueue.aboutOrFrom', { name: params.name })}
+      />
       <ChoiceBar
-        options={STATUSES}
-        value={status}
+        options={params ? STATUSES : LISTS}
+        value={list}
         getLabel={(option) => t(`moderation.reportQueue.statuses.${option}`)}
-        onChange={setStatus}
+        onChange={setList}
       />
-      <PagedList
-        key={status}
-        query={query}
-        renderItem={({ item }) => (
-          <ReportCard
-            report={item}
-            onPress={() => navigation.navigate('ReportDetail', { reportId: item.id })}
-          />
-        )}
-        emptyState={
-          <StateCard
-            icon="flag-outline"
-            title={t(`moderation.reportQueue.emptyTitles.${status}`)}
-            message={t('moderation.reportQueue.emptyMessage')}
-          />
-        }
-      />
+      {list === 'suspended' ? (
+        <SuspendedAccountList />
+      ) : (
+        <ReportList key={list} status={list} accountId={params?.accountId} />
+      )}
     </Screen>
   );
 }

@@ -3,15 +3,7 @@ import type { Executor } from '../../db/client.js';
 import { accounts } from '../../db/schema/accounts.js';
 import { ApiError } from '../../lib/api-error.js';
 import { suspensionMessages } from './messages.js';
-
-/** The routes through which an account reaches another person. */
-const RESTRICTED_ROUTES = [
-  'POST /requests',
-  'POST /requests/:id/messages',
-  'POST /inbox/:id/accept',
-  'POST /inbox/:id/decline',
-  'PUT /me/profile/visibility',
-];
+import { RESTRICTED_ROUTES } from './restricted-route-list.js';
 
 export function assertAllowedWhileSuspended(route: string, grievanceContact: string): void {
   if (RESTRICTED_ROUTES.includes(route)) {

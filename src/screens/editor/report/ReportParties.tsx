@@ -6,14 +6,16 @@ import { Avatar } from '../../../components/ui/Avatar';
 import { RowGroup } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ListRow } from '../../../components/ui/ListRow';
-import type { QueuedReport } from '../../../hooks/useReports';
+import type { ReportDetail } from '../../../hooks/useReports';
 import { composeEmail } from '../../../services/openExternalUrl';
+import { LiftSuspensionRow, SuspendRow } from './SuspensionRows';
 
 const PARTY_KEYS = ['reported', 'reporter'] as const;
 
-export function ReportParties({ report }: { report: QueuedReport }): ReactElement {
+export function ReportParties({ report }: { report: ReportDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { suspended } = report.history;
   return (
     <RowGroup>
       {PARTY_KEYS.map((partyKey) => {
@@ -45,6 +47,8 @@ export function ReportParties({ report }: { report: QueuedReport }): ReactElemen
           }
         />
       )}
+      {suspended && <LiftSuspensionRow {...report.reported} />}
+      {!suspended && report.status !== 'dismissed' && <SuspendRow report={report} />}
     </RowGroup>
   );
 }
