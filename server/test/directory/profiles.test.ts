@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { ErrorResponse } from '../../src/lib/schemas.js';
 import { getCurrentYear } from '../../src/modules/profiles/calendar.js';
+import { setProfileVisibility } from '../../src/modules/profiles/service.js';
 import { createAccount } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 import { createAdvocate, createListedAdvocate } from '../support/profiles.js';
@@ -154,6 +155,23 @@ describe('editing a verified profile', () => {
     expect(response.json()).toMatchObject({ status: 'verified', visible: true, state: 'goa' });
   });
 
+  it.each([
+    ['displayName', 'r.k. sharma', 'R. K. Sharma', 'verified'],
+    ['enrolmentNo', 'mah / 501 / 2012', 'MAH/501/2012', 'verified'],
+    ['enrolmentNo', 'MAH 502 2012', 'MAH 5022012', 'pending'],
+    ['enrolmentNo', 'MAH/503 A B/2012', 'MAH/503 AB/2012', 'pending'],
+  ])('with %s changed from "%s" to "%s" leaves it %s', async (field, before, after, status) => {
+    const advocate = createClient(app, await createListedAdvocate(app, { [field]: before }));
+
+    const response = await advocate.put('/me/profile', { [field]: after });
+
+    expect(response.json()).toMatchObject({
+      [field]: after,
+      status,
+      visible: status === 'verified',
+    });
+  });
+
   it('refuses to empty a required field', async () => {
     const advocate = createClient(app, await createListedAdvocate(app));
 
@@ -174,6 +192,14 @@ describe('visibility', () => {
       expect(response.statusCode).toBe(409);
     },
   );
+
+  it('stays off if the account was suspended after authentication', async () => {
+    const advocate = await createAdvocate(app, { status: 'verified' }, { suspended: true });
+
+    const profile = await setProfileVisibility(app.db, advocate, true);
+
+    expect(profile.visible).toBe(false);
+  });
 
   it('removes a hidden profile from search and from the detail endpoint', async () => {
     const advocate = await createListedAdvocate(app, { displayName: 'Zubin Wadia' });

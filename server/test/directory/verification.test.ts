@@ -2,8 +2,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { auditEntries } from '../../src/db/schema/audit.js';
 import { advocateProfiles, type ProfileRow } from '../../src/db/schema/profiles.js';
-import type { Page } from '../../src/lib/pagination.js';
-import type { ProfileReview, ProfileSummary } from '../../src/modules/verification/schemas.js';
+import type { ProfileReview, QueuePage } from '../../src/modules/verification/schemas.js';
 import { createEditor } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 import { listQueuedMail } from '../support/mail.js';
@@ -25,15 +24,32 @@ function createPendingAdvocate(overrides: Partial<ProfileRow> = {}): Promise<Tes
 }
 
 function sendDecision(decision: string, { id, profile }: TestAdvocate, reason = REASON) {
-  return editor.post(`/editor/profiles/${id}/${decision}`, { revision: profile.revision, reason });
+  const { revision, status } = profile;
+  return editor.post(`/editor/profiles/${id}/${decision}`, { revision, status, reason });
 }
 
 async function getReview({ id }: TestAdvocate): Promise<ProfileReview> {
   return (await editor.get(`/editor/profiles/${id}`)).json();
 }
 
+function reopenProfile({ id }: TestAdvocate, status: 'verified' | 'rejected') {
+  return editor.post(`/editor/profiles/${id}/reopen`, { status });
+}
+
+/** Returns the advocate with the profile's new revision. */
+async function resubmitProfile(advocate: TestAdvocate, changes = {}): Promise<TestAdvocate> {
+  const client = createClient(app, advocate);
+  await client.put('/me/profile', changes);
+  const { revision } = (await client.post('/me/profile/submit')).json();
+  return { ...advocate, profile: { ...advocate.profile, revision } };
+}
+
+async function getQueuePage(query = ''): Promise<QueuePage> {
+  return (await editor.get(`/editor/profiles?${query}`)).json();
+}
+
 async function getQueue(query: string): Promise<{ ids: string[]; nextCursor: string | null }> {
-  const page = (await editor.get(`/editor/profiles?${query}`)).json<Page<ProfileSummary>>();
+  const page = await getQueuePage(query);
   return { ids: page.items.map(({ accountId }) => accountId), nextCursor: page.nextCursor };
 }
 
@@ -137,6 +153,7 @@ describe.each([
   ['approve', 'pending'],
   ['reject', 'pending'],
   ['revoke', 'verified'],
+  ['reopen', 'rejected'],
 ] as const)('%s', (decision, status) => {
   it('is recorded in the audit log', async () => {
     const advocate = await createAdvocate(app, { status });
@@ -193,6 +210,168 @@ describe('queue', () => {
 
     expect((await getQueue(`status=verified&q=${q}`)).ids).toEqual([id]);
   });
+
+  it('names the statuses that have a person who is not pending', async () => {
+    await createListedAdvocate(app, { displayName: 'Imran Shaikh' });
+    await createAdvocate(app, { status: 'rejected' });
+
+    expect((await getQueuePage('status=pending&q=imran')).matchingStatuses).toEqual(['verified']);
+  });
+
+  it('flags a resubmission', async () => {
+    await createPendingAdvocate();
+    const advocate = await createPendingAdvocate();
+    await sendDecision('reject', advocate);
+
+    await resubmitProfile(advocate);
+
+    expect((await getQueuePage()).items.map((item) => item.isResubmission)).toEqual([false, true]);
+  });
+
+  it.each([
+    ['verified', true],
+    ['pending', true],
+    ['rejected', false],
+    ['draft', false],
+  ] as const)('flags a number that a %s profile also has: %s', async (status, hasDuplicate) => {
+    await createPendingAdvocate({ enrolmentNo: 'MAH/9/2012' });
+    await createAdvocate(app, { status, enrolmentNo: 'Mah. 09 of 2012' });
+
+    expect((await getQueuePage()).items[0]).toMatchObject({ hasDuplicate });
+  });
+
+  it('flags a year that disagrees with the number', async () => {
+    await createPendingAdvocate({ enrolmentYear: 2001 });
+
+    expect((await getQueuePage()).items).toMatchObject([{ conflictingYear: 2012 }]);
+  });
+});
+
+describe('reopening', () => {
+  it('makes a listed profile pending and hidden, at its earlier position', async () => {
+    const submittedAt = new Date('2026-01-01');
+
+    const response = await reopenProfile(
+      await createListedAdvocate(app, { submittedAt }),
+      'verified',
+    );
+
+    expect(response.json()).toMatchObject({
+      status: 'pending',
+      visible: false,
+      verifiedAt: null,
+      submittedAt: submittedAt.toISOString(),
+    });
+  });
+
+  it('restores the review that preceded a mistaken rejection', async () => {
+    const revoked = await createListedAdvocate(app);
+    await sendDecision('revoke', revoked);
+    const advocate = await resubmitProfile(revoked, { city: 'Nashik' });
+    const { updatedAt, ...earlierReview } = await getReview(advocate);
+    await sendDecision('reject', advocate, 'A mistake.');
+
+    await reopenProfile(advocate, 'rejected');
+
+    expect(await getReview(advocate)).toMatchObject(earlierReview);
+  });
+
+  it('restores the changes that preceded a mistaken approval', async () => {
+    const approved = await createPendingAdvocate();
+    await sendDecision('approve', approved);
+    const advocate = await resubmitProfile(approved, { displayName: 'Meera Joshi' });
+    await sendDecision('approve', advocate);
+
+    await reopenProfile(advocate, 'verified');
+
+    expect((await getReview(advocate)).changes).toMatchObject([{ before: ['Meera Kulkarni'] }]);
+  });
+
+  it('keeps a revocation in the review', async () => {
+    const advocate = await createListedAdvocate(app);
+    await sendDecision('revoke', advocate);
+
+    await reopenProfile(advocate, 'rejected');
+
+    expect(await getReview(advocate)).toMatchObject({
+      status: 'pending',
+      refusals: [{ action: 'revoke' }],
+    });
+  });
+
+  it('is refused if the status is not the one that the editor saw', async () => {
+    const response = await reopenProfile(await createListedAdvocate(app), 'rejected');
+
+    expect([response.statusCode, response.json()]).toMatchObject([409, { code: 'stale_status' }]);
+  });
+
+  it('is refused for a profile that has become incomplete', async () => {
+    const advocate = await createAdvocate(app, { status: 'rejected', practiceAreas: [] });
+
+    const response = await reopenProfile(advocate, 'rejected');
+
+    expect(response.json()).toMatchObject({ code: 'profile_incomplete' });
+  });
+});
+
+describe('review of a resubmission', () => {
+  it.each([
+    ['reject', 'pending'],
+    ['revoke', 'verified'],
+  ] as const)('shows the decision to %s, and that nothing changed', async (action, status) => {
+    const advocate = await createAdvocate(app, { status });
+    await sendDecision(action, advocate);
+
+    await resubmitProfile(advocate);
+
+    expect(await getReview(advocate)).toMatchObject({
+      refusals: [{ action, reason: REASON, decidedAt: expect.any(String) }],
+      changesSinceRefusal: [],
+    });
+  });
+
+  it('lists what changed since the refusal', async () => {
+    const advocate = await createPendingAdvocate();
+    await sendDecision('reject', advocate);
+
+    await resubmitProfile(advocate, { city: 'Nashik' });
+
+    expect((await getReview(advocate)).changesSinceRefusal).toEqual([
+      { field: 'city', before: ['Pune'], after: ['Nashik'] },
+    ]);
+  });
+
+  it('keeps a revocation after a later rejection', async () => {
+    const advocate = await createListedAdvocate(app);
+    await sendDecision('revoke', advocate);
+
+    await sendDecision('reject', await resubmitProfile(advocate));
+
+    expect((await getReview(advocate)).refusals).toMatchObject([
+      { action: 'reject' },
+      { action: 'revoke' },
+    ]);
+  });
+
+  it('stops comparing with a refusal once the profile is approved', async () => {
+    const advocate = await createPendingAdvocate();
+    await sendDecision('reject', advocate);
+
+    await sendDecision('approve', await resubmitProfile(advocate));
+
+    expect((await getReview(advocate)).changesSinceRefusal).toBeNull();
+  });
+});
+
+it('exports the decisions on a profile to its advocate', async () => {
+  const advocate = await createPendingAdvocate();
+  await sendDecision('reject', advocate);
+
+  const response = await createClient(app, advocate).get('/me/export');
+
+  expect(response.json().profileDecisions).toMatchObject([
+    { action: 'reject', reason: REASON, snapshot: { city: ['Pune'] } },
+  ]);
 });
 
 describe('review', () => {
@@ -212,6 +391,31 @@ describe('review', () => {
       { field: 'enrolmentYear', before: ['2012'], after: ['2001'] },
       { field: 'courts', before: [], after: ['NCLT'] },
     ]);
+  });
+
+  it("names the next pending profile, omitting earlier ones and the editor's own", async () => {
+    await createPendingAdvocate({ submittedAt: new Date('2026-01-01') });
+    const current = await createPendingAdvocate({ submittedAt: new Date('2026-01-02') });
+    const reviewer = await createAdvocate(
+      app,
+      { status: 'pending', submittedAt: new Date('2026-01-03') },
+      { isEditor: true },
+    );
+    const next = await createPendingAdvocate({ submittedAt: new Date('2026-01-04') });
+
+    const response = await createClient(app, reviewer).get(`/editor/profiles/${current.id}`);
+
+    expect(response.json().nextPendingId).toBe(next.id);
+  });
+
+  it("has the account's reports and suspension", async () => {
+    const advocate = await createAdvocate(app, { status: 'pending' }, { suspended: true });
+
+    expect((await getReview(advocate)).reportHistory).toEqual({
+      openReportCount: 0,
+      upheldReportCount: 0,
+      suspended: true,
+    });
   });
 
   it('lists other profiles with the same number', async () => {

@@ -65,6 +65,36 @@ test('data written under each schema since the first is served after migration',
   });
 });
 
+test.each([
+  ['profile.revoke', { action: 'revoke', decidedAt: expect.stringMatching(/^2026-03-15/) }],
+  ['profile.approve', { action: 'reject', decidedAt: expect.stringMatching(/^2026-04-15/) }],
+])(
+  'a rejected profile last audited as %s keeps its reason',
+  async (auditAction, expectedDecision) => {
+    const databaseUrl = await createTestDatabase();
+    await migrateUpTo(databaseUrl, '0012_blog_author_names');
+    const insertRows = sql`
+    with account as (
+      insert into accounts (email, name, role, password_hash)
+      values ('advocate@example.test', 'Meera', 'advocate', '') returning id
+    ), profile as (
+      insert into advocate_profiles (account_id, display_name, status, rejection_reason, updated_at)
+      select id, 'Meera', 'rejected', 'Misconduct.', '2026-04-15T10:00Z' from account
+    )
+    insert into audit_entries (action, target_id, created_at)
+    select ${auditAction}, id, '2026-03-15T10:00Z' from account`;
+    await withDatabase((db) => db.execute(insertRows), databaseUrl);
+
+    await migrateDatabase(databaseUrl);
+
+    const selectDecisions = sql`select decisions from advocate_profiles`;
+    const { rows } = await withDatabase((db) => db.execute(selectDecisions), databaseUrl);
+    expect(rows).toEqual([
+      { decisions: [{ ...expectedDecision, reason: 'Misconduct.', snapshot: null }] },
+    ]);
+  },
+);
+
 test('two instances can migrate at the same time', async () => {
   const databaseUrl = await createTestDatabase();
 

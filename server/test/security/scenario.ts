@@ -96,6 +96,7 @@ const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
     return { id: table?.id, file: createFile('mappings.csv', `${MAPPING_HEADER}\n${row}`) };
   },
   '/profiles/{accountId}/revoke': async () => ({}),
+  '/profiles/{accountId}/reopen': async () => ({ status: 'verified' }),
   '/profiles': async (app) => {
     const { id, profile } = await createAdvocate(app, { status: 'pending' });
     return { accountId: id, revision: profile.revision };

@@ -18,6 +18,7 @@ export async function exportAccountData(db: Database, caller: Caller): Promise<D
     account: await getAccount(db, caller),
     sessions: await db.select().from(sessions).where(eq(sessions.accountId, caller.id)),
     profile: profile ? toProfile(profile) : null,
+    profileDecisions: profile?.decisions ?? [],
     bookmarks: await db.select().from(bookmarks).where(eq(bookmarks.accountId, caller.id)),
     ...(await exportRequestData(db, caller.id)),
     editorActions: await db.select().from(auditEntries).where(eq(auditEntries.editorId, caller.id)),

@@ -1,5 +1,6 @@
 import type { ProfileRow } from '../../db/schema/profiles.js';
 import { getYearsOfPractice } from './calendar.js';
+import { parseEnrolmentYear } from './enrolment-number.js';
 import type { Profile } from './schemas.js';
 
 export function getPhotoUrls({
@@ -13,7 +14,16 @@ export function getPhotoUrls({
 
 /** The whole profile, as its owner and editors see it. */
 export function toProfile(row: ProfileRow): Profile {
-  const { searchTerms, enrolmentKey, approvedSnapshot, photoId, certificate, ...fields } = row;
+  const {
+    searchTerms,
+    enrolmentKey,
+    decisions,
+    approvedSnapshot,
+    photoId,
+    certificate,
+    ...fields
+  } = row;
+  const yearInNumber = parseEnrolmentYear(row.enrolmentNo);
   return {
     ...fields,
     ...getPhotoUrls(row),
@@ -23,5 +33,6 @@ export function toProfile(row: ProfileRow): Profile {
       sizeBytes: certificate.sizeBytes,
     },
     yearsOfPractice: row.enrolmentYear === null ? null : getYearsOfPractice(row.enrolmentYear),
+    conflictingYear: yearInNumber === row.enrolmentYear ? null : yearInNumber,
   };
 }

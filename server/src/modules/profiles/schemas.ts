@@ -60,6 +60,9 @@ export const Profile = Type.Object({
     }),
   ),
   yearsOfPractice: Nullable(Type.Integer()),
+  conflictingYear: Nullable(
+    Type.Integer({ description: 'The year in enrolmentNo, if it differs from enrolmentYear.' }),
+  ),
   status: StringEnum(PROFILE_STATUSES),
   rejectionReason: Nullable(Type.String()),
   visible: Type.Boolean(),

@@ -3,8 +3,10 @@ import type { ProfileRow } from '../../db/schema/profiles.js';
 import { ApiError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
 import { commonMessages } from '../../lib/messages.js';
+import { isSuspended } from '../suspensions/restrictions.js';
 import { toProfileColumns } from './columns.js';
 import { assertComplete, normalizeProfileFields } from './fields.js';
+import { hasNewIdentity } from './identity.js';
 import { profileMessages } from './messages.js';
 import {
   findProfile,
@@ -15,9 +17,6 @@ import {
 } from './queries.js';
 import { toProfile } from './responses.js';
 import type { Profile, ProfileBody } from './schemas.js';
-
-/** A change to one of these fields returns a verified profile to `pending`. */
-const IDENTITY_FIELDS = ['displayName', 'barCouncil', 'enrolmentNo', 'enrolmentYear'] as const;
 
 export function createProfileNotFoundError(): ApiError {
   return new ApiError(404, 'not_found', profileMessages.notFound);
@@ -40,7 +39,10 @@ export function changeOwnProfile(
     await insertDraftIfMissing(tx, caller);
     const previous = await lockProfile(tx, caller.id);
     if (!previous) throw createProfileNotFoundError();
-    return { previous, updated: await updateProfile(tx, caller.id, getChanges(previous)) };
+    const changes = getChanges(previous);
+    // A suspension may have committed since the session lookup.
+    if (changes.visible && (await isSuspended(tx, caller.id))) changes.visible = false;
+    return { previous, updated: await updateProfile(tx, caller.id, changes) };
   });
 }
 
@@ -60,8 +62,9 @@ export async function saveProfile(
     if (isSubmitted(profile)) assertComplete(columns, profileMessages.mustStayComplete);
 
     const changes = { ...columns, revision: profile.revision + 1 };
-    const hasNewIdentity = IDENTITY_FIELDS.some((field) => columns[field] !== profile[field]);
-    if (profile.status !== 'verified' || !hasNewIdentity) return changes;
+    const needsVerification =
+      hasNewIdentity(profile, columns) || columns.enrolmentKey !== profile.enrolmentKey;
+    if (profile.status !== 'verified' || !needsVerification) return changes;
     return {
       ...changes,
       status: 'pending',

@@ -1,18 +1,23 @@
 import type { Database } from '../../db/client.js';
 import { isUniqueViolation } from '../../db/errors.js';
-import { VERIFIED_ENROLMENT_INDEX, type ProfileRow } from '../../db/schema/profiles.js';
+import {
+  VERIFIED_ENROLMENT_INDEX,
+  type ProfileDecision,
+  type ProfileRow,
+} from '../../db/schema/profiles.js';
 import { ApiError, createFieldError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
 import { normalizeMultiline } from '../../lib/text.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { enqueueNotification } from '../mail/queue.js';
+import { assertComplete } from '../profiles/fields.js';
 import { lockActiveAccount, lockProfile, updateProfile } from '../profiles/queries.js';
 import { toProfile } from '../profiles/responses.js';
 import type { Profile } from '../profiles/schemas.js';
 import { createProfileNotFoundError } from '../profiles/service.js';
 import { createSnapshot } from './changes.js';
 import { decisionNotifications, verificationMessages } from './messages.js';
-import type { RejectBody } from './schemas.js';
+import type { RejectBody, ReopenBody } from './schemas.js';
 
 /** Commits the profile's change, its audit entry and the advocate's mail together. */
 function applyDecision(
@@ -51,10 +56,33 @@ function assertPendingRevision(profile: ProfileRow, reviewedRevision: number): v
   }
 }
 
-function buildRejection(reason: string): Partial<ProfileRow> {
-  const rejectionReason = normalizeMultiline(reason);
-  if (!rejectionReason) throw createFieldError('reason', verificationMessages.reasonRequired);
-  return { status: 'rejected', rejectionReason, visible: false, verifiedAt: null };
+function prependDecision(
+  profile: ProfileRow,
+  action: ProfileDecision['action'],
+  reason = '',
+): ProfileDecision[] {
+  const decidedAt = new Date().toISOString();
+  return [{ action, decidedAt, reason, snapshot: createSnapshot(profile) }, ...profile.decisions];
+}
+
+function parseReason(text: string): string {
+  const reason = normalizeMultiline(text);
+  if (!reason) throw createFieldError('reason', verificationMessages.reasonRequired);
+  return reason;
+}
+
+function buildRefusal(
+  profile: ProfileRow,
+  action: 'reject' | 'revoke',
+  reason: string,
+): Partial<ProfileRow> {
+  return {
+    status: 'rejected',
+    rejectionReason: reason,
+    visible: false,
+    verifiedAt: null,
+    decisions: prependDecision(profile, action, reason),
+  };
 }
 
 /** The profile stays hidden until the advocate makes it visible. */
@@ -70,7 +98,7 @@ export async function approveProfile(
       return {
         status: 'verified',
         verifiedAt: new Date(),
-        approvedSnapshot: createSnapshot(profile),
+        decisions: prependDecision(profile, 'approve'),
       };
     });
   } catch (error) {
@@ -85,10 +113,10 @@ export async function rejectProfile(
   accountId: string,
   { revision, reason }: RejectBody,
 ): Promise<Profile> {
-  const rejection = buildRejection(reason);
+  const parsedReason = parseReason(reason);
   return applyDecision(db, editor, accountId, 'reject', (profile) => {
     assertPendingRevision(profile, revision);
-    return rejection;
+    return buildRefusal(profile, 'reject', parsedReason);
   });
 }
 
@@ -99,11 +127,38 @@ export async function revokeVerification(
   accountId: string,
   reason: string,
 ): Promise<Profile> {
-  const rejection = buildRejection(reason);
-  return applyDecision(db, editor, accountId, 'revoke', ({ status }) => {
-    if (status !== 'verified') {
+  const parsedReason = parseReason(reason);
+  return applyDecision(db, editor, accountId, 'revoke', (profile) => {
+    if (profile.status !== 'verified') {
       throw new ApiError(409, 'profile_not_verified', verificationMessages.notVerified);
     }
-    return rejection;
+    return buildRefusal(profile, 'revoke', parsedReason);
+  });
+}
+
+/**
+ * Returns a decided profile to its earlier position in the queue. The undone approval or rejection
+ * leaves `decisions`. A revocation stays there, so that the next editor reads its reason.
+ */
+export async function reopenProfile(
+  db: Database,
+  editor: Caller,
+  accountId: string,
+  reviewedStatus: ReopenBody['status'],
+): Promise<Profile> {
+  return applyDecision(db, editor, accountId, 'reopen', (profile) => {
+    if (profile.status !== reviewedStatus) {
+      throw new ApiError(409, 'stale_status', verificationMessages.staleStatus);
+    }
+    // The advocate may have emptied a required field since the rejection.
+    assertComplete(profile, verificationMessages.incomplete);
+    const { decisions } = profile;
+    return {
+      status: 'pending',
+      rejectionReason: null,
+      visible: false,
+      verifiedAt: null,
+      decisions: decisions[0]?.action === 'revoke' ? decisions : decisions.slice(1),
+    };
   });
 }

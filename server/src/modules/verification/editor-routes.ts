@@ -1,14 +1,15 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
-import { Page } from '../../lib/pagination.js';
 import { AccountIdParams, Profile } from '../profiles/schemas.js';
-import { approveProfile, rejectProfile, revokeVerification } from './decisions.js';
-import { getProfileReview, listProfiles } from './review.js';
+import { approveProfile, rejectProfile, reopenProfile, revokeVerification } from './decisions.js';
+import { listProfiles } from './queue.js';
+import { getProfileReview } from './review.js';
 import {
   ApproveBody,
   ProfileReview,
-  ProfileSummary,
+  QueuePage,
   QueueQuery,
   RejectBody,
+  ReopenBody,
   RevokeBody,
 } from './schemas.js';
 
@@ -22,7 +23,7 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
       schema: {
         summary: 'List submitted profiles by status',
         querystring: QueueQuery,
-        response: { 200: Page(ProfileSummary) },
+        response: { 200: QueuePage },
       },
     },
     (request) => listProfiles(db, request.query),
@@ -38,7 +39,7 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
         response: { 200: ProfileReview },
       },
     },
-    (request) => getProfileReview(db, request.params.accountId),
+    (request) => getProfileReview(db, request.account, request.params.accountId),
   );
 
   fastify.post(
@@ -81,6 +82,20 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
       },
     },
     ({ account, params, body }) => revokeVerification(db, account, params.accountId, body.reason),
+  );
+
+  fastify.post(
+    '/editor/profiles/:accountId/reopen',
+    {
+      config: { access: 'editor' },
+      schema: {
+        summary: 'Return a verified or rejected profile to the queue',
+        params: AccountIdParams,
+        body: ReopenBody,
+        response: { 200: Profile },
+      },
+    },
+    ({ account, params, body }) => reopenProfile(db, account, params.accountId, body.status),
   );
 };
 

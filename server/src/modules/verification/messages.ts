@@ -14,6 +14,14 @@ export const verificationMessages = {
     en: 'The advocate changed this profile while you were reviewing it. Check it again.',
     hi: 'आपकी जाँच के दौरान वकील ने यह प्रोफ़ाइल बदल दी है। इसे फिर से जाँचें।',
   },
+  staleStatus: {
+    en: 'The status of this profile has changed. Check it again.',
+    hi: 'इस प्रोफ़ाइल की स्थिति बदल गई है। इसे फिर से जाँचें।',
+  },
+  incomplete: {
+    en: 'The advocate has since removed required details. They must submit the profile again.',
+    hi: 'वकील ने इस बीच ज़रूरी जानकारी हटा दी है। प्रोफ़ाइल उन्हें ही फिर से भेजनी होगी।',
+  },
   enrolmentNumberTaken: {
     en: 'A verified profile already has this enrolment number. Revoke that verification first, or reject this profile.',
     hi: 'यह एनरोलमेंट नंबर पहले से एक सत्यापित प्रोफ़ाइल पर है। पहले उसका सत्यापन रद्द करें, या इस प्रोफ़ाइल को नामंज़ूर करें।',
@@ -47,6 +55,16 @@ export const decisionNotifications = {
     body: {
       en: 'An editor has withdrawn your verification, and your profile is now hidden. Open Pairvi to read the reason and submit your profile again.',
       hi: 'एडिटर ने आपका सत्यापन रद्द कर दिया है और आपकी प्रोफ़ाइल अब छिपी हुई है। पैरवी खोलकर कारण पढ़ें और प्रोफ़ाइल फिर से भेजें।',
+    },
+  },
+  reopen: {
+    subject: {
+      en: 'Your Pairvi profile will be checked again',
+      hi: 'आपकी पैरवी प्रोफ़ाइल की फिर से जाँच होगी',
+    },
+    body: {
+      en: 'An editor has returned your profile for another check. It stays hidden until then, and we will email you the result.',
+      hi: 'एडिटर ने आपकी प्रोफ़ाइल फिर से जाँच में भेजी है। तब तक यह छिपी रहेगी, और नतीजा हम ईमेल से बताएँगे।',
     },
   },
 } satisfies Record<string, Notification>;
