@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import { TEST_PASSWORD } from '../dev/testInputs';
+import { SEARCH_DEBOUNCE_MS } from '../src/constants/limits';
 import { chooseFile } from './support/fileChooser';
 import { expect, test } from './support/fixtures';
+import { createBlog } from './support/publishing';
 
 const NO_RESULTS = 'No advocates match. Try fewer filters.';
 
@@ -9,6 +11,15 @@ async function searchAdvocates(page: Page, searchText: string) {
   const response = page.waitForResponse(/\/advocates\?.*q=/);
   await page.getByRole('searchbox').fill(searchText);
   await response;
+}
+
+/** Queues a no-op state update, as the search field does when it mounts on a fast connection. */
+async function reportUnchangedSearchText(page: Page) {
+  await page.clock.pauseAt(Date.now() + 5000);
+  await page.getByRole('searchbox').fill('a');
+  await page.getByRole('searchbox').clear();
+  await page.clock.runFor(SEARCH_DEBOUNCE_MS);
+  await page.clock.resume();
 }
 
 test('acceptance 1: a new advocate lands in the Profile Editor with a draft', async ({
@@ -79,8 +90,8 @@ test('acceptance 5: a hidden profile leaves the search results', async ({ api, a
   const advocate = await api.createListedAdvocate({ displayName: 'Hormazd Vakharia' });
   await app.open({ signedInAs: advocate, screen: 'Visibility' });
 
-  await page.getByRole('switch', { name: 'Visible' }).click();
-  await expect(page.getByRole('switch', { name: 'Hidden' })).toBeVisible();
+  await page.getByRole('switch', { name: 'Show me in search' }).click();
+  await expect(page.getByText('Hidden', { exact: true })).toBeVisible();
 
   await app.open({ signedInAs: await api.createAccount() });
   await searchAdvocates(page, 'Hormazd Vakharia');
@@ -164,4 +175,19 @@ test('a problem in plain words lists the advocates of its practice area', async 
 
   await expect(page.getByRole('button', { name: /^Remove Rent/ })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Gurleen Sandhu' })).toBeVisible();
+});
+
+test("Find advocates on a guide applies the guide's practice area", async ({ api, app, page }) => {
+  await createBlog(api, { title: 'Answering a tax notice', practiceArea: 'tax' });
+  await api.createListedAdvocate();
+  await page.clock.install();
+  await app.open({ signedInAs: await api.createAccount() });
+  await expect(page.getByText('Order changes daily')).toBeVisible();
+  await reportUnchangedSearchText(page);
+  await page.getByRole('tab', { name: 'Blogs' }).click();
+  await page.getByRole('button', { name: 'Answering a tax notice' }).click();
+
+  await page.getByRole('button', { name: 'Find advocates' }).click();
+
+  await expect(page.getByRole('button', { name: 'Remove Tax' })).toBeVisible();
 });

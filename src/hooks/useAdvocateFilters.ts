@@ -9,12 +9,22 @@ export interface FilterControls {
   filters: AdvocateFilters;
   /** False until the remembered city has been read from storage. */
   isReady: boolean;
-  /** Changes when the search text is cleared from outside the search field. */
+  /** Changes when the search text is set from outside the search field. */
   searchFieldKey: number;
   setSearchText: (text: string) => void;
   /** An undefined value removes that filter. */
   updateFilters: (changes: AdvocateFilters) => void;
   clearFilters: () => void;
+}
+
+/**
+ * React can discard an update made during render when it replays an earlier no-op update. With
+ * `preset` in the same state value as `filters`, a discarded preset is applied again.
+ */
+interface SearchState {
+  preset?: TabParams['Advocates'];
+  filters: AdvocateFilters;
+  searchFieldKey: number;
 }
 
 const NO_FILTERS: Record<keyof AdvocateFilters, undefined> = {
@@ -31,31 +41,36 @@ const NO_FILTERS: Record<keyof AdvocateFilters, undefined> = {
 export function useAdvocateFilters(preset: TabParams['Advocates']): FilterControls {
   const lastCity = useLastCityStore((state) => state.city);
   const isReady = useHasHydrated(useLastCityStore);
-  const [filters, setFilters] = useState<AdvocateFilters>({});
-  const [searchFieldKey, setSearchFieldKey] = useState(0);
-  const [appliedPreset, setAppliedPreset] = useState<typeof preset>();
+  const [search, setSearch] = useState<SearchState>({ filters: {}, searchFieldKey: 0 });
 
-  if (preset && preset !== appliedPreset) {
-    setAppliedPreset(preset);
-    setFilters({ areas: [preset.area], city: preset.city ?? lastCity });
-    setSearchFieldKey(searchFieldKey + 1);
+  if (preset && preset !== search.preset) {
+    const { area, city = lastCity, q } = preset;
+    const filters = { q, city, areas: area ? [area] : undefined };
+    setSearch({ preset, filters, searchFieldKey: search.searchFieldKey + 1 });
   }
 
   function setSearchText(text: string): void {
     const q = text || undefined;
-    setFilters((current) => (current.q === q ? current : { ...current, q, literal: undefined }));
+    setSearch((current) =>
+      current.filters.q === q
+        ? current
+        : { ...current, filters: { ...current.filters, q, literal: undefined } },
+    );
   }
 
   function updateFilters(changes: AdvocateFilters): void {
-    setFilters((current) => ({ ...current, ...changes }));
-    if ('q' in changes) setSearchFieldKey(searchFieldKey + 1);
+    setSearch((current) => ({
+      ...current,
+      filters: { ...current.filters, ...changes },
+      searchFieldKey: current.searchFieldKey + ('q' in changes ? 1 : 0),
+    }));
     if ('city' in changes) saveChanges(useLastCityStore, { city: changes.city });
   }
 
   return {
-    filters: { city: lastCity, ...filters },
+    filters: { city: lastCity, ...search.filters },
     isReady,
-    searchFieldKey,
+    searchFieldKey: search.searchFieldKey,
     setSearchText,
     updateFilters,
     clearFilters: () => updateFilters(NO_FILTERS),

@@ -60,6 +60,17 @@ describe('Advocate Search', () => {
     expect(await screen.findByRole('button', { name: /Tax, Civil, Property$/ })).toBeVisible();
   });
 
+  test("another screen's search text is shown and applied", async () => {
+    await renderApp({
+      signedInAs: addAccount(standIn.state),
+      screen: 'Advocates',
+      params: { q: 'Imran' },
+    });
+
+    expect(await screen.findByText('1 advocate')).toBeVisible();
+    expect(screen.getByLabelText(SEARCH_FIELD)).toHaveDisplayValue('Imran');
+  });
+
   test('the last city is applied after a relaunch', async () => {
     await renderApp({ signedInAs: addAccount(standIn.state) });
     await pressControl('City');

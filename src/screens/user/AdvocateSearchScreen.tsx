@@ -52,6 +52,7 @@ export function AdvocateSearchScreen({
         <SearchField
           key={controls.searchFieldKey}
           needsConnection
+          defaultText={controls.filters.q}
           placeholder={t('directory.searchPlaceholder')}
           onSearch={controls.setSearchText}
           trailing={<AllFiltersButton controls={controls} />}
