@@ -145,6 +145,33 @@ describe('a section', () => {
     expect(await listNumbers(id)).toEqual(['2', '2A', '10']);
   });
 
+  test('is named in the audit log when it is edited', async () => {
+    const act = await createAct(app.db, { sections });
+
+    await edit(`PATCH /editor/acts/${act.id}/sections/${getSectionId(act, '10')}`, wording);
+
+    expect((await edit('GET /editor/audit?limit=1')).items).toMatchObject([
+      { targetTitle: `Section 10, ${act.fullTitle}` },
+    ]);
+  });
+
+  test('takes corrected notes, without the empty ones', async () => {
+    const act = await createAct(app.db, { sections });
+
+    await edit(`PATCH /editor/acts/${act.id}/sections/${getSectionId(act, '2')}`, {
+      amendmentNotes: [' Subs.  in 2021. ', ''],
+      stateAmendments: [
+        { state: 'Goa ', text: 'Omit it.' },
+        { state: 'Assam', text: '' },
+      ],
+    });
+
+    expect((await readAct(act.id)).items[0]).toMatchObject({
+      amendmentNotes: ['Subs. in 2021.'],
+      stateAmendments: [{ state: 'Goa', text: 'Omit it.' }],
+    });
+  });
+
   test('moves when it is renumbered', async () => {
     const act = await createAct(app.db, { sections });
 

@@ -114,6 +114,18 @@ describe('a later edition', () => {
     });
   });
 
+  test('gives the next section that differs', async () => {
+    const preview = await importEdition(await createAct(app.db), {
+      sections: [{ number: '1', text: 'Amended.' }, { number: '2' }, { number: '3' }],
+    });
+
+    const { nextSectionId } = await edit(
+      `GET /editor/acts/${preview.actId}/edition/sections/${getSectionId(preview, '1')}`,
+    );
+
+    expect(nextSectionId).toBe(getSectionId(preview, '3'));
+  });
+
   test('keeps section ids and notices, even a notice set while it was pending', async () => {
     const act = await createAct(app.db);
     const id = getSectionId(act, '2');
@@ -154,14 +166,17 @@ describe('a later edition', () => {
 
   test.each([
     ['PATCH', { text: 'Corrected.' }],
+    ['PATCH', { amendmentNotes: ['Corrected.'] }],
     ['DELETE', undefined],
-  ])('warns that it would undo a %s of a section', async (method, body) => {
+  ])('warns that it would undo a %s of a section with %j', async (method, body) => {
     const act = await createAct(app.db);
     await edit(`${method} /editor/acts/${act.id}/sections/${getSectionId(act, '2')}`, body);
 
-    expect((await importEdition(act)).warnings).toMatchObject([
-      { code: 'undoes_correction', sectionNumber: '2' },
-    ]);
+    const { warnings } = await importEdition(act, {
+      sections: [{ number: '1' }, { number: '2', amendmentNotes: ['Imported.'] }],
+    });
+
+    expect(warnings).toMatchObject([{ code: 'undoes_correction', sectionNumber: '2' }]);
   });
 
   test('with the same content keeps the content version', async () => {
@@ -233,6 +248,28 @@ describe('an edition without notes or chapters', () => {
     });
   });
 
+  test("puts an added section in its neighbours' chapter", async () => {
+    const sections = [
+      { number: '1', chapter },
+      { number: '2', chapter },
+    ];
+    const act = await createAct(app.db, { sections });
+    await importEdition(act, { sections: [{ number: '1' }, { number: '1A' }, { number: '2' }] });
+
+    await publishPendingEdition(act.id);
+
+    expect((await readAct(act.id)).chapters).toMatchObject([{ ...chapter, sectionCount: 3 }]);
+  });
+
+  test('does not keep the notes that the editor removes in the preview', async () => {
+    const act = await createAnnotatedAct();
+    await editPendingSection(await importEdition(act), '1', { amendmentNotes: [] });
+
+    await publishPendingEdition(act.id);
+
+    expect((await readAct(act.id)).items[0]).toMatchObject({ ...annotations, amendmentNotes: [] });
+  });
+
   test('warns that a reworded section loses its notes', async () => {
     const act = await createAnnotatedAct();
 
@@ -262,6 +299,30 @@ describe("an edition's typed as-of date", () => {
     await publishPendingEdition(id);
 
     expect((await readAct(id)).act.asOfDate).toBe('2026-03-03');
+  });
+});
+
+describe("an edition's typed source", () => {
+  async function createSourcedEdition() {
+    const act = await createAct(app.db);
+    await edit(`PATCH /editor/acts/${act.id}`, { source: 'India Code' });
+    await importEdition(act);
+    await edit(`PATCH /editor/acts/${act.id}/edition`, { asOfDate: null, source: 'The Gazette' });
+    return act;
+  }
+
+  test('does not change the source of the published text', async () => {
+    const { id } = await createSourcedEdition();
+
+    expect((await readAct(id)).act.source).toBe('India Code');
+  });
+
+  test('becomes the source when the edition is published', async () => {
+    const { id } = await createSourcedEdition();
+
+    await publishPendingEdition(id);
+
+    expect((await readAct(id)).act.source).toBe('The Gazette');
   });
 });
 

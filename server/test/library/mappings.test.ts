@@ -125,6 +125,24 @@ describe('counterparts', () => {
     expect((await edit('GET /editor/mappings')).items).toMatchObject([{ rowCount: 3 }]);
   });
 
+  test('are counted by the preview of a file that would replace them', async () => {
+    const body = createMultipartBody(createFile('IPC,420,BNS,318,'));
+
+    const response = await postAsEditor('/editor/mappings/preview', body);
+
+    expect(response.json().replacements).toMatchObject([
+      { currentTable: { rowCount: 3 }, newRowCount: 1 },
+    ]);
+  });
+
+  test('are kept by a preview', async () => {
+    const body = createMultipartBody(createFile('IPC,420,BNS,318,'));
+
+    await postAsEditor('/editor/mappings/preview', body);
+
+    expect((await edit('GET /editor/mappings')).items).toMatchObject([{ rowCount: 3 }]);
+  });
+
   test('are removed when the table is deleted', async () => {
     const { items } = await edit('GET /editor/mappings');
 
@@ -135,6 +153,12 @@ describe('counterparts', () => {
 });
 
 describe('a mapping file', () => {
+  test('without its columns is refused with their documented names', () => {
+    expect(() => readMappings(Buffer.from('a,b\n1,2'))).toThrow(
+      'old_act, old_section, new_act, new_section',
+    );
+  });
+
   test.each([
     'IPC,498A,BNS,85(1),',
     'I.P.C.,Section 498-a,bns,85.0,(1)',

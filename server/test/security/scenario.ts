@@ -9,7 +9,13 @@ import {
   TEST_PASSWORD,
   type TestAccount,
 } from '../support/accounts.js';
-import { buildParsedAct, createAct, createMappings, MAPPING_HEADER } from '../support/acts.js';
+import {
+  buildParsedAct,
+  createAct,
+  createMappings,
+  MAPPING_HEADER,
+  SAMPLE_SCHEDULES,
+} from '../support/acts.js';
 import { createBlog } from '../support/blogs.js';
 import { createForm, createPdfBytes } from '../support/forms.js';
 import { createAdvocate, createListedAdvocate, type TestAdvocate } from '../support/profiles.js';
@@ -82,11 +88,16 @@ const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
       actId: id,
       revision,
       sections,
-    } = await importAct(app.db, null, buildParsedAct(), 'sample.csv');
+    } = await importAct(
+      app.db,
+      null,
+      buildParsedAct({ schedules: SAMPLE_SCHEDULES }),
+      'sample.csv',
+    );
     return { id, revision, sectionId: sections[0]?.id };
   },
   '/acts': async (app) => {
-    const { id, sections } = await createAct(app.db);
+    const { id, sections } = await createAct(app.db, { schedules: SAMPLE_SCHEDULES });
     return { id, sectionId: sections[0]?.id };
   },
   '/mappings': async (app) => {

@@ -12,6 +12,10 @@ export interface ActOverrides extends Partial<Omit<ParsedAct, 'sections'>> {
 
 export const MAPPING_HEADER = 'old_act,old_section,new_act,new_section,new_subsection';
 
+export const SAMPLE_SCHEDULES = [
+  { title: 'The Schedule', text: 'Sample fees.', amendmentNotes: [] },
+];
+
 /** Builds the parser's result for an act with a unique title, unless `overrides` gives one. */
 export function buildParsedAct(overrides: ActOverrides = {}): ParsedAct {
   const { sections = [{ number: '1' }, { number: '2' }], ...fields } = overrides;

@@ -11,11 +11,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { EditionContent } from '../../modules/act-editions/schemas.js';
-import type {
-  ParsedChapter,
-  ParsedSchedule,
-  StateAmendment,
-} from '../../modules/act-parsing/schemas.js';
+import type { ParsedChapter, StateAmendment } from '../../modules/act-parsing/schemas.js';
+import type { StoredSchedule } from '../../modules/acts/editor-schemas.js';
 import type { SectionNotice } from '../../modules/acts/schemas.js';
 
 /** One row. Each library write updates it, which serialises writers and invalidates catalogs. */
@@ -52,7 +49,7 @@ export const acts = pgTable(
     preamble: text('preamble'),
     statementOfObjects: text('statement_of_objects'),
     notes: jsonb('notes').$type<string[]>().notNull().default([]),
-    schedules: jsonb('schedules').$type<ParsedSchedule[]>().notNull().default([]),
+    schedules: jsonb('schedules').$type<StoredSchedule[]>().notNull().default([]),
     sectionCount: integer('section_count').notNull().default(0),
     /** Sections that an editor deleted since the last edition, which an import would restore. */
     deletedNumberKeys: text('deleted_number_keys').array().notNull().default([]),

@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { ActRow } from '../../db/schema/acts.js';
 import { normalizeSectionNumber } from '../act-parsing/section-number.js';
-import type { EditorSection } from '../acts/editor-schemas.js';
+import type { EditorSection, StoredSchedule } from '../acts/editor-schemas.js';
+import { computeScheduleChecksum } from '../acts/schedule-edits.js';
 import { hasSameWording } from '../acts/section-edits.js';
 import type { EditionContent, SectionComparison } from './schemas.js';
 
@@ -10,10 +12,15 @@ export interface ComparedSection extends SectionComparison {
 }
 
 /** A table or pasted text often has no notes or chapters, which must not erase the current ones. */
-function inheritAnnotations(current: EditorSection, imported: EditorSection): EditorSection {
+function inheritAnnotations(
+  current: EditorSection,
+  imported: EditorSection,
+  { noticeEditedIds, notesEditedIds = [] }: EditionContent,
+): EditorSection {
+  const { notice } = noticeEditedIds.includes(imported.id) ? imported : current;
   const { chapter, subheading } = imported.chapter || imported.subheading ? imported : current;
-  const section = { ...imported, chapter, subheading };
-  if (!hasSameWording(current, imported)) return section;
+  const section = { ...imported, notice, chapter, subheading };
+  if (notesEditedIds.includes(imported.id) || !hasSameWording(current, imported)) return section;
 
   const { amendmentNotes } = imported.amendmentNotes.length > 0 ? imported : current;
   const { stateAmendments } = imported.stateAmendments.length > 0 ? imported : current;
@@ -22,10 +29,9 @@ function inheritAnnotations(current: EditorSection, imported: EditorSection): Ed
 
 function compareSection(
   current: EditorSection | undefined,
-  imported: EditorSection,
+  pending: EditorSection,
 ): ComparedSection {
-  if (!current) return { change: 'added', current: null, pending: imported, section: imported };
-  const pending = inheritAnnotations(current, imported);
+  if (!current) return { change: 'added', current: null, pending, section: pending };
   const isUnchanged =
     hasSameWording(current, pending) &&
     isDeepStrictEqual(current.amendmentNotes, pending.amendmentNotes) &&
@@ -44,11 +50,16 @@ export function compareEdition(
     unpairedByNumber.set(numberKey, [...(unpairedByNumber.get(numberKey) ?? []), section]);
   }
 
-  const pendingSections = content.sections.map((section) => {
-    const current = unpairedByNumber.get(normalizeSectionNumber(section.number))?.shift();
-    const notice =
-      current && !content.noticeEditedIds.includes(section.id) ? current.notice : section.notice;
-    return compareSection(current, { ...section, notice });
+  // In an edition without chapters, an added section joins the chapter of the section before it.
+  const hasChapters = content.sections.some(({ chapter }) => chapter !== null);
+  let previousChapter = currentSections[0]?.chapter ?? null;
+  const pendingSections = content.sections.map((imported) => {
+    const current = unpairedByNumber.get(normalizeSectionNumber(imported.number))?.shift();
+    const pending = current
+      ? inheritAnnotations(current, imported, content)
+      : { ...imported, chapter: hasChapters ? imported.chapter : previousChapter };
+    previousChapter = pending.chapter;
+    return compareSection(current, pending);
   });
   const removedSections = [...unpairedByNumber.values()].flat().map((current): ComparedSection => ({
     change: 'removed',
@@ -66,4 +77,20 @@ export function mergeEdition(comparedSections: ComparedSection[]): EditorSection
     const keepsCorrection = current.isCorrected && hasSameWording(current, pending);
     return { ...pending, id: current.id, isCorrected: pending.isCorrected || keepsCorrection };
   });
+}
+
+/** Returns the act's schedules after publishing. One that repeats a correction stays corrected. */
+export function mergeSchedules(act: ActRow, { schedules }: EditionContent): StoredSchedule[] {
+  const correctedChecksums = act.schedules
+    .filter(({ isCorrected }) => isCorrected)
+    .map(computeScheduleChecksum);
+  return schedules.map((schedule) =>
+    correctedChecksums.includes(computeScheduleChecksum(schedule))
+      ? { ...schedule, isCorrected: true }
+      : schedule,
+  );
+}
+
+export function getEditionSource(act: ActRow, { source }: EditionContent): string | null {
+  return source === undefined ? act.source : source;
 }

@@ -8,14 +8,9 @@ import {
   SectionParams,
 } from '../acts/editor-schemas.js';
 import { addSection, changeSection, removeSection } from '../acts/section-edits.js';
-import { getEditionPreview, getSectionComparison } from './preview.js';
-import {
-  EditionChanges,
-  EditionPreview,
-  PublishEditionBody,
-  SectionComparison,
-} from './schemas.js';
-import { discardEdition, editEditionSections, publishEdition, setEditionDate } from './service.js';
+import { getEditionPreview, getSectionReview } from './preview.js';
+import { EditionChanges, EditionPreview, PublishEditionBody, SectionReview } from './schemas.js';
+import { discardEdition, editEditionSections, publishEdition, updateEdition } from './service.js';
 
 const editionRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
   const { db } = fastify;
@@ -38,14 +33,14 @@ const editionRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
     {
       config: { access: 'editor' },
       schema: {
-        summary: "Set the pending edition's as-of date",
+        summary: "Set the pending edition's as-of date and source",
         params: IdParams,
         body: EditionChanges,
         response: { 204: NoContent },
       },
     },
     async ({ account, params, body }, reply) => {
-      await setEditionDate(db, account, params.id, body.asOfDate);
+      await updateEdition(db, account, params.id, body);
       return reply.code(204).send();
     },
   );
@@ -87,10 +82,10 @@ const editionRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
       schema: {
         summary: "Compare a section's current and pending text",
         params: SectionParams,
-        response: { 200: SectionComparison },
+        response: { 200: SectionReview },
       },
     },
-    ({ params }) => getSectionComparison(db, params.id, params.sectionId),
+    ({ params }) => getSectionReview(db, params.id, params.sectionId),
   );
 
   fastify.post(

@@ -1,7 +1,8 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Type } from 'typebox';
-import { BYTES_PER_MEGABYTE, readUpload } from '../../lib/uploads.js';
+import { readUpload } from '../../lib/uploads.js';
 import { MAX_ACT_BYTES } from '../act-parsing/limits.js';
+import { MAX_TEXT_BODY_BYTES } from '../acts/editor-schemas.js';
 import { importActSource, readImportFields } from './import-source.js';
 import { EditionPreview, PastedAct } from './schemas.js';
 
@@ -30,7 +31,7 @@ const importRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
     '/editor/acts/import-text',
     {
       config: { access: 'editor' },
-      bodyLimit: 8 * BYTES_PER_MEGABYTE,
+      bodyLimit: MAX_TEXT_BODY_BYTES,
       schema: {
         summary: 'Import pasted text as a pending edition',
         body: PastedAct,

@@ -1,4 +1,5 @@
 import type { LocalizedText } from '../../lib/language.js';
+import { formatSectionList, type UnitName } from '../acts/section-names.js';
 
 export const editionMessages = {
   editionNotFound: {
@@ -37,20 +38,37 @@ export const editionMessages = {
     en: 'This edition is undated, so it may be older than the current text.',
     hi: 'इस संस्करण पर तारीख नहीं है, इसलिए यह मौजूदा पाठ से पुराना हो सकता है।',
   },
-  undoesCorrection: (number: string): LocalizedText => ({
-    en: `Publishing would undo an editor's correction to section ${number}.`,
-    hi: `प्रकाशित करने से धारा ${number} में एडिटर का किया सुधार हट जाएगा।`,
+  otherAct: (statedTitle: string, actTitle: string): LocalizedText => ({
+    en: `This text calls itself "${statedTitle}", but it would be published as "${actTitle}".`,
+    hi: `इस पाठ में इसका नाम "${statedTitle}" है, पर यह "${actTitle}" के नाम से प्रकाशित होगा।`,
   }),
-  sectionsRemoved: (count: number): LocalizedText => ({
-    en: `This edition lacks ${count} of the current sections. Their notices and bookmarks would be lost.`,
-    hi: `इस संस्करण में मौजूदा धाराओं में से ${count} नहीं हैं। उनकी सूचनाएँ और बुकमार्क हट जाएँगे।`,
+  undoesCorrection: (unitName: UnitName, number: string): LocalizedText => {
+    const { en, hi } = formatSectionList(unitName, [number]);
+    return {
+      en: `Publishing would undo an editor's correction to ${en}.`,
+      hi: `प्रकाशित करने से ${hi} में एडिटर का किया सुधार हट जाएगा।`,
+    };
+  },
+  undoesScheduleCorrection: (title: string): LocalizedText => ({
+    en: `Publishing would undo an editor's correction to "${title}".`,
+    hi: `प्रकाशित करने से "${title}" में एडिटर का किया सुधार हट जाएगा।`,
   }),
-  notesRemoved: (numbers: string): LocalizedText => ({
-    en: `These sections would lose amendment notes or state amendments: ${numbers}.`,
-    hi: `इन धाराओं से संशोधन के नोट या राज्यों के संशोधन हट जाएँगे: ${numbers}।`,
-  }),
-  schedulesRemoved: (editionCount: number, currentCount: number): LocalizedText => ({
-    en: `This edition has fewer schedules (${editionCount}) than the current text (${currentCount}).`,
-    hi: `इस संस्करण में अनुसूचियाँ (${editionCount}) मौजूदा पाठ (${currentCount}) से कम हैं।`,
+  sectionsRemoved: (unitName: UnitName, numbers: string[]): LocalizedText => {
+    const { en, hi } = formatSectionList(unitName, numbers);
+    return {
+      en: `Publishing would remove ${en}, with any notices and bookmarks there.`,
+      hi: `प्रकाशित करने से यह हिस्सा अपनी सूचनाओं और बुकमार्क के साथ हट जाएगा: ${hi}।`,
+    };
+  },
+  notesRemoved: (unitName: UnitName, numbers: string[]): LocalizedText => {
+    const { en, hi } = formatSectionList(unitName, numbers);
+    return {
+      en: `Publishing would remove amendment notes or state amendments from ${en}.`,
+      hi: `प्रकाशित करने से ${hi} से संशोधन के नोट या राज्यों के संशोधन हट जाएँगे।`,
+    };
+  },
+  schedulesRemoved: (count: number): LocalizedText => ({
+    en: `Publishing would remove ${count} ${count === 1 ? 'schedule' : 'schedules'}.`,
+    hi: `प्रकाशित करने से ${count} ${count === 1 ? 'अनुसूची हट जाएगी' : 'अनुसूचियाँ हट जाएँगी'}।`,
   }),
 };

@@ -1,13 +1,13 @@
 import type { Executor } from '../../db/client.js';
 import type { Language } from '../../lib/language.js';
-import { normalizeSectionNumber } from '../act-parsing/section-number.js';
 import { getEditorActSummary } from '../acts/editor-queries.js';
-import type { EditorSection } from '../acts/editor-schemas.js';
 import { createSectionNotFoundError, loadActWithSections } from '../acts/queries.js';
-import { compareEdition } from './compare.js';
+import { toActWarning } from '../acts/section-warnings.js';
+import { compareEdition, getEditionSource } from './compare.js';
+import { findSectionByNumber } from './parser-warnings.js';
 import { loadEdition } from './queries.js';
-import type { EditionPreview, SectionComparison } from './schemas.js';
-import { listEditionWarnings } from './warnings.js';
+import type { EditionPreview, SectionReview } from './schemas.js';
+import { CONFIRMED_WARNING_CODES, listEditionWarnings } from './warnings.js';
 
 export async function getEditionPreview(
   db: Executor,
@@ -17,12 +17,8 @@ export async function getEditionPreview(
   const { content, revision, fileName } = await loadEdition(db, actId);
   const { act, sections } = await loadActWithSections(db, actId);
   const comparedSections = compareEdition(sections, content);
+  const pendingSections = comparedSections.flatMap(({ pending }) => pending ?? []);
 
-  const sectionsByNumber = new Map(
-    comparedSections.map(({ section }) => [normalizeSectionNumber(section.number), section]),
-  );
-  const findSection = (number: string | null): EditorSection | undefined =>
-    number === null ? undefined : sectionsByNumber.get(normalizeSectionNumber(number));
   const counts = { added: 0, changed: 0, removed: 0, unchanged: 0 };
   for (const { change } of comparedSections) counts[change] += 1;
 
@@ -35,16 +31,13 @@ export async function getEditionPreview(
     actNumber: content.actNumber,
     longTitle: content.longTitle,
     asOfDate: content.asOfDate,
-    warnings: listEditionWarnings(act, content, comparedSections).map(
-      ({ code, sectionNumber, localizedMessage }) => ({
-        code,
-        message: localizedMessage[language],
-        sectionNumber,
-        sectionId: findSection(sectionNumber)?.id ?? null,
-      }),
-    ),
+    source: getEditionSource(act, content),
+    warnings: listEditionWarnings(act, content, comparedSections).map((warning) => ({
+      ...toActWarning(warning, language),
+      needsConfirmation: CONFIRMED_WARNING_CODES.includes(warning.code),
+    })),
     noticeHints: content.noticeHints.flatMap((hint) => {
-      const section = findSection(hint.sectionNumber);
+      const section = findSectionByNumber(pendingSections, hint.sectionNumber);
       return section ? { ...hint, sectionId: section.id, hasNotice: section.notice !== null } : [];
     }),
     counts,
@@ -53,16 +46,18 @@ export async function getEditionPreview(
   };
 }
 
-export async function getSectionComparison(
+export async function getSectionReview(
   db: Executor,
   actId: string,
   sectionId: string,
-): Promise<SectionComparison> {
+): Promise<SectionReview> {
   const { content } = await loadEdition(db, actId);
   const { sections } = await loadActWithSections(db, actId);
-  const compared = compareEdition(sections, content).find(
-    ({ section }) => section.id === sectionId,
-  );
+  const comparedSections = compareEdition(sections, content);
+  const compared = comparedSections.find(({ section }) => section.id === sectionId);
   if (!compared) throw createSectionNotFoundError();
-  return compared;
+  const next = comparedSections
+    .slice(comparedSections.indexOf(compared) + 1)
+    .find(({ change }) => change !== 'unchanged');
+  return { ...compared, nextSectionId: next?.section.id ?? null };
 }

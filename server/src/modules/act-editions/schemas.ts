@@ -3,18 +3,26 @@ import { Nullable, StringEnum, Uuid } from '../../lib/schemas.js';
 import { NoticeHint, type ParsedAct } from '../act-parsing/schemas.js';
 import {
   ActTitle,
+  ActWarning,
   ActYear,
   EditorActSummary,
   EditorSection,
   EditorSectionSummary,
+  NewAct,
+  type StoredSchedule,
 } from '../acts/editor-schemas.js';
 import { IsoDate } from '../acts/schemas.js';
 
 /** The stored form of a pending edition. */
 export interface EditionContent extends Omit<ParsedAct, 'sections'> {
   sections: EditorSection[];
+  schedules: StoredSchedule[];
   /** Sections whose notice the editor set or cleared here. The others keep their current notice. */
   noticeEditedIds: string[];
+  /** Sections whose notes the editor changed here. They inherit none from the current text. */
+  notesEditedIds?: string[];
+  /** Replaces the act's source on publishing. Undefined keeps it. */
+  source?: string | null;
 }
 
 export const PastedAct = Type.Object({
@@ -23,7 +31,11 @@ export const PastedAct = Type.Object({
   year: Type.Optional(ActYear),
 });
 
-export const EditionChanges = Type.Object({ asOfDate: Nullable(IsoDate) });
+export const EditionChanges = Type.Object({
+  asOfDate: Nullable(IsoDate),
+  source: NewAct.properties.source,
+});
+export type EditionChanges = Static<typeof EditionChanges>;
 
 export const PublishEditionBody = Type.Object({ revision: Uuid });
 
@@ -36,6 +48,14 @@ export const SectionComparison = Type.Object({
 });
 export type SectionComparison = Static<typeof SectionComparison>;
 
+export const SectionReview = Type.Object({
+  ...SectionComparison.properties,
+  nextSectionId: Nullable(
+    Type.String({ format: 'uuid', description: 'The next added, changed or removed section.' }),
+  ),
+});
+export type SectionReview = Static<typeof SectionReview>;
+
 export const EditionPreview = Type.Object({
   actId: Uuid,
   revision: Uuid,
@@ -45,12 +65,13 @@ export const EditionPreview = Type.Object({
   actNumber: Nullable(Type.String()),
   longTitle: Nullable(Type.String()),
   asOfDate: Nullable(IsoDate),
+  source: Nullable(Type.String({ description: 'The source that readers see after publishing.' })),
   warnings: Type.Array(
     Type.Object({
-      code: Type.String(),
-      message: Type.String(),
-      sectionNumber: Nullable(Type.String()),
-      sectionId: Nullable(Uuid),
+      ...ActWarning.properties,
+      needsConfirmation: Type.Boolean({
+        description: 'Publishing would lose text, or the file is of another act.',
+      }),
     }),
   ),
   noticeHints: Type.Array(

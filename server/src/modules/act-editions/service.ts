@@ -6,19 +6,29 @@ import type { Database, Transaction } from '../../db/client.js';
 import { actEditions, acts } from '../../db/schema/acts.js';
 import { ApiError, createFieldError } from '../../lib/api-error.js';
 import type { Language } from '../../lib/language.js';
+import { normalizeLine } from '../../lib/text.js';
 import type { ParsedAct } from '../act-parsing/schemas.js';
 import { getEditorAct } from '../acts/editor-queries.js';
-import { ActTitle, ActYear, type EditorAct, type EditorSection } from '../acts/editor-schemas.js';
+import {
+  ActTitle,
+  ActYear,
+  type EditorAct,
+  type EditorSchedule,
+  type EditorSection,
+  type ScheduleChanges,
+} from '../acts/editor-schemas.js';
 import { findActByIdentity, insertDraftAct } from '../acts/editor-service.js';
 import { auditAct, changeAct, writeLibrary, type Editor } from '../acts/library-write.js';
-import { loadActWithSections } from '../acts/queries.js';
-import { hasSameWording, type SectionEdit } from '../acts/section-edits.js';
+import { loadAct, loadActWithSections } from '../acts/queries.js';
+import { changeSchedule } from '../acts/schedule-edits.js';
+import { hasSameNotes, type SectionEdit } from '../acts/section-edits.js';
+import { formatSectionName } from '../acts/section-names.js';
 import { saveSections } from '../acts/section-service.js';
-import { compareEdition, mergeEdition } from './compare.js';
+import { compareEdition, getEditionSource, mergeEdition, mergeSchedules } from './compare.js';
 import { editionMessages } from './messages.js';
 import { getEditionPreview } from './preview.js';
 import { deleteEdition, findEdition, loadEdition } from './queries.js';
-import type { EditionContent, EditionPreview } from './schemas.js';
+import type { EditionChanges, EditionContent, EditionPreview } from './schemas.js';
 
 function createEditionContent(parsedAct: ParsedAct): EditionContent {
   const sections = parsedAct.sections.map((section) => ({
@@ -70,17 +80,12 @@ function applyEdit(
 ): EditionContent {
   const before = previousSections.find(({ id }) => id === section.id);
   const isNoticeEdited = !isDeepStrictEqual(before?.notice ?? null, section.notice);
-  const isWordingEdited =
-    !before || !sections.includes(section) || !hasSameWording(before, section);
-  // Correcting, adding or removing a section resolves the parser's warnings about it.
-  const resolvedNumbers = isWordingEdited ? [before?.number, section.number] : [];
+  const areNotesEdited = before && !hasSameNotes(before, section);
   return {
     ...content,
     sections,
     noticeEditedIds: content.noticeEditedIds.concat(isNoticeEdited ? section.id : []),
-    warnings: content.warnings.filter(
-      ({ sectionNumber }) => sectionNumber === null || !resolvedNumbers.includes(sectionNumber),
-    ),
+    notesEditedIds: (content.notesEditedIds ?? []).concat(areNotesEdited ? section.id : []),
   };
 }
 
@@ -95,17 +100,42 @@ async function saveEditedContent(
     .where(eq(actEditions.actId, actId));
 }
 
-export function setEditionDate(
+export function updateEdition(
   db: Database,
   editor: Editor,
   actId: string,
-  asOfDate: string | null,
+  changes: EditionChanges,
 ): Promise<void> {
   return writeLibrary(db, async (tx) => {
     const { content } = await loadEdition(tx, actId);
-    if (asOfDate === content.asOfDate) return;
-    await saveEditedContent(tx, actId, { ...content, asOfDate });
-    await auditAct(tx, editor, 'act.update', (await loadActWithSections(tx, actId)).act);
+    const act = await loadAct(tx, actId);
+    const previousSource = getEditionSource(act, content);
+    const { asOfDate, source: typedSource = previousSource } = changes;
+    const source = normalizeLine(typedSource ?? '') || null;
+    const isSourceChanged = source !== previousSource;
+    if (asOfDate === content.asOfDate && !isSourceChanged) return;
+    await saveEditedContent(tx, actId, {
+      ...content,
+      asOfDate,
+      ...(isSourceChanged && { source }),
+    });
+    await auditAct(tx, editor, 'act.update', act);
+  });
+}
+
+export function updateEditionSchedule(
+  db: Database,
+  editor: Editor,
+  actId: string,
+  scheduleIndex: number,
+  changes: ScheduleChanges,
+): Promise<EditorSchedule> {
+  return writeLibrary(db, async (tx) => {
+    const { content } = await loadEdition(tx, actId);
+    const { schedules, schedule } = changeSchedule(content.schedules, scheduleIndex, changes);
+    await saveEditedContent(tx, actId, { ...content, schedules });
+    await auditAct(tx, editor, 'act.update', await loadAct(tx, actId), schedule.title);
+    return schedule;
   });
 }
 
@@ -123,7 +153,7 @@ export function editEditionSections(
     );
     const result = edit(pendingSections);
     await saveEditedContent(tx, actId, applyEdit(content, pendingSections, result));
-    await auditAct(tx, editor, 'act.update', act);
+    await auditAct(tx, editor, 'act.update', act, formatSectionName(result.section, act));
     return result.section;
   });
 }
@@ -150,7 +180,8 @@ export async function publishEdition(
       .set({
         published: true,
         asOfDate: content.asOfDate ?? (before.sections.length === 0 ? act.asOfDate : null),
-        schedules: content.schedules,
+        source: getEditionSource(act, content),
+        schedules: mergeSchedules(act, content),
         notes: content.notes.length > 0 ? content.notes : act.notes,
         // These are fixed at enactment, so an edition that omits them does not erase them.
         actNumber: content.actNumber ?? act.actNumber,

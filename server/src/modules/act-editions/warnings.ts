@@ -1,29 +1,60 @@
 import type { ActRow } from '../../db/schema/acts.js';
 import type { LocalizedText } from '../../lib/language.js';
 import { normalizeSectionNumber } from '../act-parsing/section-number.js';
-import { hasSameWording } from '../acts/section-edits.js';
+import { formatFullTitle, splitTitle } from '../acts/act-title.js';
+import type { EditorSection } from '../acts/editor-schemas.js';
+import { computeScheduleChecksum } from '../acts/schedule-edits.js';
+import { hasSameContent } from '../acts/section-edits.js';
+import type { LocalizedWarning } from '../acts/section-warnings.js';
+import { createNameKey, listNameKeys } from '../citations/act-names.js';
 import type { ComparedSection } from './compare.js';
 import { editionMessages } from './messages.js';
+import { listParserWarnings } from './parser-warnings.js';
 import type { EditionContent } from './schemas.js';
 
-export interface EditionWarning {
-  code: string;
-  sectionNumber: string | null;
-  localizedMessage: LocalizedText;
-}
+/** The warnings that an editor confirms before publishing. */
+export const CONFIRMED_WARNING_CODES = [
+  'other_act',
+  'sections_removed',
+  'notes_removed',
+  'schedules_removed',
+  'undoes_correction',
+];
 
 function createWarning(
   code: string,
   localizedMessage: LocalizedText,
-  sectionNumber: string | null = null,
-): EditionWarning {
-  return { code, localizedMessage, sectionNumber };
+  section?: EditorSection,
+): LocalizedWarning {
+  return {
+    code,
+    localizedMessage,
+    sectionNumber: section?.number ?? null,
+    sectionId: section?.id ?? null,
+  };
 }
 
-function undoesCorrection(act: ActRow, { current, pending, section }: ComparedSection): boolean {
-  if (pending?.isCorrected) return false;
-  if (!current) return act.deletedNumberKeys.includes(normalizeSectionNumber(section.number));
-  return current.isCorrected && (!pending || !hasSameWording(current, pending));
+function checkIdentity(act: ActRow, { statedTitle }: EditionContent): LocalizedWarning[] {
+  if (!statedTitle) return [];
+  const isSameAct =
+    listNameKeys(act).includes(createNameKey(statedTitle)) &&
+    (splitTitle(statedTitle).year ?? act.year) === act.year;
+  if (isSameAct) return [];
+  return [createWarning('other_act', editionMessages.otherAct(statedTitle, formatFullTitle(act)))];
+}
+
+function checkDate(
+  act: ActRow,
+  { asOfDate }: EditionContent,
+  comparedSections: ComparedSection[],
+): LocalizedWarning[] {
+  if (asOfDate && act.asOfDate && asOfDate < act.asOfDate) {
+    return [createWarning('older_edition', editionMessages.olderEdition(asOfDate, act.asOfDate))];
+  }
+  const hasChanges = comparedSections.some(({ change }) => change !== 'unchanged');
+  return !asOfDate && (hasChanges || act.asOfDate)
+    ? [createWarning('undated_edition', editionMessages.undatedEdition)]
+    : [];
 }
 
 function losesNotes({ current, pending }: ComparedSection): boolean {
@@ -34,52 +65,72 @@ function losesNotes({ current, pending }: ComparedSection): boolean {
   );
 }
 
-function listReplacementWarnings(
-  act: ActRow,
-  { asOfDate, schedules }: EditionContent,
+function checkRemovals(
+  { unitName, schedules }: ActRow,
+  content: EditionContent,
   comparedSections: ComparedSection[],
-): EditionWarning[] {
-  const warnings: EditionWarning[] = [];
-  if (asOfDate && act.asOfDate && asOfDate < act.asOfDate) {
-    warnings.push(
-      createWarning('older_edition', editionMessages.olderEdition(asOfDate, act.asOfDate)),
-    );
+): LocalizedWarning[] {
+  const listNumbers = (predicate: (compared: ComparedSection) => boolean): string[] =>
+    comparedSections.filter(predicate).map(({ section }) => section.number);
+  const warnings: LocalizedWarning[] = [];
+
+  const removedNumbers = listNumbers(({ change }) => change === 'removed');
+  if (removedNumbers.length > 0) {
+    const message = editionMessages.sectionsRemoved(unitName, removedNumbers);
+    warnings.push(createWarning('sections_removed', message));
   }
-  const hasChanges = comparedSections.some(({ change }) => change !== 'unchanged');
-  if (!asOfDate && (hasChanges || act.asOfDate)) {
-    warnings.push(createWarning('undated_edition', editionMessages.undatedEdition));
-  }
-  const removedCount = comparedSections.filter(({ change }) => change === 'removed').length;
-  if (removedCount > 0) {
-    warnings.push(createWarning('sections_removed', editionMessages.sectionsRemoved(removedCount)));
-  }
-  const numbersLosingNotes = comparedSections
-    .filter(losesNotes)
-    .map(({ section }) => section.number);
+  const numbersLosingNotes = listNumbers(losesNotes);
   if (numbersLosingNotes.length > 0) {
-    const message = editionMessages.notesRemoved(numbersLosingNotes.join(', '));
+    const message = editionMessages.notesRemoved(unitName, numbersLosingNotes);
     warnings.push(createWarning('notes_removed', message));
   }
-  if (schedules.length < act.schedules.length) {
-    const message = editionMessages.schedulesRemoved(schedules.length, act.schedules.length);
-    warnings.push(createWarning('schedules_removed', message));
-  }
-  for (const { section } of comparedSections.filter((compared) =>
-    undoesCorrection(act, compared),
-  )) {
-    const message = editionMessages.undoesCorrection(section.number);
-    warnings.push(createWarning('undoes_correction', message, section.number));
+  if (content.schedules.length < schedules.length) {
+    const removedCount = schedules.length - content.schedules.length;
+    warnings.push(
+      createWarning('schedules_removed', editionMessages.schedulesRemoved(removedCount)),
+    );
   }
   return warnings;
 }
 
-/** Returns what publishing would lose, then the parser's warnings. */
+function undoesCorrection(act: ActRow, { current, pending, section }: ComparedSection): boolean {
+  if (pending?.isCorrected) return false;
+  if (!current) return act.deletedNumberKeys.includes(normalizeSectionNumber(section.number));
+  return current.isCorrected && (!pending || !hasSameContent(current, pending));
+}
+
+function checkCorrections(
+  act: ActRow,
+  { schedules }: EditionContent,
+  comparedSections: ComparedSection[],
+): LocalizedWarning[] {
+  const sectionWarnings = comparedSections
+    .filter((compared) => undoesCorrection(act, compared))
+    .map(({ section }) => {
+      const message = editionMessages.undoesCorrection(act.unitName, section.number);
+      return createWarning('undoes_correction', message, section);
+    });
+  const pendingChecksums = schedules.map(computeScheduleChecksum);
+  const scheduleWarnings = act.schedules
+    .filter(({ isCorrected }, index) => isCorrected && !schedules[index]?.isCorrected)
+    .filter((schedule) => !pendingChecksums.includes(computeScheduleChecksum(schedule)))
+    .map(({ title }) =>
+      createWarning('undoes_correction', editionMessages.undoesScheduleCorrection(title)),
+    );
+  return [...sectionWarnings, ...scheduleWarnings];
+}
+
+/** Returns what publishing would get wrong or lose, then the parser's warnings. */
 export function listEditionWarnings(
   act: ActRow,
   content: EditionContent,
   comparedSections: ComparedSection[],
-): EditionWarning[] {
-  const replacementWarnings =
-    act.sectionCount > 0 ? listReplacementWarnings(act, content, comparedSections) : [];
-  return [...replacementWarnings, ...content.warnings];
+): LocalizedWarning[] {
+  const replacementChecks =
+    act.sectionCount > 0 ? [checkDate, checkRemovals, checkCorrections] : [];
+  return [
+    ...checkIdentity(act, content),
+    ...replacementChecks.flatMap((check) => check(act, content, comparedSections)),
+    ...listParserWarnings(content, act.unitName),
+  ];
 }

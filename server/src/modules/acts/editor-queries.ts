@@ -1,10 +1,25 @@
 import { and, asc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
 import { actEditions, acts, actSections } from '../../db/schema/acts.js';
+import type { Language } from '../../lib/language.js';
 import { createKeyset, type Page } from '../../lib/pagination.js';
-import { splitNameWords } from '../citations/act-names.js';
-import type { EditorAct, EditorActQuery, EditorActSummary } from './editor-schemas.js';
-import { createActNotFoundError, summaryColumns, toActSummary } from './queries.js';
+import { splitNameWords } from '../../shared/name-keys.js';
+import type {
+  EditorAct,
+  EditorActDetail,
+  EditorActQuery,
+  EditorActSummary,
+} from './editor-schemas.js';
+import {
+  createActNotFoundError,
+  loadActWithSections,
+  summaryColumns,
+  toActSummary,
+} from './queries.js';
+import { listSectionWarnings, toActWarning } from './section-warnings.js';
+
+/** Unlike a gap in the numbering or a missing heading, these are never true of the law itself. */
+const STRUCTURAL_WARNING_CODES = ['duplicate_section', 'empty_section'];
 
 const keyset = createKeyset(acts.updatedAt, acts.id);
 const searchableNames = sql`lower(concat_ws(' ', ${acts.title}, ${acts.year}, ${acts.shortNames}))`;
@@ -64,4 +79,20 @@ export async function getEditorAct(db: Executor, actId: string): Promise<EditorA
     .where(eq(actSections.actId, actId))
     .orderBy(asc(actSections.order));
   return { ...act, sections };
+}
+
+export async function getEditorActDetail(
+  db: Executor,
+  actId: string,
+  language: Language,
+): Promise<EditorActDetail> {
+  const { act, sections } = await loadActWithSections(db, actId);
+  return {
+    ...(await getEditorActSummary(db, actId)),
+    sections,
+    scheduleTitles: act.schedules.map(({ title }) => title),
+    warnings: listSectionWarnings(sections, act.unitName)
+      .filter(({ code }) => STRUCTURAL_WARNING_CODES.includes(code))
+      .map((warning) => toActWarning(warning, language)),
+  };
 }

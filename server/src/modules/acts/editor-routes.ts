@@ -1,10 +1,11 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Page } from '../../lib/pagination.js';
 import { IdParams, NoContent } from '../../lib/schemas.js';
-import { getEditorAct, listEditorActs } from './editor-queries.js';
+import { getEditorActDetail, listEditorActs } from './editor-queries.js';
 import {
   ActChanges,
   EditorAct,
+  EditorActDetail,
   EditorActQuery,
   EditorActSummary,
   NewActWithSections,
@@ -46,12 +47,12 @@ const editorActRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
     {
       config: { access: 'editor' },
       schema: {
-        summary: 'Get an act with the list of its sections',
+        summary: 'Get an act with the lists of its sections, schedules and warnings',
         params: IdParams,
-        response: { 200: EditorAct },
+        response: { 200: EditorActDetail },
       },
     },
-    ({ params }) => getEditorAct(db, params.id),
+    ({ params, language }) => getEditorActDetail(db, params.id, language),
   );
 
   fastify.patch(

@@ -1,7 +1,8 @@
 import { Type, type Static } from 'typebox';
 import { PageQuery } from '../../lib/pagination.js';
 import { DateTime, Nullable, StringEnum, Uuid } from '../../lib/schemas.js';
-import { ParsedSection } from '../act-parsing/schemas.js';
+import { BYTES_PER_MEGABYTE } from '../../lib/uploads.js';
+import { ParsedSchedule, ParsedSection } from '../act-parsing/schemas.js';
 import { PRACTICE_AREA_IDS } from '../reference-data/practice-areas.js';
 import {
   ActStatus,
@@ -15,11 +16,18 @@ import {
 export const MIN_ACT_YEAR = 1600;
 export const MAX_ACT_YEAR = 2099;
 export const MAX_TITLE_LENGTH = 300;
+/** The body limit of a route that takes a whole act or schedule as text. */
+export const MAX_TEXT_BODY_BYTES = 8 * BYTES_PER_MEGABYTE;
 
 export const ActTitle = Type.String({ minLength: 1, maxLength: MAX_TITLE_LENGTH });
 export const ActYear = Type.Integer({ minimum: MIN_ACT_YEAR, maximum: MAX_ACT_YEAR });
 
 export const SectionParams = Type.Object({ id: Uuid, sectionId: Uuid });
+
+export const ScheduleParams = Type.Object({
+  id: Uuid,
+  scheduleIndex: Type.Integer({ minimum: 0, maximum: 10_000 }),
+});
 
 export const EditorActQuery = Type.Object({
   ...PageQuery,
@@ -45,10 +53,12 @@ export type NewAct = Static<typeof NewAct>;
 export const ActChanges = Type.Partial(NewAct);
 export type ActChanges = Static<typeof ActChanges>;
 
+const SectionText = Type.String({ maxLength: 200_000 });
+
 export const NewSection = Type.Object({
   number: Type.String({ minLength: 1, maxLength: 20 }),
   heading: Type.String({ maxLength: 1000 }),
-  text: Type.String({ maxLength: 200_000 }),
+  text: SectionText,
   chapter: Type.Optional(
     Nullable(
       Type.Object({
@@ -58,6 +68,12 @@ export const NewSection = Type.Object({
     ),
   ),
   isRepealed: Type.Optional(Type.Boolean()),
+  amendmentNotes: Type.Optional(Type.Array(SectionText, { maxItems: 1000 })),
+  stateAmendments: Type.Optional(
+    Type.Array(Type.Object({ state: Type.String({ maxLength: 500 }), text: SectionText }), {
+      maxItems: 200,
+    }),
+  ),
   notice: Type.Optional(Nullable(SectionNotice)),
 });
 export type NewSection = Static<typeof NewSection>;
@@ -94,6 +110,29 @@ export const EditorSectionSummary = Type.Pick(EditorSection, [
   'isCorrected',
 ]);
 
+export interface StoredSchedule extends ParsedSchedule {
+  /** True if an editor changed it, so that an import warns before undoing that. */
+  isCorrected?: boolean;
+}
+
+export const EditorSchedule = Type.Object({
+  ...ParsedSchedule.properties,
+  checksum: Type.String({ description: 'Changes with the title or text.' }),
+});
+export type EditorSchedule = Static<typeof EditorSchedule>;
+
+export const ScheduleChanges = Type.Partial(
+  Type.Object({
+    title: Type.String({ minLength: 1, maxLength: 1000 }),
+    text: Type.String({ maxLength: 2_000_000 }),
+    checksum: Type.String({
+      maxLength: 64,
+      description: 'The change is refused with 409 if the schedule now has another checksum.',
+    }),
+  }),
+);
+export type ScheduleChanges = Static<typeof ScheduleChanges>;
+
 export const EditorActSummary = Type.Object({
   ...ActSummary.properties,
   source: Nullable(Type.String()),
@@ -113,3 +152,18 @@ export const EditorAct = Type.Object({
   sections: Type.Array(EditorSectionSummary),
 });
 export type EditorAct = Static<typeof EditorAct>;
+
+export const ActWarning = Type.Object({
+  code: Type.String(),
+  message: Type.String(),
+  sectionNumber: Nullable(Type.String()),
+  sectionId: Nullable(Uuid),
+});
+export type ActWarning = Static<typeof ActWarning>;
+
+export const EditorActDetail = Type.Object({
+  ...EditorAct.properties,
+  scheduleTitles: Type.Array(Type.String()),
+  warnings: Type.Array(ActWarning, { description: 'Repeated numbers and sections with no text.' }),
+});
+export type EditorActDetail = Static<typeof EditorActDetail>;

@@ -10,12 +10,15 @@ import { getEditorAct } from './editor-queries.js';
 import type {
   ActChanges,
   EditorAct,
+  EditorSchedule,
   EditorSection,
   NewAct,
   NewActWithSections,
+  ScheduleChanges,
 } from './editor-schemas.js';
 import { applyActChange, changeAct, writeLibrary, type Editor } from './library-write.js';
 import { actMessages } from './messages.js';
+import { changeSchedule } from './schedule-edits.js';
 import { addSection } from './section-edits.js';
 import { saveSections } from './section-service.js';
 
@@ -137,6 +140,25 @@ export async function updateAct(
     await tx.update(acts).set(fields).where(eq(acts.id, actId));
   });
   return getEditorAct(db, actId);
+}
+
+export function updateSchedule(
+  db: Database,
+  editor: Editor,
+  actId: string,
+  scheduleIndex: number,
+  changes: ScheduleChanges,
+): Promise<EditorSchedule> {
+  const getPartName = ({ title }: EditorSchedule): string => title;
+  return changeAct(
+    db,
+    { editor, actId, action: 'act.update', getPartName },
+    async (tx, { act }) => {
+      const { schedules, schedule } = changeSchedule(act.schedules, scheduleIndex, changes);
+      await tx.update(acts).set({ schedules }).where(eq(acts.id, actId));
+      return schedule;
+    },
+  );
 }
 
 export async function setActPublished(

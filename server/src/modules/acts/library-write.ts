@@ -4,13 +4,13 @@ import { and, arrayOverlaps, eq, ne, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client.js';
 import { acts, libraryState, type ActRow, type SectionRow } from '../../db/schema/acts.js';
 import type { Caller } from '../../lib/caller.js';
+import { listParagraphLabels } from '../../shared/paragraph-labels.js';
 import { recordAuditEntry, type AuditAction } from '../audit/service.js';
 import { listNameKeys } from '../citations/act-names.js';
 import { listMappedNameKeys } from '../mappings/queries.js';
 import { updateSearchIndex } from '../search/update-index.js';
 import { formatFullTitle } from './act-title.js';
 import { listCitedNameKeys } from './links.js';
-import { listParagraphLabels } from './paragraph-labels.js';
 import { loadActWithSections, type ActWithSections } from './queries.js';
 
 /** The editor who makes a change, or null for the operator's CLI. */
@@ -31,13 +31,15 @@ export function writeLibrary<Result>(
   });
 }
 
+/** `partName` names the section or schedule that the action changed. */
 export function auditAct(
   tx: Transaction,
   editor: Editor,
   action: AuditAction,
   act: ActRow,
+  partName?: string,
 ): Promise<void> {
-  const targetTitle = formatFullTitle(act);
+  const targetTitle = [partName, formatFullTitle(act)].filter(Boolean).join(', ');
   return recordAuditEntry(tx, {
     editorId: editor?.id ?? null,
     action,
@@ -88,10 +90,12 @@ export async function renewContentVersion(
     .where(eq(acts.id, current.act.id));
 }
 
-interface ActChange {
+interface ActChange<Result> {
   editor: Editor;
   actId: string;
   action: AuditAction;
+  /** Names the changed section or schedule for the audit log. */
+  getPartName?: (result: Result, act: ActRow) => string;
 }
 
 /**
@@ -100,13 +104,13 @@ interface ActChange {
  */
 export async function applyActChange<Result>(
   tx: Transaction,
-  { editor, actId, action }: ActChange,
+  { editor, actId, action, getPartName }: ActChange<Result>,
   change: (tx: Transaction, before: ActWithSections) => Promise<Result>,
 ): Promise<Result> {
   const before = await loadActWithSections(tx, actId);
   const result = await change(tx, before);
   const after = await loadActWithSections(tx, actId);
-  await auditAct(tx, editor, action, after.act);
+  await auditAct(tx, editor, action, after.act, getPartName?.(result, after.act));
   if (isDeepStrictEqual(before, after)) return result;
 
   await updateSearchIndex(tx, listPublishedSections(before), listPublishedSections(after));
@@ -121,7 +125,7 @@ export async function applyActChange<Result>(
 /** Runs `applyActChange` in a transaction of its own. */
 export function changeAct<Result>(
   db: Database,
-  actChange: ActChange,
+  actChange: ActChange<Result>,
   change: (tx: Transaction, before: ActWithSections) => Promise<Result>,
 ): Promise<Result> {
   return writeLibrary(db, (tx) => applyActChange(tx, actChange, change));

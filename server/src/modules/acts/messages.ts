@@ -9,6 +9,15 @@ export const actMessages = {
     en: 'This section is not in the library.',
     hi: 'यह धारा लाइब्रेरी में नहीं है।',
   },
+  scheduleNotFound: {
+    en: 'This schedule is not in the library.',
+    hi: 'यह अनुसूची लाइब्रेरी में नहीं है।',
+  },
+  scheduleTitleRequired: { en: "Enter the schedule's title.", hi: 'अनुसूची का नाम लिखें।' },
+  scheduleChanged: {
+    en: 'This schedule changed while you were editing it. Copy your correction, then open the schedule again.',
+    hi: 'आपके सुधार करते समय यह अनुसूची बदल गई। अपना सुधार कॉपी करें, फिर अनुसूची दोबारा खोलें।',
+  },
   titleRequired: { en: "Enter the act's title.", hi: 'कानून का नाम लिखें।' },
   yearDisagrees: (titleYear: number): LocalizedText => ({
     en: `The title says ${titleYear}. Change the year or the title so that they agree.`,

@@ -54,9 +54,14 @@ export function createSectionNotFoundError(): ApiError {
 }
 
 /** Loads an act, draft or published, or throws 404. */
-export async function loadActWithSections(db: Executor, actId: string): Promise<ActWithSections> {
+export async function loadAct(db: Executor, actId: string): Promise<ActRow> {
   const [act] = await db.select().from(acts).where(eq(acts.id, actId));
   if (!act) throw createActNotFoundError();
+  return act;
+}
+
+export async function loadActWithSections(db: Executor, actId: string): Promise<ActWithSections> {
+  const act = await loadAct(db, actId);
   const sections = await db
     .select()
     .from(actSections)

@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { createFieldError } from '../../lib/api-error.js';
 import { normalizeLine } from '../../lib/text.js';
 import { compareSectionNumbers, normalizeSectionNumber } from '../act-parsing/section-number.js';
+import {
+  changeChapter,
+  chooseNewSectionChapter,
+  findAdjacentChapter,
+  normalizeChapter,
+} from './chapter-edits.js';
 import type { EditorSection, NewSection, SectionChanges } from './editor-schemas.js';
 import { actMessages } from './messages.js';
 import { createSectionNotFoundError } from './queries.js';
@@ -13,6 +20,8 @@ export interface SectionEdit {
   /** The section that was added, changed or removed. */
   section: EditorSection;
 }
+
+type SectionNotes = Pick<EditorSection, 'amendmentNotes' | 'stateAmendments'>;
 
 function normalizeParagraphs(text: string): string {
   return text
@@ -29,6 +38,28 @@ export function hasSameWording(first: EditorSection, second: EditorSection): boo
       [normalizeSectionNumber(number), isRepealed, `${heading}.`, text].join('\n'),
     );
   return getWording(first) === getWording(second);
+}
+
+function normalizeNotes({ amendmentNotes, stateAmendments }: SectionNotes): SectionNotes {
+  return {
+    amendmentNotes: normalizeParagraphs(amendmentNotes.join('\n')).split('\n').filter(Boolean),
+    stateAmendments: stateAmendments
+      .map(({ state, text }) => ({ state: normalizeLine(state), text: normalizeParagraphs(text) }))
+      .filter(({ text }) => text !== ''),
+  };
+}
+
+export function hasSameNotes(first: SectionNotes, second: SectionNotes): boolean {
+  return isDeepStrictEqual(normalizeNotes(first), normalizeNotes(second));
+}
+
+/** Compares all that an editor can correct and an import can replace. */
+export function hasSameContent(first: EditorSection, second: EditorSection): boolean {
+  return (
+    hasSameWording(first, second) &&
+    hasSameNotes(first, second) &&
+    isDeepStrictEqual(normalizeChapter(first.chapter), normalizeChapter(second.chapter))
+  );
 }
 
 export function getSection(sections: EditorSection[], sectionId: string): EditorSection {
@@ -58,12 +89,13 @@ function findInsertionIndex(sections: EditorSection[], number: string): number {
   return sections.findLastIndex((section) => compareSectionNumbers(section.number, number) < 0) + 1;
 }
 
-/** Inserts the section in number order. It joins the previous section's chapter unless given one. */
+/** Inserts the section in number order. It joins an adjacent chapter unless given another. */
 export function addSection(sections: EditorSection[], input: NewSection): SectionEdit {
   const number = validateNumber(input.number, sections);
   const index = findInsertionIndex(sections, number);
   const previous = sections[index - 1];
-  const { chapter = previous?.chapter ?? null, isRepealed = false, notice = null } = input;
+  const { isRepealed = false, notice = null, amendmentNotes = [], stateAmendments = [] } = input;
+  const chapter = chooseNewSectionChapter(sections, index, input.chapter ?? null);
   const section = {
     id: randomUUID(),
     number,
@@ -72,8 +104,7 @@ export function addSection(sections: EditorSection[], input: NewSection): Sectio
     chapter,
     subheading: chapter?.label === previous?.chapter?.label ? (previous?.subheading ?? null) : null,
     isRepealed,
-    amendmentNotes: [],
-    stateAmendments: [],
+    ...normalizeNotes({ amendmentNotes, stateAmendments }),
     notice: normalizeNotice(notice),
     isCorrected: true,
   };
@@ -83,24 +114,32 @@ export function addSection(sections: EditorSection[], input: NewSection): Sectio
 export function changeSection(
   sections: EditorSection[],
   sectionId: string,
-  changes: SectionChanges,
+  { chapter, ...changes }: SectionChanges,
 ): SectionEdit {
-  const { sections: others, section: current } = removeSection(sections, sectionId);
+  const stored = getSection(sections, sectionId);
+  const { sections: others, section: current } = removeSection(
+    chapter === undefined ? sections : changeChapter(sections, stored, chapter),
+    sectionId,
+  );
   const merged = { ...current, ...changes };
   const isRenumbered =
     normalizeSectionNumber(merged.number) !== normalizeSectionNumber(current.number);
   const isReworded = !hasSameWording(current, merged);
+  const number = isRenumbered ? validateNumber(merged.number, others) : current.number;
+  const storedIndex = sections.indexOf(stored);
+  const index = isRenumbered ? findInsertionIndex(others, number) : storedIndex;
   const section = {
-    ...merged,
-    number: isRenumbered ? validateNumber(merged.number, others) : current.number,
+    ...current,
+    ...(!hasSameNotes(current, merged) && normalizeNotes(merged)),
+    number,
     heading: isReworded ? normalizeLine(merged.heading) : current.heading,
     text: isReworded ? normalizeParagraphs(merged.text) : current.text,
+    chapter:
+      index === storedIndex ? current.chapter : findAdjacentChapter(others, index, current.chapter),
+    isRepealed: merged.isRepealed,
     notice: normalizeNotice(merged.notice),
-    isCorrected: current.isCorrected || isReworded,
+    isCorrected: current.isCorrected || !hasSameContent(stored, merged),
   };
-  const index = isRenumbered
-    ? findInsertionIndex(others, section.number)
-    : sections.indexOf(current);
   return { sections: others.toSpliced(index, 0, section), section };
 }
 

@@ -10,6 +10,7 @@ import { changeAct, type Editor } from './library-write.js';
 import { actMessages } from './messages.js';
 import { createSectionNotFoundError, type ActWithSections } from './queries.js';
 import type { SectionEdit } from './section-edits.js';
+import { formatSectionName } from './section-names.js';
 
 /** A malformed file can have a paragraph in place of a number, which a B-tree entry cannot hold. */
 const MAX_NUMBER_KEY_LENGTH = 100;
@@ -69,7 +70,13 @@ export function editActSections(
   actId: string,
   edit: (sections: EditorSection[]) => SectionEdit,
 ): Promise<EditorSection> {
-  return changeAct(db, { editor, actId, action: 'act.update' }, async (tx, before) => {
+  const actChange = {
+    editor,
+    actId,
+    action: 'act.update',
+    getPartName: formatSectionName,
+  } as const;
+  return changeAct(db, actChange, async (tx, before) => {
     const { sections, section } = edit(before.sections);
     if (before.act.published && sections.length === 0) {
       throw new ApiError(409, 'act_empty', actMessages.lastSection);

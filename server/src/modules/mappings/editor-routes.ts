@@ -3,8 +3,13 @@ import { Page } from '../../lib/pagination.js';
 import { IdParams, NoContent } from '../../lib/schemas.js';
 import { readUpload } from '../../lib/uploads.js';
 import { MAX_MAPPING_BYTES } from './read-mappings.js';
-import { MappingImport, MappingTable, MappingTableQuery } from './schemas.js';
-import { deleteMappingTable, importMappings, listMappingTables } from './service.js';
+import { MappingImport, MappingPreview, MappingTable, MappingTableQuery } from './schemas.js';
+import {
+  deleteMappingTable,
+  importMappings,
+  listMappingTables,
+  previewMappings,
+} from './service.js';
 
 const mappingRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
   const { db } = fastify;
@@ -35,6 +40,22 @@ const mappingRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
     async (request, reply) => {
       const upload = await readUpload(request, { maxBytes: MAX_MAPPING_BYTES });
       return reply.code(201).send(await importMappings(db, request.account, upload));
+    },
+  );
+
+  fastify.post(
+    '/editor/mappings/preview',
+    {
+      config: { access: 'editor' },
+      schema: {
+        summary: 'List the tables that a mapping file would replace, without storing it',
+        consumes: ['multipart/form-data'],
+        response: { 200: MappingPreview },
+      },
+    },
+    async (request) => {
+      const { bytes } = await readUpload(request, { maxBytes: MAX_MAPPING_BYTES });
+      return previewMappings(db, bytes);
     },
   );
 

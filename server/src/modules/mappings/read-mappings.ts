@@ -3,11 +3,11 @@ import type { LocalizedText } from '../../lib/language.js';
 import { commonMessages } from '../../lib/messages.js';
 import { normalizeLine } from '../../lib/text.js';
 import { BYTES_PER_MEGABYTE } from '../../lib/uploads.js';
+import { findCitations } from '../../shared/find-citations.js';
 import { ActParseError } from '../act-parsing/errors.js';
 import { readTable } from '../act-parsing/read-table.js';
 import { formatFullTitle, splitTitle } from '../acts/act-title.js';
 import { createNameKey } from '../citations/act-names.js';
-import { findCitations } from '../citations/find-citations.js';
 import { findKnownAct } from '../citations/known-acts.js';
 import { mappingMessages } from './messages.js';
 
@@ -34,12 +34,12 @@ const MAX_TABLES = 20;
 const MAX_CELL_LENGTH = 300;
 
 const COLUMNS = {
-  oldAct: ['old act', 'old code', 'repealed act'],
-  oldSection: ['old section', 'old section number', 'old section no'],
-  oldSubsection: ['old subsection'],
-  newAct: ['new act', 'new code'],
-  newSection: ['new section', 'new section number', 'new section no'],
-  newSubsection: ['new subsection'],
+  oldAct: ['old_act', 'old code', 'repealed act'],
+  oldSection: ['old_section', 'old section number', 'old section no'],
+  oldSubsection: ['old_subsection'],
+  newAct: ['new_act', 'new code'],
+  newSection: ['new_section', 'new section number', 'new section no'],
+  newSubsection: ['new_subsection'],
 };
 /** The ways that published tables and spreadsheets mark an empty cell. */
 const NO_VALUE =

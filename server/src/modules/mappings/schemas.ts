@@ -29,3 +29,11 @@ export const MappingImport = Type.Object({
   ),
 });
 export type MappingImport = Static<typeof MappingImport>;
+
+export const MappingPreview = Type.Object({
+  replacements: Type.Array(
+    Type.Object({ currentTable: MappingTable, newRowCount: Type.Integer() }),
+    { description: 'The stored tables that importing the file would replace.' },
+  ),
+});
+export type MappingPreview = Static<typeof MappingPreview>;

@@ -1,5 +1,5 @@
 import { eq, inArray } from 'drizzle-orm';
-import type { Database, Transaction } from '../../db/client.js';
+import type { Database, Executor, Transaction } from '../../db/client.js';
 import { getOnlyRow } from '../../db/rows.js';
 import { acts } from '../../db/schema/acts.js';
 import { mappingTables, sectionMappings, type MappingTableRow } from '../../db/schema/mappings.js';
@@ -15,8 +15,13 @@ import { loadActWithSections } from '../acts/queries.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { createNameKey, listNameKeys } from '../citations/act-names.js';
 import { mappingMessages } from './messages.js';
-import { createTableKey, readMappings, type ParsedMappingTable } from './read-mappings.js';
-import type { MappingImport, MappingTable } from './schemas.js';
+import {
+  createTableKey,
+  readMappings,
+  type ActPair,
+  type ParsedMappingTable,
+} from './read-mappings.js';
+import type { MappingImport, MappingPreview, MappingTable } from './schemas.js';
 
 type ImportedTable = MappingTableRow & { replacedRowCount: number | null };
 
@@ -60,15 +65,40 @@ async function recordTableChange(
   });
 }
 
+function parseMappingFile(bytes: Uint8Array): ParsedMappingTable[] {
+  try {
+    return readMappings(bytes);
+  } catch (error) {
+    throw convertParseError(error, 'file');
+  }
+}
+
+async function findStoredTable(
+  db: Executor,
+  actPair: ActPair,
+): Promise<MappingTableRow | undefined> {
+  const storedTables = await db.select().from(mappingTables);
+  return storedTables.find((stored) => createTableKey(stored) === createTableKey(actPair));
+}
+
+/** Validates the file and lists the tables that it would replace. Stores nothing. */
+export async function previewMappings(db: Database, bytes: Uint8Array): Promise<MappingPreview> {
+  const catalog = await loadCatalog(db);
+  const replacements: MappingPreview['replacements'] = [];
+  for (const { pairs, ...actPair } of parseMappingFile(bytes)) {
+    const stored = await findStoredTable(db, actPair);
+    if (!stored) continue;
+    replacements.push({ currentTable: describeTable(catalog, stored), newRowCount: pairs.length });
+  }
+  return { replacements };
+}
+
 async function replaceTable(
   tx: Transaction,
   { pairs, ...actPair }: ParsedMappingTable,
   fileName: string,
 ): Promise<ImportedTable> {
-  const storedTables = await tx.select().from(mappingTables);
-  const previous = storedTables.find(
-    (stored) => createTableKey(stored) === createTableKey(actPair),
-  );
+  const previous = await findStoredTable(tx, actPair);
   if (previous) await tx.delete(mappingTables).where(eq(mappingTables.id, previous.id));
 
   const table = getOnlyRow(
@@ -88,13 +118,7 @@ export async function importMappings(
   editor: Editor,
   { bytes, fileName }: { bytes: Uint8Array; fileName: string },
 ): Promise<MappingImport> {
-  let parsedTables: ParsedMappingTable[];
-  try {
-    parsedTables = readMappings(bytes);
-  } catch (error) {
-    throw convertParseError(error, 'file');
-  }
-
+  const parsedTables = parseMappingFile(bytes);
   const tables: ImportedTable[] = [];
   await writeLibrary(db, async (tx) => {
     for (const parsedTable of parsedTables) {

@@ -1,0 +1,62 @@
+import type { ParsedAct, ParseWarningCode } from '../act-parsing/schemas.js';
+import type { EditorSection } from '../acts/editor-schemas.js';
+import { listSectionWarnings, type LocalizedWarning } from '../acts/section-warnings.js';
+import type { EditionContent } from './schemas.js';
+
+/** These are checked again at each preview. The other codes need the source file. */
+const RECHECKED_CODES: string[] = [
+  'missing_section',
+  'duplicate_section',
+  'unusual_number',
+  'empty_section',
+  'repeated_text',
+  'missing_heading',
+] satisfies ParseWarningCode[];
+
+/** Finds the section that the parser means by `number`. Of several, it is the first with text. */
+export function findSectionByNumber(
+  sections: EditorSection[],
+  number: string,
+): EditorSection | undefined {
+  const copies = sections.filter((section) => section.number === number);
+  return copies.find(({ text }) => text !== '') ?? copies[0];
+}
+
+function listMissingNumbers(warnings: { code: string; sectionNumber: string | null }[]): string[] {
+  return warnings.flatMap(({ code, sectionNumber }) =>
+    code === 'missing_section' ? (sectionNumber ?? []) : [],
+  );
+}
+
+function recheckSections(
+  { sections, warnings }: EditionContent,
+  unitName: ParsedAct['unitName'],
+): LocalizedWarning[] {
+  // A missing section that leaves no gap is known only from the source's Arrangement of Sections.
+  const gapNumbers = listMissingNumbers(listSectionWarnings(sections, unitName));
+  const listedNumbers = [
+    ...sections.map(({ number }) => number),
+    ...listMissingNumbers(warnings).filter((number) => !gapNumbers.includes(number)),
+  ];
+  return listSectionWarnings(sections, unitName, listedNumbers).filter(({ code }) =>
+    RECHECKED_CODES.includes(code),
+  );
+}
+
+/** A stored warning about a section is resolved once an editor corrects or removes the section. */
+function listStoredWarnings({ sections, warnings }: EditionContent): LocalizedWarning[] {
+  return warnings.flatMap((warning): LocalizedWarning[] => {
+    if (RECHECKED_CODES.includes(warning.code)) return [];
+    if (warning.sectionNumber === null) return [{ ...warning, sectionId: null }];
+    const section = findSectionByNumber(sections, warning.sectionNumber);
+    return section && !section.isCorrected ? [{ ...warning, sectionId: section.id }] : [];
+  });
+}
+
+/** Returns the parser's warnings that still hold after the editor's corrections. */
+export function listParserWarnings(
+  content: EditionContent,
+  unitName: ParsedAct['unitName'],
+): LocalizedWarning[] {
+  return [...listStoredWarnings(content), ...recheckSections(content, unitName)];
+}
