@@ -43,3 +43,13 @@ export function addMessage(
 ): void {
   sendMessage(state, sender.account, requestId, { id: createId(), text });
 }
+
+export function addBlock(state: StandInState, blocker: Session, { account }: Session): void {
+  const createdAt = new Date().toISOString();
+  state.blocks.push({
+    blockerId: blocker.account.id,
+    accountId: account.id,
+    name: account.name,
+    createdAt,
+  });
+}

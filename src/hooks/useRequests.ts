@@ -4,12 +4,20 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { REQUEST_POLL_INTERVAL_MS } from '../constants/requests';
 import { callApi } from '../services/api/client';
 import { queryClient } from '../services/api/queryClient';
 import type { BodyOf, QueryOf, ResponseOf } from '../services/api/types';
+import {
+  getMessagesKey,
+  getRequestKey,
+  INBOX_KEY,
+  OWN_REQUESTS_KEY,
+} from '../services/requests/queryKeys';
+import { discardRequest } from '../services/requests/requestCopies';
+import { saveDraft } from '../stores/draftStore';
 import { showError } from '../stores/feedbackStore';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import { useIdempotentCall } from './useIdempotentCall';
@@ -21,10 +29,14 @@ export type ContactRequest = ResponseOf<'GET /requests/{id}'>;
 export type RequestPage = ResponseOf<'GET /requests/mine'>;
 export type InboxFilter = QueryOf<'GET /inbox'>['filter'];
 
+type ContactHistory = ResponseOf<'GET /advocates/{accountId}/history'>;
 type RequestMutation<Variables = void> = UseMutationResult<ContactRequest, Error, Variables>;
 
-function getRequestKey(requestId: string): string[] {
-  return ['requests', 'detail', requestId];
+const HISTORY_KEY = ['requests', 'history'];
+
+/** `id` is that of the replaced request or, for a new request, of the advocate. */
+export function getRequestDraftKey(id: string): string {
+  return `request/${id}`;
 }
 
 /** A list row holds the whole request, so the screen that it opens needs no round trip. */
@@ -42,19 +54,53 @@ export function applyRequestChange(request: ContactRequest): void {
   void invalidateRequests();
 }
 
+/** Deletes everything that the phone holds of a request that the caller sent. */
+function deleteLocalRequest(requestId: string): void {
+  // The server still answers for the request, so a reset would load these two again.
+  queryClient.removeQueries({ queryKey: getRequestKey(requestId) });
+  queryClient.removeQueries({ queryKey: getMessagesKey(requestId) });
+  void queryClient.resetQueries({ queryKey: HISTORY_KEY });
+  discardRequest(requestId);
+  void saveDraft(getRequestDraftKey(requestId), undefined);
+}
+
 export function useOwnRequests(): PagedQuery<RequestPage> {
   return usePagedQuery({
-    queryKey: ['requests', 'mine'],
+    queryKey: OWN_REQUESTS_KEY,
     fetchPage: (cursor, signal) => callApi('GET /requests/mine', { query: { cursor }, signal }),
     ...usePolling(REQUEST_POLL_INTERVAL_MS),
   });
 }
 
-export function useInbox(filter: InboxFilter): PagedQuery<RequestPage> {
+export function useInbox(filter: InboxFilter, searchText: string): PagedQuery<RequestPage> {
+  const q = searchText || undefined;
   return usePagedQuery({
-    queryKey: ['requests', 'inbox', filter],
-    fetchPage: (cursor, signal) => callApi('GET /inbox', { query: { filter, cursor }, signal }),
+    queryKey: [...INBOX_KEY, filter, q],
+    fetchPage: (cursor, signal) => callApi('GET /inbox', { query: { filter, q, cursor }, signal }),
+    keepsPreviousRows: q !== undefined,
     ...usePolling(REQUEST_POLL_INTERVAL_MS),
+  });
+}
+
+/** Returns the next request to answer, once the advocate has decided `request` on this screen. */
+export function useNextRequest(request: ContactRequest): ContactRequest | undefined {
+  const [wasUnanswered] = useState(request.callerSide === 'advocate' && !request.decidedAt);
+  const { data } = useQuery({
+    queryKey: ['requests', 'next', request.id],
+    queryFn: ({ signal }) =>
+      callApi('GET /inbox', { query: { filter: 'pending', limit: 2 }, signal }),
+    enabled: wasUnanswered,
+  });
+  return wasUnanswered && request.decidedAt
+    ? data?.items.find(({ id }) => id !== request.id)
+    : undefined;
+}
+
+export function useContactHistory(accountId: string): UseQueryResult<ContactHistory> {
+  return useQuery({
+    queryKey: [...HISTORY_KEY, accountId],
+    queryFn: ({ signal }) =>
+      callApi('GET /advocates/{accountId}/history', { params: { accountId }, signal }),
   });
 }
 
@@ -71,6 +117,10 @@ export function useSendRequest(): RequestMutation<BodyOf<'POST /requests'>> {
   return useExclusiveMutation({
     mutationFn: (body) =>
       callIdempotently((headers) => callApi('POST /requests', { body, headers })),
+    onSuccess: (request, { replacedRequestId }) => {
+      if (replacedRequestId) deleteLocalRequest(replacedRequestId);
+      applyRequestChange(request);
+    },
   });
 }
 
@@ -97,6 +147,30 @@ export function useWithdrawRequest(id: string): RequestMutation {
       // The usual cause is that the advocate has opened the request since it was loaded.
       void invalidateRequests();
     },
+  });
+}
+
+/** Archives or restores a received request. */
+export function useSetRequestArchived(id: string): RequestMutation<boolean> {
+  return useMutation({
+    mutationFn: (isArchived) =>
+      callApi(isArchived ? 'POST /requests/{id}/archive' : 'DELETE /requests/{id}/archive', {
+        params: { id },
+      }),
+    onSuccess: applyRequestChange,
+    onError: (error) => showError(error),
+  });
+}
+
+/** Archives a sent request. No screen lists the sender's archive. */
+export function useRemoveRequest(id: string): RequestMutation {
+  return useMutation({
+    mutationFn: () => callApi('POST /requests/{id}/archive', { params: { id } }),
+    onSuccess: () => {
+      deleteLocalRequest(id);
+      void invalidateRequests();
+    },
+    onError: (error) => showError(error),
   });
 }
 

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/min';
 import { object, string, type InferType } from 'yup';
 
 import {
@@ -10,6 +11,7 @@ import {
   MIN_REQUEST_MESSAGE_LENGTH,
   REPORT_REASONS,
 } from '../constants/requests';
+import type { ContactRequest } from '../hooks/useRequests';
 import { createOptionalText, createRequiredText, optionalPhoneField } from './fields';
 
 export const contactRequestSchema = object({
@@ -26,6 +28,16 @@ export const contactRequestSchema = object({
     }),
 });
 export type ContactRequestValues = InferType<typeof contactRequestSchema>;
+
+export function toRequestValues(request: ContactRequest): ContactRequestValues {
+  const { subject, message, preferredMethod, requester } = request;
+  return {
+    subject,
+    message,
+    preferredMethod,
+    phone: formatIncompletePhoneNumber(requester.phone ?? ''),
+  };
+}
 
 export const declineSchema = object({ note: createOptionalText(MAX_DECLINE_NOTE_LENGTH) });
 

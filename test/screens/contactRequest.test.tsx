@@ -103,3 +103,11 @@ test('leaving with typed text asks first', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('the form turns off mail about replies', async () => {
+  await renderForm();
+
+  await pressControl('Email updates', 'switch');
+
+  expect(await screen.findByText(/Pairvi will not email you about replies/)).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { createReport } from '../../dev/standIn/handlers/reports';
 import { decideRequest } from '../../dev/standIn/handlers/requests';
 import {
   addAcceptedRequest,
+  addBlock,
   addMessage,
   addRequest,
   SAMPLE_REQUEST,
@@ -65,6 +66,37 @@ describe('the advocate', () => {
     expect(services.sharing.openUrl).toHaveBeenCalledWith('tel:+919876543210');
   });
 
+  test.each([
+    ['phone', 'Call'],
+    ['email', 'Email'],
+    ['in_app', 'Message'],
+  ] as const)(
+    'for the method %s, has %s as the last, primary action',
+    async (preferredMethod, label) => {
+      await renderDetail(
+        addAcceptedRequest(standIn.state, { preferredMethod, phone: '98765 43210' }),
+        'advocate',
+      );
+
+      expect(
+        screen.getAllByRole('button', { name: /^(Call|Email|Message)$/ }).at(-1),
+      ).toHaveAccessibleName(label);
+    },
+  );
+
+  test('declines with a preset note', async () => {
+    await renderDetail(addRequest(standIn.state), 'advocate');
+    await pressControl('Decline');
+
+    await pressControl('Not my area');
+    await pressControl('Decline request');
+
+    await screen.findByText('Declined');
+    expect(standIn.state.requests).toMatchObject([
+      { declineNote: 'I do not handle this kind of matter.' },
+    ]);
+  });
+
   test('declines with a note that a failed attempt kept', async () => {
     const restoreRoute = failRoute('POST /inbox/{id}/decline', 'Try later.');
     await renderDetail(addRequest(standIn.state), 'advocate');
@@ -118,13 +150,23 @@ describe('the user', () => {
     expect(standIn.state.requests[0]?.internal.unreadIds.user).toEqual([]);
   });
 
+  test("searches for the subject, not the advocate's areas, after a decline without an area", async () => {
+    const request = addRequest(standIn.state);
+    decideRequest(standIn.state, request.advocate.account, request.requestId, 'declined');
+    await renderDetail(request, 'user');
+
+    await pressControl(/^Find another advocate/);
+
+    expect(await screen.findByRole('searchbox')).toHaveDisplayValue(SAMPLE_REQUEST.subject);
+  });
+
   test('is offered other advocates in the area after a decline', async () => {
     const request = addRequest(standIn.state, { practiceArea: 'tax' });
     decideRequest(standIn.state, request.advocate.account, request.requestId, 'declined');
     addAdvocate(standIn.state, { displayName: 'Imran Shaikh', practiceAreas: ['tax'] });
     await renderDetail(request, 'user');
 
-    await pressControl('Tax');
+    await pressControl('Find another advocate, Tax · Pune');
 
     expect(await screen.findByText('Imran Shaikh')).toBeOnTheScreen();
     expect(screen.getByRole('tab', { name: 'Advocates' })).toBeSelected();
@@ -145,13 +187,52 @@ describe('blocking and reporting', () => {
 
   test('Unblock removes a person from the list', async () => {
     const { user, advocate } = addRequest(standIn.state);
-    const { id: accountId, name, createdAt } = advocate.account;
-    standIn.state.blocks.push({ blockerId: user.account.id, accountId, name, createdAt });
+    addBlock(standIn.state, user, advocate);
     await renderApp({ signedInAs: user, screen: 'BlockedPeople' });
 
-    await pressControl(`Unblock ${name}`);
+    await pressControl(`Unblock ${advocate.account.name}`);
 
     expect(await screen.findByText('You have not blocked anyone')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['user', 'Blocked'],
+    ['advocate', 'Closed'],
+  ] as const)("after the user's block, the %s sees %s beside the status", async (side, label) => {
+    const request = addAcceptedRequest(standIn.state);
+    addBlock(standIn.state, request.user, request.advocate);
+
+    await renderDetail(request, side);
+
+    expect(screen.getByText(label)).toBeOnTheScreen();
+  });
+
+  test('a report can block in the same step', async () => {
+    await renderDetail(addRequest(standIn.state), 'user');
+    await pressControl(/^Report,/);
+    await pressControl('Abuse or harassment', 'radio');
+
+    await pressControl('Also block them', 'checkbox');
+    await pressControl('Send report');
+
+    expect(await screen.findByRole('button', { name: 'Unblock' })).toBeOnTheScreen();
+    expect(screen.getByText('You reported this')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['open', 'You reported this'],
+    ['upheld', 'Your report was upheld'],
+    ['dismissed', 'Your report was closed'],
+  ] as const)('a report that is %s replaces Report with "%s"', async (status, text) => {
+    const request = addRequest(standIn.state);
+    createReport(standIn.state, request.user.account, request.requestId, {
+      reason: 'spam',
+    }).status = status;
+
+    await renderDetail(request, 'user');
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Report,/ })).not.toBeOnTheScreen();
   });
 
   test('a report needs a reason', async () => {

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUnblock } from '../../hooks/useBlocks';
 import type { ContactRequest } from '../../hooks/useRequests';
 import { getCounterpart } from '../../utils/counterpart';
 import { Footer } from '../layout/Screen';
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Stack';
+import { BlockedFooter } from './BlockedFooter';
 
 interface ClosedContactFooterProps {
   request: ContactRequest;
@@ -18,30 +17,12 @@ interface ClosedContactFooterProps {
 /** Replaces a screen's actions while the two parties cannot contact each other. */
 export function ClosedContactFooter({ request, children }: ClosedContactFooterProps): ReactElement {
   const { t } = useTranslation();
-  const unblock = useUnblock(getCounterpart(request));
-  const isBlocked = request.contactState === 'blocked';
+  if (request.contactState === 'blocked')
+    return <BlockedFooter person={getCounterpart(request)}>{children}</BlockedFooter>;
   return (
     <Footer>
-      <Notice
-        tone="neutral"
-        icon="ban-outline"
-        message={t(isBlocked ? 'requests.block.notice' : 'requests.detail.unavailable')}
-      />
-      {(isBlocked || children) && (
-        <Row wrap>
-          {children}
-          {isBlocked && (
-            <Button
-              fill
-              needsConnection
-              variant="tonal"
-              label={t('requests.block.unblock')}
-              isLoading={unblock.isPending}
-              onPress={unblock.mutate}
-            />
-          )}
-        </Row>
-      )}
+      <Notice tone="neutral" icon="ban-outline" message={t('requests.detail.unavailable')} />
+      {children && <Row>{children}</Row>}
     </Footer>
   );
 }

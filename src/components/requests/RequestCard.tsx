@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { cacheRequest, type ContactRequest } from '../../hooks/useRequests';
+import { CONTACT_METHOD_ICONS } from '../../constants/requests';
+import type { ContactRequest } from '../../hooks/useRequests';
+import { openRequest } from '../../navigation/requestActions';
 import { useOutboxStore } from '../../stores/outboxStore';
 import { getCounterpart } from '../../utils/counterpart';
 import { formatRecentDate } from '../../utils/formatDate';
@@ -13,13 +14,11 @@ import { PressableCard } from '../ui/Card';
 import { CountBadge } from '../ui/CountBadge';
 import { Pill } from '../ui/Pill';
 import { Column, Row } from '../ui/Stack';
-import { RequestStatusPill } from './RequestStatusPill';
+import { listStatusPills } from './statusPills';
 
-/** Opens the conversation once it has a message, and the request's detail before that. */
 export function RequestCard({ request }: { request: ContactRequest }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { subject, status, unreadCount, lastMessage } = request;
+  const { subject, preferredMethod, unreadCount, lastMessage } = request;
   const { name, listing } = getCounterpart(request);
   const hasUnsentMessage = useOutboxStore(({ messages }) =>
     messages.some(({ requestId }) => requestId === request.id),
@@ -28,22 +27,22 @@ export function RequestCard({ request }: { request: ContactRequest }): ReactElem
   const text = (lastMessage?.excerpt ?? request.message).replace(/\s+/g, ' ');
   const isOwnMessage = lastMessage?.senderSide === request.callerSide;
   const unreadLabel = unreadCount > 0 && t('common.unreadCount', { count: unreadCount });
-  const labelParts = [
-    name,
-    subject,
-    t(`requests.statuses.${status}`),
-    unreadLabel,
-    hasUnsentMessage && t('requests.list.unsentMessage'),
-    date,
-  ];
-
-  function openRequest(): void {
-    cacheRequest(request);
-    navigation.navigate(lastMessage ? 'Conversation' : 'RequestDetail', { requestId: request.id });
+  const pills = listStatusPills(request, t);
+  if (request.callerSide === 'advocate' && request.contactState === 'open') {
+    pills.push({
+      label: t(`requests.methods.${preferredMethod}`),
+      tone: 'neutral',
+      icon: CONTACT_METHOD_ICONS[preferredMethod],
+    });
   }
+  if (hasUnsentMessage) pills.push({ label: t('requests.list.unsentMessage'), tone: 'error' });
+  const labelParts = [name, subject, ...pills.map(({ label }) => label), unreadLabel, date];
 
   return (
-    <PressableCard label={labelParts.filter(Boolean).join(', ')} onPress={openRequest}>
+    <PressableCard
+      label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => openRequest(request)}
+    >
       <Row gap="md">
         <Avatar name={name} photoUrl={listing?.thumbnailUrl} isVerified={listing !== null} />
         <Column fill>
@@ -63,11 +62,9 @@ export function RequestCard({ request }: { request: ContactRequest }): ReactElem
         </Column>
       </Row>
       <Row wrap>
-        <RequestStatusPill status={status} />
-        {request.contactState === 'blocked' && (
-          <Pill tone="error" label={t('requests.block.status')} />
-        )}
-        {hasUnsentMessage && <Pill tone="error" label={t('requests.list.unsentMessage')} />}
+        {pills.map((pill) => (
+          <Pill key={pill.label} {...pill} />
+        ))}
         <Row style={styles.activity}>
           <AppText variant="caption" color="textSecondary">
             {date}

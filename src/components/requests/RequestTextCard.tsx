@@ -1,3 +1,4 @@
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/min';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,17 +9,21 @@ import { formatDateTime } from '../../utils/formatDate';
 import { AppText } from '../ui/AppText';
 import { Card, Divider } from '../ui/Card';
 import { IconLine } from '../ui/IconLine';
+import { Pill } from '../ui/Pill';
 import { Column, Row } from '../ui/Stack';
-import { RequestStatusPill } from './RequestStatusPill';
+import { listStatusPills } from './statusPills';
 
 export function RequestTextCard({ request }: { request: ContactRequest }): ReactElement {
   const { t } = useTranslation();
   const { preferredMethod } = request;
+  const { phone } = request.requester;
   return (
     <Card>
-      <Row wrap style={styles.statusRow}>
-        <RequestStatusPill status={request.status} />
-        <AppText variant="caption" color="textSecondary">
+      <Row wrap>
+        {listStatusPills(request, t).map((pill) => (
+          <Pill key={pill.label} {...pill} />
+        ))}
+        <AppText variant="caption" color="textSecondary" style={styles.date}>
           {formatDateTime(request.createdAt)}
         </AppText>
       </Row>
@@ -33,9 +38,15 @@ export function RequestTextCard({ request }: { request: ContactRequest }): React
           <Divider />
           <IconLine
             icon={CONTACT_METHOD_ICONS[preferredMethod]}
-            text={t('requests.detail.replyMethod', {
-              method: t(`requests.methods.${preferredMethod}`),
-            })}
+            text={
+              phone
+                ? t('requests.detail.replyByPhone', {
+                    phone: formatIncompletePhoneNumber(phone).replaceAll(' ', '\u00A0'),
+                  })
+                : t('requests.detail.replyMethod', {
+                    method: t(`requests.methods.${preferredMethod}`),
+                  })
+            }
           />
         </>
       )}
@@ -43,4 +54,4 @@ export function RequestTextCard({ request }: { request: ContactRequest }): React
   );
 }
 
-const styles = StyleSheet.create({ statusRow: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ date: { marginLeft: 'auto' } });

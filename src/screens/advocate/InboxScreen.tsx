@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,24 +7,42 @@ import { Screen } from '../../components/layout/Screen';
 import { RequestCard } from '../../components/requests/RequestCard';
 import { ChoiceBar } from '../../components/ui/ChoiceBar';
 import { PagedList } from '../../components/ui/PagedList';
+import { SearchField } from '../../components/ui/SearchField';
 import { StateCard } from '../../components/ui/StateCard';
 import { useInbox, type InboxFilter } from '../../hooks/useRequests';
-import type { ScreenProps } from '../../navigation/types';
 
-const FILTERS: InboxFilter[] = [undefined, 'unread', 'pending', 'accepted'];
+const FILTERS: InboxFilter[] = [undefined, 'unread', 'pending', 'accepted', 'archived'];
 
-export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement {
+interface EmptyInboxProps {
+  filter: InboxFilter;
+  searchText: string;
+  onClearFilter: () => void;
+}
+
+function EmptyInbox({ filter, searchText, onClearFilter }: EmptyInboxProps): ReactElement {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<InboxFilter>();
-  const query = useInbox(filter);
+  const navigation = useNavigation();
 
-  const emptyState = filter ? (
-    <StateCard
-      icon="checkmark-done-outline"
-      title={t(`requests.list.noMatches.${filter}`)}
-      action={{ label: t('requests.list.showAll'), onPress: () => setFilter(undefined) }}
-    />
-  ) : (
+  if (searchText) {
+    return (
+      <StateCard
+        icon="search-outline"
+        title={t('requests.list.noSearchMatches')}
+        message={t('requests.list.searchHint')}
+        action={filter && { label: t('requests.list.searchAll'), onPress: onClearFilter }}
+      />
+    );
+  }
+  if (filter) {
+    return (
+      <StateCard
+        icon="checkmark-done-outline"
+        title={t(`requests.list.noMatches.${filter}`)}
+        action={{ label: t('requests.list.showAll'), onPress: onClearFilter }}
+      />
+    );
+  }
+  return (
     <StateCard
       icon="file-tray-outline"
       title={t('requests.list.emptyInboxTitle')}
@@ -34,10 +53,23 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
       }}
     />
   );
+}
+
+export function InboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<InboxFilter>();
+  const [searchText, setSearchText] = useState('');
+  const query = useInbox(filter, searchText);
 
   return (
     <Screen>
-      <GradientHeader hasBackButton title={t('requests.inbox')} />
+      <GradientHeader hasBackButton title={t('requests.inbox')}>
+        <SearchField
+          needsConnection
+          placeholder={t('requests.list.searchPlaceholder')}
+          onSearch={setSearchText}
+        />
+      </GradientHeader>
       <ChoiceBar
         options={FILTERS}
         value={filter}
@@ -45,10 +77,16 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
         onChange={setFilter}
       />
       <PagedList
-        key={filter}
+        key={`${filter}/${searchText}`}
         query={query}
         renderItem={({ item }) => <RequestCard request={item} />}
-        emptyState={emptyState}
+        emptyState={
+          <EmptyInbox
+            filter={filter}
+            searchText={searchText}
+            onClearFilter={() => setFilter(undefined)}
+          />
+        }
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/layout/Screen';
@@ -11,28 +11,54 @@ import { Notice } from '../../components/ui/Notice';
 import { FormTextField } from '../../components/ui/TextField';
 import { MAX_REQUEST_MESSAGE_LENGTH } from '../../constants/requests';
 import { useAdvocate } from '../../hooks/useAdvocates';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useSendRequest } from '../../hooks/useRequests';
+import { useFormDraft } from '../../hooks/useFormDraft';
+import {
+  cacheRequest,
+  getRequestDraftKey,
+  useSendRequest,
+  type ContactRequest,
+} from '../../hooks/useRequests';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
+import { hasErrorCode } from '../../services/api/ApiError';
 import { getServices } from '../../services/registry';
+import { showSuccess } from '../../stores/feedbackStore';
 import { contactRequestSchema } from '../../validation/requests';
 import { ContactMethodCard } from './contactRequest/ContactMethodCard';
 import { RequestConfirmation } from './contactRequest/RequestConfirmation';
+import { ReuseRequestNotice } from './contactRequest/ReuseRequestNotice';
+import { useEarlierInput } from './contactRequest/useEarlierInput';
 
-export function ContactRequestScreen({ route }: ScreenProps<'ContactRequest'>): ReactElement {
+export function ContactRequestScreen({
+  navigation,
+  route,
+}: ScreenProps<'ContactRequest'>): ReactElement {
   const { t } = useTranslation();
-  const { advocateId, subject = '' } = route.params;
+  const { advocateId, subject = '', replacedRequest } = route.params;
   const { data: advocate } = useAdvocate(advocateId);
+  const { latestRequest, knownPhone } = useEarlierInput();
   const practiceArea = advocate?.practiceAreas.find((id) => id === route.params.practiceArea);
-  const form = useValidatedForm(contactRequestSchema, {
-    subject,
-    message: '',
-    preferredMethod: 'in_app',
-    phone: '',
-  });
+  const form = useValidatedForm(
+    contactRequestSchema,
+    replacedRequest?.values ?? { subject, message: '', preferredMethod: 'in_app', phone: '' },
+  );
+  const { allowLeave } = useFormDraft(form, getRequestDraftKey(replacedRequest?.id ?? advocateId));
   const sendRequest = useSendRequest();
-  useDiscardGuard(form.formState.isDirty && !sendRequest.isSuccess);
+  // The advocate may open the request while it is being edited.
+  const [isAlreadyOpened, setIsAlreadyOpened] = useState(false);
+
+  function handleSuccess(request: ContactRequest): void {
+    allowLeave();
+    if (!replacedRequest) return getServices().playHaptic('success');
+    showSuccess(t('requests.form.sentTitle'));
+    cacheRequest(request);
+    navigation.popTo('RequestDetail', { requestId: request.id });
+  }
+
+  function handleError(error: Error): void {
+    showFieldErrors(form, error);
+    if (hasErrorCode(error, 'already_opened')) setIsAlreadyOpened(true);
+  }
 
   const submitForm = form.handleSubmit(({ phone, ...values }) =>
     sendRequest.mutate(
@@ -41,20 +67,19 @@ export function ContactRequestScreen({ route }: ScreenProps<'ContactRequest'>): 
         advocateId,
         practiceArea,
         phone: values.preferredMethod === 'phone' ? phone : null,
+        replacedRequestId: isAlreadyOpened ? undefined : replacedRequest?.id,
       },
-      {
-        onSuccess: () => getServices().playHaptic('success'),
-        onError: (error) => showFieldErrors(form, error),
-      },
+      { onSuccess: handleSuccess, onError: handleError },
     ),
   );
 
-  if (sendRequest.isSuccess) return <RequestConfirmation request={sendRequest.data} />;
+  if (sendRequest.isSuccess && !replacedRequest)
+    return <RequestConfirmation request={sendRequest.data} />;
 
   return (
     <Screen>
       <TopBar
-        title={t('requests.form.title')}
+        title={t(replacedRequest ? 'requests.form.editTitle' : 'requests.form.title')}
         subtitle={advocate?.displayName}
         leading={
           advocate && (
@@ -63,6 +88,9 @@ export function ContactRequestScreen({ route }: ScreenProps<'ContactRequest'>): 
         }
       />
       <ScrollBody>
+        {latestRequest && !replacedRequest && (
+          <ReuseRequestNotice form={form} request={latestRequest} />
+        )}
         <Notice
           tone="warning"
           icon="lock-closed-outline"
@@ -74,7 +102,7 @@ export function ContactRequestScreen({ route }: ScreenProps<'ContactRequest'>): 
             name="subject"
             nextField="message"
             label={t('requests.form.subject')}
-            autoFocus={!subject}
+            autoFocus={!subject && !replacedRequest}
           />
           <FormTextField
             multiline
@@ -86,11 +114,11 @@ export function ContactRequestScreen({ route }: ScreenProps<'ContactRequest'>): 
             autoFocus={Boolean(subject)}
           />
         </Card>
-        <ContactMethodCard form={form} />
+        <ContactMethodCard form={form} knownPhone={knownPhone} />
       </ScrollBody>
       <SubmitFooter
         form={form}
-        label={t('requests.form.send')}
+        label={t(isAlreadyOpened ? 'requests.form.sendAsNew' : 'requests.form.send')}
         mutation={sendRequest}
         onPress={submitForm}
       />

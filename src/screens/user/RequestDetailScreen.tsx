@@ -11,8 +11,8 @@ import type { ScreenProps } from '../../navigation/types';
 import { isNotFoundError } from '../../services/api/ApiError';
 import { CounterpartCard } from './requestDetail/CounterpartCard';
 import { OtherAdvocatesCard } from './requestDetail/OtherAdvocatesCard';
+import { RequestActions } from './requestDetail/RequestActions';
 import { RequestFooter } from './requestDetail/RequestFooter';
-import { SafetyActions } from './requestDetail/SafetyActions';
 import { StatusSummary } from './requestDetail/StatusSummary';
 
 interface RequestDetailProps {
@@ -41,7 +41,7 @@ function RequestDetail({ request, onRefresh }: RequestDetailProps): ReactElement
         <StatusSummary request={request} />
         {needsAnotherAdvocate && <OtherAdvocatesCard request={request} />}
         <RequestTextCard request={request} />
-        <SafetyActions request={request} />
+        <RequestActions request={request} />
       </ScrollBody>
       <RequestFooter request={request} />
     </Screen>
@@ -57,5 +57,5 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
   if (!query.data || isNotFoundError(query.error)) {
     return <PlaceholderScreen title={t('requests.detail.title')} query={query} skeletonCount={2} />;
   }
-  return <RequestDetail request={query.data} onRefresh={query.refetch} />;
+  return <RequestDetail key={query.data.id} request={query.data} onRefresh={query.refetch} />;
 }

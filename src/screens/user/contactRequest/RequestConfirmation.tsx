@@ -10,6 +10,7 @@ import { Button } from '../../../components/ui/Button';
 import { Row } from '../../../components/ui/Stack';
 import { StateCard } from '../../../components/ui/StateCard';
 import type { ContactRequest } from '../../../hooks/useRequests';
+import { isListInStack, returnToList } from '../../../navigation/requestActions';
 
 export function RequestConfirmation({ request }: { request: ContactRequest }): ReactElement {
   const { t } = useTranslation();
@@ -28,17 +29,15 @@ export function RequestConfirmation({ request }: { request: ContactRequest }): R
       </ScrollBody>
       <Footer>
         <Row wrap>
-          <Button
-            fill
-            variant="tonal"
-            label={t('requests.myRequests')}
-            onPress={() => navigation.dispatch(StackActions.replace('MyRequests'))}
-          />
-          <Button
-            fill
-            label={t('common.done')}
-            onPress={() => navigation.dispatch(StackActions.popToTop())}
-          />
+          {!isListInStack('MyRequests') && (
+            <Button
+              fill
+              variant="tonal"
+              label={t('requests.myRequests')}
+              onPress={() => navigation.dispatch(StackActions.replace('MyRequests'))}
+            />
+          )}
+          <Button fill label={t('common.done')} onPress={() => returnToList('MyRequests')} />
         </Row>
       </Footer>
     </Screen>

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui/Button';
 import { ErrorNotice } from '../../../components/ui/Notice';
+import { PresetChips } from '../../../components/ui/PresetChips';
 import { Sheet } from '../../../components/ui/Sheet';
 import { FormTextField } from '../../../components/ui/TextField';
 import { MAX_DECLINE_NOTE_LENGTH } from '../../../constants/requests';
 import { useDeclineRequest, type ContactRequest } from '../../../hooks/useRequests';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { declineSchema } from '../../../validation/requests';
+
+const PRESET_IDS = ['area', 'busy', 'court', 'legalAid'] as const;
 
 interface DeclineSheetProps {
   request: ContactRequest;
@@ -39,14 +42,24 @@ export function DeclineSheet({ request, onClose }: DeclineSheetProps): ReactElem
       }
     >
       {request.contactState === 'open' && (
-        <FormTextField
-          multiline
-          form={form}
-          name="note"
-          label={t('requests.decline.note')}
-          hint={t('requests.decline.noteHint')}
-          characterLimit={MAX_DECLINE_NOTE_LENGTH}
-        />
+        <>
+          <PresetChips
+            form={form}
+            name="note"
+            presets={PRESET_IDS.map((id) => ({
+              label: t(`requests.decline.presets.${id}.label`),
+              text: t(`requests.decline.presets.${id}.text`),
+            }))}
+          />
+          <FormTextField
+            multiline
+            form={form}
+            name="note"
+            label={t('requests.decline.note')}
+            hint={t('requests.decline.noteHint')}
+            characterLimit={MAX_DECLINE_NOTE_LENGTH}
+          />
+        </>
       )}
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -20,17 +20,21 @@ import { reportSchema } from '../../../validation/requests';
 
 interface ReportSheetProps {
   request: ContactRequest;
+  /** Called after the report is sent, if the person also chose to block. */
+  onBlock: () => void;
   onClose: () => void;
 }
 
-export function ReportSheet({ request, onClose }: ReportSheetProps): ReactElement {
+export function ReportSheet({ request, onBlock, onClose }: ReportSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useValidatedForm(reportSchema, { details: '' });
   const { field: reason, fieldState } = useController({ control: form.control, name: 'reason' });
   const report = useReportCounterpart(request.id);
+  const [shouldBlock, setShouldBlock] = useState(false);
 
   function handleSuccess(): void {
     showSuccess(t('requests.report.sent'));
+    if (shouldBlock) onBlock();
     onClose();
   }
   const submitForm = form.handleSubmit(
@@ -51,6 +55,15 @@ export function ReportSheet({ request, onClose }: ReportSheetProps): ReactElemen
             error={fieldState.error?.message}
           />
           <ErrorNotice error={report.error} />
+          {request.contactState !== 'blocked' && (
+            <OptionRow
+              role="checkbox"
+              label={t('requests.report.alsoBlock')}
+              isSelected={shouldBlock}
+              disabled={report.isPending}
+              onPress={() => setShouldBlock(!shouldBlock)}
+            />
+          )}
           <Button
             needsConnection
             label={t('requests.report.send')}

@@ -1,93 +1,46 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Footer } from '../../../components/layout/Screen';
 import { ClosedContactFooter } from '../../../components/requests/ClosedContactFooter';
 import { Button } from '../../../components/ui/Button';
-import { Row } from '../../../components/ui/Stack';
-import { useWithdrawRequest, type ContactRequest } from '../../../hooks/useRequests';
-import { composeEmail, dialPhone } from '../../../services/openExternalUrl';
-import { askConfirmation } from '../../../stores/feedbackStore';
+import { cacheRequest, useNextRequest, type ContactRequest } from '../../../hooks/useRequests';
+import { ContactFooter } from './ContactFooter';
 import { DecisionFooter } from './DecisionFooter';
+import { UnopenedFooter } from './UnopenedFooter';
 
-interface RequestFooterProps {
-  request: ContactRequest;
-}
-
-function WithdrawFooter({ request }: RequestFooterProps): ReactElement {
+function NextRequestButton({ nextRequest }: { nextRequest: ContactRequest }): ReactElement {
   const { t } = useTranslation();
-  const withdrawal = useWithdrawRequest(request.id);
+  const navigation = useNavigation();
 
-  async function confirmWithdrawal(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('requests.withdraw.title'),
-      message: t('requests.withdraw.message'),
-      confirmLabel: t('requests.withdraw.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) withdrawal.mutate();
+  function openNextRequest(): void {
+    cacheRequest(nextRequest);
+    navigation.dispatch(StackActions.replace('RequestDetail', { requestId: nextRequest.id }));
   }
 
   return (
-    <Footer>
-      <Button
-        needsConnection
-        variant="tonal"
-        icon="arrow-undo-outline"
-        label={t('requests.withdraw.action')}
-        isLoading={withdrawal.isPending}
-        onPress={confirmWithdrawal}
-      />
-    </Footer>
-  );
-}
-
-function ContactFooter({ request }: RequestFooterProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { phone, email } = request.requester;
-  const isAdvocate = request.callerSide === 'advocate';
-  return (
-    <Footer>
-      <Row wrap style={{ alignItems: 'stretch' }}>
-        {isAdvocate && phone ? (
-          <Button
-            fill
-            isCompact
-            variant="tonal"
-            icon="call-outline"
-            label={t('requests.detail.call')}
-            onPress={() => dialPhone(phone)}
-          />
-        ) : null}
-        {isAdvocate && email ? (
-          <Button
-            fill
-            isCompact
-            variant="tonal"
-            icon="mail-outline"
-            label={t('requests.methods.email')}
-            onPress={() => composeEmail(email)}
-          />
-        ) : null}
-        <Button
-          fill
-          label={t('requests.detail.openConversation')}
-          onPress={() =>
-            navigation.navigate('Conversation', { requestId: request.id }, { pop: true })
-          }
-        />
-      </Row>
-    </Footer>
+    <Button
+      variant="tonal"
+      icon="arrow-forward"
+      label={t('requests.detail.nextRequest')}
+      onPress={openNextRequest}
+    />
   );
 }
 
 /** Shows the actions that the request's state allows the caller. */
-export function RequestFooter({ request }: RequestFooterProps): ReactElement | null {
+export function RequestFooter({ request }: { request: ContactRequest }): ReactElement | null {
+  const { status } = request;
+  const nextRequest = useNextRequest(request);
+  const nextButton = nextRequest && <NextRequestButton nextRequest={nextRequest} />;
+
   if (request.callerSide === 'advocate' && !request.decidedAt)
     return <DecisionFooter request={request} />;
-  if (request.contactState !== 'open') return <ClosedContactFooter request={request} />;
-  if (request.status === 'accepted') return <ContactFooter request={request} />;
-  return request.status === 'sent' ? <WithdrawFooter request={request} /> : null;
+  if (request.contactState !== 'open')
+    return <ClosedContactFooter request={request}>{nextButton}</ClosedContactFooter>;
+  if (status === 'accepted') return <ContactFooter request={request}>{nextButton}</ContactFooter>;
+  if (status === 'sent' || (status === 'withdrawn' && request.advocate.listing))
+    return <UnopenedFooter request={request} />;
+  return nextButton ? <Footer>{nextButton}</Footer> : null;
 }

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { STATUS_APPEARANCE } from '../../../components/requests/RequestStatusPill';
+import { STATUS_APPEARANCE } from '../../../components/requests/statusPills';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';

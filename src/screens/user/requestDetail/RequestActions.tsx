@@ -8,13 +8,16 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { ContactRequest } from '../../../hooks/useRequests';
 import { askConfirmation } from '../../../stores/feedbackStore';
 import { getCounterpart } from '../../../utils/counterpart';
+import { ArchiveRow } from './ArchiveRow';
+import { RemoveRow } from './RemoveRow';
 import { ReportSheet } from './ReportSheet';
 
-export function SafetyActions({ request }: { request: ContactRequest }): ReactElement {
+export function RequestActions({ request }: { request: ContactRequest }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const block = useBlockCounterpart(request.id);
   const [isReporting, setIsReporting] = useState(false);
+  const { reportStatus } = request;
 
   async function confirmBlock(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -29,14 +32,29 @@ export function SafetyActions({ request }: { request: ContactRequest }): ReactEl
   return (
     <>
       <RowGroup>
-        <ListRow
-          icon="flag-outline"
-          tone="neutral"
-          title={t('requests.report.action')}
-          subtitle={t('requests.report.hint')}
-          disabled={!isOnline}
-          onPress={() => setIsReporting(true)}
-        />
+        {request.callerSide === 'user' ? (
+          <RemoveRow request={request} />
+        ) : (
+          <ArchiveRow request={request} />
+        )}
+        {reportStatus && (
+          <ListRow
+            icon="flag"
+            tone="info"
+            title={t(`requests.report.statuses.${reportStatus}.title`)}
+            subtitle={t(`requests.report.statuses.${reportStatus}.hint`)}
+          />
+        )}
+        {reportStatus !== 'open' && (
+          <ListRow
+            icon="flag-outline"
+            tone="neutral"
+            title={t(reportStatus ? 'requests.report.again' : 'requests.report.action')}
+            subtitle={t('requests.report.hint')}
+            disabled={!isOnline}
+            onPress={() => setIsReporting(true)}
+          />
+        )}
         {request.contactState !== 'blocked' && (
           <ListRow
             icon="ban-outline"
@@ -48,7 +66,13 @@ export function SafetyActions({ request }: { request: ContactRequest }): ReactEl
           />
         )}
       </RowGroup>
-      {isReporting && <ReportSheet request={request} onClose={() => setIsReporting(false)} />}
+      {isReporting && (
+        <ReportSheet
+          request={request}
+          onBlock={block.mutate}
+          onClose={() => setIsReporting(false)}
+        />
+      )}
     </>
   );
 }

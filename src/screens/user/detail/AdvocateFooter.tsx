@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Footer } from '../../../components/layout/Screen';
+import { Button } from '../../../components/ui/Button';
+import { Row } from '../../../components/ui/Stack';
+import type { Advocate } from '../../../hooks/useAdvocates';
+import { useAccount } from '../../../hooks/useAuth';
+import type { StackParams } from '../../../navigation/types';
+import { composeEmail, dialPhone } from '../../../services/openExternalUrl';
+
+interface AdvocateFooterProps {
+  advocate: Advocate;
+  searchContext: Omit<StackParams['AdvocateDetail'], 'accountId'>;
+}
+
+export function AdvocateFooter({ advocate, searchContext }: AdvocateFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { accountId, phone, officeEmail } = advocate;
+  const isOwnProfile = useAccount()?.id === accountId;
+  return (
+    <Footer>
+      <Row wrap style={{ alignItems: 'stretch' }}>
+        {phone ? (
+          <Button
+            isCompact
+            variant="tonal"
+            icon="call-outline"
+            label={t('directory.call')}
+            onPress={() => dialPhone(phone)}
+            fill
+          />
+        ) : null}
+        {officeEmail ? (
+          <Button
+            isCompact
+            variant="tonal"
+            icon="mail-outline"
+            label={t('directory.email')}
+            onPress={() => composeEmail(officeEmail)}
+            fill
+          />
+        ) : null}
+        {isOwnProfile ? (
+          <Button
+            fill
+            label={t('profile.editProfile')}
+            onPress={() => navigation.navigate('ProfileEditor')}
+          />
+        ) : (
+          <Button
+            fill
+            needsConnection
+            label={t('directory.sendRequest')}
+            onPress={() =>
+              navigation.navigate('ContactRequest', { advocateId: accountId, ...searchContext })
+            }
+          />
+        )}
+      </Row>
+    </Footer>
+  );
+}

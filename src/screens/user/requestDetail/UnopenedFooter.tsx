@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Footer } from '../../../components/layout/Screen';
+import { Button } from '../../../components/ui/Button';
+import { Row } from '../../../components/ui/Stack';
+import { useWithdrawRequest, type ContactRequest } from '../../../hooks/useRequests';
+import { askConfirmation } from '../../../stores/feedbackStore';
+import { toRequestValues } from '../../../validation/requests';
+
+/** The sender's actions on a request that is sent or withdrawn. */
+export function UnopenedFooter({ request }: { request: ContactRequest }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const withdrawal = useWithdrawRequest(request.id);
+  const isSent = request.status === 'sent';
+
+  async function confirmWithdrawal(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('requests.withdraw.title'),
+      message: t('requests.withdraw.message'),
+      confirmLabel: t('requests.withdraw.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) withdrawal.mutate();
+  }
+
+  function openForm(): void {
+    navigation.navigate('ContactRequest', {
+      advocateId: request.advocateId,
+      practiceArea: request.practiceArea ?? undefined,
+      replacedRequest: { id: request.id, values: toRequestValues(request) },
+    });
+  }
+
+  return (
+    <Footer>
+      <Row wrap>
+        {isSent && (
+          <Button
+            fill
+            needsConnection
+            variant="tonal"
+            label={t('requests.withdraw.confirm')}
+            accessibilityLabel={t('requests.withdraw.action')}
+            isLoading={withdrawal.isPending}
+            onPress={confirmWithdrawal}
+          />
+        )}
+        {request.advocate.listing && (
+          <Button
+            fill
+            needsConnection
+            variant={isSent ? 'tonal' : 'primary'}
+            label={t(isSent ? 'requests.resend.sent' : 'requests.resend.withdrawn')}
+            onPress={openForm}
+          />
+        )}
+      </Row>
+    </Footer>
+  );
+}

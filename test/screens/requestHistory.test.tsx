@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+import {
+  addAcceptedRequest,
+  addBlock,
+  addMessage,
+  addRequest,
+  SAMPLE_REQUEST,
+  type AddedRequest,
+} from '../../dev/standIn/requestFactories';
+import { queryClient } from '../../src/services/api/queryClient';
+import { expectAccessibleControls } from '../support/accessibility';
+import { pressControl } from '../support/interactions';
+import { renderApp, standIn } from '../support/renderApp';
+
+async function renderProfile({ user, advocate }: AddedRequest): Promise<void> {
+  await renderApp({
+    signedInAs: user,
+    screen: 'AdvocateDetail',
+    params: { accountId: advocate.account.id },
+  });
+}
+
+function addConversation(): AddedRequest {
+  const request = addAcceptedRequest(standIn.state);
+  addMessage(standIn.state, request.advocate, request.requestId, 'Come at four.');
+  return request;
+}
+
+describe("the advocate's profile", () => {
+  test('links to a pending request', async () => {
+    await renderProfile(addRequest(standIn.state));
+
+    await pressControl(/^Your request is not opened yet/);
+
+    expect(await screen.findByText(SAMPLE_REQUEST.message)).toBeOnTheScreen();
+  });
+
+  test('links to a conversation', async () => {
+    await renderProfile(addConversation());
+
+    await pressControl(/^Your request was accepted/);
+
+    expect(await screen.findByText('Come at four.')).toBeOnTheScreen();
+  });
+
+  test('offers Send request to a blocked advocate only after Unblock', async () => {
+    const request = addRequest(standIn.state);
+    addBlock(standIn.state, request.user, request.advocate);
+    await renderProfile(request);
+    await screen.findByText('You have blocked this person.');
+    expect(screen.queryByRole('button', { name: 'Send request' })).not.toBeOnTheScreen();
+    expectAccessibleControls();
+
+    await pressControl('Unblock');
+
+    expect(await screen.findByRole('button', { name: 'Send request' })).toBeOnTheScreen();
+  });
+});
+
+describe('removing a request', () => {
+  test('returns to My requests without it', async () => {
+    await renderApp({ signedInAs: addRequest(standIn.state).user, screen: 'MyRequests' });
+    await pressControl(/, Sent,/);
+
+    await pressControl(/^Remove from my list/);
+    await pressControl('Remove');
+
+    expect(await screen.findByText('No requests yet')).toBeOnTheScreen();
+  });
+
+  test('leaves nothing of it or its messages in the query cache', async () => {
+    const request = addConversation();
+    await renderProfile(request);
+    await pressControl(/^Your request was accepted/);
+    await screen.findByText('Come at four.');
+    await pressControl(/^Request details/);
+
+    await pressControl(/^Remove from my list/);
+    await pressControl('Remove');
+
+    await screen.findByRole('tab', { name: 'Advocates' });
+    const cachedData = queryClient.getQueriesData({}).map(([, data]) => data);
+    expect(JSON.stringify(cachedData)).not.toContain(request.requestId);
+  });
+
+  test('warns that a reply brings it back', async () => {
+    const { user, requestId } = addRequest(standIn.state);
+    await renderApp({ signedInAs: user, screen: 'RequestDetail', params: { requestId } });
+
+    await pressControl(/^Remove from my list/);
+
+    expect(
+      await screen.findByText(/keeps their copy. It comes back if they reply/),
+    ).toBeOnTheScreen();
+  });
+
+  test("warns that a blocked advocate's name stays in Blocked people", async () => {
+    const { user, advocate, requestId } = addRequest(standIn.state);
+    addBlock(standIn.state, user, advocate);
+    await renderApp({ signedInAs: user, screen: 'RequestDetail', params: { requestId } });
+
+    await pressControl(/^Remove from my list/);
+
+    expect(await screen.findByText(/keeps their copy. Their name stays/)).toBeOnTheScreen();
+  });
+});
