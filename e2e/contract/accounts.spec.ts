@@ -86,6 +86,17 @@ test('a wrong current password answers 403', async ({ api }) => {
   await expect(response).rejects.toMatchObject({ status: 403, code: 'wrong_password' });
 });
 
+test('a changed email signs in', async ({ api }) => {
+  const session = await api.createAccount();
+  const email = `new-${session.account.email}`;
+
+  await api.call('PUT /me/email', { as: session, body: { email, currentPassword: TEST_PASSWORD } });
+
+  expect((await api.signIn({ email, password: TEST_PASSWORD })).account.id).toBe(
+    session.account.id,
+  );
+});
+
 test('a password change ends the other sessions only', async ({ api }) => {
   const session = await api.createAccount();
   const otherSession = await api.signIn({ email: session.account.email, password: TEST_PASSWORD });

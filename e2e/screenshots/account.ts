@@ -30,6 +30,13 @@ scenario('change password', async ({ app, page, logins, capture }) => {
   await capture('change-password-refused');
 });
 
+scenario('change email', async ({ app, page, logins, capture }) => {
+  await app.open({ signedInAs: logins.user, screen: 'Account' });
+  await page.getByRole('button', { name: 'Change email' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await capture('change-email-invalid', { small: true });
+});
+
 scenario('session expiry', async ({ app, page, logins, capture }) => {
   await app.refuseRoute('GET /advocates', 'Please sign in again.', 401);
   await app.open({ signedInAs: logins.user });

@@ -1,7 +1,8 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 
 import { callApi } from '../services/api/client';
+import { queryClient } from '../services/api/queryClient';
 import type { BodyOf } from '../services/api/types';
 import { getServices } from '../services/registry';
 import { ACCOUNT_DIRECTORY } from '../stores/persistence';
@@ -11,14 +12,22 @@ import { useExclusiveMutation } from './useExclusiveMutation';
 
 const EXPORT_PATH = `${ACCOUNT_DIRECTORY}/pairvi-data.json`;
 
+function showSavedAccount(account: Account): void {
+  updateAccount(account);
+  void queryClient.invalidateQueries({ queryKey: ['account'] });
+}
+
 export function useUpdateAccount(): UseMutationResult<Account, Error, BodyOf<'PATCH /me'>> {
-  const queryClient = useQueryClient();
   return useExclusiveMutation({
     mutationFn: (body) => callApi('PATCH /me', { body }),
-    onSuccess: (account) => {
-      updateAccount(account);
-      void queryClient.invalidateQueries({ queryKey: ['account'] });
-    },
+    onSuccess: showSavedAccount,
+  });
+}
+
+export function useChangeEmail(): UseMutationResult<Account, Error, BodyOf<'PUT /me/email'>> {
+  return useExclusiveMutation({
+    mutationFn: (body) => callApi('PUT /me/email', { body }),
+    onSuccess: showSavedAccount,
   });
 }
 

@@ -32,3 +32,8 @@ export const changePasswordSchema = object({
   currentPassword: currentPasswordField,
   newPassword: newPasswordField,
 });
+
+export const changeEmailSchema = object({
+  email: emailField,
+  currentPassword: currentPasswordField,
+});

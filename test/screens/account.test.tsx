@@ -24,6 +24,17 @@ test('an edited name is shown after saving', async () => {
   expect(await screen.findByText('Asha Rao')).toBeVisible();
 });
 
+test('a mistyped email can be corrected', async () => {
+  await renderAccount(addAccount(standIn.state, { email: 'asha@example.con' }));
+  await pressControl('Change email');
+  await fillFields({ Email: 'asha@example.com', 'Current password': TEST_PASSWORD });
+  expectAccessibleControls();
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('asha@example.com')).toBeVisible();
+});
+
 test('the dark theme applies at once', async () => {
   await renderAccount();
 

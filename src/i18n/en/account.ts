@@ -65,7 +65,7 @@ export const account = {
       },
       rights: {
         title: 'Your choices',
-        text: 'In Account you can correct your name, export your data, turn off emails, or withdraw your consent by asking us to delete everything.',
+        text: 'In Account you can correct your name and email, export your data, turn off emails, or withdraw your consent by asking us to delete everything.',
       },
     },
     grievanceContact: 'Grievance contact',
@@ -73,4 +73,6 @@ export const account = {
     disclaimer:
       'Pairvi is a directory and a library, not a law firm. It does not advertise, rank or recommend advocates, and nothing here is legal advice. Guides are summaries and forms are templates. Acts may be out of date: check the official Gazette before you rely on one.',
   },
+  changeEmail: 'Change email',
+  emailChanged: 'Email changed',
 };

@@ -77,7 +77,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
             onPress={() => navigation.navigate('Downloads')}
           />
         </RowGroup>
-        <PreferenceSettings account={account} />
+        <PreferenceSettings />
         <PrivacyActions />
         <RowGroup>
           <ListRow

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/ui/Button';
-import { ErrorNotice } from '../../../components/ui/Notice';
+import { SubmitButton } from '../../../components/layout/SubmitFooter';
 import { Sheet } from '../../../components/ui/Sheet';
 import { FormTextField } from '../../../components/ui/TextField';
 import { useUpdateAccount } from '../../../hooks/useAccountSettings';
@@ -36,14 +35,7 @@ export function EditNameSheet({
       title={t('account.editName')}
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <Button
-          needsConnection
-          label={t('common.save')}
-          isLoading={update.isPending}
-          onPress={submitForm}
-        />
-      }
+      footer={<SubmitButton label={t('common.save')} mutation={update} onPress={submitForm} />}
     >
       <FormTextField
         autoFocus
@@ -55,7 +47,6 @@ export function EditNameSheet({
         returnKeyType="done"
         onSubmitEditing={() => void submitForm()}
       />
-      <ErrorNotice error={update.error} />
     </Sheet>
   );
 }

@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MailUpdatesSwitch } from '../../../components/requests/MailUpdatesSwitch';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
-import { SwitchRow } from '../../../components/ui/ListRow';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Column } from '../../../components/ui/Stack';
 import { SPACING } from '../../../constants/theme';
-import { useUpdateAccount } from '../../../hooks/useAccountSettings';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { showError } from '../../../stores/feedbackStore';
 import { setLanguage, setThemeMode, usePreferenceStore } from '../../../stores/preferenceStore';
-import type { Account } from '../../../stores/sessionStore';
 
 const THEME_OPTIONS = [
   { id: 'system', icon: 'phone-portrait-outline' },
@@ -22,11 +18,9 @@ const THEME_OPTIONS = [
 
 const LANGUAGE_IDS = ['system', 'en', 'hi'] as const;
 
-export function PreferenceSettings({ account }: { account: Account }): ReactElement {
+export function PreferenceSettings(): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { themeMode, language } = usePreferenceStore();
-  const update = useUpdateAccount();
 
   return (
     <>
@@ -53,15 +47,7 @@ export function PreferenceSettings({ account }: { account: Account }): ReactElem
             onChange={(id) => setLanguage(id === 'system' ? null : id)}
           />
         </Column>
-        <SwitchRow
-          title={t('account.mailNotifications')}
-          subtitle={t('account.mailNotificationsHint')}
-          value={account.mailNotifications}
-          disabled={!isOnline || update.isPending}
-          onChange={(mailNotifications) =>
-            update.mutate({ mailNotifications }, { onError: showError })
-          }
-        />
+        <MailUpdatesSwitch hint={t('account.mailNotificationsHint')} />
       </Card>
     </>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../../components/ui/Card';
@@ -12,6 +12,7 @@ import {
 } from '../../../hooks/useAccountSettings';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { askConfirmation, showError, showSuccess } from '../../../stores/feedbackStore';
+import { ChangeEmailSheet } from './ChangeEmailSheet';
 
 export function PrivacyActions(): ReactElement {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function PrivacyActions(): ReactElement {
   const signOutOthers = useSignOutOtherDevices();
   const exportData = useExportAccountData();
   const requestDeletion = useRequestDeletion();
+  const [isChangingEmail, setIsChangingEmail] = useState(false);
 
   async function confirmSignOutOthers(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -54,6 +56,11 @@ export function PrivacyActions(): ReactElement {
           onPress={() => navigation.navigate('ChangePassword')}
         />
         <ListRow
+          icon="mail-outline"
+          title={t('account.changeEmail')}
+          onPress={() => setIsChangingEmail(true)}
+        />
+        <ListRow
           icon="ban-outline"
           title={t('requests.block.listTitle')}
           onPress={() => navigation.navigate('BlockedPeople')}
@@ -82,6 +89,7 @@ export function PrivacyActions(): ReactElement {
           onPress={confirmDeletion}
         />
       </RowGroup>
+      {isChangingEmail && <ChangeEmailSheet onClose={() => setIsChangingEmail(false)} />}
     </>
   );
 }
