@@ -54,6 +54,8 @@ export const actHandlers: Handlers = {
       blogs,
       practiceAreas: [],
       suggestsViolence: false,
+      missingActTitle: null,
+      schedules: [],
       mappingNotes: [],
     };
   },

@@ -104,6 +104,33 @@ describe('a citation', () => {
   });
 });
 
+describe('a known act that the library lacks', () => {
+  test.each(['motor vehicles act', 'MVA', 'section 185 MV Act'])('"%s" says so', async (query) => {
+    await createAct(app.db, { sections: [{ number: '900', text: 'See the Motor Vehicles Act.' }] });
+
+    expect(await search(query)).toMatchObject({
+      missingActTitle: 'Motor Vehicles Act, 1988',
+      sections: [],
+    });
+  });
+
+  test.each(['motor vehicles', 'dowry', 'arbitration', 'atrocities', 'insolvency and bankruptcy'])(
+    '"%s" is searched as words',
+    async (query) => {
+      expect((await search(query)).missingActTitle).toBeNull();
+    },
+  );
+});
+
+test('a statement of self-harm offers help and no section', async () => {
+  await createAct(app.db, { sections: [{ number: '901', heading: 'Attempt to commit suicide' }] });
+
+  expect(await search('I want to commit suicide')).toMatchObject({
+    suggestsViolence: true,
+    sections: [],
+  });
+});
+
 describe('words', () => {
   test.each([
     ['a heading before a mention', 'penalty', 'MTA 5'],

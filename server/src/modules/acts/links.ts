@@ -21,10 +21,11 @@ export async function resolveLinks(
   const referencesBySection = sections.map((section) => ({
     sectionId: section.id,
     references: findTextReferences(section.text, act.unitName).flatMap((reference) => {
-      const targetAct = reference.citedAct ? resolveCitedAct(catalog, reference.citedAct) : act;
+      const otherAct = reference.citedAct && resolveCitedAct(catalog, reference.citedAct);
+      const targetAct = reference.citedAct ? otherAct : act;
       // "Article 5 of the Limitation Act" is an entry of its Schedule, not its section 5.
       return targetAct?.unitName === reference.unitName
-        ? [{ ...reference, actId: targetAct.id }]
+        ? [{ ...reference, actId: targetAct.id, actTitle: otherAct?.fullTitle }]
         : [];
     }),
   }));
@@ -36,10 +37,10 @@ export async function resolveLinks(
   return new Map(
     referencesBySection.map(({ sectionId, references }) => [
       sectionId,
-      references.flatMap(({ start, end, actId, numberKey }) => {
+      references.flatMap(({ start, end, actId, actTitle, numberKey }) => {
         const target = targets.find(actId, numberKey);
         return target && target.id !== sectionId
-          ? [{ start, end, actId, sectionId: target.id }]
+          ? [{ start, end, actId, actTitle, sectionId: target.id }]
           : [];
       }),
     ]),

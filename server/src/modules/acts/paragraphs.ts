@@ -1,3 +1,4 @@
+import { ROMAN_NUMERALS } from '../../shared/roman-numerals.js';
 import type { Paragraph } from './schemas.js';
 
 type Kind = Paragraph['kind'];
@@ -16,10 +17,8 @@ interface ListItem extends Marker {
 
 const MAX_DEPTH = 4;
 const LABEL = /^\[?\((\d{1,3}-?[A-Za-z]{0,2}|[a-z]{1,6}|[A-Z]{1,4})\)/;
-const ROMAN_UNITS = ['', 'i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
-const ROMAN_NUMERALS = ['', 'x', 'xx', 'xxx'].flatMap((tens) =>
-  ROMAN_UNITS.map((unit) => tens + unit),
-);
+/** "(l)" is a letter, not 50. */
+const CLAUSE_NUMERALS = ROMAN_NUMERALS.filter((numeral) => !numeral.includes('l'));
 const LETTER_BEFORE_NUMERAL: Record<string, string> = { i: 'h', v: 'u', x: 'w' };
 
 const KINDS_BY_OPENING: readonly (readonly [RegExp, Kind])[] = [
@@ -32,7 +31,7 @@ const KINDS_BY_OPENING: readonly (readonly [RegExp, Kind])[] = [
 
 /** Returns 4 for "iv" and for the inserted "iva", and less than 1 for any other kind of label. */
 function readRomanNumeral(label: string): number {
-  return ROMAN_NUMERALS.indexOf(label.replace(/[a-d]$/, ''));
+  return CLAUSE_NUMERALS.indexOf(label.replace(/[a-d]$/, ''));
 }
 
 /** "(i)" is a letter after "(h)", unless "(ii)" follows it. */

@@ -47,6 +47,7 @@ export const SectionLink = Type.Object({
   end: Type.Integer(),
   actId: Uuid,
   sectionId: Uuid,
+  actTitle: Type.Optional(Type.String({ description: 'Set on a link to another act.' })),
 });
 export type SectionLink = Static<typeof SectionLink>;
 

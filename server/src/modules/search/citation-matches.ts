@@ -1,5 +1,5 @@
 import type { Database } from '../../db/client.js';
-import type { ActCatalog } from '../acts/catalog.js';
+import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
 import { lookUpSections, type SectionHeader } from '../acts/queries.js';
 import { resolveTypedCitation, type ResolvedCitation } from '../citations/resolve-citation.js';
 import { findCounterparts, type SectionReference } from '../mappings/counterparts.js';
@@ -11,6 +11,8 @@ import { isContentTerm, tokenizeText, toTerm } from './terms.js';
 export interface CitationMatches {
   matches: SectionMatch[];
   mappingNotes: MappingNote[];
+  /** The acts that the citation names. */
+  acts: CatalogAct[];
   /** True if the query is a citation and nothing else, so that its words need no text search. */
   isWholeQuery: boolean;
 }
@@ -158,6 +160,7 @@ export async function findCitationMatches(
         ...mappingMatches,
       ),
     mappingNotes: mappings.filter(({ sectionId }) => sectionId === null),
+    acts: namedCitations.flatMap(({ acts }) => acts ?? []),
     isWholeQuery,
   };
 }

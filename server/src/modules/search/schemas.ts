@@ -47,6 +47,24 @@ export type SectionHit = Static<typeof SectionHit>;
 export type SectionMatch = Pick<SectionHit, 'id' | 'match'> &
   Partial<Pick<SectionHit, 'provision' | 'isUnambiguous' | 'mappedFrom'>>;
 
+export const ScheduleHit = Type.Object({
+  actId: Uuid,
+  actTitle: Type.String(),
+  actStatus: ActStatus,
+  scheduleIndex: Type.Integer({ description: "The index in the act's `schedules`." }),
+  scheduleTitle: Type.String(),
+  provision: Type.String({
+    description: 'The rule or article: "11(d)". Empty for a whole schedule.',
+  }),
+  heading: Type.String(),
+  snippet: Type.String(),
+  paragraphIndex: ParagraphIndex,
+  headingHighlights: Type.Array(Highlight),
+  match: StringEnum(['citation', 'heading']),
+  isUnambiguous: Type.Boolean({ description: 'The query is a citation of this part alone.' }),
+});
+export type ScheduleHit = Static<typeof ScheduleHit>;
+
 export const MappingNote = Type.Object({ ...Counterpart.properties, mappedFrom: Type.String() });
 export type MappingNote = Static<typeof MappingNote>;
 
@@ -54,7 +72,11 @@ export const SearchResults = Type.Object({
   practiceAreas: Type.Array(Type.Object({ id: Type.String(), label: Type.String() })),
   suggestsViolence: Type.Boolean({ description: 'The query describes violence or a threat.' }),
   acts: Type.Array(ActSummary),
+  missingActTitle: Nullable(
+    Type.String({ description: 'A known act that the query names and the library lacks.' }),
+  ),
   sections: Type.Array(SectionHit),
+  schedules: Type.Array(ScheduleHit),
   mappingNotes: Type.Array(MappingNote, {
     description:
       "A citation's counterparts that cannot be opened: none is listed, or it is not loaded.",

@@ -1,8 +1,7 @@
 import type { Database } from '../../db/client.js';
 import type { Language } from '../../lib/language.js';
 import { normalizeLine } from '../../lib/text.js';
-import type { ActCatalog } from '../acts/catalog.js';
-import { loadCatalog } from '../acts/load-catalog.js';
+import type { CatalogAct } from '../acts/catalog.js';
 import type { ActSummary } from '../acts/schemas.js';
 import { searchActs } from '../acts/service.js';
 import type { BlogSummary } from '../blogs/schemas.js';
@@ -10,26 +9,23 @@ import { listLinkedSectionIds, searchBlogs } from '../blogs/search.js';
 import { searchForms } from '../forms/search.js';
 import { classifyProblem } from '../problem-search/service.js';
 import { PRACTICE_AREAS } from '../reference-data/practice-areas.js';
-import { findCitationMatches, type CitationMatches } from './citation-matches.js';
 import type { SearchQuery, SearchResults, SectionMatch } from './schemas.js';
 import { loadSectionHits, removeDuplicates } from './section-hits.js';
-import { findWordMatches, type WordMatches } from './word-matches.js';
+import { findStatuteMatches, type StatuteMatches } from './statute-matches.js';
 
 const MAX_ACTS = 10;
 const MAX_EDITORIAL_RESULTS = 5;
-const NO_WORD_MATCHES: WordMatches = { terms: [], quoted: [], strong: [], weak: [] };
-
-async function findSections(
-  db: Database,
-  query: string,
-): Promise<{ catalog: ActCatalog; citations: CitationMatches; words: WordMatches }> {
-  const catalog = await loadCatalog(db);
-  const citations = await findCitationMatches(db, catalog, query);
-  const words = citations.isWholeQuery
-    ? NO_WORD_MATCHES
-    : await findWordMatches(db, catalog, query);
-  return { catalog, citations, words };
-}
+const NO_RESULTS: SearchResults = {
+  practiceAreas: [],
+  suggestsViolence: false,
+  acts: [],
+  missingActTitle: null,
+  sections: [],
+  schedules: [],
+  mappingNotes: [],
+  forms: [],
+  blogs: [],
+};
 
 /** A problem in plain words shares few words with the statute, but an editor's guide links the two. */
 async function findGuideSections(
@@ -40,15 +36,20 @@ async function findGuideSections(
   return sectionIds.map((id) => ({ id, match: 'topic' }));
 }
 
-/** "Order 7 Rule 11 CPC" matches no title or section, but the act's Schedule has the answer. */
+/** Without a title match, offers the act that the query names, unless it cites a part of it. */
 function listActResults(
-  catalog: ActCatalog,
+  { catalog, citations, schedules, namedActs }: StatuteMatches,
   query: string,
-  namedActId: string | undefined,
 ): ActSummary[] {
-  const titleMatches = searchActs(catalog, query).slice(0, MAX_ACTS);
-  const namedAct = namedActId && catalog.findById(namedActId)?.summary;
-  return namedAct && titleMatches.length === 0 ? [namedAct] : titleMatches;
+  const titleMatches = searchActs(catalog, query);
+  const hasCitedPart = citations.matches.length > 0 || schedules[0]?.match === 'citation';
+  return titleMatches.length > 0 || hasCitedPart
+    ? titleMatches
+    : [...new Set(namedActs)].flatMap(({ summary }) => summary ?? []);
+}
+
+function getMissingActTitle(namedActs: CatalogAct[]): string | null {
+  return namedActs.some(({ summary }) => summary) ? null : (namedActs[0]?.title ?? null);
 }
 
 export async function searchLibrary(
@@ -57,25 +58,20 @@ export async function searchLibrary(
   language: Language,
 ): Promise<SearchResults> {
   const text = normalizeLine(q);
-  if (!text)
-    return {
-      practiceAreas: [],
-      suggestsViolence: false,
-      acts: [],
-      sections: [],
-      mappingNotes: [],
-      forms: [],
-      blogs: [],
-    };
+  if (!text) return NO_RESULTS;
 
-  const { practiceAreas: areaIds, suggestsViolence } = classifyProblem(text);
+  const { practiceAreas: areaIds, suggestsViolence, suggestsSelfHarm } = classifyProblem(text);
+  // A person at risk needs a helpline, not the offences that their words match.
+  if (suggestsSelfHarm) return { ...NO_RESULTS, suggestsViolence };
+
   const editorialSearch = { text, practiceAreas: areaIds, limit: MAX_EDITORIAL_RESULTS };
-  const [{ catalog, citations, words }, blogs, forms] = await Promise.all([
-    findSections(db, text),
-    searchBlogs(db, editorialSearch),
+  const [statutes, blogs, forms] = await Promise.all([
+    findStatuteMatches(db, text),
+    searchBlogs(db, editorialSearch, language),
     searchForms(db, editorialSearch),
   ]);
 
+  const { catalog, citations, words } = statutes;
   const isProblem = areaIds.length > 0 && !citations.isWholeQuery && words.quoted.length === 0;
   const guide = isProblem ? blogs[0] : undefined;
   const matches = removeDuplicates([
@@ -91,12 +87,10 @@ export async function searchLibrary(
       .flatMap((areaId) => PRACTICE_AREAS.find(({ id }) => id === areaId) ?? [])
       .map(({ id, label }) => ({ id, label: label[language] })),
     suggestsViolence,
-    acts: listActResults(
-      catalog,
-      text,
-      citations.matches.length > 0 ? undefined : words.namedActId,
-    ),
+    acts: listActResults(statutes, text).slice(0, MAX_ACTS),
+    missingActTitle: getMissingActTitle(statutes.namedActs),
     sections: await loadSectionHits(db, catalog, matches.slice(0, limit), words.terms),
+    schedules: statutes.schedules,
     mappingNotes: citations.mappingNotes,
     forms,
     blogs,

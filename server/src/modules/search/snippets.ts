@@ -1,3 +1,4 @@
+import { joinTableCells } from '../../shared/schedule-parts.js';
 import type { Highlight, SectionHit } from './schemas.js';
 import { toTerm } from './terms.js';
 
@@ -58,7 +59,7 @@ export function createSnippet(text: string, findTerms: TermFinder): Snippet {
       1
     : 0;
   const isCutAtEnd = start + SNIPPET_LENGTH < text.length;
-  const passage = text.slice(start, start + SNIPPET_LENGTH).replaceAll('\n', ' ');
+  const passage = joinTableCells(text.slice(start, start + SNIPPET_LENGTH)).replaceAll('\n', ' ');
   const length = isCutAtEnd && passage.includes(' ') ? passage.lastIndexOf(' ') : passage.length;
 
   const prefix = isCutAtStart ? ELLIPSIS : '';

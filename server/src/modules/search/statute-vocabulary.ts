@@ -1,8 +1,8 @@
 import { desc } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { statuteWords } from '../../db/schema/section-search.js';
-import type { ActCatalog } from '../acts/catalog.js';
 import { countEdits } from '../problem-search/vocabulary.js';
+import { cachePerCatalog } from './catalog-cache.js';
 
 type StatuteWord = Pick<typeof statuteWords.$inferSelect, 'word' | 'term' | 'sectionCount'>;
 
@@ -67,8 +67,6 @@ export class StatuteVocabulary {
   }
 }
 
-const vocabularies = new WeakMap<ActCatalog, Promise<StatuteVocabulary>>();
-
 async function buildVocabulary(db: Database): Promise<StatuteVocabulary> {
   const { word, term, sectionCount } = statuteWords;
   return new StatuteVocabulary(
@@ -79,14 +77,4 @@ async function buildVocabulary(db: Database): Promise<StatuteVocabulary> {
   );
 }
 
-/** Loads the vocabulary once for each `catalog`, which every library write replaces. */
-export function loadVocabulary(db: Database, catalog: ActCatalog): Promise<StatuteVocabulary> {
-  const vocabulary =
-    vocabularies.get(catalog) ??
-    buildVocabulary(db).catch((error: unknown) => {
-      vocabularies.delete(catalog);
-      throw error;
-    });
-  vocabularies.set(catalog, vocabulary);
-  return vocabulary;
-}
+export const loadVocabulary = cachePerCatalog(buildVocabulary);

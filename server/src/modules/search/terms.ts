@@ -49,3 +49,8 @@ export function toTerm(word: string): string {
 export function isContentTerm(term: string): boolean {
   return !STOP_WORDS.has(term) && !/^[a-z]$/.test(term);
 }
+
+/** Returns the distinct terms of `text`, without stop words. */
+export function listContentTerms(text: string): string[] {
+  return [...new Set(tokenizeText(text).map(toTerm).filter(isContentTerm))];
+}

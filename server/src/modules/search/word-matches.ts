@@ -11,7 +11,7 @@ import { findTextMatches, NO_TEXT_MATCHES } from './text-matches.js';
 
 export interface WordMatches {
   /** The act that the query names beside its other words. */
-  namedActId?: string;
+  scope?: ActScope;
   /** The terms to highlight. */
   terms: string[];
   /** Sections that the query quotes. */
@@ -118,7 +118,7 @@ export async function findWordMatches(
       ? interleaveMatches(textMatches, topicMatches)
       : interleaveMatches(topicMatches, leadingMatches.slice(0, topicMatches.length));
   return {
-    namedActId: scope?.isExplicit ? scope.actId : undefined,
+    scope: scope?.isExplicit ? scope : undefined,
     terms: [...new Set([...literal.terms, ...scoped.terms, ...reworded.terms])],
     quoted: isTopicQuery ? [] : literal.quoted,
     strong: isTopicQuery ? [...topicMatches, ...textMatches] : mixedMatches,

@@ -1,0 +1,103 @@
+import { isDistinctiveWord, isStatuteWord } from '../../shared/name-keys.js';
+import { isCertainCitation, readScheduleCitation } from '../../shared/schedule-citation.js';
+import { citesTitle, findCitedParts } from '../../shared/schedule-parts.js';
+import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
+import { isConstitution } from '../citations/known-acts.js';
+import { listActMentions, normalizeCitation } from '../citations/resolve-citation.js';
+import type { ScheduleIndex, ScheduleMatch } from './schedule-index.js';
+import type { ScheduleHit } from './schemas.js';
+import { createSnippet, createTermFinder } from './snippets.js';
+import { listContentTerms } from './terms.js';
+
+export interface CitedSchedules {
+  hits: ScheduleHit[];
+  /** Null if the query names no act; empty if it names one that the catalog lacks. */
+  acts: CatalogAct[] | null;
+  /** The query without the citation, if it has more than the act's name. */
+  otherText: string | null;
+}
+
+const MAX_CITED_PARTS = 20;
+const MAX_HEADING_MATCHES = 4;
+/** The least share of a heading's terms that a query must have. */
+const MIN_HEADING_COVERAGE = 0.25;
+
+function createHit({ schedule, part }: ScheduleMatch, terms: string[]): ScheduleHit {
+  const { act, scheduleIndex, title } = schedule;
+  return {
+    actId: act.id,
+    actTitle: act.fullTitle,
+    actStatus: act.status,
+    scheduleIndex,
+    scheduleTitle: title,
+    provision: part.provision,
+    heading: part.heading,
+    headingHighlights: createTermFinder(terms)(part.heading),
+    snippet: createSnippet(part.body.trim(), () => []).snippet,
+    paragraphIndex: part.provision ? part.paragraphIndex : null,
+    match: terms.length > 0 ? 'heading' : 'citation',
+    isUnambiguous: false,
+  };
+}
+
+function findNamedActs(
+  catalog: ActCatalog,
+  words: string[],
+): { acts: CatalogAct[] | null; otherWords: string[] } {
+  const [mention] = listActMentions(catalog, words);
+  if (mention) {
+    return {
+      acts: mention.acts,
+      otherWords: words.toSpliced(mention.start, mention.end - mention.start),
+    };
+  }
+  return words.some(isStatuteWord) && words.some(isDistinctiveWord)
+    ? { acts: catalog.searchNames(words.join(' '), ['title']), otherWords: [] }
+    : { acts: null, otherWords: words };
+}
+
+/** Returns the Orders, rules, schedules or articles of a schedule that `query` cites, or null. */
+export function findCitedSchedules(
+  index: ScheduleIndex,
+  catalog: ActCatalog,
+  query: string,
+): CitedSchedules | null {
+  const citation = readScheduleCitation(normalizeCitation(query));
+  if (!citation) return null;
+  const { acts, otherWords } = findNamedActs(catalog, citation.words);
+  const hasOtherWords = otherWords.some(isDistinctiveWord) || acts?.length === 0;
+  const citesConstitution =
+    citation.unitName === 'article' && (acts?.some(({ title }) => isConstitution(title)) ?? true);
+  if ((hasOtherWords || citesConstitution) && !isCertainCitation(citation)) return null;
+
+  const matches = index.schedules
+    .filter(({ act }) => acts?.some(({ summary }) => summary?.id === act.id) ?? true)
+    .filter(({ title }) => citesTitle(citation, title))
+    .flatMap((schedule) => findCitedParts(citation, schedule).map((part) => ({ schedule, part })));
+  const isUnambiguous = matches.length === 1 && !hasOtherWords;
+  return {
+    hits: matches
+      .slice(0, MAX_CITED_PARTS)
+      .map((match) => ({ ...createHit(match, []), isUnambiguous })),
+    acts,
+    otherText: hasOtherWords ? citation.remainder : null,
+  };
+}
+
+/** Returns the schedule titles and rule headings that have every term of `text`, shortest first. */
+export function findScheduleHeadings(
+  index: ScheduleIndex,
+  { text, actId }: { text: string; actId?: string },
+): ScheduleHit[] {
+  const terms = listContentTerms(text);
+  return (index.headingsByTerm.get(terms[0] ?? '') ?? [])
+    .filter(
+      (heading) =>
+        (actId === undefined || heading.schedule.act.id === actId) &&
+        terms.length >= heading.terms.length * MIN_HEADING_COVERAGE &&
+        terms.every((term) => heading.terms.includes(term)),
+    )
+    .sort((first, second) => first.terms.length - second.terms.length)
+    .slice(0, MAX_HEADING_MATCHES)
+    .map((heading) => createHit(heading, terms));
+}

@@ -1,0 +1,90 @@
+import type { Database } from '../../db/client.js';
+import { isStatuteWord, splitNameWords } from '../../shared/name-keys.js';
+import { splitTitle } from '../acts/act-title.js';
+import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
+import { loadCatalog } from '../acts/load-catalog.js';
+import { createNameKey, isAbbreviation } from '../citations/act-names.js';
+import { findCitationMatches, type CitationMatches } from './citation-matches.js';
+import { loadScheduleIndex } from './schedule-index.js';
+import {
+  findCitedSchedules,
+  findScheduleHeadings,
+  type CitedSchedules,
+} from './schedule-matches.js';
+import type { ScheduleHit } from './schemas.js';
+import { findWordMatches, type WordMatches } from './word-matches.js';
+
+export interface StatuteMatches {
+  catalog: ActCatalog;
+  citations: CitationMatches;
+  words: WordMatches;
+  schedules: ScheduleHit[];
+  /** The acts that the query names, published or not. */
+  namedActs: CatalogAct[];
+}
+
+const NO_CITATIONS: CitationMatches = {
+  matches: [],
+  mappingNotes: [],
+  acts: [],
+  isWholeQuery: true,
+};
+const NO_WORD_MATCHES: WordMatches = { terms: [], quoted: [], strong: [], weak: [] };
+/** What follows the rule in "Order 39 Rule 1 read with section 151". */
+const SECTION_BESIDE_RULE = /(?:r\/w|read with|\bs(?:ec\w*)?\b|धारा).*/;
+
+/** Returns the acts whose name is all of `query`, unless it may be ordinary words: "companies". */
+function findActsByName(catalog: ActCatalog, query: string): CatalogAct[] {
+  const acts = catalog.findByNameKey(createNameKey(query), splitTitle(query).year);
+  const words = splitNameWords(query);
+  return acts.length > 0 && (words.some(isStatuteWord) || isAbbreviation(words)) ? acts : [];
+}
+
+/** Beside a schedule's citation, only a section that the query also cites or quotes is a match. */
+async function findSectionsBesideSchedule(
+  db: Database,
+  catalog: ActCatalog,
+  query: string,
+  { otherText }: CitedSchedules,
+): Promise<Pick<StatuteMatches, 'citations' | 'words'>> {
+  if (otherText === null) return { citations: NO_CITATIONS, words: NO_WORD_MATCHES };
+  const [citations, words] = await Promise.all([
+    findCitationMatches(db, catalog, SECTION_BESIDE_RULE.exec(otherText)?.[0] ?? ''),
+    findWordMatches(db, catalog, query),
+  ]);
+  return {
+    citations: { ...citations, isWholeQuery: true },
+    words: { ...words, strong: [], weak: [] },
+  };
+}
+
+/** Reads `query` as an absent act's name, a schedule's citation, a section's citation, or words. */
+export async function findStatuteMatches(db: Database, query: string): Promise<StatuteMatches> {
+  const catalog = await loadCatalog(db);
+  const noMatches = { catalog, citations: NO_CITATIONS, words: NO_WORD_MATCHES, schedules: [] };
+
+  const namedActs = findActsByName(catalog, query);
+  if (namedActs.length > 0 && namedActs.every(({ summary }) => !summary)) {
+    return { ...noMatches, namedActs };
+  }
+
+  const scheduleIndex = await loadScheduleIndex(db, catalog);
+  const cited = findCitedSchedules(scheduleIndex, catalog, query);
+  if (cited) {
+    const sections = await findSectionsBesideSchedule(db, catalog, query, cited);
+    return { catalog, ...sections, schedules: cited.hits, namedActs: cited.acts ?? [] };
+  }
+
+  const citations = await findCitationMatches(db, catalog, query);
+  if (citations.isWholeQuery) return { ...noMatches, citations, namedActs: citations.acts };
+
+  const words = await findWordMatches(db, catalog, query);
+  const scopeAct = words.scope && catalog.findById(words.scope.actId);
+  return {
+    catalog,
+    citations,
+    words,
+    schedules: findScheduleHeadings(scheduleIndex, words.scope ?? { text: query }),
+    namedActs: scopeAct ? [scopeAct] : [],
+  };
+}

@@ -1,0 +1,145 @@
+import { describe, expect, test } from 'vitest';
+import { createAct } from '../support/acts.js';
+import { createLibraryClient } from './client.js';
+
+const { app, search } = await createLibraryClient();
+
+function buildSchedule(title: string, ...lines: string[]) {
+  return { title, text: lines.join('\n'), amendmentNotes: [] };
+}
+
+const sections = ['1', '7', '11', '35', '39', '151'].map((number) => ({ number }));
+await createAct(app.db, {
+  title: 'Code of Civil Procedure',
+  year: 1908,
+  sections: [...sections, { number: '42', text: 'An order under section 39 or rule 1.' }],
+  schedules: [
+    buildSchedule('Order VII - Plaint', '11. Rejection of plaint.', '(a) One;', '(d) Another.'),
+    buildSchedule(
+      'The First Schedule, Order XXXIX',
+      'TEMPORARY INJUNCTIONS',
+      '1. When a temporary injunction is granted.—On an affidavit.',
+      '2. Breach.—It is restrained.',
+      '[2A. Disobedience.—It is punished.]',
+    ),
+  ],
+});
+await createAct(app.db, {
+  title: 'Limitation Act',
+  year: 1963,
+  sections,
+  schedules: [
+    buildSchedule(
+      'The Schedule',
+      'Suit | Period | From',
+      '35. On a note. | Three years. | Its date.',
+    ),
+  ],
+});
+await createAct(app.db, {
+  title: 'Constitution of India',
+  year: 1950,
+  sections,
+  schedules: [
+    buildSchedule('Sixth Schedule', 'Areas.'),
+    buildSchedule('Seventh Schedule', 'Lists.'),
+  ],
+});
+
+async function listHeadings(query: string): Promise<string[]> {
+  return (await search(query)).schedules.map(({ heading }) => heading);
+}
+
+describe('a citation of a schedule', () => {
+  test.each([
+    ['Order 39 Rule 1', 1, '1', 1],
+    ['O.39 R.1 CPC', 1, '1', 1],
+    ['o39r1cpc', 1, '1', 1],
+    ['order 39(1) C.P.C.', 1, '1', 1],
+    ['आदेश ३९ नियम २क सीपीसी', 1, '2A', 3],
+    ['u/o XXXIX rule 2 A', 1, '2A', 3],
+    ['order 39', 1, '', null],
+    ['Order VII Rule 11 CPC', 0, '11', 0],
+    ['rule 11(d) of Order 7 of the Code of Civil Procedure, 1908', 0, '11(d)', 2],
+    ['article 35 limitation act', 0, '35', 1],
+    ['Art. 35 of the Schedule to the Limitaton Act', 0, '35', 1],
+    ['Seventh Schedule', 1, '', null],
+    ['7th schedule of the constitution', 1, '', null],
+    ['schedule VII', 1, '', null],
+    ['सातवीं अनुसूची', 1, '', null],
+  ])(
+    '"%s" gives that part and no section',
+    async (query, scheduleIndex, provision, paragraphIndex) => {
+      expect(await search(query)).toMatchObject({
+        schedules: [{ scheduleIndex, provision, paragraphIndex, isUnambiguous: true }],
+        sections: [],
+      });
+    },
+  );
+
+  test('gives each listed rule, and a section that is read with them', async () => {
+    expect(await search('Order 39 Rules 1 & 2 r/w 151 CPC')).toMatchObject({
+      schedules: [{ provision: '1' }, { provision: '2' }],
+      sections: [{ number: '151' }],
+    });
+  });
+
+  test('is found among other words', async () => {
+    expect(await listHeadings('application under order 7 rule 11')).toEqual([
+      'Rejection of plaint',
+    ]);
+  });
+
+  test('of a rule that does not exist offers the act', async () => {
+    expect(await search('Order 39 Rule 7 CPC')).toMatchObject({
+      acts: [{ year: 1908 }],
+      schedules: [],
+      sections: [],
+    });
+  });
+
+  test("an article with no act is the Constitution's", async () => {
+    expect(await search('article 35')).toMatchObject({
+      schedules: [],
+      sections: [{ unitName: 'article', number: '35' }],
+    });
+  });
+
+  test('"order" and a number in a sentence are not a citation', async () => {
+    expect(await listHeadings('protection order 7 days')).toEqual([]);
+  });
+});
+
+test.each([
+  ['rejection of plaint', 'Rejection of plaint'],
+  ['plaint rejected CPC', 'Rejection of plaint'],
+  ['temporary injunction', 'When a temporary injunction is granted'],
+  ['temporary injunction', 'The First Schedule, Order XXXIX: TEMPORARY INJUNCTIONS'],
+])('"%s" finds the heading "%s"', async (query, expected) => {
+  expect(await listHeadings(query)).toContain(expected);
+});
+
+test("a table row's snippet has no cell separator", async () => {
+  const { schedules } = await search('article 35 limitation act');
+
+  expect(schedules[0]?.snippet).toBe('Three years. · Its date.');
+});
+
+test("a new edition's schedules replace the indexed ones", async () => {
+  const title = 'Sample Ferries Act';
+  await createAct(app.db, { title, schedules: [buildSchedule('Order L', '1. Ferry tolls.')] });
+  await search('ferry');
+
+  await createAct(app.db, { title, schedules: [buildSchedule('Order L', '1. Ferry fares.')] });
+
+  expect(await listHeadings('ferry')).toEqual(['Ferry fares']);
+});
+
+test("an unpublished act's schedules are not found", async () => {
+  await createAct(app.db, {
+    published: false,
+    schedules: [buildSchedule('Order LI', '1. Wharves.')],
+  });
+
+  expect(await listHeadings('wharves')).toEqual([]);
+});
