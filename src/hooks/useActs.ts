@@ -1,16 +1,32 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { t } from 'i18next';
 
 import { readSection } from '../services/acts/actCopy';
-import { getActQueryKey, openAct, refreshSavedActs } from '../services/acts/actDownloads';
+import {
+  downloadAct,
+  getActQueryKey,
+  openAct,
+  refreshSavedActs,
+} from '../services/acts/actDownloads';
+import { findCitedSchedules, type CitedPart } from '../services/acts/citedSchedules';
 import { findInActs, type CopyOpener, type FindResult } from '../services/acts/findInActs';
 import type { ActCopy, ActSection, Schedule } from '../services/acts/types';
 import { callApi } from '../services/api/client';
 import { queryClient } from '../services/api/queryClient';
 import type { ResponseOf } from '../services/api/types';
+import { showError, showSuccess } from '../stores/feedbackStore';
 import {
+  listSavedActs,
   openSavedAct,
   removeSavedAct,
   useSavedActStore,
+  type ActListing,
   type SavedAct,
 } from '../stores/savedActStore';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
@@ -33,6 +49,18 @@ export function useSavedActs(): SavedAct[] {
 
 export function useIsActSaved(actId: string): boolean {
   return useSavedActStore((state) => state.savedActs.some(({ id }) => id === actId));
+}
+
+export function useActDownload(): UseMutationResult<void, Error, ActListing> {
+  return useMutation({
+    mutationFn: async ({ id, name }) => {
+      await downloadAct(id);
+      // The act moves to the top of the list, which may be out of view. A failed write reports itself.
+      if ((await listSavedActs()).some((act) => act.id === id))
+        showSuccess(t('acts.savedAct', { name }));
+    },
+    onError: (error) => showError(error),
+  });
 }
 
 export async function removeActFromPhone(actId: string): Promise<void> {
@@ -85,6 +113,16 @@ export function useSchedule(
     queryKey: ['actSchedule', copy?.act.id, scheduleIndex, copy?.act.contentVersion],
     queryFn: async () => (await copy?.readSchedule(scheduleIndex)) ?? null,
     enabled: Boolean(copy),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useCitedSchedules(copy: ActCopy, searchText: string): UseQueryResult<CitedPart[]> {
+  return useQuery({
+    ...LOCAL_READ,
+    queryKey: ['citedSchedules', copy.act.contentVersion, searchText],
+    queryFn: () => findCitedSchedules(copy, searchText, true),
+    gcTime: 0,
   });
 }
 

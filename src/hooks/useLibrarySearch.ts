@@ -11,6 +11,7 @@ import type { ResponseOf } from '../services/api/types';
 
 export type LibraryResults = ResponseOf<'GET /search'>;
 export type SectionHit = LibraryResults['sections'][number];
+export type ScheduleHit = LibraryResults['schedules'][number];
 
 function getSearchOptions(
   searchText: string,
@@ -35,10 +36,15 @@ export function useLibrarySearch(
   });
 }
 
-/** Returns the one section that `searchText` cites, if any. `useLibrarySearch` shows a failure. */
-export async function findCitedSection(searchText: string): Promise<SectionHit | undefined> {
+/** Returns the one provision that `searchText` cites, if any. `useLibrarySearch` shows a failure. */
+export async function findCitedHit(
+  searchText: string,
+): Promise<SectionHit | ScheduleHit | undefined> {
   const results = await queryClient
     .ensureQueryData(getSearchOptions(searchText))
     .catch(() => undefined);
-  return results?.sections.find(({ isUnambiguous }) => isUnambiguous);
+  return (
+    results &&
+    [...results.schedules, ...results.sections].find(({ isUnambiguous }) => isUnambiguous)
+  );
 }

@@ -1,4 +1,4 @@
-import type { SectionHit } from '../hooks/useLibrarySearch';
+import type { ScheduleHit, SectionHit } from '../hooks/useLibrarySearch';
 import type { StackParams } from './types';
 
 export function getHitReaderParams({
@@ -7,4 +7,12 @@ export function getHitReaderParams({
   paragraphIndex,
 }: SectionHit): StackParams['SectionReader'] {
   return { actId, sectionId: id, paragraphIndex };
+}
+
+export function getScheduleReaderParams({
+  actId,
+  scheduleIndex,
+  paragraphIndex,
+}: ScheduleHit): StackParams['ScheduleReader'] {
+  return { actId, scheduleIndex, paragraphIndex };
 }

@@ -34,6 +34,10 @@ export async function recordReadingPosition(position: ReadingPosition): Promise<
   });
 }
 
+export function clearReadingPositions(): void {
+  saveChanges(useReadingPositionStore, { positions: [] });
+}
+
 export const TEXT_SIZES = { small: 16, medium: 18, large: 21, largest: 25 } as const;
 export type TextSize = keyof typeof TEXT_SIZES;
 

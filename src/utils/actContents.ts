@@ -1,13 +1,23 @@
+import { readScheduleCitation } from '../../server/src/shared/schedule-citation';
+import type { CitedPart } from '../services/acts/citedSchedules';
 import type { ActOutline, SectionEntry } from '../services/acts/types';
 import { convertDevanagariDigits } from './convertDevanagariDigits';
-import { createWordStartPattern, splitWords } from './wordMatching';
+import { formatSchedulePart } from './formatCitation';
+import { createWordStartPattern, normalizeCitation, splitWords } from './wordMatching';
 
 export type Chapter = ActOutline['chapters'][number];
 
 export type ContentsEntry =
   | { kind: 'chapter'; key: string; chapter: Chapter; range: string; isExpanded: boolean }
   | { kind: 'section'; key: string; section: SectionEntry }
-  | { kind: 'schedule'; key: string; title: string; scheduleIndex: number };
+  | {
+      kind: 'schedule';
+      key: string;
+      title: string;
+      subtitle?: string;
+      scheduleIndex: number;
+      paragraphIndex?: number;
+    };
 
 export function findChapter({ chapters }: ActOutline, sectionIndex: number): Chapter | undefined {
   return chapters.find(
@@ -16,7 +26,26 @@ export function findChapter({ chapters }: ActOutline, sectionIndex: number): Cha
   );
 }
 
-export function createSectionEntry(section: SectionEntry): ContentsEntry {
+export function getScheduleKey(scheduleIndex: number): string {
+  return `schedule-${scheduleIndex}`;
+}
+
+function createScheduleEntry(
+  title: string,
+  scheduleIndex: number,
+): ContentsEntry & { kind: 'schedule' } {
+  return { kind: 'schedule', key: getScheduleKey(scheduleIndex), title, scheduleIndex };
+}
+
+export function createCitedEntry({ act }: ActOutline, part: CitedPart): ContentsEntry {
+  const { provision, heading, scheduleTitle, scheduleIndex, paragraphIndex } = part;
+  const entry = createScheduleEntry(heading, scheduleIndex);
+  if (!provision) return entry;
+  const subtitle = formatSchedulePart(act.name, scheduleTitle, provision);
+  return { ...entry, key: `${entry.key}-${paragraphIndex}`, subtitle, paragraphIndex };
+}
+
+function createSectionEntry(section: SectionEntry): ContentsEntry {
   return { kind: 'section', key: section.id, section };
 }
 
@@ -36,10 +65,7 @@ export function listContents(
     }
     if (isExpanded) entries.push(createSectionEntry(section));
   }
-  for (const [scheduleIndex, title] of outline.scheduleTitles.entries()) {
-    entries.push({ kind: 'schedule', key: `schedule-${scheduleIndex}`, title, scheduleIndex });
-  }
-  return entries;
+  return [...entries, ...outline.scheduleTitles.map(createScheduleEntry)];
 }
 
 /** "s. 498-A(1)" and "498a" give the same key. Text without a number gives an empty one. */
@@ -47,12 +73,23 @@ function getNumberKey(text: string): string {
   return splitWords(convertDevanagariDigits(text).replace(/^\D*|\(.*/g, '')).join('');
 }
 
-export function findSectionByNumber(
-  { sections }: ActOutline,
-  text: string,
-): SectionEntry | undefined {
+/** The numbers of "Order 39", and of "Article 35" in an act of sections, are not sections. */
+function citesSchedule({ act }: ActOutline, text: string): boolean {
+  const citation = readScheduleCitation(normalizeCitation(text));
+  return citation !== null && citation.unitName !== act.unitName;
+}
+
+export function findSectionByNumber(outline: ActOutline, text: string): SectionEntry | undefined {
+  if (citesSchedule(outline, text)) return undefined;
   const numberKey = getNumberKey(text);
-  return sections.find(({ number }) => numberKey !== '' && getNumberKey(number) === numberKey);
+  return outline.sections.find(
+    ({ number }) => numberKey !== '' && getNumberKey(number) === numberKey,
+  );
+}
+
+function createWordTest(text: string): (heading: string) => boolean {
+  const wordPatterns = splitWords(text).map((word) => createWordStartPattern(word));
+  return (heading) => wordPatterns.every((pattern) => pattern.test(heading));
 }
 
 /** Lists the sections whose number starts with `text` or whose heading has its words. */
@@ -61,10 +98,19 @@ export function filterSections<Section extends SectionEntry>(
   text: string,
 ): Section[] {
   const numberKey = getNumberKey(text);
-  const wordPatterns = splitWords(text).map((word) => createWordStartPattern(word));
+  const hasWords = createWordTest(text);
   return sections.filter(
     ({ number, heading }) =>
-      (numberKey !== '' && getNumberKey(number).startsWith(numberKey)) ||
-      wordPatterns.every((pattern) => pattern.test(heading)),
+      (numberKey !== '' && getNumberKey(number).startsWith(numberKey)) || hasWords(heading),
   );
+}
+
+/** Lists the sections and schedules that match `text`; none if `text` cites a schedule's part. */
+export function filterContents(outline: ActOutline, text: string): ContentsEntry[] {
+  if (citesSchedule(outline, text)) return [];
+  const hasWords = createWordTest(text);
+  return [
+    ...filterSections(outline.sections, text).map(createSectionEntry),
+    ...outline.scheduleTitles.map(createScheduleEntry).filter(({ title }) => hasWords(title)),
+  ];
 }

@@ -1,3 +1,5 @@
+import { joinTableCells } from '../../server/src/shared/schedule-parts';
+import { convertDevanagariDigits } from './convertDevanagariDigits';
 import type { TextRange } from './textRanges';
 
 const SNIPPET_LEAD = 50;
@@ -6,12 +8,20 @@ const SNIPPET_LENGTH = 180;
 /** Latin letters, digits, and Devanagari without its full stops. */
 const WORD_CHARACTER = '[a-z0-9\\u0900-\\u0963\\u0966-\\u097F]';
 
-export function splitWords(text: string): string[] {
-  const normalizedText = text
+function normalizeText(text: string): string {
+  return text
     .normalize()
     .toLowerCase()
     .replace(/\u200C|\u200D/g, '');
-  return normalizedText.match(new RegExp(`${WORD_CHARACTER}+`, 'g')) ?? [];
+}
+
+/** Returns `text` in the form that the citation grammar reads. */
+export function normalizeCitation(text: string): string {
+  return convertDevanagariDigits(normalizeText(text)).replace(/\s+/g, ' ');
+}
+
+export function splitWords(text: string): string[] {
+  return normalizeText(text).match(new RegExp(`${WORD_CHARACTER}+`, 'g')) ?? [];
 }
 
 /** Matches `source` at the start of a word. Words from `splitWords` need no escaping. */
@@ -30,7 +40,7 @@ export function findWordRanges(text: string, words: string[]): TextRange[] {
 export function createSnippet(text: string, offset: number): string {
   const start = Math.max(0, offset - SNIPPET_LEAD);
   const end = start + SNIPPET_LENGTH;
-  let snippet = text.slice(start, end).replace(/\s+/g, ' ');
+  let snippet = joinTableCells(text.slice(start, end)).replace(/\s+/g, ' ');
   if (start > 0) snippet = snippet.replace(/^\S* /, '… ');
   if (end < text.length) snippet = snippet.replace(/ \S*$/, ' …');
   return snippet;

@@ -10,6 +10,8 @@ import { RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
+import { Column, Row } from '../ui/Stack';
+import { SaveActButton } from './SaveActButton';
 
 export function ActCard({ act }: { act: ActListing }): ReactElement {
   const { t } = useTranslation();
@@ -23,19 +25,23 @@ export function ActCard({ act }: { act: ActListing }): ReactElement {
     isRepealed && t('acts.status.repealed'),
     isSaved && t('acts.saved'),
   ];
-  const unsavedIcon = isOnline ? 'chevron-forward' : 'cloud-offline-outline';
 
   return (
     <RowGroup>
-      <ListRow
-        leading={<IconTile text={String(act.year)} tone={isRepealed ? 'warning' : 'primary'} />}
-        title={act.name}
-        subtitle={details.filter(Boolean).join(' · ')}
-        trailing={isSaved && <Icon name="cloud-done-outline" color={colors.success} />}
-        actionIcon={isSaved ? null : unsavedIcon}
-        disabled={!isSaved && !isOnline}
-        onPress={() => navigation.navigate('ActContents', { actId: act.id })}
-      />
+      <Row>
+        <Column fill>
+          <ListRow
+            leading={<IconTile text={String(act.year)} tone={isRepealed ? 'warning' : 'primary'} />}
+            title={act.name}
+            subtitle={details.filter(Boolean).join(' · ')}
+            trailing={isSaved && <Icon name="cloud-done-outline" color={colors.success} />}
+            actionIcon={isSaved || isOnline ? null : 'cloud-offline-outline'}
+            disabled={!isSaved && !isOnline}
+            onPress={() => navigation.navigate('ActContents', { actId: act.id })}
+          />
+        </Column>
+        {!isSaved && isOnline && <SaveActButton act={act} />}
+      </Row>
     </RowGroup>
   );
 }

@@ -17,12 +17,12 @@ interface ContinueReadingCardProps {
 export function ContinueReadingCard({ position, caption }: ContinueReadingCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { actId, sectionId, number } = position;
+  const { actId, actTitle, sectionId, number } = position;
   const title = formatSectionTitle(position.unitName, number, position.heading);
   return (
     <PressableCard
       label={`${t('acts.continueReading')}: ${title}`}
-      onPress={() => navigation.navigate('SectionReader', { actId, sectionId })}
+      onPress={() => navigation.navigate('SectionReader', { actId, actTitle, sectionId })}
     >
       <Column>
         <AppText variant="caption" color="textSecondary">

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SectionHit } from '../../hooks/useLibrarySearch';
+import { formatSchedulePart } from '../../utils/formatCitation';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
 import { Pill } from '../ui/Pill';
@@ -10,27 +11,27 @@ import { HighlightedText } from './HighlightedText';
 import { SectionNoticePill } from './SectionNotice';
 
 type PassageFields =
-  | 'actTitle'
-  | 'actStatus'
-  | 'unitName'
-  | 'provision'
-  | 'heading'
-  | 'snippet'
-  | 'headingHighlights'
-  | 'snippetHighlights'
-  | 'notice';
+  'actTitle' | 'actStatus' | 'provision' | 'heading' | 'snippet' | 'headingHighlights';
+type SectionFields = 'unitName' | 'snippetHighlights' | 'notice' | 'mappedFrom';
 
-interface PassageCardProps extends Pick<SectionHit, PassageFields> {
-  mappedFrom?: string | null;
+interface PassageCardProps
+  extends Pick<SectionHit, PassageFields>, Partial<Pick<SectionHit, SectionFields>> {
+  scheduleTitle?: string;
   onPress: () => void;
 }
 
-/** A search result in an act. A schedule has an empty `provision`. */
-export function PassageCard({ mappedFrom, onPress, ...passage }: PassageCardProps): ReactElement {
+/** A search result in an act. With a `scheduleTitle`, `provision` is a rule or article of that. */
+export function PassageCard({
+  unitName = 'section',
+  scheduleTitle,
+  mappedFrom,
+  onPress,
+  ...passage
+}: PassageCardProps): ReactElement {
   const { t } = useTranslation();
-  const unitLabel = passage.provision
-    ? t(`acts.unit.${passage.unitName}`, { number: passage.provision })
-    : t('acts.schedules');
+  const unitLabel = scheduleTitle
+    ? formatSchedulePart(passage.actTitle, scheduleTitle, passage.provision)
+    : t(`acts.unit.${unitName}`, { number: passage.provision });
   const repealLabel = passage.actStatus === 'repealed' && t('acts.status.repealed');
   const noticeLabel = passage.notice && t(`acts.notices.${passage.notice.kind}`);
   const label = [unitLabel, passage.actTitle, passage.heading, repealLabel, noticeLabel]
@@ -52,10 +53,11 @@ export function PassageCard({ mappedFrom, onPress, ...passage }: PassageCardProp
             />
           ) : null}
           {repealLabel ? <Pill tone="warning" label={repealLabel} /> : null}
-          <SectionNoticePill notice={passage.notice} />
+          <SectionNoticePill notice={passage.notice ?? null} />
         </Row>
         <HighlightedText
           variant="subheading"
+          numberOfLines={4}
           text={passage.heading}
           ranges={passage.headingHighlights}
         />
@@ -64,7 +66,7 @@ export function PassageCard({ mappedFrom, onPress, ...passage }: PassageCardProp
           color="textSecondary"
           numberOfLines={4}
           text={passage.snippet}
-          ranges={passage.snippetHighlights}
+          ranges={passage.snippetHighlights ?? []}
         />
         <AppText variant="tag" color="textSecondary">
           {passage.actTitle}

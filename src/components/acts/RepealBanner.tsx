@@ -18,7 +18,9 @@ export function RepealBanner({ act }: { act: Act }): ReactElement | null {
   ];
 
   function openReplacement(): void {
-    navigation.dispatch(StackActions.push('ActContents', { actId: replacedByActId }));
+    navigation.dispatch(
+      StackActions.push('ActContents', { actId: replacedByActId, actTitle: replacedBy }),
+    );
   }
 
   return (

@@ -5,15 +5,18 @@ import { ScheduleReaderScreen } from '../../screens/library/ScheduleReaderScreen
 import { SectionReaderScreen } from '../../screens/library/SectionReaderScreen';
 import type { ScreenLoaders } from '../types';
 
-type SectionAddress = { actId: string; sectionId: string };
+/** `actTitle` names the act if it turns out to be neither saved nor reachable. */
+type ActAddress = { actId: string; actTitle?: string };
+type SectionAddress = ActAddress & { sectionId: string };
 
 /** `paragraphIndex` is the cited or matched paragraph, at which the text opens. */
 type TextTarget = { paragraphIndex?: number | null };
 
 export type ReaderParams = {
-  ActContents: { actId: string };
+  /** `currentKey` is the entry being read. A new `visitId` clears the query and shows that entry. */
+  ActContents: ActAddress & { currentKey?: string; visitId?: string };
   SectionReader: SectionAddress & TextTarget;
-  ScheduleReader: { actId: string; scheduleIndex: number } & TextTarget;
+  ScheduleReader: ActAddress & { scheduleIndex: number } & TextTarget;
   CompareSections: { old: SectionAddress; new: SectionAddress };
   /** Without `actId`, it finds in every saved act. */
   FindInActs: { actId?: string; searchText?: string };

@@ -3,48 +3,75 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { Screen } from '../../components/layout/Screen';
 import { TopBar } from '../../components/layout/TopBar';
 import { CardList } from '../../components/ui/PagedList';
+import { QueryPlaceholder } from '../../components/ui/QueryPlaceholder';
 import { SearchField } from '../../components/ui/SearchField';
 import { StateCard } from '../../components/ui/StateCard';
 import { SPACING } from '../../constants/theme';
-import { useAct, useSavedActRefresh } from '../../hooks/useActs';
+import { useAct, useCitedSchedules, useSavedActRefresh } from '../../hooks/useActs';
 import type { ScreenProps } from '../../navigation/types';
-import type { ActOutline } from '../../services/acts/types';
+import { findCitedSchedules, locatePart } from '../../services/acts/citedSchedules';
+import type { ActCopy } from '../../services/acts/types';
+import { showError } from '../../stores/feedbackStore';
 import {
-  createSectionEntry,
-  filterSections,
+  createCitedEntry,
+  filterContents,
+  findChapter,
   findSectionByNumber,
   listContents,
   type Chapter,
+  type ContentsEntry,
 } from '../../utils/actContents';
 import { ActOverview } from './acts/ActOverview';
+import { ActPlaceholder } from './acts/ActPlaceholder';
 import { ContentsRow } from './acts/ContentsRow';
 import { FindButton } from './acts/FindButton';
+import { useInitialScroll } from './acts/useInitialScroll';
 
 /** A longer act opens as a list of collapsed chapters. */
 const MAX_SECTIONS_EXPANDED = 60;
 
-function ActContents({ outline }: { outline: ActOutline }): ReactElement {
+function ActContents({ copy, currentKey }: { copy: ActCopy; currentKey?: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const [expansionByFirstSection, setExpansion] = useState<Record<number, boolean>>({});
-  const { act } = outline;
+  const citedParts = useCitedSchedules(copy, searchText);
+  const { act, sections } = copy;
+  const currentChapter = findChapter(
+    copy,
+    sections.findIndex(({ id }) => id === currentKey),
+  );
+  const entries = searchText
+    ? [
+        ...(citedParts.data ?? []).map((part) => createCitedEntry(copy, part)),
+        ...filterContents(copy, searchText),
+      ]
+    : listContents(copy, isExpanded);
+  const scrollProps = useInitialScroll<ContentsEntry>(
+    searchText ? -1 : entries.findIndex(({ key }) => key === currentKey),
+  );
 
-  function isExpanded({ firstSectionIndex }: Chapter): boolean {
-    return expansionByFirstSection[firstSectionIndex] ?? act.sectionCount <= MAX_SECTIONS_EXPANDED;
+  function isExpanded(chapter: Chapter): boolean {
+    return (
+      expansionByFirstSection[chapter.firstSectionIndex] ??
+      (chapter === currentChapter || act.sectionCount <= MAX_SECTIONS_EXPANDED)
+    );
   }
 
   function toggleChapter(chapter: Chapter): void {
     setExpansion({ ...expansionByFirstSection, [chapter.firstSectionIndex]: !isExpanded(chapter) });
   }
 
-  function jumpToNumber(text: string): void {
-    const section = findSectionByNumber(outline, text);
-    if (section) navigation.navigate('SectionReader', { actId: act.id, sectionId: section.id });
+  async function jumpToCitation(text: string): Promise<void> {
+    const section = findSectionByNumber(copy, text);
+    if (section)
+      return navigation.navigate('SectionReader', { actId: act.id, sectionId: section.id });
+    const [part, otherPart] = await findCitedSchedules(copy, text, true);
+    if (part && !otherPart)
+      navigation.navigate('ScheduleReader', { actId: act.id, ...locatePart(part) });
   }
 
   return (
@@ -59,29 +86,35 @@ function ActContents({ outline }: { outline: ActOutline }): ReactElement {
           variant="inset"
           placeholder={t('acts.jumpPlaceholder')}
           onSearch={setSearchText}
-          onSubmit={jumpToNumber}
+          onSubmit={(text) => jumpToCitation(text).catch(showError)}
         />
       </View>
       <CardList
         key={searchText}
-        data={
-          searchText
-            ? filterSections(outline.sections, searchText).map(createSectionEntry)
-            : listContents(outline, isExpanded)
-        }
+        {...scrollProps}
+        data={entries}
         renderItem={({ item }) => (
-          <ContentsRow act={act} entry={item} onToggleChapter={toggleChapter} />
+          <ContentsRow
+            act={act}
+            entry={item}
+            isCurrent={item.key === currentKey}
+            onToggleChapter={toggleChapter}
+          />
         )}
         ListHeaderComponent={searchText ? null : <ActOverview act={act} />}
         ListEmptyComponent={
-          <StateCard
-            icon="search-outline"
-            title={t('acts.noHeadingTitle')}
-            action={{
-              label: t('acts.findInAct'),
-              onPress: () => navigation.navigate('FindInActs', { actId: act.id, searchText }),
-            }}
-          />
+          citedParts.data ? (
+            <StateCard
+              icon="search-outline"
+              title={t('acts.noHeadingTitle')}
+              action={{
+                label: t('acts.findInAct'),
+                onPress: () => navigation.navigate('FindInActs', { actId: act.id, searchText }),
+              }}
+            />
+          ) : (
+            <QueryPlaceholder query={citedParts} skeletonCount={1} />
+          )
         }
         contentContainerStyle={styles.list}
       />
@@ -91,10 +124,12 @@ function ActContents({ outline }: { outline: ActOutline }): ReactElement {
 
 export function ActContentsScreen({ route }: ScreenProps<'ActContents'>): ReactElement {
   const { t } = useTranslation();
-  const query = useAct(route.params.actId);
+  const { actId, actTitle, currentKey, visitId } = route.params;
+  const query = useAct(actId);
   useSavedActRefresh();
-  if (!query.data) return <PlaceholderScreen title={t('acts.contents')} query={query} />;
-  return <ActContents key={route.params.actId} outline={query.data} />;
+  if (!query.data)
+    return <ActPlaceholder actTitle={actTitle} title={t('acts.contents')} query={query} />;
+  return <ActContents key={visitId ?? actId} copy={query.data} currentKey={currentKey} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,8 +6,8 @@ import { Screen } from '../../components/layout/Screen';
 import { OpenBookmarksButton } from '../../components/publishing/OpenBookmarksButton';
 import { SearchField } from '../../components/ui/SearchField';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { findCitedSection } from '../../hooks/useLibrarySearch';
-import { getHitReaderParams } from '../../navigation/sectionParams';
+import { findCitedHit } from '../../hooks/useLibrarySearch';
+import { getHitReaderParams, getScheduleReaderParams } from '../../navigation/sectionParams';
 import type { TabScreenProps } from '../../navigation/types';
 import { ActList } from './acts/ActList';
 import { LibraryResultList } from './acts/LibraryResultList';
@@ -17,10 +17,11 @@ export function ActsScreen({ navigation }: TabScreenProps<'Acts'>): ReactElement
   const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState('');
 
-  async function openCitedSection(text: string): Promise<void> {
-    const hit = text ? await findCitedSection(text) : undefined;
-    if (hit && navigation.isFocused())
-      navigation.navigate('SectionReader', getHitReaderParams(hit));
+  async function openCitedHit(text: string): Promise<void> {
+    const hit = text ? await findCitedHit(text) : undefined;
+    if (!hit || !navigation.isFocused()) return;
+    if ('scheduleIndex' in hit) navigation.navigate('ScheduleReader', getScheduleReaderParams(hit));
+    else navigation.navigate('SectionReader', getHitReaderParams(hit));
   }
 
   return (
@@ -30,10 +31,14 @@ export function ActsScreen({ navigation }: TabScreenProps<'Acts'>): ReactElement
           needsConnection
           placeholder={t('acts.searchPlaceholder')}
           onSearch={setSearchText}
-          onSubmit={(text) => void openCitedSection(text)}
+          onSubmit={(text) => void openCitedHit(text)}
         />
       </GradientHeader>
-      {searchText && isOnline ? <LibraryResultList searchText={searchText} /> : <ActList />}
+      {searchText && isOnline ? (
+        <LibraryResultList searchText={searchText} />
+      ) : (
+        <ActList searchText={searchText} />
+      )}
     </Screen>
   );
 }

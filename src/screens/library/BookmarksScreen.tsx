@@ -28,7 +28,11 @@ function BookmarkCard({ bookmark }: { bookmark: Bookmark }): ReactElement {
 
   function openTarget(): void {
     if (section)
-      navigation.navigate('SectionReader', { actId: section.actId, sectionId: targetId });
+      navigation.navigate('SectionReader', {
+        actId: section.actId,
+        actTitle: source,
+        sectionId: targetId,
+      });
     else navigation.navigate('BlogReader', { blogId: targetId });
   }
 

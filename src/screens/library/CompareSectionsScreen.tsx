@@ -19,6 +19,7 @@ import type { Act, ActSection } from '../../services/acts/types';
 import { findWordDifferences } from '../../utils/findWordDifferences';
 import { selectCounterpartText, type ProvisionText } from '../../utils/selectCounterpartText';
 import type { TextRange } from '../../utils/textRanges';
+import { ActPlaceholder } from './acts/ActPlaceholder';
 import { MissingText } from './acts/MissingText';
 
 interface Side {
@@ -96,8 +97,14 @@ export function CompareSectionsScreen({
   const oldSection = useSection(oldAct.data, params.old.sectionId);
   const newSection = useSection(newAct.data, params.new.sectionId);
 
-  if (!oldAct.data || !newAct.data)
-    return <PlaceholderScreen title={t('acts.compare')} query={oldAct.data ? newAct : oldAct} />;
+  if (!oldAct.data)
+    return (
+      <ActPlaceholder title={t('acts.compare')} actTitle={params.old.actTitle} query={oldAct} />
+    );
+  if (!newAct.data)
+    return (
+      <ActPlaceholder title={t('acts.compare')} actTitle={params.new.actTitle} query={newAct} />
+    );
   if (oldSection.data === null) return <MissingText act={oldAct.data.act} />;
   if (newSection.data === null) return <MissingText act={newAct.data.act} />;
   if (!oldSection.data || !newSection.data)

@@ -68,7 +68,6 @@ export function FindInActsScreen({ navigation, route }: ScreenProps<'FindInActs'
         renderItem={({ item }) => (
           <PassageCard
             {...item}
-            provision={item.number}
             actTitle={item.act.fullTitle}
             actStatus={item.act.status}
             unitName={item.act.unitName}

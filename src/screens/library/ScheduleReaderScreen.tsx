@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActPills } from '../../components/acts/ActPills';
@@ -6,35 +6,40 @@ import { RepealBanner } from '../../components/acts/RepealBanner';
 import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { AppText } from '../../components/ui/AppText';
 import { Column } from '../../components/ui/Stack';
-import { useAct, useSchedule } from '../../hooks/useActs';
+import { useAct, useSavedActRefresh, useSchedule } from '../../hooks/useActs';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { buildDeepLink } from '../../navigation/deepLinks';
 import type { ScreenProps } from '../../navigation/types';
+import type { ActOutline, Schedule } from '../../services/acts/types';
+import { getScheduleKey } from '../../utils/actContents';
+import { formatScheduleName } from '../../utils/formatCitation';
+import { quoteSchedulePart } from '../../utils/quotations';
+import { listScheduleParagraphs } from '../../utils/scheduleParagraphs';
+import { ActPlaceholder } from './acts/ActPlaceholder';
 import { MissingText } from './acts/MissingText';
 import { AmendmentNotes } from './acts/NoteList';
 import { ReaderFrame } from './acts/ReaderFrame';
-import type { Paragraph } from './acts/StatuteParagraph';
+import { ReaderPager } from './acts/ReaderPager';
+import { useReaderNavigation } from './acts/useReaderNavigation';
 
-const CELL_SEPARATOR = ' | ';
-
-function createParagraph(line: string): Paragraph {
-  const cells = line.split(CELL_SEPARATOR);
-  if (cells.length > 1) return { text: line, cells: cells.filter(Boolean) };
-  return { text: line, kind: /[A-Z]{4}/.test(line) && !/[a-z]/.test(line) ? 'caption' : 'text' };
+interface ScheduleReaderProps extends ScreenProps<'ScheduleReader'> {
+  outline: ActOutline;
+  schedule: Schedule;
 }
 
-export function ScheduleReaderScreen({ route }: ScreenProps<'ScheduleReader'>): ReactElement {
-  const { t } = useTranslation();
-  const actQuery = useAct(route.params.actId);
-  const schedule = useSchedule(actQuery.data, route.params.scheduleIndex);
+function ScheduleReader({
+  outline,
+  schedule,
+  navigation,
+  route,
+}: ScheduleReaderProps): ReactElement {
+  const { openContents } = useReaderNavigation();
+  const { act, scheduleTitles } = outline;
+  const { actId, scheduleIndex, paragraphIndex } = route.params;
+  const { title, amendmentNotes } = schedule;
+  const paragraphs = useMemo(() => listScheduleParagraphs(schedule), [schedule]);
+  useAnnouncement(title);
 
-  if (!actQuery.data || schedule.data === undefined) {
-    return (
-      <PlaceholderScreen title={t('acts.schedules')} query={actQuery.data ? schedule : actQuery} />
-    );
-  }
-  const { act } = actQuery.data;
-  if (!schedule.data) return <MissingText act={act} />;
-
-  const { title, text, amendmentNotes } = schedule.data;
   const heading = (
     <Column gap="md">
       <AppText role="heading" variant="title">
@@ -47,12 +52,37 @@ export function ScheduleReaderScreen({ route }: ScreenProps<'ScheduleReader'>): 
   return (
     <ReaderFrame
       act={act}
-      textKey={title}
-      fraction={1}
-      targetIndex={route.params.paragraphIndex}
-      paragraphs={text.split('\n').map(createParagraph)}
+      name={formatScheduleName(title)}
+      textKey={getScheduleKey(scheduleIndex)}
+      link={buildDeepLink({ name: 'ActContents', params: { actId } })}
+      getQuotation={(index) => quoteSchedulePart(act, title, paragraphs, index)}
+      fraction={(scheduleIndex + 1) / scheduleTitles.length}
+      targetIndex={paragraphIndex}
+      paragraphs={paragraphs}
       heading={heading}
       appendix={<AmendmentNotes notes={amendmentNotes} />}
+      footer={
+        <ReaderPager
+          index={scheduleIndex}
+          getName={(index) => scheduleTitles[index] && formatScheduleName(scheduleTitles[index])}
+          onOpen={(index) => navigation.setParams({ scheduleIndex: index, paragraphIndex: null })}
+          onOpenContents={() => openContents(actId, getScheduleKey(scheduleIndex))}
+        />
+      }
     />
   );
+}
+
+export function ScheduleReaderScreen(props: ScreenProps<'ScheduleReader'>): ReactElement {
+  const { t } = useTranslation();
+  const { actId, actTitle, scheduleIndex } = props.route.params;
+  const act = useAct(actId);
+  const schedule = useSchedule(act.data, scheduleIndex);
+  useSavedActRefresh();
+
+  const title = t('acts.schedules');
+  if (!act.data) return <ActPlaceholder title={title} actTitle={actTitle} query={act} />;
+  if (schedule.data === undefined) return <PlaceholderScreen title={title} query={schedule} />;
+  if (!schedule.data) return <MissingText act={act.data.act} />;
+  return <ScheduleReader {...props} outline={act.data} schedule={schedule.data} />;
 }

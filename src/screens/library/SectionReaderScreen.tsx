@@ -5,15 +5,20 @@ import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { BookmarkButton } from '../../components/publishing/BookmarkButton';
 import { useAct, useSavedActRefresh, useSection } from '../../hooks/useActs';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { buildDeepLink } from '../../navigation/deepLinks';
 import type { ScreenProps } from '../../navigation/types';
 import type { ActOutline, ActSection } from '../../services/acts/types';
 import { recordReadingPosition } from '../../stores/readingStore';
 import { findChapter } from '../../utils/actContents';
+import { quoteParagraph } from '../../utils/quotations';
+import { formatSectionTitle } from '../../utils/sectionLinks';
+import { ActPlaceholder } from './acts/ActPlaceholder';
 import { MissingText } from './acts/MissingText';
 import { ReaderFrame } from './acts/ReaderFrame';
+import { ReaderPager } from './acts/ReaderPager';
 import { SectionAppendix } from './acts/SectionAppendix';
 import { SectionHeading } from './acts/SectionHeading';
-import { SectionPager } from './acts/SectionPager';
+import { useReaderNavigation } from './acts/useReaderNavigation';
 
 interface SectionReaderProps extends ScreenProps<'SectionReader'> {
   outline: ActOutline;
@@ -21,11 +26,13 @@ interface SectionReaderProps extends ScreenProps<'SectionReader'> {
 }
 
 function SectionReader({ outline, section, navigation, route }: SectionReaderProps): ReactElement {
+  const { openContents } = useReaderNavigation();
   const { act, sections } = outline;
   const { id: actId, fullTitle: actTitle, unitName } = act;
   const { id: sectionId, number, heading } = section;
   const sectionIndex = sections.findIndex(({ id }) => id === sectionId);
   const fraction = (sectionIndex + 1) / sections.length;
+  const link = buildDeepLink({ name: 'SectionReader', params: { actId, sectionId } });
 
   useAnnouncement(heading);
   useEffect(() => {
@@ -35,7 +42,10 @@ function SectionReader({ outline, section, navigation, route }: SectionReaderPro
   return (
     <ReaderFrame
       act={act}
+      name={formatSectionTitle(unitName, number)}
       textKey={sectionId}
+      link={link}
+      getQuotation={(index) => quoteParagraph(act, section, index)}
       fraction={fraction}
       targetIndex={route.params.paragraphIndex}
       paragraphs={section.text
@@ -44,7 +54,7 @@ function SectionReader({ outline, section, navigation, route }: SectionReaderPro
       heading={
         <SectionHeading act={act} chapter={findChapter(outline, sectionIndex)} section={section} />
       }
-      appendix={<SectionAppendix act={act} section={section} />}
+      appendix={<SectionAppendix act={act} section={section} link={link} />}
       action={
         <BookmarkButton
           bookmark={{
@@ -57,13 +67,15 @@ function SectionReader({ outline, section, navigation, route }: SectionReaderPro
         />
       }
       footer={
-        <SectionPager
-          outline={outline}
-          sectionIndex={sectionIndex}
-          onOpenSection={(nextSectionId) =>
-            navigation.setParams({ sectionId: nextSectionId, paragraphIndex: null })
+        <ReaderPager
+          index={sectionIndex}
+          getName={(index) =>
+            sections[index] && formatSectionTitle(unitName, sections[index].number)
           }
-          onOpenContents={() => navigation.popTo('ActContents', { actId })}
+          onOpen={(index) =>
+            navigation.setParams({ sectionId: sections[index]?.id, paragraphIndex: null })
+          }
+          onOpenContents={() => openContents(actId, sectionId)}
         />
       }
     />
@@ -72,14 +84,14 @@ function SectionReader({ outline, section, navigation, route }: SectionReaderPro
 
 export function SectionReaderScreen(props: ScreenProps<'SectionReader'>): ReactElement {
   const { t } = useTranslation();
-  const { actId, sectionId } = props.route.params;
+  const { actId, actTitle, sectionId } = props.route.params;
   const act = useAct(actId);
   const section = useSection(act.data, sectionId);
   useSavedActRefresh();
 
-  if (!act.data || section.data === undefined) {
-    return <PlaceholderScreen title={t('common.tabs.Acts')} query={act.data ? section : act} />;
-  }
+  const title = t('common.tabs.Acts');
+  if (!act.data) return <ActPlaceholder title={title} actTitle={actTitle} query={act} />;
+  if (section.data === undefined) return <PlaceholderScreen title={title} query={section} />;
   if (!section.data) return <MissingText act={act.data.act} />;
   return <SectionReader {...props} outline={act.data} section={section.data} />;
 }

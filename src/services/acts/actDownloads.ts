@@ -35,7 +35,8 @@ export async function openAct(actId: string): Promise<ActCopy> {
   return createMemoryCopy(actDocument);
 }
 
-async function replaceSavedAct(actId: string): Promise<void> {
+/** Saves the server's text of an act, in place of any earlier copy. */
+export async function downloadAct(actId: string): Promise<void> {
   const isSameSession = createSessionCheck();
   const actDocument = await callApi('GET /acts/{id}/sections', { params: { id: actId } });
   const queryKey = getActQueryKey(actId);
@@ -55,7 +56,7 @@ export async function refreshSavedActs(): Promise<number> {
     const ids = uncheckedIds.splice(0, MAX_IDS_PER_REQUEST).join(',');
     const { items } = await callApi('GET /acts', { query: { ids, limit: MAX_IDS_PER_REQUEST } });
     const changedActs = items.filter((act) => act.contentVersion !== savedVersions.get(act.id));
-    for (const { id } of changedActs) await replaceSavedAct(id);
+    for (const { id } of changedActs) await downloadAct(id);
     changedCount += changedActs.length;
   }
   return changedCount;

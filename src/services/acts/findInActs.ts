@@ -1,119 +1,88 @@
-import { convertDevanagariDigits } from '../../utils/convertDevanagariDigits';
+import { findCitedParagraph } from '../../../server/src/shared/paragraph-labels';
 import type { TextRange } from '../../utils/textRanges';
 import { createTimeSlicer } from '../../utils/timeSlicing';
+import { readCitations } from '../../utils/typedCitations';
+import { createSnippet, findWordRanges, splitWords } from '../../utils/wordMatching';
+import { findCitedSchedules } from './citedSchedules';
 import {
-  createSnippet,
-  createWordStartPattern,
-  findWordRanges,
-  splitWords,
-} from '../../utils/wordMatching';
-import { listChunkIndexes } from './actCopy';
-import type { Act, ActCopy, ActSection } from './types';
+  createCitationMatcher,
+  createWordMatcher,
+  RANKS,
+  type PassageMatch,
+} from './passageMatchers';
+import { createCitedPassage, listBatchReaders, type Passage } from './passages';
+import type { Act, ActCopy } from './types';
 
 export const MAX_FIND_RESULTS = 100;
-
-/** Better matches have lower ranks. */
-const RANKS = { number: 0, heading: 1, phrase: 2, words: 3 };
-
-/** A section, or one line of a schedule. */
-interface Passage extends Pick<ActSection, 'number' | 'heading' | 'text' | 'notice'> {
-  location: ({ sectionId: string } | { scheduleIndex: number }) & { paragraphIndex?: number };
-}
 
 /** Returns null if the act is no longer saved. */
 export type CopyOpener = () => Promise<ActCopy | null>;
 
-/** Its `location` has the line of the first match, unless the number or the heading matched. */
-export interface FindResult extends Omit<Passage, 'text'> {
+/** Its `location` has the line of the cited sub-section, or of the first match in the text. */
+export interface FindResult extends Pick<
+  Passage,
+  'heading' | 'notice' | 'scheduleTitle' | 'location'
+> {
   act: Act;
+  provision: string;
+  mappedFrom?: string;
   snippet: string;
   headingHighlights: TextRange[];
   snippetHighlights: TextRange[];
 }
 
-interface Match {
+interface Match extends PassageMatch {
   act: Act;
   passage: Passage;
-  rank: number;
-  /** Where the match starts in the passage's text. */
-  offset: number;
 }
 
-/** Drops the act's own short name, so that "BNS 103" looks for 103 in the BNS. */
-function removeActName(words: string[], act: Act): string[] {
-  const nameWords = splitWords(act.shortNames.join(' '));
-  const otherWords = words.filter((word) => !nameWords.includes(word) && word !== act.unitName);
-  return otherWords.length === 1 && /^[\d०-९]/.test(otherWords.join()) ? otherWords : words;
-}
-
-function createMatcher(act: Act, typedWords: string[]): (passage: Passage) => Match[] {
-  const words = removeActName(typedWords, act);
-  const typedNumber = convertDevanagariDigits(words.join(''));
-  const wordPatterns = words.map((word) => createWordStartPattern(word));
-  const phrasePattern = createWordStartPattern(words.join('\\W+'));
-  const anyWordPattern = createWordStartPattern(words.join('|'));
-
-  function rankPassage(passage: Passage): number | null {
-    const { number, text, location } = passage;
-    // A schedule's title matches once, with its first line.
-    const heading = location.paragraphIndex ? '' : passage.heading;
-    if (splitWords(number).join('') === typedNumber) return RANKS.number;
-    if (!wordPatterns.every((pattern) => pattern.test(heading) || pattern.test(text))) return null;
-    if (wordPatterns.every((pattern) => pattern.test(heading))) return RANKS.heading;
-    return phrasePattern.test(text) ? RANKS.phrase : RANKS.words;
+function locateMatch({ passage: { text }, rank, provision, offset = 0 }: Match): {
+  snippet: string;
+  paragraphIndex?: number;
+} {
+  if (provision) {
+    const paragraphIndex = findCitedParagraph(text, provision) ?? undefined;
+    return {
+      paragraphIndex,
+      snippet: createSnippet(text.split('\n').slice(paragraphIndex).join(' '), 0),
+    };
   }
-
-  return (passage) => {
-    const rank = rankPassage(passage);
-    if (rank === null) return [];
-    const offset = passage.text.search(rank === RANKS.words ? anyWordPattern : phrasePattern);
-    return [{ act, passage, rank, offset }];
-  };
+  const snippet = createSnippet(text, offset);
+  if (rank <= RANKS.heading) return { snippet };
+  return { snippet, paragraphIndex: text.slice(0, offset).split('\n').length - 1 };
 }
 
-/** Each function reads one small batch of the act's passages. */
-function listBatchReaders(copy: ActCopy): (() => Promise<Passage[]>)[] {
-  const sectionReaders = listChunkIndexes(copy).map(
-    (chunkIndex) => async (): Promise<Passage[]> => {
-      const sections = await copy.readChunk(chunkIndex);
-      return sections.map((section) => ({ ...section, location: { sectionId: section.id } }));
-    },
-  );
-  const scheduleReaders = copy.scheduleTitles.map(
-    (heading, scheduleIndex) => async (): Promise<Passage[]> => {
-      const text = (await copy.readSchedule(scheduleIndex))?.text ?? '';
-      return text.split('\n').map((line, paragraphIndex) => ({
-        number: '',
-        heading,
-        text: line,
-        notice: null,
-        location: { scheduleIndex, paragraphIndex },
-      }));
-    },
-  );
-  return [...sectionReaders, ...scheduleReaders];
-}
-
-function createResult({ act, passage, rank, offset }: Match, words: string[]): FindResult {
-  const { number, heading, notice, location } = passage;
-  const snippet = createSnippet(passage.text, offset);
-  const isTextMatch = rank === RANKS.phrase || rank === RANKS.words;
-  const paragraphIndex = passage.text.slice(0, offset).split('\n').length - 1;
+function createResult(match: Match, words: string[]): FindResult {
+  const { act, passage, rank, provision = passage.number, mappedFrom } = match;
+  const { heading, notice, scheduleTitle, location } = passage;
+  const { snippet, paragraphIndex } = locateMatch(match);
+  const isWordMatch = rank >= RANKS.heading;
   return {
     act,
-    number,
+    provision,
+    mappedFrom,
     heading,
     notice,
-    location: isTextMatch ? { paragraphIndex, ...location } : location,
+    scheduleTitle,
+    location: { paragraphIndex, ...location },
     snippet,
-    headingHighlights: findWordRanges(heading, words),
-    snippetHighlights: findWordRanges(snippet, words),
+    headingHighlights: isWordMatch ? findWordRanges(heading, words) : [],
+    snippetHighlights: isWordMatch ? findWordRanges(snippet, words) : [],
   };
+}
+
+async function findScheduleMatches(copies: ActCopy[], searchText: string): Promise<Match[]> {
+  const matches: Match[] = [];
+  for (const copy of copies) {
+    for (const part of await findCitedSchedules(copy, searchText, copies.length === 1))
+      matches.push({ act: copy.act, passage: createCitedPassage(part), rank: RANKS.citation });
+  }
+  return matches;
 }
 
 /**
- * Finds the passages that have every word of `searchText`, best first. It returns to the event
- * loop between batches, so typing is never blocked, and stops when `signal` aborts.
+ * Finds the passages that `searchText` cites or that have every word of it, best first. It returns
+ * to the event loop between batches, so typing is never blocked, and stops when `signal` aborts.
  */
 export async function findInActs(
   copyOpeners: CopyOpener[],
@@ -124,15 +93,28 @@ export async function findInActs(
   if (words.length === 0) return [];
 
   const yieldIfDue = createTimeSlicer();
-  let bestMatches: Match[] = [];
+  const copies: ActCopy[] = [];
   for (const openCopy of copyOpeners) {
     const copy = await openCopy();
-    if (!copy) continue;
-    const matchPassage = createMatcher(copy.act, words);
+    if (copy) copies.push(copy);
+    await yieldIfDue();
+    if (signal.aborted) return [];
+  }
+
+  let bestMatches = await findScheduleMatches(copies, searchText);
+  // Many sections have the words of "Order 39 Rule 1", and none of them is an answer to it.
+  const matchWords = bestMatches.length === 0 ? createWordMatcher(words) : undefined;
+  const readings = readCitations(searchText);
+  const savedActs = copies.map(({ act }) => act);
+  for (const copy of copies) {
+    const matchCitation = createCitationMatcher(readings, copy.act, savedActs);
     for (const readBatch of listBatchReaders(copy)) {
       await yieldIfDue();
       if (signal.aborted) return [];
-      const matches = (await readBatch()).flatMap(matchPassage);
+      const matches = (await readBatch()).flatMap((passage) => {
+        const match = matchCitation(passage) ?? matchWords?.(passage);
+        return match ? { ...match, act: copy.act, passage } : [];
+      });
       bestMatches = [...bestMatches, ...matches]
         .sort((first, second) => first.rank - second.rank)
         .slice(0, MAX_FIND_RESULTS);

@@ -14,11 +14,16 @@ import { StateCard } from '../../../components/ui/StateCard';
 import { useActList, useSavedActs } from '../../../hooks/useActs';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { listPageItems, loadNextPage } from '../../../hooks/usePagedQuery';
-import { useReadingPositionStore } from '../../../stores/readingStore';
+import { clearReadingPositions, useReadingPositionStore } from '../../../stores/readingStore';
 import type { ActListing } from '../../../stores/savedActStore';
 
+interface ActListProps {
+  /** The query that was typed before the connection dropped. */
+  searchText: string;
+}
+
 /** The last section read, the saved acts, and then the server's other acts. */
-export function ActList(): ReactElement {
+export function ActList({ searchText }: ActListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -42,8 +47,10 @@ export function ActList(): ReactElement {
               isCompact
               variant="tonal"
               icon="search-outline"
-              label={t('acts.findInSaved')}
-              onPress={() => navigation.navigate('FindInActs', {})}
+              label={
+                searchText ? t('acts.findTextInSaved', { text: searchText }) : t('acts.findInSaved')
+              }
+              onPress={() => navigation.navigate('FindInActs', { searchText })}
             />
           </>
         )}
@@ -71,7 +78,18 @@ export function ActList(): ReactElement {
       ListHeaderComponent={
         lastPosition && (
           <Column gap="md">
-            <SectionTitle title={t('acts.continueReading')} />
+            <SectionTitle
+              title={t('acts.continueReading')}
+              trailing={
+                <Button
+                  isCompact
+                  variant="text"
+                  label={t('common.clear')}
+                  accessibilityLabel={t('acts.clearPositions')}
+                  onPress={clearReadingPositions}
+                />
+              }
+            />
             <ContinueReadingCard position={lastPosition} caption={lastPosition.actTitle} />
           </Column>
         )

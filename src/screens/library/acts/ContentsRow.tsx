@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { SectionRow } from '../../../components/acts/SectionRow';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
+import { Pill } from '../../../components/ui/Pill';
 import { SPACING } from '../../../constants/theme';
 import type { Act } from '../../../services/acts/types';
 import type { Chapter, ContentsEntry } from '../../../utils/actContents';
@@ -11,11 +13,19 @@ import type { Chapter, ContentsEntry } from '../../../utils/actContents';
 interface ContentsRowProps {
   act: Act;
   entry: ContentsEntry;
+  isCurrent: boolean;
   onToggleChapter: (chapter: Chapter) => void;
 }
 
-export function ContentsRow({ act, entry, onToggleChapter }: ContentsRowProps): ReactElement {
+export function ContentsRow({
+  act,
+  entry,
+  isCurrent,
+  onToggleChapter,
+}: ContentsRowProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const currentPill = isCurrent && <Pill tone="primary" label={t('acts.current')} />;
   if (entry.kind === 'section') {
     const address = { actId: act.id, sectionId: entry.section.id };
     return (
@@ -23,7 +33,9 @@ export function ContentsRow({ act, entry, onToggleChapter }: ContentsRowProps): 
         unitName={act.unitName}
         section={entry.section}
         onPress={() => navigation.navigate('SectionReader', address)}
-      />
+      >
+        {currentPill}
+      </SectionRow>
     );
   }
 
@@ -41,10 +53,13 @@ export function ContentsRow({ act, entry, onToggleChapter }: ContentsRowProps): 
         <ListRow
           icon="list-outline"
           title={entry.title}
+          subtitle={entry.subtitle}
+          trailing={currentPill}
           onPress={() =>
             navigation.navigate('ScheduleReader', {
               actId: act.id,
               scheduleIndex: entry.scheduleIndex,
+              paragraphIndex: entry.paragraphIndex,
             })
           }
         />

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import { RADII, SPACING } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import type { ActSection } from '../../../services/acts/types';
 import { formatCitation } from '../../../utils/formatCitation';
+import { useReaderNavigation } from './useReaderNavigation';
 
 type Counterpart = ActSection['counterparts'][number];
 
@@ -23,6 +24,7 @@ function CounterpartRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { openSection } = useReaderNavigation();
   const { actId, sectionId, provision, ownProvision, paragraphIndex } = counterpart;
   const partLabel = ownProvision
     ? `${t('acts.counterpartOfPart', { provision: ownProvision })}: `
@@ -40,7 +42,7 @@ function CounterpartRow({
     return <ListRow title={citation} subtitle={partLabel + t('acts.notInLibrary')} />;
 
   const own = { actId: section.actId, sectionId: section.id };
-  const other = { actId, sectionId };
+  const other = { actId, sectionId, actTitle: counterpart.actTitle };
   const sides =
     counterpart.direction === 'new' ? { old: own, new: other } : { old: other, new: own };
   return (
@@ -49,9 +51,7 @@ function CounterpartRow({
         <ListRow
           title={citation}
           subtitle={partLabel + (counterpart.heading ?? '')}
-          onPress={() =>
-            navigation.dispatch(StackActions.push('SectionReader', { ...other, paragraphIndex }))
-          }
+          onPress={() => openSection({ ...other, paragraphIndex })}
         />
       </Column>
       <Button

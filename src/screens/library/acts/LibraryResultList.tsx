@@ -15,7 +15,7 @@ import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { StateCard } from '../../../components/ui/StateCard';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLibrarySearch, type LibraryResults } from '../../../hooks/useLibrarySearch';
-import { getHitReaderParams } from '../../../navigation/sectionParams';
+import { getHitReaderParams, getScheduleReaderParams } from '../../../navigation/sectionParams';
 import { formatCitation } from '../../../utils/formatCitation';
 
 function MappingNote({
@@ -31,28 +31,63 @@ function MappingNote({
   return <Notice tone="info" icon="swap-horizontal" message={message} />;
 }
 
+/** Schedules go first if one is cited, or if its heading has more of the words than the best section's. */
+function areSchedulesFirst({
+  schedules: [schedule],
+  sections: [section],
+}: Pick<LibraryResults, 'schedules' | 'sections'>): boolean {
+  if (!schedule) return false;
+  const sectionWordCount = section?.headingHighlights.length ?? 0;
+  return (
+    schedule.match === 'citation' ||
+    schedule.headingHighlights.length > Math.max(1, sectionWordCount)
+  );
+}
+
+function ScheduleResults({ schedules }: Pick<LibraryResults, 'schedules'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      {schedules.length > 0 && <SectionTitle title={t('acts.ordersAndSchedules')} />}
+      {schedules.map((hit, index) => (
+        <PassageCard
+          key={index}
+          {...hit}
+          onPress={() => navigation.navigate('ScheduleReader', getScheduleReaderParams(hit))}
+        />
+      ))}
+    </>
+  );
+}
+
 function ResultGroups({
+  missingActTitle,
   mappingNotes,
   acts,
   sections,
+  schedules,
   blogs,
   forms,
 }: LibraryResults): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = [mappingNotes, acts, sections, blogs, forms].flat().length;
+  const count = [mappingNotes, acts, sections, schedules, blogs, forms].flat().length;
+  const hasSchedulesFirst = areSchedulesFirst({ schedules, sections });
+  const missingActText = missingActTitle && t('acts.missingAct', { title: missingActTitle });
   useAnnouncement(t('acts.resultCount', { count }));
   if (count === 0)
     return (
       <StateCard
         icon="search-outline"
         title={t('acts.noResultsTitle')}
-        message={t('acts.noResultsMessage')}
+        message={missingActText || t('acts.noResultsMessage')}
       />
     );
 
   return (
     <>
+      {missingActText ? <Notice tone="info" message={missingActText} /> : null}
       {mappingNotes.map((note, index) => (
         <MappingNote key={index} {...note} />
       ))}
@@ -60,6 +95,7 @@ function ResultGroups({
       {acts.map((act) => (
         <ActCard key={act.id} act={act} />
       ))}
+      {hasSchedulesFirst && <ScheduleResults schedules={schedules} />}
       {sections.length > 0 && <SectionTitle title={t('acts.results.sections')} />}
       {sections.map((hit) => (
         <PassageCard
@@ -68,6 +104,7 @@ function ResultGroups({
           onPress={() => navigation.navigate('SectionReader', getHitReaderParams(hit))}
         />
       ))}
+      {!hasSchedulesFirst && <ScheduleResults schedules={schedules} />}
       {blogs.length > 0 && <SectionTitle title={t('acts.results.blogs')} />}
       {blogs.map((blog) => (
         <BlogCard key={blog.id} blog={blog} />

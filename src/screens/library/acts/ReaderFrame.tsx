@@ -38,6 +38,8 @@ function TextSizeButton(): ReactElement {
 
 interface ReaderFrameProps extends ParagraphListProps {
   act: Act;
+  /** "Section 138", which stays in view when the heading has scrolled away. */
+  name: string;
   /** Identifies the text. A new one starts at the top. */
   textKey: string;
   /** How far through the act the text is, from 0 to 1. */
@@ -49,6 +51,7 @@ interface ReaderFrameProps extends ParagraphListProps {
 /** The page on which a section or a schedule is read. */
 export function ReaderFrame({
   act,
+  name,
   textKey,
   fraction,
   action,
@@ -66,18 +69,14 @@ export function ReaderFrame({
   );
   return (
     <Screen background="surface">
-      <TopBar
-        title={shortName ?? act.name}
-        subtitle={shortName ? act.fullTitle : String(act.year)}
-        actions={actions}
-      />
+      <TopBar title={shortName ?? act.name} subtitle={name} actions={actions} />
       <ProgressBar
         color="accent"
         height={3}
         fraction={fraction}
         label={t('acts.readingProgress')}
       />
-      <ParagraphList key={textKey} {...listProps} />
+      <ParagraphList key={`${textKey} ${listProps.targetIndex ?? ''}`} {...listProps} />
       {footer}
     </Screen>
   );

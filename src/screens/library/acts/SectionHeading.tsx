@@ -5,9 +5,10 @@ import { ActPills } from '../../../components/acts/ActPills';
 import { RepealBanner } from '../../../components/acts/RepealBanner';
 import { SectionNotice } from '../../../components/acts/SectionNotice';
 import { AppText } from '../../../components/ui/AppText';
-import { Column } from '../../../components/ui/Stack';
+import { Column, Row } from '../../../components/ui/Stack';
 import type { Act, ActSection } from '../../../services/acts/types';
 import type { Chapter } from '../../../utils/actContents';
+import { CorrectSectionButton } from '../../editor/acts/CorrectSectionButton';
 import { CounterpartList } from './CounterpartList';
 
 interface SectionHeadingProps {
@@ -26,14 +27,17 @@ export function SectionHeading({ act, chapter, section }: SectionHeadingProps): 
           {context}
         </AppText>
       ) : null}
-      <Column>
-        <AppText variant="label" color="primary">
-          {t(`acts.unit.${act.unitName}`, { number: section.number })}
-        </AppText>
-        <AppText role="heading" variant="title">
-          {section.heading}
-        </AppText>
-      </Column>
+      <Row>
+        <Column fill>
+          <AppText variant="label" color="primary">
+            {t(`acts.unit.${act.unitName}`, { number: section.number })}
+          </AppText>
+          <AppText role="heading" variant="title">
+            {section.heading}
+          </AppText>
+        </Column>
+        <CorrectSectionButton actId={act.id} sectionId={section.id} />
+      </Row>
       <ActPills act={act} section={section} />
       <SectionNotice notice={section.notice} />
       <RepealBanner act={act} />

@@ -1,20 +1,17 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, Text, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
-import { RowGroup } from '../../../components/ui/Card';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Row } from '../../../components/ui/Stack';
 import { RADII, SPACING } from '../../../constants/theme';
 import { useReadingStyle } from '../../../hooks/useReadingStyle';
-import { createThemedStyles } from '../../../hooks/useTheme';
-import type { ActSection } from '../../../services/acts/types';
+import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
+import type { Paragraph } from '../../../utils/scheduleParagraphs';
 import { splitByRanges } from '../../../utils/textRanges';
-
-export type Paragraph = Partial<ActSection['paragraphs'][number]> & {
-  text: string;
-  /** Set for a row of a schedule's table. */
-  cells?: string[];
-};
+import { TableRow } from './TableRow';
+import { useReaderNavigation } from './useReaderNavigation';
 
 const ASIDE_KINDS: Paragraph['kind'][] = ['explanation', 'exception', 'illustration'];
 
@@ -23,34 +20,60 @@ function attachDashes(text: string): string {
   return text.replaceAll('—', '\u2060—');
 }
 
-/** A table row is too wide for a phone, so its cells are stacked. */
-function TableRow({ cells, isMarked }: { cells: string[]; isMarked: boolean }): ReactElement {
+function LinkedText({ text, links = [] }: Pick<Paragraph, 'text' | 'links'>): ReactElement {
   const styles = useStyles();
-  const readingStyle = useReadingStyle();
+  const { openSection } = useReaderNavigation();
   return (
-    <RowGroup style={[styles.tableRow, isMarked && styles.markedRow]}>
-      {cells.map((cell, index) => (
-        <AppText key={index} variant="reading" style={[readingStyle, styles.cell]}>
-          {cell}
-        </AppText>
-      ))}
-    </RowGroup>
+    <AppText variant="reading" style={useReadingStyle()}>
+      {splitByRanges(text, links).map(({ text: spanText, range: link }) => {
+        if (!link) return attachDashes(spanText);
+        const { start, actId, actTitle, sectionId } = link;
+        return (
+          <Text
+            key={start}
+            role="link"
+            style={styles.link}
+            onPress={() => openSection({ actId, actTitle, sectionId })}
+          >
+            {spanText}
+          </Text>
+        );
+      })}
+    </AppText>
   );
+}
+
+interface StatuteParagraphProps extends Paragraph {
+  isMarked: boolean;
+  onQuote: () => void;
 }
 
 export function StatuteParagraph({
   text,
   kind,
   cells,
+  entry,
+  opensRule,
   depth = 0,
-  links = [],
+  links,
   isMarked,
-}: Paragraph & { isMarked: boolean }): ReactElement {
+  onQuote,
+}: StatuteParagraphProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
-  const readingStyle = useReadingStyle();
+  const { colors } = useTheme();
+  const quoteButton = (
+    <View style={styles.quoteButton}>
+      <IconButton
+        icon="copy-outline"
+        color={colors.primary}
+        label={t('acts.copyOrShare', { name: entry?.provision ?? '' })}
+        onPress={onQuote}
+      />
+    </View>
+  );
 
-  if (cells) return <TableRow cells={cells} isMarked={isMarked} />;
+  if (cells) return <TableRow cells={cells} isMarked={isMarked} action={quoteButton} />;
   if (kind === 'caption') {
     return (
       <AppText role="heading" variant="label" color="textSecondary">
@@ -58,38 +81,31 @@ export function StatuteParagraph({
       </AppText>
     );
   }
+  const rule = opensRule ? entry : undefined;
+  const [bodyText] = rule ? rule.body.split('\n') : [text];
   return (
-    <View
+    // An accessible container would hide the links and the button from screen readers.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onLongPress={onQuote}
       style={[
         { marginLeft: depth * SPACING.lg },
+        rule && styles.rule,
         ASIDE_KINDS.includes(kind) && styles.aside,
         isMarked && styles.marked,
       ]}
     >
-      <AppText variant="reading" style={readingStyle}>
-        {splitByRanges(text, links).map(({ text: spanText, range: link }) =>
-          link ? (
-            <Text
-              key={link.start}
-              role="link"
-              style={styles.link}
-              onPress={() =>
-                navigation.dispatch(
-                  StackActions.push('SectionReader', {
-                    actId: link.actId,
-                    sectionId: link.sectionId,
-                  }),
-                )
-              }
-            >
-              {spanText}
-            </Text>
-          ) : (
-            attachDashes(spanText)
-          ),
-        )}
-      </AppText>
-    </View>
+      {rule && (
+        <Row>
+          <AppText role="heading" variant="heading" style={styles.ruleHeading}>
+            {`${rule.provision}. ${rule.heading}`}
+          </AppText>
+          {quoteButton}
+        </Row>
+      )}
+      {bodyText ? <LinkedText text={bodyText} links={links} /> : null}
+    </Pressable>
   );
 }
 
@@ -103,8 +119,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomRightRadius: RADII.field,
     backgroundColor: colors.inset,
   },
-  tableRow: { borderRadius: RADII.field, backgroundColor: colors.inset, boxShadow: [] },
-  markedRow: { borderWidth: 2, borderColor: colors.accent },
-  cell: { paddingVertical: SPACING.sm },
+  rule: { marginTop: SPACING.sm },
+  ruleHeading: { flex: 1 },
+  quoteButton: { marginRight: -SPACING.md },
   link: { color: colors.primary, textDecorationLine: 'underline' },
 }));

@@ -9,7 +9,6 @@ import { Row } from '../../../components/ui/Stack';
 import { Touchable } from '../../../components/ui/Touchable';
 import { RADII, SPACING } from '../../../constants/theme';
 import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
-import type { ActOutline } from '../../../services/acts/types';
 
 const DIRECTIONS = {
   previous: { step: -1, icon: 'chevron-back', flexDirection: 'row' },
@@ -17,40 +16,48 @@ const DIRECTIONS = {
 } as const;
 
 interface NeighbourProps {
-  outline: ActOutline;
-  sectionIndex: number;
-  onOpenSection: (sectionId: string) => void;
+  /** The index of the open section or schedule. */
+  index: number;
+  /** Returns undefined past either end. */
+  getName: (index: number) => string | undefined;
+  onOpen: (index: number) => void;
 }
 
 function NeighbourButton({
   direction,
-  outline,
-  sectionIndex,
-  onOpenSection,
+  index,
+  getName,
+  onOpen,
 }: NeighbourProps & { direction: keyof typeof DIRECTIONS }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { step, icon, flexDirection } = DIRECTIONS[direction];
-  const section = outline.sections[sectionIndex + step];
-  if (!section) return <View style={styles.neighbour} />;
+  const name = getName(index + step);
+  if (!name) return <View style={styles.neighbour} />;
 
-  const name = t(`acts.unit.${outline.act.unitName}`, { number: section.number });
   return (
     <Touchable
       label={t(`acts.${direction}`, { name })}
-      onPress={() => onOpenSection(section.id)}
+      onPress={() => onOpen(index + step)}
       style={[styles.button, styles.neighbour, { flexDirection }]}
     >
       <Icon name={icon} size={18} color={colors.primary} />
-      <AppText variant="label" color="primary" isCentered maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="label"
+        color="primary"
+        isCentered
+        numberOfLines={2}
+        style={styles.name}
+        maxFontSizeMultiplier={1.4}
+      >
         {name}
       </AppText>
     </Touchable>
   );
 }
 
-export function SectionPager({
+export function ReaderPager({
   onOpenContents,
   ...props
 }: NeighbourProps & { onOpenContents: () => void }): ReactElement {
@@ -78,4 +85,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primaryTint,
   },
   neighbour: { flex: 1, paddingHorizontal: SPACING.xs },
+  name: { flexShrink: 1 },
 }));

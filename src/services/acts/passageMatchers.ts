@@ -1,0 +1,77 @@
+import type { CitationReading } from '../../../server/src/shared/typed-citation';
+import { formatCitation } from '../../utils/formatCitation';
+import { findCitedProvision, type ActNames } from '../../utils/typedCitations';
+import { createWordStartPattern } from '../../utils/wordMatching';
+import type { Passage } from './passages';
+import type { Act, ActSection } from './types';
+
+/** Better matches have lower ranks. */
+export const RANKS = { citation: 0, counterpart: 1, heading: 2, phrase: 3, words: 4 };
+
+export interface PassageMatch {
+  rank: number;
+  /** The cited number with any sub-section: "318(4)". */
+  provision?: string;
+  /** The cited section of which the passage is a counterpart: "IPC 420". */
+  mappedFrom?: string;
+  /** Where the words start in the passage's text. */
+  offset?: number;
+}
+
+type Matcher = (passage: Passage) => PassageMatch | null;
+
+/** Matches the cited sections of `act`, and its counterparts of other acts' cited sections. */
+export function createCitationMatcher(
+  readings: CitationReading[],
+  act: Act,
+  savedActs: Act[],
+): Matcher {
+  function isCited({
+    actId,
+    actTitle,
+    actShortName,
+    number,
+    provision,
+  }: ActSection['counterparts'][number]): boolean {
+    if (!number || !provision) return false;
+    const names: ActNames = savedActs.find(({ id }) => id === actId) ?? {
+      name: actTitle,
+      shortNames: [actShortName],
+      unitName: 'section',
+    };
+    const cited = findCitedProvision(readings, names, number);
+    return cited !== undefined && (provision.includes(cited) || cited.startsWith(provision));
+  }
+
+  return ({ number, counterparts, scheduleTitle }) => {
+    if (scheduleTitle !== undefined) return null;
+    const provision = findCitedProvision(readings, act, number);
+    if (provision) return { rank: RANKS.citation, provision };
+    const counterpart = counterparts?.find(isCited);
+    if (!counterpart?.provision) return null;
+    return {
+      rank: RANKS.counterpart,
+      provision: counterpart.ownProvision ?? number,
+      mappedFrom: formatCitation(counterpart.actShortName, counterpart.provision),
+    };
+  };
+}
+
+/** Matches the passages that have every one of `words`. */
+export function createWordMatcher(words: string[]): Matcher {
+  const wordPatterns = words.map((word) => createWordStartPattern(word));
+  const phrasePattern = createWordStartPattern(words.join('\\W+'));
+  const anyWordPattern = createWordStartPattern(words.join('|'));
+
+  return (passage) => {
+    const { text } = passage;
+    const heading = passage.isContinuation ? '' : passage.heading;
+    if (!wordPatterns.every((pattern) => pattern.test(heading) || pattern.test(text))) return null;
+    const offset = text.search(phrasePattern);
+    if (wordPatterns.every((pattern) => pattern.test(heading)))
+      return { rank: RANKS.heading, offset };
+    return offset >= 0
+      ? { rank: RANKS.phrase, offset }
+      : { rank: RANKS.words, offset: text.search(anyWordPattern) };
+  };
+}

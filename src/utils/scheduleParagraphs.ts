@@ -1,0 +1,69 @@
+import { readOrderKey } from '../../server/src/shared/schedule-citation';
+import {
+  findEntryAt,
+  isCaption,
+  listScheduleEntries,
+  type SchedulePart,
+} from '../../server/src/shared/schedule-parts';
+import type { ActSection, Schedule } from '../services/acts/types';
+
+export interface TableCell {
+  /** The heading of the cell's column, if it is known. */
+  label?: string;
+  text: string;
+}
+
+export type Paragraph = Partial<ActSection['paragraphs'][number]> & {
+  text: string;
+  /** Set for a row of a schedule's table. */
+  cells?: TableCell[];
+  /** The rule or article of a schedule that the paragraph belongs to. */
+  entry?: SchedulePart;
+  /** Set for the paragraph that has a rule's number and heading. */
+  opensRule?: boolean;
+};
+
+const CELL_SEPARATOR = ' | ';
+const COLUMN_HEADING = /^[A-Z]\D{0,60}[^.,;\d]$|\bNo\.$/;
+
+/** Column headings are short phrases above a numbered row. Anything less certain stays a row. */
+function isHeadingRow(rows: string[][], index: number): boolean {
+  const nextRow = rows.find((cells, rowIndex) => rowIndex > index && cells.length > 1);
+  return (
+    Boolean(rows[index]?.every((cell) => COLUMN_HEADING.test(cell))) &&
+    /^\W?\d/.test(nextRow?.[0] ?? '')
+  );
+}
+
+/** Returns one paragraph for each line of the schedule's text. */
+export function listScheduleParagraphs({ title, text }: Schedule): Paragraph[] {
+  const isOrder = readOrderKey(title) !== null;
+  const entries = listScheduleEntries(text);
+  const rows = text.split('\n').map((line) => line.split(CELL_SEPARATOR));
+  let labels: string[] = [];
+  let isTableStart = true;
+
+  return rows.map((cells, index): Paragraph => {
+    const line = cells.join(CELL_SEPARATOR);
+    const entry = findEntryAt(entries, index);
+    if (isCaption(line)) {
+      isTableStart = true;
+      return { text: line, kind: 'caption' };
+    }
+    if (cells.length === 1)
+      return { text: line, entry, opensRule: isOrder && entry?.paragraphIndex === index };
+
+    // A printed table repeats its headings on a new page.
+    const hasLabels =
+      line === labels.join(CELL_SEPARATOR) || (isTableStart && isHeadingRow(rows, index));
+    isTableStart = false;
+    if (hasLabels) {
+      labels = cells;
+      return { text: cells.join(' · '), kind: 'caption' };
+    }
+    // The cells of a row with a missing or extra cell cannot be paired with their columns.
+    const rowLabels = cells.length === labels.length ? labels : [];
+    const labelledCells = cells.map((cell, column) => ({ label: rowLabels[column], text: cell }));
+    return { text: line, entry, cells: labelledCells.filter((cell) => cell.text !== '') };
+  });
+}

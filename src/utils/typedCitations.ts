@@ -1,0 +1,58 @@
+import { toNumberKey } from '../../server/src/shared/find-citations';
+import { joinNameKey, splitNameWords } from '../../server/src/shared/name-keys';
+import {
+  readTypedCitation,
+  splitCitedActs,
+  type CitationReading,
+} from '../../server/src/shared/typed-citation';
+import type { Act } from '../services/acts/types';
+import { normalizeCitation } from './wordMatching';
+
+export type ActNames = Pick<Act, 'name' | 'shortNames' | 'unitName'> & { year?: number };
+
+/** A shorter start of a title may be another act's abbreviation. */
+const MIN_TITLE_PREFIX_LENGTH = 6;
+
+/** Returns true if `words` are a short name of `act`, its title or the start of its title. */
+export function isActName(words: string[], { name, shortNames }: ActNames): boolean {
+  const typedKey = joinNameKey(words);
+  const nameKeys = [name, ...shortNames].map((text) => joinNameKey(splitNameWords(text)));
+  return (
+    nameKeys.includes(typedKey) ||
+    (typedKey.length >= MIN_TITLE_PREFIX_LENGTH && nameKeys.some((key) => key.startsWith(typedKey)))
+  );
+}
+
+export function listNameWords({ wordsBefore, wordsAfter }: CitationReading): string[] {
+  return [...wordsBefore, ...wordsAfter];
+}
+
+/** Returns the ways to read `text` as citations of sections, most likely first. */
+export function readCitations(text: string): CitationReading[] {
+  const query = normalizeCitation(text);
+  const parts = splitCitedActs(query).map(readTypedCitation);
+  const isList = parts.every((readings) =>
+    readings.some((reading) => listNameWords(reading).length > 0),
+  );
+  return (isList ? parts : [readTypedCitation(query)]).flatMap((readings) => readings.reverse());
+}
+
+/** Returns "318(4)" if `readings` cite section `number` of `act`, by its name or with no name. */
+export function findCitedProvision(
+  readings: CitationReading[],
+  act: ActNames,
+  number: string,
+): string | undefined {
+  for (const reading of readings) {
+    const provision = reading.provisions.find(({ numberKey }) => numberKey === toNumberKey(number));
+    if (!provision) continue;
+    const words = listNameWords(reading);
+    // The Constitution is cited with either of two years, and its articles are called sections too.
+    const agreesWithAct =
+      act.unitName === 'article' ||
+      (reading.unitName !== 'article' && (!reading.year || !act.year || reading.year === act.year));
+    if (agreesWithAct && (words.length === 0 || isActName(words, act)))
+      return number + provision.subsection;
+  }
+  return undefined;
+}
