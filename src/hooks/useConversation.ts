@@ -1,14 +1,22 @@
-import { useMutation, useMutationState, type InfiniteData } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { MESSAGE_POLL_INTERVAL_MS } from '../constants/requests';
 import { callApi } from '../services/api/client';
-import { queryClient } from '../services/api/queryClient';
-import type { ItemOf, ResponseOf } from '../services/api/types';
+import {
+  containsMessage,
+  findLastAttempt,
+  postMessages,
+  type ConversationMessage,
+  type MessagePage,
+} from '../services/requests/postMessages';
+import { getMessagesKey } from '../services/requests/queryKeys';
+import { readDraft, saveDraft } from '../stores/draftStore';
 import { showError } from '../stores/feedbackStore';
 import {
   addToOutbox,
+  getMessageDraftKey,
   removeFromOutbox,
   useOutboxStore,
   type OutboxMessage,
@@ -18,9 +26,7 @@ import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { usePolling } from './usePolling';
 import { invalidateRequests } from './useRequests';
 
-export type ConversationMessage = ItemOf<'GET /requests/{id}/messages'>;
 export type MessageQuery = PagedQuery<MessagePage>;
-type MessagePage = ResponseOf<'GET /requests/{id}/messages'>;
 
 export interface UnsentMessage extends OutboxMessage {
   isSending: boolean;
@@ -28,37 +34,10 @@ export interface UnsentMessage extends OutboxMessage {
   error: Error | null;
 }
 
-interface OutboxActions {
-  sendMessage: (text: string) => void;
-  retryMessage: (message: OutboxMessage) => void;
-  deleteMessage: (messageId: string) => void;
-}
-
-function getMessagesKey(requestId: string): string[] {
-  return ['messages', requestId];
-}
-
-function containsMessage(messages: ConversationMessage[], messageId: string): boolean {
-  return messages.some(({ id }) => id === messageId);
-}
-
-function deleteMessage(messageId: string): void {
-  removeFromOutbox(({ id }) => id === messageId).catch(showError);
-}
-
-function showSentMessage(message: ConversationMessage): void {
-  const queryKey = getMessagesKey(message.requestId);
-  queryClient.setQueryData<InfiniteData<MessagePage>>(queryKey, (data) => {
-    const [newestPage, ...olderPages] = data?.pages ?? [];
-    if (!data || !newestPage || containsMessage(newestPage.items, message.id)) return data;
-    return {
-      ...data,
-      pages: [{ ...newestPage, items: [message, ...newestPage.items] }, ...olderPages],
-    };
-  });
-  // This also cancels a poll that started before the message was stored.
-  void queryClient.invalidateQueries({ queryKey });
-  deleteMessage(message.id);
+interface MessageDraft {
+  draft: string;
+  changeDraft: (text: string) => void;
+  sendDraft: () => void;
 }
 
 /** Lists a request's messages, newest first. */
@@ -71,22 +50,30 @@ export function useMessages(id: string): MessageQuery {
   });
 }
 
-export function useOutboxActions(requestId: string): OutboxActions {
-  const { mutate: postMessage } = useMutation({
-    mutationKey: getMessagesKey(requestId),
-    // Mutations of one scope run in sequence, so messages arrive in the order in which they were sent.
-    scope: { id: requestId },
-    mutationFn: ({ id, text }: OutboxMessage) =>
-      callApi('POST /requests/{id}/messages', { params: { id: requestId }, body: { id, text } }),
-    onSuccess: showSentMessage,
-  });
+/** The message that is being typed. The phone keeps it until it is sent or erased. */
+export function useMessageDraft(requestId: string): MessageDraft {
+  const key = getMessageDraftKey(requestId);
+  const [draft, setDraft] = useState('');
 
-  function sendMessage(text: string): void {
-    const message = { id: randomUUID(), requestId, text };
-    addToOutbox(message).catch(showError);
-    postMessage(message);
+  useEffect(() => {
+    void readDraft<string>(key).then((storedText = '') =>
+      setDraft((typedText) => typedText || storedText),
+    );
+  }, [key]);
+
+  function changeDraft(text: string): void {
+    setDraft(text);
+    void saveDraft(key, text.trim() === '' ? undefined : text);
   }
-  return { sendMessage, retryMessage: postMessage, deleteMessage };
+
+  function sendDraft(): void {
+    const message = { id: randomUUID(), requestId, text: draft.trim() };
+    addToOutbox(message).catch(showError);
+    void postMessages(requestId, [message]);
+    changeDraft('');
+  }
+
+  return { draft, changeDraft, sendDraft };
 }
 
 /** Lists the messages that are being sent or have failed, oldest first. */
@@ -95,14 +82,7 @@ export function useUnsentMessages(
   sentMessages: ConversationMessage[],
 ): UnsentMessage[] {
   const outbox = useOutboxStore((state) => state.messages);
-  const attempts = useMutationState({
-    filters: { mutationKey: getMessagesKey(requestId) },
-    select: ({ state }) => ({
-      id: (state.variables as OutboxMessage | undefined)?.id,
-      isSending: state.status !== 'error',
-      error: state.error,
-    }),
-  });
+  const attempts = useMutationState({ filters: { mutationKey: getMessagesKey(requestId) } });
 
   // An attempt that timed out may still have reached the server.
   useEffect(() => {
@@ -114,8 +94,9 @@ export function useUnsentMessages(
       (message) => message.requestId === requestId && !containsMessage(sentMessages, message.id),
     )
     .map((message) => {
-      const attempt = attempts.findLast(({ id }) => id === message.id);
-      return { ...message, isSending: attempt?.isSending ?? false, error: attempt?.error ?? null };
+      const attempt = findLastAttempt(attempts, message.id);
+      const isSending = attempt !== undefined && attempt.status !== 'error';
+      return { ...message, isSending, error: attempt?.error ?? null };
     });
 }
 

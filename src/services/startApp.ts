@@ -9,9 +9,11 @@ import { AppState } from 'react-native';
 
 import { FONTS } from '../constants/theme';
 import { initializeTranslations } from '../i18n';
-import { restoreSession } from '../stores/sessionStore';
+import { persistRequests, restoreRequests } from '../stores/requestCacheStore';
+import { restoreSession, useSessionStore, type Session } from '../stores/sessionStore';
 import type { Services } from './device/types';
 import { installServices } from './registry';
+import { enableUnsentReminder, scheduleUnsentReminder } from './requests/unsentReminder';
 
 const FONT_FILES = {
   ...Ionicons.font,
@@ -20,6 +22,16 @@ const FONT_FILES = {
   [FONTS.heavy]: PlusJakartaSans_800ExtraBold,
   [FONTS.serif]: SourceSerif4_400Regular,
 };
+
+/** No screen waits for this. */
+function resumeConversations(): void {
+  void restoreRequests();
+  scheduleUnsentReminder();
+}
+
+function handleSessionChange(session: Session, previousSession: Session): void {
+  if (session.token && session.token !== previousSession.token) resumeConversations();
+}
 
 /** Prepares what the first screen needs. Nothing here waits for the network. */
 export async function startApp(services: Services): Promise<void> {
@@ -40,4 +52,9 @@ export async function startApp(services: Services): Promise<void> {
     // If a font fails to load, text falls back to the system font.
     Promise.allSettled([loadAsync(FONT_FILES)]),
   ]);
+
+  persistRequests();
+  enableUnsentReminder();
+  resumeConversations();
+  useSessionStore.subscribe(handleSessionChange);
 }

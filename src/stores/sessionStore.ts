@@ -14,7 +14,7 @@ import {
 export type Account = ResponseOf<'GET /me'>;
 export type SessionEndReason = 'expired' | 'signedOut' | 'deletionRequested';
 
-interface Session {
+export interface Session {
   token: string | null;
   account: Account | null;
   /** True when the session began with registration. */

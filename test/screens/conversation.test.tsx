@@ -1,17 +1,28 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addAcceptedRequest, addMessage } from '../../dev/standIn/requestFactories';
+import { createId } from '../../dev/standIn/createId';
+import { addAccount, addAdvocate } from '../../dev/standIn/factories';
+import {
+  addAcceptedRequest,
+  addMessage,
+  type RequestOptions,
+} from '../../dev/standIn/requestFactories';
 import { MESSAGE_POLL_INTERVAL_MS } from '../../src/constants/requests';
 import { signOut } from '../../src/hooks/useAuth';
-import { useOutboxStore } from '../../src/stores/outboxStore';
+import { applyRequestChange } from '../../src/hooks/useRequests';
+import { navigationRef } from '../../src/navigation/actions';
+import { callApi } from '../../src/services/api/client';
+import { countDrafts } from '../../src/stores/draftStore';
+import { addToOutbox, useOutboxStore } from '../../src/stores/outboxStore';
 import { expectAccessibleControls } from '../support/accessibility';
 import { pressControl } from '../support/interactions';
 import { loseNextResponse } from '../support/loseNextResponse';
-import { renderApp, setSwitches, standIn } from '../support/renderApp';
+import { relaunchApp } from '../support/relaunchApp';
+import { failRoute, renderApp, services, setSwitches, standIn } from '../support/renderApp';
 
 /** Opens, from My requests, a conversation that holds one message from the advocate. */
-async function renderConversation() {
-  const request = addAcceptedRequest(standIn.state);
+async function renderConversation(options?: RequestOptions) {
+  const request = addAcceptedRequest(standIn.state, options);
   addMessage(standIn.state, request.advocate, request.requestId, 'Any receipts?');
   await renderApp({ signedInAs: request.user, screen: 'MyRequests' });
   await pressControl(/2 unread/);
@@ -24,10 +35,12 @@ async function writeMessage(text: string) {
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send message' })));
 }
 
-async function writeMessageOffline(text: string) {
+async function writeMessagesOffline(...texts: string[]) {
   await setSwitches({ offline: true });
-  await writeMessage(text);
-  await screen.findByText("Not sent. You're offline.");
+  for (const text of texts) await writeMessage(text);
+  await waitFor(() =>
+    expect(screen.getAllByText("Not sent. You're offline.")).toHaveLength(texts.length),
+  );
   await setSwitches({ offline: false });
 }
 
@@ -63,7 +76,7 @@ test('a message over the limit stays in the field', async () => {
 
 test('a failed message is still there, with Retry, after leaving the screen', async () => {
   await renderConversation();
-  await writeMessageOffline('Yes, two.');
+  await writeMessagesOffline('Yes, two.');
   await pressControl('Back');
   await pressControl(/, Accepted,/);
 
@@ -75,7 +88,7 @@ test('a failed message is still there, with Retry, after leaving the screen', as
 
 test('the list marks a conversation that has a failed message', async () => {
   await renderConversation();
-  await writeMessageOffline('Yes, two.');
+  await writeMessagesOffline('Yes, two.');
 
   await pressControl('Back');
 
@@ -95,7 +108,7 @@ test('Retry after a lost response stores the message once', async () => {
 
 test('a failed message can be deleted', async () => {
   await renderConversation();
-  await writeMessageOffline('Yes, two.');
+  await writeMessagesOffline('Yes, two.');
 
   await pressControl('Delete');
   await screen.findByText('Delete this message?');
@@ -106,11 +119,231 @@ test('a failed message can be deleted', async () => {
 
 test('signing out removes failed messages from the phone', async () => {
   await renderConversation();
-  await writeMessageOffline('Yes, two.');
+  await writeMessagesOffline('Yes, two.');
 
   await act(signOut);
 
   expect(useOutboxStore.getState().messages).toEqual([]);
+});
+
+describe('a half-typed message', () => {
+  async function typeDraft() {
+    const request = await renderConversation();
+    await act(async () =>
+      fireEvent.changeText(screen.getByLabelText('Write a message'), 'Yes, tw'),
+    );
+    return request;
+  }
+
+  test('is kept across Back, with no dialog', async () => {
+    await typeDraft();
+
+    await pressControl('Back');
+    await pressControl(/, Accepted,/);
+
+    expect(await screen.findByDisplayValue('Yes, tw')).toBeOnTheScreen();
+  });
+
+  test('is kept across a relaunch', async () => {
+    const { requestId } = await typeDraft();
+
+    await relaunchApp({ screen: 'Conversation', params: { requestId } });
+
+    expect(await screen.findByDisplayValue('Yes, tw')).toBeOnTheScreen();
+  });
+
+  test('returns when a closed conversation reopens', async () => {
+    const { requestId } = await typeDraft();
+    await act(async () =>
+      applyRequestChange(await callApi('POST /requests/{id}/block', { params: { id: requestId } })),
+    );
+
+    await pressControl('Unblock');
+
+    expect(await screen.findByDisplayValue('Yes, tw')).toBeOnTheScreen();
+  });
+
+  test('does not appear in another conversation', async () => {
+    const { user } = await typeDraft();
+    const { requestId } = addAcceptedRequest(standIn.state, { user });
+
+    await relaunchApp({ screen: 'Conversation', params: { requestId } });
+
+    await screen.findByText(/No messages yet/);
+    expect(screen.getByLabelText('Write a message')).toHaveDisplayValue('');
+  });
+
+  test('is no longer a draft once it is sent', async () => {
+    await typeDraft();
+
+    await pressControl('Send message');
+
+    expect(await countDrafts()).toBe(0);
+  });
+});
+
+describe('after reconnection', () => {
+  test('a failed message does not say that the phone is offline', async () => {
+    await renderConversation();
+
+    await writeMessagesOffline('Yes, two.');
+
+    expect(screen.getByText(/^Not sent/)).not.toHaveTextContent(/offline/);
+  });
+
+  test('nothing is sent unasked', async () => {
+    await renderConversation();
+    await writeMessagesOffline('Yes, two.');
+
+    await screen.findByText('1 message not sent');
+    await act(() => jest.advanceTimersByTimeAsync(MESSAGE_POLL_INTERVAL_MS));
+
+    expect(listStoredTexts()).toEqual(['Any receipts?']);
+  });
+
+  test('the offer to send is made once', async () => {
+    await renderConversation();
+    await writeMessagesOffline('Yes, two.');
+    await screen.findByText('1 message not sent');
+
+    for (let pollCount = 0; pollCount < 3; pollCount += 1) {
+      await act(() => jest.advanceTimersByTimeAsync(MESSAGE_POLL_INTERVAL_MS));
+    }
+
+    expect(screen.queryByText('1 message not sent')).toBeNull();
+  });
+
+  test("one tap on any screen sends every conversation's messages in order", async () => {
+    const { user } = await renderConversation();
+    await writeMessagesOffline('First', 'Second');
+    const { requestId } = addAcceptedRequest(standIn.state, { user });
+    await act(() => addToOutbox({ id: createId(), requestId, text: 'Third' }));
+    await relaunchApp({ screen: 'Forms' });
+    await screen.findByText('3 messages not sent');
+
+    await pressControl('Send');
+
+    await screen.findByText('3 messages sent');
+    expect(
+      standIn.state.requests.map(({ internal }) => internal.messages.map(({ text }) => text)),
+    ).toEqual(expect.arrayContaining([['Second', 'First', 'Any receipts?'], ['Third']]));
+  });
+
+  test('one Retry sends the failed messages in order', async () => {
+    await renderConversation();
+    await writeMessagesOffline('First', 'Second');
+
+    await pressControl('Retry all');
+
+    await screen.findByLabelText(/^You, Second, \d/);
+    expect(listStoredTexts()).toEqual(['Second', 'First', 'Any receipts?']);
+  });
+
+  test('Retry stops at the first failure', async () => {
+    await renderConversation();
+    await writeMessagesOffline('First', 'Second');
+    loseNextResponse('POST /requests/{id}/messages');
+
+    await pressControl('Retry all');
+    await act(() => jest.advanceTimersByTimeAsync(MESSAGE_POLL_INTERVAL_MS));
+
+    expect(listStoredTexts()).toEqual(['First', 'Any receipts?']);
+  });
+});
+
+test("a refused message shows the server's reason", async () => {
+  await renderConversation();
+  failRoute('POST /requests/{id}/messages', 'Your account is suspended.', 403);
+
+  await writeMessage('Yes, two.');
+
+  expect(await screen.findByText('Not sent. Your account is suspended.')).toBeOnTheScreen();
+});
+
+test('a failed poll says that messages may be missing', async () => {
+  await renderConversation();
+  failRoute('GET /requests/{id}/messages');
+
+  await act(() => jest.advanceTimersByTimeAsync(MESSAGE_POLL_INTERVAL_MS));
+
+  expect(await screen.findByText(/could not check for new messages/)).toBeOnTheScreen();
+});
+
+describe('the top bar', () => {
+  const phone = '+919820012345';
+
+  test("calls the advocate's public number", async () => {
+    await renderConversation({ advocate: addAdvocate(standIn.state, { phone, showPhone: true }) });
+
+    await pressControl('Call Meera Kulkarni');
+
+    expect(services.sharing.openUrl).toHaveBeenCalledWith(`tel:${phone}`);
+  });
+
+  test("has no Call button when the advocate's number is hidden", async () => {
+    const advocate = addAdvocate(standIn.state, { phone, showPhone: false });
+    await renderConversation({ advocate, preferredMethod: 'phone', phone: '+919876543210' });
+
+    await act(() => jest.advanceTimersByTimeAsync(MESSAGE_POLL_INTERVAL_MS));
+
+    expect(screen.queryByRole('button', { name: /^Call/ })).toBeNull();
+  });
+
+  test('opens the details from the name', async () => {
+    await renderConversation();
+
+    await pressControl('Meera Kulkarni, Deposit not returned');
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('RequestDetail');
+  });
+});
+
+describe('a link in a message', () => {
+  const text = 'Ring 98765 43210, mail office@example.com or see www.example.com';
+
+  async function renderLinks() {
+    await renderConversation({ message: text });
+  }
+
+  test.each([
+    ['98765 43210', 'tel:+919876543210'],
+    ['office@example.com', 'mailto:office@example.com'],
+    ['www.example.com', 'https://www.example.com'],
+  ])('%s opens %s', async (linkText, expectedUrl) => {
+    await renderLinks();
+
+    await pressControl(linkText, 'link');
+
+    expect(services.sharing.openUrl).toHaveBeenCalledWith(expectedUrl);
+  });
+
+  test("is one of the bubble's screen reader actions", async () => {
+    await renderLinks();
+    const bubble = screen.getByLabelText(/^You, Ring/);
+    const { name, label } = bubble.props.accessibilityActions[1];
+
+    fireEvent(bubble, 'accessibilityAction', { nativeEvent: { actionName: name } });
+
+    expect(label).toBe('Email office@example.com');
+    expect(services.sharing.openUrl).toHaveBeenCalledWith('mailto:office@example.com');
+  });
+
+  test("is plain text in an editor's evidence", async () => {
+    const { requestId } = await renderConversation({ message: text });
+    await callApi('POST /requests/{id}/report', {
+      params: { id: requestId },
+      body: { reason: 'spam' },
+    });
+
+    await relaunchApp({
+      signedInAs: addAccount(standIn.state, { isEditor: true }),
+      screen: 'ReportDetail',
+      params: { reportId: standIn.state.reports[0]?.id ?? '' },
+    });
+
+    await screen.findByText(text);
+    expect(screen.queryByRole('link', { name: 'www.example.com' })).toBeNull();
+  });
 });
 
 describe('polling', () => {

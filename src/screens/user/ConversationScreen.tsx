@@ -9,10 +9,12 @@ import { Avatar } from '../../components/ui/Avatar';
 import { Divider } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { useMessages } from '../../hooks/useConversation';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useRequest } from '../../hooks/useRequests';
 import type { ScreenProps } from '../../navigation/types';
 import { isNotFoundError } from '../../services/api/ApiError';
 import { getCounterpart } from '../../utils/counterpart';
+import { CallButton } from './conversation/CallButton';
 import { Composer } from './conversation/Composer';
 import { MessageList } from './conversation/MessageList';
 
@@ -24,6 +26,7 @@ export function ConversationScreen({
   const { requestId } = route.params;
   const requestQuery = useRequest(requestId);
   const messageQuery = useMessages(requestId);
+  const isNarrowScreen = useIsNarrowScreen();
 
   if (!requestQuery.data || isNotFoundError(requestQuery.error)) {
     return <PlaceholderScreen title={t('conversation.title')} query={requestQuery} />;
@@ -31,24 +34,34 @@ export function ConversationScreen({
   const request = requestQuery.data;
   const { name, listing } = getCounterpart(request);
 
+  function openDetails(): void {
+    navigation.navigate('RequestDetail', { requestId }, { pop: true });
+  }
+
   return (
     <Screen>
       <TopBar
-        leading={<Avatar size={40} name={name} photoUrl={listing?.thumbnailUrl} />}
+        leading={
+          !isNarrowScreen && <Avatar size={40} name={name} photoUrl={listing?.thumbnailUrl} />
+        }
         title={name}
         subtitle={request.subject}
+        onTitlePress={openDetails}
         actions={
-          <IconButton
-            icon="information-circle-outline"
-            label={t('conversation.details')}
-            onPress={() => navigation.navigate('RequestDetail', { requestId }, { pop: true })}
-          />
+          <>
+            <CallButton request={request} />
+            <IconButton
+              icon="information-circle-outline"
+              label={t('conversation.details')}
+              onPress={openDetails}
+            />
+          </>
         }
       />
       <Divider />
       <MessageList request={request} query={messageQuery} />
       {request.contactState === 'open' ? (
-        <Composer requestId={requestId} />
+        <Composer key={requestId} requestId={requestId} />
       ) : (
         <ClosedContactFooter request={request} />
       )}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
@@ -8,8 +8,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Stack';
 import { MAX_CONVERSATION_MESSAGE_LENGTH } from '../../../constants/requests';
 import { MIN_TOUCH_SIZE, RADII, SPACING, TEXT_VARIANTS } from '../../../constants/theme';
-import { useOutboxActions } from '../../../hooks/useConversation';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useMessageDraft } from '../../../hooks/useConversation';
 import { createThemedStyles, useKeyboardAppearance, useTheme } from '../../../hooks/useTheme';
 
 /** Owns the draft, so that a keystroke does not re-render the message list. */
@@ -18,17 +17,10 @@ export function Composer({ requestId }: { requestId: string }): ReactElement {
   const styles = useStyles();
   const keyboardAppearance = useKeyboardAppearance();
   const { colors } = useTheme();
-  const { sendMessage } = useOutboxActions(requestId);
-  const [draft, setDraft] = useState('');
+  const { draft, changeDraft, sendDraft } = useMessageDraft(requestId);
   const text = draft.trim();
   const isTooLong = text.length > MAX_CONVERSATION_MESSAGE_LENGTH;
   const label = t('conversation.placeholder');
-  useDiscardGuard(text !== '');
-
-  function sendDraft(): void {
-    sendMessage(text);
-    setDraft('');
-  }
 
   return (
     <Footer>
@@ -41,7 +33,7 @@ export function Composer({ requestId }: { requestId: string }): ReactElement {
           maxFontSizeMultiplier={2}
           keyboardAppearance={keyboardAppearance}
           value={draft}
-          onChangeText={setDraft}
+          onChangeText={changeDraft}
           style={styles.input}
         />
         <IconButton

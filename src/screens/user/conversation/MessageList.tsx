@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
+import { Notice } from '../../../components/ui/Notice';
 import { Pill } from '../../../components/ui/Pill';
 import { QueryPlaceholder } from '../../../components/ui/QueryPlaceholder';
 import { Column } from '../../../components/ui/Stack';
@@ -14,8 +15,10 @@ import {
   useUnsentMessages,
   type MessageQuery,
 } from '../../../hooks/useConversation';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { listPageItems, loadNextPage } from '../../../hooks/usePagedQuery';
 import type { ContactRequest } from '../../../hooks/useRequests';
+import { hasErrorCode } from '../../../services/api/ApiError';
 import { formatDate } from '../../../utils/formatDate';
 import { MessageRow } from './MessageRow';
 import { UnsentMessageRow } from './UnsentMessageRow';
@@ -61,9 +64,14 @@ function ConversationStart({
 
 /** The list is inverted: its header is at the bottom of the screen, and its footer at the top. */
 export function MessageList({ request, query }: MessageListProps): ReactElement {
+  const { t } = useTranslation();
   const { data, hasNextPage } = query;
   const messages = useMemo(() => listPageItems(data), [data]);
   const unsentMessages = useUnsentMessages(request.id, messages);
+  const failedMessages = unsentMessages.filter(({ isSending }) => !isSending);
+  // Offline, the banner already says why the stored messages may be out of date.
+  const isOutdated =
+    useIsOnline() && query.isRefetchError && !hasErrorCode(query.error, 'unreachable');
   const [newestMessage] = messages;
   const unansweredMessage =
     newestMessage?.senderSide === request.callerSide ? undefined : newestMessage;
@@ -97,8 +105,9 @@ export function MessageList({ request, query }: MessageListProps): ReactElement 
       }}
       ListHeaderComponent={
         <Column gap="sm">
+          {isOutdated && <Notice tone="warning" message={t('conversation.outdated')} />}
           {unsentMessages.map((message) => (
-            <UnsentMessageRow key={message.id} message={message} />
+            <UnsentMessageRow key={message.id} message={message} failedMessages={failedMessages} />
           ))}
         </Column>
       }

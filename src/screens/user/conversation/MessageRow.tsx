@@ -7,8 +7,8 @@ import { MessageBubble } from '../../../components/requests/MessageBubble';
 import { AppText } from '../../../components/ui/AppText';
 import { Column } from '../../../components/ui/Stack';
 import { SPACING } from '../../../constants/theme';
-import type { ConversationMessage } from '../../../hooks/useConversation';
 import type { ContactRequest } from '../../../hooks/useRequests';
+import type { ConversationMessage } from '../../../services/requests/postMessages';
 import { getCounterpart } from '../../../utils/counterpart';
 import { formatDate, formatTime } from '../../../utils/formatDate';
 
@@ -30,6 +30,7 @@ export function MessageRow({ request, message, showsDate }: MessageRowProps): Re
         </AppText>
       )}
       <MessageBubble
+        hasLinks
         variant={isOwnMessage ? 'sent' : 'received'}
         senderName={isOwnMessage ? t('conversation.you') : getCounterpart(request).name}
         text={message.text}

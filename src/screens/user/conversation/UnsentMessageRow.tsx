@@ -8,15 +8,21 @@ import { Button } from '../../../components/ui/Button';
 import { Chip } from '../../../components/ui/Chip';
 import { Column, Row } from '../../../components/ui/Stack';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useOutboxActions, type UnsentMessage } from '../../../hooks/useConversation';
-import { getErrorMessage } from '../../../services/api/ApiError';
-import { askConfirmation } from '../../../stores/feedbackStore';
+import type { UnsentMessage } from '../../../hooks/useConversation';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { deleteUnsentMessage, postFailedMessages } from '../../../services/requests/postMessages';
+import { askConfirmation, dismissSnackbar } from '../../../stores/feedbackStore';
 
-export function UnsentMessageRow({ message }: { message: UnsentMessage }): ReactElement {
+interface UnsentMessageRowProps {
+  message: UnsentMessage;
+  /** The conversation's failed messages. The last one has the Retry button for all of them. */
+  failedMessages: UnsentMessage[];
+}
+
+export function UnsentMessageRow({ message, failedMessages }: UnsentMessageRowProps): ReactElement {
   const { t } = useTranslation();
-  const { retryMessage, deleteMessage } = useOutboxActions(message.requestId);
-  const cause = message.error ? ` ${getErrorMessage(message.error)}` : '';
-  const failure = message.isSending ? undefined : t('conversation.notSent') + cause;
+  const cause = useErrorMessage(message.error) ?? '';
+  const failure = message.isSending ? undefined : `${t('conversation.notSent')} ${cause}`.trim();
   useAnnouncement(failure);
 
   async function confirmDeletion(): Promise<void> {
@@ -26,7 +32,13 @@ export function UnsentMessageRow({ message }: { message: UnsentMessage }): React
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deleteMessage(message.id);
+    if (isConfirmed) deleteUnsentMessage(message.id);
+  }
+
+  function retryMessages(): void {
+    // The reminder, if it is on screen, counts these messages as not sent.
+    dismissSnackbar();
+    void postFailedMessages(message.requestId);
   }
 
   return (
@@ -44,7 +56,13 @@ export function UnsentMessageRow({ message }: { message: UnsentMessage }): React
           </AppText>
           <Row wrap>
             <Button variant="text" label={t('common.delete')} onPress={confirmDeletion} />
-            <Chip icon="refresh" label={t('common.retry')} onPress={() => retryMessage(message)} />
+            {message === failedMessages.at(-1) && (
+              <Chip
+                icon="refresh"
+                label={t(failedMessages.length > 1 ? 'conversation.retryAll' : 'common.retry')}
+                onPress={retryMessages}
+              />
+            )}
           </Row>
         </>
       ) : null}
