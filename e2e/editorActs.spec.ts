@@ -1,4 +1,4 @@
-import { buildActFile, publishAct } from './support/acts';
+import { buildActFile, buildMappingFile, publishAct, TRUNCATED_PDF } from './support/acts';
 import { chooseFile } from './support/fileChooser';
 import { expect, test } from './support/fixtures';
 
@@ -69,6 +69,53 @@ test('the preview keeps the as-of date that the editor types', async ({ api, app
   await expect(page.getByText('Text as of 3 Mar 2026')).toBeVisible();
 });
 
+test('publishing an edition that removes a section asks first', async ({ api, app, page }) => {
+  await publishAct(api, 'Sample Quays Act');
+  await app.open({ signedInAs: await api.getEditor(), screen: 'ActImport' });
+  const rows = [['1', 'Licence', 'A licence is valid for one year.']];
+  await chooseFile(page, 'Choose file', buildActFile('sample-quays-act-2020.csv', rows));
+
+  await page.getByRole('button', { name: 'Publish', exact: true }).click();
+
+  await expect(page.getByRole('dialog')).toContainText('Publishing would remove Section 2');
+});
+
+test('a missing section opens Add section with its number', async ({ api, app, page }) => {
+  await app.open({ signedInAs: await api.getEditor(), screen: 'ActImport' });
+  const rows = [
+    ['1', 'Licence', 'A licence is needed.'],
+    ['3', 'Fees', 'No fee is payable.'],
+  ];
+  await chooseFile(page, 'Choose file', buildActFile('sample-jetties-act-2020.csv', rows));
+
+  await page.getByRole('button', { name: 'Section 2 was not found' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Number' })).toHaveValue('2');
+});
+
+test('a refused file is not offered for reading again', async ({ api, app, page }) => {
+  await app.open({ signedInAs: await api.getEditor(), screen: 'ActImport' });
+
+  await chooseFile(page, 'Choose file', TRUNCATED_PDF);
+
+  await expect(page.getByRole('button', { name: 'Choose another file' })).toBeEnabled();
+  await expect(page.getByRole('button', { name: 'Read and preview' })).toBeHidden();
+});
+
+test('a missing year is reported once, and the file can be read again', async ({
+  api,
+  app,
+  page,
+}) => {
+  await app.open({ signedInAs: await api.getEditor(), screen: 'ActImport' });
+  const rows = [['1', 'Fees', 'No fee is payable.']];
+
+  await chooseFile(page, 'Choose file', buildActFile('sample-buoys-act.csv', rows));
+
+  await expect(page.getByRole('button', { name: 'Read and preview' })).toBeEnabled();
+  await expect(page.getByText("does not give the act's year")).toHaveCount(1);
+});
+
 test('pasted text opens the preview', async ({ api, app, page }) => {
   await app.open({ signedInAs: await api.getEditor(), screen: 'ActImport' });
   await page.getByRole('radio', { name: 'Pasted text' }).click();
@@ -84,12 +131,35 @@ test('pasted text opens the preview', async ({ api, app, page }) => {
 });
 
 test('an editor loads a table of old and new sections', async ({ api, app, page }) => {
-  const buffer = Buffer.from(
-    'old_act,old_section,new_act,new_section\n"Old Roads Act, 1901",4,"New Roads Act, 2021",7',
-  );
   await app.open({ signedInAs: await api.getEditor(), screen: 'EditorMappings' });
 
-  await chooseFile(page, 'Load a table', { name: 'roads.csv', mimeType: 'text/csv', buffer });
+  await chooseFile(
+    page,
+    'Load a table',
+    buildMappingFile('Old Roads Act 1901', 'New Roads Act 2021'),
+  );
 
   await expect(page.getByText('1 row loaded')).toBeVisible();
 });
+
+for (const [answer, expectedFileName] of [
+  ['Cancel', 'first.csv'],
+  ['Replace', 'second.csv'],
+]) {
+  test(`${answer} leaves the table from ${expectedFileName}`, async ({ api, app, page }) => {
+    const editor = await api.getEditor();
+    const file = buildMappingFile(`Old ${answer} Act 1901`, `New ${answer} Act 2021`);
+    await app.open({ signedInAs: editor, screen: 'EditorMappings' });
+    await chooseFile(page, 'Load a table', { ...file, name: 'first.csv' });
+    await expect(page.getByText('1 row loaded')).toBeVisible();
+    await chooseFile(page, 'Load a table', { ...file, name: 'second.csv' });
+
+    const dialog = page.getByRole('dialog', { name: 'Replace 1 row with 1?' });
+    await dialog.getByRole('button', { name: answer }).click();
+
+    await expect(page.getByRole('button', { name: 'Load a table' })).toBeEnabled();
+    const { items } = await api.call('GET /editor/mappings', { as: editor });
+    const table = items.find(({ oldAct }) => oldAct.title.includes(answer));
+    expect(table?.fileName).toBe(expectedFileName);
+  });
+}

@@ -1,4 +1,4 @@
-import { buildActFile, publishAct } from '../support/acts';
+import { buildActFile, buildMappingFile, publishAct, TRUNCATED_PDF } from '../support/acts';
 import { chooseFile } from '../support/fileChooser';
 import { captureQueryStates } from '../support/queryStates';
 import { expect, scenario } from '../support/scenario';
@@ -23,6 +23,16 @@ scenario('editing an act', async ({ app, page, logins, capture }) => {
   await capture('details-invalid');
 });
 
+scenario('correcting a schedule', async ({ app, page, logins, capture }) => {
+  await app.open({ signedInAs: logins.editor, screen: 'EditorActs' });
+  await page.getByRole('button', { name: 'Sample Tenancy Act' }).click();
+  await page.getByRole('button', { name: '1 schedule' }).click();
+  await capture('act-schedules');
+  await page.getByRole('button', { name: /^The Schedule/ }).click();
+  await expect(page.getByRole('button', { name: 'Save' })).toBeVisible();
+  await capture('schedule', { small: true });
+});
+
 scenario('importing an edition', async ({ api, app, page, logins, capture }) => {
   const { id } = await publishAct(api, 'Sample Harbours Act');
   const launchOptions = { signedInAs: logins.editor, screen: 'ActImport' } as const;
@@ -31,15 +41,11 @@ scenario('importing an edition', async ({ api, app, page, logins, capture }) => 
   await page.getByRole('radio', { name: 'Pasted text' }).click();
   await capture('import-text');
   await page.getByRole('radio', { name: 'A file' }).click();
-  await chooseFile(page, 'Choose file', {
-    name: 'act.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.from('%PDF-1.7\n'),
-  });
-  await expect(page.getByRole('button', { name: 'Read and preview' })).toBeEnabled();
+  await chooseFile(page, 'Choose file', TRUNCATED_PDF);
+  await expect(page.getByRole('button', { name: 'Choose another file' })).toBeEnabled();
   await capture('import-refused');
   await app.stallRoute('POST /editor/acts/import');
-  await page.getByRole('button', { name: 'Read and preview' }).click();
+  await chooseFile(page, 'Choose another file', EDITION_FILE);
   await capture('import-progress');
 
   await app.restoreNetwork();
@@ -47,6 +53,9 @@ scenario('importing an edition', async ({ api, app, page, logins, capture }) => 
   await chooseFile(page, 'Choose file', EDITION_FILE);
   await expect(page.getByText(/Check these first/)).toBeVisible();
   await capture('preview', { small: true });
+  await page.getByRole('button', { name: 'Publish', exact: true }).click();
+  await capture('preview-confirmation', { small: true });
+  await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'Section 2,' }).scrollIntoViewIfNeeded();
   await capture('preview-sections');
   await page.getByRole('button', { name: 'Section 1, Licence' }).click();
@@ -63,4 +72,7 @@ scenario('mapping tables', async ({ app, page, logins, capture }) => {
   await app.open({ signedInAs: logins.editor, screen: 'EditorMappings' });
   await expect(page.getByText('IPC to BNS')).toBeVisible();
   await capture('mappings');
+  await chooseFile(page, 'Load a table', buildMappingFile('IPC', 'BNS'));
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture('mappings-replace');
 });

@@ -21,3 +21,15 @@ export function buildActFile(name: string, rows: string[][]) {
   const lines = [['Section', 'Heading', 'Text'], ...rows].map((row) => row.join(','));
   return { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
 }
+
+export const TRUNCATED_PDF = {
+  name: 'act.pdf',
+  mimeType: 'application/pdf',
+  buffer: Buffer.from('%PDF-1.7\n'),
+};
+
+/** Returns a mapping table with one row. */
+export function buildMappingFile(oldAct: string, newAct: string) {
+  const text = `old_act,old_section,new_act,new_section\n${oldAct},4,${newAct},7`;
+  return { name: 'mappings.csv', mimeType: 'text/csv', buffer: Buffer.from(text) };
+}

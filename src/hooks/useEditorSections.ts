@@ -20,6 +20,8 @@ export interface SectionVersions {
   editable: EditorSection | null;
   /** The act's own version, where the pending edition differs from it. */
   superseded: EditorSection | null;
+  /** The next section that the pending edition adds, changes or removes. */
+  nextSectionId?: string | null;
 }
 
 async function fetchVersions({
@@ -35,11 +37,11 @@ async function fetchVersions({
       superseded: null,
     };
 
-  const { change, current, pending } = await callApi(
+  const { change, current, pending, nextSectionId } = await callApi(
     'GET /editor/acts/{id}/edition/sections/{sectionId}',
     { params },
   );
-  return { editable: pending, superseded: change === 'unchanged' ? null : current };
+  return { editable: pending, superseded: change === 'unchanged' ? null : current, nextSectionId };
 }
 
 function getSectionsPath({

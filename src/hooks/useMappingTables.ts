@@ -7,6 +7,8 @@ import { useLibraryMutation } from './useEditorActs';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export type MappingTable = ItemOf<'GET /editor/mappings'>;
+export type MappingPreview = ResponseOf<'POST /editor/mappings/preview'>;
+export type MappingImport = ResponseOf<'POST /editor/mappings'>;
 
 export function useMappingTables(): PagedQuery<ResponseOf<'GET /editor/mappings'>> {
   return usePagedQuery({
@@ -15,14 +17,17 @@ export function useMappingTables(): PagedQuery<ResponseOf<'GET /editor/mappings'
   });
 }
 
-export function useImportMappings(): UseMutationResult<
-  ResponseOf<'POST /editor/mappings'>,
-  Error,
-  PickedFile
-> {
-  return useLibraryMutation((file: PickedFile) =>
-    callApi('POST /editor/mappings', { body: createUploadBody(file) }),
-  );
+/** The result is null if the file would replace a table and `confirmReplacement` declines. */
+export function useImportMappings(
+  confirmReplacement: (preview: MappingPreview) => Promise<boolean>,
+): UseMutationResult<MappingImport | null, Error, PickedFile> {
+  return useLibraryMutation(async (file: PickedFile) => {
+    const preview = await callApi('POST /editor/mappings/preview', {
+      body: createUploadBody(file),
+    });
+    if (preview.replacements.length > 0 && !(await confirmReplacement(preview))) return null;
+    return callApi('POST /editor/mappings', { body: createUploadBody(file) });
+  });
 }
 
 export function useDeleteMappingTable(id: string): UseMutationResult<void, Error, void> {

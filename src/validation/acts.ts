@@ -6,6 +6,7 @@ import { parseTypedDate } from '../utils/parseTypedDate';
 import { createNumericText, createOptionalText, createRequiredText } from './fields';
 
 const MAX_TITLE_LENGTH = 300;
+const MAX_TEXT_LENGTH = 2_000_000;
 export const MAX_SUMMARY_LENGTH = 2000;
 export const ACT_STATUSES = ['in_force', 'repealed'] as const;
 
@@ -20,9 +21,14 @@ const optionalDateField = createOptionalText(30).test({
 });
 
 export const actImportSchema = object({
-  text: createOptionalText(2_000_000),
+  text: createOptionalText(MAX_TEXT_LENGTH),
   title: createOptionalText(MAX_TITLE_LENGTH),
   year: optionalYearField,
+});
+
+export const scheduleSchema = object({
+  title: createRequiredText(1000),
+  text: createOptionalText(MAX_TEXT_LENGTH),
 });
 
 export const actDetailsSchema = object({

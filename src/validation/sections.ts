@@ -1,15 +1,17 @@
 import { t } from 'i18next';
-import { boolean, object, string, type InferType } from 'yup';
+import { array, boolean, object, string, type InferType } from 'yup';
 
 import type { EditorSection, SectionBody } from '../hooks/useEditorSections';
 import { createOptionalText, createRequiredText } from './fields';
 
 export const NOTICE_KINDS = ['struck_down', 'not_in_force', 'other'] as const;
 
+const longTextField = createOptionalText(200_000);
+
 export const sectionSchema = object({
   number: createRequiredText(20),
   heading: createOptionalText(1000),
-  text: createOptionalText(200_000),
+  text: longTextField,
   noticeKind: string()
     .oneOf(['none', ...NOTICE_KINDS] as const)
     .required(),
@@ -23,6 +25,8 @@ export const sectionSchema = object({
   }),
   chapterTitle: createOptionalText(500),
   isRepealed: boolean().defined(),
+  amendmentNotes: longTextField,
+  stateAmendments: array(object({ state: createOptionalText(500), text: longTextField })).defined(),
 });
 
 export type SectionValues = InferType<typeof sectionSchema>;
@@ -37,6 +41,8 @@ export function convertSectionToValues(section: Partial<EditorSection>): Section
     chapterLabel: section.chapter?.label ?? '',
     chapterTitle: section.chapter?.title ?? '',
     isRepealed: section.isRepealed ?? false,
+    amendmentNotes: section.amendmentNotes?.join('\n') ?? '',
+    stateAmendments: section.stateAmendments ?? [],
   };
 }
 
@@ -44,6 +50,7 @@ export function convertValuesToSection(values: SectionValues): SectionBody {
   const { noticeKind, noticeText, chapterLabel, chapterTitle, ...fields } = values;
   return {
     ...fields,
+    amendmentNotes: fields.amendmentNotes.split('\n').filter(Boolean),
     notice: noticeKind === 'none' ? null : { kind: noticeKind, text: noticeText },
     chapter: chapterLabel ? { label: chapterLabel, title: chapterTitle } : null,
   };

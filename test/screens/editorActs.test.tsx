@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addAct } from '../../dev/standIn/actFactories';
+import { addAct, addFirstEdition } from '../../dev/standIn/actFactories';
 import { addEditor } from '../../dev/standIn/factories';
 import { startSession } from '../../src/stores/sessionStore';
 import { expectAccessibleControls } from '../support/accessibility';
@@ -7,8 +7,8 @@ import { createPickedFile } from '../support/deviceServices';
 import { fillFields, pressControl } from '../support/interactions';
 import { failRoute, renderApp, services, standIn } from '../support/renderApp';
 
-async function renderAct() {
-  const storedAct = addAct(standIn.state);
+async function renderAct(options?: Parameters<typeof addAct>[1]) {
+  const storedAct = addAct(standIn.state, options);
   await renderApp({ screen: 'EditorAct', params: { actId: storedAct.act.id } });
   await screen.findByText('Short title');
   return storedAct;
@@ -52,6 +52,58 @@ test('a notice is saved on a section', async () => {
 
   await screen.findByText('Section saved');
   expect(items[0].notice).toEqual({ kind: 'struck_down', text: 'By a court in 2020.' });
+});
+
+test("a section's notes and state amendments are corrected", async () => {
+  const stateAmendments = [{ state: 'Goa', text: 'Omit it.' }];
+  const { items } = await renderAct({ sections: [{ heading: 'Short title', stateAmendments }] });
+  await pressControl('Section 1, Short title');
+
+  await pressControl('Add a state amendment');
+  await fillFields({
+    'Amendment notes': 'Ins. in 2020.\nSubs. in 2021.',
+    'State 2': 'Assam',
+    'State amendment 2': 'Read five.',
+  });
+  await pressControl('Save');
+
+  await screen.findByText('Section saved');
+  expect(items[0]).toMatchObject({
+    amendmentNotes: ['Ins. in 2020.', 'Subs. in 2021.'],
+    stateAmendments: [...stateAmendments, { state: 'Assam', text: 'Read five.' }],
+  });
+});
+
+test('a schedule is corrected from its act', async () => {
+  const { schedules } = await renderAct({
+    schedules: [{ title: 'The Schedule', text: 'Fes.', amendmentNotes: [] }],
+  });
+  await pressControl('1 schedule');
+  await pressControl('The Schedule');
+
+  await fillFields({ Text: 'Fees.' });
+  await pressControl('Save');
+
+  await screen.findByText('Schedule saved');
+  expect(schedules[0].text).toBe('Fees.');
+});
+
+test("a new edition starts with the act's title and year", async () => {
+  await renderAct();
+
+  await pressControl('Upload a new edition');
+
+  expect(await screen.findByDisplayValue('Sample Tenancy Act')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('2024')).toBeOnTheScreen();
+});
+
+test('Next opens the next changed section of an edition', async () => {
+  const [{ actId, id: sectionId }] = addFirstEdition(standIn.state, 'Sample Wages Act');
+  await renderApp({ screen: 'EditorSection', params: { actId, sectionId, isEdition: true } });
+
+  await pressControl('Next change');
+
+  expect(await screen.findByDisplayValue('Return of deposit')).toBeOnTheScreen();
 });
 
 test('Unpublish makes an act a draft', async () => {

@@ -200,6 +200,11 @@ const SCREEN_CASES: { [Name in ScreenName]: (data: SampleData) => ScreenCase<Nam
     params: { ...pendingSection, isEdition: true },
     expectedText: 'Save',
   }),
+  EditorSchedule: ({ editor, actId }) => ({
+    signedInAs: editor,
+    params: { actId, scheduleIndex: 0, isEdition: false },
+    expectedText: 'Save',
+  }),
   EditorMappings: ({ editor }) => ({ signedInAs: editor, expectedText: /SRA/ }),
 };
 

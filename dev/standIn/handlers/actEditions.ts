@@ -3,7 +3,7 @@ import { requireFound } from '../errors';
 import type { Handlers } from '../types';
 import { findAct, toEditorAct, toEditorSection } from './editorActs';
 
-// Only `addFirstEdition` creates an edition, so every section is an added one.
+// Only `addFirstEdition` creates an edition, so it has only added sections and no schedule.
 export const actEditionHandlers: Handlers = {
   'GET /editor/acts/{id}/edition': ({ state, params }) => {
     const act = toEditorAct(findAct(state, params.id));
@@ -17,6 +17,7 @@ export const actEditionHandlers: Handlers = {
       actNumber: null,
       longTitle: null,
       asOfDate: null,
+      source: act.source,
       warnings: [],
       noticeHints: [],
       counts: { added: sections.length, changed: 0, removed: 0, unchanged: 0 },
@@ -27,7 +28,8 @@ export const actEditionHandlers: Handlers = {
 
   'GET /editor/acts/{id}/edition/sections/{sectionId}': ({ state, params }) => {
     const sections = requireFound(state.editionSectionsByActId.get(params.id));
-    const pending = toEditorSection(findById(sections, params.sectionId));
-    return { change: 'added', current: null, pending };
+    const section = findById(sections, params.sectionId);
+    const nextSectionId = sections[sections.indexOf(section) + 1]?.id ?? null;
+    return { change: 'added', current: null, pending: toEditorSection(section), nextSectionId };
   },
 };

@@ -18,13 +18,15 @@ export function toEditorSection(section: ActSection): EditorSection {
   return { ...section, chapter: null, isCorrected: false };
 }
 
-export function toEditorAct({ act, items, published }: StoredAct): EditorAct {
+export function toEditorAct({ act, items, schedules, published }: StoredAct): EditorAct {
   return {
     ...act,
     published,
     updatedAt: new Date().toISOString(),
     pendingEdition: null,
     sections: items.map(toEditorSection),
+    scheduleTitles: schedules.map(({ title }) => title),
+    warnings: [],
   };
 }
 
@@ -61,6 +63,16 @@ export const editorActHandlers: Handlers = {
     updateAct(findAct(state, params.id), { published: true }),
   'POST /editor/acts/{id}/unpublish': ({ state, params }) =>
     updateAct(findAct(state, params.id), { published: false }),
+
+  'GET /editor/acts/{id}/schedules/{scheduleIndex}': ({ state, params }) => {
+    const { act, schedules } = findAct(state, params.id);
+    return { ...requireFound(schedules[params.scheduleIndex]), checksum: act.contentVersion };
+  },
+  'PATCH /editor/acts/{id}/schedules/{scheduleIndex}': ({ state, params, body }) => {
+    const storedAct = findAct(state, params.id);
+    const schedule = Object.assign(requireFound(storedAct.schedules[params.scheduleIndex]), body);
+    return { ...schedule, checksum: updateAct(storedAct, {}).contentVersion };
+  },
 
   'POST /editor/acts/{id}/sections': ({ state, params, body }) => {
     const storedAct = findAct(state, params.id);

@@ -1,3 +1,4 @@
+import type { ScheduleTarget } from '../../hooks/useEditorSchedules';
 import type { EditorSection, SectionTarget } from '../../hooks/useEditorSections';
 import { ActDetailsScreen } from '../../screens/editor/ActDetailsScreen';
 import { ActImportScreen } from '../../screens/editor/ActImportScreen';
@@ -5,17 +6,23 @@ import { EditionPreviewScreen } from '../../screens/editor/EditionPreviewScreen'
 import { EditorActScreen } from '../../screens/editor/EditorActScreen';
 import { EditorActsScreen } from '../../screens/editor/EditorActsScreen';
 import { EditorMappingsScreen } from '../../screens/editor/EditorMappingsScreen';
+import { EditorScheduleScreen } from '../../screens/editor/EditorScheduleScreen';
 import { EditorSectionScreen } from '../../screens/editor/EditorSectionScreen';
 import type { ScreenLoaders } from '../types';
 
 export type EditorActParams = {
   EditorActs: undefined;
   EditorAct: { actId: string };
-  /** Without `actId`, it creates an act. With `edition`, the date is the pending edition's. */
-  ActDetails: { actId?: string; edition?: { asOfDate: string | null } };
-  ActImport: undefined;
+  /** Without `actId`, it creates an act. With `edition`, those values are the pending edition's. */
+  ActDetails: { actId?: string; edition?: { asOfDate: string | null; source: string | null } };
+  /** With a title and year, it imports a new edition of that act. */
+  ActImport: { title: string; year: string } | undefined;
   EditionPreview: { actId: string };
-  EditorSection: SectionTarget & { suggestedNotice?: EditorSection['notice'] };
+  EditorSection: SectionTarget & {
+    suggestedNotice?: EditorSection['notice'];
+    suggestedNumber?: string;
+  };
+  EditorSchedule: ScheduleTarget;
   EditorMappings: undefined;
 };
 
@@ -26,5 +33,6 @@ export const EDITOR_ACT_SCREENS: ScreenLoaders<EditorActParams> = {
   ActImport: () => ActImportScreen,
   EditionPreview: () => EditionPreviewScreen,
   EditorSection: () => EditorSectionScreen,
+  EditorSchedule: () => EditorScheduleScreen,
   EditorMappings: () => EditorMappingsScreen,
 };

@@ -33,7 +33,7 @@ function ActDetailsForm({ act, navigation, route }: ActDetailsFormProps): ReactE
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
   const saveDetails = useSaveActDetails(act?.id, edition !== undefined);
 
-  function handleSaved({ id }: EditorAct): void {
+  function handleSaved({ id }: { id: string }): void {
     showSuccess(t('editorActs.detailsSaved'));
     allowLeave();
     if (act) navigation.goBack();

@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Footer, Screen } from '../../components/layout/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { SubmitFooter } from '../../components/layout/SubmitFooter';
 import { TopBar } from '../../components/layout/TopBar';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { ErrorNotice } from '../../components/ui/Notice';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { StateCard } from '../../components/ui/StateCard';
@@ -16,6 +15,7 @@ import { useImportAct } from '../../hooks/useActEditions';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
+import { ApiError } from '../../services/api/ApiError';
 import type { PickedFile } from '../../services/device/types';
 import { getServices } from '../../services/registry';
 import { showError } from '../../stores/feedbackStore';
@@ -23,14 +23,24 @@ import { actImportSchema } from '../../validation/acts';
 
 const SOURCE_KINDS = ['file', 'text'] as const;
 
-export function ActImportScreen({ navigation }: ScreenProps<'ActImport'>): ReactElement {
+export function ActImportScreen({ navigation, route }: ScreenProps<'ActImport'>): ReactElement {
   const { t } = useTranslation();
   const [sourceKind, setSourceKind] = useState<(typeof SOURCE_KINDS)[number]>('file');
   const [file, setFile] = useState<PickedFile | null>(null);
   const [uploadedFraction, setUploadedFraction] = useState(0);
-  const form = useValidatedForm(actImportSchema, { text: '', title: '', year: '' });
+  const form = useValidatedForm(actImportSchema, {
+    text: '',
+    title: '',
+    year: '',
+    ...route.params,
+  });
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
-  const { mutate: importAct, isPending, error } = useImportAct(setUploadedFraction);
+  const {
+    mutate: importAct,
+    isPending,
+    error,
+    reset: resetImport,
+  } = useImportAct(setUploadedFraction);
 
   function openPreview({ actId }: { actId: string }): void {
     allowLeave();
@@ -55,19 +65,26 @@ export function ActImportScreen({ navigation }: ScreenProps<'ActImport'>): React
     const pickedFile = await getServices().pickers.pickDocument(['*/*']);
     if (!pickedFile) return;
     setFile(pickedFile);
+    resetImport();
     await submitSource(pickedFile);
   }
 
-  const chooseButton = {
-    needsConnection: true,
-    disabled: isPending,
+  const chooseAction = {
+    label: t(file ? 'editorActs.chooseAnotherFile' : 'editorActs.chooseFile'),
     onPress: (): Promise<void> => chooseFile().catch(showError),
   };
+  const submitAction = {
+    label: t('editorActs.readAct'),
+    onPress: (): Promise<void> => submitSource(sourceKind === 'file' ? file : null),
+  };
+  // Any other failure may pass with the same file, after a retry or with a title or year.
+  const needsFile = !file || (error instanceof ApiError && 'file' in error.fieldErrors);
+  const mainAction = sourceKind === 'file' && needsFile ? chooseAction : submitAction;
   const progressLabel = t(uploadedFraction < 1 ? 'editorActs.uploading' : 'editorActs.parsing');
 
   return (
     <Screen>
-      <TopBar title={t('editorActs.importTitle')} />
+      <TopBar title={t(route.params ? 'editorActs.uploadEdition' : 'editorActs.importTitle')} />
       <ScrollBody>
         <SegmentedControl
           label={t('editorActs.importFrom')}
@@ -81,7 +98,9 @@ export function ActImportScreen({ navigation }: ScreenProps<'ActImport'>): React
             title={file?.name ?? t('editorActs.fileTitle')}
             message={file ? undefined : t('editorActs.fileHint')}
             action={
-              file ? { ...chooseButton, label: t('editorActs.chooseAnotherFile') } : undefined
+              needsFile
+                ? undefined
+                : { ...chooseAction, needsConnection: true, disabled: isPending }
             }
           />
         ) : (
@@ -108,20 +127,13 @@ export function ActImportScreen({ navigation }: ScreenProps<'ActImport'>): React
           </AppText>
         </Card>
       </ScrollBody>
-      <Footer>
-        <ErrorNotice error={error} />
-        {isPending && <ProgressBar fraction={uploadedFraction} label={t('editorActs.uploading')} />}
-        {sourceKind === 'file' && !file ? (
-          <Button {...chooseButton} icon="folder-open-outline" label={t('editorActs.chooseFile')} />
-        ) : (
-          <Button
-            needsConnection
-            label={isPending ? progressLabel : t('editorActs.readAct')}
-            isLoading={isPending}
-            onPress={() => submitSource(sourceKind === 'file' ? file : null)}
-          />
-        )}
-      </Footer>
+      {isPending && <ProgressBar fraction={uploadedFraction} label={t('editorActs.uploading')} />}
+      <SubmitFooter
+        form={form}
+        label={isPending ? progressLabel : mainAction.label}
+        mutation={{ error, isPending }}
+        onPress={mainAction.onPress}
+      />
     </Screen>
   );
 }

@@ -7,7 +7,6 @@ import { Footer, Screen } from '../../components/layout/Screen';
 import { TopBar } from '../../components/layout/TopBar';
 import { Button } from '../../components/ui/Button';
 import { ErrorNotice, Notice } from '../../components/ui/Notice';
-import { Pill } from '../../components/ui/Pill';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Row } from '../../components/ui/Stack';
 import {
@@ -19,7 +18,8 @@ import {
 import type { ScreenProps } from '../../navigation/types';
 import { askConfirmation, showSuccess } from '../../stores/feedbackStore';
 import { ActSummaryCard } from './acts/ActSummaryCard';
-import { EditionWarnings } from './acts/EditionWarnings';
+import { ActWarnings } from './acts/ActWarnings';
+import { EditorScheduleList } from './acts/EditorScheduleList';
 import { EditorSectionList } from './acts/EditorSectionList';
 
 const CHANGE_FILTERS = ['all', 'added', 'changed', 'removed'] as const;
@@ -46,6 +46,20 @@ function EditionFooter({ preview }: { preview: EditionPreview }): ReactElement {
       discard.mutate(undefined, { onSuccess: () => closePreview(t('editorActs.discarded')) });
   }
 
+  async function confirmPublish(): Promise<void> {
+    const warnings = preview.warnings.filter(({ needsConfirmation }) => needsConfirmation);
+    const isConfirmed =
+      warnings.length === 0 ||
+      (await askConfirmation({
+        title: t('editorActs.confirmPublishTitle'),
+        message: warnings.map(({ message }) => message).join('\n\n'),
+        confirmLabel: t('editorActs.publish'),
+        isDestructive: true,
+      }));
+    if (isConfirmed)
+      publish.mutate(undefined, { onSuccess: () => closePreview(t('editorActs.published')) });
+  }
+
   return (
     <Footer>
       <ErrorNotice error={publish.error ?? discard.error} />
@@ -65,26 +79,28 @@ function EditionFooter({ preview }: { preview: EditionPreview }): ReactElement {
           label={t('editorActs.publish')}
           isLoading={publish.isPending}
           disabled={discard.isPending}
-          onPress={() =>
-            publish.mutate(undefined, { onSuccess: () => closePreview(t('editorActs.published')) })
-          }
+          onPress={confirmPublish}
         />
       </Row>
     </Footer>
   );
 }
 
-export function EditionPreviewScreen({ route }: ScreenProps<'EditionPreview'>): ReactElement {
+export function EditionPreviewScreen({
+  navigation,
+  route,
+}: ScreenProps<'EditionPreview'>): ReactElement {
   const { t } = useTranslation();
   const [changeFilter, setChangeFilter] = useState<(typeof CHANGE_FILTERS)[number]>('all');
   const query = useEditionPreview(route.params.actId);
   if (!query.data) return <PlaceholderScreen title={t('editorActs.previewTitle')} query={query} />;
 
   const preview = query.data;
-  const { counts, scheduleTitles, isFirstEdition } = preview;
+  const { actId, asOfDate, source, counts, isFirstEdition } = preview;
+  const edition = { asOfDate, source };
   const act = {
     ...preview.act,
-    asOfDate: preview.asOfDate,
+    ...edition,
     sectionCount: preview.sections.length - counts.removed,
   };
   // In a first edition every section is added, which is not worth a pill on each.
@@ -101,12 +117,30 @@ export function EditionPreviewScreen({ route }: ScreenProps<'EditionPreview'>): 
     <Screen>
       <TopBar title={t('editorActs.previewTitle')} subtitle={preview.fileName} />
       <EditorSectionList isEdition act={act} sections={sections} onRefresh={query.refetch}>
-        <EditionWarnings preview={preview} />
-        <ActSummaryCard isEdition act={act}>
-          {scheduleTitles.length > 0 && (
-            <Pill label={t('editorActs.scheduleCount', { count: scheduleTitles.length })} />
+        <ActWarnings
+          isEdition
+          act={act}
+          warnings={preview.warnings}
+          noticeHints={preview.noticeHints}
+        />
+        {source !== null && (
+          <Notice
+            tone="info"
+            title={t('editorActs.sourceTitle', { source })}
+            message={t('editorActs.sourceMessage')}
+            onPress={() => navigation.navigate('ActDetails', { actId, edition })}
+          />
+        )}
+        <ActSummaryCard act={act} edition={edition}>
+          {!isFirstEdition && (
+            <Button
+              variant="text"
+              label={t('editorActs.editCurrentText')}
+              onPress={() => navigation.popTo('EditorAct', { actId })}
+            />
           )}
         </ActSummaryCard>
+        <EditorScheduleList isEdition actId={actId} titles={preview.scheduleTitles} />
         {!isFirstEdition && (
           <>
             <Notice message={t('editorActs.currentStaysPublished')} />

@@ -6,12 +6,13 @@ import { Footer, Screen } from '../../components/layout/Screen';
 import { TopBar } from '../../components/layout/TopBar';
 import { Button } from '../../components/ui/Button';
 import { ErrorNotice, Notice } from '../../components/ui/Notice';
-import { Pill } from '../../components/ui/Pill';
 import { useDeleteAct, useEditorAct, useSetActPublished } from '../../hooks/useEditorActs';
 import type { ScreenProps } from '../../navigation/types';
 import { showSuccess } from '../../stores/feedbackStore';
 import { ActSummaryCard } from './acts/ActSummaryCard';
+import { ActWarnings } from './acts/ActWarnings';
 import { DeleteButton } from './acts/DeleteButton';
+import { EditorScheduleList } from './acts/EditorScheduleList';
 import { EditorSectionList } from './acts/EditorSectionList';
 
 export function EditorActScreen({ navigation, route }: ScreenProps<'EditorAct'>): ReactElement {
@@ -23,7 +24,7 @@ export function EditorActScreen({ navigation, route }: ScreenProps<'EditorAct'>)
   if (!query.data) return <PlaceholderScreen title={t('editorActs.editTitle')} query={query} />;
 
   const act = query.data;
-  const { published } = act;
+  const { title, year, published, warnings } = act;
 
   function handleDeleted(): void {
     showSuccess(t('editorActs.deleted'));
@@ -63,12 +64,17 @@ export function EditorActScreen({ navigation, route }: ScreenProps<'EditorAct'>)
             onPress={() => navigation.navigate('EditionPreview', { actId })}
           />
         )}
+        {warnings.length > 0 && <ActWarnings act={act} isEdition={false} warnings={warnings} />}
         <ActSummaryCard act={act}>
-          <Pill
-            tone={published ? 'success' : 'neutral'}
-            label={t(published ? 'blogs.editorial.published' : 'blogs.editorial.draft')}
+          <Button
+            isCompact
+            variant="tonal"
+            icon="cloud-upload-outline"
+            label={t('editorActs.uploadEdition')}
+            onPress={() => navigation.navigate('ActImport', { title, year: String(year) })}
           />
         </ActSummaryCard>
+        <EditorScheduleList actId={actId} isEdition={false} titles={act.scheduleTitles} />
       </EditorSectionList>
       <Footer>
         <ErrorNotice error={setPublished.error ?? deleteAct.error} />

@@ -15,7 +15,6 @@ export function EditorActsScreen({ navigation }: ScreenProps<'EditorActs'>): Rea
   const query = useEditorActList(searchText);
 
   function renderAct(act: EditorActSummary): ReactElement {
-    const isOnlyImport = act.pendingEdition !== null && act.sectionCount === 0;
     return (
       <EditorialCard
         item={{ title: act.name, published: act.published, awaitingReview: false }}
@@ -28,7 +27,9 @@ export function EditorActsScreen({ navigation }: ScreenProps<'EditorActs'>): Rea
             : t(`acts.unitCount.${act.unitName}`, { count: act.sectionCount })
         }
         onPress={() =>
-          navigation.navigate(isOnlyImport ? 'EditionPreview' : 'EditorAct', { actId: act.id })
+          navigation.navigate(act.pendingEdition ? 'EditionPreview' : 'EditorAct', {
+            actId: act.id,
+          })
         }
       />
     );

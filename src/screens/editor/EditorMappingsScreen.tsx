@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,30 +14,28 @@ import {
   useDeleteMappingTable,
   useImportMappings,
   useMappingTables,
+  type MappingImport,
+  type MappingPreview,
   type MappingTable,
 } from '../../hooks/useMappingTables';
 import { getServices } from '../../services/registry';
-import { showError, showSuccess } from '../../stores/feedbackStore';
+import { askConfirmation, showError, showSuccess } from '../../stores/feedbackStore';
 import { formatDate } from '../../utils/formatDate';
 import { DeleteButton } from './acts/DeleteButton';
 
-function MappingTableCard({
-  id,
-  oldAct,
-  newAct,
-  rowCount,
-  importedAt,
-}: MappingTable): ReactElement {
+function formatTableName(t: TFunction, { oldAct, newAct }: MappingTable): string {
+  return t('editorActs.mappings.name', { oldAct: oldAct.shortName, newAct: newAct.shortName });
+}
+
+function MappingTableCard(table: MappingTable): ReactElement {
   const { t } = useTranslation();
+  const { id, rowCount, importedAt } = table;
   const deleteTable = useDeleteMappingTable(id);
   return (
     <RowGroup>
       <ListRow
         icon="swap-horizontal"
-        title={t('editorActs.mappings.name', {
-          oldAct: oldAct.shortName,
-          newAct: newAct.shortName,
-        })}
+        title={formatTableName(t, table)}
         subtitle={t('editorActs.mappings.caption', {
           count: rowCount,
           date: formatDate(importedAt),
@@ -56,10 +55,24 @@ function MappingTableCard({
 export function EditorMappingsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useMappingTables();
-  const importMappings = useImportMappings();
+  const importMappings = useImportMappings(confirmReplacement);
 
-  function reportImport({ tables }: { tables: MappingTable[] }): void {
-    const count = tables.reduce((sum, { rowCount }) => sum + rowCount, 0);
+  function confirmReplacement({ replacements }: MappingPreview): Promise<boolean> {
+    const names = replacements.map(({ currentTable }) => formatTableName(t, currentTable));
+    return askConfirmation({
+      title: t('editorActs.mappings.replaceTitle', {
+        count: replacements.reduce((sum, { currentTable }) => sum + currentTable.rowCount, 0),
+        newCount: replacements.reduce((sum, { newRowCount }) => sum + newRowCount, 0),
+      }),
+      message: t('editorActs.mappings.replaceMessage', { names: names.join(', ') }),
+      confirmLabel: t('editorActs.mappings.replace'),
+      isDestructive: true,
+    });
+  }
+
+  function reportImport(result: MappingImport | null): void {
+    if (!result) return;
+    const count = result.tables.reduce((sum, { rowCount }) => sum + rowCount, 0);
     showSuccess(t('editorActs.mappings.loaded', { count }));
   }
 

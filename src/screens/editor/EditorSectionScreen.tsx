@@ -6,6 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { SubmitFooter } from '../../components/layout/SubmitFooter';
 import { TopBar } from '../../components/layout/TopBar';
+import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import {
@@ -26,17 +27,28 @@ import {
 import { DeleteButton } from './acts/DeleteButton';
 import { SectionDifferences } from './acts/SectionDifferences';
 import { SectionFields } from './acts/SectionFields';
+import { SectionNoteFields } from './acts/SectionNoteFields';
 
 type SectionFormProps = ScreenProps<'EditorSection'> & SectionVersions;
 
-function SectionForm({ navigation, route, editable, superseded }: SectionFormProps): ReactElement {
+function SectionForm({
+  navigation,
+  route,
+  editable,
+  superseded,
+  nextSectionId,
+}: SectionFormProps): ReactElement {
   const { t } = useTranslation();
-  const { actId, isEdition, suggestedNotice } = route.params;
+  const { actId, isEdition, suggestedNotice, suggestedNumber } = route.params;
   const target = { actId, isEdition, sectionId: editable?.id };
   const section = editable ?? superseded;
   const form = useValidatedForm(
     sectionSchema,
-    convertSectionToValues({ ...section, notice: section?.notice ?? suggestedNotice }),
+    convertSectionToValues({
+      number: suggestedNumber,
+      ...section,
+      notice: section?.notice ?? suggestedNotice,
+    }),
   );
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
   const saveSection = useSaveSection(target);
@@ -74,11 +86,25 @@ function SectionForm({ navigation, route, editable, superseded }: SectionFormPro
     />
   );
 
+  const nextButton = nextSectionId ? (
+    <Button
+      variant="text"
+      label={t('editorActs.next')}
+      accessibilityLabel={t('editorActs.nextChange')}
+      onPress={() => navigation.replace('EditorSection', { ...target, sectionId: nextSectionId })}
+    />
+  ) : null;
+
   return (
     <Screen>
       <TopBar
         title={t(section ? 'editorActs.editSection' : 'editorActs.addSection')}
-        actions={deleteButton}
+        actions={
+          <>
+            {deleteButton}
+            {nextButton}
+          </>
+        }
       />
       <ScrollBody>
         {superseded && !editable && (
@@ -91,7 +117,8 @@ function SectionForm({ navigation, route, editable, superseded }: SectionFormPro
             onKeepCurrent={() => saveWording(superseded)}
           />
         )}
-        <SectionFields form={form} />
+        <SectionFields form={form} isNewSection={!editable} />
+        <SectionNoteFields form={form} />
       </ScrollBody>
       <SubmitFooter
         form={form}

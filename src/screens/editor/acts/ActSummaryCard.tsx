@@ -9,25 +9,30 @@ import { Card } from '../../../components/ui/Card';
 import { Pill } from '../../../components/ui/Pill';
 import { Row } from '../../../components/ui/Stack';
 import type { EditorActSummary } from '../../../hooks/useEditorActs';
+import type { EditorActParams } from '../../../navigation/routes/editorActs';
 
 interface ActSummaryCardProps {
   act: EditorActSummary;
-  /** `act.asOfDate` is the date of a pending edition. */
-  isEdition?: boolean;
-  /** More pills. */
+  /** Set if the card shows a pending edition. */
+  edition?: EditorActParams['ActDetails']['edition'];
+  /** More buttons. */
   children?: ReactNode;
 }
 
-export function ActSummaryCard({ act, isEdition, children }: ActSummaryCardProps): ReactElement {
+export function ActSummaryCard({ act, edition, children }: ActSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const edition = isEdition ? { asOfDate: act.asOfDate } : undefined;
   return (
     <Card>
       <AppText variant="heading">{act.fullTitle}</AppText>
       <Row wrap>
         <Pill label={t(`acts.unitCount.${act.unitName}`, { count: act.sectionCount })} />
-        {children}
+        {!edition && (
+          <Pill
+            tone={act.published ? 'success' : 'neutral'}
+            label={t(act.published ? 'blogs.editorial.published' : 'blogs.editorial.draft')}
+          />
+        )}
         {act.status === 'repealed' && <Pill tone="warning" label={t('acts.status.repealed')} />}
         <ActDatePill asOfDate={act.asOfDate} />
       </Row>
@@ -39,6 +44,7 @@ export function ActSummaryCard({ act, isEdition, children }: ActSummaryCardProps
         label={t('editorActs.details')}
         onPress={() => navigation.navigate('ActDetails', { actId: act.id, edition })}
       />
+      {children}
     </Card>
   );
 }

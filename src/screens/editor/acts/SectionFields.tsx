@@ -8,7 +8,12 @@ import { SelectField } from '../../../components/ui/SelectField';
 import { FormTextField } from '../../../components/ui/TextField';
 import { NOTICE_KINDS, type SectionValues } from '../../../validation/sections';
 
-export function SectionFields({ form }: { form: UseFormReturn<SectionValues> }): ReactElement {
+interface SectionFieldsProps {
+  form: UseFormReturn<SectionValues>;
+  isNewSection: boolean;
+}
+
+export function SectionFields({ form, isNewSection }: SectionFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { value: noticeKind, onChange: setNoticeKind } = useController({
     control: form.control,
@@ -75,6 +80,7 @@ export function SectionFields({ form }: { form: UseFormReturn<SectionValues> }):
           form={form}
           name="chapterTitle"
           label={t('editorActs.fields.chapterTitle')}
+          hint={t(`editorActs.hints.${isNewSection ? 'newSectionChapter' : 'chapterTitle'}`)}
         />
         <SwitchRow
           title={t('editorActs.fields.isRepealed')}

@@ -6,47 +6,69 @@ import { Disclosure } from '../../../components/ui/Disclosure';
 import { Notice } from '../../../components/ui/Notice';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import type { EditionPreview } from '../../../hooks/useActEditions';
+import type { EditorAct, EditorActSummary } from '../../../hooks/useEditorActs';
 import type { EditorSection } from '../../../hooks/useEditorSections';
 
 const VISIBLE_WARNING_COUNT = 5;
 
-/** The parser's warnings, then the footnotes that suggest a notice. */
-export function EditionWarnings({ preview }: { preview: EditionPreview }): ReactElement {
+type ActWarning = EditorAct['warnings'][number];
+
+interface ActWarningsProps {
+  act: EditorActSummary;
+  isEdition: boolean;
+  warnings: ActWarning[];
+  noticeHints?: EditionPreview['noticeHints'];
+}
+
+/** The warnings about an act or its pending edition, then the footnotes that suggest a notice. */
+export function ActWarnings({
+  act,
+  isEdition,
+  warnings,
+  noticeHints = [],
+}: ActWarningsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const target = { actId: act.id, isEdition };
 
   function openSection(sectionId: string, suggestedNotice?: EditorSection['notice']): void {
-    navigation.navigate('EditorSection', {
-      actId: preview.actId,
-      sectionId,
-      isEdition: true,
-      suggestedNotice,
-    });
+    navigation.navigate('EditorSection', { ...target, sectionId, suggestedNotice });
   }
 
-  const warnings = preview.warnings.map(({ message, sectionId }, index) => (
+  function getPressHandler({
+    code,
+    sectionId,
+    sectionNumber,
+  }: ActWarning): (() => void) | undefined {
+    if (sectionId) return () => openSection(sectionId);
+    if (code !== 'missing_section' || !sectionNumber) return undefined;
+    return () =>
+      navigation.navigate('EditorSection', { ...target, suggestedNumber: sectionNumber });
+  }
+
+  const warningNotices = warnings.map((warning, index) => (
     <Notice
       key={`warning-${index}`}
       tone="warning"
-      message={message}
-      onPress={sectionId ? (): void => openSection(sectionId) : undefined}
+      message={warning.message}
+      onPress={getPressHandler(warning)}
     />
   ));
-  const hints = preview.noticeHints
+  const hints = noticeHints
     .filter(({ hasNotice }) => !hasNotice)
     .map(({ sectionId, sectionNumber, kind, note }, index) => (
       <Notice
         key={`hint-${index}`}
         tone="info"
         title={t('editorActs.noticeHint', {
-          section: t(`acts.unit.${preview.act.unitName}`, { number: sectionNumber }),
+          section: t(`acts.unit.${act.unitName}`, { number: sectionNumber }),
           kind: t(`acts.notices.${kind}`),
         })}
         message={note}
         onPress={() => openSection(sectionId, { kind, text: note })}
       />
     ));
-  const notices = [...warnings, ...hints];
+  const notices = [...warningNotices, ...hints];
   if (notices.length === 0) return <Notice tone="success" message={t('editorActs.noWarnings')} />;
 
   const collapsedNotices = notices.slice(VISIBLE_WARNING_COUNT);

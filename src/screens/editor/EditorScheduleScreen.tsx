@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { SubmitFooter } from '../../components/layout/SubmitFooter';
+import { TopBar } from '../../components/layout/TopBar';
+import { Card } from '../../components/ui/Card';
+import { FormTextField } from '../../components/ui/TextField';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import {
+  useEditorSchedule,
+  useSaveSchedule,
+  type EditorSchedule,
+} from '../../hooks/useEditorSchedules';
+import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
+import type { ScreenProps } from '../../navigation/types';
+import { showSuccess } from '../../stores/feedbackStore';
+import { scheduleSchema } from '../../validation/acts';
+
+/** The most of the window that stays visible between the top bar and the keyboard. */
+const TEXT_HEIGHT_FRACTION = 0.4;
+
+interface ScheduleFormProps extends ScreenProps<'EditorSchedule'> {
+  schedule: EditorSchedule;
+}
+
+function ScheduleForm({ navigation, route, schedule }: ScheduleFormProps): ReactElement {
+  const { t } = useTranslation();
+  // A refetch must not replace the checksum of the text that the form started from.
+  const [{ title, text, checksum }] = useState(schedule);
+  const form = useValidatedForm(scheduleSchema, { title, text });
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const saveSchedule = useSaveSchedule(route.params);
+
+  function handleSaved(): void {
+    showSuccess(t('editorActs.scheduleSaved'));
+    allowLeave();
+    navigation.goBack();
+  }
+
+  const submitForm = form.handleSubmit((values) =>
+    saveSchedule.mutate(
+      { ...values, checksum },
+      { onSuccess: handleSaved, onError: (error) => showFieldErrors(form, error) },
+    ),
+  );
+
+  return (
+    <Screen>
+      <TopBar title={t('editorActs.editSchedule')} />
+      <ScrollBody>
+        <Card>
+          <FormTextField
+            form={form}
+            name="title"
+            nextField="text"
+            label={t('editorActs.fields.title')}
+          />
+          <FormTextField
+            form={form}
+            name="text"
+            isLongText
+            autoCorrect={false}
+            contentStyle={{ height: useWindowDimensions().height * TEXT_HEIGHT_FRACTION }}
+            label={t('editorActs.fields.text')}
+            hint={t('editorActs.hints.scheduleText')}
+          />
+        </Card>
+      </ScrollBody>
+      <SubmitFooter
+        form={form}
+        label={t('common.save')}
+        mutation={saveSchedule}
+        onPress={submitForm}
+      />
+    </Screen>
+  );
+}
+
+export function EditorScheduleScreen(props: ScreenProps<'EditorSchedule'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useEditorSchedule(props.route.params);
+  if (!query.data) return <PlaceholderScreen title={t('editorActs.editSchedule')} query={query} />;
+  return <ScheduleForm {...props} schedule={query.data} />;
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
+
+interface EditorScheduleListProps {
+  actId: string;
+  isEdition: boolean;
+  titles: string[];
+}
+
+/** Starts collapsed, since it stands above the sections. Renders nothing without `titles`. */
+export function EditorScheduleList({
+  titles,
+  ...target
+}: EditorScheduleListProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (titles.length === 0) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="grid-outline"
+        title={t('editorActs.scheduleCount', { count: titles.length })}
+        isExpanded={isExpanded}
+        actionIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded &&
+        titles.map((title, scheduleIndex) => (
+          <ListRow
+            key={scheduleIndex}
+            title={title}
+            onPress={() => navigation.navigate('EditorSchedule', { ...target, scheduleIndex })}
+          />
+        ))}
+    </RowGroup>
+  );
+}
