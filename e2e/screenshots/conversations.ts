@@ -37,14 +37,53 @@ scenario('conversation', async ({ app, api, page, capture }) => {
   await capture('conversation-offline');
 
   await app.restoreNetwork();
+  await expect(page.getByText('1 message not sent')).toBeVisible();
+  await capture('conversation-unsent-reminder');
+
   await app.stallRoute('POST /requests/{id}/messages');
+  await expect(page.getByRole('status')).toBeHidden({ timeout: 15_000 });
   await page.getByRole('button', { name: 'Retry' }).click();
   await capture('conversation-sending');
+});
+
+scenario('stored conversation', async ({ app, api, page, capture }) => {
+  const request = await createAcceptedRequest(api, {
+    preferredMethod: 'phone',
+    phone: '98765 43210',
+  });
+  const { requestId, user, advocate } = request;
+  await sendMessage(
+    api,
+    user,
+    requestId,
+    'My brother is on 98765 43211. The case is CC 123456/2024.',
+  );
+  await sendMessage(
+    api,
+    advocate,
+    requestId,
+    'Write to office@example.com, or see www.example.com.',
+  );
+  const target = { screen: 'Conversation', params: { requestId } } as const;
+
+  await app.failRoute('GET /requests/{id}/messages');
+  await app.open({ signedInAs: advocate, ...target });
+  await expect(page.getByText('This did not load')).toBeVisible();
+  await capture('conversation-error');
+
+  await app.goOffline();
+  await app.open(target);
+  await expect(page.getByText('This will load when')).toBeVisible();
+  await capture('conversation-never-loaded');
+
+  await app.restoreNetwork();
+  await expect(page.getByRole('link', { name: '98765 43211' })).toBeVisible();
+  await capture('conversation-links', { small: true, largeText: true });
 
   await app.failRoute('GET /requests/{id}/messages');
   await app.open(target);
-  await expect(page.getByText('This did not load')).toBeVisible();
-  await capture('conversation-error');
+  await expect(page.getByText('could not check for new messages')).toBeVisible();
+  await capture('conversation-outdated');
 });
 
 scenario('block', async ({ app, api, page, capture }) => {
