@@ -3,7 +3,7 @@ import type { Session } from '../launch';
 import { buildProfileInput, TEST_PASSWORD, type ProfileInput } from '../testInputs';
 import { registerAccount } from './handlers/auth';
 import { getOwnProfile, saveProfile, submitProfile } from './handlers/profiles';
-import { approveProfile, rejectProfile } from './handlers/verification';
+import { approveProfile, refuseProfile } from './handlers/verification';
 import type { StandInState } from './state';
 import type { Profile } from './types';
 
@@ -47,7 +47,8 @@ export function addAdvocate(
   const profile = saveProfile(getOwnProfile(state, session.account), input);
   if (status !== 'draft') submitProfile(profile);
   if (status === 'verified') approveProfile(state, profile);
-  if (status === 'rejected') rejectProfile(profile, "The number is not on the bar council's roll.");
+  if (status === 'rejected')
+    refuseProfile(state, profile, 'reject', "The number is not on the bar council's roll.");
   profile.visible = visible;
   return { ...session, profile };
 }

@@ -19,6 +19,20 @@ scenario('draft profile', async ({ app, page, logins, capture }) => {
   await capture('editor-discard');
 });
 
+scenario('years that disagree', async ({ api, app, page, capture }) => {
+  await app.open({
+    signedInAs: await api.createAccount({ role: 'advocate' }),
+    screen: 'ProfileEditor',
+  });
+  await page.getByRole('textbox', { name: 'Enrolment number' }).fill('R/1234/2011');
+  await page.getByRole('textbox', { name: 'Enrolment year' }).fill('2001');
+  await page.getByRole('button', { name: 'Submit for verification' }).click();
+  await expect(page.getByRole('button', { name: 'Submit anyway' })).toBeVisible();
+  await capture('editor-year-confirmation');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await capture('editor-year-warning');
+});
+
 scenario('verified profile', async ({ app, page, logins, capture }) => {
   await app.open({ signedInAs: logins.advocate, screen: 'ProfileEditor', language: 'hi' });
   await expect(page.getByRole('textbox', { name: 'परिचय' })).toBeVisible();
@@ -34,8 +48,14 @@ scenario('visibility', async ({ app, page, logins, capture }) => {
   for (const login of ['newAdvocate', 'pendingAdvocate', 'rejectedAdvocate', 'advocate'] as const) {
     await app.open({ signedInAs: logins[login], screen: 'Visibility' });
     await expect(page.getByRole('switch')).toBeVisible();
-    await capture(`visibility-${login}`);
+    await capture(`visibility-${login}`, { small: login === 'advocate' });
   }
+  await app.open({ signedInAs: logins.advocate, screen: 'Visibility', language: 'hi' });
+  await expect(page.getByRole('switch')).toBeVisible();
+  await capture('visibility-hindi');
+  await app.open({ signedInAs: logins.pendingAdvocate });
+  await expect(page.getByText('Your profile is being checked')).toBeVisible();
+  await capture('banner-pending');
   await captureQueryStates({ app, page, capture }, 'visibility', 'GET /me/profile', {
     signedInAs: logins.advocate,
     screen: 'Visibility',

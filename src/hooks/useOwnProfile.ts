@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   useQuery,
@@ -6,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { PENDING_PROFILE_POLL_INTERVAL_MS } from '../constants/profile';
 import {
   callApi,
   createUploadBody,
@@ -26,13 +28,16 @@ export type Certificate = NonNullable<Profile['certificate']>;
 
 type ProfileMutation<Input> = UseMutationResult<Profile, Error, Input>;
 
-/** Stays idle for an account that is not an advocate's. */
+/** Refetches on focus and polls while pending. Stays idle unless the account is an advocate's. */
 export function useOwnProfile(): UseQueryResult<Profile> {
   const account = useAccount();
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: ['ownProfile', account?.id],
     queryFn: ({ signal }) => callApi('GET /me/profile', { signal }),
-    enabled: account?.role === 'advocate',
+    enabled: isFocused && account?.role === 'advocate',
+    refetchInterval: ({ state }) =>
+      state.data?.status === 'pending' && PENDING_PROFILE_POLL_INTERVAL_MS,
   });
 }
 

@@ -9,19 +9,16 @@ import { ApiError } from '../services/api/ApiError';
 import { callApi } from '../services/api/client';
 import type { ItemOf, QueryOf, ResponseOf } from '../services/api/types';
 import { useExclusiveMutation } from './useExclusiveMutation';
+import type { Profile } from './useOwnProfile';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export type QueueStatus = NonNullable<QueryOf<'GET /editor/profiles'>['status']>;
 export type QueuedProfile = ItemOf<'GET /editor/profiles'>;
 export type ProfileReview = ResponseOf<'GET /editor/profiles/{accountId}'>;
-export type Decision = { action: 'approve' } | { action: 'reject' | 'revoke'; reason: string };
-
-export function useEditorSummary(): UseQueryResult<ResponseOf<'GET /editor/summary'>> {
-  return useQuery({
-    queryKey: ['editorSummary'],
-    queryFn: ({ signal }) => callApi('GET /editor/summary', { signal }),
-  });
-}
+export type Decision =
+  | { action: 'approve' }
+  | { action: 'reject' | 'revoke'; reason: string }
+  | { action: 'reopen'; status: 'verified' | 'rejected' };
 
 export function useVerificationQueue(
   status: QueueStatus,
@@ -52,7 +49,7 @@ export function useProfileReview(accountId: string): UseQueryResult<ProfileRevie
 function sendDecision(
   { accountId, revision }: ProfileReview,
   decision: Decision,
-): Promise<unknown> {
+): Promise<Profile> {
   const params = { accountId };
   switch (decision.action) {
     case 'approve':
@@ -67,19 +64,37 @@ function sendDecision(
         params,
         body: { reason: decision.reason },
       });
+    case 'reopen':
+      return callApi('POST /editor/profiles/{accountId}/reopen', {
+        params,
+        body: { status: decision.status },
+      });
   }
+}
+
+function replaceDuplicate(review: ProfileReview, profile: Profile): ProfileReview {
+  const duplicates = review.duplicates.map((duplicate) =>
+    duplicate.accountId === profile.accountId ? profile : duplicate,
+  );
+  return { ...review, duplicates };
 }
 
 export function useDecideProfile(
   review: ProfileReview,
-): UseMutationResult<unknown, Error, Decision> {
+): UseMutationResult<Profile, Error, Decision> {
   const queryClient = useQueryClient();
   function invalidateQuery(...queryKey: string[]): void {
     void queryClient.invalidateQueries({ queryKey });
   }
   return useExclusiveMutation({
     mutationFn: (decision) => sendDecision(review, decision),
-    onSuccess: () => {
+    onSuccess: (profile, { action }) => {
+      // Another open review may list this profile. A refetch could change that review's revision.
+      queryClient.setQueriesData<ProfileReview>(
+        { queryKey: ['verification', 'review'] },
+        (openReview) => openReview && replaceDuplicate(openReview, profile),
+      );
+      if (action === 'reopen') invalidateQuery('verification', 'review', review.accountId);
       invalidateQuery('verification', 'queue');
       invalidateQuery('advocates');
     },

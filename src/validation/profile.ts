@@ -29,7 +29,7 @@ function splitCourts(text: string): string[] {
     .filter(Boolean);
 }
 
-function isEnrolmentYear(text: string): boolean {
+export function isEnrolmentYear(text: string): boolean {
   const year = Number(text);
   return Number.isInteger(year) && year >= MIN_ENROLMENT_YEAR && year <= new Date().getFullYear();
 }
@@ -86,10 +86,20 @@ export function convertValuesToChanges(values: ProfileValues): ProfileChanges {
   };
 }
 
+/** Removes letter case and whitespace, except for a space that separates two numbers. */
+function normalizeIdentityValue(value: unknown): string {
+  return String(value)
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/(?<!\d) | (?!\d)/g, '');
+}
+
 /** True if saving `changes` would take a verified profile back to pending. */
 export function needsNewVerification(profile: Profile, changes: ProfileChanges): boolean {
   return (
     profile.status === 'verified' &&
-    IDENTITY_FIELDS.some((field) => changes[field] !== profile[field])
+    IDENTITY_FIELDS.some(
+      (field) => normalizeIdentityValue(changes[field]) !== normalizeIdentityValue(profile[field]),
+    )
   );
 }

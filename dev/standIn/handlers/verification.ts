@@ -5,7 +5,14 @@ import type { StandInState } from '../state';
 import { containsText } from '../text';
 import type { Account, Handlers, Profile } from '../types';
 import { recordDecision } from './audit';
-import { findProfile, IDENTITY_FIELDS, updateProfile } from './profiles';
+import {
+  addDecision,
+  findCurrentRefusal,
+  getDecisionHistory,
+  undoDecision,
+} from './profileDecisions';
+import { findProfile, isSubmitted, updateProfile } from './profiles';
+import { getReportHistory } from './reports';
 
 function getProfileToDecide(state: StandInState, editor: Account, accountId: string): Profile {
   if (editor.id === accountId)
@@ -37,13 +44,19 @@ export function approveProfile(state: StandInState, profile: Profile): Profile {
       verificationMessages.enrolmentNumberTaken.en,
     );
   }
-  state.approvedProfilesByAccountId.set(profile.accountId, { ...profile });
+  addDecision(state, profile, 'approve');
   return updateProfile(profile, { status: 'verified', verifiedAt: new Date().toISOString() });
 }
 
-export function rejectProfile(profile: Profile, reason: string): Profile {
+export function refuseProfile(
+  state: StandInState,
+  profile: Profile,
+  action: 'reject' | 'revoke',
+  reason: string,
+): Profile {
   const rejectionReason = reason.trim();
   if (!rejectionReason) throw createFieldError('reason', verificationMessages.reasonRequired.en);
+  addDecision(state, profile, action, rejectionReason);
   return updateProfile(profile, {
     status: 'rejected',
     rejectionReason,
@@ -60,31 +73,39 @@ export const verificationHandlers: Handlers = {
   }),
 
   'GET /editor/profiles': ({ state, query }) => {
-    const profiles = state.profiles.filter(
-      ({ status, displayName, enrolmentNo }) =>
-        status === (query.status ?? 'pending') && containsText([displayName, enrolmentNo], query.q),
+    const matches = state.profiles.filter(({ displayName, enrolmentNo }) =>
+      containsText([displayName, enrolmentNo], query.q),
     );
-    return paginate(profiles, query);
+    const items = matches
+      .filter(({ status }) => status === (query.status ?? 'pending'))
+      .map((profile) => ({
+        ...profile,
+        isResubmission: profile.status === 'pending' && Boolean(findCurrentRefusal(state, profile)),
+        hasDuplicate: listDuplicates(state, profile).some(isSubmitted),
+      }));
+    const matchingStatuses = (['pending', 'verified', 'rejected'] as const).filter((status) =>
+      matches.some((profile) => profile.status === status),
+    );
+    return {
+      ...paginate(items, query),
+      ...(query.q && items.length === 0 && { matchingStatuses }),
+    };
   },
 
-  'GET /editor/profiles/{accountId}': ({ state, params: { accountId } }) => {
+  'GET /editor/profiles/{accountId}': ({ state, account, params: { accountId } }) => {
     const profile = requireFound(findProfile(state, accountId));
     const owner = requireFound(state.accounts.find(({ id }) => id === accountId));
-    const approved = state.approvedProfilesByAccountId.get(accountId);
-    const changes =
-      approved &&
-      IDENTITY_FIELDS.filter((field) => approved[field] !== profile[field]).map((field) => ({
-        field,
-        before: [String(approved[field])],
-        after: [String(profile[field])],
-      }));
+    const nextProfile = state.profiles
+      .slice(state.profiles.indexOf(profile) + 1)
+      .find((other) => other.status === 'pending' && other.accountId !== account.id);
     return {
       ...profile,
+      ...getDecisionHistory(state, profile),
       accountName: owner.name,
       accountEmail: owner.email,
-      changes: changes ?? null,
       duplicates: listDuplicates(state, profile),
-      conflictingYear: null,
+      reportHistory: getReportHistory(state, accountId),
+      nextPendingId: nextProfile?.accountId ?? null,
     };
   },
 
@@ -99,7 +120,7 @@ export const verificationHandlers: Handlers = {
   'POST /editor/profiles/{accountId}/reject': ({ state, account, params, body }) => {
     const profile = getProfileToDecide(state, account, params.accountId);
     assertPendingRevision(profile, body.revision);
-    rejectProfile(profile, body.reason);
+    refuseProfile(state, profile, 'reject', body.reason);
     recordDecision(state, account, 'profile.reject', profile);
     return profile;
   },
@@ -108,8 +129,22 @@ export const verificationHandlers: Handlers = {
     const profile = getProfileToDecide(state, account, params.accountId);
     if (profile.status !== 'verified')
       throw new StandInError(409, 'profile_not_verified', verificationMessages.notVerified.en);
-    rejectProfile(profile, body.reason);
+    refuseProfile(state, profile, 'revoke', body.reason);
     recordDecision(state, account, 'profile.revoke', profile);
     return profile;
+  },
+
+  'POST /editor/profiles/{accountId}/reopen': ({ state, account, params, body }) => {
+    const profile = getProfileToDecide(state, account, params.accountId);
+    if (profile.status !== body.status)
+      throw new StandInError(409, 'stale_status', verificationMessages.staleStatus.en);
+    undoDecision(state, profile);
+    recordDecision(state, account, 'profile.reopen', profile);
+    return updateProfile(profile, {
+      status: 'pending',
+      rejectionReason: null,
+      visible: false,
+      verifiedAt: null,
+    });
   },
 };

@@ -28,6 +28,7 @@ export const profile = {
     courts: 'One court on each line',
     barCouncil: 'Check that this is where you enrolled',
     enrolmentNo: 'For example MAH/1234/2010',
+    enrolmentYear: 'Leave empty to use the year in your number',
     certificate: 'Optional. Only you and editors can open it.',
     showPhone: 'Adds a Call button to your profile',
     showEmail: 'Adds an Email button to your profile',
@@ -51,8 +52,9 @@ export const profile = {
   submitted: 'Submitted for verification',
   identityTitle: 'This needs a new check',
   identityMessage:
-    'You changed your name or enrolment. Your profile will be hidden until an editor verifies it again.',
+    'You changed your name or enrolment. Your profile will be hidden while an editor checks it. Once it is verified, you must turn on “Show me in search” again.',
   identityConfirm: 'Save and resubmit',
+  submitAnyway: 'Submit anyway',
   rejectionTitle: 'The editor’s reason',
   visibilityTitle: 'Visibility',
   verification: 'Verification',
@@ -69,10 +71,30 @@ export const profile = {
     appearDone: 'You appear in search',
     appearDoneDetail: 'Hide your profile at any time',
   },
+  showInSearch: 'Show me in search',
   visible: 'Visible',
   visibleHint: 'People can find you and send requests',
   hidden: 'Hidden',
   hiddenHint: 'No new requests. Earlier ones stay.',
   lockedHint: 'You can turn this on once verified',
   previewTitle: 'How people will see you',
+  share: { action: 'Share my profile', name: '{{name}}, advocate', link: 'In the Pairvi app' },
+  banner: {
+    draft: {
+      title: 'Finish your profile',
+      message: 'Submit it for verification so that people can find you.',
+    },
+    pending: {
+      title: 'Your profile is being checked',
+      message: 'People cannot find you yet. We will email you the result.',
+    },
+    rejected: {
+      title: 'Your profile needs changes',
+      message: 'See why, correct it and submit it again.',
+    },
+    verified: {
+      title: 'You are verified, but hidden',
+      message: 'Turn on visibility to appear in search.',
+    },
+  },
 };

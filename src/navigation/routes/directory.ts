@@ -13,7 +13,8 @@ export type DirectoryParams = {
   Visibility: undefined;
   EditorHome: undefined;
   VerificationQueue: undefined;
-  ProfileReview: { accountId: string };
+  /** With `opensNext`, a decision opens the next pending profile instead of going back. */
+  ProfileReview: { accountId: string; opensNext?: boolean };
 };
 
 export const DIRECTORY_SCREENS: ScreenLoaders<DirectoryParams> = {

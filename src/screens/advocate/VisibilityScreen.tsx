@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AdvocateCard } from '../../components/directory/AdvocateCard';
 import { ProfileStatusPill } from '../../components/directory/ProfileStatusPill';
@@ -11,27 +12,53 @@ import { Button } from '../../components/ui/Button';
 import { Card, RowGroup } from '../../components/ui/Card';
 import { SwitchRow } from '../../components/ui/ListRow';
 import { ErrorNotice } from '../../components/ui/Notice';
+import { Pill } from '../../components/ui/Pill';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { Row } from '../../components/ui/Stack';
+import { SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOwnProfile, useSetVisibility } from '../../hooks/useOwnProfile';
+import { useShareProfile } from '../../hooks/useShareProfile';
 import type { ScreenProps } from '../../navigation/types';
 import { VerificationSteps } from './profile/VerificationSteps';
+
+const APPEARANCES = {
+  visible: { icon: 'eye-outline', tone: 'success' },
+  hidden: { icon: 'eye-off-outline', tone: 'neutral' },
+} as const;
 
 export function VisibilityScreen({ navigation }: ScreenProps<'Visibility'>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const query = useOwnProfile();
   const setVisibility = useSetVisibility();
+  const shareProfile = useShareProfile();
   if (!query.data) return <PlaceholderScreen title={t('profile.visibilityTitle')} query={query} />;
 
   const profile = query.data;
   const { accountId, status, visible } = profile;
   const hiddenHint = t(status === 'verified' ? 'profile.hiddenHint' : 'profile.lockedHint');
+  const appearance = APPEARANCES[visible ? 'visible' : 'hidden'];
   const needsEdit = status === 'draft' || status === 'rejected';
+
+  function shareOwnProfile(): void {
+    shareProfile({
+      ...profile,
+      phone: profile.showPhone ? profile.phone : null,
+      officeEmail: profile.showEmail ? profile.officeEmail : null,
+    });
+  }
 
   return (
     <Screen>
-      <TopBar title={t('profile.visibilityTitle')} />
+      <TopBar
+        title={t('profile.visibilityTitle')}
+        actions={
+          <View style={{ marginRight: SPACING.sm }}>
+            <Pill {...appearance} label={t(visible ? 'profile.visible' : 'profile.hidden')} />
+          </View>
+        }
+      />
       <ScrollBody onRefresh={query.refetch}>
         <Card>
           <SectionTitle
@@ -42,9 +69,8 @@ export function VisibilityScreen({ navigation }: ScreenProps<'Visibility'>): Rea
         </Card>
         <RowGroup>
           <SwitchRow
-            icon={visible ? 'eye-outline' : 'eye-off-outline'}
-            tone={visible ? 'success' : 'neutral'}
-            title={t(visible ? 'profile.visible' : 'profile.hidden')}
+            {...appearance}
+            title={t('profile.showInSearch')}
             subtitle={visible ? t('profile.visibleHint') : hiddenHint}
             value={setVisibility.isPending ? setVisibility.variables : visible}
             onChange={setVisibility.mutate}
@@ -61,12 +87,23 @@ export function VisibilityScreen({ navigation }: ScreenProps<'Visibility'>): Rea
         />
       </ScrollBody>
       <Footer>
-        <Button
-          variant={needsEdit ? 'primary' : 'tonal'}
-          icon="create-outline"
-          label={t('profile.editProfile')}
-          onPress={() => navigation.navigate('ProfileEditor')}
-        />
+        <Row wrap>
+          <Button
+            fill
+            variant={needsEdit ? 'primary' : 'tonal'}
+            icon="create-outline"
+            label={t('profile.editProfile')}
+            onPress={() => navigation.navigate('ProfileEditor')}
+          />
+          {visible && (
+            <Button
+              fill
+              icon="share-social-outline"
+              label={t('profile.share.action')}
+              onPress={shareOwnProfile}
+            />
+          )}
+        </Row>
       </Footer>
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PracticeCard } from '../../components/directory/PracticeCard';
+import { YearConflictNotice } from '../../components/directory/YearConflictNotice';
 import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -13,9 +14,11 @@ import { useAccount } from '../../hooks/useAuth';
 import { useReferenceLabel } from '../../hooks/useReferenceData';
 import { useProfileReview } from '../../hooks/useVerification';
 import type { ScreenProps } from '../../navigation/types';
+import { ReportHistoryNotice } from './report/ReportHistoryNotice';
 import { DecisionFooter } from './verification/DecisionFooter';
+import { DecisionHistory } from './verification/DecisionHistory';
+import { DuplicateNotices } from './verification/DuplicateNotices';
 import { EnrolmentFacts } from './verification/EnrolmentFacts';
-import { ProfileChanges } from './verification/ProfileChanges';
 import { ProfileSummary } from './verification/QueuedProfileCard';
 
 export function ProfileReviewScreen({
@@ -29,7 +32,14 @@ export function ProfileReviewScreen({
   if (!query.data) return <PlaceholderScreen title={t('verification.reviewTitle')} query={query} />;
 
   const review = query.data;
-  const { conflictingYear, enrolmentYear, rejectionReason } = review;
+
+  function leaveReview(): void {
+    if (route.params.opensNext && review.nextPendingId) {
+      navigation.replace('ProfileReview', { accountId: review.nextPendingId, opensNext: true });
+    } else {
+      navigation.goBack();
+    }
+  }
 
   return (
     <Screen>
@@ -39,30 +49,14 @@ export function ProfileReviewScreen({
           <ProfileSummary profile={review} />
         </Card>
         {isOwnProfile && <Notice message={t('verification.ownProfile')} />}
-        {rejectionReason ? (
-          <Notice tone="error" title={t('profile.rejectionTitle')} message={rejectionReason} />
-        ) : null}
-        {review.duplicates.map(({ accountId, displayName, enrolmentNo, city, status }) => (
-          <Notice
-            key={accountId}
-            tone="error"
-            title={t('verification.duplicateTitle', { name: displayName })}
-            message={t('verification.duplicate', {
-              enrolmentNo,
-              city,
-              status: t(`profile.status.${status}`),
-            })}
-            onPress={() => navigation.push('ProfileReview', { accountId })}
-          />
-        ))}
-        {conflictingYear !== null && (
-          <Notice
-            tone="warning"
-            title={t('verification.yearConflictTitle')}
-            message={t('verification.yearConflict', { numberYear: conflictingYear, enrolmentYear })}
-          />
-        )}
-        <ProfileChanges changes={review.changes} />
+        <ReportHistoryNotice
+          accountId={review.accountId}
+          name={review.displayName}
+          history={review.reportHistory}
+        />
+        <DuplicateNotices review={review} />
+        <YearConflictNotice profile={review} />
+        <DecisionHistory review={review} />
         <EnrolmentFacts review={review} />
         <PracticeCard bio={review.bio} areaIds={review.practiceAreas} />
         <Card>
@@ -89,7 +83,7 @@ export function ProfileReviewScreen({
           />
         </Card>
       </ScrollBody>
-      {!isOwnProfile && <DecisionFooter review={review} onDecided={() => navigation.goBack()} />}
+      {!isOwnProfile && <DecisionFooter review={review} onDecided={leaveReview} />}
     </Screen>
   );
 }

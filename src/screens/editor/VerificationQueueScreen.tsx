@@ -10,6 +10,7 @@ import { StateCard } from '../../components/ui/StateCard';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useVerificationQueue, type QueueStatus } from '../../hooks/useVerification';
 import type { ScreenProps } from '../../navigation/types';
+import { NoMatchCard } from './verification/NoMatchCard';
 import { QueuedProfileCard } from './verification/QueuedProfileCard';
 
 const QUEUE_STATUSES: QueueStatus[] = ['pending', 'verified', 'rejected'];
@@ -21,22 +22,21 @@ export function VerificationQueueScreen({
   const [status, setStatus] = useState<QueueStatus>('pending');
   const [searchText, setSearchText] = useState('');
   const queue = useVerificationQueue(status, searchText);
+  const isWholeQueue = status === 'pending' && !searchText;
 
-  const emptyState =
-    status === 'pending' && !searchText ? (
-      <StateCard
-        tone="success"
-        icon="checkmark-done"
-        title={t('verification.emptyPendingTitle')}
-        message={t('verification.emptyPendingMessage')}
-      />
-    ) : (
-      <StateCard
-        icon="search-outline"
-        title={t('verification.emptyTitle')}
-        message={t('verification.emptyMessage')}
-      />
-    );
+  const emptyState = isWholeQueue ? (
+    <StateCard
+      tone="success"
+      icon="checkmark-done"
+      title={t('verification.emptyPendingTitle')}
+      message={t('verification.emptyPendingMessage')}
+    />
+  ) : (
+    <NoMatchCard
+      matchingStatuses={queue.data?.pages[0]?.matchingStatuses}
+      onSelectStatus={setStatus}
+    />
+  );
 
   return (
     <Screen>
@@ -61,7 +61,12 @@ export function VerificationQueueScreen({
         renderItem={({ item }) => (
           <QueuedProfileCard
             profile={item}
-            onPress={() => navigation.navigate('ProfileReview', { accountId: item.accountId })}
+            onPress={() =>
+              navigation.navigate('ProfileReview', {
+                accountId: item.accountId,
+                opensNext: isWholeQueue,
+              })
+            }
           />
         )}
       />

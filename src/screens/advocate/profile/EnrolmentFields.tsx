@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { YearConflictNotice } from '../../../components/directory/YearConflictNotice';
 import { Card } from '../../../components/ui/Card';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { SelectField } from '../../../components/ui/SelectField';
@@ -12,6 +13,8 @@ import type { FieldGroupProps } from './types';
 export function EnrolmentFields({ form, profile, referenceData }: FieldGroupProps): ReactElement {
   const { t } = useTranslation();
   const barCouncil = useController({ control: form.control, name: 'barCouncil' });
+  const { dirtyFields } = useFormState({ control: form.control });
+  const isEnrolmentSaved = !dirtyFields.enrolmentNo && !dirtyFields.enrolmentYear;
   return (
     <Card>
       <SectionTitle title={t('profile.sections.enrolment')} />
@@ -39,7 +42,9 @@ export function EnrolmentFields({ form, profile, referenceData }: FieldGroupProp
         kind="number"
         maxLength={4}
         label={t('profile.fields.enrolmentYear')}
+        hint={profile.enrolmentYear === null ? t('profile.hints.enrolmentYear') : undefined}
       />
+      {isEnrolmentSaved && <YearConflictNotice profile={profile} />}
       <CertificatePicker certificate={profile.certificate} />
     </Card>
   );

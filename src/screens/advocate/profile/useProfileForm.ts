@@ -9,6 +9,7 @@ import { askConfirmation, showSuccess } from '../../../stores/feedbackStore';
 import {
   convertProfileToValues,
   convertValuesToChanges,
+  isEnrolmentYear,
   needsNewVerification,
   profileSchema,
   type ProfileValues,
@@ -37,7 +38,32 @@ export function useProfileForm(
   const form = useValidatedForm(profileSchema, convertProfileToValues(profile));
   const { allowLeave } = useFormDraft(form, 'profile');
   const { mutateAsync: saveProfile } = useSaveProfile();
-  const { mutateAsync: submitProfile } = useSubmitProfile();
+  const { mutateAsync: submitProfile, error: submissionError } = useSubmitProfile();
+
+  /** Saves `values`, then fills an empty year with the one that the server read in the number. */
+  async function saveValues(values: ProfileValues): Promise<Profile> {
+    const typedValues = form.getValues();
+    let saved = await saveProfile(convertValuesToChanges(values));
+    const yearInNumber = String(saved.conflictingYear);
+    if (!form.getValues('enrolmentYear') && isEnrolmentYear(yearInNumber)) {
+      form.setValue('enrolmentYear', yearInNumber);
+      typedValues.enrolmentYear = yearInNumber;
+      saved = await saveProfile({ enrolmentYear: saved.conflictingYear });
+    }
+    // Text that was typed while the request was in flight stays, and counts as unsaved.
+    form.reset(typedValues, { keepValues: true, keepIsSubmitted: true });
+    return saved;
+  }
+
+  async function confirmYears({ conflictingYear, enrolmentYear }: Profile): Promise<boolean> {
+    if (conflictingYear === null || enrolmentYear === null) return true;
+    return askConfirmation({
+      title: t('verification.yearConflictTitle'),
+      message: t('verification.yearConflict', { numberYear: conflictingYear, enrolmentYear }),
+      confirmLabel: t('profile.submitAnyway'),
+      cancelLabel: t('common.keepEditing'),
+    });
+  }
 
   /** Saves first, so that a refused submission still keeps the draft. */
   async function writeProfile({
@@ -47,12 +73,12 @@ export function useProfileForm(
     values: ProfileValues;
     intent: Intent;
   }): Promise<void> {
-    const typedValues = form.getValues();
-    const { status } = await saveProfile(convertValuesToChanges(values));
-    // Text that was typed while the request was in flight stays, and counts as unsaved.
-    form.reset(typedValues, { keepValues: true, keepIsSubmitted: true });
+    const saved = await saveValues(values);
     if (intent === 'save')
-      return showSuccess(t(status === 'draft' ? 'profile.draftSaved' : 'profile.changesSaved'));
+      return showSuccess(
+        t(saved.status === 'draft' ? 'profile.draftSaved' : 'profile.changesSaved'),
+      );
+    if (!(await confirmYears(saved))) return onInvalid(['enrolmentYear']);
 
     await submitProfile();
     showSuccess(t('profile.submitted'));
@@ -83,10 +109,13 @@ export function useProfileForm(
     )();
   }
 
+  // A refused submission says that the draft is saved, which a later edit makes false.
+  const isErrorStale = write.error === submissionError && form.formState.isDirty;
+
   return {
     form,
     sendForm,
-    error: write.error,
+    error: isErrorStale ? null : write.error,
     pendingIntent: write.isPending ? write.variables.intent : undefined,
   };
 }

@@ -1,7 +1,9 @@
+import { StackActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Footer } from '../../../components/layout/Screen';
+import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { ErrorNotice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Stack';
@@ -12,8 +14,10 @@ import {
   type Decision,
   type ProfileReview,
 } from '../../../hooks/useVerification';
-import { showSuccess } from '../../../stores/feedbackStore';
+import { navigationRef } from '../../../navigation/actions';
+import { askConfirmation, showError, showSuccess } from '../../../stores/feedbackStore';
 import { reasonSchema } from '../../../validation/profile';
+import { ApproveButton } from './ApproveButton';
 import { ReasonSheet } from './ReasonSheet';
 
 interface DecisionFooterProps {
@@ -21,39 +25,78 @@ interface DecisionFooterProps {
   onDecided: () => void;
 }
 
-/** Approve or Reject for a pending profile, and Revoke for a verified one. */
+/** Approve or Reject if pending, Revoke if verified, and Return to queue if rejected. */
 export function DecisionFooter({ review, onDecided }: DecisionFooterProps): ReactElement | null {
   const { t } = useTranslation();
-  const { mutate, reset, isPending, error } = useDecideProfile(review);
+  const { mutate, mutateAsync, reset, isPending, error } = useDecideProfile(review);
   const reasonForm = useValidatedForm(reasonSchema, { reason: '' });
   const { allowLeave } = useDiscardGuard(reasonForm.formState.isDirty);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const canApprove = review.status === 'pending';
-  const canRefuse = canApprove || review.status === 'verified';
-  const refusal = canApprove ? 'reject' : 'revoke';
-  if (!canRefuse && !error) return null;
+  const { accountId, displayName: name, status } = review;
+  const isNumberTaken = review.duplicates.some((duplicate) => duplicate.status === 'verified');
+  const refusal = status === 'verified' ? 'revoke' : 'reject';
+  if (status === 'draft') return null;
 
   function openReasonSheet(): void {
     reset();
     setIsSheetOpen(true);
   }
 
+  /** Runs after this screen has closed, when `mutate` would no longer call its callbacks. */
+  async function undoDecision({ action }: Decision): Promise<void> {
+    await mutateAsync({ action: 'reopen', status: action === 'approve' ? 'verified' : 'rejected' });
+    showSuccess(t('verification.reopen.done', { name }));
+    navigationRef.dispatch(StackActions.push('ProfileReview', { accountId }));
+  }
+
   function sendDecision(decision: Decision, successText: string): void {
+    const undoAction = {
+      label: t('verification.undo'),
+      onPress: (): void => void undoDecision(decision).catch(showError),
+    };
     mutate(decision, {
       onSuccess: () => {
         setIsSheetOpen(false);
-        showSuccess(successText);
+        showSuccess(successText, decision.action === 'revoke' ? undefined : undoAction);
         allowLeave();
         onDecided();
       },
     });
   }
 
+  async function confirmReopening(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('verification.reopen.title'),
+      message: t('verification.reopen.message'),
+      confirmLabel: t('verification.reopen.confirm'),
+    });
+    if (!isConfirmed) return;
+    mutate(
+      { action: 'reopen', status: 'rejected' },
+      { onSuccess: () => showSuccess(t('verification.reopen.done', { name })) },
+    );
+  }
+
   return (
     <Footer>
       {!isSheetOpen && <ErrorNotice error={error} />}
+      {status === 'pending' && isNumberTaken && !error && (
+        <AppText variant="caption" color="textSecondary">
+          {t('verification.numberTaken')}
+        </AppText>
+      )}
       <Row wrap>
-        {canRefuse && (
+        {status === 'rejected' ? (
+          <Button
+            fill
+            needsConnection
+            variant="tonal"
+            icon="arrow-undo-outline"
+            label={t('verification.reopen.action')}
+            isLoading={isPending}
+            onPress={confirmReopening}
+          />
+        ) : (
           <Button
             fill
             needsConnection
@@ -63,18 +106,12 @@ export function DecisionFooter({ review, onDecided }: DecisionFooterProps): Reac
             onPress={openReasonSheet}
           />
         )}
-        {canApprove && (
-          <Button
-            fill
-            needsConnection
-            icon="shield-checkmark-outline"
-            label={t('verification.approve')}
+        {status === 'pending' && !isNumberTaken && (
+          <ApproveButton
+            key={review.revision}
             isLoading={isPending}
             onPress={() =>
-              sendDecision(
-                { action: 'approve' },
-                t('verification.approved', { name: review.displayName }),
-              )
+              sendDecision({ action: 'approve' }, t('verification.approved', { name }))
             }
           />
         )}
@@ -86,7 +123,7 @@ export function DecisionFooter({ review, onDecided }: DecisionFooterProps): Reac
           isSending={isPending}
           error={error}
           onConfirm={(reason) =>
-            sendDecision({ action: refusal, reason }, t(`verification.${refusal}.done`))
+            sendDecision({ action: refusal, reason }, t(`verification.${refusal}.done`, { name }))
           }
           onClose={() => setIsSheetOpen(false)}
         />

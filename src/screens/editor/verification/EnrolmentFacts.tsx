@@ -2,21 +2,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CertificateRow } from '../../../components/directory/CertificateRow';
-import { ApiImage } from '../../../components/ui/ApiImage';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
+import { IconButton } from '../../../components/ui/IconButton';
 import { FactRow } from '../../../components/ui/ListRow';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
-import { RADII } from '../../../constants/theme';
+import { Column, Row } from '../../../components/ui/Stack';
 import { useReferenceLabel } from '../../../hooks/useReferenceData';
-import { createThemedStyles } from '../../../hooks/useTheme';
 import type { ProfileReview } from '../../../hooks/useVerification';
+import { getServices } from '../../../services/registry';
+import { showError, showSuccess } from '../../../stores/feedbackStore';
+import { CertificateImage } from './CertificateImage';
 
 export function EnrolmentFacts({ review }: { review: ProfileReview }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const getLabel = useReferenceLabel();
   const { certificate } = review;
+
+  async function copyEnrolmentNumber(): Promise<void> {
+    await getServices().sharing.copyText(review.enrolmentNo);
+    showSuccess(t('verification.numberCopied'));
+  }
 
   return (
     <Card>
@@ -31,11 +37,21 @@ export function EnrolmentFacts({ review }: { review: ProfileReview }): ReactElem
         label={t('profile.fields.barCouncil')}
         value={getLabel('barCouncils', review.barCouncil)}
       />
-      <FactRow
-        icon="ribbon-outline"
-        label={t('profile.fields.enrolmentNo')}
-        value={review.enrolmentNo}
-      />
+      <Row>
+        <Column fill>
+          <FactRow
+            icon="ribbon-outline"
+            label={t('profile.fields.enrolmentNo')}
+            value={review.enrolmentNo}
+          />
+        </Column>
+        <IconButton
+          variant="tinted"
+          icon="copy-outline"
+          label={t('verification.copyNumber')}
+          onPress={() => copyEnrolmentNumber().catch(showError)}
+        />
+      </Row>
       <FactRow
         icon="calendar-outline"
         label={t('profile.fields.enrolmentYear')}
@@ -51,18 +67,8 @@ export function EnrolmentFacts({ review }: { review: ProfileReview }): ReactElem
         />
       )}
       {certificate && certificate.fileType !== 'pdf' && (
-        <ApiImage
-          alt={t('profile.fields.certificate')}
-          url={certificate.fileUrl}
-          cachePolicy="none"
-          contentFit="contain"
-          style={styles.certificate}
-        />
+        <CertificateImage certificate={certificate} />
       )}
     </Card>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  certificate: { height: 280, borderRadius: RADII.field, backgroundColor: colors.inset },
-}));

@@ -49,15 +49,17 @@ function ValueChange({ field, before, after }: Change): ReactElement {
 }
 
 export function ProfileChanges({
+  title,
   changes,
 }: {
+  title: string;
   changes: ProfileReview['changes'];
 }): ReactElement | null {
   const { t } = useTranslation();
   if (!changes?.length) return null;
   return (
     <Card>
-      <SectionTitle title={t('verification.changesTitle')} />
+      <SectionTitle title={title} />
       {changes.map((change) => (
         <Column key={change.field} accessible>
           <AppText variant="label">{t(`profile.fields.${change.field}`)}</AppText>

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,17 +11,22 @@ import { IconLine } from '../../../components/ui/IconLine';
 import { Pill } from '../../../components/ui/Pill';
 import { Column, Row } from '../../../components/ui/Stack';
 import { useReferenceLabel } from '../../../hooks/useReferenceData';
-import type { QueuedProfile } from '../../../hooks/useVerification';
+import type { ProfileReview, QueuedProfile } from '../../../hooks/useVerification';
 import { formatDate } from '../../../utils/formatDate';
 import { formatLocation } from '../../../utils/formatLocation';
 
 interface ProfileSummaryProps {
-  profile: QueuedProfile;
+  profile: QueuedProfile | ProfileReview;
+  warnings?: string[];
   hasChevron?: boolean;
 }
 
 /** Who the profile belongs to and where it stands. It fills a card. */
-export function ProfileSummary({ profile, hasChevron }: ProfileSummaryProps): ReactElement {
+export function ProfileSummary({
+  profile,
+  warnings = [],
+  hasChevron,
+}: ProfileSummaryProps): ReactElement {
   const { t } = useTranslation();
   const getLabel = useReferenceLabel();
   const { displayName, status, submittedAt } = profile;
@@ -53,9 +59,21 @@ export function ProfileSummary({ profile, hasChevron }: ProfileSummaryProps): Re
           <ProfileStatusPill status={status} />
         )}
         {profile.certificate && <Pill icon="attach" label={t('verification.hasCertificate')} />}
+        {warnings.map((warning) => (
+          <Pill key={warning} tone="warning" icon="warning-outline" label={warning} />
+        ))}
       </Row>
     </>
   );
+}
+
+function listWarnings(profile: QueuedProfile, t: TFunction): string[] {
+  if (profile.status !== 'pending') return [];
+  return [
+    profile.isResubmission && t('verification.resubmitted'),
+    profile.hasDuplicate && t('verification.commonReasons.duplicate.label'),
+    profile.conflictingYear !== null && t('verification.commonReasons.years.label'),
+  ].filter((warning) => warning !== false);
 }
 
 export function QueuedProfileCard({
@@ -65,12 +83,14 @@ export function QueuedProfileCard({
   profile: QueuedProfile;
   onPress: () => void;
 }): ReactElement {
+  const { t } = useTranslation();
+  const warnings = listWarnings(profile, t);
   return (
     <PressableCard
-      label={`${profile.displayName}, ${profile.enrolmentNo}, ${profile.city}`}
+      label={[profile.displayName, profile.enrolmentNo, profile.city, ...warnings].join(', ')}
       onPress={onPress}
     >
-      <ProfileSummary profile={profile} hasChevron />
+      <ProfileSummary profile={profile} warnings={warnings} hasChevron />
     </PressableCard>
   );
 }

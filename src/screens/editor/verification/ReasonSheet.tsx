@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
-import { Chip } from '../../../components/ui/Chip';
 import { ErrorNotice } from '../../../components/ui/Notice';
+import { PresetChips } from '../../../components/ui/PresetChips';
 import { Sheet } from '../../../components/ui/Sheet';
-import { Row } from '../../../components/ui/Stack';
 import { FormTextField } from '../../../components/ui/TextField';
 import { MAX_REASON_LENGTH } from '../../../constants/profile';
 
-const COMMON_REASONS = ['notFound', 'name', 'certificate'] as const;
+const COMMON_REASONS = {
+  reject: ['notFound', 'name', 'years', 'claims', 'duplicate', 'certificate'],
+  revoke: ['misconduct', 'notFound', 'suspension'],
+} as const;
 
 interface ReasonSheetProps {
   action: 'reject' | 'revoke';
@@ -32,11 +34,10 @@ export function ReasonSheet({
   onClose,
 }: ReasonSheetProps): ReactElement {
   const { t } = useTranslation();
-
-  function appendReason(text: string): void {
-    const reason = `${form.getValues('reason')} ${text}`.trim();
-    form.setValue('reason', reason, { shouldDirty: true, shouldValidate: true });
-  }
+  const presets = COMMON_REASONS[action].map((id) => ({
+    label: t(`verification.commonReasons.${id}.label`),
+    text: t(`verification.commonReasons.${id}.text`),
+  }));
 
   const footer = (
     <>
@@ -61,16 +62,8 @@ export function ReasonSheet({
         hint={t('verification.reasonHint')}
         characterLimit={MAX_REASON_LENGTH}
       />
-      <Row wrap style={{ rowGap: 0 }}>
-        {COMMON_REASONS.map((id) => (
-          <Chip
-            key={id}
-            icon="add"
-            label={t(`verification.commonReasons.${id}.label`)}
-            onPress={() => appendReason(t(`verification.commonReasons.${id}.text`))}
-          />
-        ))}
-      </Row>
+      <PresetChips form={form} name="reason" presets={presets} />
+
       <AppText variant="caption" color="textSecondary">
         {t(`verification.${action}.explanation`)}
       </AppText>

@@ -9,22 +9,16 @@ import { Pill } from '../../../components/ui/Pill';
 import { Column, Row } from '../../../components/ui/Stack';
 import type { Advocate } from '../../../hooks/useAdvocates';
 import { useReferenceLabel } from '../../../hooks/useReferenceData';
-import { buildDeepLink } from '../../../navigation/deepLinks';
-import { getServices } from '../../../services/registry';
-import { showError } from '../../../stores/feedbackStore';
+import { useShareProfile } from '../../../hooks/useShareProfile';
 import { formatDate } from '../../../utils/formatDate';
 import { formatLocation } from '../../../utils/formatLocation';
 
 export function AdvocateHero({ advocate }: { advocate: Advocate }): ReactElement {
   const { t } = useTranslation();
   const getLabel = useReferenceLabel();
-  const { accountId, displayName } = advocate;
+  const shareProfile = useShareProfile();
+  const { displayName } = advocate;
   const location = formatLocation(advocate.city, getLabel('states', advocate.state));
-
-  function shareProfile(): void {
-    const link = buildDeepLink({ name: 'AdvocateDetail', params: { accountId } });
-    getServices().sharing.shareText(`${displayName}, ${location}\n${link}`).catch(showError);
-  }
 
   return (
     <GradientHeader
@@ -35,7 +29,7 @@ export function AdvocateHero({ advocate }: { advocate: Advocate }): ReactElement
           variant="onHeader"
           icon="share-social-outline"
           label={t('common.share')}
-          onPress={shareProfile}
+          onPress={() => shareProfile(advocate)}
         />
       }
     >

@@ -7,23 +7,24 @@ import { useOwnProfile } from '../../../hooks/useOwnProfile';
 
 const BANNERS = {
   draft: { tone: 'warning', icon: 'create-outline', screen: 'ProfileEditor' },
+  pending: { tone: 'pending', icon: 'time-outline', screen: 'Visibility' },
   rejected: { tone: 'error', icon: 'alert-circle-outline', screen: 'ProfileEditor' },
   verified: { tone: 'primary', icon: 'eye-off-outline', screen: 'Visibility' },
 } as const;
 
-/** Shows an advocate the step that is theirs to take before people can find them. */
+/** Shows an advocate the next step before people can find them. */
 export function ProfileBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useOwnProfile().data;
-  if (!profile || profile.visible || profile.status === 'pending') return null;
+  if (!profile || profile.visible) return null;
 
   const { screen, ...appearance } = BANNERS[profile.status];
   return (
     <Notice
       {...appearance}
-      title={t(`directory.banner.${profile.status}.title`)}
-      message={t(`directory.banner.${profile.status}.message`)}
+      title={t(`profile.banner.${profile.status}.title`)}
+      message={t(`profile.banner.${profile.status}.message`)}
       onPress={() => navigation.navigate(screen)}
     />
   );

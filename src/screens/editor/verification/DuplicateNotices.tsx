@@ -1,0 +1,31 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components/ui/Notice';
+import type { ProfileReview } from '../../../hooks/useVerification';
+
+const DUPLICATE_TONES = {
+  verified: 'error',
+  pending: 'warning',
+  rejected: 'neutral',
+  draft: 'neutral',
+} as const;
+
+export function DuplicateNotices({ review }: { review: ProfileReview }): ReactElement[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return review.duplicates.map(({ accountId, displayName, enrolmentNo, city, status }) => (
+    <Notice
+      key={accountId}
+      tone={review.status === 'rejected' ? 'neutral' : DUPLICATE_TONES[status]}
+      title={t('verification.duplicateTitle', { name: displayName })}
+      message={t('verification.duplicate', {
+        enrolmentNo,
+        city,
+        status: t(`profile.status.${status}`),
+      })}
+      onPress={() => navigation.dispatch(StackActions.push('ProfileReview', { accountId }))}
+    />
+  ));
+}
