@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { addAct, type StoredAct } from '../../dev/standIn/actFactories';
 import { addAccount } from '../../dev/standIn/factories';
+import { navigationRef } from '../../src/navigation/actions';
 import { listSavedActs, saveAct } from '../../src/stores/savedActStore';
 import { startSession } from '../../src/stores/sessionStore';
 import { expectAccessibleControls } from '../support/accessibility';
@@ -58,7 +59,9 @@ describe('the Acts tab', () => {
       practiceAreas: [],
       suggestsViolence: true,
       acts: [],
+      missingActTitle: null,
       sections: [],
+      schedules: [],
       mappingNotes: [],
       forms: [],
       blogs: [],
@@ -79,6 +82,39 @@ describe('the Acts tab', () => {
     await renderApp({ screen: 'Acts' });
 
     expect(await screen.findByText('Section 2 · Return of deposit')).toBeVisible();
+  });
+
+  test('Clear removes Continue reading', async () => {
+    await renderSection(addAct(standIn.state));
+    await screen.findByText('Short title');
+    screen.unmount();
+    await renderApp({ screen: 'Acts' });
+
+    await pressControl('Clear reading history');
+
+    expect(screen.queryByText('Continue reading')).toBeNull();
+  });
+
+  test('one tap saves an act from the list', async () => {
+    const { act } = addAct(standIn.state);
+    await renderApp({ screen: 'Acts' });
+
+    await pressControl('Save for offline');
+
+    expect(await screen.findByText('On this phone')).toBeVisible();
+    expect(await listSavedActs()).toMatchObject([{ id: act.id }]);
+  });
+
+  test('a query carries over to Find when the connection drops', async () => {
+    await saveAct(addAct(standIn.state));
+    await renderApp({ screen: 'Acts' });
+    await fillFields({ 'Act, year, words or “138 NI Act”': 'thirty' });
+    await screen.findByText('Sections');
+
+    await setSwitches({ offline: true });
+    await pressControl('Find “thirty” in saved acts');
+
+    expect(await screen.findByText('1 result')).toBeVisible();
   });
 
   test('Find in saved acts works offline', async () => {
@@ -134,6 +170,79 @@ describe('the reader', () => {
 
     expect(await screen.findByRole('heading', { name: 'Target' })).toBeVisible();
     expectAccessibleControls();
+  });
+
+  test('a link back to the section below goes back', async () => {
+    const storedAct = addAct(standIn.state, {
+      sections: [{ text: 'See section 2.' }, { text: 'See section 1.' }],
+    });
+    for (const [index, { actId, paragraphs }] of storedAct.items.entries())
+      paragraphs[0].links = [
+        { start: 4, end: 13, actId, sectionId: storedAct.items[1 - index].id },
+      ];
+    await renderSection(storedAct);
+    const firstRouteKey = navigationRef.getCurrentRoute()?.key;
+
+    await pressControl('section 2', 'link');
+    await pressControl('section 1', 'link');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ key: firstRouteKey });
+  });
+
+  test('the header names the section', async () => {
+    await renderSection(addAct(standIn.state));
+
+    expect(await screen.findAllByText('Section 1')).toHaveLength(2);
+  });
+
+  test('Contents clears the earlier query and expands the current chapter', async () => {
+    const chapters = [0, 58].map((firstSectionIndex) => ({
+      label: `Chapter ${firstSectionIndex}`,
+      title: '',
+      firstSectionIndex,
+      sectionCount: firstSectionIndex === 0 ? 58 : 3,
+    }));
+    const { act } = addAct(standIn.state, { sections: Array(61).fill({}), chapters });
+    await renderApp({ screen: 'ActContents', params: { actId: act.id } });
+    await screen.findByText('Saved');
+    await fillFields({ [JUMP_FIELD]: '60' });
+    await pressControl('Section 60, Heading 60');
+
+    await pressControl('Contents');
+
+    expect(await screen.findByText('Heading 59')).toBeVisible();
+    expect(screen.getByLabelText(JUMP_FIELD)).toHaveDisplayValue('');
+  });
+
+  test('a long press copies one paragraph with its sub-section', async () => {
+    const storedAct = addAct(standIn.state, { sections: [{ text: '(1) One.\n(2) Two.' }] });
+    for (const paragraph of storedAct.items[0].paragraphs) paragraph.kind = 'subsection';
+    await renderSection(storedAct);
+
+    await fireEventAsync(await screen.findByText('(2) Two.'), 'longPress');
+    await screen.findByRole('heading', { name: 'Section 1(2)' });
+    await fireEventAsync.press(screen.getAllByRole('button', { name: 'Copy' }).slice(-1)[0]);
+
+    expect(services.sharing.copyText).toHaveBeenCalledWith(
+      'Section 1(2), Sample Tenancy Act, 2024: Heading 1\n\n(2) Two.',
+    );
+  });
+
+  test.each(['Compare with NA 1', /^NA 1/])('%s names an act that is not saved', async (name) => {
+    const { act, items } = addAct(standIn.state);
+    const counterpart = {
+      ...NO_COUNTERPART,
+      actId: act.id,
+      sectionId: items[0].id,
+      provision: '1',
+    };
+    const oldAct = addAct(standIn.state, { sections: [{ counterparts: [counterpart] }] });
+    await saveAndGoOffline(oldAct);
+    await renderSection(oldAct);
+
+    await pressControl(name);
+
+    expect(await screen.findByText('The New Act, 2024 is not on this phone')).toBeVisible();
   });
 
   test('state amendments are collapsed, and labelled when shown', async () => {

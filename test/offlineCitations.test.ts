@@ -1,0 +1,138 @@
+import { addAct } from '../dev/standIn/actFactories';
+import { StandInState } from '../dev/standIn/state';
+import { createMemoryCopy } from '../src/services/acts/actCopy';
+import { findInActs } from '../src/services/acts/findInActs';
+import { filterContents, findSectionByNumber } from '../src/utils/actContents';
+
+function createCopy(options: Parameters<typeof addAct>[1]) {
+  return createMemoryCopy(addAct(new StandInState(), options));
+}
+
+function buildCounterparts(
+  actShortName: string,
+  provision: string,
+  ownProvision: string | null = null,
+) {
+  const number = provision.replace(/\(.*/, '');
+  const unknown = { actId: null, sectionId: null, heading: null, paragraphIndex: null };
+  return [
+    {
+      ...unknown,
+      direction: 'new' as const,
+      actTitle: actShortName,
+      actShortName,
+      number,
+      provision,
+      ownProvision,
+    },
+  ];
+}
+
+const SUBSECTIONS = '(1) One.\n(2) Two.\n(3) Three.\n(4) Four.';
+
+const niAct = createCopy({
+  name: 'Negotiable Instruments Act',
+  year: 1881,
+  shortNames: ['NI Act'],
+  sections: [{ number: '138' }, { number: '142' }],
+});
+const crpc = createCopy({
+  shortNames: ['CrPC'],
+  sections: [{ number: '138' }, { number: '156', text: SUBSECTIONS }, { number: '438' }],
+});
+const ipc = createCopy({
+  shortNames: ['IPC'],
+  sections: [
+    { number: '406' },
+    { number: '415', counterparts: buildCounterparts('BNS', '318(1)') },
+    { number: '420', counterparts: buildCounterparts('BNS', '318(4)') },
+  ],
+});
+const bns = createCopy({
+  shortNames: ['BNS'],
+  sections: [
+    { number: '318', text: SUBSECTIONS, counterparts: buildCounterparts('IPC', '420', '318(4)') },
+  ],
+});
+const cpc = createCopy({
+  shortNames: ['CPC'],
+  sections: [{ number: '1' }, { number: '39', text: 'An order under rule 1 of section 39.' }],
+  schedules: [
+    {
+      title: 'Order XXXIX - Injunctions',
+      text: '1. Grant.\nOn proof.\n2. Breach.',
+      amendmentNotes: [],
+    },
+  ],
+});
+const limitationAct = createCopy({
+  shortNames: ['Limitation Act'],
+  sections: [{ number: '35' }],
+  schedules: [
+    {
+      title: 'The Schedule',
+      text: '35. On a note. | Three years. | Its date.',
+      amendmentNotes: [],
+    },
+  ],
+});
+
+function findInCopies(searchText: string, copies = [bns, crpc, niAct, ipc, cpc, limitationAct]) {
+  return findInActs(
+    copies.map((copy) => async () => copy),
+    searchText,
+    new AbortController().signal,
+  );
+}
+
+test.each([
+  ['s. 138 NI Act', ['NI Act 138']],
+  ['138 and 142 NI Act', ['NI Act 138', 'NI Act 142']],
+  ['u/s 142 N.I. Act', ['NI Act 142']],
+  ['138 negotiable instruments act, 1881', ['NI Act 138']],
+  ['438 Cr.P.C.', ['CrPC 438']],
+  ['156(3) CrPC', ['CrPC 156(3)']],
+  ['318(4) BNS', ['BNS 318(4)', 'IPC 420']],
+  ['धारा 420', ['IPC 420', 'BNS 318(4)']],
+  ['sec 420 ipc', ['IPC 420', 'BNS 318(4)']],
+  ['420/406 ipc', ['IPC 406', 'IPC 420', 'BNS 318(4)']],
+  ['406 IPC and 138 NI Act', ['NI Act 138', 'IPC 406']],
+  ['138 Companies Act', []],
+  ['Order 39 Rule 1', ['CPC 1']],
+  ['O.XXXIX R.2 CPC', ['CPC 2']],
+])('"%s" finds %j', async (searchText, expected) => {
+  const results = await findInCopies(searchText);
+
+  expect(results.map(({ act, provision }) => `${act.shortNames[0]} ${provision}`)).toEqual(
+    expected,
+  );
+});
+
+test.each([
+  ['156(3) CrPC', { sectionId: crpc.sections[1].id, paragraphIndex: 2 }],
+  ['order 39 rule 2', { scheduleIndex: 0, paragraphIndex: 2 }],
+  ['article 35 limitation act', { scheduleIndex: 0, paragraphIndex: 0 }],
+])('"%s" opens at the cited paragraph', async (searchText, expected) => {
+  expect((await findInCopies(searchText)).map(({ location }) => location)).toEqual([expected]);
+});
+
+test('a section of an act that is not saved gives its saved counterpart', async () => {
+  expect(await findInCopies('420 IPC', [bns])).toMatchObject([
+    { provision: '318(4)', mappedFrom: 'IPC 420', location: { paragraphIndex: 3 } },
+  ]);
+});
+
+test("a table row's snippet has no cell separator", async () => {
+  expect(await findInCopies('three years')).toMatchObject([
+    { provision: '35', heading: 'On a note', snippet: 'Three years. · Its date.' },
+  ]);
+});
+
+test.each([
+  ['order 39', cpc],
+  ['rule 1', cpc],
+  ['article 35', limitationAct],
+])('"%s" in the contents is not a section', (text, copy) => {
+  expect(findSectionByNumber(copy, text)).toBeUndefined();
+  expect(filterContents(copy, text)).toEqual([]);
+});
