@@ -54,12 +54,19 @@ test.each([
   ['R.T.I.', ['RTI application']],
   ['court', ['Bail application', 'Vakalatnama']],
   ['passport', []],
+  ['will', []],
+  ['vakalat nama', ['Vakalatnama']],
+  ['kirayanama', ['Rent agreement']],
+  ['किराया नामा', ['Rent agreement']],
+  ['ज़मानत की अर्ज़ी', ['Bail application']],
+  ['jamanat arji', ['Bail application']],
 ])('the list filtered by "%s" is %j', async (q, expected) => {
   expect(getTitles((await listForms({ q })).items)).toEqual(expected);
 });
 
 test.each([
   { text: 'vakaltnama', practiceAreas: [], expected: ['Vakalatnama'] },
+  { text: 'किरायानामा', practiceAreas: [], expected: ['Rent agreement'] },
   { text: 'rti form', practiceAreas: [], expected: ['RTI application'] },
   {
     text: 'the owner kept my deposit',

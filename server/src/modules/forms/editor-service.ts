@@ -111,7 +111,7 @@ export async function createForm(
     );
     await recordAuditEntry(tx, {
       editorId,
-      action: 'form.create',
+      action: form.published ? 'form.publish' : 'form.create',
       targetId: form.id,
       targetTitle: form.title,
     });

@@ -1,4 +1,4 @@
-import { and, getTableColumns, sql } from 'drizzle-orm';
+import { and, getTableColumns, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { Type } from 'typebox';
 import type { Executor } from '../../db/client.js';
 import { prepareOnce } from '../../db/prepared.js';
@@ -13,6 +13,7 @@ import {
 } from '../../lib/pagination.js';
 import { Uuid } from '../../lib/schemas.js';
 import { normalizeSearchText } from '../../lib/text.js';
+import { translateFormWords } from './form-words.js';
 import { formMessages } from './messages.js';
 import { FileType, type EditorForm, type FormListQuery } from './schemas.js';
 
@@ -25,6 +26,8 @@ export const formColumns = {
 
 const DOT_BETWEEN_INITIALS = /(?<=\b[a-z])\.(?=[a-z]\b)/g;
 const MIN_WORD_SIMILARITY = 0.6;
+/** A stop word to PostgreSQL, which would therefore match every form. */
+const TESTAMENT_WORD = 'will';
 const ListPosition = Type.Tuple([Type.String(), Type.String(), FileType, Uuid]);
 // No category is empty, so every form follows this position.
 const START_POSITION = ['', '', 'pdf', NIL_UUID];
@@ -39,21 +42,25 @@ const LABEL = sql`lower(' ' || ${legalForms.title} || ' ' || ${legalForms.catego
 
 const IS_ACCESSIBLE = sql`(${legalForms.published} or ${sql.placeholder('includesDrafts')})`;
 
-// MATERIALIZED makes PostgreSQL compute these columns once per word, and not for each form.
-const TYPED_WORDS = sql`typed_words as materialized (
-  select word, tsvector_to_array(to_tsvector('english', word)) as stems,
-    not exists (
-      select from ${legalForms} where ${IS_ACCESSIBLE} and strpos(${LABEL}, ' ' || word) > 0
-    ) as may_be_misspelt
-  from unnest(${sql.placeholder('words')}::text[]) word)`;
+/** Each of `words` must begin a word of the form, share its stem, or be a close misspelling. */
+function matchWords(words: Placeholder): SQL {
+  // MATERIALIZED makes PostgreSQL compute these columns once per word, and not for each form.
+  return sql`(${words}::text[] is not null and not exists (
+    with typed_words as materialized (
+      select word, tsvector_to_array(to_tsvector('english', word)) as stems, not exists (
+        select from ${legalForms} where ${IS_ACCESSIBLE} and strpos(${LABEL}, ' ' || word) > 0
+      ) as may_be_misspelt
+      from unnest(${words}::text[]) word)
+    select from typed_words
+    where not (strpos(${LABEL}, ' ' || word) > 0
+      or (stems <@ tsvector_to_array(${searchVector}) and word <> ${TESTAMENT_WORD})
+      or (may_be_misspelt and word_similarity(word, ${LABEL}) > ${MIN_WORD_SIMILARITY}))))`;
+}
 
-/** Each typed word must begin a word of the form, share its stem, or be a close misspelling. */
-const MATCHES_TYPED_WORDS = sql`not exists (
-  with ${TYPED_WORDS}
-  select from typed_words
-  where not (strpos(${LABEL}, ' ' || word) > 0
-    or stems <@ tsvector_to_array(${searchVector})
-    or (may_be_misspelt and word_similarity(word, ${LABEL}) > ${MIN_WORD_SIMILARITY})))`;
+const MATCHES_SEARCH = or(
+  matchWords(sql.placeholder('words')),
+  matchWords(sql.placeholder('translatedWords')),
+);
 
 const IS_AFTER_POSITION = sql`(${listOrder}) > (
   lower(${sql.placeholder('category')}), lower(${sql.placeholder('title')}),
@@ -63,7 +70,7 @@ const getPageQuery = prepareOnce((db) =>
   db
     .select(formColumns)
     .from(legalForms)
-    .where(and(IS_ACCESSIBLE, MATCHES_TYPED_WORDS, IS_AFTER_POSITION))
+    .where(and(IS_ACCESSIBLE, MATCHES_SEARCH, IS_AFTER_POSITION))
     .orderBy(listOrder)
     .limit(ROW_LIMIT_PLACEHOLDER)
     .prepare('list_forms'),
@@ -82,8 +89,10 @@ export async function selectFormPage(
   const [category, title, fileType, id] = cursor
     ? decodeCursor(ListPosition, cursor)
     : START_POSITION;
+  const translation = translateFormWords(q);
   const rows = await getPageQuery(db).execute({
     words: splitTypedWords(q),
+    translatedWords: translation && splitTypedWords(translation),
     includesDrafts,
     category,
     title,

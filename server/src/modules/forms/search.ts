@@ -12,11 +12,13 @@ import {
   searchText,
   type EditorialSearch,
 } from '../editorial/text-search.js';
+import { translateFormWords } from './form-words.js';
 import { formColumns } from './queries.js';
 import type { LegalForm } from './schemas.js';
 
 // Trigram similarity finds the many romanised spellings of names such as "vakalatnama".
-const matchesTitle = sql`${searchText} <% ${legalForms.title}`;
+const matchesTitle = sql`(${searchText} <% ${legalForms.title}
+  or ${sql.placeholder('translation')}::text <% ${legalForms.title})`;
 const matchesArea = sql`${legalForms.practiceAreas} && ${searchAreas}`;
 const areaScore = sql`(select coalesce(max(${scorePracticeArea(sql`area`)}), 0) from unnest(${legalForms.practiceAreas}) area)`;
 
@@ -42,5 +44,10 @@ const getSearchQuery = prepareOnce((db) =>
 
 /** Returns published forms that match the text or a suggested practice area, best first. */
 export function searchForms(db: Database, search: EditorialSearch): Promise<LegalForm[]> {
-  return getSearchQuery(db).execute({ ...search, text: normalizeSearchText(search.text) });
+  const text = normalizeSearchText(search.text);
+  return getSearchQuery(db).execute({
+    ...search,
+    text,
+    translation: translateFormWords(text) ?? text,
+  });
 }
