@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { builderDelayGuide } from '../../src/modules/starter-library/guides/builder-delay.js';
 import { divorceAndMaintenanceGuide } from '../../src/modules/starter-library/guides/divorce-and-maintenance.js';
-import { STARTER_GUIDES } from '../../src/modules/starter-library/guides/index.js';
+import {
+  GUIDE_TRANSLATIONS,
+  STARTER_GUIDES,
+} from '../../src/modules/starter-library/guides/index.js';
 import { onlineFraudGuide } from '../../src/modules/starter-library/guides/online-fraud.js';
 import { rightToInformationGuide } from '../../src/modules/starter-library/guides/right-to-information.js';
 
@@ -32,3 +35,14 @@ it.each([
 ])('the guide $0.title states the limit $1', ({ bodyMarkdown }, expectedText) => {
   expect(bodyMarkdown).toContain(expectedText);
 });
+
+function listNumbers(markdown: string) {
+  return markdown.match(/\d+/g)?.toSorted();
+}
+
+it.each(GUIDE_TRANSLATIONS)(
+  '$title has exactly the numbers of its original',
+  ({ bodyMarkdown, original }) => {
+    expect(listNumbers(bodyMarkdown)).toEqual(listNumbers(original.bodyMarkdown));
+  },
+);

@@ -5,7 +5,7 @@ import { createBlog } from '../blogs/editor-service.js';
 import { createForm, type FormDependencies } from '../forms/editor-service.js';
 import { STARTER_FORMS } from './forms/index.js';
 import type { FormDefinition } from './forms/types.js';
-import { STARTER_GUIDES } from './guides/index.js';
+import { GUIDE_TRANSLATIONS, STARTER_GUIDES } from './guides/index.js';
 import { renderDocx } from './render-docx.js';
 import { renderPdf } from './render-pdf.js';
 
@@ -48,8 +48,13 @@ async function loadForms({ db, storage }: FormDependencies): Promise<StoredForm[
 /** Stores the guides and forms as drafts. An item whose title is already stored is left unchanged. */
 export async function loadStarterLibrary({ db, storage }: FormDependencies): Promise<LoadResult> {
   const storedForms = await loadForms({ db, storage });
+  const hindiGuides = GUIDE_TRANSLATIONS.map(({ original, ...texts }) => ({
+    ...original,
+    ...texts,
+    tags: ['हिन्दी'],
+  }));
   let newGuideCount = 0;
-  for (const { forms, ...guide } of STARTER_GUIDES) {
+  for (const { forms, ...guide } of [...STARTER_GUIDES, ...hindiGuides]) {
     if ((await db.$count(blogs, eq(blogs.title, guide.title))) > 0) continue;
     const formIds = forms
       .flatMap((form) => storedForms.filter(({ definition }) => definition === form))

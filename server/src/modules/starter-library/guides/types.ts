@@ -11,3 +11,8 @@ export interface GuideDefinition {
   sectionLinks: SectionLink[];
   bodyMarkdown: string;
 }
+
+/** A guide's Hindi text. It shares the original's area, forms and sections. */
+export interface GuideTranslation extends Pick<GuideDefinition, 'title' | 'bodyMarkdown'> {
+  original: GuideDefinition;
+}
