@@ -24,9 +24,9 @@ export const blogHandlers: Handlers = {
   'GET /blogs': ({ state, query }) => {
     const blogs = filterPublished(state.blogs);
     const tag = query.tag?.toLowerCase();
-    const matches = blogs.filter(
-      (blog) => !tag || blog.tags.some((other) => other.toLowerCase() === tag),
-    );
+    const matches = blogs
+      .filter((blog) => containsText([blog.title, blog.bodyMarkdown], query.q))
+      .filter((blog) => !tag || blog.tags.some((other) => other.toLowerCase() === tag));
     return { ...paginate(matches, query), tags: [...new Set(blogs.flatMap((blog) => blog.tags))] };
   },
 

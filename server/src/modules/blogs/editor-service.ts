@@ -113,7 +113,7 @@ export function createBlog(
     if (editorId) await recordAuthorName(tx, editorId, values.authorName);
     await recordAuditEntry(tx, {
       editorId,
-      action: 'blog.create',
+      action: values.published ? 'blog.publish' : 'blog.create',
       targetId: id,
       targetTitle: values.title,
     });

@@ -64,7 +64,16 @@ export const EditorBlog = Type.Object({
 });
 export type EditorBlog = Static<typeof EditorBlog>;
 
-export const BlogListQuery = Type.Object({ ...PageQuery, tag: Type.Optional(Tag) });
+export const BlogListQuery = Type.Object({
+  ...PageQuery,
+  tag: Type.Optional(Tag),
+  q: Type.Optional(
+    Type.String({
+      maxLength: 200,
+      description: 'Part of the title, words of the text, or a problem.',
+    }),
+  ),
+});
 export type BlogListQuery = Static<typeof BlogListQuery>;
 
 export const EditorBlogListQuery = Type.Object({

@@ -2,6 +2,7 @@ import { and, desc, or, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { prepareOnce } from '../../db/prepared.js';
 import { blogs } from '../../db/schema/blogs.js';
+import type { Language } from '../../lib/language.js';
 import { normalizeSearchText } from '../../lib/text.js';
 import {
   matchAllWords,
@@ -11,12 +12,16 @@ import {
   searchLimit,
   type EditorialSearch,
 } from '../editorial/text-search.js';
+import { isDevanagari } from '../problem-search/words.js';
 import { blogSummaryColumns } from './queries.js';
 import type { BlogSummary } from './schemas.js';
 import { listSectionLinks } from './section-links.js';
 
 const matchesArea = sql`${blogs.practiceArea} = any(${searchAreas})`;
-const score = sql`${scorePracticeArea(blogs.practiceArea)} + ${scoreAnyWord(blogs.searchVector)}`;
+// Less than the step between two practice areas, and less than a word of the title.
+const languageScore = sql`case
+  when (${blogs.title} ~ '[ऀ-ॿ]') = ${sql.placeholder('prefersHindi')} then 0.2 else 0 end`;
+const score = sql`${scorePracticeArea(blogs.practiceArea)} + ${scoreAnyWord(blogs.searchVector)} + ${languageScore}`;
 
 const getSearchQuery = prepareOnce((db) =>
   db
@@ -29,8 +34,17 @@ const getSearchQuery = prepareOnce((db) =>
 );
 
 /** Returns published blogs that match the text or a suggested practice area, best first. */
-export function searchBlogs(db: Database, search: EditorialSearch): Promise<BlogSummary[]> {
-  return getSearchQuery(db).execute({ ...search, text: normalizeSearchText(search.text) });
+export function searchBlogs(
+  db: Database,
+  search: EditorialSearch,
+  language: Language,
+): Promise<BlogSummary[]> {
+  const prefersHindi = language === 'hi' || isDevanagari(search.text);
+  return getSearchQuery(db).execute({
+    ...search,
+    text: normalizeSearchText(search.text),
+    prefersHindi,
+  });
 }
 
 /** Returns the published sections that a blog links to, in the editor's order. */

@@ -3,7 +3,9 @@ import type { Database } from '../../db/client.js';
 import { prepareOnce } from '../../db/prepared.js';
 import { blogs, blogTags } from '../../db/schema/blogs.js';
 import { createKeyset, ROW_LIMIT_PLACEHOLDER } from '../../lib/pagination.js';
-import { normalizeLine } from '../../lib/text.js';
+import { normalizeLine, normalizeSearchText } from '../../lib/text.js';
+import { matchAllWords, searchAreas, searchText } from '../editorial/text-search.js';
+import { classifyProblem } from '../problem-search/service.js';
 import { listLinkedForms } from './form-links.js';
 import { blogColumns, blogSummaryColumns, requireBlog } from './queries.js';
 import type { Blog, BlogListQuery, BlogPage } from './schemas.js';
@@ -16,6 +18,10 @@ const newestFirst = createKeyset(blogs.publishedAt, blogs.id, 'desc');
 const TAG = sql.placeholder('tag');
 const HAS_TAG = sql`(${TAG} = '' or exists (
   select from unnest(${blogs.tags}) tag where lower(tag) = lower(${TAG})))`;
+
+const MATCHES_TEXT = sql`(strpos(lower(${blogs.title}), ${searchText}) > 0
+  or ${blogs.practiceArea} = any(${searchAreas})
+  or ${matchAllWords(blogs.searchVector)})`;
 
 const getStatements = prepareOnce((db) => ({
   // Tags that differ only in letter case are one tag, listed in its commonest spelling.
@@ -35,7 +41,7 @@ const getStatements = prepareOnce((db) => ({
       publishedAt: sql`${blogs.publishedAt}`.mapWith(blogs.publishedAt),
     })
     .from(blogs)
-    .where(and(blogs.published, HAS_TAG, newestFirst.afterPlaceholder))
+    .where(and(blogs.published, HAS_TAG, MATCHES_TEXT, newestFirst.afterPlaceholder))
     .orderBy(...newestFirst.orderBy)
     .limit(ROW_LIMIT_PLACEHOLDER)
     .prepare('list_blogs'),
@@ -49,8 +55,10 @@ const getStatements = prepareOnce((db) => ({
 export async function listBlogs(db: Database, query: BlogListQuery): Promise<BlogPage> {
   const statements = getStatements(db);
   const tag = normalizeLine(query.tag ?? '');
+  const text = normalizeSearchText(query.q ?? '');
+  const filters = { tag, text, practiceAreas: classifyProblem(text).practiceAreas };
   const [rows, tagRows] = await Promise.all([
-    statements.listBlogs.execute({ tag, ...newestFirst.toPlaceholderValues(query) }),
+    statements.listBlogs.execute({ ...filters, ...newestFirst.toPlaceholderValues(query) }),
     query.cursor ? undefined : statements.listTags.execute(),
   ]);
   const page = newestFirst.toPage(rows, query.limit, (row) => [row.publishedAt, row.id]);
