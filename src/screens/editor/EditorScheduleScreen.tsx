@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { Screen } from '../../components/layout/Screen';
@@ -19,9 +18,6 @@ import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm'
 import type { ScreenProps } from '../../navigation/types';
 import { showSuccess } from '../../stores/feedbackStore';
 import { scheduleSchema } from '../../validation/acts';
-
-/** The most of the window that stays visible between the top bar and the keyboard. */
-const TEXT_HEIGHT_FRACTION = 0.4;
 
 interface ScheduleFormProps extends ScreenProps<'EditorSchedule'> {
   schedule: EditorSchedule;
@@ -64,7 +60,6 @@ function ScheduleForm({ navigation, route, schedule }: ScheduleFormProps): React
             name="text"
             isLongText
             autoCorrect={false}
-            contentStyle={{ height: useWindowDimensions().height * TEXT_HEIGHT_FRACTION }}
             label={t('editorActs.fields.text')}
             hint={t('editorActs.hints.scheduleText')}
           />

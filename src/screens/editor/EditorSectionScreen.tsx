@@ -99,6 +99,7 @@ function SectionForm({
     <Screen>
       <TopBar
         title={t(section ? 'editorActs.editSection' : 'editorActs.addSection')}
+        subtitle={section ? `${section.number}. ${section.heading}` : undefined}
         actions={
           <>
             {deleteButton}
