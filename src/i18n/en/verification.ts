@@ -45,7 +45,7 @@ export const verification = {
   ownProfile: 'Another editor must decide on your own profile.',
   approve: 'Approve',
   approved: '{{name}} is verified',
-  numberTaken: 'A verified profile holds this number. To approve this one, revoke that one first.',
+  numberTaken: 'To approve this profile, revoke that one first.',
   undo: 'Undo',
   reopen: {
     action: 'Return to queue',

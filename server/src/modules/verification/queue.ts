@@ -47,9 +47,13 @@ function buildDuplicateFlag(db: Database): SQL<boolean> {
   return exists(duplicates).mapWith(Boolean);
 }
 
-async function listMatchingStatuses(db: Database, query: string): Promise<QueueStatus[]> {
+async function listMatchingStatuses(
+  db: Database,
+  query: string,
+  searchedStatus: QueueStatus,
+): Promise<QueueStatus[]> {
   const statuses: QueueStatus[] = [];
-  for (const status of QUEUE_STATUSES) {
+  for (const status of QUEUE_STATUSES.filter((other) => other !== searchedStatus)) {
     const [match] = await db
       .select({ accountId: advocateProfiles.accountId })
       .from(advocateProfiles)
@@ -77,7 +81,8 @@ export async function listProfiles(
     .orderBy(...keyset.orderBy)
     .limit(limit + 1);
   if (query && rows.length === 0) {
-    return { items: [], nextCursor: null, matchingStatuses: await listMatchingStatuses(db, query) };
+    const matchingStatuses = await listMatchingStatuses(db, query, status);
+    return { items: [], nextCursor: null, matchingStatuses };
   }
   const page = keyset.toPage(rows, limit, ({ profile }) => [
     profile.submittedAt ?? profile.updatedAt,

@@ -45,7 +45,8 @@ export function useProfileForm(
     const typedValues = form.getValues();
     let saved = await saveProfile(convertValuesToChanges(values));
     const yearInNumber = String(saved.conflictingYear);
-    if (!form.getValues('enrolmentYear') && isEnrolmentYear(yearInNumber)) {
+    const isYearEmpty = saved.enrolmentYear === null && !form.getValues('enrolmentYear');
+    if (isYearEmpty && isEnrolmentYear(yearInNumber)) {
       form.setValue('enrolmentYear', yearInNumber);
       typedValues.enrolmentYear = yearInNumber;
       saved = await saveProfile({ enrolmentYear: saved.conflictingYear });

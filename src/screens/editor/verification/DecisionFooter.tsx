@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Footer } from '../../../components/layout/Screen';
-import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { ErrorNotice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Stack';
@@ -80,11 +79,6 @@ export function DecisionFooter({ review, onDecided }: DecisionFooterProps): Reac
   return (
     <Footer>
       {!isSheetOpen && <ErrorNotice error={error} />}
-      {status === 'pending' && isNumberTaken && !error && (
-        <AppText variant="caption" color="textSecondary">
-          {t('verification.numberTaken')}
-        </AppText>
-      )}
       <Row wrap>
         {status === 'rejected' ? (
           <Button

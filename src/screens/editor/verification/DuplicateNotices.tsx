@@ -15,17 +15,21 @@ const DUPLICATE_TONES = {
 export function DuplicateNotices({ review }: { review: ProfileReview }): ReactElement[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return review.duplicates.map(({ accountId, displayName, enrolmentNo, city, status }) => (
-    <Notice
-      key={accountId}
-      tone={review.status === 'rejected' ? 'neutral' : DUPLICATE_TONES[status]}
-      title={t('verification.duplicateTitle', { name: displayName })}
-      message={t('verification.duplicate', {
-        enrolmentNo,
-        city,
-        status: t(`profile.status.${status}`),
-      })}
-      onPress={() => navigation.dispatch(StackActions.push('ProfileReview', { accountId }))}
-    />
-  ));
+  return review.duplicates.map(({ accountId, displayName, enrolmentNo, city, status }) => {
+    const facts = t('verification.duplicate', {
+      enrolmentNo,
+      city,
+      status: t(`profile.status.${status}`),
+    });
+    const blocksApproval = review.status === 'pending' && status === 'verified';
+    return (
+      <Notice
+        key={accountId}
+        tone={review.status === 'rejected' ? 'neutral' : DUPLICATE_TONES[status]}
+        title={t('verification.duplicateTitle', { name: displayName })}
+        message={blocksApproval ? `${facts}\n${t('verification.numberTaken')}` : facts}
+        onPress={() => navigation.dispatch(StackActions.push('ProfileReview', { accountId }))}
+      />
+    );
+  });
 }
