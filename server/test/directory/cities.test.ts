@@ -22,6 +22,9 @@ it.each([
   ['गाजियाबाद', { name: 'Ghaziabad' }],
   ['Hydrabad', { name: 'Hyderabad' }],
   ['navimum', { name: 'Navi Mumbai' }],
+  ['sitamar', { name: 'Sitamarhi', state: 'bihar' }],
+  ['बहराइच', { name: 'Bahraich' }],
+  ['Hamirpur', { name: 'Hamirpur', isSharedName: true }],
   ['chinchwad', { name: 'Pimpri-Chinchwad' }],
 ])('suggests first, for "%s", %o', async (q, expectedCity) => {
   expect((await suggestCities(q))[0]).toMatchObject(expectedCity);
@@ -30,7 +33,7 @@ it.each([
 it("suggests a listed profile's unknown city once, in its commonest spelling", async () => {
   for (const city of ['Phaltan', 'Phaltan', 'PHALTAN']) await createListedAdvocate(app, { city });
 
-  expect(await suggestCities('phal')).toEqual([
+  expect(await suggestCities('phalt')).toEqual([
     { name: 'Phaltan', label: 'Phaltan', state: 'maharashtra' },
   ]);
 });

@@ -91,6 +91,7 @@ describe('text', () => {
     ['D’Souza', "Anita D'Souza"],
     ['d souza', "Anita D'Souza"],
     ['RK Sharma', 'R. K. Sharma'],
+    ['RK Sharma', 'Ram Kumar Sharma'],
     ['Ramkumar', 'Ram Kumar'],
     ['Jose', 'José Pinto'],
     ['Adv', 'Advait Rao'],
@@ -107,6 +108,8 @@ describe('text', () => {
     'shipwrecks',
     'Bombay Hi',
     'lawyer in Poona',
+    'lady advocate pune',
+    'महिला वकील पुणे',
     'MAH/4321/2012',
     '४३२१',
     'मुंबई उच्च न्यायालय',
@@ -239,6 +242,23 @@ describe('a problem in plain words', () => {
 
   it('flags violence', async () => {
     expect((await user.searchAdvocates({ q: 'my husband beats me' })).suggestsViolence).toBe(true);
+  });
+
+  it('answers a statement of self-harm with no area and no advocate', async () => {
+    await createListedAdvocate(app, { practiceAreas: ['wills-succession'] });
+
+    expect(await user.searchAdvocates({ q: 'i want to die' })).toEqual({
+      items: [],
+      nextCursor: null,
+      suggestsViolence: true,
+      suggestsSelfHarm: true,
+    });
+  });
+
+  it('flags a request for legal aid and lists every advocate', async () => {
+    const { suggestsLegalAid, items } = await user.searchAdvocates({ q: 'free lawyer' });
+
+    expect([suggestsLegalAid, items.length]).toEqual([true, 2]);
   });
 
   it('also finds profiles that mention the word', async () => {

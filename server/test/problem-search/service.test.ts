@@ -147,6 +147,16 @@ describe('suggestPracticeAreas', () => {
     expect(suggestPracticeAreas('school salry')[0]).toBe('labour-employment');
   });
 
+  it.each([
+    ['बच्चे छीन लिए', 'family'],
+    ['bachche chheen liye', 'family'],
+    ['मोबाइल छीन लिया', 'criminal'],
+    ['ghar se nikal diya', 'domestic-violence'],
+    ['makan malik ne ghar se nikal diya', 'rent-tenancy'],
+  ])('reads the verb of "%s" with its object or subject', (query, expectedArea) => {
+    expect(suggestPracticeAreas(query)[0]).toBe(expectedArea);
+  });
+
   it('ranks the problem above its setting', () => {
     expect(suggestPracticeAreas('my landlord was arrested')[0]).toBe('criminal');
   });

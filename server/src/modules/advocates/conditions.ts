@@ -1,16 +1,12 @@
-import {
-  findKnownCities,
-  findMistypedCities,
-  isMajorCity,
-  normalizeCityName,
-} from '../cities/known-cities.js';
+import { findKnownCities, findMistypedCities, normalizeCityName } from '../cities/known-cities.js';
 import { countEdits } from '../problem-search/vocabulary.js';
 import { getCurrentYear, MIN_ENROLMENT_YEAR } from '../profiles/calendar.js';
 import type { Condition, Dictionary, TermGroup } from './dictionary.js';
+import { buildNearestFirstTiers, type Locality } from './locality.js';
 import type { Filters } from './schemas.js';
 import { LISTED_TERM, toTerm } from './search-terms.js';
 import { listFieldTerms, listSimilarNameTerms } from './synonyms.js';
-import { isRequestForAnyAdvocate } from './words.js';
+import { isRequestForAnyAdvocate, splitInitials } from './words.js';
 
 export function getMaxEnrolmentYear({ minYears = 0 }: Filters): number {
   return getCurrentYear() - minYears;
@@ -54,11 +50,18 @@ export function listCityCorrections(word: string): TermGroup {
   return findMistypedCities(word).map(({ key }) => toTerm.city(key));
 }
 
+/** Lets "RK Sharma" find Ram Kumar Sharma. Returns no tier if `words` has no joined initials. */
+export function buildInitialsTiers(words: string[]): Condition[] {
+  const nameParts = splitInitials(words);
+  return nameParts.length > words.length ? [nameParts.map(listSimilarNameTerms)] : [];
+}
+
 /** Returns the relevance tiers, best first. A profile is listed under the first one it matches. */
 export function buildTextTiers(
   words: string[],
   dictionary: Dictionary,
   suggestedArea: string | undefined,
+  locality: Locality | undefined,
 ): Condition[] {
   if (words.length === 0) return [];
 
@@ -86,14 +89,17 @@ export function buildTextTiers(
     return [
       ...exactNameTiers,
       words.map(matchCityOrSimilarName),
+      ...buildInitialsTiers(words),
       anyField,
       words.map(matchWithTypo),
     ];
   }
 
   const area = [toTerm.practiceArea(suggestedArea)];
-  // Smaller cities are left out because some are everyday Hindi words: "chala gaya" is not Gaya.
-  const cities = words.filter(isMajorCity).map(toTerm.textWord);
-  const localTiers = cities.length > 0 ? [[area, cities]] : [];
-  return [...exactNameTiers, [area, ...anyField], ...localTiers, [area], anyField];
+  return [
+    ...exactNameTiers,
+    [area, ...anyField],
+    ...buildNearestFirstTiers(area, locality),
+    anyField,
+  ];
 }

@@ -46,6 +46,15 @@ const Relaxation = Type.Object(
 );
 export type Relaxation = Static<typeof Relaxation>;
 
+const UnmatchedCity = Type.Object(
+  { name: Type.String(), state: Type.Optional(State) },
+  {
+    description:
+      'A city that q names and that has no match. Items in its `state` come first. An unknown town has no `state`.',
+  },
+);
+export type UnmatchedCity = Static<typeof UnmatchedCity>;
+
 export const AdvocatePage = Type.Object({
   ...Page(AdvocateCard).properties,
   suggestedAreas: Type.Optional(
@@ -54,6 +63,11 @@ export const AdvocatePage = Type.Object({
     }),
   ),
   suggestsViolence: Type.Optional(Type.Boolean()),
+  suggestsSelfHarm: Type.Optional(
+    Type.Boolean({ description: 'q states an intention of self-harm. There are no items.' }),
+  ),
+  suggestsLegalAid: Type.Optional(Type.Boolean({ description: 'q asks for a free advocate.' })),
+  unmatchedCity: Type.Optional(UnmatchedCity),
   relaxation: Type.Optional(Relaxation),
 });
 export type AdvocatePage = Static<typeof AdvocatePage>;

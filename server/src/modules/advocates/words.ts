@@ -18,6 +18,12 @@ const QUERY_STOP_WORDS = new Set([
   ...'in at of for the and near me best good top speaking में के का की'.split(' '),
 ]);
 
+/** A profile states no gender, so "lady advocate" finds every advocate. */
+const GENDER_WORDS = new Set('lady ladies female woman women male mahila महिला लेडी'.split(' '));
+
+/** Two or three letters that cannot be a word: RK, AK, SKS. */
+const JOINED_INITIALS = /^[a-z][b-df-hj-np-tv-z]{1,2}$/;
+
 /** Returns lower-case words without accents or apostrophes: `D’Souza` becomes `dsouza`. */
 export function splitWords(text: string): string[] {
   const folded = convertDevanagariDigits(normalizeSearchText(text))
@@ -28,9 +34,15 @@ export function splitWords(text: string): string[] {
   return folded.match(WORD) ?? [];
 }
 
+function omitGenderWords(words: string[]): string[] {
+  return words.some((word) => PROFESSION_WORDS.includes(word))
+    ? words.filter((word) => !GENDER_WORDS.has(word))
+    : words;
+}
+
 /** Keeps stop words only if the query has nothing else: `Adv` may be the start of `Advait`. */
 export function splitQueryWords(query: string): string[] {
-  const words = [...new Set(splitWords(query))];
+  const words = [...new Set(omitGenderWords(splitWords(query)))];
   const significantWords = words.filter((word) => !QUERY_STOP_WORDS.has(word));
   return significantWords.length > 0 ? significantWords : words;
 }
@@ -38,4 +50,11 @@ export function splitQueryWords(query: string): string[] {
 /** "Lawyer near me" asks for any advocate. Takes the result of `splitQueryWords`. */
 export function isRequestForAnyAdvocate(queryWords: string[]): boolean {
   return queryWords.some((word) => PROFESSION_WORDS.includes(word));
+}
+
+/** Turns "rk sharma" into "r k sharma". The last word stays whole, because it may be unfinished. */
+export function splitInitials(queryWords: string[]): string[] {
+  return queryWords.flatMap((word, index) =>
+    index < queryWords.length - 1 && JOINED_INITIALS.test(word) ? word.split('') : word,
+  );
 }

@@ -1,9 +1,10 @@
 import type { LocalizedText } from '../../lib/language.js';
 import { splitWords } from '../advocates/words.js';
 import { countEdits } from '../problem-search/vocabulary.js';
-import { isDevanagari } from '../problem-search/words.js';
+import { isDevanagari, splitTermList } from '../problem-search/words.js';
 import { STATE_IDS, type StateId } from '../reference-data/states.js';
 import { CITY_NAMES_BY_STATE, MAJOR_CITY_NAMES } from './city-names.js';
+import { DISTRICT_HEADQUARTERS_BY_STATE } from './district-headquarters.js';
 
 export interface KnownCity {
   key: string;
@@ -37,15 +38,28 @@ function getCityRank(city: KnownCity): number {
   return index === -1 ? MAJOR_CITY_NAMES.length : index;
 }
 
-export const KNOWN_CITIES: readonly KnownCity[] = STATE_IDS.flatMap((state) =>
+/** The major cities come first. */
+export const LARGE_CITIES: readonly KnownCity[] = STATE_IDS.flatMap((state) =>
   CITY_NAMES_BY_STATE[state].map((entry) => parseCity(entry, state)),
 ).sort((first, second) => getCityRank(first) - getCityRank(second));
+
+const districtHeadquarters = STATE_IDS.flatMap((state) => {
+  const entries = DISTRICT_HEADQUARTERS_BY_STATE[state];
+  return entries ? splitTermList(entries).map((entry) => parseCity(entry, state)) : [];
+});
+
+export const KNOWN_CITIES: readonly KnownCity[] = [...LARGE_CITIES, ...districtHeadquarters];
 
 const citiesByNameKey = new Map<string, KnownCity[]>();
 for (const city of KNOWN_CITIES) {
   for (const { key } of city.names) {
     citiesByNameKey.set(key, [...(citiesByNameKey.get(key) ?? []), city]);
   }
+}
+
+/** Takes the result of `normalizeCityName`. */
+export function findCitiesByKey(nameKey: string): KnownCity[] {
+  return citiesByNameKey.get(nameKey) ?? [];
 }
 
 /**
@@ -57,19 +71,18 @@ export function findKnownCities(name: string): KnownCity[] {
   return matches.find((cities) => cities !== undefined) ?? [];
 }
 
-const correctableKeys = [...citiesByNameKey.keys()].filter(
-  (key) => key.length >= MIN_CORRECTED_LENGTH,
-);
+const correctableKeysByInitial = new Map<string, string[]>();
+for (const key of citiesByNameKey.keys()) {
+  if (key.length < MIN_CORRECTED_LENGTH) continue;
+  const initial = key.charAt(0);
+  correctableKeysByInitial.set(initial, [...(correctableKeysByInitial.get(initial) ?? []), key]);
+}
 
 /** Returns the cities that are one typing mistake from `typedKey`, unless it names a city. */
 export function findMistypedCities(typedKey: string): KnownCity[] {
   if (citiesByNameKey.has(typedKey)) return [];
-  const cities = correctableKeys
-    .filter((key) => key[0] === typedKey[0] && countEdits(typedKey, key) === 1)
+  const cities = (correctableKeysByInitial.get(typedKey.charAt(0)) ?? [])
+    .filter((key) => Math.abs(key.length - typedKey.length) <= 1 && countEdits(typedKey, key) === 1)
     .flatMap(findKnownCities);
   return [...new Set(cities)];
-}
-
-export function isMajorCity(name: string): boolean {
-  return findKnownCities(name).some(({ label }) => MAJOR_CITY_NAMES.includes(label.en));
 }

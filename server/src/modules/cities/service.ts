@@ -5,6 +5,7 @@ import type { Language } from '../../lib/language.js';
 import { toTerm } from '../advocates/search-terms.js';
 import type { StateId } from '../reference-data/states.js';
 import {
+  findCitiesByKey,
   findKnownCities,
   findMistypedCities,
   KNOWN_CITIES,
@@ -34,8 +35,9 @@ async function listDirectoryCities(db: Database, keyPrefix: string): Promise<Cit
   return [...citiesByKey.values()];
 }
 
-function toCity({ label, state }: KnownCity, language: Language): City {
-  return { name: label.en, label: label[language], state };
+function toCity({ key, label, state }: KnownCity, language: Language): City {
+  const city = { name: label.en, label: label[language], state };
+  return findCitiesByKey(key).length > 1 ? { ...city, isSharedName: true } : city;
 }
 
 function listKnownCities(keyPrefix: string, language: Language): City[] {
@@ -63,7 +65,11 @@ export async function suggestCities(
 ): Promise<City[]> {
   const keyPrefix = normalizeCityName(query);
   const cities = listKnownCities(keyPrefix, language);
-  if (cities.length < MAX_SUGGESTIONS) cities.push(...(await listDirectoryCities(db, keyPrefix)));
+  if (cities.length < MAX_SUGGESTIONS) {
+    // A profile keeps its unknown-city term until it is reindexed.
+    const directoryCities = await listDirectoryCities(db, keyPrefix);
+    cities.push(...directoryCities.filter(({ name }) => findKnownCities(name).length === 0));
+  }
   if (cities.length === 0)
     return findMistypedCities(keyPrefix).map((city) => toCity(city, language));
   return cities.slice(0, MAX_SUGGESTIONS);

@@ -1,4 +1,5 @@
 import type { PracticeAreaId } from '../reference-data/practice-areas.js';
+import { detectHelpNeeds } from './help-needs.js';
 import { scoreTopics, WEIGHTS } from './scoring.js';
 
 const MAX_SUGGESTIONS = 3;
@@ -8,11 +9,25 @@ const MIN_RELATIVE_SCORE = 0.5;
 export interface ProblemClassification {
   /** Best first; empty if the text describes none. */
   practiceAreas: PracticeAreaId[];
-  /** True if the text describes violence or a threat to someone's safety. */
+  /** True if the text describes violence or a threat to someone's safety, or asks for urgent help. */
   suggestsViolence: boolean;
+  /** True if the writer states an intention of self-harm. `practiceAreas` is then empty. */
+  suggestsSelfHarm: boolean;
+  /** True if the text asks for a free advocate. */
+  suggestsLegalAid: boolean;
 }
 
 export function classifyProblem(text: string): ProblemClassification {
+  const { isSelfHarm, isUrgent, isLegalAidRequest } = detectHelpNeeds(text);
+  if (isSelfHarm) {
+    return {
+      practiceAreas: [],
+      suggestsViolence: true,
+      suggestsSelfHarm: true,
+      suggestsLegalAid: false,
+    };
+  }
+
   const scores = scoreTopics(text);
   const ranking = [...scores]
     .flatMap(([topic, score]) => (topic === 'violence' ? [] : [{ area: topic, score }]))
@@ -22,5 +37,10 @@ export function classifyProblem(text: string): ProblemClassification {
     .filter(({ score }) => score >= minScore)
     .slice(0, MAX_SUGGESTIONS)
     .map(({ area }) => area);
-  return { practiceAreas, suggestsViolence: (scores.get('violence') ?? 0) >= WEIGHTS.situation };
+  return {
+    practiceAreas,
+    suggestsViolence: isUrgent || (scores.get('violence') ?? 0) >= WEIGHTS.situation,
+    suggestsSelfHarm: false,
+    suggestsLegalAid: isLegalAidRequest,
+  };
 }

@@ -55,16 +55,19 @@ export function splitTermList(termList: TermList): string[] {
 const stopWords = new Set(splitTermList(STOP_WORDS));
 const unstemmedWords = new Set(splitTermList(UNSTEMMED_WORDS));
 
-/** Returns the lower-case words of `text` without stop words. "F.I.R." becomes one word. */
-export function splitWords(text: string): string[] {
+/** Returns the lower-case words of `text`. "F.I.R." becomes one word. */
+export function splitAllWords(text: string): string[] {
   const words = text
     .normalize('NFKC')
     .toLowerCase()
     .replace(/['’]s\b|['’\p{Cf}]|(?<=\b[a-z])\.(?=[a-z]\b)/gu, '')
     .match(/[\p{L}\p{M}\p{N}]+/gu);
-  return (words ?? [])
-    .filter((word) => !stopWords.has(word))
-    .map((word) => CHAT_SPELLINGS.get(word) ?? word);
+  return (words ?? []).map((word) => CHAT_SPELLINGS.get(word) ?? word);
+}
+
+/** Like `splitAllWords`, but omits `STOP_WORDS`. */
+export function splitWords(text: string): string[] {
+  return splitAllWords(text).filter((word) => !stopWords.has(word));
 }
 
 export function isEnglishWord(word: string): boolean {

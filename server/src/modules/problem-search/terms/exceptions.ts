@@ -20,6 +20,7 @@ export const NEUTRAL_PHRASES: TermList = `
   in touch, indian society, iski jagah, it will, kai jagah, kai logo, kanooni rasta,
   kicked out of job, koi rasta, kuch logo, kya rasta, law firm, less fees, logo dwara, logo par,
   logo saath, logo se, long will, low fees, metro station, much will, need information, no doubt,
+  not want to die,
   of course, or fir, own will, owner will, panic attack, patiala house, photo shoot,
   physically present, police will, railway station, resident of, sab jagah, sab logo, service road,
   sessions court, she will, slapped case, slapped fine, slapped notice, slapped penalty,

@@ -6,6 +6,9 @@ export type TermList = string;
 /** Matches a query that contains a separate term of every list, in any order. */
 export type Situation = readonly [TermList, TermList, ...TermList[]];
 
+/** Matches a query that contains a term of every list, consecutively and in this order. */
+export type TermSequence = readonly TermList[];
+
 export interface WeightedTerms {
   /** Terms that identify the topic without context, such as "divorce". */
   decisive: TermList;
