@@ -20,7 +20,7 @@ test('every error of a form is announced', async () => {
 test('a screen under the visible one announces nothing', async () => {
   await renderApp({ signedInAs: addAccount(standIn.state), screen: 'Bookmarks' });
 
-  await screen.findByText(/^No advocates match/, { includeHiddenElements: true });
+  await screen.findByText(/^No advocates are listed/, { includeHiddenElements: true });
   await screen.findByText('No bookmarks yet');
 
   expect(listAnnouncements()).toEqual(['No bookmarks yet']);

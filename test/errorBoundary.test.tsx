@@ -13,5 +13,5 @@ test('a screen that crashes on its data offers a restart that loads the data aga
   standIn.handlers['GET /advocates'] = searchAdvocates;
   await pressControl('Start again');
 
-  expect(await screen.findByText('No advocates match. Try fewer filters.')).toBeVisible();
+  expect(await screen.findByText('No advocates are listed yet')).toBeVisible();
 });

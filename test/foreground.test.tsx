@@ -23,7 +23,7 @@ beforeEach(async () => {
   jest.mocked(AppState.addEventListener).mockClear();
   setPhoneLanguage('en');
   await renderApp({ signedInAs: addAccount(standIn.state) });
-  await screen.findByText(/^No advocates match/);
+  await screen.findByText(/^No advocates are listed/);
 });
 
 describe('a return to the foreground', () => {

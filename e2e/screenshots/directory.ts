@@ -28,15 +28,30 @@ scenario('advocate search', async ({ app, page, logins, capture }) => {
 scenario('problem search', async ({ app, page, logins, capture }) => {
   await app.open({ signedInAs: logins.user });
   await page.getByRole('searchbox').fill('owner kept my deposit');
-  await expect(page.getByText('Guide: what to do first')).toBeVisible();
+  await expect(page.getByText('Related guide')).toBeVisible();
   await capture('problem', { small: true });
   await page.getByRole('button', { name: 'Sections and forms' }).click();
   await capture('problem-expanded');
 
   await app.open({ signedInAs: logins.user, language: 'hi' });
   await page.getByRole('searchbox').fill('पति रोज़ मारता है');
-  await expect(page.getByText('गाइड: पहले क्या करें')).toBeVisible();
+  await expect(page.getByText('इससे जुड़ी गाइड')).toBeVisible();
   await capture('problem-violence-hindi');
+});
+
+scenario('help and towns in search', async ({ app, page, logins, capture }) => {
+  await app.open({ signedInAs: logins.user });
+  for (const [name, searchText, expectedText] of [
+    ['self-harm', 'i want to die', 'You are not alone'],
+    ['helplines', 'mujhe bachao', 'Child helpline'],
+    ['legal-aid', 'free lawyer', 'Who gets a free advocate'],
+    ['unmatched-town', 'cheque bounce in Satara', 'No matching advocates in Satara'],
+    ['unknown-town', 'cheque bounce in Phaltan', 'No matching advocates in Phaltan'],
+  ] as const) {
+    await page.getByRole('searchbox').fill(searchText);
+    await expect(page.getByText(expectedText)).toBeVisible();
+    await capture(name, { small: true });
+  }
 });
 
 scenario('advocate detail', async ({ api, app, page, logins, capture }) => {

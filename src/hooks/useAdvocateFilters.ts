@@ -39,13 +39,17 @@ const NO_FILTERS: Record<keyof AdvocateFilters, undefined> = {
 
 /** The state of Advocate Search. A new `preset`, from another screen, replaces it. */
 export function useAdvocateFilters(preset: TabParams['Advocates']): FilterControls {
-  const lastCity = useLastCityStore((state) => state.city);
+  const lastCity = useLastCityStore();
   const isReady = useHasHydrated(useLastCityStore);
   const [search, setSearch] = useState<SearchState>({ filters: {}, searchFieldKey: 0 });
 
   if (preset && preset !== search.preset) {
-    const { area, city = lastCity, q } = preset;
-    const filters = { q, city, areas: area ? [area] : undefined };
+    const { area, city, q } = preset;
+    const filters = {
+      q,
+      areas: area ? [area] : undefined,
+      ...(city && { city, state: undefined }),
+    };
     setSearch({ preset, filters, searchFieldKey: search.searchFieldKey + 1 });
   }
 
@@ -64,11 +68,16 @@ export function useAdvocateFilters(preset: TabParams['Advocates']): FilterContro
       filters: { ...current.filters, ...changes },
       searchFieldKey: current.searchFieldKey + ('q' in changes ? 1 : 0),
     }));
-    if ('city' in changes) saveChanges(useLastCityStore, { city: changes.city });
+    if ('city' in changes) {
+      saveChanges(useLastCityStore, {
+        city: changes.city,
+        state: changes.city ? changes.state : undefined,
+      });
+    }
   }
 
   return {
-    filters: { city: lastCity, ...search.filters },
+    filters: { ...lastCity, ...search.filters },
     isReady,
     searchFieldKey: search.searchFieldKey,
     setSearchText,

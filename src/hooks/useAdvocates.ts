@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { callApi } from '../services/api/client';
 import type { ItemOf, QueryOf, ResponseOf } from '../services/api/types';
@@ -37,10 +38,21 @@ export function useAdvocate(accountId: string): UseQueryResult<Advocate> {
   });
 }
 
-export function useCitySuggestions(searchText: string): UseQueryResult<ResponseOf<'GET /cities'>> {
+export function useCitySuggestions(
+  searchText: string,
+  enabled = true,
+): UseQueryResult<ResponseOf<'GET /cities'>> {
   return useQuery({
     queryKey: ['cities', searchText],
     queryFn: ({ signal }) => callApi('GET /cities', { query: { q: searchText }, signal }),
     placeholderData: keepPreviousData,
+    enabled,
   });
+}
+
+/** Returns a city's name in the app's language, or `name` if the server has no label for it. */
+export function useCityLabel(name: string | undefined): string | undefined {
+  const needsLabel = useTranslation().i18n.language !== 'en' && name !== undefined;
+  const cities = useCitySuggestions(name ?? '', needsLabel).data?.items;
+  return (needsLabel && cities?.find((city) => city.name === name)?.label) || name;
 }

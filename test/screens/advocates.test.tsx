@@ -98,7 +98,11 @@ describe('Advocate Search', () => {
       request.query.state
         ? searchAdvocates(request)
         : { items: [], nextCursor: null, relaxation: { filter: 'city', state: 'maharashtra' } };
-    await renderApp({ signedInAs: addAccount(standIn.state) });
+    await renderApp({
+      signedInAs: addAccount(standIn.state),
+      screen: 'Advocates',
+      params: { city: 'Nashik' },
+    });
 
     await pressControl('Search all of Maharashtra');
 
@@ -109,6 +113,7 @@ describe('Advocate Search', () => {
     standIn.handlers['GET /advocates'] = ({ query }) => ({
       items: [],
       nextCursor: null,
+      suggestedAreas: query.q ? ['domestic-violence'] : undefined,
       suggestsViolence: Boolean(query.q),
     });
     await renderApp({ signedInAs: addAccount(standIn.state) });

@@ -18,6 +18,7 @@ type CitySuggestion = ItemOf<'GET /cities'>;
 export interface ChosenCity {
   name: string;
   state?: CitySuggestion['state'];
+  isSharedName?: boolean;
 }
 
 interface CitySheetProps {

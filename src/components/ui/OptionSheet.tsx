@@ -52,6 +52,9 @@ export interface OptionSheetProps<Id extends string> {
   selectedIds: readonly Id[];
   /** With the default of 1, a tap chooses and closes. */
   maxCount?: number;
+  /** Options that match the search text although their labels do not contain it. */
+  suggestedIds?: readonly string[];
+  onSearch?: (searchText: string) => void;
   onChange: (selectedIds: Id[]) => void;
   onClose: () => void;
 }
@@ -61,6 +64,8 @@ export function OptionSheet<Id extends string>({
   options,
   selectedIds,
   maxCount = 1,
+  suggestedIds = [],
+  onSearch,
   onChange,
   onClose,
 }: OptionSheetProps<Id>): ReactElement {
@@ -69,9 +74,16 @@ export function OptionSheet<Id extends string>({
   const isMultiple = maxCount > 1;
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   // Ids are English words, so a Latin keyboard also finds a Hindi label.
-  const matches = options.filter(({ id, label }) =>
-    `${label} ${id}`.toLowerCase().includes(searchText.toLowerCase()),
+  const matches = options.filter(
+    ({ id, label }) =>
+      suggestedIds.includes(id) ||
+      `${label} ${id}`.toLowerCase().includes(searchText.toLowerCase()),
   );
+
+  function searchOptions(text: string): void {
+    setSearchText(text);
+    onSearch?.(text);
+  }
 
   function toggleOption(id: Id): void {
     if (isMultiple) {
@@ -93,7 +105,7 @@ export function OptionSheet<Id extends string>({
       isTall={isSearchable}
       header={
         isSearchable && (
-          <SearchField variant="inset" placeholder={t('common.search')} onSearch={setSearchText} />
+          <SearchField variant="inset" placeholder={t('common.search')} onSearch={searchOptions} />
         )
       }
       footer={

@@ -39,22 +39,18 @@ export const directory = {
   },
   violenceTitle: 'In danger? Get help now',
   violenceMessage: 'Free helplines, day and night',
-  guide: 'Guide: what to do first',
+  guide: 'Related guide',
   relatedLaw: 'Sections and forms',
-  banner: {
-    draft: {
-      title: 'Finish your profile',
-      message: 'Submit it for verification so that people can find you.',
-    },
-    rejected: {
-      title: 'Your profile needs changes',
-      message: 'See why, correct it and submit it again.',
-    },
-    verified: {
-      title: 'You are verified, but hidden',
-      message: 'Turn on visibility to appear in search.',
-    },
+  emptyDirectory: 'No advocates are listed yet',
+  emptyDirectoryHint: 'They appear here once an editor has checked them.',
+  state: 'State',
+  chooseState: 'Choose a state',
+  unmatchedCity: {
+    title: 'No matching advocates in {{city}}',
+    inState: 'Advocates elsewhere in {{state}} come first.',
+    elsewhere: 'These are from other places. Choose a state.',
   },
+  unreadInbox: '{{count}} unread in your inbox',
   detailTitle: 'Advocate',
   verified: 'Verified',
   verifiedOn: 'Verified {{date}}',

@@ -6,9 +6,13 @@ export const help = {
     emergency: { name: 'Emergency', detail: 'Police, ambulance and fire' },
     women: { name: 'Women’s helpline', detail: 'Violence or harassment, at home or outside' },
     children: { name: 'Child helpline', detail: 'A child in danger or in need of care' },
+    mentalHealth: { name: 'Mental health', detail: 'Tele MANAS: a counsellor, day and night' },
     cyberFraud: { name: 'Cyber fraud', detail: 'Money lost online. Call at once.' },
     legalAid: { name: 'Free legal aid', detail: 'National Legal Services Authority (NALSA)' },
   },
+  allHelplines: 'All helplines',
+  selfHarmTitle: 'You are not alone',
+  selfHarmMessage: 'Please talk to a counsellor now, or tell someone you trust. The call is free.',
   legalAidTitle: 'Who gets a free advocate',
   legalAidIntroduction:
     'If you have a case to file or defend, you qualify if you are any one of these:',

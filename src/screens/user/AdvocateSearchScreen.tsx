@@ -12,10 +12,11 @@ import { SearchField } from '../../components/ui/SearchField';
 import { SPACING } from '../../constants/theme';
 import { useAdvocateFilters } from '../../hooks/useAdvocateFilters';
 import { useAdvocateSearch, type AdvocateSummary } from '../../hooks/useAdvocates';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { TabScreenProps } from '../../navigation/types';
 import { AllFiltersButton } from './search/AllFiltersButton';
+import { EmptyResults } from './search/EmptyResults';
 import { FilterBar } from './search/FilterBar';
-import { NoResults } from './search/NoResults';
 import { ResultsHeader } from './search/ResultsHeader';
 
 export function AdvocateSearchScreen({
@@ -23,6 +24,7 @@ export function AdvocateSearchScreen({
   route,
 }: TabScreenProps<'Advocates'>): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const controls = useAdvocateFilters(route.params);
   const search = useAdvocateSearch(controls.filters, controls.isReady);
   const firstPage = search.data?.pages[0];
@@ -73,11 +75,13 @@ export function AdvocateSearchScreen({
         ListHeaderComponent={
           <ResultsHeader
             firstPage={firstPage}
-            searchText={controls.filters.q}
+            controls={controls}
             isUpdating={search.isPlaceholderData && search.isFetching}
           />
         }
-        emptyState={<NoResults controls={controls} relaxation={firstPage?.relaxation} />}
+        emptyState={<EmptyResults firstPage={firstPage} controls={controls} />}
+        // Offline, the header's links replace the list's placeholder.
+        {...(!isOnline && !firstPage && { ListEmptyComponent: null })}
         contentContainerStyle={{ paddingTop: SPACING.xs }}
       />
     </Screen>

@@ -40,11 +40,18 @@ interface FilterBarProps {
 export function FilterBar({ controls, suggestedArea }: FilterBarProps): ReactElement {
   const getLabel = useReferenceLabel();
   const isOnline = useIsOnline();
-  const summaries = useFilterSummaries(controls.filters);
+  const { areas = [] } = controls.filters;
+  const otherAreas = areas.filter((area) => area !== suggestedArea);
+  const summaries = useFilterSummaries({ ...controls.filters, areas: otherAreas });
   const [openFilter, setOpenFilter] = useState<FilterName | null>(null);
   const appliedValues = summaries.flatMap(({ icon, values }) =>
     values.map((value) => ({ icon, ...value })),
   );
+
+  function removeSuggestedArea(): void {
+    const isAlsoFilter = otherAreas.length < areas.length;
+    controls.updateFilters(isAlsoFilter ? { areas: otherAreas, q: undefined } : { literal: true });
+  }
 
   return (
     <>
@@ -54,7 +61,7 @@ export function FilterBar({ controls, suggestedArea }: FilterBarProps): ReactEle
           <AppliedChip
             icon="sparkles"
             label={getLabel('practiceAreas', suggestedArea)}
-            onRemove={() => controls.updateFilters({ literal: true })}
+            onRemove={removeSuggestedArea}
           />
         ) : null}
         {appliedValues.map(({ icon, label, removal }, index) => (

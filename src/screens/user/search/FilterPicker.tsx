@@ -6,6 +6,7 @@ import { OptionSheet } from '../../../components/ui/OptionSheet';
 import { QueryPlaceholder } from '../../../components/ui/QueryPlaceholder';
 import { Sheet } from '../../../components/ui/Sheet';
 import type { FilterControls } from '../../../hooks/useAdvocateFilters';
+import { usePracticeAreaSearch } from '../../../hooks/usePracticeAreaSearch';
 import { useReferenceData } from '../../../hooks/useReferenceData';
 
 export type FilterName = 'city' | 'areas' | 'lang' | 'minYears';
@@ -23,11 +24,14 @@ export function FilterPicker({ name, controls, onClose }: FilterPickerProps): Re
   const { t } = useTranslation();
   const { filters, updateFilters } = controls;
   const referenceData = useReferenceData();
+  const areaSearch = usePracticeAreaSearch();
 
   if (name === 'city') {
     return (
       <CitySheet
-        onChoose={(city) => updateFilters({ city: city.name, state: undefined })}
+        onChoose={({ name, state, isSharedName }) =>
+          updateFilters({ city: name, state: isSharedName ? state : undefined })
+        }
         onClose={onClose}
       />
     );
@@ -56,6 +60,7 @@ export function FilterPicker({ name, controls, onClose }: FilterPickerProps): Re
   const { practiceAreas, languages } = referenceData.data;
   return name === 'areas' ? (
     <OptionSheet
+      {...areaSearch}
       title={t('directory.areas')}
       options={practiceAreas}
       maxCount={practiceAreas.length}

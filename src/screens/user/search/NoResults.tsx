@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui/Button';
@@ -6,6 +6,7 @@ import { StateCard } from '../../../components/ui/StateCard';
 import type { FilterControls } from '../../../hooks/useAdvocateFilters';
 import type { AdvocatePage } from '../../../hooks/useAdvocates';
 import { useReferenceLabel } from '../../../hooks/useReferenceData';
+import { StateSheet } from './StateSheet';
 
 interface NoResultsProps {
   controls: FilterControls;
@@ -15,8 +16,30 @@ interface NoResultsProps {
 export function NoResults({ controls, relaxation }: NoResultsProps): ReactElement {
   const { t } = useTranslation();
   const getLabel = useReferenceLabel();
-  const hasFilters = Object.values(controls.filters).some(Boolean);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { filters } = controls;
+  if (!Object.values(filters).flat().some(Boolean)) {
+    return (
+      <StateCard
+        icon="people-outline"
+        title={t('directory.emptyDirectory')}
+        message={t('directory.emptyDirectoryHint')}
+      />
+    );
+  }
+
   const state = relaxation?.state;
+  const isTextUnmatched = relaxation?.filter === 'q';
+  // The city or the search text may be a town whose state the server does not know.
+  const canChooseState = (Boolean(filters.city) || isTextUnmatched) && !state && !filters.state;
+
+  function chooseState(chosenState: typeof state): void {
+    controls.updateFilters({
+      city: undefined,
+      state: chosenState,
+      ...(isTextUnmatched && { q: undefined }),
+    });
+  }
 
   return (
     <StateCard icon="search-outline" title={t('directory.noResults')}>
@@ -33,14 +56,21 @@ export function NoResults({ controls, relaxation }: NoResultsProps): ReactElemen
           }
         />
       )}
-      {hasFilters && (
+      {canChooseState && (
         <Button
           needsConnection
-          variant={relaxation ? 'text' : 'tonal'}
-          label={t('directory.clearFilters')}
-          onPress={controls.clearFilters}
+          variant="tonal"
+          label={t('directory.chooseState')}
+          onPress={() => setIsSheetOpen(true)}
         />
       )}
+      <Button
+        needsConnection
+        variant={relaxation || canChooseState ? 'text' : 'tonal'}
+        label={t('directory.clearFilters')}
+        onPress={controls.clearFilters}
+      />
+      {isSheetOpen && <StateSheet onChoose={chooseState} onClose={() => setIsSheetOpen(false)} />}
     </StateCard>
   );
 }

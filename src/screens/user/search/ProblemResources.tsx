@@ -2,14 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PassageCard } from '../../../components/acts/PassageCard';
 import { FormRow } from '../../../components/publishing/FormRow';
 import { RowGroup } from '../../../components/ui/Card';
-import { IconTile } from '../../../components/ui/IconTile';
 import { ListRow } from '../../../components/ui/ListRow';
-import { useLibrarySearch } from '../../../hooks/useLibrarySearch';
+import { Column } from '../../../components/ui/Stack';
+import { useLibrarySearch, type SectionHit } from '../../../hooks/useLibrarySearch';
 import { getHitReaderParams } from '../../../navigation/sectionParams';
+import { groupFormFiles } from '../../../utils/groupFormFiles';
 
-const SECTION_LIMIT = 3;
+const SECTION_LIMIT = 10;
+const UNCITED_SECTION_LIMIT = 3;
+
+/** Returns the sections that the problem cites and their counterparts, or else the best matches. */
+function selectSections(hits: SectionHit[]): SectionHit[] {
+  const citedHits = hits.filter(({ match }) => match === 'citation' || match === 'mapping');
+  return citedHits.length > 0 ? citedHits : hits.slice(0, UNCITED_SECTION_LIMIT);
+}
 
 /** The guide for a problem, and its sections and forms collapsed so that advocates stay in view. */
 export function ProblemResources({ problem }: { problem: string }): ReactElement | null {
@@ -26,35 +35,36 @@ export function ProblemResources({ problem }: { problem: string }): ReactElement
   if (!guide && !hasRelatedItems) return null;
 
   return (
-    <RowGroup>
-      {guide && (
-        <ListRow
-          icon="bulb-outline"
-          tone="warning"
-          title={guide.title}
-          subtitle={t('directory.guide')}
-          onPress={() => navigation.navigate('BlogReader', { blogId: guide.id })}
-        />
-      )}
-      {hasRelatedItems && (
-        <ListRow
-          title={t('directory.relatedLaw')}
-          isExpanded={isExpanded}
-          actionIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
-      {isExpanded &&
-        sections.map((hit) => (
+    <Column gap="md">
+      <RowGroup>
+        {guide && (
           <ListRow
+            icon="bulb-outline"
+            tone="warning"
+            title={guide.title}
+            subtitle={t('directory.guide')}
+            onPress={() => navigation.navigate('BlogReader', { blogId: guide.id })}
+          />
+        )}
+        {hasRelatedItems && (
+          <ListRow
+            title={t('directory.relatedLaw')}
+            isExpanded={isExpanded}
+            actionIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+        {isExpanded &&
+          groupFormFiles(forms).map((files) => <FormRow key={files[0].id} files={files} />)}
+      </RowGroup>
+      {isExpanded &&
+        selectSections(sections).map((hit) => (
+          <PassageCard
             key={hit.id}
-            leading={<IconTile text={hit.number} />}
-            title={hit.heading}
-            subtitle={hit.actTitle}
+            {...hit}
             onPress={() => navigation.navigate('SectionReader', getHitReaderParams(hit))}
           />
         ))}
-      {isExpanded && forms.map((form) => <FormRow key={form.id} form={form} />)}
-    </RowGroup>
+    </Column>
   );
 }

@@ -5,26 +5,35 @@ import { ActivityIndicator } from 'react-native';
 import { HelpNowNotice } from '../../../components/HelpNowNotice';
 import { AppText } from '../../../components/ui/AppText';
 import { Column, Row } from '../../../components/ui/Stack';
+import type { FilterControls } from '../../../hooks/useAdvocateFilters';
 import type { AdvocatePage } from '../../../hooks/useAdvocates';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTheme } from '../../../hooks/useTheme';
+import { isHelpOnly } from './EmptyResults';
+import { LegalAidOffer } from './LegalAidOffer';
+import { OfflineLinks } from './OfflineLinks';
 import { ProblemResources } from './ProblemResources';
 import { ProfileBanner } from './ProfileBanner';
+import { UnmatchedCityNotice } from './UnmatchedCityNotice';
+import { UnreadInboxRow } from './UnreadInboxRow';
 
 interface ResultsHeaderProps {
   firstPage: AdvocatePage | undefined;
-  searchText: string | undefined;
+  controls: FilterControls;
   /** True while the rows on screen belong to the previous search. */
   isUpdating: boolean;
 }
 
 export function ResultsHeader({
   firstPage,
-  searchText,
+  controls,
   isUpdating,
 }: ResultsHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const searchText = controls.filters.q;
   const count = firstPage?.items.length ?? 0;
   const countText = t(
     firstPage?.nextCursor ? 'directory.resultCountAtLeast' : 'directory.resultCount',
@@ -35,8 +44,12 @@ export function ResultsHeader({
 
   return (
     <Column gap="md">
-      {firstPage?.suggestsViolence && <HelpNowNotice />}
+      {!isOnline && <OfflineLinks />}
+      {!searchText && <UnreadInboxRow />}
+      {firstPage?.suggestsViolence && !isHelpOnly(firstPage) && <HelpNowNotice />}
+      {firstPage?.suggestsLegalAid && <LegalAidOffer />}
       {isProblem && searchText ? <ProblemResources problem={searchText} /> : <ProfileBanner />}
+      {firstPage && <UnmatchedCityNotice firstPage={firstPage} controls={controls} />}
       {count > 0 && (
         <Row wrap style={{ justifyContent: 'space-between' }}>
           <AppText variant="label">{countText}</AppText>

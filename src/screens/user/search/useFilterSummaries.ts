@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '../../../components/ui/Icon';
-import type { AdvocateFilters } from '../../../hooks/useAdvocates';
+import { useCityLabel, type AdvocateFilters } from '../../../hooks/useAdvocates';
 import { useReferenceLabel } from '../../../hooks/useReferenceData';
 import type { FilterName } from './FilterPicker';
 
@@ -22,7 +22,7 @@ export function useFilterSummaries({
 }: AdvocateFilters): FilterSummary[] {
   const { t } = useTranslation();
   const getLabel = useReferenceLabel();
-  const location = city ?? (state && getLabel('states', state));
+  const location = useCityLabel(city) ?? (state && getLabel('states', state));
 
   return [
     {
