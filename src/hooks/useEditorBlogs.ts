@@ -35,7 +35,7 @@ function invalidateBlogs(): void {
 }
 
 export async function submitBlog(
-  { tags, forms, ...values }: BlogValues,
+  { tags, forms, baseRevision, ...values }: BlogValues,
   { published, base, headers }: SubmitOptions,
 ): Promise<void> {
   const body = {

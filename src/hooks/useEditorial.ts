@@ -5,10 +5,9 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { hasErrorCode } from '../services/api/ApiError';
 import { askConfirmation, showError, showSuccess } from '../stores/feedbackStore';
-import { useDiscardGuard } from './useDiscardGuard';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import { useIdempotentCall } from './useIdempotentCall';
-import { showFieldErrors } from './useValidatedForm';
+import { omitFieldError, showFieldErrors } from './useValidatedForm';
 
 interface ItemRevision {
   id: string;
@@ -34,6 +33,8 @@ interface EditorialOptions<Values extends FieldValues> {
   submitItem: (values: Values, options: SubmitOptions) => Promise<void>;
   deleteItem: (id: string) => Promise<void>;
   deleteTitle: string;
+  /** From the screen's discard guard. */
+  allowLeave: () => void;
   onInvalid?: () => void;
 }
 
@@ -64,7 +65,7 @@ export function useEditorialActions<Values extends FieldValues>({
   ...options
 }: EditorialOptions<Values>): EditorialActions {
   const navigation = useNavigation();
-  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+
   const callIdempotently = useIdempotentCall();
 
   async function submitValues({
@@ -87,12 +88,14 @@ export function useEditorialActions<Values extends FieldValues>({
 
   const submission = useExclusiveMutation({
     mutationFn: submitValues,
-    onError: (error) => showFieldErrors(form, error),
+    onError: (error) => {
+      if (showFieldErrors(form, error).length > 0) options.onInvalid?.();
+    },
   });
   const deletion = useMutation({ mutationFn: options.deleteItem, onError: showError });
 
   function closeEditor(message: string): void {
-    allowLeave();
+    options.allowLeave();
     navigation.goBack();
     showSuccess(message);
   }
@@ -124,7 +127,7 @@ export function useEditorialActions<Values extends FieldValues>({
     isPublished: item?.published ?? false,
     isBusy: submission.isPending || deletion.isPending,
     savingAs: submission.isPending ? submission.variables.published : undefined,
-    saveError: submission.error,
+    saveError: omitFieldError(submission.error, form),
     saveItem,
     confirmDeletion,
   };

@@ -17,6 +17,18 @@ export function useValidatedForm<Values extends FieldValues>(
   return useForm<Values>({ resolver: createResolver(schema), defaultValues });
 }
 
+/** Returns null for an error whose message `showFieldErrors` has put beside one of the fields. */
+export function omitFieldError<Failure>(
+  error: Failure,
+  form?: { getValues(): object },
+): Failure | null {
+  const fieldNames = Object.keys(form?.getValues() ?? {});
+  const isFieldError =
+    error instanceof ApiError &&
+    fieldNames.some((name) => error.fieldErrors[name] === error.message);
+  return isFieldError ? null : error;
+}
+
 /** Shows the server's `fieldErrors` beside the form's fields, and returns those fields' names. */
 export function showFieldErrors<Values extends FieldValues>(
   form: UseFormReturn<Values>,

@@ -43,6 +43,8 @@ export const blogSchema = object({
   practiceArea: mixed<NonNullable<EditorBlog['practiceArea']>>().defined().nullable(),
   sectionLinks: mixed<EditorBlog['sectionLinks']>().defined(),
   forms: mixed<EditorForm[]>().defined(),
+  // A form value, so that a restored draft keeps the revision that it was typed on.
+  baseRevision: mixed<number>().defined(),
   awaitingReview: boolean().defined(),
 });
 export type BlogValues = InferType<typeof blogSchema>;

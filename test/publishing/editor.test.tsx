@@ -3,6 +3,7 @@ import { addAct } from '../../dev/standIn/actFactories';
 import { addEditor } from '../../dev/standIn/factories';
 import { addBlog, addForm } from '../../dev/standIn/publishingFactories';
 import { navigationRef } from '../../src/navigation/actions';
+import { countDrafts } from '../../src/stores/draftStore';
 import { expectAccessibleControls } from '../support/accessibility';
 import { createPickedFile } from '../support/deviceServices';
 import { renderApp, services, setSwitches, standIn } from '../support/renderApp';
@@ -139,6 +140,37 @@ describe('articles', () => {
     },
   );
 
+  test("a restored draft does not replace another editor's later save unasked", async () => {
+    const blog = addBlog(standIn.state);
+    await openEditor('EditorBlogs', /Getting your deposit back/);
+    await fillFields({ Title: 'My title' });
+    await pressControl('Back');
+    await pressControl('Finish later');
+    Object.assign(blog, { revision: 2 });
+    await pressControl(/Getting your deposit back/);
+    await screen.findByDisplayValue('My title');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Someone else changed this')).toBeOnTheScreen();
+  });
+
+  test('a saved article leaves no draft on the phone', async () => {
+    await openEditor('EditorBlogs', 'New article');
+    await fillFields({ Title: 'Bail', Text: 'Apply early.' });
+
+    await pressControl('Publish');
+
+    await screen.findByText(/Everyone can see it/);
+    expect(await countDrafts()).toBe(0);
+  });
+
+  test('a new article starts as not yet reviewed', async () => {
+    await openEditor('EditorBlogs', 'New article');
+
+    expect(screen.getByRole('switch', { name: 'Not yet reviewed by an advocate' })).toBeChecked();
+  });
+
   test('Unpublish turns an article into a draft', async () => {
     addBlog(standIn.state);
     await openEditor('EditorBlogs', /Getting your deposit back/);
@@ -178,6 +210,15 @@ describe('forms', () => {
 
     await screen.findByText(/Everyone can see it/);
     expect(standIn.state.forms).toHaveLength(1);
+  });
+
+  test('a second file replaces the title that the first one suggested', async () => {
+    await openEditor('EditorForms', 'New form');
+    await pickFile('certificate.pdf');
+
+    await pickFile('lease-deed.docx');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Lease deed');
   });
 
   test('a new form needs a file', async () => {

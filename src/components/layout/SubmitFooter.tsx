@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ApiError } from '../../services/api/ApiError';
+import { omitFieldError } from '../../hooks/useValidatedForm';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/Notice';
 import { Footer } from './Screen';
@@ -15,14 +15,9 @@ interface SubmitProps {
 
 /** A form's one action: its button, and the message of a failed write. */
 export function SubmitButton({ label, mutation, form, onPress }: SubmitProps): ReactElement {
-  const { error } = mutation;
-  const fieldNames = Object.keys(form?.getValues() ?? {});
-  const isFieldError =
-    error instanceof ApiError &&
-    fieldNames.some((name) => error.fieldErrors[name] === error.message);
   return (
     <>
-      {!isFieldError && <ErrorNotice error={error} />}
+      <ErrorNotice error={omitFieldError(mutation.error, form)} />
       <Button needsConnection label={label} isLoading={mutation.isPending} onPress={onPress} />
     </>
   );

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
@@ -10,6 +11,7 @@ import { StateCard } from '../../components/ui/StateCard';
 import { useAccount } from '../../hooks/useAuth';
 import { deleteBlog, fetchEditorBlog, submitBlog, useEditorBlog } from '../../hooks/useEditorBlogs';
 import { useEditorialActions } from '../../hooks/useEditorial';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
 import {
@@ -18,6 +20,7 @@ import {
   type BlogValues,
   type EditorBlog,
 } from '../../validation/publishing';
+import { BlogLinks } from '../library/blogs/BlogLinks';
 import { BlogFields } from './publishing/BlogFields';
 import { EditorialScreen } from './publishing/EditorialScreen';
 
@@ -30,7 +33,8 @@ function getInitialValues(blog: EditorBlog | undefined, editorName = ''): BlogVa
     practiceArea: blog?.practiceArea ?? null,
     sectionLinks: blog?.sectionLinks ?? [],
     forms: blog?.forms ?? [],
-    awaitingReview: blog?.awaitingReview ?? false,
+    awaitingReview: blog?.awaitingReview ?? true,
+    baseRevision: blog?.revision ?? 0,
   };
 }
 
@@ -51,6 +55,7 @@ function BlogPreview({ values }: { values: BlogValues }): ReactElement {
         blog={{ ...values, tags: parseTags(values.tags) }}
         dateline={t('blogs.editor.preview')}
       />
+      <BlogLinks blog={{ ...values, forms: values.forms.filter(({ published }) => published) }} />
     </Card>
   );
 }
@@ -59,9 +64,12 @@ function BlogEditor({ blog }: { blog: EditorBlog | undefined }): ReactElement {
   const { t } = useTranslation();
   const [view, setView] = useState<'write' | 'preview'>('write');
   const form = useValidatedForm<BlogValues>(blogSchema, getInitialValues(blog, useAccount()?.name));
+  const { allowLeave } = useFormDraft(form, `blog/${blog?.id ?? 'new'}`);
+  const revision = useWatch({ control: form.control, name: 'baseRevision' });
   const actions = useEditorialActions({
     form,
-    item: blog,
+    allowLeave,
+    item: blog && { ...blog, revision },
     fetchItem: fetchEditorBlog,
     submitItem: submitBlog,
     deleteItem: deleteBlog,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { ScrollBody, type ScrollBodyHandle } from '../../components/layout/ScrollBody';
 import { ProgressBar } from '../../components/ui/ProgressBar';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { deleteForm, fetchEditorForm, submitForm, useEditorForm } from '../../hooks/useEditorForms';
 import { useEditorialActions } from '../../hooks/useEditorial';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -25,7 +26,7 @@ function getInitialValues(storedForm: EditorForm | undefined): LegalFormValues {
     category: storedForm?.category ?? '',
     description: storedForm?.description ?? '',
     practiceAreas: storedForm?.practiceAreas ?? [],
-    awaitingReview: storedForm?.awaitingReview ?? false,
+    awaitingReview: storedForm?.awaitingReview ?? true,
   };
 }
 
@@ -34,8 +35,10 @@ function FormEditor({ storedForm }: { storedForm: EditorForm | undefined }): Rea
   const bodyRef = useRef<ScrollBodyHandle>(null);
   const [uploadedFraction, setUploadedFraction] = useState<number | null>(null);
   const form = useValidatedForm<LegalFormValues>(legalFormSchema, getInitialValues(storedForm));
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
   const actions = useEditorialActions({
     form,
+    allowLeave,
     item: storedForm,
     fetchItem: fetchEditorForm,
     submitItem: (values, options) =>
