@@ -12,10 +12,14 @@ import {
 } from '../stores/savedBlogStore';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
-export function useBlogList(tag: string | undefined): PagedQuery<ResponseOf<'GET /blogs'>> {
+export function useBlogList(
+  tag: string | undefined,
+  searchText: string,
+): PagedQuery<ResponseOf<'GET /blogs'>> {
   return usePagedQuery({
-    queryKey: ['blogs', 'list', tag],
-    fetchPage: (cursor, signal) => callApi('GET /blogs', { query: { tag, cursor }, signal }),
+    queryKey: ['blogs', 'list', tag, searchText],
+    fetchPage: (cursor, signal) =>
+      callApi('GET /blogs', { query: { tag, q: searchText, cursor }, signal }),
     keepsPreviousRows: true,
   });
 }

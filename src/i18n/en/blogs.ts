@@ -4,7 +4,6 @@ export const blogs = {
   allTags: 'All',
   emptyTitle: 'No articles here yet',
   emptyHint: 'New articles appear as our editors publish them.',
-  emptyTagHint: 'Choose another tag, or All.',
   minutes: '{{count}} min',
   readingTime: '{{count}} min read',
   saveForOffline: 'Save for offline',
@@ -73,4 +72,6 @@ export const blogs = {
     draftForm: 'Draft: hidden from readers',
     deleteTitle: 'Delete this article?',
   },
+  noMatchHint: 'Try other words or another tag.',
+  search: 'A topic or your problem',
 };

@@ -6,7 +6,6 @@ export const blogs: typeof english = {
   allTags: 'सभी',
   emptyTitle: 'यहाँ अभी कोई लेख नहीं है',
   emptyHint: 'एडिटर के पब्लिश करते ही नए लेख यहाँ दिखेंगे।',
-  emptyTagHint: 'कोई और टैग या “सभी” चुनें।',
   minutes: '{{count}} मिनट',
   readingTime: '{{count}} मिनट में पढ़ें',
   saveForOffline: 'ऑफ़लाइन पढ़ने के लिए सेव करें',
@@ -73,4 +72,6 @@ export const blogs: typeof english = {
     draftForm: 'ड्राफ़्ट: पढ़ने वालों को नहीं दिखेगा',
     deleteTitle: 'यह लेख मिटा दें?',
   },
+  noMatchHint: 'दूसरे शब्द या कोई और टैग आज़माएँ।',
+  search: 'विषय या आपकी परेशानी',
 };

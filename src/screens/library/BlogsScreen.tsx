@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
@@ -10,6 +10,7 @@ import { OpenBookmarksButton } from '../../components/publishing/OpenBookmarksBu
 import { Chip, ChipBar } from '../../components/ui/Chip';
 import { CardList, PagedList } from '../../components/ui/PagedList';
 import { QueryPlaceholder } from '../../components/ui/QueryPlaceholder';
+import { SearchField } from '../../components/ui/SearchField';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { StateCard } from '../../components/ui/StateCard';
 import { useBlogList, useSavedBlogs } from '../../hooks/useBlogs';
@@ -56,17 +57,18 @@ function renderBlog({ item }: { item: BlogSummary }): ReactElement {
 export function BlogsScreen(): ReactElement {
   const { t } = useTranslation();
   const [tag, setTag] = useState<string>();
-  const query = useBlogList(tag);
+  const [searchText, setSearchText] = useState('');
+  const query = useBlogList(tag, searchText);
   const savedBlogs = useSavedBlogs();
   const isOnline = useIsOnline();
   const listRef = useRef<FlatList<BlogSummary>>(null);
   useScrollToTop(listRef);
   useRefetchOnFocus(query.refetch);
 
-  function selectTag(nextTag: string | undefined): void {
-    setTag(nextTag);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
+  useEffect(
+    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    [tag, searchText],
+  );
 
   return (
     <Screen>
@@ -74,9 +76,11 @@ export function BlogsScreen(): ReactElement {
         title={t('common.tabs.Blogs')}
         subtitle={t('blogs.subtitle')}
         actions={<OpenBookmarksButton />}
-      />
+      >
+        <SearchField needsConnection placeholder={t('blogs.search')} onSearch={setSearchText} />
+      </GradientHeader>
       {isOnline && (
-        <TagFilter tags={query.data?.pages[0]?.tags ?? []} selectedTag={tag} onSelect={selectTag} />
+        <TagFilter tags={query.data?.pages[0]?.tags ?? []} selectedTag={tag} onSelect={setTag} />
       )}
       {isOnline && !query.isLoadingError ? (
         <PagedList
@@ -86,8 +90,8 @@ export function BlogsScreen(): ReactElement {
           emptyState={
             <StateCard
               icon="newspaper-outline"
-              title={t('blogs.emptyTitle')}
-              message={t(tag ? 'blogs.emptyTagHint' : 'blogs.emptyHint')}
+              title={t(tag || searchText ? 'acts.noResultsTitle' : 'blogs.emptyTitle')}
+              message={t(tag || searchText ? 'blogs.noMatchHint' : 'blogs.emptyHint')}
             />
           }
         />
