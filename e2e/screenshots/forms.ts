@@ -24,11 +24,11 @@ scenario('form list', async ({ app, api, page, logins, capture }) => {
     nextCursor: null,
   });
   await app.open({ screen: 'Forms' });
-  await expect(page.getByText('There is a newer version.')).toBeVisible();
+  await expect(page.getByText('Get new version')).toBeVisible();
   await capture('list-newer-file');
 
   await app.open({ screen: 'Forms', language: 'hi' });
-  await expect(page.getByText('अपडेट करें')).toBeVisible();
+  await expect(page.getByText('नया वर्ज़न लें')).toBeVisible();
   await capture('list-hindi', { small: true });
 
   await app.goOffline();

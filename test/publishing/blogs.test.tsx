@@ -7,7 +7,7 @@ import { queryClient } from '../../src/services/api/queryClient';
 import type { EditorBlog } from '../../src/validation/publishing';
 import { expectAccessibleControls } from '../support/accessibility';
 import { failRoute, renderApp, services, setSwitches, standIn } from '../support/renderApp';
-import { pressControl } from '../support/interactions';
+import { fillFields, pressControl } from '../support/interactions';
 
 const FIRST_PARAGRAPH = 'Ask for the deposit in writing.';
 
@@ -243,4 +243,33 @@ describe('bookmarks', () => {
     expect(await screen.findByText(title)).toBeOnTheScreen();
     expectAccessibleControls();
   });
+});
+
+test('a search narrows the list of articles', async () => {
+  addBlog(standIn.state, { title: 'Applying for bail' });
+  addBlog(standIn.state, { title: 'Making a will' });
+  await renderApp({ signedInAs: addAccount(standIn.state), screen: 'Blogs' });
+  await screen.findByText('Making a will');
+
+  await fillFields({ 'A topic or your problem': 'bail' });
+
+  await waitFor(() => expect(screen.queryByText('Making a will')).toBeNull());
+  expect(screen.getByText('Applying for bail')).toBeOnTheScreen();
+});
+
+test('offline, a linked section of an unsaved act says that it needs a connection', async () => {
+  const section = { id: '1', actId: '2', heading: 'Refund', unitName: 'section' } as const;
+  const { id: blogId } = addBlog(standIn.state, {
+    sectionLinks: [{ actTitle: 'Sample Act', actYear: 2024, sectionNumber: '1', section }],
+  });
+  await renderApp({
+    signedInAs: addAccount(standIn.state),
+    screen: 'BlogReader',
+    params: { blogId },
+  });
+  await screen.findByText('Read the law');
+
+  await setSwitches({ offline: true });
+
+  expect(screen.getByRole('button', { name: /Needs a connection/ })).toBeDisabled();
 });

@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'tonal' | 'text' | 'danger' | 'dangerTonal';
+type ButtonVariant = 'primary' | 'tonal' | 'text' | 'danger' | 'dangerTonal' | 'successTonal';
 
 export interface ButtonProps {
   label: string;
@@ -26,6 +26,7 @@ export interface ButtonProps {
   fill?: boolean;
   /** Replaces `label` for screen readers when the visible text needs its context. */
   accessibilityLabel?: string;
+  accessibilityHint?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +37,7 @@ function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant): Colo
     text: { text: colors.primary, tint: 'transparent' },
     danger: { text: colors.onError, tint: colors.error },
     dangerTonal: tones.error,
+    successTonal: tones.success,
   }[variant];
 }
 
@@ -57,6 +59,7 @@ export function Button({
   return (
     <Touchable
       label={props.accessibilityLabel ?? label}
+      accessibilityHint={props.accessibilityHint}
       aria-busy={isLoading}
       disabled={props.disabled || isLoading || isBlocked}
       onPress={() => void props.onPress()}

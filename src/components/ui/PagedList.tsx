@@ -44,36 +44,38 @@ export function NextPagePlaceholder({ query }: { query: PagedQuery<ListPage> }):
   );
 }
 
-interface PagedListProps<Page extends ListPage> extends Omit<
-  CardListProps<Page['items'][number]>,
-  'data'
-> {
-  query: PagedQuery<Page>;
+interface PagedRowsProps<Row> extends CardListProps<Row> {
+  query: PagedQuery<ListPage>;
   emptyState: ReactElement;
 }
 
-/** A server list with paging, pull to refresh, and its loading, empty, error and offline states. */
-export function PagedList<Page extends ListPage>({
-  query,
-  emptyState,
-  ...props
-}: PagedListProps<Page>): ReactElement {
-  const { data } = query;
-  const items = useMemo(() => listPageItems(data), [data]);
-
+/** Rows made from a server list, with paging, pull to refresh, and each state of its query. */
+export function PagedRows<Row>({ query, emptyState, ...props }: PagedRowsProps<Row>): ReactElement {
   return (
     <CardList
-      data={items}
       onRefresh={query.refetch}
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       ListEmptyComponent={
-        data && !query.isPlaceholderData ? emptyState : <QueryPlaceholder query={query} />
+        query.data && !query.isPlaceholderData ? emptyState : <QueryPlaceholder query={query} />
       }
       ListFooterComponent={query.hasNextPage ? <NextPagePlaceholder query={query} /> : null}
       {...props}
     />
   );
+}
+
+interface PagedListProps<Page extends ListPage> extends Omit<
+  PagedRowsProps<Page['items'][number]>,
+  'data' | 'query'
+> {
+  query: PagedQuery<Page>;
+}
+
+/** PagedRows with one row for each item. */
+export function PagedList<Page extends ListPage>(props: PagedListProps<Page>): ReactElement {
+  const { data } = props.query;
+  return <PagedRows data={useMemo(() => listPageItems(data), [data])} {...props} />;
 }
 
 const styles = StyleSheet.create({

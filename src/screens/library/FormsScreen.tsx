@@ -7,7 +7,7 @@ import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
 import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
-import { CardList, PagedList } from '../../components/ui/PagedList';
+import { CardList, PagedRows } from '../../components/ui/PagedList';
 import { QueryPlaceholder } from '../../components/ui/QueryPlaceholder';
 import { SearchField } from '../../components/ui/SearchField';
 import { StateCard } from '../../components/ui/StateCard';
@@ -18,17 +18,17 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { listPageItems } from '../../hooks/usePagedQuery';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { TabScreenProps } from '../../navigation/types';
-import type { LegalForm } from '../../stores/formDownloadStore';
+import { groupFormFiles, type FormFiles } from '../../utils/groupFormFiles';
 import { FormListItem } from './forms/FormListItem';
 
 export function FormsScreen({ navigation }: TabScreenProps<'Forms'>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useFormList(searchText);
-  const forms = listPageItems(query.data);
-  const downloads = useDownloads();
+  const forms = groupFormFiles(listPageItems(query.data));
+  const downloads = groupFormFiles(useDownloads().map(({ form }) => form));
   const isOnline = useIsOnline();
-  const listRef = useRef<FlatList<LegalForm>>(null);
+  const listRef = useRef<FlatList<FormFiles>>(null);
   useScrollToTop(listRef);
   useRefetchOnFocus(query.refetch);
 
@@ -37,21 +37,22 @@ export function FormsScreen({ navigation }: TabScreenProps<'Forms'>): ReactEleme
     setSearchText(text);
   }
 
-  function renderForm({ item, index }: ListRenderItemInfo<LegalForm>): ReactElement {
+  function renderForm({ item, index }: ListRenderItemInfo<FormFiles>): ReactElement {
+    const [{ category, description }] = item;
     return (
       <FormListItem
-        form={item}
-        groupTitle={forms[index - 1]?.category === item.category ? undefined : item.category}
-        isLastInGroup={forms[index + 1]?.category !== item.category}
-        description={searchText && item.description}
+        files={item}
+        groupTitle={forms[index - 1]?.[0].category === category ? undefined : category}
+        isLastInGroup={forms[index + 1]?.[0].category !== category}
+        description={searchText && description}
       />
     );
   }
 
-  function renderDownload({ item, index }: ListRenderItemInfo<LegalForm>): ReactElement {
+  function renderDownload({ item, index }: ListRenderItemInfo<FormFiles>): ReactElement {
     return (
       <FormListItem
-        form={item}
+        files={item}
         groupTitle={index === 0 ? t('forms.onThisPhone') : undefined}
         isLastInGroup={index === downloads.length - 1}
       />
@@ -94,9 +95,10 @@ export function FormsScreen({ navigation }: TabScreenProps<'Forms'>): ReactEleme
         />
       </GradientHeader>
       {isOnline && !query.isLoadingError ? (
-        <PagedList
+        <PagedRows
           ref={listRef}
           query={query}
+          data={forms}
           renderItem={renderForm}
           emptyState={emptyState}
           {...(forms.length > 0 && !query.hasNextPage && { ListFooterComponent: disclaimer })}
@@ -104,7 +106,7 @@ export function FormsScreen({ navigation }: TabScreenProps<'Forms'>): ReactEleme
         />
       ) : (
         <CardList
-          data={downloads.map((download) => download.form)}
+          data={downloads}
           renderItem={renderDownload}
           ListFooterComponent={<QueryPlaceholder query={query} />}
           contentContainerStyle={styles.list}

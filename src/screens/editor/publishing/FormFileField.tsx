@@ -32,7 +32,8 @@ export function FormFileField({ form, storedForm }: FormFileFieldProps): ReactEl
     const pickedFile = await getServices().pickers.pickDocument(Object.values(FORM_MIME_TYPES));
     if (!pickedFile) return;
     onChange(pickedFile);
-    if (form.getValues('title') === '') form.setValue('title', suggestTitle(pickedFile.name));
+    const hasTypedTitle = !['', suggestTitle(file?.name ?? '')].includes(form.getValues('title'));
+    if (!hasTypedTitle) form.setValue('title', suggestTitle(pickedFile.name));
     await form.trigger(['file', 'title']);
   }
 
@@ -49,7 +50,7 @@ export function FormFileField({ form, storedForm }: FormFileFieldProps): ReactEl
             onRemove={() => onChange(null)}
           />
         )}
-        {!file && storedForm && <FormRow form={storedForm} />}
+        {!file && storedForm && <FormRow files={[storedForm]} />}
         <Button
           isCompact
           variant="tonal"

@@ -6,8 +6,11 @@ import { FormRow } from '../../../components/publishing/FormRow';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
+import { useIsActSaved } from '../../../hooks/useActs';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import type { Blog } from '../../../stores/savedBlogStore';
+import { groupFormFiles } from '../../../utils/groupFormFiles';
 import { describeSectionLink, formatActTitle, type SectionLink } from '../../../utils/sectionLinks';
 
 /** Groups the numbers of the sections that are not in the library under their act's title. */
@@ -20,24 +23,32 @@ function groupUnresolvedLinks(links: SectionLink[]): [string, string[]][] {
   return [...numbersByTitle];
 }
 
-/** The forms and sections that an editor has linked to a blog. */
-export function BlogLinks({ blog }: { blog: Blog }): ReactElement {
+interface SectionLinkRowProps {
+  link: SectionLink;
+  section: { id: string; actId: string };
+}
+
+function SectionLinkRow({ link, section: { id, actId } }: SectionLinkRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const canOpen = useIsActSaved(actId) || isOnline;
+  const { title, subtitle } = describeSectionLink(link);
+  return (
+    <ListRow
+      icon="library-outline"
+      title={title}
+      subtitle={canOpen ? subtitle : `${subtitle} · ${t('acts.needsConnection')}`}
+      disabled={!canOpen}
+      onPress={() => navigation.navigate('SectionReader', { actId, sectionId: id })}
+    />
+  );
+}
 
-  function renderResolvedLink(link: SectionLink): ReactElement | null {
-    if (!link.section) return null;
-    const { id: sectionId, actId } = link.section;
-    return (
-      <ListRow
-        key={sectionId}
-        icon="library-outline"
-        {...describeSectionLink(link)}
-        onPress={() => navigation.navigate('SectionReader', { actId, sectionId })}
-      />
-    );
-  }
+/** The forms and sections that an editor has linked to a blog. */
+export function BlogLinks({ blog }: { blog: Pick<Blog, 'forms' | 'sectionLinks'> }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
 
   return (
     <>
@@ -45,8 +56,8 @@ export function BlogLinks({ blog }: { blog: Blog }): ReactElement {
         <>
           <SectionTitle title={t('blogs.linkedForms')} />
           <RowGroup style={styles.group}>
-            {blog.forms.map((form) => (
-              <FormRow key={form.id} form={form} />
+            {groupFormFiles(blog.forms).map((files) => (
+              <FormRow key={files[0].id} files={files} />
             ))}
           </RowGroup>
         </>
@@ -55,7 +66,12 @@ export function BlogLinks({ blog }: { blog: Blog }): ReactElement {
         <>
           <SectionTitle title={t('blogs.linkedSections')} />
           <RowGroup style={styles.group}>
-            {blog.sectionLinks.map(renderResolvedLink)}
+            {blog.sectionLinks.map(
+              (link) =>
+                link.section && (
+                  <SectionLinkRow key={link.section.id} link={link} section={link.section} />
+                ),
+            )}
             {groupUnresolvedLinks(blog.sectionLinks).map(([title, numbers]) => (
               <ListRow
                 key={title}

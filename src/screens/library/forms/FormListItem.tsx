@@ -6,13 +6,13 @@ import { AppText } from '../../../components/ui/AppText';
 import { Card, Divider } from '../../../components/ui/Card';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { SPACING } from '../../../constants/theme';
-import type { LegalForm } from '../../../stores/formDownloadStore';
+import type { FormFiles } from '../../../utils/groupFormFiles';
 
 /** More than a card's corner radius and shadow together. */
 const CARD_OVERFLOW = 40;
 
 interface FormListItemProps {
-  form: LegalForm;
+  files: FormFiles;
   /** Set on the first form of a group. */
   groupTitle: string | undefined;
   isLastInGroup: boolean;
@@ -24,7 +24,7 @@ interface FormListItemProps {
  * virtualised: the card overflows towards its neighbours and is clipped where it meets them.
  */
 export function FormListItem({
-  form,
+  files,
   groupTitle,
   isLastInGroup,
   description,
@@ -40,7 +40,7 @@ export function FormListItem({
         ]}
       >
         {!groupTitle && <Divider />}
-        <FormRow form={form} />
+        <FormRow files={files} />
         {description ? (
           <AppText variant="caption" color="textSecondary" style={styles.description}>
             {description}
