@@ -124,7 +124,7 @@ test('a request whose response is lost arrives once after a second tap', async (
     { times: 1 },
   );
   await sendRequestFromDetail(page);
-  await expect(page.getByText("You're offline.")).toBeVisible();
+  await expect(page.getByText('The connection dropped. Try again.')).toBeVisible();
 
   await page.getByRole('button', { name: 'Send request' }).click();
 
@@ -145,4 +145,22 @@ test('scrolling a long conversation loads it back to the request', async ({ app,
   }).toPass();
 
   await expect(page.getByText('Point 1.')).toBeInViewport();
+});
+
+test("a removed conversation leaves nothing in the phone's storage", async ({ app, api, page }) => {
+  const { requestId, user, advocate } = await createAcceptedRequest(api);
+  await sendMessage(api, advocate, requestId, 'Tomorrow at four.');
+  const readStorage = (): Promise<string> => page.evaluate(() => JSON.stringify(localStorage));
+  await app.open({ signedInAs: user });
+  await page.getByRole('button', { name: 'My requests' }).click();
+  await page.getByRole('button', { name: ', Accepted' }).click();
+  await page.getByRole('textbox', { name: 'Write a message' }).fill('I cannot come');
+  await page.getByRole('button', { name: 'Request details' }).click();
+  await expect.poll(readStorage).toContain('Tomorrow at four.');
+
+  await page.getByRole('button', { name: 'Remove from my list' }).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+
+  await expect(page.getByText('No requests yet')).toBeVisible();
+  await expect.poll(readStorage).not.toContain(requestId);
 });

@@ -69,9 +69,11 @@ for (const { name, screen, route, login, emptyTitle } of LISTS) {
     await app.open({ screen });
     await expect(page.getByText(emptyTitle)).toBeVisible();
     await capture(`${name}-empty`);
+  });
 
+  scenario(`${name} without stored rows`, async ({ app, page, logins, capture }) => {
     await app.stallRoute(route);
-    await app.open({ screen });
+    await app.open({ signedInAs: logins[login], screen });
     await capture(`${name}-loading`);
 
     await app.failRoute(route);
@@ -89,6 +91,7 @@ scenario('received request', async ({ app, api, page, capture }) => {
     preferredMethod: 'phone',
     phone: '9876543210',
   });
+  await createRequest(api, { advocate });
   const target = { screen: 'RequestDetail', params: { requestId } } as const;
   await app.open({ signedInAs: advocate, ...target });
   await expect(page.getByText('Read', { exact: true })).toBeVisible();
@@ -105,6 +108,12 @@ scenario('received request', async ({ app, api, page, capture }) => {
   await app.open({ ...target, language: 'hi' });
   await expect(page.getByRole('button', { name: 'कॉल' })).toBeVisible();
   await capture('received-accepted-hindi');
+
+  await api.call('POST /requests/{id}/archive', { as: advocate, params: { id: requestId } });
+  await app.open({ screen: 'Inbox' });
+  await page.getByRole('searchbox', { name: 'Name or subject' }).fill('deposit');
+  await expect(page.getByRole('button', { name: ', Archived' })).toBeVisible();
+  await capture('inbox-search', { small: true });
 });
 
 scenario('sent request', async ({ app, api, page, capture }) => {
@@ -112,7 +121,7 @@ scenario('sent request', async ({ app, api, page, capture }) => {
   const target = { screen: 'RequestDetail', params: { requestId } } as const;
   await app.open({ signedInAs: user, ...target });
   await expect(page.getByText(SAMPLE_REQUEST.subject)).toBeVisible();
-  await capture('sent');
+  await capture('sent', ALL_SIZES);
 
   await page.getByRole('button', { name: 'Withdraw request' }).click();
   await capture('sent-withdraw');
@@ -129,6 +138,38 @@ scenario('sent request', async ({ app, api, page, capture }) => {
   await app.open(target);
   await expect(page.getByText('Not available', { exact: true })).toBeVisible();
   await capture('sent-erased');
+});
+
+scenario('earlier request', async ({ app, api, page, capture }) => {
+  const { user, advocate } = await createRequest(api);
+  await app.open({
+    signedInAs: user,
+    screen: 'AdvocateDetail',
+    params: { accountId: advocate.account.id },
+  });
+  const requestLink = page.getByRole('button', { name: 'Your request was sent' });
+  await expect(requestLink).toBeVisible();
+  await capture('profile-history', ALL_SIZES);
+
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await expect(page.getByText('Use your last request')).toBeVisible();
+  await capture('form-reuse');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await requestLink.click();
+  await page.getByRole('button', { name: 'Report,' }).click();
+  await page.getByRole('radio', { name: 'Abuse or harassment' }).click();
+  await page.getByRole('checkbox', { name: 'Also block them' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByRole('button', { name: 'Unblock' })).toBeVisible();
+  await capture('sent-reported');
+
+  await page.getByRole('button', { name: 'Remove from my list' }).click();
+  await capture('sent-remove', { small: true });
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await capture('profile-blocked');
 });
 
 scenario('long request', async ({ app, api, page, capture }) => {

@@ -30,7 +30,7 @@ describe("the advocate's profile", () => {
   test('links to a pending request', async () => {
     await renderProfile(addRequest(standIn.state));
 
-    await pressControl(/^Your request is not opened yet/);
+    await pressControl(/^Your request was sent/);
 
     expect(await screen.findByText(SAMPLE_REQUEST.message)).toBeOnTheScreen();
   });

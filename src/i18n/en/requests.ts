@@ -33,7 +33,7 @@ export const requests = {
     sentMessage: '{{name}} has your request. The answer will appear in My requests.',
   },
   history: {
-    sent: 'Your request is not opened yet',
+    sent: 'Your request was sent',
     read: 'Your request has been read',
     accepted: 'Your request was accepted',
     declined: 'Your request was declined',
@@ -127,7 +127,7 @@ export const requests = {
   resend: { sent: 'Edit and resend', withdrawn: 'Send again' },
   archive: {
     action: 'Archive',
-    hint: 'Only for you. A new message brings it back.',
+    hint: 'Only for you, until a new message',
     status: 'Archived',
     archived: 'Moved to Archived',
     restore: 'Move to Inbox',
@@ -136,7 +136,7 @@ export const requests = {
   },
   remove: {
     action: 'Remove from my list',
-    hint: 'Nobody sees it on this phone',
+    hint: 'Useful on a shared phone',
     title: 'Remove this request?',
     message: 'You will no longer see it or its messages.',
     advocateKeepsCopy: 'The advocate keeps their copy.',

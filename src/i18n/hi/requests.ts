@@ -34,7 +34,7 @@ export const requests: typeof english = {
     sentMessage: 'आपका अनुरोध {{name}} तक पहुँच गया है। जवाब "मेरे अनुरोध" में दिखेगा।',
   },
   history: {
-    sent: 'आपका अनुरोध अभी खोला नहीं गया',
+    sent: 'आपका अनुरोध भेजा जा चुका है',
     read: 'आपका अनुरोध पढ़ लिया गया',
     accepted: 'आपका अनुरोध स्वीकार हुआ',
     declined: 'आपके अनुरोध के लिए मना किया गया',
@@ -121,7 +121,7 @@ export const requests: typeof english = {
   resend: { sent: 'बदलकर दोबारा भेजें', withdrawn: 'दोबारा भेजें' },
   archive: {
     action: 'आर्काइव करें',
-    hint: 'सिर्फ़ आपके लिए। नया संदेश आने पर यह लौट आएगा।',
+    hint: 'सिर्फ़ आपके लिए, नया संदेश आने तक',
     status: 'आर्काइव',
     archived: 'आर्काइव में रख दिया',
     restore: 'इनबॉक्स में वापस लाएँ',
@@ -130,7 +130,7 @@ export const requests: typeof english = {
   },
   remove: {
     action: 'मेरी सूची से हटाएँ',
-    hint: 'इस फ़ोन पर किसी को नहीं दिखेगा',
+    hint: 'जब फ़ोन कोई और भी चलाता हो',
     title: 'यह अनुरोध हटाएँ?',
     message: 'यह अनुरोध और इसके संदेश आपको नहीं दिखेंगे।',
     advocateKeepsCopy: 'वकील के पास उनकी कॉपी रहेगी।',

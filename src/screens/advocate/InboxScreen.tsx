@@ -9,6 +9,7 @@ import { ChoiceBar } from '../../components/ui/ChoiceBar';
 import { PagedList } from '../../components/ui/PagedList';
 import { SearchField } from '../../components/ui/SearchField';
 import { StateCard } from '../../components/ui/StateCard';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useInbox, type InboxFilter } from '../../hooks/useRequests';
 
 const FILTERS: InboxFilter[] = [undefined, 'unread', 'pending', 'accepted', 'archived'];
@@ -58,7 +59,9 @@ function EmptyInbox({ filter, searchText, onClearFilter }: EmptyInboxProps): Rea
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<InboxFilter>();
-  const [searchText, setSearchText] = useState('');
+  const [typedText, setTypedText] = useState('');
+  // The field is blank and disabled while offline, so its text must not hide the stored rows.
+  const searchText = useIsOnline() ? typedText : '';
   const query = useInbox(filter, searchText);
 
   return (
@@ -67,7 +70,7 @@ export function InboxScreen(): ReactElement {
         <SearchField
           needsConnection
           placeholder={t('requests.list.searchPlaceholder')}
-          onSearch={setSearchText}
+          onSearch={setTypedText}
         />
       </GradientHeader>
       <ChoiceBar

@@ -25,6 +25,7 @@ import { getServices } from '../../services/registry';
 import { showSuccess } from '../../stores/feedbackStore';
 import { contactRequestSchema } from '../../validation/requests';
 import { ContactMethodCard } from './contactRequest/ContactMethodCard';
+import { ReplyMailCard } from './contactRequest/ReplyMailCard';
 import { RequestConfirmation } from './contactRequest/RequestConfirmation';
 import { ReuseRequestNotice } from './contactRequest/ReuseRequestNotice';
 import { useEarlierInput } from './contactRequest/useEarlierInput';
@@ -115,6 +116,7 @@ export function ContactRequestScreen({
           />
         </Card>
         <ContactMethodCard form={form} knownPhone={knownPhone} />
+        <ReplyMailCard />
       </ScrollBody>
       <SubmitFooter
         form={form}

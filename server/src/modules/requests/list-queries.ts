@@ -3,6 +3,7 @@ import type { Executor } from '../../db/client.js';
 import { escapeLikePattern } from '../../db/like.js';
 import { prepareOnce, type Statement } from '../../db/prepared.js';
 import { getOnlyRow } from '../../db/rows.js';
+import { accounts } from '../../db/schema/accounts.js';
 import { contactRequests, type RequestSide } from '../../db/schema/requests.js';
 import type { Page, PageQuery } from '../../lib/pagination.js';
 import { normalizeSearchText } from '../../lib/text.js';
@@ -12,16 +13,19 @@ import {
   advocateBlocks,
   prepareRecordQuery,
   requestKeyset,
-  userAccounts,
   type RequestRecord,
 } from './queries.js';
 import type { InboxQuery } from './schemas.js';
 import { isAccessibleTo, isArchivedBy, isUnreadBy, SIDES } from './sides.js';
 
-// Like `normalizeSearchText`, this ignores zero-width joiners.
-const MATCHES_SEARCH = sql`
-  translate(${userAccounts.name} || ' ' || ${contactRequests.subject}, ${'\u200C\u200D'}, '')
-  ilike all(${sql.placeholder('patterns')})`;
+const ZERO_WIDTH_JOINERS = '\u200C\u200D';
+
+// Given a join condition, the planner expects few matches, and joins and sorts all of them. Given
+// a subquery, it reads the inbox in list order and stops when the page is full.
+const MATCHES_SEARCH = sql`(
+  select translate(${accounts.name} || ' ' || ${contactRequests.subject}, ${ZERO_WIDTH_JOINERS}, '')
+    ilike all(${sql.placeholder('patterns')})
+  from ${accounts} where ${accounts.id} = ${contactRequests.userId})`;
 
 function prepareList(
   db: Executor,

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MailUpdatesSwitch } from '../../../components/requests/MailUpdatesSwitch';
 import { AppText } from '../../../components/ui/AppText';
-import { Card, RowGroup } from '../../../components/ui/Card';
+import { Card } from '../../../components/ui/Card';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { FormTextField } from '../../../components/ui/TextField';
@@ -21,7 +20,7 @@ interface ContactMethodCardProps {
 
 export function ContactMethodCard({ form, knownPhone }: ContactMethodCardProps): ReactElement {
   const { t } = useTranslation();
-  const account = useAccount();
+  const email = useAccount()?.email;
   const { field: method } = useController({ control: form.control, name: 'preferredMethod' });
   const needsPhone = method.value === 'phone';
 
@@ -33,38 +32,29 @@ export function ContactMethodCard({ form, knownPhone }: ContactMethodCardProps):
   }
 
   return (
-    <>
-      <Card>
-        <SectionTitle title={t('requests.form.methodQuestion')} />
-        <SegmentedControl
-          label={t('requests.form.methodQuestion')}
-          options={CONTACT_METHODS.map((id) => ({ id, label: t(`requests.methods.${id}`) }))}
-          value={method.value}
-          onChange={chooseMethod}
+    <Card>
+      <SectionTitle title={t('requests.form.methodQuestion')} />
+      <SegmentedControl
+        label={t('requests.form.methodQuestion')}
+        options={CONTACT_METHODS.map((id) => ({ id, label: t(`requests.methods.${id}`) }))}
+        value={method.value}
+        onChange={chooseMethod}
+      />
+      {needsPhone && (
+        <FormTextField
+          autoFocus={!form.getValues('phone')}
+          form={form}
+          name="phone"
+          kind="phone"
+          icon="call-outline"
+          label={t('requests.form.phone')}
         />
-        {needsPhone && (
-          <FormTextField
-            autoFocus={!form.getValues('phone')}
-            form={form}
-            name="phone"
-            kind="phone"
-            icon="call-outline"
-            label={t('requests.form.phone')}
-          />
-        )}
-        <AppText variant="caption" color="textSecondary">
-          {t(needsPhone ? 'requests.form.revealsEmailAndPhone' : 'requests.form.revealsEmail', {
-            email: account?.email,
-          })}
-        </AppText>
-      </Card>
-      <RowGroup>
-        <MailUpdatesSwitch
-          hint={t(
-            account?.mailNotifications ? 'requests.form.mailHint' : 'requests.form.noMailHint',
-          )}
-        />
-      </RowGroup>
-    </>
+      )}
+      <AppText variant="caption" color="textSecondary">
+        {t(needsPhone ? 'requests.form.revealsEmailAndPhone' : 'requests.form.revealsEmail', {
+          email,
+        })}
+      </AppText>
+    </Card>
   );
 }

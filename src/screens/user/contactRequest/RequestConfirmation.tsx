@@ -11,6 +11,7 @@ import { Row } from '../../../components/ui/Stack';
 import { StateCard } from '../../../components/ui/StateCard';
 import type { ContactRequest } from '../../../hooks/useRequests';
 import { isListInStack, returnToList } from '../../../navigation/requestActions';
+import { ReplyMailCard } from './ReplyMailCard';
 
 export function RequestConfirmation({ request }: { request: ContactRequest }): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +26,8 @@ export function RequestConfirmation({ request }: { request: ContactRequest }): R
           title={t('requests.form.sentTitle')}
           message={t('requests.form.sentMessage', { name: request.advocate.displayName })}
         />
+        {/* The form can be sent without scrolling down to this card. */}
+        <ReplyMailCard />
         <RequestTextCard request={request} />
       </ScrollBody>
       <Footer>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Footer } from '../../../components/layout/Screen';
 import { Button } from '../../../components/ui/Button';
@@ -52,7 +53,7 @@ export function ContactFooter({ request, children }: ContactFooterProps): ReactE
 
   return (
     <Footer>
-      <Row wrap style={{ alignItems: 'stretch' }}>
+      <Row wrap style={styles.actions}>
         {otherActions.map(({ method, ...action }) => (
           <Button
             key={method}
@@ -63,9 +64,16 @@ export function ContactFooter({ request, children }: ContactFooterProps): ReactE
             {...action}
           />
         ))}
-        <Button fill label={primaryAction.label} onPress={primaryAction.onPress} />
+        <Button
+          fill
+          label={primaryAction.label}
+          onPress={primaryAction.onPress}
+          style={styles.primary}
+        />
       </Row>
       {children}
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({ actions: { alignItems: 'stretch' }, primary: { flexGrow: 8 } });
