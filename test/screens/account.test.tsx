@@ -153,6 +153,8 @@ test('the audit log names the action, its target and its editor', async () => {
     editorName: 'Devika Rao',
     targetId: '3',
     targetTitle: 'Meera Kulkarni',
+    reportReason: null,
+    reportStatus: null,
     createdAt: '2027-01-04T10:00:00Z',
   } as const;
   standIn.state.auditEntries.push(entry);

@@ -6,6 +6,8 @@ import { encodeCursor } from '../../src/lib/pagination.js';
 import { recordAuditEntry } from '../../src/modules/audit/service.js';
 import { createAccount, createEditor } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
+import { createOpenReport } from '../support/reports.js';
+import { sendAs } from '../support/send.js';
 
 const app = await createTestApp();
 const editor = await createEditor(app);
@@ -38,6 +40,55 @@ test('an entry outlives an erased account without its name', async () => {
   await app.db.delete(accounts).where(eq(accounts.id, id));
 
   expect((await getAuditPage()).items).toMatchObject([{ editorName: null, targetTitle: null }]);
+});
+
+test("a report's entry gives its outcome, its reason and the reported account", async () => {
+  const { url, advocate } = await createOpenReport(app, 'user');
+
+  await sendAs(app, editor, `POST ${url}/resolve`, { status: 'upheld' });
+
+  expect((await getAuditPage()).items).toMatchObject([
+    { reportStatus: 'upheld', reportReason: 'spam', targetTitle: advocate.name },
+  ]);
+});
+
+test("a report's outcome outlives the erased account", async () => {
+  const { url, advocate } = await createOpenReport(app, 'user');
+  await sendAs(app, editor, `POST ${url}/resolve`, { status: 'dismissed' });
+
+  await app.db.delete(accounts).where(eq(accounts.id, advocate.id));
+
+  expect((await getAuditPage()).items).toMatchObject([
+    { reportStatus: 'dismissed', targetTitle: null },
+  ]);
+});
+
+test('the log does not tell an editor that a report was about them', async () => {
+  const { url } = await createOpenReport(app, 'advocate', { user: editor });
+
+  await sendAs(app, await createEditor(app), `POST ${url}/resolve`, { status: 'upheld' });
+
+  expect((await getAuditPage()).items).toMatchObject([{ targetTitle: null }]);
+});
+
+test.each<[Record<string, string>, string[]]>([
+  [{ kind: 'act' }, ['act.update']],
+  [{ q: 'IYER' }, ['account.suspend']],
+  [{ q: 'esha' }, ['account.suspend', 'blog.publish']],
+  [{ q: ' tenant’s  Nair ' }, ['blog.publish']],
+  [{ q: 'rent', kind: 'blog' }, ['blog.publish']],
+  [{ q: '%' }, []],
+])('the query %j finds %j', async (query, expectedActions) => {
+  const { id } = await createAccount(app, { name: 'Meera Iyer' });
+  await app.db.insert(auditEntries).values([
+    { action: 'account.suspend', editorId: editor.id, targetId: id },
+    { action: 'act.update', targetTitle: 'Rent Act' },
+    { action: 'blog.publish', editorId: editor.id, targetTitle: "A tenant's rent" },
+  ]);
+
+  const { items } = await getAuditPage(query);
+
+  expect(items.map(({ action }: { action: string }) => action).sort()).toEqual(expectedActions);
 });
 
 test('paging returns each entry once when their timestamps are equal', async () => {

@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { createSession } from '../../src/modules/auth/sessions.js';
 import { createAccount, createEditor, type TestAccount } from '../support/accounts.js';
-import { createTestApp } from '../support/app.js';
+import { createTestApp, startSmtpServer } from '../support/app.js';
 import { isSessionActive, postRegistration } from '../support/auth.js';
+import { createOpenReport } from '../support/reports.js';
+import { sendAs } from '../support/send.js';
 
-const app = await createTestApp({ LOG_LEVEL: 'silent' });
+const smtp = await startSmtpServer();
+const app = await createTestApp({ LOG_LEVEL: 'silent', SMTP_URL: smtp.url });
 const editor = await createEditor(app);
 
 async function requestDeletion({ headers }: TestAccount): Promise<string> {
@@ -61,6 +64,7 @@ test('a completed request stays, marked done, with no personal data', async () =
     status: 'done',
     accountId: null,
     account: null,
+    openReportCount: 0,
     createdAt: expect.any(String),
     completedAt: expect.any(String),
   });
@@ -93,4 +97,51 @@ test('the request stays open when the files cannot be removed', async () => {
 
 test('an unknown request is 404', async () => {
   expect((await completeDeletion(randomUUID())).statusCode).toBe(404);
+});
+
+test('the queue counts the open reports about or from the account', async () => {
+  const { user } = await createOpenReport(app, 'advocate');
+  await createOpenReport(app, 'user', { user });
+  const { url } = await createOpenReport(app, 'advocate', { user });
+  await sendAs(app, editor, `POST ${url}/resolve`, { status: 'upheld' });
+  await createOpenReport(app, 'user');
+
+  const id = await requestDeletion(user);
+
+  expect(await findInQueue('open', id)).toMatchObject({ openReportCount: 2 });
+});
+
+test('a report that is erased undecided is audited', async () => {
+  const { id, user } = await createOpenReport(app, 'advocate');
+
+  await completeDeletion(await requestDeletion(user));
+
+  const { items } = await sendAs(app, editor, 'GET /editor/audit?kind=report');
+  expect(items[0]).toMatchObject({ action: 'report.erase', targetId: id, reportReason: 'spam' });
+});
+
+test("erasure is confirmed by mail in the account's language", async () => {
+  const account = await createAccount(app, { language: 'hi' });
+
+  await completeDeletion(await requestDeletion(account));
+
+  await expect
+    .poll(() => smtp.listMailTo(account.email), { timeout: 10_000 })
+    .toMatchObject([{ subject: 'आपका पैरवी डेटा मिटा दिया गया है' }]);
+});
+
+test('no confirmation is sent to an account that turned mail off', async () => {
+  const account = await createAccount(app, { mailNotifications: false });
+  const sendMail = vi.spyOn(app.mailer, 'send');
+
+  await completeDeletion(await requestDeletion(account));
+
+  expect(sendMail).not.toHaveBeenCalled();
+});
+
+test('erasure succeeds when its mail fails', async () => {
+  const id = await requestDeletion(await createAccount(app));
+  vi.spyOn(app.mailer, 'send').mockRejectedValueOnce(new Error('ECONNREFUSED'));
+
+  expect((await completeDeletion(id)).json()).toMatchObject({ status: 'done' });
 });

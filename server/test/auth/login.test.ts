@@ -39,10 +39,21 @@ test('an unknown email gets the same answer as a wrong password', async () => {
   expect([response.statusCode, response.json()]).toEqual(BAD_CREDENTIALS);
 });
 
-test('an account that asked for deletion gets the same answer as an unknown email', async () => {
+test('the right password of an account that awaits erasure is refused with the reason', async () => {
   const { email } = await createAccount(app, { deletionRequested: true });
 
   const response = await postLogin(app, email);
+
+  expect([response.statusCode, response.json()]).toEqual([
+    401,
+    { code: 'bad_credentials', message: expect.stringMatching(/^You asked us to delete/) },
+  ]);
+});
+
+test('a wrong password does not reveal a deletion request', async () => {
+  const { email } = await createAccount(app, { deletionRequested: true });
+
+  const response = await postLogin(app, email, 'wrong-password');
 
   expect([response.statusCode, response.json()]).toEqual(BAD_CREDENTIALS);
 });

@@ -4,12 +4,14 @@ import { expect, test, vi } from 'vitest';
 import { withDatabase } from '../../src/db/client.js';
 import { createTaskQueue } from '../../src/lib/task-queue.js';
 import { createAccount } from '../support/accounts.js';
-import { createTestApp } from '../support/app.js';
+import { createTestApp, startSmtpServer } from '../support/app.js';
 
 const UNREACHABLE_DATABASE_URL = 'postgresql://pairvi:secret@127.0.0.1:1/pairvi';
 
 test('the server is healthy while SMTP is down', async () => {
-  const app = await createTestApp();
+  const smtp = await startSmtpServer();
+  await smtp.stop();
+  const app = await createTestApp({ SMTP_URL: smtp.url });
 
   expect((await app.inject({ url: '/health' })).json()).toEqual({ status: 'ok' });
 });

@@ -95,6 +95,24 @@ test.each([
   },
 );
 
+test("an audit entry gains its report's reason and outcome", async () => {
+  const databaseUrl = await createTestDatabase();
+  await migrateUpTo(databaseUrl, '0012_blog_author_names');
+  const insertReport = sql`
+    insert into reports (request_id, reporter_side, reason, last_sequence, status)
+    select id, 'user', 'fraud', 1, 'upheld' from contact_requests;
+    insert into audit_entries (action, target_id) select 'report.resolve', id from reports`;
+  for (const insertRows of [...Object.values(ROWS_BY_MIGRATION), insertReport]) {
+    await withDatabase((db) => db.execute(insertRows), databaseUrl);
+  }
+
+  await migrateDatabase(databaseUrl);
+
+  const selectOutcomes = sql`select report_reason, report_status from audit_entries`;
+  const { rows } = await withDatabase((db) => db.execute(selectOutcomes), databaseUrl);
+  expect(rows).toEqual([{ report_reason: 'fraud', report_status: 'upheld' }]);
+});
+
 test('two instances can migrate at the same time', async () => {
   const databaseUrl = await createTestDatabase();
 

@@ -3,7 +3,7 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import type { AccountRow } from '../../src/db/schema/accounts.js';
 import { mailQueue } from '../../src/db/schema/mail.js';
 import { deleteUndeliverableMail } from '../../src/modules/mail/delivery.js';
-import { enqueueNotification } from '../../src/modules/mail/queue.js';
+import { enqueueMail, enqueueNotification } from '../../src/modules/mail/queue.js';
 import { createAccount } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 import { listQueuedMail, runMailDelivery } from '../support/mail.js';
@@ -35,6 +35,15 @@ test("a notification arrives in the account's language", async () => {
   expect(smtp.listMailTo(email)).toMatchObject([
     { subject: 'नया अनुरोध', text: expect.stringContaining('ऐप खोलें।') },
   ]);
+});
+
+test("a mail with a recipient goes there instead of to the account's email", async () => {
+  const account = await createAccount(app);
+  await enqueueMail(app.db, account, NOTIFICATION, 'former@example.test');
+
+  await runMailDelivery(app);
+
+  expect(smtp.listMailTo('former@example.test')).toHaveLength(1);
 });
 
 test.each([{ mailNotifications: false }, { deletionRequested: true }])(

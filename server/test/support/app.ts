@@ -9,12 +9,20 @@ import { loadConfig } from '../../src/config.js';
 import { createDatabase, dropDatabase } from '../../src/db/provision.js';
 import type { LogStream } from '../../src/lib/logging.js';
 import { onFileFinished } from './cleanup.js';
+import { TestSmtpServer } from './smtp-server.js';
 
 /** Returns the URL of a new database, without a schema unless it has a template. */
 export async function createTestDatabase(templateName?: string): Promise<string> {
   const name = `${inject('templateDatabaseName')}_${randomBytes(4).toString('hex')}`;
   onFileFinished(() => dropDatabase(name));
   return createDatabase(name, templateName);
+}
+
+/** Starts an SMTP server that stops after the test file. */
+export async function startSmtpServer(): Promise<TestSmtpServer> {
+  const smtp = await new TestSmtpServer().start();
+  onFileFinished(() => smtp.stop());
+  return smtp;
 }
 
 /**
@@ -34,7 +42,7 @@ export async function createTestApp(
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: 'http://localhost',
     STORAGE_DIRECTORY: storageDirectory,
-    SMTP_URL: 'smtp://127.0.0.1:1',
+    SMTP_URL: settings.SMTP_URL ?? (await startSmtpServer()).url,
     MAIL_FROM: 'Pairvi <no-reply@pairvi.test>',
     LOG_LEVEL: 'error',
     RATE_LIMIT_PER_MINUTE: '1000000',

@@ -35,7 +35,7 @@ export const moderation = {
   suspensions: {
     upholdAndSuspend: 'Uphold and suspend',
     suspend: 'Suspend account',
-    suspendHint: 'Stops {{name}} from contacting anyone',
+    suspendHint: 'Stops requests and messages from {{name}}',
     suspendTitle: 'Suspend {{name}}?',
     upholdsReport: 'This also upholds the report.',
     suspendMessage:

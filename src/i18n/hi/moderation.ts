@@ -40,7 +40,7 @@ export const moderation: typeof english = {
   suspensions: {
     upholdAndSuspend: 'सही मानें और निलंबित करें',
     suspend: 'खाता निलंबित करें',
-    suspendHint: '{{name}} किसी से संपर्क नहीं कर पाएँगे',
+    suspendHint: '{{name}} के अनुरोध और संदेश रुक जाएँगे',
     suspendTitle: '{{name}} को निलंबित करें?',
     upholdsReport: 'इससे शिकायत भी सही मानी जाएगी।',
     suspendMessage:

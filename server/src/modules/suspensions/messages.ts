@@ -3,8 +3,8 @@ import type { Notification } from '../mail/queue.js';
 
 export const suspensionMessages = {
   suspended: (contact: string): LocalizedText => ({
-    en: `An editor has suspended your account for misuse, so you can't contact anyone or be listed. To appeal, contact ${contact}`,
-    hi: `गलत इस्तेमाल के कारण एडिटर ने आपका खाता निलंबित किया है, इसलिए आप न किसी से संपर्क कर सकते हैं, न खोज में दिख सकते हैं। अपील के लिए संपर्क करें: ${contact}`,
+    en: `An editor has suspended your account for misuse, so you can't send requests or replies, or be listed. To appeal, contact ${contact}`,
+    hi: `गलत इस्तेमाल के कारण एडिटर ने आपका खाता निलंबित किया है, इसलिए आप न अनुरोध या जवाब भेज सकते हैं, न खोज में दिख सकते हैं। अपील के लिए संपर्क करें: ${contact}`,
   }),
   ownSuspension: {
     en: 'Another editor must lift your suspension.',

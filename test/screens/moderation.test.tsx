@@ -1,0 +1,159 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { Session } from '../../dev/launch';
+import { addAccount, addAdvocate, addEditor } from '../../dev/standIn/factories';
+import { recordDecision } from '../../dev/standIn/handlers/audit';
+import { createReport } from '../../dev/standIn/handlers/reports';
+import { suspendAccount } from '../../dev/standIn/handlers/suspensions';
+import { addRequest } from '../../dev/standIn/requestFactories';
+import { expectAccessibleControls } from '../support/accessibility';
+import { pressControl } from '../support/interactions';
+import { renderApp, standIn } from '../support/renderApp';
+
+function addReportAbout(user: Session) {
+  const { requestId, advocate } = addRequest(standIn.state, { user });
+  return createReport(standIn.state, advocate.account, requestId, { reason: 'spam' });
+}
+
+function renderAsEditor(screenName: 'ReportQueue' | 'DeletionQueue' | 'AuditLog') {
+  return renderApp({ signedInAs: addEditor(standIn.state), screen: screenName });
+}
+
+async function openReportAbout(user: Session) {
+  addReportAbout(user);
+  await renderAsEditor('ReportQueue');
+  await pressControl(/^Spam or advertising/);
+}
+
+describe('a report', () => {
+  test('suspends the reported account after a confirmation', async () => {
+    const user = addAccount(standIn.state);
+    await openReportAbout(user);
+
+    await pressControl(/^Uphold and suspend/);
+    await pressControl('Suspend');
+
+    await screen.findByText('No reports to review');
+    expect([...standIn.state.suspendedAccountIds]).toEqual([user.account.id]);
+  });
+
+  test('suspends nobody if the confirmation is cancelled', async () => {
+    await openReportAbout(addAccount(standIn.state));
+
+    await pressControl(/^Uphold and suspend/);
+    await pressControl('Cancel');
+
+    expect(standIn.state.suspendedAccountIds.size).toBe(0);
+  });
+
+  test("leads to the reported person's earlier reports", async () => {
+    const user = addAccount(standIn.state);
+    Object.assign(addReportAbout(user), { status: 'upheld', reason: 'fraud' });
+    await openReportAbout(user);
+
+    await pressControl('History of Asha Verma, 1 upheld report');
+
+    expect(await screen.findByText('Fraud or a scam')).toBeVisible();
+  });
+
+  test('returns to the queue when its dismissal is undone', async () => {
+    await openReportAbout(addAccount(standIn.state));
+    await pressControl('Dismiss');
+    await screen.findByText('No reports to review');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText('Spam or advertising')).toBeVisible();
+  });
+});
+
+test('a suspension is lifted from the Suspended list', async () => {
+  suspendAccount(standIn.state, addAccount(standIn.state).account.id);
+  await renderAsEditor('ReportQueue');
+  await pressControl('Suspended', 'radio');
+  await screen.findByText('Asha Verma');
+  expectAccessibleControls();
+
+  await pressControl('Lift suspension of Asha Verma');
+  await pressControl('Lift');
+
+  expect(await screen.findByText('Nobody is suspended')).toBeVisible();
+});
+
+describe('a deletion request with an open report', () => {
+  async function renderDeletionQueue() {
+    const user = addAccount(standIn.state);
+    addReportAbout(user);
+    addReportAbout(addAccount(standIn.state, { name: 'Rohan Iyer' }));
+    standIn.state.deletionRequests.push({
+      id: '1',
+      accountId: user.account.id,
+      status: 'open',
+      createdAt: '2027-01-04T10:00:00Z',
+      completedAt: null,
+    });
+    await renderAsEditor('DeletionQueue');
+  }
+
+  test('shows the role and the count', async () => {
+    await renderDeletionQueue();
+
+    expect(await screen.findByText('1 open report')).toBeVisible();
+    expect(screen.getByText('User')).toBeVisible();
+    expectAccessibleControls();
+  });
+
+  test("leads from its confirmation to that person's reports", async () => {
+    await renderDeletionQueue();
+
+    await pressControl('Erase the data of Asha Verma');
+    await pressControl('Review reports');
+
+    expect(await screen.findByText(/About Asha Verma/)).toBeVisible();
+    expect(screen.queryByText(/Rohan Iyer/)).not.toBeOnTheScreen();
+  });
+});
+
+describe('the audit log', () => {
+  async function renderAuditLog() {
+    const { state } = standIn;
+    recordDecision(state, addEditor(state).account, 'profile.approve', addAdvocate(state).profile);
+    state.auditEntries.push({
+      id: '1',
+      action: 'report.resolve',
+      editorId: '2',
+      editorName: 'Kabir Sen',
+      targetId: '3',
+      targetTitle: 'Asha Verma',
+      reportReason: 'spam',
+      reportStatus: 'upheld',
+      createdAt: '2027-01-04T10:00:00Z',
+    });
+    await renderAsEditor('AuditLog');
+    await screen.findByText('Profile approved');
+  }
+
+  test("gives a report's outcome, person and reason", async () => {
+    await renderAuditLog();
+
+    expect(screen.getByText('Report upheld')).toBeVisible();
+    expect(screen.getByText('Asha Verma · Spam or advertising')).toBeVisible();
+  });
+
+  test('filters by kind', async () => {
+    await renderAuditLog();
+
+    await pressControl('Reports', 'radio');
+
+    await waitFor(() => expect(screen.queryByText('Profile approved')).not.toBeOnTheScreen());
+    expect(screen.getByText('Report upheld')).toBeVisible();
+  });
+
+  test("finds entries by their editor's name", async () => {
+    await renderAuditLog();
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'kabir');
+
+    await waitFor(() => expect(screen.queryByText('Profile approved')).not.toBeOnTheScreen());
+    expect(screen.getByText('Report upheld')).toBeVisible();
+  });
+});
