@@ -6,6 +6,7 @@ import { findBodyFontSize, findFootnoteArea } from '../pdf/footnote-area.js';
 import { convertRowsToLines, measureBodyStyle } from '../pdf/lines.js';
 import { separateMargins } from '../pdf/margins.js';
 import { buildPhrases, buildRows } from '../pdf/rows.js';
+import { mergeTaggedRows } from '../pdf/tagged-rows.js';
 import { checkTextLayer, repairPunctuation } from '../pdf/text-layer.js';
 import { readLines } from '../structure/read-lines.js';
 
@@ -22,7 +23,7 @@ export async function readPdf(bytes: Uint8Array): Promise<ActDraft> {
 
   const lines = attachFootnotes(
     bodyPages.map(({ rows, marginNotes }, index) => ({
-      lines: convertRowsToLines(rows, marginNotes, style),
+      lines: convertRowsToLines(mergeTaggedRows(rows), marginNotes, style),
       footnoteLines: footnotePages[index]?.map((row) => row.text) ?? [],
     })),
   );

@@ -14,6 +14,12 @@ const NEIGHBOUR_OFFSETS = [-2, -1, 1, 2];
 const ACT_HEADINGS = [SCHEDULE_HEADING, STATE_AMENDMENT_HEADING, STATE_LABEL, /^FORM\b/];
 const PAGE_NUMBER = /^[-– ]*(?:page )?\d{1,4}(?: ?(?:of|\/) ?\d{1,3})?[-– ]*$|^\([ivx]+\)$/i;
 
+/** Many pages of a table can end in the same words, such as "and fine." */
+const SENTENCE_REMAINDER = /^\p{Ll}.*[.;,]$/u;
+
+/** A long table repeats "1 2 3" or "(1) (2) (3)" above its columns on each page. */
+const COLUMN_NUMBERS = /^\(?1\)? \(?2\)?(?: \(?\d\)?)+$/;
+
 /** Headers that are known without repetition: the Gazette's, and "(Part III.—Fundamental Rights)". */
 const PUBLISHER_HEADER =
   /^.{0,25}(?:GAZETTE\b.{0,15}EXTRA ?ORDINARY|भारत ?का ?राजपत्र[ :]*असाधारण)|^\((?:Part [IVX]+[A-C]?\.? ?[—–-].*|\w+ Schedule\.?)\)$/;
@@ -21,8 +27,11 @@ const PUBLISHER_HEADER =
 /** Reduces a line to what stays the same from page to page. The act's own lines reduce to "". */
 function getHeaderKey(text = ''): string {
   if (PAGE_NUMBER.test(text)) return 'page number';
+  if (SENTENCE_REMAINDER.test(text)) return '';
   if (hasEditorialWording(text) || ACT_HEADINGS.some((pattern) => pattern.test(text))) return '';
-  return DIVISION_HEADING.test(text) ? text : text.replace(/\P{L}/gu, '');
+  return DIVISION_HEADING.test(text) || COLUMN_NUMBERS.test(text)
+    ? text
+    : text.replace(/\P{L}/gu, '');
 }
 
 /** Finds the keys that repeat on nearby pages, throughout the document or through one part of it. */

@@ -6,6 +6,7 @@ import { joinLines } from './typography.js';
 export const CELL_SEPARATOR = ' | ';
 
 const ENTRY_NUMBER = /^[⁰¹²³⁴-⁹ ]*\[?\d+[A-Z]{0,2}(?:\.|$| ?\(| [A-Z])/;
+const ENTRY_LETTER = /^\([a-z]{1,4}\)(?! of )/;
 
 function measureOverlap(first: Cell, second: Cell): number {
   return Math.min(first.right, second.right) - Math.max(first.left, second.left);
@@ -22,6 +23,7 @@ export function isTableRow(line: SourceLine): boolean {
 
 /** True if `line` holds the wrapped remainder of the cells that start on `firstLine`. */
 export function continuesTableRow(firstLine: SourceLine, line: SourceLine): boolean {
+  if (line.startsTableRow) return false;
   const columns = firstLine.cells ?? [];
   const cells = line.cells ?? [];
   const spansColumns = cells.some(
@@ -29,7 +31,11 @@ export function continuesTableRow(firstLine: SourceLine, line: SourceLine): bool
   );
   const [firstCell] = cells;
   if (!firstCell || spansColumns || DIVISION_HEADING.test(line.text)) return false;
-  if (findColumnIndex(columns, firstCell) === 0 && ENTRY_NUMBER.test(firstCell.text)) return false;
+  const isNextClause =
+    cells.length === columns.length &&
+    [firstLine, line].every(({ text }) => ENTRY_LETTER.test(text));
+  const startsEntry = isNextClause || ENTRY_NUMBER.test(firstCell.text);
+  if (findColumnIndex(columns, firstCell) === 0 && startsEntry) return false;
 
   const hasSentenceRemainder = cells.some((cell) => /^\p{Ll}/u.test(cell.text));
   return hasSentenceRemainder || !(line.hasGapAbove || cells.length === columns.length);

@@ -20,6 +20,8 @@ export interface SourceLine {
   marginHeading?: string;
   /** Horizontally separate pieces of the line. Only a PDF has them. */
   cells?: Cell[];
+  /** The PDF's tags declare a new table row here. */
+  startsTableRow?: boolean;
 }
 
 export interface Paragraph {

@@ -11,7 +11,7 @@ const MIN_HEADER_CELL_GAP = 1.5;
 const MAX_WRAPPED_ROW_SPACING = 1.45;
 
 /** A hanging clause number or an omission mark stands apart from its text without being a cell. */
-const HANGING_LABEL =
+export const HANGING_LABEL =
   /^[^\p{L}\d]*(?:\w{1,5}\)(?: ?\(\w{1,5}\))?|(?:\d+[A-Z]{0,2}|\w|[ivxIVX]+)\.|\d+\. ?\(\w+\))?[^\p{L}\d]*$/u;
 
 /** Justification can spread a line's words as far apart as cells, but it spreads them evenly. */
@@ -48,6 +48,7 @@ export function splitIntoCells(rows: Row[]): Cell[][] {
   }
 
   return rows.map((row, index) => {
+    if (row.taggedCells) return row.taggedCells;
     const cells: Cell[] = [];
     for (const phrase of isSpreadByJustification(row) ? [row] : row.phrases) {
       const previous = cells.at(-1);

@@ -12,6 +12,7 @@ import {
 import { ActParseError } from '../errors.js';
 import { MAX_ACT_PAGES } from '../limits.js';
 import { errorMessages } from '../messages.js';
+import { addCellTags, type MarkedRun } from './cell-tags.js';
 import type { TextRun } from './geometry.js';
 import { repairLetterSpacing } from './letter-spacing.js';
 
@@ -36,9 +37,15 @@ function isTruncated(bytes: Buffer): boolean {
 
 async function readRuns(page: PDFPageProxy): Promise<TextRun[]> {
   const viewport = page.getViewport({ scale: 1 });
-  const { items } = await page.getTextContent();
-  return items.flatMap((item) => {
-    if (!('str' in item) || item.str.trim() === '') return [];
+  const { items } = await page.getTextContent({ includeMarkedContent: true });
+  const openIds: (string | undefined)[] = [];
+  const runs = items.flatMap((item): MarkedRun[] => {
+    if (!('str' in item)) {
+      if (item.type === 'endMarkedContent') openIds.pop();
+      else openIds.push(item.id);
+      return [];
+    }
+    if (item.str.trim() === '') return [];
     const [scaleX = 0, skewY = 0, , scaleY = 0, left = 0, baseline = 0] = Util.transform(
       viewport.transform,
       item.transform,
@@ -46,8 +53,10 @@ async function readRuns(page: PDFPageProxy): Promise<TextRun[]> {
     // Watermarks run diagonally.
     if (Math.abs(skewY) > scaleX * MAX_UPRIGHT_SLOPE) return [];
     const fontSize = Math.round(Math.abs(scaleY) * 2) / 2;
-    return [{ text: item.str, left, right: left + item.width, baseline, fontSize }];
+    const contentId = openIds.findLast(Boolean) ?? '';
+    return [{ text: item.str, left, right: left + item.width, baseline, fontSize, contentId }];
   });
+  return addCellTags(runs, page);
 }
 
 /** OCR software lays invisible text over the picture of each page. */

@@ -1,3 +1,10 @@
+/** Locates a paragraph among the tables that a tagged PDF declares on one page. */
+export interface CellTag {
+  tableIndex: number;
+  rowIndex: number;
+  columnIndex: number;
+}
+
 /** A piece of upright text. Coordinates are points, with `baseline` measured from the page's top. */
 export interface TextRun {
   text: string;
@@ -5,6 +12,8 @@ export interface TextRun {
   right: number;
   baseline: number;
   fontSize: number;
+  /** The runs of one paragraph share one object. */
+  cellTag?: CellTag;
 }
 
 export interface Column {

@@ -92,16 +92,19 @@ export function convertRowsToLines(
     // Line spacing varies within a page, so a gap after a full line in mid-sentence means nothing.
     const isWrapped =
       column.right - above.right < row.fontSize && /\p{Ll}(?<!\bor|\band)$/u.test(above.text);
+    const isTagged = row.taggedCells !== undefined;
     const { text, markers } = extractMarkers(row.text);
     return {
       text,
       markers,
       notes: [],
-      hasGapAbove: !isWrapped && spacing > PARAGRAPH_GAP_RATIO * style.lineSpacing,
+      hasGapAbove: isTagged || (!isWrapped && spacing > PARAGRAPH_GAP_RATIO * style.lineSpacing),
       isShort: rightIndent > MIN_SHORT_LINE_INDENT,
       isCentered:
         indent > MIN_CENTERED_INDENT && Math.abs(indent - rightIndent) < CENTERING_TOLERANCE,
       cells: cells[index],
+      // A page's first row may be the remainder of the previous page's last.
+      startsTableRow: isTagged && index > 0,
     };
   });
   for (const note of marginNotes) attachMarginNote(note, rows, lines);

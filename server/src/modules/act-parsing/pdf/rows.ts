@@ -1,10 +1,13 @@
 import { convertToSuperscript } from '../layout/markers.js';
+import type { Cell } from '../layout/types.js';
 import { cleanText } from '../layout/typography.js';
 import { findMainFontSize, type TextRun } from './geometry.js';
 
 /** All the text on one baseline. */
 export interface Row extends TextRun {
   phrases: TextRun[];
+  /** Set if the row is a whole row of a tagged table, which may span several baselines. */
+  taggedCells?: Cell[];
 }
 
 // Distances are fractions of the font size.
@@ -13,6 +16,9 @@ const MIN_WORD_GAP = 0.12;
 const MAX_WORD_GAP = 0.65;
 const MIN_SUPERSCRIPT_RISE = 0.15;
 const MAX_MARKER_GAP = 2;
+const MAX_JUSTIFIED_GAP = 2;
+
+const MIN_CELL_JUMP_COUNT = 3;
 
 /** Words outweigh numbers, so that a footnote marker never sets the baseline. */
 function weighRun(run: TextRun): number {
@@ -51,7 +57,19 @@ function mergeRuns(runs: TextRun[]): TextRun {
     right: Math.max(...runs.map((run) => run.right)),
     baseline,
     fontSize: findMainFontSize(runs),
+    cellTag: longestRun.cellTag,
   };
+}
+
+/** True if the page draws a table cell by cell, jumping from one cell's last line to the next one's first. */
+function isDrawnByCell(runs: TextRun[]): boolean {
+  const cellJumps = runs.filter((run, index) => {
+    const previous = runs[index - 1];
+    return (
+      previous && run.left > previous.right && run.baseline < previous.baseline - previous.fontSize
+    );
+  });
+  return cellJumps.length >= MIN_CELL_JUMP_COUNT;
 }
 
 /**
@@ -60,13 +78,16 @@ function mergeRuns(runs: TextRun[]): TextRun {
  */
 export function buildPhrases(runs: TextRun[]): TextRun[] {
   const groups: TextRun[][] = [];
+  const hasWholeCells = isDrawnByCell(runs);
   for (const [index, run] of runs.entries()) {
     const previous = runs[index - 1];
+    // Justification spreads the words of a narrow cell as far apart as columns.
+    const maxGap = hasWholeCells && /^\p{Ll}/u.test(run.text) ? MAX_JUSTIFIED_GAP : MAX_WORD_GAP;
     const isAdjacent =
       previous &&
+      previous.cellTag?.columnIndex === run.cellTag?.columnIndex &&
       isOnSameBaseline(previous, run) &&
-      Math.abs(run.left - previous.right) <
-        MAX_WORD_GAP * Math.max(run.fontSize, previous.fontSize);
+      Math.abs(run.left - previous.right) < maxGap * Math.max(run.fontSize, previous.fontSize);
     if (isAdjacent) groups.at(-1)?.push(run);
     else groups.push([run]);
   }
