@@ -249,4 +249,10 @@ describe('section text', () => {
       { seed: 1, numRuns: 60 },
     );
   });
+
+  it('leaves one full stop where an unpaired bracket stood between two', async () => {
+    const act = await parseLines(FIRST_SECTION, '2. Tolls.—A toll is due.].');
+
+    expect(act.sections[1]?.text).toBe('A toll is due.');
+  });
 });

@@ -46,7 +46,7 @@ export function extractMarkers(line: string): { text: string; markers: string[] 
 
 /**
  * Square brackets enclose amended words. A pair that spans paragraphs cannot be followed on a
- * phone's screen, so only pairs within `text` stay.
+ * phone's screen, so only pairs within `text` stay. An unpaired ".]." leaves one full stop.
  */
 export function removeUnpairedBrackets(text: string): string {
   const openOffsets: number[] = [];
@@ -58,7 +58,7 @@ export function removeUnpairedBrackets(text: string): string {
   const unpairedOffsets = new Set([...openOffsets, ...unmatchedOffsets]);
   if (unpairedOffsets.size === 0) return text;
   return cleanText(
-    text.replace(/[[\]]/g, (bracket, offset: number) =>
+    text.replace(/(?<=\.)\]\.|[[\]]/g, (bracket, offset: number) =>
       unpairedOffsets.has(offset) ? '' : bracket,
     ),
   );

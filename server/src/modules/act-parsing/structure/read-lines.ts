@@ -12,6 +12,7 @@ import { splitMarkedHeading } from './headings.js';
 import { readSections, type Contents } from './read-sections.js';
 import { listOpenings } from './section-openings.js';
 import { selectSections } from './select-sections.js';
+import { repairWordSpacing } from './word-spacing.js';
 
 /** Contents, lists and schedules are numbered too. */
 const MAX_NUMBERED_LINE_COUNT = 4 * MAX_ACT_SECTIONS;
@@ -41,7 +42,8 @@ function findBodyStart(lines: SourceLine[]): number {
 }
 
 /** Finds an act's structure in the lines of a PDF or of plain text. */
-export function readLines(lines: SourceLine[]): ActDraft {
+export function readLines(sourceLines: SourceLine[]): ActDraft {
+  const lines = repairWordSpacing(sourceLines);
   const bodyStart = findBodyStart(lines);
   const [frontLines, actLines] = [lines.slice(0, bodyStart), lines.slice(bodyStart)];
 
