@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { parseLines } from './fixtures.js';
+import { listWarnings, parseLines } from './fixtures.js';
 
 const XML = `<?xml version="1.0"?>
 <akomaNtoso xmlns="http://docs.oasis-open.org/legaldocml/ns/akn/3.0"><act>
@@ -53,5 +53,28 @@ describe('Akoma Ntoso', () => {
 
   it("ignores a converter's placeholder date", async () => {
     expect((await parseLines(XML.replace('2024-03-01', '1980-01-01'))).asOfDate).toBeNull();
+  });
+
+  it("prefers the printed act number to the URI's", async () => {
+    const xml = XML.replace('<preface>', '<preface><p>Act, No. 5 of 2020</p>');
+
+    expect(await parseLines(xml)).toMatchObject({ actNumber: '5 of 2020', notes: [] });
+  });
+
+  it('reads a date that is marked up as the first section as front matter', async () => {
+    const dateSection = `<section><num>21st.</num><heading>March, 2020</heading>
+      <content><p>Whereas ferries need a law:</p></content></section>`;
+
+    expect(await parseLines(XML.replace('<body>', `<body>${dateSection}`))).toMatchObject({
+      enactmentDate: '2020-03-21',
+      preamble: 'Whereas ferries need a law:',
+      sections: [{ number: '1' }],
+    });
+  });
+
+  it('warns of a schedule that the file holds twice', async () => {
+    const act = await parseLines(XML.replace(/<attachment>.*<\/attachment>/s, '$&$&'));
+
+    expect(listWarnings(act)).toEqual(['duplicate_schedule']);
   });
 });

@@ -30,6 +30,16 @@ describe('warnings', () => {
     expect(listWarnings(await parseLines(...lines))).toEqual([expected]);
   });
 
+  it.each([
+    ['A toll is due. Sub-section (1) exempts children.', ['missing_labels']],
+    ['(1) A toll is due. (2) Sub-section (1) exempts children.', []],
+    ['A toll is due under sub-section (1) of section 9.', []],
+  ])('for sections that read %j, reports %j', async (text, expected) => {
+    const sections = [2, 3, 4].map((number) => `${number}. Tolls.—${text}`);
+
+    expect(listWarnings(await parseLines(FIRST_SECTION, ...sections))).toEqual(expected);
+  });
+
   it('localizes a warning to the requested language', async () => {
     const bytes = Buffer.from(`${FIRST_SECTION}\n${createSection('3')}`);
 

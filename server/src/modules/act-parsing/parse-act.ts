@@ -6,6 +6,7 @@ import { errorMessages } from './messages.js';
 import { checkSections } from './review/checks.js';
 import { resolveIdentity } from './review/identity.js';
 import { findNoticeHints } from './review/notice-hints.js';
+import { checkSource } from './review/source-checks.js';
 import type { ParseActInput, ParsedAct } from './schemas.js';
 
 /**
@@ -27,6 +28,7 @@ export async function parseAct(input: ParseActInput): Promise<ParsedAct> {
     ...(identity.title === null ? [createActWarning('missing_title')] : []),
     ...(identity.year === null ? [createActWarning('missing_year')] : []),
     ...draft.warnings,
+    ...checkSource(draft),
     ...checkSections(draft.sections, listedNumbers, identity.unitName),
   ];
   return {

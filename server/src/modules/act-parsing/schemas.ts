@@ -51,6 +51,8 @@ export const ParseWarningCode = StringEnum([
   'repeated_text',
   'missing_heading',
   'unusual_number',
+  'missing_labels',
+  'duplicate_schedule',
   'skipped_record',
   'unused_column',
   'unreadable_page',

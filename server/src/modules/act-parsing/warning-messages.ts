@@ -44,6 +44,14 @@ export const sectionWarningMessages = {
 
 /** Each message takes the warning's subject, such as a page list or a column name. */
 export const actWarningMessages = {
+  missing_labels: (numbers: string): LocalizedText => ({
+    en: `The file has lost labels such as (1) and (a), for example in sections ${numbers}. Use a copy that has them, such as the PDF from India Code.`,
+    hi: `फ़ाइल में (1) और (a) जैसे क्रमांक गायब हैं, जैसे धारा ${numbers} में। ऐसी कॉपी दें जिसमें ये हों, जैसे India Code की PDF।`,
+  }),
+  duplicate_schedule: (title: string): LocalizedText => ({
+    en: `The file has "${title}" more than once. Readers will see every copy, so check which is in force.`,
+    hi: `फ़ाइल में "${title}" एक से ज़्यादा बार है। पाठकों को हर कॉपी दिखेगी, इसलिए देख लें कि कौन-सी लागू है।`,
+  }),
   skipped_record: (excerpt: string): LocalizedText => ({
     en: `An entry with no section number was left out: "${excerpt}"`,
     hi: `बिना धारा नंबर की एक प्रविष्टि छोड़ दी गई: "${excerpt}"`,

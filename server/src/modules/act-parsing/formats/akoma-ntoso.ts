@@ -32,6 +32,7 @@ type NoteIndex = Map<string, string>;
 const UNIT_NAMES = ['section', 'article', 'rule'];
 const DIVISION_NAMES = ['book', 'title', 'part', 'chapter'];
 const LABEL_NAMES = ['num', 'heading'];
+const ORDINAL_DATE = /^\d{1,2}(?:st|nd|rd|th)\.? [A-Za-z]+,? \d{4}\.?$/;
 
 /** The Slaw converter writes this expression date when it is given none. */
 const PLACEHOLDER_DATE = '1980-01-01';
@@ -42,13 +43,16 @@ function readNotes(element: XmlElement | undefined, noteIndex: NoteIndex): strin
     .filter(Boolean);
 }
 
-function readSchedule(element: XmlElement, noteIndex: NoteIndex): ParsedSchedule {
-  const label = LABEL_NAMES.map((name) => readText(findChild(element, name)))
+function readLabel(element: XmlElement): string {
+  return LABEL_NAMES.map((name) => readText(findChild(element, name)))
     .join(' ')
     .trim();
+}
+
+function readSchedule(element: XmlElement, noteIndex: NoteIndex): ParsedSchedule {
   return {
     title: formatTitle(
-      label || (findDescendant(element, 'FRBRalias')?.attributes.value ?? 'Schedule'),
+      readLabel(element) || (findDescendant(element, 'FRBRalias')?.attributes.value ?? 'Schedule'),
     ),
     text: formatParagraphs(readParagraphs(element, LABEL_NAMES)),
     amendmentNotes: readNotes(element, noteIndex),
@@ -112,14 +116,30 @@ function addBodyContent(
   }
 }
 
-function readMetadata(act: XmlElement, noteIndex: NoteIndex): ActDraft {
+/** A converter can take the date "21st March, 1908" for a section that holds the preamble. */
+function findDateSection(body: XmlElement): XmlElement | undefined {
+  const [first] = listChildren(body);
+  return first && ORDINAL_DATE.test(readLabel(first)) ? first : undefined;
+}
+
+function readMetadata(
+  act: XmlElement,
+  dateSection: XmlElement | undefined,
+  noteIndex: NoteIndex,
+): ActDraft {
   const frontElements = ['coverPage', 'preface', 'preamble'].map((name) => findChild(act, name));
   const title = readText(findDescendant(findChild(act, 'preface'), 'shortTitle', 'docTitle'));
   const frontParagraphs = frontElements.flatMap((element) => readParagraphs(element));
+  if (dateSection) {
+    const enactmentDate = `[${readLabel(dateSection).replace('.', '')}]`;
+    frontParagraphs.push(enactmentDate, ...readParagraphs(dateSection, LABEL_NAMES));
+  }
   const frontMatter = readFrontMatter(frontParagraphs.filter((text) => text !== title));
   const work = findDescendant(act, 'FRBRWork');
   const workUri = findChild(work, 'FRBRuri')?.attributes.value ?? '';
   const [, year, number] = /\/(\d{4})(?:-\d\d-\d\d)?\/0*([1-9]\d*)?/.exec(workUri) ?? [];
+  // Converters put a default number in the URI, so a printed number outranks it.
+  const printsArabicNumber = /^\d/.test(frontMatter.actNumber ?? '');
   const date = findChild(findDescendant(act, 'FRBRExpression'), 'FRBRdate')?.attributes.date ?? '';
   const isRealDate =
     date !== PLACEHOLDER_DATE &&
@@ -131,11 +151,11 @@ function readMetadata(act: XmlElement, noteIndex: NoteIndex): ActDraft {
     title:
       title || cleanText(findChild(work, 'FRBRalias')?.attributes.value ?? '') || frontMatter.title,
     year: year ? Number(year) : frontMatter.year,
-    actNumber: number ? `${number} of ${year}` : frontMatter.actNumber,
+    actNumber: number && !printsArabicNumber ? `${number} of ${year}` : frontMatter.actNumber,
     asOfDate: isRealDate ? date : frontMatter.asOfDate,
     notes: [
       ...frontMatter.notes,
-      ...frontElements.flatMap((element) => readNotes(element, noteIndex)),
+      ...[...frontElements, dateSection].flatMap((element) => readNotes(element, noteIndex)),
       formatParagraphs(readParagraphs(findChild(act, 'conclusions'))),
     ],
   });
@@ -154,8 +174,10 @@ export function readAkomaNtoso(text: string): ActDraft {
       readText(note),
     ]),
   );
-  const draft = readMetadata(act, noteIndex);
-  addBodyContent(draft, body, EMPTY_OUTLINE, noteIndex);
+  const dateSection = findDateSection(body);
+  const draft = readMetadata(act, dateSection, noteIndex);
+  const children = body.children.filter((child) => child !== dateSection);
+  addBodyContent(draft, { ...body, children }, EMPTY_OUTLINE, noteIndex);
   const attachments = listDescendants(root, 'component', 'attachment').map((element) =>
     readSchedule(element, noteIndex),
   );

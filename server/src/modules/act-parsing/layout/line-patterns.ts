@@ -94,7 +94,7 @@ export const LONG_TITLE =
 
 /** Captures the number and the year of "ACT NO. 25 OF 1955". */
 export const ACT_NUMBER =
-  /^[[(]?(?:(?:[A-Z]\w+\]? ){0,3}(?:ACT|Act(?= [Nn]o)),? ?(?:[Nn][Oo]\.?)?|N[Oo]\.?) ?(\d+|[IVXLC]+) ?(?:OF|[Oo]f) ?(\d{4})\W*$/;
+  /^[[(]?(?:(?:[A-Z]\w+\]? ){0,3}(?:ACT|Act(?=,? [Nn]o)),? ?(?:[Nn][Oo]\.?)?|N[Oo]\.?) ?(\d+|[IVXLC]+) ?(?:OF|[Oo]f) ?(\d{4})\W*$/;
 
 export const AS_OF_DATE =
   /^(?:[[(] ?as (?:on|(?:modified|amended) up ?to)|last updated?)\b.{0,30}\d{4}\W*$/i;
