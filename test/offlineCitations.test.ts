@@ -38,7 +38,12 @@ const niAct = createCopy({
 });
 const crpc = createCopy({
   shortNames: ['CrPC'],
-  sections: [{ number: '138' }, { number: '156', text: SUBSECTIONS }, { number: '438' }],
+  sections: [
+    { number: '138' },
+    { number: '156', text: SUBSECTIONS },
+    { number: '320', text: 'Sections 406 and 420, IPC.' },
+    { number: '438' },
+  ],
 });
 const ipc = createCopy({
   shortNames: ['IPC'],
@@ -98,6 +103,8 @@ test.each([
   ['420/406 ipc', ['IPC 406', 'IPC 420', 'BNS 318(4)']],
   ['406 IPC and 138 NI Act', ['NI Act 138', 'IPC 406']],
   ['138 Companies Act', []],
+  ['35', ['Limitation Act 35', 'Limitation Act 35']],
+  ['injunctions', ['CPC ']],
   ['Order 39 Rule 1', ['CPC 1']],
   ['O.XXXIX R.2 CPC', ['CPC 2']],
 ])('"%s" finds %j', async (searchText, expected) => {

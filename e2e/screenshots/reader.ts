@@ -11,6 +11,8 @@ scenario('acts tab', async ({ app, page, logins, capture }) => {
   for (const [name, searchText] of Object.entries({
     phrase: 'security deposit',
     mapping: 'IPC 420',
+    schedule: 'article 2 STA',
+    'missing-act': 'motor vehicles act',
     empty: 'qzxv',
   })) {
     const response = page.waitForResponse(/\/search\?/);
@@ -29,11 +31,15 @@ scenario('reading an act', async ({ app, page, logins, capture }) => {
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   await capture('contents', { small: true });
   await page.getByRole('button', { name: /Schedule/i }).click();
-  await capture('schedule');
+  await capture('schedule', { small: true });
+  await page.getByRole('button', { name: 'Copy or share 1' }).click();
+  await capture('quotation', { small: true });
+  await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Section 11,' }).click();
   await capture('section-notice');
   await page.getByRole('button', { name: 'Contents' }).click();
+  await capture('contents-current');
   await page.getByRole('button', { name: 'Section 6,' }).click();
   await capture('section', { small: true, largeText: true });
   await page.getByRole('button', { name: 'Find an advocate' }).scrollIntoViewIfNeeded();

@@ -90,6 +90,10 @@ describe('a citation of a schedule', () => {
     ]);
   });
 
+  test('of a whole Order is found beside its subject', async () => {
+    expect(await listHeadings('order 7 plaint')).toEqual(['Order VII - Plaint']);
+  });
+
   test('of a rule that does not exist offers the act', async () => {
     expect(await search('Order 39 Rule 7 CPC')).toMatchObject({
       acts: [{ year: 1908 }],

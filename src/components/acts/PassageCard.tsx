@@ -29,9 +29,10 @@ export function PassageCard({
   ...passage
 }: PassageCardProps): ReactElement {
   const { t } = useTranslation();
-  const unitLabel = scheduleTitle
+  const provisionLabel = scheduleTitle
     ? formatSchedulePart(passage.actTitle, scheduleTitle, passage.provision)
     : t(`acts.unit.${unitName}`, { number: passage.provision });
+  const unitLabel = passage.provision ? provisionLabel : t('acts.schedules');
   const repealLabel = passage.actStatus === 'repealed' && t('acts.status.repealed');
   const noticeLabel = passage.notice && t(`acts.notices.${passage.notice.kind}`);
   const label = [unitLabel, passage.actTitle, passage.heading, repealLabel, noticeLabel]

@@ -1,7 +1,7 @@
 import { findCitedParagraph } from '../../../server/src/shared/paragraph-labels';
 import type { TextRange } from '../../utils/textRanges';
 import { createTimeSlicer } from '../../utils/timeSlicing';
-import { readCitations } from '../../utils/typedCitations';
+import { listNameWords, readCitations } from '../../utils/typedCitations';
 import { createSnippet, findWordRanges, splitWords } from '../../utils/wordMatching';
 import { findCitedSchedules } from './citedSchedules';
 import {
@@ -120,5 +120,9 @@ export async function findInActs(
         .slice(0, MAX_FIND_RESULTS);
     }
   }
-  return bestMatches.map((match) => createResult(match, words));
+  // After "section 420", the sections that mention it are of use. After "420 IPC", they are noise.
+  const citedMatches = bestMatches.filter(({ rank }) => rank <= RANKS.counterpart);
+  const namesAct = readings.every((reading) => listNameWords(reading).length > 0);
+  const matches = namesAct && citedMatches.length > 0 ? citedMatches : bestMatches;
+  return matches.map((match) => createResult(match, words));
 }

@@ -64,8 +64,10 @@ export function createWordMatcher(words: string[]): Matcher {
   const anyWordPattern = createWordStartPattern(words.join('|'));
 
   return (passage) => {
-    const { text } = passage;
-    const heading = passage.isContinuation ? '' : passage.heading;
+    const { text, scheduleTitle, isContinuation } = passage;
+    // A bare number cites a section, so a rule or article is matched by its number as a word.
+    const number = scheduleTitle ? passage.number : '';
+    const heading = isContinuation ? '' : `${number} ${passage.heading}`;
     if (!wordPatterns.every((pattern) => pattern.test(heading) || pattern.test(text))) return null;
     const offset = text.search(phrasePattern);
     if (wordPatterns.every((pattern) => pattern.test(heading)))

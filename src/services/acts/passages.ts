@@ -9,7 +9,7 @@ export interface Passage
     Pick<ActSection, 'number' | 'heading' | 'text'>,
     Partial<Pick<ActSection, 'notice' | 'counterparts'>> {
   scheduleTitle?: string;
-  /** Set where an earlier line has the same heading, which must match only once. */
+  /** Set where an earlier passage has the same heading, which must match only once. */
   isContinuation?: boolean;
   location: ({ sectionId: string } | { scheduleIndex: number }) & { paragraphIndex?: number };
 }
@@ -27,9 +27,16 @@ export function createCitedPassage(part: CitedPart): Passage {
 
 function listSchedulePassages({ title, text }: Schedule, scheduleIndex: number): Passage[] {
   const entries = listScheduleEntries(text);
-  return text.split('\n').map((line, index) => {
+  const titlePassage = {
+    number: '',
+    heading: title,
+    text: '',
+    scheduleTitle: title,
+    location: { scheduleIndex },
+  };
+  const linePassages = text.split('\n').map((line, index) => {
     const entry = findEntryAt(entries, index);
-    const isContinuation = index !== (entry?.paragraphIndex ?? 0);
+    const isContinuation = index !== entry?.paragraphIndex;
     return {
       number: entry?.provision ?? '',
       heading: entry?.heading ?? title,
@@ -39,6 +46,7 @@ function listSchedulePassages({ title, text }: Schedule, scheduleIndex: number):
       location: { scheduleIndex, paragraphIndex: index },
     };
   });
+  return [titlePassage, ...linePassages];
 }
 
 /** Each function reads one small batch of the act's passages. */

@@ -68,12 +68,18 @@ export function findCitedSchedules(
   const hasOtherWords = otherWords.some(isDistinctiveWord) || acts?.length === 0;
   const citesConstitution =
     citation.unitName === 'article' && (acts?.some(({ title }) => isConstitution(title)) ?? true);
-  if ((hasOtherWords || citesConstitution) && !isCertainCitation(citation)) return null;
+  if (citesConstitution && !isCertainCitation(citation)) return null;
 
   const matches = index.schedules
     .filter(({ act }) => acts?.some(({ summary }) => summary?.id === act.id) ?? true)
     .filter(({ title }) => citesTitle(citation, title))
     .flatMap((schedule) => findCitedParts(citation, schedule).map((part) => ({ schedule, part })));
+  const otherTerms = listContentTerms(otherWords.join(' '));
+  // The subject confirms the citation in "Order 39 injunction", but not in "protection order 7 days".
+  const isDescribed = ({ part }: ScheduleMatch): boolean =>
+    listContentTerms(part.heading).some((term) => term !== 'order' && otherTerms.includes(term));
+  if (hasOtherWords && !isCertainCitation(citation) && !matches.some(isDescribed)) return null;
+
   const isUnambiguous = matches.length === 1 && !hasOtherWords;
   return {
     hits: matches

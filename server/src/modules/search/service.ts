@@ -71,7 +71,10 @@ export async function searchLibrary(
     searchForms(db, editorialSearch),
   ]);
 
-  const { catalog, citations, words } = statutes;
+  const { catalog, citations, words, schedules } = statutes;
+  // The words "order" and "CPC" match every civil form, and none of them answers the citation.
+  if (schedules[0]?.isUnambiguous) return { ...NO_RESULTS, schedules };
+
   const isProblem = areaIds.length > 0 && !citations.isWholeQuery && words.quoted.length === 0;
   const guide = isProblem ? blogs[0] : undefined;
   const matches = removeDuplicates([
@@ -90,7 +93,7 @@ export async function searchLibrary(
     acts: listActResults(statutes, text).slice(0, MAX_ACTS),
     missingActTitle: getMissingActTitle(statutes.namedActs),
     sections: await loadSectionHits(db, catalog, matches.slice(0, limit), words.terms),
-    schedules: statutes.schedules,
+    schedules,
     mappingNotes: citations.mappingNotes,
     forms,
     blogs,

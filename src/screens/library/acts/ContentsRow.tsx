@@ -25,7 +25,7 @@ export function ContentsRow({
 }: ContentsRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const currentPill = isCurrent && <Pill tone="primary" label={t('acts.current')} />;
+
   if (entry.kind === 'section') {
     const address = { actId: act.id, sectionId: entry.section.id };
     return (
@@ -34,7 +34,7 @@ export function ContentsRow({
         section={entry.section}
         onPress={() => navigation.navigate('SectionReader', address)}
       >
-        {currentPill}
+        {isCurrent && <Pill tone="primary" label={t('acts.current')} />}
       </SectionRow>
     );
   }
@@ -53,8 +53,7 @@ export function ContentsRow({
         <ListRow
           icon="list-outline"
           title={entry.title}
-          subtitle={entry.subtitle}
-          trailing={currentPill}
+          subtitle={isCurrent ? t('acts.current') : entry.subtitle}
           onPress={() =>
             navigation.navigate('ScheduleReader', {
               actId: act.id,

@@ -17,6 +17,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLibrarySearch, type LibraryResults } from '../../../hooks/useLibrarySearch';
 import { getHitReaderParams, getScheduleReaderParams } from '../../../navigation/sectionParams';
 import { formatCitation } from '../../../utils/formatCitation';
+import { groupFormFiles } from '../../../utils/groupFormFiles';
 
 function MappingNote({
   mappedFrom,
@@ -31,17 +32,16 @@ function MappingNote({
   return <Notice tone="info" icon="swap-horizontal" message={message} />;
 }
 
-/** Schedules go first if one is cited, or if its heading has more of the words than the best section's. */
+/** Schedules go first if one is cited, or if its heading fits better than the best section's. */
 function areSchedulesFirst({
+  practiceAreas: [area],
   schedules: [schedule],
   sections: [section],
-}: Pick<LibraryResults, 'schedules' | 'sections'>): boolean {
-  if (!schedule) return false;
-  const sectionWordCount = section?.headingHighlights.length ?? 0;
-  return (
-    schedule.match === 'citation' ||
-    schedule.headingHighlights.length > Math.max(1, sectionWordCount)
-  );
+}: Pick<LibraryResults, 'practiceAreas' | 'schedules' | 'sections'>): boolean {
+  if (schedule?.match === 'citation') return true;
+  // A rule of civil procedure is rarely the answer to a problem in another area of law.
+  if (!schedule || (area && area.id !== 'civil')) return false;
+  return schedule.headingHighlights.length > Math.max(1, section?.headingHighlights.length ?? 0);
 }
 
 function ScheduleResults({ schedules }: Pick<LibraryResults, 'schedules'>): ReactElement {
@@ -62,6 +62,7 @@ function ScheduleResults({ schedules }: Pick<LibraryResults, 'schedules'>): Reac
 }
 
 function ResultGroups({
+  practiceAreas,
   missingActTitle,
   mappingNotes,
   acts,
@@ -73,7 +74,7 @@ function ResultGroups({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = [mappingNotes, acts, sections, schedules, blogs, forms].flat().length;
-  const hasSchedulesFirst = areSchedulesFirst({ schedules, sections });
+  const hasSchedulesFirst = areSchedulesFirst({ practiceAreas, schedules, sections });
   const missingActText = missingActTitle && t('acts.missingAct', { title: missingActTitle });
   useAnnouncement(t('acts.resultCount', { count }));
   if (count === 0)
@@ -113,8 +114,8 @@ function ResultGroups({
         <>
           <SectionTitle title={t('acts.results.forms')} />
           <RowGroup>
-            {forms.map((form) => (
-              <FormRow key={form.id} form={form} />
+            {groupFormFiles(forms).map((files) => (
+              <FormRow key={files[0].id} files={files} />
             ))}
           </RowGroup>
         </>

@@ -67,7 +67,7 @@ export function StatuteParagraph({
       <IconButton
         icon="copy-outline"
         color={colors.primary}
-        label={t('acts.copyOrShare', { name: entry?.provision ?? '' })}
+        label={t('acts.copyOrShare', { name: entry?.provision ?? cells?.[0]?.text ?? '' })}
         onPress={onQuote}
       />
     </View>

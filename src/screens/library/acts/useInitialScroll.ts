@@ -3,6 +3,10 @@ import type { FlatList, FlatListProps } from 'react-native';
 
 const SCREEN_ROW_COUNT = 10;
 const MAX_INITIAL_ROW_COUNT = 150;
+/** Leaves the preceding row in view. */
+const TOP_OFFSET = 120;
+const MAX_ATTEMPT_COUNT = 20;
+const RETRY_DELAY_MS = 100;
 
 type ScrollProps<Item> = Pick<
   FlatListProps<Item>,
@@ -12,24 +16,24 @@ type ScrollProps<Item> = Pick<
 /** Returns list props that open it at row `index`. `initialScrollIndex` needs fixed row heights. */
 export function useInitialScroll<Item>(index: number): ScrollProps<Item> {
   const listRef = useRef<FlatList<Item>>(null);
-  const isPendingRef = useRef(true);
+  const attemptCountRef = useRef(0);
   if (index < 0) return {};
 
   function scrollToRow(): void {
-    if (!isPendingRef.current) return;
-    isPendingRef.current = false;
-    listRef.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
+    attemptCountRef.current += 1;
+    listRef.current?.scrollToIndex({ index, viewOffset: TOP_OFFSET, animated: false });
   }
 
   return {
     ref: listRef,
     initialNumToRender: Math.min(index + SCREEN_ROW_COUNT, MAX_INITIAL_ROW_COUNT),
-    // The rows report their layouts after the content does.
-    onContentSizeChange: () => requestAnimationFrame(scrollToRow),
-    // Scrolling to the last measured row renders more rows, which changes the content size again.
+    onContentSizeChange: (): void => {
+      if (attemptCountRef.current === 0) scrollToRow();
+    },
+    // The row has no layout yet. Scrolling towards it makes the list render and measure more rows.
     onScrollToIndexFailed: ({ averageItemLength }): void => {
-      isPendingRef.current = true;
       listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+      if (attemptCountRef.current < MAX_ATTEMPT_COUNT) setTimeout(scrollToRow, RETRY_DELAY_MS);
     },
   };
 }
