@@ -57,15 +57,15 @@ export const account = {
     privacy: {
       collected: {
         title: 'What we keep',
-        text: 'Your name, email, requests, messages, reports, bookmarks and the people you block. For advocates, also the profile, photo and certificate. To protect your account, we keep when you signed in and, for 90 days, a scrambled (hashed) form of each internet address that you signed in from. We use all this only to run Pairvi, and we do not store what you search for.',
+        text: 'Your name, email, requests, messages, reports, bookmarks and the people you block. For advocates, also the profile, photo and certificate. We also keep reports about you and whether your account is suspended. To protect your account, we keep when you signed in and, for 90 days, a scrambled (hashed) form of each internet address that you signed in from. We use all this only to run Pairvi, and we do not store what you search for.',
       },
       shared: {
         title: 'Who sees it',
-        text: 'An advocate sees your name and request, and your email or phone only after accepting. Editors can open any advocate’s profile and certificate, even a draft. If either side reports a request, editors see it, its messages and both people’s names and emails. They also see your name and email if you ask for deletion. Nothing is sold or used for advertising.',
+        text: 'An advocate sees your name and request, and your email or phone only after accepting. Editors can open any advocate’s profile and certificate, even a draft. If either side reports a request, editors see it, its messages and both people’s names and emails. They also see your name and email if you ask for deletion or are suspended. Nothing is sold or used for advertising.',
       },
       rights: {
         title: 'Your choices',
-        text: 'In Account you can correct your name and email, export your data, turn off emails, or withdraw your consent by asking us to delete everything.',
+        text: 'In Account you can correct your name and email, export your data, turn off emails, or withdraw your consent by asking us to delete everything. Unless emails are off, we send one last email when your data is erased.',
       },
     },
     grievanceContact: 'Grievance contact',

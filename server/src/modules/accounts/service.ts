@@ -11,7 +11,7 @@ import { messages } from './messages.js';
 import type { UpdateAccountBody } from './schemas.js';
 
 /** Recorded as consent at registration. Raise it when the app's privacy notice changes. */
-export const PRIVACY_NOTICE_VERSION = '1';
+export const PRIVACY_NOTICE_VERSION = '2';
 
 export function parseAccountName(input: string): string {
   const name = normalizeLine(input);
