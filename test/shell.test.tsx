@@ -1,13 +1,13 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { addAccount, addAdvocate, addEditor } from '../dev/standIn/factories';
-import { addRequest } from '../dev/standIn/requestFactories';
+import { addRequest, SAMPLE_REQUEST } from '../dev/standIn/requestFactories';
 import { TEST_PASSWORD } from '../dev/testInputs';
 import { REQUEST_POLL_INTERVAL_MS } from '../src/constants/requests';
 import { openDeepLink } from '../src/navigation/actions';
 import { askConfirmation, showSuccess } from '../src/stores/feedbackStore';
 import { expireSession } from '../src/stores/sessionStore';
 import { fillFields, pressControl } from './support/interactions';
-import { renderApp, setSwitches, standIn } from './support/renderApp';
+import { failRoute, renderApp, setSwitches, standIn } from './support/renderApp';
 
 function renderAccount() {
   return renderApp({ signedInAs: addAccount(standIn.state), screen: 'Account' });
@@ -117,4 +117,14 @@ test('a write that failed offline stops saying so after reconnection', async () 
   await setSwitches({ offline: false });
 
   expect(await screen.findByText('The connection dropped. Try again.')).toBeVisible();
+});
+
+test('a list whose refresh failed says that it may be out of date', async () => {
+  await renderApp({ signedInAs: addRequest(standIn.state).user, screen: 'MyRequests' });
+  await screen.findByText(SAMPLE_REQUEST.subject);
+  failRoute('GET /requests/mine');
+
+  await act(() => jest.advanceTimersByTimeAsync(REQUEST_POLL_INTERVAL_MS));
+
+  expect(await screen.findByRole('button', { name: /may be out of date/ })).toBeVisible();
 });

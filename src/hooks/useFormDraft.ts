@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { readDraft, saveDraft } from '../stores/draftStore';
-import { showSuccess } from '../stores/feedbackStore';
+import { dismissSnackbar, showSuccess, useFeedbackStore } from '../stores/feedbackStore';
 import { useDiscardGuard } from './useDiscardGuard';
 
 /**
@@ -36,6 +36,7 @@ export function useFormDraft<Values extends FieldValues>(
   }, [key, reset, subscribe, getValues]);
 
   function allowLeave(): void {
+    if (useFeedbackStore.getState().snackbar?.text === t('common.draftRestored')) dismissSnackbar();
     reset(getValues());
     guard.allowLeave();
   }

@@ -1,8 +1,10 @@
 import { useMemo, type ReactElement, type Ref } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useScrollEndPadding } from '../../hooks/useInsets';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import {
   listPageItems,
   loadNextPage,
@@ -10,6 +12,7 @@ import {
   type PagedQuery,
 } from '../../hooks/usePagedQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { Notice } from './Notice';
 import { QueryPlaceholder } from './QueryPlaceholder';
 
 interface CardListProps<Item> extends Omit<FlatListProps<Item>, 'onRefresh'> {
@@ -44,6 +47,21 @@ export function NextPagePlaceholder({ query }: { query: PagedQuery<ListPage> }):
   );
 }
 
+function StaleListNotice({ query }: { query: PagedQuery<ListPage> }): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (!query.isRefetchError || !isOnline) return null;
+  return (
+    <View style={styles.content}>
+      <Notice
+        tone="warning"
+        message={t('common.refreshFailed')}
+        onPress={() => void query.refetch()}
+      />
+    </View>
+  );
+}
+
 interface PagedRowsProps<Row> extends CardListProps<Row> {
   query: PagedQuery<ListPage>;
   emptyState: ReactElement;
@@ -52,16 +70,19 @@ interface PagedRowsProps<Row> extends CardListProps<Row> {
 /** Rows made from a server list, with paging, pull to refresh, and each state of its query. */
 export function PagedRows<Row>({ query, emptyState, ...props }: PagedRowsProps<Row>): ReactElement {
   return (
-    <CardList
-      onRefresh={query.refetch}
-      onEndReached={() => loadNextPage(query)}
-      onEndReachedThreshold={1}
-      ListEmptyComponent={
-        query.data && !query.isPlaceholderData ? emptyState : <QueryPlaceholder query={query} />
-      }
-      ListFooterComponent={query.hasNextPage ? <NextPagePlaceholder query={query} /> : null}
-      {...props}
-    />
+    <>
+      <StaleListNotice query={query} />
+      <CardList
+        onRefresh={query.refetch}
+        onEndReached={() => loadNextPage(query)}
+        onEndReachedThreshold={1}
+        ListEmptyComponent={
+          query.data && !query.isPlaceholderData ? emptyState : <QueryPlaceholder query={query} />
+        }
+        ListFooterComponent={query.hasNextPage ? <NextPagePlaceholder query={query} /> : null}
+        {...props}
+      />
+    </>
   );
 }
 

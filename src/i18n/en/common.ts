@@ -53,4 +53,6 @@ export const common = {
   draftRestored: 'Your unsaved changes are back.',
   connectionDropped: 'The connection dropped. Try again.',
   waitingCount: '{{count}} waiting',
+  undo: 'Undo',
+  refreshFailed: 'This list may be out of date. Tap to try again.',
 };

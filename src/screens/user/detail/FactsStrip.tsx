@@ -6,6 +6,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Stack';
 import type { Advocate } from '../../../hooks/useAdvocates';
+import { formatEnrolmentNumber } from '../../../utils/formatEnrolmentNumber';
 
 function Fact({ value, label }: { value: string; label: string }): ReactElement {
   return (
@@ -30,7 +31,10 @@ export function FactsStrip({ advocate }: { advocate: Advocate }): ReactElement {
           label={t('directory.ofPractice')}
         />
 
-        <Fact value={advocate.enrolmentNo} label={t('directory.enrolmentNo')} />
+        <Fact
+          value={formatEnrolmentNumber(advocate.enrolmentNo)}
+          label={t('directory.enrolmentNo')}
+        />
       </Row>
     </Card>
   );
