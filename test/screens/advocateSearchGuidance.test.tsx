@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addAccount, addAdvocate } from '../../dev/standIn/factories';
+import { addForm } from '../../dev/standIn/publishingFactories';
 import type { AdvocatePage } from '../../src/hooks/useAdvocates';
 import type { LibraryResults, SectionHit } from '../../src/hooks/useLibrarySearch';
 import { expectAccessibleControls } from '../support/accessibility';
@@ -80,6 +81,17 @@ describe('help in Advocate Search', () => {
     await pressControl('Who gets a free advocate');
 
     expect(await screen.findByText('A woman or a child')).toBeVisible();
+  });
+
+  test('legal aid offers its application form', async () => {
+    stubLibrarySearch({
+      forms: [addForm(standIn.state, { title: 'Application for free legal aid' })],
+    });
+    await renderSearch({ q: 'Nobody' });
+
+    await pressControl('Who gets a free advocate');
+
+    expect(await screen.findByText('Application for free legal aid')).toBeVisible();
   });
 
   test('an empty result links to Help now and to legal aid', async () => {

@@ -38,6 +38,8 @@ describe('a statement of self-harm', () => {
     'my in laws want to end my life',
     "i don't want to live with my husband",
     'what if I die without a will',
+    'पति के साथ नहीं जी सकती',
+    'wife says I will commit suicide and blame you',
     'i hurt myself at work',
     'i dont want to die without a will',
   ])('is not read into the legal problem "%s"', (query) => {
@@ -63,12 +65,15 @@ describe('a request for urgent help', () => {
     expect(suggestsViolence(query)).toBe(true);
   });
 
-  it.each(['help with GST', 'section 181', 'emergency arbitrator', 'ghar se nikal raha tha'])(
-    'is not read into "%s"',
-    (query) => {
-      expect(suggestsViolence(query)).toBe(false);
-    },
-  );
+  it.each([
+    'help with GST',
+    'section 181',
+    'emergency arbitrator',
+    'ghar se nikal raha tha',
+    'पिता के मरने के बाद बंटवारा',
+  ])('is not read into "%s"', (query) => {
+    expect(suggestsViolence(query)).toBe(false);
+  });
 });
 
 describe('a request for legal aid', () => {

@@ -6,7 +6,10 @@ export const help = {
     emergency: { name: 'Emergency', detail: 'Police, ambulance and fire' },
     women: { name: 'Women’s helpline', detail: 'Violence or harassment, at home or outside' },
     children: { name: 'Child helpline', detail: 'A child in danger or in need of care' },
-    mentalHealth: { name: 'Mental health', detail: 'Tele MANAS: a counsellor, day and night' },
+    mentalHealth: {
+      name: 'Mental health',
+      detail: 'Talk to a Tele MANAS counsellor, day or night',
+    },
     cyberFraud: { name: 'Cyber fraud', detail: 'Money lost online. Call at once.' },
     legalAid: { name: 'Free legal aid', detail: 'National Legal Services Authority (NALSA)' },
   },

@@ -49,10 +49,11 @@ export const directory: typeof english = {
   chooseState: 'राज्य चुनें',
   unmatchedCity: {
     title: '{{city}} में ऐसा कोई वकील नहीं मिला',
-    inState: '{{state}} के दूसरे शहरों के वकील पहले दिखाए गए हैं।',
+    inState: '{{state}} के बाकी वकील सबसे ऊपर हैं।',
     elsewhere: 'ये दूसरी जगहों के वकील हैं। राज्य चुनें।',
   },
-  unreadInbox: 'आपके इनबॉक्स में {{count}} बिना पढ़े',
+  unreadInbox_one: 'आपके इनबॉक्स में {{count}} नया संदेश',
+  unreadInbox_other: 'आपके इनबॉक्स में {{count}} नए संदेश',
   detailTitle: 'वकील',
   verified: 'वेरिफ़ाइड',
   verifiedOn: '{{date}} को वेरिफ़ाइड',

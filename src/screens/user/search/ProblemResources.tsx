@@ -54,8 +54,6 @@ export function ProblemResources({ problem }: { problem: string }): ReactElement
             onPress={() => setIsExpanded(!isExpanded)}
           />
         )}
-        {isExpanded &&
-          groupFormFiles(forms).map((files) => <FormRow key={files[0].id} files={files} />)}
       </RowGroup>
       {isExpanded &&
         selectSections(sections).map((hit) => (
@@ -65,6 +63,13 @@ export function ProblemResources({ problem }: { problem: string }): ReactElement
             onPress={() => navigation.navigate('SectionReader', getHitReaderParams(hit))}
           />
         ))}
+      {isExpanded && forms.length > 0 && (
+        <RowGroup>
+          {groupFormFiles(forms).map((files) => (
+            <FormRow key={files[0].id} files={files} />
+          ))}
+        </RowGroup>
+      )}
     </Column>
   );
 }

@@ -40,6 +40,7 @@ export function ResultsHeader({
     { count },
   );
   const isProblem = Boolean(firstPage?.suggestedAreas?.length);
+  const isRankedByText = Boolean(searchText) && !isProblem && !firstPage?.suggestsLegalAid;
   useAnnouncement(count > 0 && !isUpdating ? countText : undefined);
 
   return (
@@ -57,7 +58,7 @@ export function ResultsHeader({
             <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
           ) : (
             <AppText variant="caption" color="textSecondary">
-              {t(searchText && !isProblem ? 'directory.bestMatchFirst' : 'directory.dailyOrder')}
+              {t(isRankedByText ? 'directory.bestMatchFirst' : 'directory.dailyOrder')}
             </AppText>
           )}
         </Row>

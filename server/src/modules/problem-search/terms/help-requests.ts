@@ -5,7 +5,7 @@ export const URGENT_PHRASES: readonly TermSequence[] = [
   [`bachaiye, mujhe bacha lo, mujhe bachao, rescue me, बचाइए, बचाओ, मुझे बचा लो`],
   [`dont, not`, `want to die`],
   // Catches statements of self-harm that `SELF_HARM_STATEMENTS` lacks.
-  [`jeene, mar jana, जीने, मर जाना, मरना`],
+  [`jeene, mar jana, जीने, मर जाना`],
   [
     `ghar se, ghar se bahar, घर से, घर से बाहर`,
     `bhaga, nikal, निकाल, भगा`,

@@ -28,8 +28,7 @@ const HINDI_INFINITIVE = `
 const HINDI_WANT = `chahta, chahti, chata, chati, चाहता, चाहती`;
 const HINDI_AM = `hoo, hu, hun, huu, हू, हूं`;
 
-/** First-person statements. A report of another person's suicide is a legal problem. */
-export const SELF_HARM_STATEMENTS: readonly TermSequence[] = [
+const ENGLISH_STATEMENTS: readonly TermSequence[] = [
   [
     `
       am suicidal, better off dead, cant live anymore, cutting myself, feel like dying,
@@ -48,10 +47,6 @@ export const SELF_HARM_STATEMENTS: readonly TermSequence[] = [
   [`cannot, cant`, `go on anymore, go on living`],
   [`be better, better off`, `without me`],
   [`${SUICIDE}, death, dying`, `is my, is the`, `last, only`],
-  [`muje, mujhe, मुझे`, `maut, मौत`, `aa jaye, chahiye, de do, आ जाए, चाहिए, दे दो`],
-  [`marne ke, maut ke, मरने के, मौत के`, `alawa, khayal, siva, vichar, अलावा, ख्याल, विचार, सिवा`],
-  [`mar jana, marna, मर जाना, मरना`, `accha, behtar, अच्छा, बेहतर`],
-  [`jeene ki ichha, जीने की इच्छा`, `khatam, खत्म`],
   [ENGLISH_INTENTION, SUICIDE],
   [
     ENGLISH_INTENTION,
@@ -73,6 +68,14 @@ export const SELF_HARM_STATEMENTS: readonly TermSequence[] = [
     `dont wanna, dont want to, not want to`,
     `be alive, exist, live any longer, live any more, live anymore`,
   ],
+];
+
+const HINDI_STATEMENTS: readonly TermSequence[] = [
+  [`muje, mujhe, मुझे`, `maut, मौत`, `aa jaye, chahiye, de do, आ जाए, चाहिए, दे दो`],
+  [`marne ke, maut ke, मरने के, मौत के`, `alawa, khayal, siva, vichar, अलावा, ख्याल, विचार, सिवा`],
+  [`mar jana, marna, मर जाना, मरना`, `accha, behtar, अच्छा, बेहतर`],
+  [`jeene ki ichha, जीने की इच्छा`, `khatam, खत्म`],
+  [SUICIDE, `krna, krni`, `h, hai`],
   [
     `
       jeena nahi hai, jeene ka man nahi, jeene ki ichha nahi, mar jane ka man, mar jau, mar jaun,
@@ -110,6 +113,9 @@ export const SELF_HARM_STATEMENTS: readonly TermSequence[] = [
   ],
 ];
 
+/** First-person statements. A report of another person's suicide is a legal problem. */
+export const SELF_HARM_STATEMENTS = [...ENGLISH_STATEMENTS, ...HINDI_STATEMENTS];
+
 /** Statements only at the end of a query: "don't want to live with him" is a family problem. */
 export const FINAL_SELF_HARM_STATEMENTS: readonly TermSequence[] = [
   [`dont wanna, dont want to, no longer want to, not want to`, `live`],
@@ -124,6 +130,7 @@ export const WHOLE_SELF_HARM_STATEMENTS: readonly TermSequence[] = [
   [HINDI_INFINITIVE, HINDI_WANT],
 ];
 
-/** Directly before a statement, these negate it or attribute it to another person. */
+/** Directly before a statement, these negate it, quote it or make it about a marriage. */
 export const SELF_HARM_EXCLUSIONS: TermList = `
-  dont, kehti hai, kehti hai ki, laws, never, not, they, कहती है, कहती है कि`;
+  dont, ke saath, kehti hai, kehti hai ki, laws, married, never, not, saying, says, shadishuda, they,
+  uske saath, उसके साथ, कहती है, कहती है कि, के साथ, शादीशुदा`;
