@@ -116,6 +116,19 @@ test('a missing year is reported once, and the file can be read again', async ({
   await expect(page.getByText("does not give the act's year")).toHaveCount(1);
 });
 
+test('an editor corrects the section that they are reading', async ({ api, app, page }) => {
+  const { id: actId, sections } = await publishAct(api, 'Sample Locks Act');
+  const params = { actId, sectionId: sections[0].id };
+  await app.open({ signedInAs: await api.getEditor(), screen: 'SectionReader', params });
+
+  await page.getByRole('button', { name: 'Edit section' }).click();
+  await page.getByRole('textbox', { name: 'Text' }).fill('A licence never expires.');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Text' })).toBeHidden();
+  await expect(page.getByText('A licence never expires.')).toBeVisible();
+});
+
 test('pasted text opens the preview', async ({ api, app, page }) => {
   await app.open({ signedInAs: await api.getEditor(), screen: 'ActImport' });
   await page.getByRole('radio', { name: 'Pasted text' }).click();

@@ -3,7 +3,7 @@ import { normalizeLine, normalizeSearchText } from '../../lib/text.js';
 import type { ParsedChapter } from '../act-parsing/schemas.js';
 import type { EditorSection } from './editor-schemas.js';
 
-// A chapter is a run of consecutive sections with an equal `chapter`. These edits never split one.
+// A chapter is a run of consecutive sections with an equal `chapter`.
 
 type Chapter = ParsedChapter | null;
 
