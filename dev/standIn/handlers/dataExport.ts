@@ -18,11 +18,14 @@ export const dataExportHandlers: Handlers = {
       profile: findProfile(state, account.id) ?? null,
       profileDecisions: state.decisionsByAccountId.get(account.id) ?? [],
       bookmarks: state.bookmarks.filter(({ accountId }) => accountId === account.id),
-      requests: sentRequests.map(({ internal: { advocateName, phone = null }, ...request }) => ({
-        ...request,
-        advocateName,
-        phone,
-      })),
+      requests: sentRequests.map(
+        ({ internal: { advocateName, phone = null, isArchived }, ...request }) => ({
+          ...request,
+          advocateName,
+          phone,
+          isArchived: isArchived.user,
+        }),
+      ),
       messages: [...sentRequests, ...receivedRequests].flatMap((request) =>
         request.internal.messages.filter(
           ({ senderSide }) => senderSide === getSide(request, account),
