@@ -79,6 +79,21 @@ describe('Profile Editor', () => {
     expect(await screen.findByText('Pairvi cannot see your photos')).toBeVisible();
   });
 
+  test('the area picker offers the area that the server suggests for a word', async () => {
+    standIn.handlers['GET /search'] = () => ({
+      practiceAreas: [{ id: 'criminal', label: 'Criminal' }],
+      sections: [],
+      forms: [],
+      blogs: [],
+    });
+    await renderEditor();
+    await pressControl(/^Areas of practice/);
+
+    await fillFields({ Search: 'bail' });
+
+    await waitFor(() => expect(screen.getByRole('checkbox')).toHaveAccessibleName('Criminal'));
+  });
+
   test('a new state does not change the bar council', async () => {
     await renderEditor();
 

@@ -8,6 +8,7 @@ import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { PickerField, SelectField } from '../../../components/ui/SelectField';
 import { FormTextField } from '../../../components/ui/TextField';
 import { MAX_LANGUAGES, MAX_PRACTICE_AREAS } from '../../../constants/profile';
+import { usePracticeAreaSearch } from '../../../hooks/usePracticeAreaSearch';
 import type { FieldGroupProps } from './types';
 
 export function PracticeFields({ form, referenceData }: FieldGroupProps): ReactElement {
@@ -17,6 +18,7 @@ export function PracticeFields({ form, referenceData }: FieldGroupProps): ReactE
   const languages = useController({ control, name: 'languages' });
   const city = useController({ control, name: 'city' });
   const state = useController({ control, name: 'state' });
+  const areaSearch = usePracticeAreaSearch();
   const [isCitySheetOpen, setIsCitySheetOpen] = useState(false);
 
   /** The first state suggests the bar council. A later move does not change where one enrolled. */
@@ -36,6 +38,7 @@ export function PracticeFields({ form, referenceData }: FieldGroupProps): ReactE
     <Card>
       <SectionTitle title={t('profile.sections.practice')} />
       <SelectField
+        {...areaSearch}
         label={t('profile.fields.practiceAreas')}
         hint={t('profile.hints.practiceAreas', { max: MAX_PRACTICE_AREAS })}
         options={referenceData.practiceAreas}
