@@ -53,7 +53,7 @@ const PROVISION_PATTERN = new RegExp(`(${NUMBER})(${SUBSECTION})`, 'giu');
 
 /** Turns "498-a" into "498A". */
 export function toNumberKey(number: string): string {
-  return number.replace(/^0+(?=\d)|-/g, '').toUpperCase();
+  return number.replace(/^0+(?=\d)|[- ]/g, '').toUpperCase();
 }
 
 export function readProvisions(list: string, offset: number): Provision[] {

@@ -20,7 +20,8 @@ export interface SchedulePart {
 }
 
 /** Captures the number, and the heading up to its dash or the end of its cell. */
-const ENTRY_OPENING = /^[["“']*(\d{1,3}(?:-?[A-Z]{1,2})?)\.\]? (.*?)(?:— ?|\. ?– ?|\.\] | \| |$)/;
+const ENTRY_OPENING =
+  /^[["“']*(\d{1,3}(?:[- ]?[A-Z]{1,2})?)\.\]?[ —](.*?)(?:— ?|\. ?– ?|\.\] | \| |$)/;
 /** "Interlocutory orders", between two rules, belongs to neither. */
 const CROSS_HEADING = /^\[?[A-Z][^.:;|\d]*$/;
 

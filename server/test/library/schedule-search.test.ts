@@ -21,6 +21,7 @@ await createAct(app.db, {
       '1. When a temporary injunction is granted.—On an affidavit.',
       '2. Breach.—It is restrained.',
       '[2A. Disobedience.—It is punished.]',
+      '2 B.—Costs.—They follow.',
     ),
   ],
 });
@@ -58,6 +59,7 @@ describe('a citation of a schedule', () => {
     ['order 39(1) C.P.C.', 1, '1', 1],
     ['आदेश ३९ नियम २क सीपीसी', 1, '2A', 3],
     ['u/o XXXIX rule 2 A', 1, '2A', 3],
+    ['order 39 rule 2b', 1, '2B', 4],
     ['order 39', 1, '', null],
     ['Order VII Rule 11 CPC', 0, '11', 0],
     ['rule 11(d) of Order 7 of the Code of Civil Procedure, 1908', 0, '11(d)', 2],

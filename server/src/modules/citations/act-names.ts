@@ -1,4 +1,3 @@
-import { normalizeSearchText } from '../../lib/text.js';
 import {
   CONNECTIVES,
   isDistinctiveWord,
