@@ -2,6 +2,7 @@ import type { LocalizedText } from './language.js';
 
 /** The name that a message gives each input that a person types or selects from a list. */
 export const FIELD_LABELS: Record<string, LocalizedText> = {
+  amendmentNotes: { en: 'Amendment notes', hi: 'संशोधन के नोट' },
   areas: { en: 'Areas of practice', hi: 'काम के क्षेत्र' },
   asOfDate: { en: 'Text as of', hi: 'पाठ की तारीख' },
   authorName: { en: 'Author', hi: 'लेखक' },
@@ -48,6 +49,7 @@ export const FIELD_LABELS: Record<string, LocalizedText> = {
   shortNames: { en: 'Short names', hi: 'छोटे नाम' },
   source: { en: 'Source', hi: 'स्रोत' },
   state: { en: 'State', hi: 'राज्य' },
+  stateAmendments: { en: 'State amendments', hi: 'राज्यों के संशोधन' },
   subject: { en: 'Subject', hi: 'विषय' },
   tag: { en: 'Tag', hi: 'टैग' },
   tags: { en: 'Tags', hi: 'टैग' },

@@ -115,7 +115,7 @@ test('every input that a person types has a label for error messages', () => {
     .filter((name) => !FIELD_LABELS[name]);
 
   expect(new Set(unlabelledNames)).toEqual(
-    new Set(['cursor', 'idempotency-key', 'ids', 'limit', 'revision']),
+    new Set(['checksum', 'cursor', 'idempotency-key', 'ids', 'limit', 'revision', 'scheduleIndex']),
   );
 });
 
