@@ -14,7 +14,7 @@ import { loadSectionHits, removeDuplicates } from './section-hits.js';
 import { findStatuteMatches, type StatuteMatches } from './statute-matches.js';
 
 const MAX_ACTS = 10;
-const MAX_EDITORIAL_RESULTS = 5;
+const MAX_EDITORIAL_RESULTS = 6;
 const NO_RESULTS: SearchResults = {
   practiceAreas: [],
   suggestsViolence: false,
