@@ -48,10 +48,10 @@ test('a citation goes straight to its section, whose link opens another', async 
   app,
   page,
 }) => {
-  await publishAct(api, 'Sample Lighthouses Act', ['SLA']);
+  await publishAct(api, 'Sample Lighthouses Act', ['LHA']);
   await app.open({ signedInAs: await api.createAccount(), screen: 'Acts' });
 
-  await page.getByRole('searchbox').fill('s. 2 SLA');
+  await page.getByRole('searchbox').fill('s. 2 LHA');
   await page.getByRole('searchbox').press('Enter');
   await page.getByRole('link', { name: 'section 1' }).click();
 
