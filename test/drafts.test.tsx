@@ -36,7 +36,7 @@ test('a restored draft stays stored', async () => {
   await renderApp({ screen: 'ProfileEditor' });
   await screen.findByDisplayValue('Typed bio');
 
-  expect(await readDraft('profile')).toMatchObject({ bio: 'Typed bio' });
+  expect(await readDraft('profile')).toMatchObject({ values: { bio: 'Typed bio' } });
 });
 
 test.each([

@@ -6,7 +6,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { hasErrorCode } from '../services/api/ApiError';
 import { askConfirmation, showError, showSuccess } from '../stores/feedbackStore';
 import { useExclusiveMutation } from './useExclusiveMutation';
-import { useIdempotentCall } from './useIdempotentCall';
+import type { IdempotentCall } from './useIdempotentCall';
 import { omitFieldError, showFieldErrors } from './useValidatedForm';
 
 interface ItemRevision {
@@ -35,6 +35,7 @@ interface EditorialOptions<Values extends FieldValues> {
   deleteTitle: string;
   /** From the screen's discard guard. */
   allowLeave: () => void;
+  callIdempotently: IdempotentCall;
   onInvalid?: () => void;
 }
 
@@ -66,8 +67,6 @@ export function useEditorialActions<Values extends FieldValues>({
 }: EditorialOptions<Values>): EditorialActions {
   const navigation = useNavigation();
 
-  const callIdempotently = useIdempotentCall();
-
   async function submitValues({
     values,
     published,
@@ -76,7 +75,7 @@ export function useEditorialActions<Values extends FieldValues>({
     published: boolean;
   }): Promise<void> {
     try {
-      await callIdempotently((headers) =>
+      await options.callIdempotently((headers) =>
         options.submitItem(values, { published, base: item, headers }),
       );
     } catch (error) {

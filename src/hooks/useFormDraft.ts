@@ -5,6 +5,19 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { readDraft, saveDraft } from '../stores/draftStore';
 import { dismissSnackbar, showSuccess, useFeedbackStore } from '../stores/feedbackStore';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useIdempotentCall, type IdempotentCall } from './useIdempotentCall';
+
+interface FormDraft<Values> {
+  values: Values;
+  /** An attempt to send the draft may have reached the server before a timeout or a kill. */
+  idempotencyKey: string;
+}
+
+interface DraftControls {
+  allowLeave: () => void;
+  /** Sends the draft's idempotency key. Success deletes the draft, even if the screen has closed. */
+  callIdempotently: IdempotentCall;
+}
 
 /**
  * A discard guard that also keeps the form's unsaved values on the phone under `key`, and restores
@@ -13,16 +26,18 @@ import { useDiscardGuard } from './useDiscardGuard';
 export function useFormDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   key: string,
-): { allowLeave: () => void } {
+): DraftControls {
   const { reset, subscribe, getValues } = form;
   const deleteDraft = (): void => void saveDraft(key, undefined);
   const guard = useDiscardGuard(form.formState.isDirty, deleteDraft);
+  const { callIdempotently, idempotencyKeyRef } = useIdempotentCall();
 
   useEffect(() => {
-    void readDraft<Values>(key).then((draft) => {
+    void readDraft<FormDraft<Values>>(key).then((draft) => {
       if (!draft) return;
+      idempotencyKeyRef.current = draft.idempotencyKey;
       const savedValues = getValues();
-      reset({ ...savedValues, ...draft }, { keepDefaultValues: true });
+      reset({ ...savedValues, ...draft.values }, { keepDefaultValues: true });
       showSuccess(t('common.draftRestored'), {
         label: t('common.discard'),
         onPress: () => reset(savedValues),
@@ -30,10 +45,19 @@ export function useFormDraft<Values extends FieldValues>(
     });
     return subscribe({
       formState: { values: true, isDirty: true },
-      // The form mutates its values in place, so the store gets a copy.
-      callback: ({ values, isDirty }) => void saveDraft(key, isDirty ? { ...values } : undefined),
+      callback: ({ values, isDirty }) => {
+        // The form mutates its values in place, so the store gets a copy.
+        const draft = { values: { ...values }, idempotencyKey: idempotencyKeyRef.current };
+        void saveDraft(key, isDirty ? draft : undefined);
+      },
     });
-  }, [key, reset, subscribe, getValues]);
+  }, [key, reset, subscribe, getValues, idempotencyKeyRef]);
+
+  const callAndDeleteDraft: IdempotentCall = async (sendAttempt) => {
+    const result = await callIdempotently(sendAttempt);
+    deleteDraft();
+    return result;
+  };
 
   function allowLeave(): void {
     if (useFeedbackStore.getState().snackbar?.text === t('common.draftRestored')) dismissSnackbar();
@@ -41,5 +65,5 @@ export function useFormDraft<Values extends FieldValues>(
     guard.allowLeave();
   }
 
-  return { allowLeave };
+  return { allowLeave, callIdempotently: callAndDeleteDraft };
 }

@@ -1,23 +1,28 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useRef, type RefObject } from 'react';
 
 import { hasErrorCode } from '../services/api/ApiError';
 
-type IdempotentCall = <Result>(
+export type IdempotentCall = <Result>(
   sendAttempt: (headers: Record<string, string>) => Promise<Result>,
 ) => Promise<Result>;
 
 /** Every attempt from one form carries the same key, so a retry after a timeout creates no duplicate. */
-export function useIdempotentCall(): IdempotentCall {
-  const [idempotencyKey, setIdempotencyKey] = useState(randomUUID);
+export function useIdempotentCall(): {
+  callIdempotently: IdempotentCall;
+  idempotencyKeyRef: RefObject<string>;
+} {
+  const idempotencyKeyRef = useRef(randomUUID());
 
-  return async (sendAttempt) => {
+  const callIdempotently: IdempotentCall = async (sendAttempt) => {
     try {
-      return await sendAttempt({ 'Idempotency-Key': idempotencyKey });
+      return await sendAttempt({ 'Idempotency-Key': idempotencyKeyRef.current });
     } catch (error) {
       // The person now knows that the earlier text arrived, so another tap means a new item.
-      if (hasErrorCode(error, 'idempotency_key_reused')) setIdempotencyKey(randomUUID());
+      if (hasErrorCode(error, 'idempotency_key_reused')) idempotencyKeyRef.current = randomUUID();
       throw error;
     }
   };
+
+  return { callIdempotently, idempotencyKeyRef };
 }

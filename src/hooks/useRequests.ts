@@ -20,7 +20,7 @@ import { discardRequest } from '../services/requests/requestCopies';
 import { saveDraft } from '../stores/draftStore';
 import { showError } from '../stores/feedbackStore';
 import { useExclusiveMutation } from './useExclusiveMutation';
-import { useIdempotentCall } from './useIdempotentCall';
+import type { IdempotentCall } from './useIdempotentCall';
 import { useIsOnline } from './useIsOnline';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { usePolling } from './usePolling';
@@ -112,8 +112,9 @@ export function useRequest(id: string): UseQueryResult<ContactRequest> {
   });
 }
 
-export function useSendRequest(): RequestMutation<BodyOf<'POST /requests'>> {
-  const callIdempotently = useIdempotentCall();
+export function useSendRequest(
+  callIdempotently: IdempotentCall,
+): RequestMutation<BodyOf<'POST /requests'>> {
   return useExclusiveMutation({
     mutationFn: (body) =>
       callIdempotently((headers) => callApi('POST /requests', { body, headers })),

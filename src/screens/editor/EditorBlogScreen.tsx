@@ -64,11 +64,12 @@ function BlogEditor({ blog }: { blog: EditorBlog | undefined }): ReactElement {
   const { t } = useTranslation();
   const [view, setView] = useState<'write' | 'preview'>('write');
   const form = useValidatedForm<BlogValues>(blogSchema, getInitialValues(blog, useAccount()?.name));
-  const { allowLeave } = useFormDraft(form, `blog/${blog?.id ?? 'new'}`);
+  const { allowLeave, callIdempotently } = useFormDraft(form, `blog/${blog?.id ?? 'new'}`);
   const revision = useWatch({ control: form.control, name: 'baseRevision' });
   const actions = useEditorialActions({
     form,
     allowLeave,
+    callIdempotently,
     item: blog && { ...blog, revision },
     fetchItem: fetchEditorBlog,
     submitItem: submitBlog,

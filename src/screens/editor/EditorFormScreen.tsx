@@ -7,6 +7,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { deleteForm, fetchEditorForm, submitForm, useEditorForm } from '../../hooks/useEditorForms';
 import { useEditorialActions } from '../../hooks/useEditorial';
+import { useIdempotentCall } from '../../hooks/useIdempotentCall';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
 import {
@@ -36,9 +37,11 @@ function FormEditor({ storedForm }: { storedForm: EditorForm | undefined }): Rea
   const [uploadedFraction, setUploadedFraction] = useState<number | null>(null);
   const form = useValidatedForm<LegalFormValues>(legalFormSchema, getInitialValues(storedForm));
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { callIdempotently } = useIdempotentCall();
   const actions = useEditorialActions({
     form,
     allowLeave,
+    callIdempotently,
     item: storedForm,
     fetchItem: fetchEditorForm,
     submitItem: (values, options) =>

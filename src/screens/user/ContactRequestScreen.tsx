@@ -43,8 +43,11 @@ export function ContactRequestScreen({
     contactRequestSchema,
     replacedRequest?.values ?? { subject, message: '', preferredMethod: 'in_app', phone: '' },
   );
-  const { allowLeave } = useFormDraft(form, getRequestDraftKey(replacedRequest?.id ?? advocateId));
-  const sendRequest = useSendRequest();
+  const { allowLeave, callIdempotently } = useFormDraft(
+    form,
+    getRequestDraftKey(replacedRequest?.id ?? advocateId),
+  );
+  const sendRequest = useSendRequest(callIdempotently);
   // The advocate may open the request while it is being edited.
   const [isAlreadyOpened, setIsAlreadyOpened] = useState(false);
 
