@@ -5,7 +5,7 @@ import { addDays } from 'date-fns/addDays';
 import { t } from 'i18next';
 import { addAccount, addAdvocate } from '../dev/standIn/factories';
 import { addAcceptedRequest, addMessage, addRequest } from '../dev/standIn/requestFactories';
-import { MESSAGE_POLL_INTERVAL_MS } from '../src/constants/requests';
+import { MESSAGE_POLL_INTERVAL_MS, REQUEST_POLL_INTERVAL_MS } from '../src/constants/requests';
 import { applyRequestChange } from '../src/hooks/useRequests';
 import { callApi } from '../src/services/api/client';
 import { queryClient } from '../src/services/api/queryClient';
@@ -265,6 +265,21 @@ describe('the phone keeps nothing of', () => {
 
     expect(await readStoredJson()).not.toContain(requestId);
     expect(screen.getByRole('button', { name: 'Go back' })).toBeOnTheScreen();
+  });
+
+  test('an unfinished edit of a request that gets a 404', async () => {
+    const { user, requestId } = addRequest(standIn.state);
+    await renderApp({ signedInAs: user, screen: 'RequestDetail', params: { requestId } });
+    await pressControl('Edit and resend');
+    await fillFields({ Subject: 'Corrected subject' });
+    await pressControl('Back');
+    await pressControl('Finish later');
+    expect(await readStoredJson()).toContain('Corrected subject');
+    standIn.state.requests.length = 0;
+
+    await act(() => jest.advanceTimersByTimeAsync(REQUEST_POLL_INTERVAL_MS));
+
+    expect(await readStoredJson()).not.toContain('Corrected subject');
   });
 
   test('a request that has left the Inbox', async () => {

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { MESSAGE_POLL_INTERVAL_MS } from '../constants/requests';
 import { callApi } from '../services/api/client';
+import { getMessageDraftKey } from '../services/requests/draftKeys';
 import {
   containsMessage,
   findLastAttempt,
@@ -16,7 +17,6 @@ import { readDraft, saveDraft } from '../stores/draftStore';
 import { showError } from '../stores/feedbackStore';
 import {
   addToOutbox,
-  getMessageDraftKey,
   removeFromOutbox,
   useOutboxStore,
   type OutboxMessage,

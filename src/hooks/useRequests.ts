@@ -17,7 +17,6 @@ import {
   OWN_REQUESTS_KEY,
 } from '../services/requests/queryKeys';
 import { discardRequest } from '../services/requests/requestCopies';
-import { saveDraft } from '../stores/draftStore';
 import { showError } from '../stores/feedbackStore';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import type { IdempotentCall } from './useIdempotentCall';
@@ -33,11 +32,6 @@ type ContactHistory = ResponseOf<'GET /advocates/{accountId}/history'>;
 type RequestMutation<Variables = void> = UseMutationResult<ContactRequest, Error, Variables>;
 
 const HISTORY_KEY = ['requests', 'history'];
-
-/** `id` is that of the replaced request or, for a new request, of the advocate. */
-export function getRequestDraftKey(id: string): string {
-  return `request/${id}`;
-}
 
 /** A list row holds the whole request, so the screen that it opens needs no round trip. */
 export function cacheRequest(request: ContactRequest): void {
@@ -61,7 +55,6 @@ function deleteLocalRequest(requestId: string): void {
   queryClient.removeQueries({ queryKey: getMessagesKey(requestId) });
   void queryClient.resetQueries({ queryKey: HISTORY_KEY });
   discardRequest(requestId);
-  void saveDraft(getRequestDraftKey(requestId), undefined);
 }
 
 export function useOwnRequests(): PagedQuery<RequestPage> {

@@ -21,10 +21,6 @@ export async function countDrafts(): Promise<number> {
   return Object.keys(await listDrafts()).length;
 }
 
-export function useHasDraft(key: string): boolean {
-  return useDraftStore(({ drafts }) => key in drafts);
-}
-
 /** An undefined `draft` removes the entry. A failed write shows a message and does not reject. */
 export async function saveDraft(key: string, draft: unknown): Promise<void> {
   const isSameSession = createSessionCheck();

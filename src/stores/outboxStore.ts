@@ -13,11 +13,6 @@ export const useOutboxStore = createAccountStore<{ messages: OutboxMessage[] }>(
   initialState: { messages: [] },
 });
 
-/** Returns the draftStore key of the message that is being typed in a conversation. */
-export function getMessageDraftKey(requestId: string): string {
-  return `message/${requestId}`;
-}
-
 export async function countOutboxMessages(): Promise<number> {
   await waitForHydration(useOutboxStore);
   return useOutboxStore.getState().messages.length;

@@ -12,15 +12,11 @@ import { FormTextField } from '../../components/ui/TextField';
 import { MAX_REQUEST_MESSAGE_LENGTH } from '../../constants/requests';
 import { useAdvocate } from '../../hooks/useAdvocates';
 import { useFormDraft } from '../../hooks/useFormDraft';
-import {
-  cacheRequest,
-  getRequestDraftKey,
-  useSendRequest,
-  type ContactRequest,
-} from '../../hooks/useRequests';
+import { cacheRequest, useSendRequest, type ContactRequest } from '../../hooks/useRequests';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/api/ApiError';
+import { getRequestDraftKey } from '../../services/requests/draftKeys';
 import { getServices } from '../../services/registry';
 import { showSuccess } from '../../stores/feedbackStore';
 import { contactRequestSchema } from '../../validation/requests';

@@ -7,10 +7,11 @@ import {
 
 import { saveDraft } from '../../stores/draftStore';
 import { showError } from '../../stores/feedbackStore';
-import { getMessageDraftKey, removeFromOutbox } from '../../stores/outboxStore';
+import { removeFromOutbox } from '../../stores/outboxStore';
 import { hasErrorCode } from '../api/ApiError';
 import { queryClient } from '../api/queryClient';
 import type { ResponseOf } from '../api/types';
+import { getMessageDraftKey, getRequestDraftKey } from './draftKeys';
 import {
   DETAILS_KEY,
   getMessagesKey,
@@ -81,6 +82,7 @@ export function discardRequest(requestId: string): void {
   removeCopies(requestId);
   removeFromOutbox((message) => message.requestId === requestId).catch(showError);
   void saveDraft(getMessageDraftKey(requestId), undefined);
+  void saveDraft(getRequestDraftKey(requestId), undefined);
 }
 
 /** True if `request` can leave the list only by being deleted, archived or unarchived. */

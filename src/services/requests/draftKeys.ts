@@ -1,0 +1,9 @@
+/** Returns the draftStore key of the message that is being typed in a conversation. */
+export function getMessageDraftKey(requestId: string): string {
+  return `message/${requestId}`;
+}
+
+/** `id` is that of the replaced request or, for a new request, of the advocate. */
+export function getRequestDraftKey(id: string): string {
+  return `request/${id}`;
+}
