@@ -108,6 +108,14 @@ test("the tab bar counts an editor's queued items", async () => {
   ).toBeVisible();
 });
 
+test('a tab with no count has an empty value, which clears an earlier one on Android', async () => {
+  await renderAccount();
+
+  expect(await screen.findByRole('tab', { name: 'Advocates' })).toHaveProp('accessibilityValue', {
+    text: '',
+  });
+});
+
 test('a write that failed offline stops saying so after reconnection', async () => {
   await renderApp({ signedInAs: addAccount(standIn.state), screen: 'ChangePassword' });
   await fillFields({ 'Current password': TEST_PASSWORD, 'New password': 'a-new-password' });

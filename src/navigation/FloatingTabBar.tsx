@@ -68,7 +68,8 @@ export function FloatingTabBar({
               role="tab"
               label={t(`common.tabs.${name}`)}
               aria-selected={isSelected}
-              aria-valuetext={count > 0 ? t('common.waitingCount', { count }) : undefined}
+              // On Android, an undefined value leaves the earlier count in the spoken label.
+              aria-valuetext={count > 0 ? t('common.waitingCount', { count }) : ''}
               onPress={() => selectTab(route)}
               style={styles.tab}
             >
