@@ -57,7 +57,7 @@ export function addBookmark(bookmark: Bookmark): void {
 }
 
 export function removeBookmark(bookmark: Bookmark): void {
-  const undoAction = { label: t('bookmarks.undo'), onPress: (): void => addBookmark(bookmark) };
+  const undoAction = { label: t('common.undo'), onPress: (): void => addBookmark(bookmark) };
   changeBookmark(bookmark, false).then(
     () => showSuccess(t('bookmarks.removed'), undoAction),
     showError,

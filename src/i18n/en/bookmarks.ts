@@ -4,7 +4,6 @@ export const bookmarks = {
   remove: 'Remove bookmark',
   added: 'Bookmark added',
   removed: 'Bookmark removed',
-  undo: 'Undo',
   emptyTitle: 'No bookmarks yet',
   emptyHint: 'Tap the bookmark on a section or an article to find it here.',
   browseActs: 'Browse acts',

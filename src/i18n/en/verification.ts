@@ -46,7 +46,6 @@ export const verification = {
   approve: 'Approve',
   approved: '{{name}} is verified',
   numberTaken: 'To approve this profile, revoke that one first.',
-  undo: 'Undo',
   reopen: {
     action: 'Return to queue',
     title: 'Check this profile again?',

@@ -6,7 +6,6 @@ export const bookmarks: typeof english = {
   remove: 'बुकमार्क हटाएँ',
   added: 'बुकमार्क जुड़ गया',
   removed: 'बुकमार्क हटा दिया',
-  undo: 'वापस लाएँ',
   emptyTitle: 'अभी कोई बुकमार्क नहीं है',
   emptyHint: 'किसी धारा या लेख पर बुकमार्क दबाएँ, वह यहाँ मिलेगा।',
   browseActs: 'कानून देखें',

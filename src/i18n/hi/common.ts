@@ -49,6 +49,6 @@ export const common: typeof english = {
   draftRestored: 'आपके अधूरे बदलाव वापस आ गए हैं।',
   connectionDropped: 'इंटरनेट कट गया था। फिर कोशिश करें।',
   waitingCount: '{{count}} बाकी',
-  undo: 'वापस लें',
+  undo: 'पहले जैसा करें',
   refreshFailed: 'यह सूची पुरानी हो सकती है। फिर कोशिश करने के लिए दबाएँ।',
 };

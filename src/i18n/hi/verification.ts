@@ -48,7 +48,6 @@ export const verification: typeof english = {
   approve: 'मंज़ूर करें',
   approved: '{{name}} अब वेरिफ़ाइड हैं',
   numberTaken: 'इसे मंज़ूर करने के लिए पहले उनकी मंज़ूरी वापस लें।',
-  undo: 'वापस लें',
   reopen: {
     action: 'फिर से जाँच में भेजें',
     title: 'इस प्रोफ़ाइल को फिर से जाँचें?',

@@ -47,7 +47,7 @@ export function ReportDetailScreen({
     resolution.mutate(outcome, {
       onSuccess: () => {
         showSuccess(t(`moderation.reportQueue.results.${outcome}`), {
-          label: t('bookmarks.undo'),
+          label: t('common.undo'),
           onPress: reopening.mutate,
         });
         navigation.goBack();

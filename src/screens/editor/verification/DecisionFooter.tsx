@@ -50,7 +50,7 @@ export function DecisionFooter({ review, onDecided }: DecisionFooterProps): Reac
 
   function sendDecision(decision: Decision, successText: string): void {
     const undoAction = {
-      label: t('verification.undo'),
+      label: t('common.undo'),
       onPress: (): void => void undoDecision(decision).catch(showError),
     };
     mutate(decision, {

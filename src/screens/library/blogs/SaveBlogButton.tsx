@@ -20,7 +20,7 @@ export function SaveBlogButton({ blog }: { blog: Blog }): ReactElement {
   }
 
   function removeCopy(): void {
-    const undoAction = { label: t('bookmarks.undo'), onPress: saveCopy };
+    const undoAction = { label: t('common.undo'), onPress: saveCopy };
     removeSavedBlog(blog.id).then(
       () => showSuccess(t('forms.downloads.removed'), undoAction),
       showError,
