@@ -82,7 +82,7 @@ export const acts: typeof english = {
   ordersAndSchedules: 'आदेश और अनुसूचियाँ',
   missingAct: '{{title}} अभी लाइब्रेरी में नहीं है।',
   findTextInSaved: 'सेव किए कानूनों में “{{text}}” खोजें',
-  saveOffline: 'ऑफ़लाइन के लिए सेव करें',
+  saveOffline: 'ऑफ़लाइन पढ़ने के लिए सेव करें',
   unsavedTitle: '{{title}} इस फ़ोन में नहीं है',
   unsavedUnnamedTitle: 'यह कानून इस फ़ोन में नहीं है',
   unsavedMessage: 'इंटरनेट आने पर यह खुलेगा और सेव हो जाएगा।',

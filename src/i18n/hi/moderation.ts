@@ -18,7 +18,7 @@ export const moderation: typeof english = {
     reporter: 'शिकायत करने वाले',
     emailPerson: '{{name}} को ईमेल करें',
     reviewProfile: 'इनकी प्रोफ़ाइल जाँचें',
-    reviewProfileHint: 'वहाँ से इनकी मंज़ूरी रद्द की जा सकती है',
+    reviewProfileHint: 'वहाँ से इनकी मंज़ूरी वापस ली जा सकती है',
     evidence: 'क्या भेजा गया',
     evidenceClosed: 'शिकायत पर फ़ैसला हो चुका है, इसलिए बातचीत अब फिर से निजी है।',
     decisionHint: 'फ़ैसले से शिकायत बंद होगी और बातचीत छिप जाएगी। सिर्फ़ सही मानने से खाते पर रोक नहीं लगती।',
@@ -81,7 +81,7 @@ export const moderation: typeof english = {
     emptyMessage: 'एडिटर का हर फ़ैसला और पब्लिश की हुई हर चीज़ यहाँ दिखेगी।',
     searchPlaceholder: 'व्यक्ति, शीर्षक या एडिटर',
     noMatchTitle: 'कुछ नहीं मिला',
-    noMatchMessage: 'वर्तनी जाँचें या "सभी" चुनें।',
+    noMatchMessage: 'स्पेलिंग जाँचें या “सभी” चुनें।',
     kinds: {
       all: 'सभी',
       profile: 'प्रोफ़ाइल',
