@@ -55,12 +55,17 @@ interface ListRowProps extends RowContentProps {
   disabled?: boolean;
 }
 
+function getChevronName(isExpanded: boolean | undefined): IconName {
+  if (isExpanded === undefined) return 'chevron-forward';
+  return isExpanded ? 'chevron-up' : 'chevron-down';
+}
+
 /** A row of a RowGroup. */
 export function ListRow({
   onPress,
-  actionIcon = 'chevron-forward',
-  badgeCount = 0,
   isExpanded,
+  actionIcon = getChevronName(isExpanded),
+  badgeCount = 0,
   disabled,
   ...content
 }: ListRowProps): ReactElement {

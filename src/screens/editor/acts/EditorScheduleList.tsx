@@ -26,7 +26,6 @@ export function EditorScheduleList({
         icon="grid-outline"
         title={t('editorActs.scheduleCount', { count: titles.length })}
         isExpanded={isExpanded}
-        actionIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded &&

@@ -46,7 +46,6 @@ export function ContentsRow({
           title={entry.chapter.title || entry.chapter.label}
           subtitle={`${entry.chapter.label} · ${entry.range}`}
           isExpanded={entry.isExpanded}
-          actionIcon={entry.isExpanded ? 'chevron-up' : 'chevron-down'}
           onPress={() => onToggleChapter(entry.chapter)}
         />
       ) : (

@@ -5,8 +5,8 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Notice } from '../../../components/ui/Notice';
+import { NextPagePlaceholder } from '../../../components/ui/PagedList';
 import { Pill } from '../../../components/ui/Pill';
-import { QueryPlaceholder } from '../../../components/ui/QueryPlaceholder';
 import { Column } from '../../../components/ui/Stack';
 import { SPACING } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -118,14 +118,7 @@ export function MessageList({ request, query }: MessageListProps): ReactElement 
             isEmpty={messages.length + unsentMessages.length === 0}
           />
         ) : (
-          <QueryPlaceholder
-            skeletonCount={1}
-            query={{
-              error: query.error,
-              isFetching: query.isFetching,
-              refetch: query.fetchNextPage,
-            }}
-          />
+          <NextPagePlaceholder query={query} />
         )
       }
     />

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/ui/Button';
-import { ErrorNotice } from '../../../components/ui/Notice';
+import { SubmitButton } from '../../../components/layout/SubmitFooter';
 import { PresetChips } from '../../../components/ui/PresetChips';
 import { Sheet } from '../../../components/ui/Sheet';
 import { FormTextField } from '../../../components/ui/TextField';
@@ -30,15 +29,11 @@ export function DeclineSheet({ request, onClose }: DeclineSheetProps): ReactElem
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <>
-          <ErrorNotice error={decline.error} />
-          <Button
-            needsConnection
-            label={t('requests.decline.confirm')}
-            isLoading={decline.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton
+          label={t('requests.decline.confirm')}
+          mutation={decline}
+          onPress={submitForm}
+        />
       }
     >
       {request.contactState === 'open' && (

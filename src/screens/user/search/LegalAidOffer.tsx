@@ -24,7 +24,6 @@ export function LegalAidOffer(): ReactElement {
       <ListRow
         title={t('help.legalAidTitle')}
         isExpanded={isExpanded}
-        actionIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (

@@ -50,7 +50,6 @@ export function ProblemResources({ problem }: { problem: string }): ReactElement
           <ListRow
             title={t('directory.relatedLaw')}
             isExpanded={isExpanded}
-            actionIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
             onPress={() => setIsExpanded(!isExpanded)}
           />
         )}
