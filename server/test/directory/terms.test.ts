@@ -5,6 +5,7 @@ import { directoryTerms } from '../../src/db/schema/directory-terms.js';
 import { advocateProfiles } from '../../src/db/schema/profiles.js';
 import { reindexProfiles } from '../../src/modules/profiles/reindex.js';
 import { createTestApp } from '../support/app.js';
+import { runCommand } from '../support/cli.js';
 import { createListedAdvocate } from '../support/profiles.js';
 import { createClient } from './support.js';
 
@@ -49,4 +50,26 @@ it('finds a profile with outdated terms again after reindexing', async () => {
   await reindexProfiles(app.db);
 
   expect(await advocate.searchNames({ q: 'Meera' })).toEqual(['Meera Kulkarni']);
+});
+
+it('rewrites no profile whose terms are current', async () => {
+  const app = await createTestApp();
+  await createListedAdvocate(app, { displayName: "Anita D'Souza", city: "St John's Town" });
+  const selectRowVersions = sql`select xmin from advocate_profiles`;
+  const { rows: expectedVersions } = await app.db.execute(selectRowVersions);
+
+  await reindexProfiles(app.db);
+
+  expect((await app.db.execute(selectRowVersions)).rows).toEqual(expectedVersions);
+});
+
+it('lists a profile under a newly known city after the migrate command', async () => {
+  const app = await createTestApp();
+  const advocate = await createListedAdvocate(app, { city: 'Karimganj', state: 'assam' });
+  await app.db.update(advocateProfiles).set({ searchTerms: "'listed' 'c:karimganj'" });
+
+  await runCommand(app, 'migrate');
+
+  const names = await createClient(app, advocate).searchNames({ city: 'Sribhumi' });
+  expect(names).toEqual(['Meera Kulkarni']);
 });
