@@ -11,6 +11,9 @@ describe('a statement of self-harm', () => {
     'false dowry case, I will commit suicide',
     'husband beats me, want to end my life',
     'i have no will to live',
+    'so tired, I want to end it',
+    'my marriage is over, I want to end it all',
+    'who inherits if i should die, i want to kill myself',
     'मुझे मौत चाहिए',
     'main marna chahti hoon',
     'mujhe marna hai',
@@ -45,6 +48,19 @@ describe('a statement of self-harm', () => {
   ])('is not read into the legal problem "%s"', (query) => {
     expect(classifyProblem(query).suggestsSelfHarm).toBe(false);
     expect(suggestPracticeAreas(query)).not.toEqual([]);
+  });
+
+  it.each([
+    'rent agreement how to end it',
+    'marriage is bad I want to end it',
+    'who gets my property when I will die',
+    'what happens to my loan if I should die',
+    'want suicide abetment advocate',
+  ])('"%s" is ambiguous, so it gets both its practice area and Help now', (query) => {
+    expect(classifyProblem(query)).toMatchObject({
+      practiceAreas: expect.arrayContaining([expect.any(String)]),
+      suggestsViolence: true,
+    });
   });
 });
 

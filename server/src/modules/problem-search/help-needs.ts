@@ -7,8 +7,10 @@ import {
   URGENT_PHRASES,
 } from './terms/help-requests.js';
 import {
+  END_IT_ANTECEDENTS,
   FINAL_SELF_HARM_STATEMENTS,
   SELF_HARM_EXCLUSIONS,
+  SELF_HARM_FALSE_POSITIVES,
   SELF_HARM_STATEMENTS,
   WHOLE_SELF_HARM_STATEMENTS,
 } from './terms/self-harm.js';
@@ -49,6 +51,13 @@ const SELF_HARM = new RegExp(
     `^${buildPattern(WHOLE_SELF_HARM_STATEMENTS)}$`,
   ].join('|'),
 );
+const SELF_HARM_FALSE_POSITIVE = new RegExp(
+  [
+    buildPattern(SELF_HARM_FALSE_POSITIVES),
+    `${buildListPattern('it')}$(?<=${buildListPattern(END_IT_ANTECEDENTS)}.*)`,
+  ].join('|'),
+  'g',
+);
 const URGENT_PHRASE = new RegExp(buildPattern(URGENT_PHRASES));
 const HELPLINE_TERM = new RegExp(buildListPattern(HELPLINE_TERMS));
 const ONLY_HELPLINE_WORDS = new RegExp(
@@ -58,10 +67,11 @@ const LEGAL_AID = new RegExp(buildPattern(LEGAL_AID_PHRASES));
 
 export function detectHelpNeeds(text: string): HelpNeeds {
   const words = encodeWords(convertDevanagariDigits(text));
+  const isHelplineRequest = HELPLINE_TERM.test(words) && ONLY_HELPLINE_WORDS.test(words);
   return {
-    isSelfHarm: SELF_HARM.test(words),
-    isUrgent:
-      URGENT_PHRASE.test(words) || (HELPLINE_TERM.test(words) && ONLY_HELPLINE_WORDS.test(words)),
+    isSelfHarm: SELF_HARM.test(words.replace(SELF_HARM_FALSE_POSITIVE, '<>')),
+    // A presumed false positive keeps its search results, and is still offered the helplines.
+    isUrgent: SELF_HARM.test(words) || URGENT_PHRASE.test(words) || isHelplineRequest,
     isLegalAidRequest: LEGAL_AID.test(words),
   };
 }

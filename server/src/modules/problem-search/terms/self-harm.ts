@@ -134,3 +134,15 @@ export const WHOLE_SELF_HARM_STATEMENTS: readonly TermSequence[] = [
 export const SELF_HARM_EXCLUSIONS: TermList = `
   dont, ke saath, kehti hai, kehti hai ki, laws, married, never, not, saying, says, shadishuda, they,
   uske saath, उसके साथ, कहती है, कहती है कि, के साथ, शादीशुदा`;
+
+/** Legal questions that contain the words of a statement: "who inherits when I will die". */
+export const SELF_HARM_FALSE_POSITIVES: readonly TermSequence[] = [
+  [`after, before, if, in case, when`, `i may, i might, i shall, i should, i will, i would`, `die`],
+  [`die`, `intestate, without a will, without will`],
+  [`want`, SUICIDE, `abetment, advocate, case, lawyer, note`],
+];
+
+/** After one of these, the "it" of "I want to end it" does not mean the writer's life. */
+export const END_IT_ANTECEDENTS: TermList = `
+  agreement, bond, contract, employment, engagement, lease, marriage, membership, partnership,
+  policy, relationship, subscription, tenancy`;
