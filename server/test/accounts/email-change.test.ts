@@ -1,13 +1,18 @@
 import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
-import { mailQueue } from '../../src/db/schema/mail.js';
+import { describe, expect, test } from 'vitest';
+import { getOnlyRow } from '../../src/db/rows.js';
+import { knownAddresses } from '../../src/db/schema/auth.js';
 import { issueResetCode, verifyResetCode } from '../../src/modules/auth/reset-codes.js';
 import { createSession } from '../../src/modules/auth/sessions.js';
+import { MAX_CREDENTIAL_CHANGES } from '../../src/modules/auth/throttles.js';
+import { deliverQueuedMail } from '../../src/modules/mail/delivery.js';
 import { createAccount, TEST_PASSWORD, type TestAccount } from '../support/accounts.js';
-import { createTestApp } from '../support/app.js';
+import { createTestApp, startSmtpServer } from '../support/app.js';
 import { isSessionActive, postLogin } from '../support/auth.js';
+import { sendAs } from '../support/send.js';
 
-const app = await createTestApp();
+const smtp = await startSmtpServer();
+const app = await createTestApp({ SMTP_URL: smtp.url });
 
 function getNewEmail({ email }: TestAccount) {
   return `new-${email}`;
@@ -47,12 +52,11 @@ test('the old address is told although notifications are off', async () => {
   const account = await createAccount(app, { mailNotifications: false });
 
   await putEmail(account);
+  await deliverQueuedMail(app.db, app.mailer);
 
-  const queuedMail = await app.db
-    .select()
-    .from(mailQueue)
-    .where(eq(mailQueue.accountId, account.id));
-  expect(queuedMail).toMatchObject([{ content: { recipient: account.email } }]);
+  expect(smtp.listMailTo(account.email)).toMatchObject([
+    { subject: 'Your Pairvi email was changed' },
+  ]);
 });
 
 test('a change ends the other sessions', async () => {
@@ -71,4 +75,39 @@ test('a reset code that was sent to the old address stops working', async () => 
   await putEmail(account);
 
   expect(await verifyResetCode(app.db, getNewEmail(account), code)).toBeUndefined();
+});
+
+test("a change deletes the old email's known addresses", async () => {
+  const account = await createAccount(app);
+  await postLogin(app, account.email, TEST_PASSWORD);
+  const { keyHash } = getOnlyRow(
+    await app.db.select().from(knownAddresses).where(eq(knownAddresses.accountId, account.id)),
+  );
+
+  await putEmail(account);
+
+  expect(await app.db.$count(knownAddresses, eq(knownAddresses.keyHash, keyHash))).toBe(0);
+});
+
+describe('after MAX_CREDENTIAL_CHANGES', async () => {
+  const account = await createAccount(app);
+  for (let index = 0; index < MAX_CREDENTIAL_CHANGES; index += 1) {
+    const payload = { email: `${index}-${account.email}`, currentPassword: TEST_PASSWORD };
+    await sendAs(app, account, 'PUT /me/email', payload);
+  }
+
+  test('a change of email is throttled', async () => {
+    expect((await putEmail(account)).statusCode).toBe(429);
+  });
+
+  test('a change of password is throttled', async () => {
+    const response = await app.inject({
+      method: 'PUT',
+      url: '/me/password',
+      headers: account.headers,
+      payload: { currentPassword: TEST_PASSWORD, newPassword: `new-${TEST_PASSWORD}` },
+    });
+
+    expect(response.statusCode).toBe(429);
+  });
 });

@@ -12,7 +12,7 @@ import { assertUncommonPassword, hashPassword, verifyPassword } from './password
 import { consumeResetCode, revokeResetCode, verifyResetCode } from './reset-codes.js';
 import type { ChangePasswordBody, ResetPasswordBody } from './schemas.js';
 import { endAllSessions, endOtherSessions } from './sessions.js';
-import { recordSuccessfulAttempt, throttleAttempt } from './throttles.js';
+import { recordSuccessfulAttempt, throttleAttempt, throttleCredentialChange } from './throttles.js';
 
 function createInvalidCodeError(): ApiError {
   return new ApiError(400, 'invalid_code', messages.invalidCode, { code: messages.invalidCode });
@@ -69,8 +69,8 @@ export async function resetPassword(
   });
 }
 
-/** Counts a password attempt. The caller clears it with `recordSuccessfulAttempt`. */
-export async function verifyCurrentPassword(
+/** Checks the current `password`. The caller clears that attempt with `recordSuccessfulAttempt`. */
+export async function authorizeCredentialChange(
   db: Database,
   caller: Caller,
   password: string,
@@ -79,6 +79,7 @@ export async function verifyCurrentPassword(
   await throttleAttempt(db, 'password', { email: caller.email, address });
   const account = await getAccount(db, caller);
   if (!(await verifyPassword(account.passwordHash, password))) throw createWrongPasswordError();
+  await throttleCredentialChange(db, account.id);
   return account;
 }
 
@@ -98,7 +99,7 @@ export async function changePassword(
   input: ChangePasswordBody,
   { address, sessionTokenHash }: { address: string; sessionTokenHash: string },
 ): Promise<void> {
-  const account = await verifyCurrentPassword(db, caller, input.currentPassword, address);
+  const account = await authorizeCredentialChange(db, caller, input.currentPassword, address);
   await assertUncommonPassword('newPassword', input.newPassword);
 
   const passwordHash = await hashPassword(input.newPassword);

@@ -29,6 +29,8 @@ const LIMITS = {
 };
 type Action = keyof typeof LIMITS;
 
+export const MAX_CREDENTIAL_CHANGES = 10;
+
 // Password attempts that each network may make on an account whose `perAccount` is exhausted.
 const RESERVED_PASSWORD_ATTEMPTS = 3;
 const RESERVE_WINDOW_SECONDS = 24 * 60 * 60;
@@ -97,6 +99,12 @@ export async function throttleAddress(
   assertWithinLimit(await incrementCounter(db, hashKey('address', address), 60), limitPerMinute);
 }
 
+/** Each change of password or email sends a mail to an address that may be someone else's. */
+export async function throttleCredentialChange(db: Executor, accountId: string): Promise<void> {
+  const keyHash = hashKey('credentialChange', accountId);
+  assertWithinLimit(await incrementCounter(db, keyHash, WINDOW_SECONDS), MAX_CREDENTIAL_CHANGES);
+}
+
 /**
  * Counts an attempt before it is checked, so that parallel guesses count too. An attacker with
  * several addresses can keep `perAccount` exhausted, so known addresses and reserved password
@@ -136,4 +144,9 @@ export async function recordSuccessfulAttempt(
     .insert(knownAddresses)
     .values({ accountId, keyHash: hashKey(email, address), expiresAt })
     .onConflictDoUpdate({ target: knownAddresses.keyHash, set: { expiresAt } });
+}
+
+/** Known addresses are keyed by email, so they would also apply to that email's next account. */
+export async function deleteKnownAddresses(db: Executor, accountId: string): Promise<void> {
+  await db.delete(knownAddresses).where(eq(knownAddresses.accountId, accountId));
 }

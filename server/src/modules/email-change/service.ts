@@ -5,15 +5,15 @@ import { accounts, type AccountRow } from '../../db/schema/accounts.js';
 import { ApiError, createFieldError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
 import { parseEmail } from '../../lib/contact-details.js';
-import { lockUnchangedAccount, verifyCurrentPassword } from '../auth/password-service.js';
+import { authorizeCredentialChange, lockUnchangedAccount } from '../auth/password-service.js';
 import { revokeResetCode } from '../auth/reset-codes.js';
 import { endOtherSessions } from '../auth/sessions.js';
-import { recordSuccessfulAttempt } from '../auth/throttles.js';
+import { deleteKnownAddresses, recordSuccessfulAttempt } from '../auth/throttles.js';
 import { enqueueMail } from '../mail/queue.js';
 import { emailChangedMail, messages } from './messages.js';
 import type { ChangeEmailBody } from './schemas.js';
 
-/** The old address is told, because a thief who knows the password could change it too. */
+/** Notifies the old email, because an attacker who knows the password can also change it. */
 export async function changeEmail(
   db: Database,
   caller: Caller,
@@ -22,7 +22,7 @@ export async function changeEmail(
 ): Promise<AccountRow> {
   const email = parseEmail(input.email, 'email');
   if (email === caller.email) throw createFieldError('email', messages.sameEmail);
-  const account = await verifyCurrentPassword(db, caller, input.currentPassword, address);
+  const account = await authorizeCredentialChange(db, caller, input.currentPassword, address);
 
   try {
     await db.transaction(async (tx) => {
@@ -31,6 +31,7 @@ export async function changeEmail(
       await enqueueMail(tx, account, emailChangedMail, account.email);
       await revokeResetCode(tx, account.id);
       await endOtherSessions(tx, account.id, sessionTokenHash);
+      await deleteKnownAddresses(tx, account.id);
       await recordSuccessfulAttempt(tx, account.id, { email, address });
     });
   } catch (error) {
