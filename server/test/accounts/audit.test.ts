@@ -68,7 +68,7 @@ test('the log does not tell an editor that a report was about them', async () =>
 
   await sendAs(app, await createEditor(app), `POST ${url}/resolve`, { status: 'upheld' });
 
-  expect((await getAuditPage()).items).toMatchObject([{ targetTitle: null }]);
+  expect((await getAuditPage()).items).toEqual([]);
 });
 
 test.each<[Record<string, string>, string[]]>([
@@ -89,6 +89,12 @@ test.each<[Record<string, string>, string[]]>([
   const { items } = await getAuditPage(query);
 
   expect(items.map(({ action }: { action: string }) => action).sort()).toEqual(expectedActions);
+});
+
+test('a search ignores the zero-width joiners of a Hindi keyboard', async () => {
+  await app.db.insert(auditEntries).values({ action: 'act.update', targetTitle: 'साक्\u200Dष्य' });
+
+  expect((await getAuditPage({ q: 'साक्ष्य' })).items).toHaveLength(1);
 });
 
 test('paging returns each entry once when their timestamps are equal', async () => {

@@ -1,14 +1,13 @@
-import { and, eq, getTableColumns, ilike, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../db/client.js';
-import { escapeLikePattern } from '../../db/like.js';
+import { buildWordPatterns, matchWordPatterns } from '../../db/like.js';
 import { accounts } from '../../db/schema/accounts.js';
 import { auditEntries, type AUDIT_ACTIONS } from '../../db/schema/audit.js';
 import { reports } from '../../db/schema/reports.js';
 import { contactRequests } from '../../db/schema/requests.js';
 import type { Caller } from '../../lib/caller.js';
 import { createKeyset, type Page } from '../../lib/pagination.js';
-import { normalizeLine } from '../../lib/text.js';
 import { excludeOwnRequests, reportedAccountId } from '../reports/conditions.js';
 import type { AuditEntry, AuditQuery } from './schemas.js';
 
@@ -40,30 +39,32 @@ const targetAccountId = sql`
   case when ${entryKind} in ('profile', 'account', 'editor') then ${auditEntries.targetId}::uuid
   else ${reportedAccountId} end`;
 const targetTitle = sql<string | null>`coalesce(${auditEntries.targetTitle}, ${targets.name})`;
+const searchedText = sql`concat_ws(' ', ${targetTitle}, ${editors.name})`;
 
-function matchEveryWord(searchText: string): SQL | undefined {
-  const names = sql`concat_ws(' ', ${targetTitle}, ${editors.name})`;
-  const words = normalizeLine(searchText).split(' ').filter(Boolean);
-  return and(...words.map((word) => ilike(names, `%${escapeLikePattern(word)}%`)));
-}
-
-/** Names are joined when read, not stored, so they disappear with an erased account. */
+/**
+ * Omits the entries of reports on `editor`'s own requests. Names are joined when read, not stored,
+ * so they disappear with an erased account.
+ */
 export async function listAuditEntries(
   db: Executor,
   editor: Caller,
-  { kind, q = '', cursor, limit }: AuditQuery,
+  { kind, q, cursor, limit }: AuditQuery,
 ): Promise<Page<AuditEntry>> {
   const rows = await db
     .select({ ...getTableColumns(auditEntries), editorName: editors.name, targetTitle })
     .from(auditEntries)
     .leftJoin(editors, eq(editors.id, auditEntries.editorId))
     .leftJoin(reports, eq(reports.id, targetReportId))
-    .leftJoin(
-      contactRequests,
-      and(eq(contactRequests.id, reports.requestId), excludeOwnRequests(editor)),
-    )
+    .leftJoin(contactRequests, eq(contactRequests.id, reports.requestId))
     .leftJoin(targets, eq(targets.id, targetAccountId))
-    .where(and(kind && eq(entryKind, kind), matchEveryWord(q), keyset.after(cursor)))
+    .where(
+      and(
+        or(isNull(contactRequests.id), excludeOwnRequests(editor)),
+        kind && eq(entryKind, kind),
+        q ? matchWordPatterns(searchedText, sql.param(buildWordPatterns(q))) : undefined,
+        keyset.after(cursor),
+      ),
+    )
     .orderBy(...keyset.orderBy)
     .limit(limit + 1);
   return keyset.toPage(rows, limit, (row) => [row.createdAt, row.id]);

@@ -1,12 +1,11 @@
 import { and, eq, isNull, ne, not, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
-import { escapeLikePattern } from '../../db/like.js';
+import { buildWordPatterns, matchWordPatterns } from '../../db/like.js';
 import { prepareOnce, type Statement } from '../../db/prepared.js';
 import { getOnlyRow } from '../../db/rows.js';
 import { accounts } from '../../db/schema/accounts.js';
 import { contactRequests, type RequestSide } from '../../db/schema/requests.js';
 import type { Page, PageQuery } from '../../lib/pagination.js';
-import { normalizeSearchText } from '../../lib/text.js';
 import { MAX_HISTORY_LENGTH, MAX_UNREAD_TOTAL } from './limits.js';
 import {
   ACCOUNT_ID,
@@ -18,13 +17,12 @@ import {
 import type { InboxQuery } from './schemas.js';
 import { isAccessibleTo, isArchivedBy, isUnreadBy, SIDES } from './sides.js';
 
-const ZERO_WIDTH_JOINERS = '\u200C\u200D';
+const SEARCHED_TEXT = sql`${accounts.name} || ' ' || ${contactRequests.subject}`;
 
 // Given a join condition, the planner expects few matches, and joins and sorts all of them. Given
 // a subquery, it reads the inbox in list order and stops when the page is full.
 const MATCHES_SEARCH = sql`(
-  select translate(${accounts.name} || ' ' || ${contactRequests.subject}, ${ZERO_WIDTH_JOINERS}, '')
-    ilike all(${sql.placeholder('patterns')})
+  select ${matchWordPatterns(SEARCHED_TEXT, sql.placeholder('patterns'))}
   from ${accounts} where ${accounts.id} = ${contactRequests.userId})`;
 
 function prepareList(
@@ -141,10 +139,8 @@ export function selectInboxPage(
   query: InboxQuery,
 ): Promise<Page<RequestRecord>> {
   const { list, search } = getStatements(db).inbox[query.filter ?? 'all'];
-  const searchText = normalizeSearchText(query.q ?? '');
-  if (!searchText) return selectPage(list, { accountId }, query);
-  const patterns = searchText.split(' ').map((word) => `%${escapeLikePattern(word)}%`);
-  return selectPage(search, { accountId, patterns }, query);
+  const patterns = buildWordPatterns(query.q ?? '');
+  return selectPage(patterns.length > 0 ? search : list, { accountId, patterns }, query);
 }
 
 export function selectRequestHistory(
