@@ -24,6 +24,8 @@ const ENTRY_OPENING =
   /^[["“']*(\d{1,3}(?:[- ]?[A-Z]{1,2})?)\.\]?[ —](.*?)(?:— ?|\. ?– ?|\.\] | \| |$)/;
 /** "Interlocutory orders", between two rules, belongs to neither. */
 const CROSS_HEADING = /^\[?[A-Z][^.:;|\d]*$/;
+/** Without the lookbehind, the dot leaders of a form take quadratic time. */
+const TRAILING_DOTS = /(?<![. ])[. ]+$/;
 
 export function isCaption(line: string): boolean {
   return /[A-Z]{4}/.test(line) && !/[a-z|]/.test(line);
@@ -45,7 +47,7 @@ export function listScheduleEntries(text: string): SchedulePart[] {
     if (CROSS_HEADING.test(otherLines.at(-1) ?? '')) otherLines.pop();
     return {
       provision: toNumberKey(number),
-      heading: heading.replace(/[[\]]/g, '').replace(/[. ]+$/, ''),
+      heading: heading.replace(/[[\]]/g, '').replace(TRAILING_DOTS, ''),
       body: [firstLine.slice(opening.length), ...otherLines].join('\n'),
       paragraphIndex,
       paragraphCount: otherLines.length + 1,

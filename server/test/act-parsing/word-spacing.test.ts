@@ -3,10 +3,12 @@ import { FIRST_SECTION, parseLines } from './fixtures.js';
 
 describe("a section's text", () => {
   const USAGE =
-    '3. Use.—It shall pay the cheque of ten rupees. It shall keep the cheque of ten rupees.';
+    '3. Use.—It shall pay the cheque of ten rupees. It shall not pay the cheque of ten rupees.';
 
   it.each([
     ['Present thecheque.', 'Present the cheque.'],
+    ['Then paythe cheque.', 'Then pay the cheque.'],
+    ['He shallpay it.', 'He shallpay it.'],
     ['Itshall be paid.', 'It shall be paid.'],
     ['See section138.', 'See section 138.'],
     ['It is often paid.', 'It is often paid.'],

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { listScheduleEntries } from '../../src/shared/schedule-parts.js';
 import { createAct } from '../support/acts.js';
 import { createLibraryClient } from './client.js';
 
@@ -148,4 +149,10 @@ test("an unpublished act's schedules are not found", async () => {
   });
 
   expect(await listHeadings('wharves')).toEqual([]);
+});
+
+test("an entry's heading keeps a long dot leader and loses its trailing dots", () => {
+  const expectedHeading = `Name${' .'.repeat(100_000)} Age`;
+
+  expect(listScheduleEntries(`1. ${expectedHeading} . . .`)[0]?.heading).toBe(expectedHeading);
 });

@@ -5,7 +5,7 @@ import type { ParsedSchedule, ParsedSection } from '../schemas.js';
 /** A reference to the section's own first sub-section, as opposed to that "of section 5". */
 const OWN_SUBSECTION =
   /sub-? ?section \(1\)(?! of| thereof|[^.;]{0,60}\bof (?:section|that|the said))/i;
-const SUBSECTION_LABEL = /^\W*\(\d+[A-Z]*\)/m;
+const SUBSECTION_LABEL = /^[^\w\n]*\(\d+[A-Z]*\)/m;
 const MIN_UNLABELLED_COUNT = 3;
 /** An amending act cites sub-sections that it does not print, but not in most of its sections. */
 const MIN_UNLABELLED_SHARE = 0.75;
