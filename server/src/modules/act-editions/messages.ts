@@ -1,5 +1,6 @@
 import type { LocalizedText } from '../../lib/language.js';
-import { formatSectionList, type UnitName } from '../acts/section-names.js';
+import type { UnitName } from '../../shared/find-citations.js';
+import { formatSectionList } from '../acts/section-names.js';
 
 export const editionMessages = {
   editionNotFound: {

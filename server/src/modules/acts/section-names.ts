@@ -1,8 +1,6 @@
 import type { LocalizedText } from '../../lib/language.js';
-import type { ParsedAct } from '../act-parsing/schemas.js';
+import type { UnitName } from '../../shared/find-citations.js';
 import { UNIT_WORDS } from '../act-parsing/warning-messages.js';
-
-export type UnitName = ParsedAct['unitName'];
 
 const MAX_LISTED_NUMBERS = 10;
 

@@ -4,7 +4,6 @@ import type { Database, Transaction } from '../../db/client.js';
 import { getOnlyRow } from '../../db/rows.js';
 import { accounts, type AccountRow } from '../../db/schema/accounts.js';
 import { deletionRequests } from '../../db/schema/deletions.js';
-import { advocateProfiles } from '../../db/schema/profiles.js';
 import { ApiError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
 import { createKeyset, type Page } from '../../lib/pagination.js';
@@ -14,6 +13,7 @@ import { endAllSessions } from '../auth/sessions.js';
 import { eraseAuthorNames } from '../blogs/author-names.js';
 import type { Mail } from '../mail/mailer.js';
 import { cancelQueuedMail } from '../mail/queue.js';
+import { hideProfile } from '../profiles/queries.js';
 import { erasureMail, messages } from './messages.js';
 import { buildOpenReportCount, recordErasedReports } from './open-reports.js';
 import type { DeletionQueueItem, DeletionQueueQuery, DeletionRequest } from './schemas.js';
@@ -23,10 +23,7 @@ export async function requestDeletion(db: Database, caller: Caller): Promise<Del
   const accountId = caller.id;
   return db.transaction(async (tx) => {
     await tx.update(accounts).set({ deletionRequested: true }).where(eq(accounts.id, accountId));
-    await tx
-      .update(advocateProfiles)
-      .set({ visible: false })
-      .where(eq(advocateProfiles.accountId, accountId));
+    await hideProfile(tx, accountId);
     await endAllSessions(tx, accountId);
     await cancelQueuedMail(tx, accountId);
     await tx.insert(deletionRequests).values({ accountId }).onConflictDoNothing();

@@ -85,3 +85,11 @@ export async function updateProfile(
       .returning(),
   );
 }
+
+/** Changes nothing for an account without a profile. */
+export async function hideProfile(tx: Transaction, accountId: string): Promise<void> {
+  await tx
+    .update(advocateProfiles)
+    .set({ visible: false })
+    .where(eq(advocateProfiles.accountId, accountId));
+}

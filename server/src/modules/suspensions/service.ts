@@ -1,12 +1,12 @@
 import { and, eq, not } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client.js';
 import { accounts } from '../../db/schema/accounts.js';
-import { advocateProfiles } from '../../db/schema/profiles.js';
 import { ApiError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
 import { createKeyset, type Page, type PageQuery } from '../../lib/pagination.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { enqueueNotification } from '../mail/queue.js';
+import { hideProfile } from '../profiles/queries.js';
 import { createSuspensionMail, reinstatementMail, suspensionMessages } from './messages.js';
 import type { SuspendedAccount } from './schemas.js';
 
@@ -25,10 +25,7 @@ export async function suspendAccount(
     .where(and(eq(accounts.id, accountId), not(accounts.suspended)));
   if (!rowCount) return;
 
-  await tx
-    .update(advocateProfiles)
-    .set({ visible: false })
-    .where(eq(advocateProfiles.accountId, accountId));
+  await hideProfile(tx, accountId);
   await recordAuditEntry(tx, {
     editorId: editor.id,
     action: 'account.suspend',
