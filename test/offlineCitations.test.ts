@@ -123,6 +123,24 @@ test.each([
   expect((await findInCopies(searchText)).map(({ location }) => location)).toEqual([expected]);
 });
 
+describe('when matchAll omits named groups, as in Hermes', () => {
+  let matchAllSpy: jest.SpyInstance;
+
+  beforeEach(() => {
+    matchAllSpy = jest.spyOn(String.prototype, 'matchAll');
+    matchAllSpy.mockImplementation(function (this: string, pattern: RegExp) {
+      const matches = [...pattern[Symbol.matchAll](this)];
+      return matches.map((match) => Object.assign(match, { groups: undefined })).values();
+    });
+  });
+
+  afterEach(() => matchAllSpy.mockRestore());
+
+  test('a citation finds its section', async () => {
+    expect(await findInCopies('s. 138 NI Act')).toMatchObject([{ provision: '138' }]);
+  });
+});
+
 test('a section of an act that is not saved gives its saved counterpart', async () => {
   expect(await findInCopies('420 IPC', [bns])).toMatchObject([
     { provision: '318(4)', mappedFrom: 'IPC 420', location: { paragraphIndex: 3 } },

@@ -35,13 +35,17 @@ export const TYPED_ARTICLE =
 /** "Order 7 Rule 11" and "Chapter 5" are numbered apart from sections. */
 const OTHER_UNIT = String.raw`\b(?:order|rule|chapter|part|schedule|form|clause|sub-?\s?section|o|r)\.?\s?\(?`;
 
+/**
+ * Each captures a section word, an article word and the list. The groups have no names, because
+ * the app runs this code and Hermes's `matchAll` omits `groups` in some versions.
+ */
 const CITATION_PATTERNS: Record<CitationStyle, RegExp> = {
   statute: new RegExp(
-    String.raw`${WORD_START}(?<!sub\s?-?\s?)(?:(?<section>sections?)|(?<article>articles?))\s(?<list>${LIST})`,
+    String.raw`${WORD_START}(?<!sub\s?-?\s?)(?:(sections?)|(articles?))\s(${LIST})`,
     'giu',
   ),
   typed: new RegExp(
-    String.raw`${WORD_START}(?:(?<!sub-?\s?)(?:(?<section>${TYPED_SECTION})|(?<article>${TYPED_ARTICLE}))[\s.:-]*(?:(?:no|number)[\s.]*)?|(?<!${OTHER_UNIT}))(?<list>${LIST})`,
+    String.raw`${WORD_START}(?:(?<!sub-?\s?)(?:(${TYPED_SECTION})|(${TYPED_ARTICLE}))[\s.:-]*(?:(?:no|number)[\s.]*)?|(?<!${OTHER_UNIT}))(${LIST})`,
     'giu',
   ),
 };
@@ -71,7 +75,7 @@ export function readProvisions(list: string, offset: number): Provision[] {
 /** Extracts the citations in `text`. It does not decide which act they refer to. */
 export function findCitations(text: string, style: CitationStyle): Citation[] {
   return [...text.matchAll(CITATION_PATTERNS[style])].map((match) => {
-    const { section, article, list = '' } = match.groups ?? {};
+    const [, section, article, list = ''] = match;
     const end = match.index + match[0].length;
     return {
       unitName: section ? 'section' : article ? 'article' : null,
