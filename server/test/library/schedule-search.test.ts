@@ -115,6 +115,32 @@ describe('a citation of a schedule', () => {
   test('"order" and a number in a sentence are not a citation', async () => {
     expect(await listHeadings('protection order 7 days')).toEqual([]);
   });
+
+  test.each([
+    'payment schedule I missed',
+    'payment schedule 7 days late',
+    'order I missed in suit',
+  ])('"court %s" is searched as words', async (query) => {
+    await createAct(app.db, {
+      title: 'Sample Instalments Act',
+      sections: [{ number: '900', text: `A court ${query}.` }],
+      schedules: [
+        buildSchedule('First Schedule', 'Oaths.'),
+        buildSchedule('Order I - Suits', 'Who sues.'),
+      ],
+    });
+
+    expect(await search(`court ${query}`)).toMatchObject({
+      schedules: [],
+      sections: expect.arrayContaining([expect.objectContaining({ number: '900' })]),
+    });
+  });
+
+  test('inside a sentence is found if its act follows', async () => {
+    expect(await listHeadings('lists in schedule 7 of the constitution')).toEqual([
+      'Seventh Schedule',
+    ]);
+  });
 });
 
 test.each([

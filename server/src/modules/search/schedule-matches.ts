@@ -21,6 +21,8 @@ const MAX_CITED_PARTS = 20;
 const MAX_HEADING_MATCHES = 4;
 /** The least share of a heading's terms that a query must have. */
 const MIN_HEADING_COVERAGE = 0.25;
+/** Inside a sentence, these are a pronoun or a count: "payment schedule I missed", "per schedule 3 months". */
+const FALSE_CITATION = /\w (?:schedule\W+(?:i|\d+)|order\W+i)\W+(?!of\b|to\b)\w/;
 
 function createHit({ schedule, part }: ScheduleMatch, terms: string[]): ScheduleHit {
   const { act, scheduleIndex, title } = schedule;
@@ -62,10 +64,12 @@ export function findCitedSchedules(
   catalog: ActCatalog,
   query: string,
 ): CitedSchedules | null {
-  const citation = readScheduleCitation(normalizeCitation(query));
+  const text = normalizeCitation(query);
+  const citation = readScheduleCitation(text);
   if (!citation) return null;
   const { acts, otherWords } = findNamedActs(catalog, citation.words);
   const hasOtherWords = otherWords.some(isDistinctiveWord) || acts?.length === 0;
+  if (hasOtherWords && !citation.unitName && FALSE_CITATION.test(text)) return null;
   const citesConstitution =
     citation.unitName === 'article' && (acts?.some(({ title }) => isConstitution(title)) ?? true);
   if (citesConstitution && !isCertainCitation(citation)) return null;
