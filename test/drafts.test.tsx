@@ -1,13 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 import { addAdvocate } from '../dev/standIn/factories';
 import { signOut } from '../src/hooks/useAuth';
+import type { Profile } from '../src/hooks/useOwnProfile';
 import { countDrafts, readDraft } from '../src/stores/draftStore';
 import { fillFields, pressControl } from './support/interactions';
+import { relaunchApp } from './support/relaunchApp';
 import { renderApp, standIn } from './support/renderApp';
 
 async function typeBio() {
   await renderApp({
-    signedInAs: addAdvocate(standIn.state, { bio: 'Saved bio' }),
+    signedInAs: addAdvocate(standIn.state, {
+      bio: 'Saved bio',
+      phone: '+919876543210',
+      showPhone: true,
+    }),
     screen: 'Account',
   });
   await pressControl('Edit profile');
@@ -61,6 +67,30 @@ test('a restored draft can be discarded', async () => {
 
   expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Saved bio');
   expect(await countDrafts()).toBe(0);
+});
+
+describe('after the profile has been saved on another phone', () => {
+  async function reopenAfterRemoteSave(changes: Partial<Profile>) {
+    await typeBio();
+    await pressControl('Back');
+    await pressControl('Finish later');
+    Object.assign(standIn.state.profiles[0], changes);
+    await relaunchApp({ screen: 'ProfileEditor' });
+    await screen.findByDisplayValue('Typed bio');
+  }
+
+  test('the draft does not show a phone number that was hidden there', async () => {
+    await reopenAfterRemoteSave({ showPhone: false });
+
+    expect(screen.getByRole('switch', { name: 'Show my phone' })).not.toBeChecked();
+  });
+
+  test('a draft that equals the saved profile is deleted', async () => {
+    await reopenAfterRemoteSave({ bio: 'Typed bio' });
+
+    expect(screen.queryByText('Your unsaved changes are back.')).toBeNull();
+    expect(await countDrafts()).toBe(0);
+  });
 });
 
 test('a save removes the draft', async () => {

@@ -8,15 +8,28 @@ import { useDiscardGuard } from './useDiscardGuard';
 import { useIdempotentCall, type IdempotentCall } from './useIdempotentCall';
 
 interface FormDraft<Values> {
-  values: Values;
+  values: Partial<Values>;
   /** An attempt to send the draft may have reached the server before a timeout or a kill. */
   idempotencyKey: string;
+}
+
+interface DraftOptions {
+  /** For a form without a revision check, whose other fields may be saved elsewhere meanwhile. */
+  storesOnlyChanges?: boolean;
 }
 
 interface DraftControls {
   allowLeave: () => void;
   /** Sends the draft's idempotency key. Success deletes the draft, even if the screen has closed. */
   callIdempotently: IdempotentCall;
+}
+
+function pickChangedValues(values: FieldValues, savedValues: FieldValues = {}): FieldValues {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(savedValues[name]),
+    ),
+  );
 }
 
 /**
@@ -26,6 +39,7 @@ interface DraftControls {
 export function useFormDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   key: string,
+  { storesOnlyChanges = false }: DraftOptions = {},
 ): DraftControls {
   const { reset, subscribe, getValues } = form;
   const deleteDraft = (): void => void saveDraft(key, undefined);
@@ -37,7 +51,9 @@ export function useFormDraft<Values extends FieldValues>(
       if (!draft) return;
       idempotencyKeyRef.current = draft.idempotencyKey;
       const savedValues = getValues();
-      reset({ ...savedValues, ...draft.values }, { keepDefaultValues: true });
+      const changedValues = pickChangedValues(draft.values, savedValues);
+      if (Object.keys(changedValues).length === 0) return saveDraft(key, undefined);
+      reset({ ...savedValues, ...changedValues }, { keepDefaultValues: true });
       showSuccess(t('common.draftRestored'), {
         label: t('common.discard'),
         onPress: () => reset(savedValues),
@@ -45,13 +61,16 @@ export function useFormDraft<Values extends FieldValues>(
     });
     return subscribe({
       formState: { values: true, isDirty: true },
-      callback: ({ values, isDirty }) => {
+      callback: ({ values, defaultValues, isDirty }) => {
         // The form mutates its values in place, so the store gets a copy.
-        const draft = { values: { ...values }, idempotencyKey: idempotencyKeyRef.current };
+        const draftValues = storesOnlyChanges
+          ? pickChangedValues(values, defaultValues)
+          : { ...values };
+        const draft = { values: draftValues, idempotencyKey: idempotencyKeyRef.current };
         void saveDraft(key, isDirty ? draft : undefined);
       },
     });
-  }, [key, reset, subscribe, getValues, idempotencyKeyRef]);
+  }, [key, storesOnlyChanges, reset, subscribe, getValues, idempotencyKeyRef]);
 
   const callAndDeleteDraft: IdempotentCall = async (sendAttempt) => {
     const result = await callIdempotently(sendAttempt);

@@ -36,7 +36,7 @@ export function useProfileForm(
 ): ProfileForm {
   const { t } = useTranslation();
   const form = useValidatedForm(profileSchema, convertProfileToValues(profile));
-  const { allowLeave } = useFormDraft(form, 'profile');
+  const { allowLeave } = useFormDraft(form, 'profile', { storesOnlyChanges: true });
   const { mutateAsync: saveProfile } = useSaveProfile();
   const { mutateAsync: submitProfile, error: submissionError } = useSubmitProfile();
 
