@@ -9,24 +9,16 @@ import { useEffect, useState } from 'react';
 import { REQUEST_POLL_INTERVAL_MS } from '../constants/requests';
 import { callApi } from '../services/api/client';
 import { queryClient } from '../services/api/queryClient';
-import type { BodyOf, QueryOf, ResponseOf } from '../services/api/types';
-import {
-  getMessagesKey,
-  getRequestKey,
-  INBOX_KEY,
-  OWN_REQUESTS_KEY,
-} from '../services/requests/queryKeys';
+import type { BodyOf, ResponseOf } from '../services/api/types';
+import { getMessagesKey, getRequestKey } from '../services/requests/queryKeys';
 import { discardRequest } from '../services/requests/requestCopies';
 import { showError } from '../stores/feedbackStore';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import type { IdempotentCall } from './useIdempotentCall';
 import { useIsOnline } from './useIsOnline';
-import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { usePolling } from './usePolling';
 
 export type ContactRequest = ResponseOf<'GET /requests/{id}'>;
-export type RequestPage = ResponseOf<'GET /requests/mine'>;
-export type InboxFilter = QueryOf<'GET /inbox'>['filter'];
 
 type ContactHistory = ResponseOf<'GET /advocates/{accountId}/history'>;
 type RequestMutation<Variables = void> = UseMutationResult<ContactRequest, Error, Variables>;
@@ -55,24 +47,6 @@ function deleteLocalRequest(requestId: string): void {
   queryClient.removeQueries({ queryKey: getMessagesKey(requestId) });
   void queryClient.resetQueries({ queryKey: HISTORY_KEY });
   discardRequest(requestId);
-}
-
-export function useOwnRequests(): PagedQuery<RequestPage> {
-  return usePagedQuery({
-    queryKey: OWN_REQUESTS_KEY,
-    fetchPage: (cursor, signal) => callApi('GET /requests/mine', { query: { cursor }, signal }),
-    ...usePolling(REQUEST_POLL_INTERVAL_MS),
-  });
-}
-
-export function useInbox(filter: InboxFilter, searchText: string): PagedQuery<RequestPage> {
-  const q = searchText || undefined;
-  return usePagedQuery({
-    queryKey: [...INBOX_KEY, filter, q],
-    fetchPage: (cursor, signal) => callApi('GET /inbox', { query: { filter, q, cursor }, signal }),
-    keepsPreviousRows: q !== undefined,
-    ...usePolling(REQUEST_POLL_INTERVAL_MS),
-  });
 }
 
 /** Returns the next request to answer, once the advocate has decided `request` on this screen. */

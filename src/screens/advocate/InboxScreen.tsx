@@ -10,7 +10,7 @@ import { PagedList } from '../../components/ui/PagedList';
 import { SearchField } from '../../components/ui/SearchField';
 import { StateCard } from '../../components/ui/StateCard';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useInbox, type InboxFilter } from '../../hooks/useRequests';
+import { useInbox, type InboxFilter } from '../../hooks/useRequestLists';
 
 const FILTERS: InboxFilter[] = [undefined, 'unread', 'pending', 'accepted', 'archived'];
 

@@ -6,7 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { RequestCard } from '../../components/requests/RequestCard';
 import { PagedList } from '../../components/ui/PagedList';
 import { StateCard } from '../../components/ui/StateCard';
-import { useOwnRequests } from '../../hooks/useRequests';
+import { useOwnRequests } from '../../hooks/useRequestLists';
 import { openTab } from '../../navigation/actions';
 
 export function MyRequestsScreen(): ReactElement {

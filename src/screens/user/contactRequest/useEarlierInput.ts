@@ -1,6 +1,7 @@
 import { useOwnProfile } from '../../../hooks/useOwnProfile';
 import { listPageItems } from '../../../hooks/usePagedQuery';
-import { useOwnRequests, type ContactRequest } from '../../../hooks/useRequests';
+import { useOwnRequests } from '../../../hooks/useRequestLists';
+import type { ContactRequest } from '../../../hooks/useRequests';
 
 interface EarlierInput {
   latestRequest?: ContactRequest;
