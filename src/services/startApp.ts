@@ -9,10 +9,12 @@ import { AppState } from 'react-native';
 
 import { FONTS } from '../constants/theme';
 import { initializeTranslations } from '../i18n';
+import { showError } from '../stores/feedbackStore';
 import { persistRequests, restoreRequests } from '../stores/requestCacheStore';
 import { restoreSession, useSessionStore, type Session } from '../stores/sessionStore';
 import type { Services } from './device/types';
 import { installServices } from './registry';
+import { moveOutboxToDrafts } from './requests/moveOutboxToDrafts';
 import { enableUnsentReminder, scheduleUnsentReminder } from './requests/unsentReminder';
 
 const FONT_FILES = {
@@ -31,6 +33,8 @@ function resumeConversations(): void {
 
 function handleSessionChange(session: Session, previousSession: Session): void {
   if (session.token && session.token !== previousSession.token) resumeConversations();
+  if (session.account?.suspended && !previousSession.account?.suspended)
+    moveOutboxToDrafts().catch(showError);
 }
 
 /** Prepares what the first screen needs. Nothing here waits for the network. */

@@ -75,6 +75,12 @@ export function updateAccount(account: Account): void {
   saveChanges(useStoredSession, { account });
 }
 
+/** Records a suspension that a refused write has revealed. */
+export function markAccountSuspended(): void {
+  const { account } = useSessionStore.getState();
+  if (account) updateAccount({ ...account, suspended: true });
+}
+
 async function discardCredentials(endReason: SessionEndReason): Promise<void> {
   useSessionStore.setState({ ...SIGNED_OUT, endReason });
   queryClient.clear();

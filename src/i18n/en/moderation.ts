@@ -53,6 +53,15 @@ export const moderation = {
     emptyTitle: 'Nobody is suspended',
     emptyMessage: 'You can suspend an account from a report about it.',
   },
+  ownSuspension: {
+    title: 'Your account is suspended',
+    effects: {
+      user: 'You can’t send requests or messages.',
+      advocate: 'You can’t appear in search, answer or send requests, or send messages.',
+    },
+    appeal: 'To appeal, contact {{contact}}',
+    howToAppeal: 'See how to appeal',
+  },
   deletions: {
     statuses: { open: 'Open', done: 'Done' },
     requestedOn: 'Requested {{date}}',

@@ -58,6 +58,15 @@ export const moderation: typeof english = {
     emptyTitle: 'कोई निलंबित नहीं है',
     emptyMessage: 'किसी खाते को उसकी शिकायत खोलकर निलंबित किया जा सकता है।',
   },
+  ownSuspension: {
+    title: 'आपका खाता निलंबित है',
+    effects: {
+      user: 'आप अनुरोध या संदेश नहीं भेज सकते।',
+      advocate: 'आप न खोज में दिख सकते हैं, न अनुरोध, जवाब या संदेश भेज सकते हैं।',
+    },
+    appeal: 'अपील के लिए संपर्क करें: {{contact}}',
+    howToAppeal: 'अपील का तरीका देखें',
+  },
   deletions: {
     statuses: { open: 'बाकी', done: 'पूरे हुए' },
     requestedOn: '{{date}} को अनुरोध',

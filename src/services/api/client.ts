@@ -2,7 +2,7 @@ import { create, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResp
 
 import { REQUEST_TIMEOUT_MS } from '../../constants/limits';
 import { getLanguage } from '../../i18n';
-import { expireSession, useSessionStore } from '../../stores/sessionStore';
+import { expireSession, markAccountSuspended, useSessionStore } from '../../stores/sessionStore';
 import type { PickedFile } from '../device/types';
 import { getServices } from '../registry';
 import { runWithIdleTimeout } from '../runWithIdleTimeout';
@@ -41,6 +41,7 @@ httpClient.interceptors.response.use(undefined, async (error: unknown) => {
   const { token } = useSessionStore.getState();
   const usedCurrentToken = error.config?.headers.Authorization === `Bearer ${token}`;
   if (apiError.status === 401 && usedCurrentToken) await expireSession();
+  if (apiError.code === 'account_suspended' && usedCurrentToken) markAccountSuspended();
   throw apiError;
 });
 
