@@ -108,7 +108,7 @@ describe('a rejection reason', () => {
 
   test.each([
     ['typed', () => fillFields({ Reason: 'Wrong year.' })],
-    ['chosen from the common reasons', () => pressControl('Not on the roll')],
+    ['chosen from the common reasons', () => pressControl('Not on the roll', 'checkbox')],
   ])('that was %s prompts before the review closes', async (_method, enterReason) => {
     await openReasonSheet();
     await enterReason();

@@ -42,7 +42,7 @@ scenario('profile review', async ({ api, app, page, logins, capture }) => {
   await page.getByRole('button', { name: 'Approve' }).click();
   await capture('review-refused');
   await page.getByRole('button', { name: 'Reject' }).click();
-  await page.getByRole('button', { name: 'Not on the roll' }).click();
+  await page.getByRole('checkbox', { name: 'Not on the roll' }).click();
   await capture('reject', { small: true });
 });
 

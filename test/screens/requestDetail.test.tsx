@@ -88,13 +88,26 @@ describe('the advocate', () => {
     await renderDetail(addRequest(standIn.state), 'advocate');
     await pressControl('Decline');
 
-    await pressControl('Not my area');
+    await pressControl('Not my area', 'checkbox');
     await pressControl('Decline request');
 
     await screen.findByText('Declined');
     expect(standIn.state.requests).toMatchObject([
       { declineNote: 'I do not handle this kind of matter.' },
     ]);
+  });
+
+  test('removes a preset note by pressing it again', async () => {
+    await renderDetail(addRequest(standIn.state), 'advocate');
+    await pressControl('Decline');
+    await pressControl('Not my area', 'checkbox');
+    await pressControl('No time now', 'checkbox');
+
+    await pressControl('Not my area', 'checkbox');
+
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue(
+      'I cannot take a new matter at present.',
+    );
   });
 
   test('declines with a note that a failed attempt kept', async () => {

@@ -243,7 +243,7 @@ describe('decisions', () => {
 
     await pressControl(/^Kabir Sethi has the same number/);
     await pressControl('Revoke verification');
-    await pressControl('Not on the roll');
+    await pressControl('Not on the roll', 'checkbox');
     await pressControl('Revoke and hide');
 
     expect(await screen.findByRole('button', { name: 'Approve' })).toBeVisible();
