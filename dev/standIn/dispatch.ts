@@ -58,7 +58,7 @@ export function dispatchRequest(
   if (!PUBLIC_PATH_PATTERN.test(path)) {
     const account = authenticate(state, token);
     authorize(account, path);
-    enforceSuspension(state, account, route);
+    enforceSuspension(account, route);
   }
 
   const request: Record<keyof StandInRequest<ApiRoute>, unknown> = {

@@ -48,9 +48,7 @@ export function getContactState(
       ({ blockerId, accountId }) => blockerId === blocker.id && accountId === blocked.id,
     );
   if (hasBlocked(account, counterpart)) return 'blocked';
-  return hasBlocked(counterpart, account) ||
-    counterpart.deletionRequested ||
-    state.suspendedAccountIds.has(counterpart.id)
+  return hasBlocked(counterpart, account) || counterpart.deletionRequested || counterpart.suspended
     ? 'unavailable'
     : 'open';
 }

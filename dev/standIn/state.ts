@@ -12,7 +12,6 @@ export class StandInState {
   resetCodesByAccountId = new Map<string, string>();
   responsesByIdempotencyKey = new Map<string, unknown>();
   deletionRequests: ResponseOf<'POST /me/deletion'>[] = [];
-  suspendedAccountIds = new Set<string>();
 
   profiles: Profile[] = [];
   /** Newest first. */

@@ -14,6 +14,10 @@ function addReportAbout(user: Session) {
   return createReport(standIn.state, advocate.account, requestId, { reason: 'spam' });
 }
 
+function listSuspendedIds() {
+  return standIn.state.accounts.filter(({ suspended }) => suspended).map(({ id }) => id);
+}
+
 function renderAsEditor(screenName: 'ReportQueue' | 'DeletionQueue' | 'AuditLog') {
   return renderApp({ signedInAs: addEditor(standIn.state), screen: screenName });
 }
@@ -33,7 +37,7 @@ describe('a report', () => {
     await pressControl('Suspend');
 
     await screen.findByText('No reports to review');
-    expect([...standIn.state.suspendedAccountIds]).toEqual([user.account.id]);
+    expect(listSuspendedIds()).toEqual([user.account.id]);
   });
 
   test('suspends nobody if the confirmation is cancelled', async () => {
@@ -42,7 +46,7 @@ describe('a report', () => {
     await pressControl(/^Uphold and suspend/);
     await pressControl('Cancel');
 
-    expect(standIn.state.suspendedAccountIds.size).toBe(0);
+    expect(listSuspendedIds()).toEqual([]);
   });
 
   test("leads to the reported person's earlier reports", async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { addAdvocate, addEditor } from '../../dev/standIn/factories';
 import { saveProfile, submitProfile } from '../../dev/standIn/handlers/profiles';
+import { suspendAccount } from '../../dev/standIn/handlers/suspensions';
 import { refuseProfile } from '../../dev/standIn/handlers/verification';
 import type { Profile } from '../../dev/standIn/types';
 import { expectAccessibleControls } from '../support/accessibility';
@@ -135,7 +136,7 @@ describe('review', () => {
 
   test('a suspension is shown', async () => {
     const profile = addProfile();
-    standIn.state.suspendedAccountIds.add(profile.accountId);
+    suspendAccount(standIn.state, profile.accountId);
 
     await renderReview(profile);
 

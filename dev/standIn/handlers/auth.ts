@@ -70,6 +70,7 @@ export function registerAccount(
     role,
     isEditor,
     deletionRequested: false,
+    suspended: false,
     language: 'en',
     mailNotifications: true,
     createdAt: new Date().toISOString(),

@@ -9,11 +9,7 @@ export const dataExportHandlers: Handlers = {
     return {
       exportedAt: new Date().toISOString(),
       // The in-memory API records neither consent nor the dates of a session.
-      account: {
-        ...account,
-        consentVersion: null,
-        suspended: state.suspendedAccountIds.has(account.id),
-      },
+      account: { ...account, consentVersion: null },
       sessions: [],
       profile: findProfile(state, account.id) ?? null,
       profileDecisions: state.decisionsByAccountId.get(account.id) ?? [],

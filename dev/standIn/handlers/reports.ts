@@ -71,7 +71,7 @@ export function getReportHistory(
   return {
     openReportCount: countReports('open'),
     upheldReportCount: countReports('upheld'),
-    suspended: state.suspendedAccountIds.has(accountId),
+    suspended: state.accounts.some(({ id, suspended }) => id === accountId && suspended),
   };
 }
 

@@ -1,21 +1,25 @@
 import { suspensionMessages } from '../../../server/src/modules/suspensions/messages';
 import { RESTRICTED_ROUTES } from '../../../server/src/modules/suspensions/restricted-route-list';
-import { StandInError } from '../errors';
+import { requireFound, StandInError } from '../errors';
 import { paginate } from '../paginate';
 import type { StandInState } from '../state';
 import type { Account, Handlers } from '../types';
 import { GRIEVANCE_CONTACT } from './auth';
 import { findProfile } from './profiles';
 
+function getAccount(state: StandInState, accountId: string): Account {
+  return requireFound(state.accounts.find(({ id }) => id === accountId));
+}
+
 export function suspendAccount(state: StandInState, accountId: string): void {
-  state.suspendedAccountIds.add(accountId);
+  getAccount(state, accountId).suspended = true;
   const profile = findProfile(state, accountId);
   if (profile) profile.visible = false;
 }
 
-export function enforceSuspension(state: StandInState, account: Account, route: string): void {
+export function enforceSuspension(account: Account, route: string): void {
   const isRestricted = RESTRICTED_ROUTES.includes(route.replace('{id}', ':id'));
-  if (isRestricted && state.suspendedAccountIds.has(account.id)) {
+  if (isRestricted && account.suspended) {
     throw new StandInError(
       403,
       'account_suspended',
@@ -27,11 +31,11 @@ export function enforceSuspension(state: StandInState, account: Account, route: 
 export const suspensionHandlers: Handlers = {
   'GET /editor/suspensions': ({ state, query }) =>
     paginate(
-      state.accounts.filter(({ id }) => state.suspendedAccountIds.has(id)),
+      state.accounts.filter(({ suspended }) => suspended),
       query,
     ),
 
   'DELETE /editor/suspensions/{accountId}': ({ state, params }) => {
-    state.suspendedAccountIds.delete(params.accountId);
+    getAccount(state, params.accountId).suspended = false;
   },
 };

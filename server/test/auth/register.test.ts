@@ -23,6 +23,7 @@ test('registration returns the account without its password hash', async () => {
     role: 'advocate',
     isEditor: false,
     deletionRequested: false,
+    suspended: false,
     language: 'en',
     mailNotifications: true,
     createdAt: expect.any(String),

@@ -83,6 +83,10 @@ describe('a suspended advocate', async () => {
     expect((await client.get(advocate, '/acts')).statusCode).toBe(200);
   });
 
+  test('finds the suspension in the account', async () => {
+    expect((await sendAs(app, advocate, 'GET /me')).suspended).toBe(true);
+  });
+
   test('finds the suspension in the data export', async () => {
     expect((await sendAs(app, advocate, 'GET /me/export')).account.suspended).toBe(true);
   });

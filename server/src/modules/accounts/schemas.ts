@@ -13,6 +13,7 @@ export const Account = Type.Object({
   role: AccountRole,
   isEditor: Type.Boolean(),
   deletionRequested: Type.Boolean(),
+  suspended: Type.Boolean(),
   language: StringEnum(LANGUAGES),
   mailNotifications: Type.Boolean(),
   createdAt: DateTime,

@@ -12,7 +12,6 @@ export const DataExport = Type.Object({
   account: Type.Object({
     ...Account.properties,
     consentVersion: Nullable(Type.String()),
-    suspended: Type.Boolean(),
   }),
   sessions: Type.Array(Type.Object({ createdAt: DateTime, expiresAt: DateTime })),
   profile: Nullable(Profile),
