@@ -5,6 +5,7 @@ import { GradientHeader } from '../../components/layout/GradientHeader';
 import { HeaderChip } from '../../components/layout/HeaderChip';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { SuspensionNotice } from '../../components/SuspensionNotice';
 import { RowGroup } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { SectionTitle } from '../../components/ui/SectionTitle';
@@ -44,6 +45,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
         }
       >
         <IdentityCard account={account} />
+        {account.suspended && <SuspensionNotice />}
         {account.isEditor && (
           <RowGroup>
             <ListRow

@@ -8,6 +8,7 @@ import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { Footer, Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TopBar } from '../../components/layout/TopBar';
+import { SuspensionNotice } from '../../components/SuspensionNotice';
 import { Button } from '../../components/ui/Button';
 import { Card, RowGroup } from '../../components/ui/Card';
 import { SwitchRow } from '../../components/ui/ListRow';
@@ -17,6 +18,7 @@ import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Row } from '../../components/ui/Stack';
 import { SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { useOwnProfile, useSetVisibility } from '../../hooks/useOwnProfile';
 import { useShareProfile } from '../../hooks/useShareProfile';
 import type { ScreenProps } from '../../navigation/types';
@@ -29,6 +31,7 @@ const APPEARANCES = {
 
 export function VisibilityScreen({ navigation }: ScreenProps<'Visibility'>): ReactElement {
   const { t } = useTranslation();
+  const isSuspended = useIsSuspended();
   const isOnline = useIsOnline();
   const query = useOwnProfile();
   const setVisibility = useSetVisibility();
@@ -60,6 +63,7 @@ export function VisibilityScreen({ navigation }: ScreenProps<'Visibility'>): Rea
         }
       />
       <ScrollBody onRefresh={query.refetch}>
+        {isSuspended && <SuspensionNotice />}
         <Card>
           <SectionTitle
             title={t('profile.verification')}
@@ -74,7 +78,7 @@ export function VisibilityScreen({ navigation }: ScreenProps<'Visibility'>): Rea
             subtitle={visible ? t('profile.visibleHint') : hiddenHint}
             value={setVisibility.isPending ? setVisibility.variables : visible}
             onChange={setVisibility.mutate}
-            disabled={status !== 'verified' || !isOnline || setVisibility.isPending}
+            disabled={status !== 'verified' || isSuspended || !isOnline || setVisibility.isPending}
           />
         </RowGroup>
         <ErrorNotice error={setVisibility.error} />

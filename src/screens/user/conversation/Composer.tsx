@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
 import { Footer } from '../../../components/layout/Screen';
+import { SuspensionFooter } from '../../../components/SuspensionNotice';
 import { FieldCaption } from '../../../components/ui/FieldCaption';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Stack';
 import { MAX_CONVERSATION_MESSAGE_LENGTH } from '../../../constants/requests';
 import { MIN_TOUCH_SIZE, RADII, SPACING, TEXT_VARIANTS } from '../../../constants/theme';
 import { useMessageDraft } from '../../../hooks/useConversation';
+import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import { createThemedStyles, useKeyboardAppearance, useTheme } from '../../../hooks/useTheme';
 
 /** Owns the draft, so that a keystroke does not re-render the message list. */
@@ -21,6 +23,7 @@ export function Composer({ requestId }: { requestId: string }): ReactElement {
   const text = draft.trim();
   const isTooLong = text.length > MAX_CONVERSATION_MESSAGE_LENGTH;
   const label = t('conversation.placeholder');
+  if (useIsSuspended()) return <SuspensionFooter />;
 
   return (
     <Footer>

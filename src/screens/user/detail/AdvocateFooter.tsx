@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Footer } from '../../../components/layout/Screen';
+import { SuspensionLink } from '../../../components/SuspensionNotice';
 import { Button } from '../../../components/ui/Button';
 import { Row } from '../../../components/ui/Stack';
 import type { Advocate } from '../../../hooks/useAdvocates';
 import { useAccount } from '../../../hooks/useAuth';
+import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import type { StackParams } from '../../../navigation/types';
 import { composeEmail, dialPhone } from '../../../services/openExternalUrl';
 
@@ -17,11 +19,13 @@ interface AdvocateFooterProps {
 
 export function AdvocateFooter({ advocate, searchContext }: AdvocateFooterProps): ReactElement {
   const { t } = useTranslation();
+  const isSuspended = useIsSuspended();
   const navigation = useNavigation();
   const { accountId, phone, officeEmail } = advocate;
   const isOwnProfile = useAccount()?.id === accountId;
   return (
     <Footer>
+      {isSuspended && <SuspensionLink />}
       <Row wrap style={{ alignItems: 'stretch' }}>
         {phone ? (
           <Button
@@ -54,6 +58,7 @@ export function AdvocateFooter({ advocate, searchContext }: AdvocateFooterProps)
             fill
             needsConnection
             label={t('directory.sendRequest')}
+            disabled={isSuspended}
             onPress={() =>
               navigation.navigate('ContactRequest', { advocateId: accountId, ...searchContext })
             }

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Footer } from '../../../components/layout/Screen';
 import { ClosedContactFooter } from '../../../components/requests/ClosedContactFooter';
+import { SuspensionFooter } from '../../../components/SuspensionNotice';
 import { Button } from '../../../components/ui/Button';
 import { ErrorNotice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Stack';
+import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import { useAcceptRequest, type ContactRequest } from '../../../hooks/useRequests';
 import { DeclineSheet } from './DeclineSheet';
 
@@ -13,6 +15,7 @@ export function DecisionFooter({ request }: { request: ContactRequest }): ReactE
   const { t } = useTranslation();
   const acceptance = useAcceptRequest(request.id);
   const [isDeclining, setIsDeclining] = useState(false);
+  if (useIsSuspended()) return <SuspensionFooter />;
 
   const declineButton = (
     <Button

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Footer } from '../../../components/layout/Screen';
+import { SuspensionLink } from '../../../components/SuspensionNotice';
 import { Button } from '../../../components/ui/Button';
 import { Row } from '../../../components/ui/Stack';
+import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import { useWithdrawRequest, type ContactRequest } from '../../../hooks/useRequests';
 import { askConfirmation } from '../../../stores/feedbackStore';
 import { toRequestValues } from '../../../validation/requests';
@@ -12,6 +14,7 @@ import { toRequestValues } from '../../../validation/requests';
 /** The sender's actions on a request that is sent or withdrawn. */
 export function UnopenedFooter({ request }: { request: ContactRequest }): ReactElement {
   const { t } = useTranslation();
+  const isSuspended = useIsSuspended();
   const navigation = useNavigation();
   const withdrawal = useWithdrawRequest(request.id);
   const isSent = request.status === 'sent';
@@ -36,6 +39,7 @@ export function UnopenedFooter({ request }: { request: ContactRequest }): ReactE
 
   return (
     <Footer>
+      {isSuspended && <SuspensionLink />}
       <Row wrap>
         {isSent && (
           <Button
@@ -54,6 +58,7 @@ export function UnopenedFooter({ request }: { request: ContactRequest }): ReactE
             needsConnection
             variant={isSent ? 'tonal' : 'primary'}
             label={t(isSent ? 'requests.resend.sent' : 'requests.resend.withdrawn')}
+            disabled={isSuspended}
             onPress={openForm}
           />
         )}

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SuspensionNotice } from '../../../components/SuspensionNotice';
 import { Notice } from '../../../components/ui/Notice';
+import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import { useOwnProfile } from '../../../hooks/useOwnProfile';
 
 const BANNERS = {
@@ -17,6 +19,7 @@ export function ProfileBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useOwnProfile().data;
+  if (useIsSuspended()) return <SuspensionNotice />;
   if (!profile || profile.visible) return null;
 
   const { screen, ...appearance } = BANNERS[profile.status];
