@@ -49,6 +49,8 @@ export const contactRequests = pgTable(
     practiceArea: text('practice_area').$type<PracticeAreaId>(),
     status: requestStatus('status').notNull().default('sent'),
     declineNote: text('decline_note'),
+    // The advocate keeps such a request, so that withdrawing it cannot prevent a report or block.
+    withdrawnAfterRead: boolean('withdrawn_after_read').notNull().default(false),
     lastSequence: integer('last_sequence').notNull().default(REQUEST_SEQUENCE),
     userReadSequence: integer('user_read_sequence').notNull().default(REQUEST_SEQUENCE),
     advocateReadSequence: integer('advocate_read_sequence').notNull().default(0),
