@@ -9,6 +9,7 @@ export function BackButton({ variant }: { variant?: 'onHeader' }): ReactElement 
   const navigation = useNavigation();
   return (
     <IconButton
+      isRepeatable
       icon="arrow-back"
       variant={variant}
       label={t('common.back')}

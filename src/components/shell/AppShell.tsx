@@ -7,6 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { useHasOverlay } from '../../stores/feedbackStore';
 import { Column } from '../ui/Stack';
 import { ConfirmationHost } from './ConfirmationHost';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { OfflineBanner } from './OfflineBanner';
 import { SnackbarHost } from './SnackbarHost';
 
@@ -34,6 +35,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
         </Portal.Host>
         <SnackbarHost />
       </Column>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }

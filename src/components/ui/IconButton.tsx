@@ -16,6 +16,7 @@ interface IconButtonProps {
   color?: string;
   badgeCount?: number;
   disabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -25,7 +26,7 @@ export function IconButton({
   variant = 'plain',
   color,
   badgeCount = 0,
-  disabled,
+  ...props
 }: IconButtonProps): ReactElement {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
@@ -38,9 +39,9 @@ export function IconButton({
 
   return (
     <Touchable
+      {...props}
       label={badgeCount > 0 ? `${label}, ${t('common.unreadCount', { count: badgeCount })}` : label}
       onPress={() => void onPress()}
-      disabled={disabled}
       style={styles.target}
     >
       <View style={[styles.circle, { backgroundColor: tint }]}>

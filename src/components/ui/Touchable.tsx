@@ -8,10 +8,13 @@ import {
 } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { recordTap } from '../../stores/lastTapStore';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** The name that a screen reader speaks. */
   label: string;
+  /** Exempts a control that people tap quickly on purpose from DoubleTapGuard. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,6 +22,8 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({
   label,
   role = 'button',
+  isRepeatable = false,
+  onPress,
   style,
   ...props
 }: TouchableProps): ReactElement {
@@ -27,6 +32,10 @@ export function Touchable({
       role={role}
       aria-label={label}
       {...props}
+      onPress={(event) => {
+        if (!isRepeatable) recordTap(event);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         props.disabled && styles.disabled,

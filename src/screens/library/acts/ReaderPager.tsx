@@ -39,6 +39,7 @@ function NeighbourButton({
   return (
     <Touchable
       label={t(`acts.${direction}`, { name })}
+      isRepeatable
       onPress={() => onOpen(index + step)}
       style={[styles.button, styles.neighbour, { flexDirection }]}
     >
