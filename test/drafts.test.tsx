@@ -58,6 +58,18 @@ test.each([
   expect(screen.getByLabelText('Bio')).toHaveDisplayValue(expectedBio);
 });
 
+test('an attempt to save ends the offer to discard a restored draft', async () => {
+  await typeBio();
+  screen.unmount();
+  await renderApp({ screen: 'ProfileEditor' });
+  await screen.findByRole('button', { name: 'Discard' });
+  await fillFields({ 'Office email': 'not an address' });
+
+  await pressControl('Save changes');
+
+  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+});
+
 test('a restored draft can be discarded', async () => {
   await typeBio();
   screen.unmount();

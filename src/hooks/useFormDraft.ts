@@ -32,6 +32,10 @@ function pickChangedValues(values: FieldValues, savedValues: FieldValues = {}): 
   );
 }
 
+function dismissRestoredMessage(): void {
+  if (useFeedbackStore.getState().snackbar?.text === t('common.draftRestored')) dismissSnackbar();
+}
+
 /**
  * A discard guard that also keeps the form's unsaved values on the phone under `key`, and restores
  * them when the form next opens. The values must be JSON. After a save, call `allowLeave` first.
@@ -72,6 +76,10 @@ export function useFormDraft<Values extends FieldValues>(
     });
   }, [key, storesOnlyChanges, reset, subscribe, getValues, idempotencyKeyRef]);
 
+  // The message would cover the footer's error, and its Discard would revert a saved value.
+  const { isSubmitting, submitCount } = form.formState;
+  useEffect(dismissRestoredMessage, [isSubmitting, submitCount]);
+
   const callAndDeleteDraft: IdempotentCall = async (sendAttempt) => {
     const result = await callIdempotently(sendAttempt);
     deleteDraft();
@@ -79,7 +87,7 @@ export function useFormDraft<Values extends FieldValues>(
   };
 
   function allowLeave(): void {
-    if (useFeedbackStore.getState().snackbar?.text === t('common.draftRestored')) dismissSnackbar();
+    dismissRestoredMessage();
     reset(getValues());
     guard.allowLeave();
   }
