@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../../hooks/useOwnProfile';
 import { useReferenceLabel } from '../../hooks/useReferenceData';
+import type { ContactRequest } from '../../hooks/useRequests';
+import { STATUS_APPEARANCE } from '../requests/statusPills';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Card, PressableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconLine } from '../ui/IconLine';
+import { Pill } from '../ui/Pill';
 import { Column, Row } from '../ui/Stack';
 import { PracticeAreaPills } from './PracticeAreaPills';
 
@@ -26,12 +29,15 @@ interface AdvocateCardProps {
   >;
   /** The areas that the person searched for. The card shows them first. */
   searchedAreas?: string[];
+  /** The status of the person's unanswered or accepted request to this advocate. */
+  requestStatus?: ContactRequest['status'];
   onPress?: () => void;
 }
 
 export function AdvocateCard({
   advocate,
   searchedAreas = [],
+  requestStatus,
   onPress,
 }: AdvocateCardProps): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +51,10 @@ export function AdvocateCard({
   const years =
     yearsOfPractice !== null && t('directory.yearsOfPractice', { count: yearsOfPractice });
   const summary = [advocate.city, years].filter(Boolean).join(' · ');
+  const requestPill = requestStatus && {
+    label: t(`requests.history.${requestStatus}`),
+    ...STATUS_APPEARANCE[requestStatus],
+  };
 
   const content = (
     <>
@@ -60,6 +70,11 @@ export function AdvocateCard({
         {onPress && <Icon name="chevron-forward" size={18} />}
       </Row>
       <PracticeAreaPills areaIds={practiceAreas} maxCount={SHOWN_AREA_COUNT} />
+      {requestPill && (
+        <Row>
+          <Pill {...requestPill} />
+        </Row>
+      )}
     </>
   );
   if (!onPress) return <Card>{content}</Card>;
@@ -69,6 +84,7 @@ export function AdvocateCard({
     isVerified && t('directory.verified'),
     summary,
     getLabel('practiceAreas', practiceAreas),
+    requestPill?.label,
   ];
   return (
     <PressableCard label={label.filter(Boolean).join(', ')} onPress={onPress}>

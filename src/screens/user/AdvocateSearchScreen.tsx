@@ -18,6 +18,7 @@ import { AllFiltersButton } from './search/AllFiltersButton';
 import { EmptyResults } from './search/EmptyResults';
 import { FilterBar } from './search/FilterBar';
 import { ResultsHeader } from './search/ResultsHeader';
+import { useActiveRequests } from './search/useActiveRequests';
 
 export function AdvocateSearchScreen({
   navigation,
@@ -27,6 +28,7 @@ export function AdvocateSearchScreen({
   const isOnline = useIsOnline();
   const controls = useAdvocateFilters(route.params);
   const search = useAdvocateSearch(controls.filters, controls.isReady);
+  const activeRequests = useActiveRequests();
   const firstPage = search.data?.pages[0];
   const suggestedArea = firstPage?.suggestedAreas?.[0];
   const searchedAreas = suggestedArea ? [suggestedArea] : controls.filters.areas;
@@ -69,6 +71,9 @@ export function AdvocateSearchScreen({
           <AdvocateCard
             advocate={item}
             searchedAreas={searchedAreas}
+            requestStatus={
+              activeRequests.find(({ advocateId }) => advocateId === item.accountId)?.status
+            }
             onPress={() => openAdvocate(item)}
           />
         )}
