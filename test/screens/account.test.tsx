@@ -35,6 +35,15 @@ test('a mistyped email can be corrected', async () => {
   expect(await screen.findByText('asha@example.com')).toBeVisible();
 });
 
+test("the name's sheet leads to the change of email", async () => {
+  await renderAccount(addAccount(standIn.state, { email: 'asha@example.con' }));
+  await pressControl('Edit name');
+
+  await pressControl('Change email, asha@example.con');
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('asha@example.con');
+});
+
 test('the dark theme applies at once', async () => {
   await renderAccount();
 

@@ -48,6 +48,15 @@ describe('Sign in', () => {
 });
 
 describe('Register', () => {
+  test('a mistyped mail domain is corrected in one tap', async () => {
+    await renderApp({ screen: 'Register' });
+    await fillFields({ Email: 'asha@gmial.com' });
+
+    await pressControl('Did you mean asha@gmail.com?');
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('asha@gmail.com');
+  });
+
   test('a short password is refused beside its field', async () => {
     await renderApp();
     await pressControl('Create account');

@@ -38,4 +38,5 @@ export const auth = {
   resendCode: 'Send a new code',
   codeResent: 'New code sent',
   passwordChanged: 'Password changed',
+  emailSuggestion: 'Did you mean {{email}}?',
 };

@@ -38,4 +38,5 @@ export const auth: typeof english = {
   resendCode: 'नया कोड भेजें',
   codeResent: 'नया कोड भेज दिया',
   passwordChanged: 'पासवर्ड बदल गया',
+  emailSuggestion: 'क्या आपका मतलब {{email}} है?',
 };

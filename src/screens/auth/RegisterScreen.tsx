@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EmailSuggestion } from '../../components/EmailSuggestion';
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -80,6 +81,7 @@ export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement
             icon="mail-outline"
             label={t('auth.email')}
           />
+          <EmailSuggestion form={form} name="email" />
           <NewPasswordField form={form} name="password" label={t('auth.password')} />
         </Card>
         <PrivacySummary />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmailSuggestion } from '../../../components/EmailSuggestion';
 import { SubmitButton } from '../../../components/layout/SubmitFooter';
 import { Sheet } from '../../../components/ui/Sheet';
 import { FormTextField } from '../../../components/ui/TextField';
@@ -12,7 +13,7 @@ import { changeEmailSchema } from '../../../validation/auth';
 
 export function ChangeEmailSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const email = useAccount()?.email;
+  const email = useAccount()?.email ?? '';
   const form = useValidatedForm(changeEmailSchema, { email, currentPassword: '' });
   const changeEmail = useChangeEmail();
 
@@ -48,6 +49,7 @@ export function ChangeEmailSheet({ onClose }: { onClose: () => void }): ReactEle
         kind="email"
         label={t('auth.email')}
       />
+      <EmailSuggestion form={form} name="email" />
       <FormTextField
         form={form}
         name="currentPassword"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '../../../components/layout/SubmitFooter';
+import { ListRow } from '../../../components/ui/ListRow';
 import { Sheet } from '../../../components/ui/Sheet';
 import { FormTextField } from '../../../components/ui/TextField';
 import { useUpdateAccount } from '../../../hooks/useAccountSettings';
@@ -12,9 +13,11 @@ import { editNameSchema } from '../../../validation/auth';
 
 export function EditNameSheet({
   account,
+  onChangeEmail,
   onClose,
 }: {
   account: Account;
+  onChangeEmail: () => void;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +49,13 @@ export function EditNameSheet({
         hint={account.role === 'advocate' ? t('account.advocateNameHint') : undefined}
         returnKeyType="done"
         onSubmitEditing={() => void submitForm()}
+      />
+      <ListRow
+        icon="mail-outline"
+        title={t('account.changeEmail')}
+        subtitle={account.email}
+        disabled={form.formState.isDirty}
+        onPress={onChangeEmail}
       />
     </Sheet>
   );

@@ -9,12 +9,14 @@ import { Pill } from '../../../components/ui/Pill';
 import { Column, Row } from '../../../components/ui/Stack';
 import { useOwnProfile } from '../../../hooks/useOwnProfile';
 import type { Account } from '../../../stores/sessionStore';
+import { ChangeEmailSheet } from './ChangeEmailSheet';
 import { EditNameSheet } from './EditNameSheet';
 
 export function IdentityCard({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation();
   const profile = useOwnProfile().data;
-  const [isEditingName, setIsEditingName] = useState(false);
+  const [editedField, setEditedField] = useState<'name' | 'email'>();
+  const closeSheet = (): void => setEditedField(undefined);
 
   return (
     <Card>
@@ -36,10 +38,17 @@ export function IdentityCard({ account }: { account: Account }): ReactElement {
           variant="tinted"
           icon="create-outline"
           label={t('account.editName')}
-          onPress={() => setIsEditingName(true)}
+          onPress={() => setEditedField('name')}
         />
       </Row>
-      {isEditingName && <EditNameSheet account={account} onClose={() => setIsEditingName(false)} />}
+      {editedField === 'name' && (
+        <EditNameSheet
+          account={account}
+          onChangeEmail={() => setEditedField('email')}
+          onClose={closeSheet}
+        />
+      )}
+      {editedField === 'email' && <ChangeEmailSheet onClose={closeSheet} />}
     </Card>
   );
 }
