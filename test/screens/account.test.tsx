@@ -172,7 +172,7 @@ test('the audit log names the action, its target and its editor', async () => {
 
   expect(await screen.findByText('Profile revoked')).toBeVisible();
   expect(screen.getByText('Meera Kulkarni')).toBeVisible();
-  expect(screen.getByText(/^Devika Rao · 4 Jan 2027/)).toBeVisible();
+  expect(screen.getByText(/^By Devika Rao · 4 Jan 2027/)).toBeVisible();
   expectAccessibleControls();
 });
 

@@ -21,6 +21,18 @@ export const moderation = {
     evidenceClosed: 'The conversation is private again, because this report is resolved.',
     decisionHint:
       'Deciding closes the report and hides the conversation. Uphold alone does not stop the person.',
+    suspendedDecisionHint:
+      'Deciding closes the report and hides the conversation. Dismiss alone does not lift the suspension.',
+    decisions: {
+      upheld: 'Upheld by {{name}} on {{date}}',
+      dismissed: 'Dismissed by {{name}} on {{date}}',
+    },
+    formerEditor: 'a former editor',
+    reopen: 'Reopen report',
+    reopenTitle: 'Reopen this report?',
+    reopenMessage:
+      'Editors can read the conversation until the report is decided again. The audit log records that you reopened it.',
+    reopenConfirm: 'Reopen',
     actions: { upheld: 'Uphold', dismissed: 'Dismiss' },
     results: { upheld: 'Report upheld', dismissed: 'Report dismissed', open: 'Report reopened' },
   },
@@ -75,13 +87,20 @@ export const moderation = {
     decideFirst: 'Decide before you erase',
     reportWarning_one: '{{count}} report about or from this person is still open.',
     reportWarning_other: '{{count}} reports about or from this person are still open.',
+    record: {
+      suspended: 'Suspended',
+      revoked: 'Verification revoked',
+    },
+    recordWarning: 'This record is erased too, and the person can register again without it.',
     reviewReports: 'Review reports',
     erased: 'Data erased',
     emptyTitle: 'No deletion requests',
     emptyMessage: 'When someone asks for their data to be deleted, it appears here.',
   },
   audit: {
-    operator: 'Operator or former editor',
+    byEditor: 'By {{name}}',
+    byOperator: 'By the operator or a former editor',
+    erasedReport: 'About or from an erased account',
     emptyTitle: 'Nothing recorded yet',
     emptyMessage: 'Each decision and publication by an editor appears here.',
     searchPlaceholder: 'Person, title or editor',

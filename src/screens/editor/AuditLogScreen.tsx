@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -44,9 +45,18 @@ const VERB_TONES: Partial<Record<AuditVerb, Tone>> = {
   erase: 'error',
 };
 
+const ACCOUNT_KINDS: AuditKind[] = ['profile', 'account', 'deletion', 'editor'];
+
+/** Names the target of an entry that has no `targetTitle`. */
+function describeErasedTarget(kind: AuditKind, t: TFunction): string | undefined {
+  // A report is erased with either of its parties.
+  if (kind === 'report') return t('moderation.audit.erasedReport');
+  return ACCOUNT_KINDS.includes(kind) ? t('moderation.deletions.erasedAccount') : undefined;
+}
+
 function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactElement {
   const { t } = useTranslation();
-  const { reportReason, reportStatus } = entry;
+  const { editorName, reportReason, reportStatus } = entry;
   const [kind, verb] = entry.action.split('.') as [AuditKind, AuditVerb];
   const title =
     verb === 'resolve' && reportStatus
@@ -55,9 +65,13 @@ function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactElement {
           subject: t(`moderation.audit.subjects.${kind}`),
           verb: t(`moderation.audit.verbs.${verb}`),
         });
-  const target = [entry.targetTitle, reportReason && t(`requests.report.reasons.${reportReason}`)]
+  const targetTitle = entry.targetTitle ?? describeErasedTarget(kind, t);
+  const target = [targetTitle, reportReason && t(`requests.report.reasons.${reportReason}`)]
     .filter(Boolean)
     .join(' · ');
+  const actor = editorName
+    ? t('moderation.audit.byEditor', { name: editorName })
+    : t('moderation.audit.byOperator');
   return (
     <Card>
       <Row accessible gap="md">
@@ -66,7 +80,7 @@ function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactElement {
           <AppText variant="subheading">{title}</AppText>
           {target ? <AppText variant="caption">{target}</AppText> : null}
           <AppText variant="caption" color="textSecondary">
-            {entry.editorName ?? t('moderation.audit.operator')} · {formatDateTime(entry.createdAt)}
+            {actor} · {formatDateTime(entry.createdAt)}
           </AppText>
         </Column>
       </Row>
