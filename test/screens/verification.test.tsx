@@ -100,6 +100,14 @@ describe('queue', () => {
     expectAccessibleControls();
   });
 
+  test("a row flags a number with another council's prefix", async () => {
+    addProfile({ enrolmentNo: 'UP01234/13' });
+
+    await renderQueue();
+
+    expect(await screen.findByRole('button', { name: /Pune, Councils disagree$/ })).toBeVisible();
+  });
+
   test('a search leads to the status that has the person', async () => {
     addProfile({ status: 'rejected' });
     await renderQueue();
@@ -132,6 +140,14 @@ describe('review', () => {
 
     expect(screen.getByText('Changed since that decision')).toBeVisible();
     expect(screen.getAllByText('Was: Meera Kulkarni')).toHaveLength(1);
+  });
+
+  test("another council's prefix names both councils", async () => {
+    await renderReview(addProfile({ enrolmentNo: 'UP01234/13' }));
+
+    expect(
+      await screen.findByText(/Uttar Pradesh, but the Bar Council is Maharashtra/),
+    ).toBeVisible();
   });
 
   test('a suspension is shown', async () => {
@@ -236,6 +252,15 @@ describe('decisions', () => {
     await renderReview(addProfile({ enrolmentNo: ENROLMENT_NO }));
 
     expect(screen.queryAllByRole('button', { name: 'Approve' })).toHaveLength(buttonCount);
+  });
+
+  test('a verified duplicate at another council is shown and leaves Approve', async () => {
+    addProfile({ status: 'verified', displayName: 'Kabir Sethi', enrolmentNo: ENROLMENT_NO });
+
+    await renderReview(addProfile({ enrolmentNo: ENROLMENT_NO, barCouncil: 'delhi' }));
+
+    expect(screen.getByText('Kabir Sethi has the same number')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeVisible();
   });
 
   test('Approve appears once the holder of the number is revoked', async () => {

@@ -1,3 +1,4 @@
+import { hasCommonIssuer } from '../../../server/src/modules/profiles/council-prefixes';
 import { verificationMessages } from '../../../server/src/modules/verification/messages';
 import { createFieldError, requireFound, StandInError } from '../errors';
 import { paginate } from '../paginate';
@@ -31,13 +32,16 @@ function listDuplicates(state: StandInState, profile: Profile): Profile[] {
   return state.profiles.filter(
     (other) =>
       other !== profile &&
-      other.barCouncil === profile.barCouncil &&
+      hasCommonIssuer(profile, other) &&
       other.enrolmentNo === profile.enrolmentNo,
   );
 }
 
 export function approveProfile(state: StandInState, profile: Profile): Profile {
-  if (listDuplicates(state, profile).some(({ status }) => status === 'verified')) {
+  const isNumberTaken = listDuplicates(state, profile).some(
+    ({ status, barCouncil }) => status === 'verified' && barCouncil === profile.barCouncil,
+  );
+  if (isNumberTaken) {
     throw new StandInError(
       409,
       'enrolment_number_taken',

@@ -1,3 +1,5 @@
+export { convertDevanagariDigits } from '../shared/devanagari-digits.js';
+
 // Pasted text often has these. Zero-width joiners are kept, because they shape Indic conjuncts.
 const INVISIBLE_CHARACTERS = /[\u200B\u2060\p{Bidi_Control}]/gu;
 
@@ -18,11 +20,6 @@ export function normalizeMultiline(text: string): string {
 /** Hindi keyboards insert zero-width joiners, which make equal words compare as different. */
 export function normalizeSearchText(text: string): string {
   return normalizeLine(text.replace(/[\u200B-\u200D]/g, '')).toLowerCase();
-}
-
-/** Hindi keyboards type ४२० for 420. */
-export function convertDevanagariDigits(text: string): string {
-  return text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - '०'.charCodeAt(0)));
 }
 
 /**

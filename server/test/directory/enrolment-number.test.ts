@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
 import {
   normalizeEnrolmentNumber,
+  parseEnrolmentPrefix,
   parseEnrolmentYear,
-} from '../../src/modules/profiles/enrolment-number.js';
+} from '../../src/shared/enrolment-number.js';
 
 it.each([
   ['D/1234/2010', '1234/10', 2010],
@@ -22,4 +23,15 @@ it.each([
     expectedKey,
     expectedYear,
   ]);
+});
+
+it.each([
+  ['UP01234/21', 'UP'],
+  ['u.p. 1234 of 2021', 'UP'],
+  ['P&H/12-A/2010', 'PH'],
+  ['Enrolment No. D/1234/2010', 'D'],
+  ['उ.प्र. १२३४/२०२१', 'उप्र'],
+  ['No. 1234/2021', ''],
+])('reads the prefix of %s as "%s"', (enrolmentNo, expectedPrefix) => {
+  expect(parseEnrolmentPrefix(enrolmentNo)).toBe(expectedPrefix);
 });

@@ -201,15 +201,18 @@ describe('queue', () => {
     expect((await getQueue('')).ids).toEqual([]);
   });
 
-  it.each(['shaikh', 'MAH-55/99'])('finds a verified profile by "%s"', async (q) => {
-    const { id } = await createListedAdvocate(app, {
-      displayName: 'Imran Shaikh',
-      enrolmentNo: 'MAH/55/1999',
-    });
-    await createListedAdvocate(app);
+  it.each(['shaikh', 'MAH-55/99', 'MAH/055', '55'])(
+    'finds a verified profile by "%s"',
+    async (q) => {
+      const { id } = await createListedAdvocate(app, {
+        displayName: 'Imran Shaikh',
+        enrolmentNo: 'MAH/55/1999',
+      });
+      await createListedAdvocate(app, { enrolmentNo: 'MAH/550/1999' });
 
-    expect((await getQueue(`status=verified&q=${q}`)).ids).toEqual([id]);
-  });
+      expect((await getQueue(`status=verified&q=${q}`)).ids).toEqual([id]);
+    },
+  );
 
   it('names the statuses that have a person who is not pending', async () => {
     await createListedAdvocate(app, { displayName: 'Imran Shaikh' });
@@ -244,6 +247,53 @@ describe('queue', () => {
     await createPendingAdvocate({ enrolmentYear: 2001 });
 
     expect((await getQueuePage()).items).toMatchObject([{ conflictingYear: 2012 }]);
+  });
+});
+
+describe('a number under another bar council', () => {
+  function createHolder(enrolmentNo: string): Promise<TestAdvocate> {
+    return createListedAdvocate(app, { enrolmentNo, barCouncil: 'uttar-pradesh' });
+  }
+
+  it.each([
+    ['UP01234/21', 'UP01234/21', true],
+    ['U.P. 1234 of 2021', 'यूपी १२३४/२०२१', true],
+    ['UP01234/21', '1234/2021', true],
+    ['XYZ/1234/2021', 'xyz 1234/21', true],
+    ['MAH/1234/2021', 'UP01234/21', false],
+    ['No. 1234/2021', 'No. 1234/2021', false],
+    ['UP01235/21', 'UP01234/21', false],
+  ])('flags %s as a duplicate of %s: %s', async (enrolmentNo, holderNumber, hasDuplicate) => {
+    await createHolder(holderNumber);
+    await createPendingAdvocate({ enrolmentNo });
+
+    expect((await getQueuePage()).items).toMatchObject([{ hasDuplicate }]);
+  });
+
+  it('is listed in the review of both profiles', async () => {
+    const holder = await createHolder('UP01234/21');
+    const applicant = await createPendingAdvocate({ enrolmentNo: 'UP01234/21' });
+
+    expect((await getReview(applicant)).duplicates).toMatchObject([{ accountId: holder.id }]);
+    expect((await getReview(holder)).duplicates).toMatchObject([{ accountId: applicant.id }]);
+  });
+
+  it('can still be approved', async () => {
+    await createHolder('UP01234/21');
+    const applicant = await createPendingAdvocate({ enrolmentNo: 'UP01234/21' });
+
+    expect((await sendDecision('approve', applicant)).json().status).toBe('verified');
+  });
+
+  it.each([
+    ['UP01234/21', 'uttar-pradesh'],
+    ['Mah. 1234/21', null],
+    ['XYZ/1234/21', null],
+    ['1234/21', null],
+  ])('gives %s the conflictingBarCouncil %s', async (enrolmentNo, conflictingBarCouncil) => {
+    await createPendingAdvocate({ enrolmentNo });
+
+    expect((await getQueuePage()).items).toMatchObject([{ conflictingBarCouncil }]);
   });
 });
 

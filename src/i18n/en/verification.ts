@@ -31,6 +31,9 @@ export const verification = {
   noCertificate: 'Not attached',
   yearConflictTitle: 'The years disagree',
   yearConflict: 'The number says {{numberYear}}, but the enrolment year is {{enrolmentYear}}.',
+  councilConflictTitle: 'The Bar Councils disagree',
+  councilConflict:
+    'The number points to {{numberCouncil}}, but the Bar Council is {{barCouncil}}. This can be right after a transfer.',
   duplicateTitle: '{{name}} has the same number',
   duplicate: '{{enrolmentNo}} · {{city}} · {{status}}',
   changesTitle: 'Changed since the last approval',
@@ -89,6 +92,10 @@ export const verification = {
     years: {
       label: 'Years disagree',
       text: 'The enrolment year does not match the year in your enrolment number.',
+    },
+    councils: {
+      label: 'Councils disagree',
+      text: 'Your enrolment number is from another Bar Council. Choose that council, or attach your transfer certificate.',
     },
     claims: {
       label: 'Claims or fees',

@@ -33,6 +33,9 @@ export const verification: typeof english = {
   noCertificate: 'नहीं लगाया',
   yearConflictTitle: 'साल मेल नहीं खाते',
   yearConflict: 'नंबर में {{numberYear}} है, पर एनरोलमेंट का साल {{enrolmentYear}} लिखा है।',
+  councilConflictTitle: 'बार काउंसिल मेल नहीं खाती',
+  councilConflict:
+    'नंबर {{numberCouncil}} का लगता है, पर बार काउंसिल {{barCouncil}} लिखी है। ट्रांसफ़र के बाद यह सही हो सकता है।',
   duplicateTitle: '{{name}} का भी यही नंबर है',
   duplicate: '{{enrolmentNo}} · {{city}} · {{status}}',
   changesTitle: 'पिछली मंज़ूरी के बाद के बदलाव',
@@ -80,6 +83,10 @@ export const verification: typeof english = {
       text: 'यह एनरोलमेंट नंबर दूसरी प्रोफ़ाइल पर भी है। अगर यह आपका है, तो अपना सर्टिफ़िकेट लगाएँ।',
     },
     years: { label: 'साल अलग हैं', text: 'एनरोलमेंट का साल आपके एनरोलमेंट नंबर के साल से मेल नहीं खाता।' },
+    councils: {
+      label: 'काउंसिल अलग है',
+      text: 'आपका एनरोलमेंट नंबर दूसरी बार काउंसिल का है। वही काउंसिल चुनें, या अपना ट्रांसफ़र सर्टिफ़िकेट लगाएँ।',
+    },
     claims: { label: 'दावे या फ़ीस', text: 'अपनी प्रोफ़ाइल से जीत के दावे और फ़ीस की बात हटाएँ।' },
     misconduct: {
       label: 'गलत आचरण',

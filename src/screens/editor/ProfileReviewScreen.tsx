@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CouncilConflictNotice } from '../../components/directory/CouncilConflictNotice';
 import { PracticeCard } from '../../components/directory/PracticeCard';
 import { YearConflictNotice } from '../../components/directory/YearConflictNotice';
 import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
@@ -55,6 +56,7 @@ export function ProfileReviewScreen({
           history={review.reportHistory}
         />
         <DuplicateNotices review={review} />
+        <CouncilConflictNotice profile={review} />
         <YearConflictNotice profile={review} />
         <DecisionHistory review={review} />
         <EnrolmentFacts review={review} />

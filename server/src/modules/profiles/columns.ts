@@ -1,5 +1,5 @@
+import { normalizeEnrolmentNumber } from '../../shared/enrolment-number.js';
 import { buildSearchTerms } from '../advocates/search-terms.js';
-import { normalizeEnrolmentNumber } from './enrolment-number.js';
 import type { ProfileFields } from './schemas.js';
 
 export type ProfileColumns = ProfileFields & { enrolmentKey: string; searchTerms: string };

@@ -1,6 +1,7 @@
 import type { ProfileRow } from '../../db/schema/profiles.js';
+import { parseEnrolmentYear } from '../../shared/enrolment-number.js';
 import { getYearsOfPractice } from './calendar.js';
-import { parseEnrolmentYear } from './enrolment-number.js';
+import { findConflictingBarCouncil } from './council-prefixes.js';
 import type { Profile } from './schemas.js';
 
 export function getPhotoUrls({
@@ -34,5 +35,6 @@ export function toProfile(row: ProfileRow): Profile {
     },
     yearsOfPractice: row.enrolmentYear === null ? null : getYearsOfPractice(row.enrolmentYear),
     conflictingYear: yearInNumber === row.enrolmentYear ? null : yearInNumber,
+    conflictingBarCouncil: findConflictingBarCouncil(row),
   };
 }

@@ -63,6 +63,7 @@ export const Profile = Type.Object({
   conflictingYear: Nullable(
     Type.Integer({ description: 'The year in enrolmentNo, if it differs from enrolmentYear.' }),
   ),
+  conflictingBarCouncil: Nullable(BarCouncil),
   status: StringEnum(PROFILE_STATUSES),
   rejectionReason: Nullable(Type.String()),
   visible: Type.Boolean(),

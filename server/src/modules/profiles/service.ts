@@ -22,7 +22,7 @@ export function createProfileNotFoundError(): ApiError {
   return new ApiError(404, 'not_found', profileMessages.notFound);
 }
 
-function isSubmitted({ status }: ProfileRow): boolean {
+export function isSubmitted({ status }: ProfileRow): boolean {
   return status === 'pending' || status === 'verified';
 }
 

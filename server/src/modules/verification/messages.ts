@@ -9,7 +9,7 @@ export const verificationMessages = {
     en: 'This profile is not waiting for a decision.',
     hi: 'यह प्रोफ़ाइल फ़ैसले के इंतज़ार में नहीं है।',
   },
-  notVerified: { en: 'This profile is not verified.', hi: 'यह प्रोफ़ाइल सत्यापित नहीं है।' },
+  notVerified: { en: 'This profile is no longer verified.', hi: 'यह प्रोफ़ाइल अब सत्यापित नहीं है।' },
   staleRevision: {
     en: 'The advocate changed this profile while you were reviewing it. Check it again.',
     hi: 'आपकी जाँच के दौरान वकील ने यह प्रोफ़ाइल बदल दी है। इसे फिर से जाँचें।',

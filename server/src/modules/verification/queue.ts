@@ -1,24 +1,34 @@
-import { and, asc, eq, exists, ilike, inArray, ne, not, or, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, asc, eq, ilike, like, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { escapeLikePattern } from '../../db/like.js';
 import { accounts } from '../../db/schema/accounts.js';
 import { advocateProfiles, type ProfileRow } from '../../db/schema/profiles.js';
 import { createKeyset } from '../../lib/pagination.js';
 import { normalizeLine } from '../../lib/text.js';
-import { normalizeEnrolmentNumber } from '../profiles/enrolment-number.js';
+import { normalizeEnrolmentNumber } from '../../shared/enrolment-number.js';
 import { toProfile } from '../profiles/responses.js';
+import { isSubmitted } from '../profiles/service.js';
 import { findCurrentRefusal } from './changes.js';
+import { filterDuplicates, listDuplicateCandidates } from './duplicates.js';
 import { QUEUE_STATUSES, type QueuePage, type QueueQuery } from './schemas.js';
 
 type QueueStatus = QueueQuery['status'];
 
+/** Matches a whole number or its first parts: `UP/1234` finds `UP01234/21`. */
+function buildNumberCondition(query: string): SQL | undefined {
+  const enrolmentKey = normalizeEnrolmentNumber(query);
+  if (!enrolmentKey) return undefined;
+  return or(
+    eq(advocateProfiles.enrolmentKey, enrolmentKey),
+    like(advocateProfiles.enrolmentKey, `${enrolmentKey}/%`),
+  );
+}
+
 function buildQueryCondition(query: string): SQL | undefined {
   if (!query) return undefined;
-  const enrolmentKey = normalizeEnrolmentNumber(query);
   return or(
     ilike(advocateProfiles.displayName, `%${escapeLikePattern(query)}%`),
-    enrolmentKey ? eq(advocateProfiles.enrolmentKey, enrolmentKey) : undefined,
+    buildNumberCondition(query),
   );
 }
 
@@ -29,22 +39,6 @@ function buildQueueCondition(status: QueueStatus, query = ''): SQL | undefined {
     not(accounts.deletionRequested),
     buildQueryCondition(query),
   );
-}
-
-function buildDuplicateFlag(db: Database): SQL<boolean> {
-  const others = alias(advocateProfiles, 'others');
-  const duplicates = db
-    .select({ accountId: others.accountId })
-    .from(others)
-    .where(
-      and(
-        eq(others.enrolmentKey, advocateProfiles.enrolmentKey),
-        eq(others.barCouncil, advocateProfiles.barCouncil),
-        ne(others.accountId, advocateProfiles.accountId),
-        inArray(others.status, ['pending', 'verified']),
-      ),
-    );
-  return exists(duplicates).mapWith(Boolean);
 }
 
 async function listMatchingStatuses(
@@ -74,7 +68,7 @@ export async function listProfiles(
   const direction = status === 'pending' ? 'asc' : 'desc';
   const keyset = createKeyset(advocateProfiles.submittedAt, advocateProfiles.accountId, direction);
   const rows = await db
-    .select({ profile: advocateProfiles, hasDuplicate: buildDuplicateFlag(db) })
+    .select({ profile: advocateProfiles })
     .from(advocateProfiles)
     .innerJoin(accounts, eq(accounts.id, advocateProfiles.accountId))
     .where(and(buildQueueCondition(status, query), keyset.after(cursor)))
@@ -88,9 +82,11 @@ export async function listProfiles(
     profile.submittedAt ?? profile.updatedAt,
     profile.accountId,
   ]);
-  const items = page.items.map(({ profile, hasDuplicate }) => ({
+  const profiles = page.items.map(({ profile }) => profile);
+  const candidates = await listDuplicateCandidates(db, profiles);
+  const items = profiles.map((profile) => ({
     ...toProfile(profile),
-    hasDuplicate,
+    hasDuplicate: filterDuplicates(profile, candidates).some(isSubmitted),
     isResubmission: status === 'pending' && findCurrentRefusal(profile) !== undefined,
   }));
   return { ...page, items };

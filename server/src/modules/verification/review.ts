@@ -1,4 +1,4 @@
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { accounts } from '../../db/schema/accounts.js';
 import { advocateProfiles, type ProfileRow } from '../../db/schema/profiles.js';
@@ -7,29 +7,15 @@ import { toProfile } from '../profiles/responses.js';
 import { createProfileNotFoundError } from '../profiles/service.js';
 import { getReportHistory } from '../reports/history.js';
 import { listChangesSinceApproval, listChangesSinceRefusal } from './changes.js';
+import { filterDuplicates, listDuplicateCandidates } from './duplicates.js';
 import { findNextPendingId } from './queue.js';
 import type { ProfileReview, ProfileSummary } from './schemas.js';
 
 const MAX_DUPLICATES = 20;
 
-async function listDuplicates(
-  db: Database,
-  { accountId, barCouncil, enrolmentKey }: ProfileRow,
-): Promise<ProfileSummary[]> {
-  if (!barCouncil || !enrolmentKey) return [];
-  const rows = await db
-    .select()
-    .from(advocateProfiles)
-    .where(
-      and(
-        eq(advocateProfiles.enrolmentKey, enrolmentKey),
-        eq(advocateProfiles.barCouncil, barCouncil),
-        ne(advocateProfiles.accountId, accountId),
-      ),
-    )
-    .orderBy(desc(eq(advocateProfiles.status, 'verified')), advocateProfiles.submittedAt)
-    .limit(MAX_DUPLICATES);
-  return rows.map(toProfile);
+async function listDuplicates(db: Database, profile: ProfileRow): Promise<ProfileSummary[]> {
+  const candidates = await listDuplicateCandidates(db, [profile]);
+  return filterDuplicates(profile, candidates).slice(0, MAX_DUPLICATES).map(toProfile);
 }
 
 export async function getProfileReview(

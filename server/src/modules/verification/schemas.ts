@@ -40,7 +40,10 @@ export const QueueQuery = Type.Object({
   ...PageQuery,
   status: StringEnum(QUEUE_STATUSES, { default: 'pending' }),
   q: Type.Optional(
-    Type.String({ maxLength: 100, description: 'Part of a name, or an enrolment number' }),
+    Type.String({
+      maxLength: 100,
+      description: 'Part of a name, or the first parts of an enrolment number',
+    }),
   ),
 });
 export type QueueQuery = Static<typeof QueueQuery>;
@@ -55,6 +58,7 @@ export const ProfileSummary = Type.Pick(Profile, [
   'enrolmentNo',
   'enrolmentYear',
   'conflictingYear',
+  'conflictingBarCouncil',
   'certificate',
   'status',
   'visible',
@@ -121,7 +125,7 @@ export const ProfileReview = Type.Object({
     }),
   ),
   duplicates: Type.Array(ProfileSummary, {
-    description: 'Other profiles with this enrolment number at the same bar council.',
+    description: 'Other profiles with this enrolment number, by their bar council or their prefix.',
   }),
   reportHistory: ReportHistory,
   nextPendingId: Nullable(Uuid),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CouncilConflictNotice } from '../../../components/directory/CouncilConflictNotice';
 import { YearConflictNotice } from '../../../components/directory/YearConflictNotice';
 import { Card } from '../../../components/ui/Card';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
@@ -14,7 +15,8 @@ export function EnrolmentFields({ form, profile, referenceData }: FieldGroupProp
   const { t } = useTranslation();
   const barCouncil = useController({ control: form.control, name: 'barCouncil' });
   const { dirtyFields } = useFormState({ control: form.control });
-  const isEnrolmentSaved = !dirtyFields.enrolmentNo && !dirtyFields.enrolmentYear;
+  const areCouncilsSaved = !dirtyFields.enrolmentNo && !dirtyFields.barCouncil;
+  const areYearsSaved = !dirtyFields.enrolmentNo && !dirtyFields.enrolmentYear;
   return (
     <Card>
       <SectionTitle title={t('profile.sections.enrolment')} />
@@ -44,7 +46,8 @@ export function EnrolmentFields({ form, profile, referenceData }: FieldGroupProp
         label={t('profile.fields.enrolmentYear')}
         hint={profile.enrolmentYear === null ? t('profile.hints.enrolmentYear') : undefined}
       />
-      {isEnrolmentSaved && <YearConflictNotice profile={profile} />}
+      {areCouncilsSaved && <CouncilConflictNotice profile={profile} />}
+      {areYearsSaved && <YearConflictNotice profile={profile} />}
       <CertificatePicker certificate={profile.certificate} />
     </Card>
   );

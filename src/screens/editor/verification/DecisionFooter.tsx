@@ -17,6 +17,7 @@ import { navigationRef } from '../../../navigation/actions';
 import { askConfirmation, showError, showSuccess } from '../../../stores/feedbackStore';
 import { reasonSchema } from '../../../validation/profile';
 import { ApproveButton } from './ApproveButton';
+import { blocksApproval } from './DuplicateNotices';
 import { ReasonSheet } from './ReasonSheet';
 
 interface DecisionFooterProps {
@@ -32,7 +33,7 @@ export function DecisionFooter({ review, onDecided }: DecisionFooterProps): Reac
   const { allowLeave } = useDiscardGuard(reasonForm.formState.isDirty);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { accountId, displayName: name, status } = review;
-  const isNumberTaken = review.duplicates.some((duplicate) => duplicate.status === 'verified');
+  const isNumberTaken = review.duplicates.some((duplicate) => blocksApproval(duplicate, review));
   const refusal = status === 'verified' ? 'revoke' : 'reject';
   if (status === 'draft') return null;
 

@@ -12,22 +12,36 @@ const DUPLICATE_TONES = {
   draft: 'neutral',
 } as const;
 
+/** A number is unique only among the verified profiles of one bar council. */
+export function blocksApproval(
+  duplicate: ProfileReview['duplicates'][number],
+  review: ProfileReview,
+): boolean {
+  return (
+    review.status === 'pending' &&
+    duplicate.status === 'verified' &&
+    duplicate.barCouncil === review.barCouncil
+  );
+}
+
 export function DuplicateNotices({ review }: { review: ProfileReview }): ReactElement[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return review.duplicates.map(({ accountId, displayName, enrolmentNo, city, status }) => {
+  return review.duplicates.map((duplicate) => {
+    const { accountId, displayName, enrolmentNo, city, status } = duplicate;
     const facts = t('verification.duplicate', {
       enrolmentNo,
       city,
       status: t(`profile.status.${status}`),
     });
-    const blocksApproval = review.status === 'pending' && status === 'verified';
     return (
       <Notice
         key={accountId}
         tone={review.status === 'rejected' ? 'neutral' : DUPLICATE_TONES[status]}
         title={t('verification.duplicateTitle', { name: displayName })}
-        message={blocksApproval ? `${facts}\n${t('verification.numberTaken')}` : facts}
+        message={
+          blocksApproval(duplicate, review) ? `${facts}\n${t('verification.numberTaken')}` : facts
+        }
         onPress={() => navigation.dispatch(StackActions.push('ProfileReview', { accountId }))}
       />
     );

@@ -73,6 +73,7 @@ function listWarnings(profile: QueuedProfile, t: TFunction): string[] {
     profile.isResubmission && t('verification.resubmitted'),
     profile.hasDuplicate && t('verification.commonReasons.duplicate.label'),
     profile.conflictingYear !== null && t('verification.commonReasons.years.label'),
+    Boolean(profile.conflictingBarCouncil) && t('verification.commonReasons.councils.label'),
   ].filter((warning) => warning !== false);
 }
 

@@ -11,7 +11,7 @@ import { FormTextField } from '../../../components/ui/TextField';
 import { MAX_REASON_LENGTH } from '../../../constants/profile';
 
 const COMMON_REASONS = {
-  reject: ['notFound', 'name', 'years', 'claims', 'duplicate', 'certificate'],
+  reject: ['notFound', 'name', 'years', 'councils', 'claims', 'duplicate', 'certificate'],
   revoke: ['misconduct', 'notFound', 'suspension'],
 } as const;
 

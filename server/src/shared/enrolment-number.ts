@@ -1,6 +1,7 @@
-import { convertDevanagariDigits } from '../../lib/text.js';
+import { convertDevanagariDigits } from './devanagari-digits.ts';
 
 const COUNCIL_PREFIX = /^[^\d/-]*/;
+const NUMBER_LABEL = /\b(ENROLL?MENT|ENR|REG|ROLL|NUMBER|NO)\b/g;
 const FULL_YEAR = /^(19[5-9]|20\d)\d$/;
 
 function splitEnrolmentNumber(enrolmentNo: string): string[] {
@@ -27,6 +28,16 @@ export function normalizeEnrolmentNumber(enrolmentNo: string): string {
       return (isYear ? part.slice(-2) : part).replace(/^0+(?=\d)/, '');
     })
     .join('/');
+}
+
+/** Returns the letters before the first digit, in capitals: `UP` for `No. u.p. 1234/21`. */
+export function parseEnrolmentPrefix(enrolmentNo: string): string {
+  return enrolmentNo
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/\p{Nd}.*/u, '')
+    .replace(NUMBER_LABEL, '')
+    .replace(/[^\p{L}\p{M}]/gu, '');
 }
 
 /** Returns the year with which an enrolment number ends, or null if it ends with none. */
