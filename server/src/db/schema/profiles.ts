@@ -91,7 +91,8 @@ export const advocateProfiles = pgTable(
     uniqueIndex(VERIFIED_ENROLMENT_INDEX)
       .on(table.barCouncil, table.enrolmentKey)
       .where(sql`${table.status} = 'verified'`),
-    index('advocate_profiles_enrolment_index').on(table.enrolmentKey),
+    // This operator class serves equality, and LIKE with a constant prefix under any collation.
+    index('advocate_profiles_enrolment_index').on(table.enrolmentKey.op('text_pattern_ops')),
     index('advocate_profiles_listed_index')
       .on(table.accountId)
       .where(sql`${table.visible}`),
