@@ -26,9 +26,9 @@ export function sendMessage(
   assertContactOpen(state, sender, request);
 
   const senderSide = getSide(request, sender);
-  const message = { id, requestId, senderSide, text, createdAt: new Date().toISOString() };
-  request.internal.messages.unshift(message);
   recordEvent(state, request, senderSide, id);
+  const message = { id, requestId, senderSide, text, createdAt: request.lastActivityAt };
+  request.internal.messages.unshift(message);
   return message;
 }
 

@@ -13,10 +13,9 @@ import {
   type RequestSide,
 } from '../../db/schema/requests.js';
 import { createKeyset, ROW_LIMIT_PLACEHOLDER } from '../../lib/pagination.js';
+import { EXCERPT_LENGTH } from '../../shared/message-excerpt.js';
 import type { ContactRequest } from './schemas.js';
 import { isAccessibleTo } from './sides.js';
-
-const EXCERPT_LENGTH = 120;
 
 interface Party {
   deletionRequested: boolean;
