@@ -35,6 +35,7 @@ export function createReport(
     createdAt: new Date().toISOString(),
     reporter: describeParty(reporterSide),
     reported: describeParty(COUNTERPART_SIDES[reporterSide]),
+    decision: null,
     evidence: { subject, message, declineNote, messages: [...request.internal.messages].reverse() },
   };
   state.reports.push(report);
@@ -85,10 +86,13 @@ function toReportDetail(state: StandInState, report: Report): ReportDetail {
 
 function setReportStatus(
   state: StandInState,
+  editor: Account,
   reportId: string,
   status: Report['status'],
 ): ReportDetail {
-  return toReportDetail(state, Object.assign(getReport(state, reportId), { status }));
+  const decision =
+    status === 'open' ? null : { editorName: editor.name, decidedAt: new Date().toISOString() };
+  return toReportDetail(state, Object.assign(getReport(state, reportId), { status, decision }));
 }
 
 export const reportHandlers: Handlers = {
@@ -101,14 +105,14 @@ export const reportHandlers: Handlers = {
   'GET /editor/reports/{id}': ({ state, params }) =>
     toReportDetail(state, getReport(state, params.id)),
 
-  'POST /editor/reports/{id}/resolve': ({ state, params, body }) =>
-    setReportStatus(state, params.id, body.status),
+  'POST /editor/reports/{id}/resolve': ({ state, account, params, body }) =>
+    setReportStatus(state, account, params.id, body.status),
 
-  'POST /editor/reports/{id}/reopen': ({ state, params }) =>
-    setReportStatus(state, params.id, 'open'),
+  'POST /editor/reports/{id}/reopen': ({ state, account, params }) =>
+    setReportStatus(state, account, params.id, 'open'),
 
-  'POST /editor/reports/{id}/suspend': ({ state, params }) => {
+  'POST /editor/reports/{id}/suspend': ({ state, account, params }) => {
     suspendAccount(state, getReport(state, params.id).reported.accountId);
-    return setReportStatus(state, params.id, 'upheld');
+    return setReportStatus(state, account, params.id, 'upheld');
   },
 };

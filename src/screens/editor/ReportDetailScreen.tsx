@@ -17,17 +17,31 @@ import {
   useReopenReport,
   useReport,
   useResolveReport,
+  type ReportDetail,
   type ReportOutcome,
 } from '../../hooks/useReports';
 import type { ScreenProps } from '../../navigation/types';
 import { isNotFoundError } from '../../services/api/ApiError';
-import { showError, showSuccess } from '../../stores/feedbackStore';
+import { askConfirmation, showError, showSuccess } from '../../stores/feedbackStore';
 import { formatDateTime } from '../../utils/formatDate';
 import { EvidenceCard } from './report/EvidenceCard';
 import { ReportHistoryNotice } from './report/ReportHistoryNotice';
 import { ReportParties } from './report/ReportParties';
 
 const OUTCOMES: ReportOutcome[] = ['dismissed', 'upheld'];
+
+function DecisionLine({ report }: { report: ReportDetail }): ReactElement | null {
+  const { t } = useTranslation();
+  const { status, decision } = report;
+  if (status === 'open' || !decision) return null;
+  const name = decision.editorName ?? t('moderation.reportQueue.formerEditor');
+  const date = formatDateTime(decision.decidedAt);
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {t(`moderation.reportQueue.decisions.${status}`, { name, date })}
+    </AppText>
+  );
+}
 
 export function ReportDetailScreen({
   navigation,
@@ -42,6 +56,7 @@ export function ReportDetailScreen({
   if (!query.data || isNotFoundError(query.error))
     return <PlaceholderScreen title={title} query={query} />;
   const report = query.data;
+  const hintKey = report.history.suspended ? 'suspendedDecisionHint' : 'decisionHint';
 
   function resolveReport(outcome: ReportOutcome): void {
     resolution.mutate(outcome, {
@@ -54,6 +69,15 @@ export function ReportDetailScreen({
       },
       onError: showError,
     });
+  }
+
+  async function confirmReopening(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('moderation.reportQueue.reopenTitle'),
+      message: t('moderation.reportQueue.reopenMessage'),
+      confirmLabel: t('moderation.reportQueue.reopenConfirm'),
+    });
+    if (isConfirmed) reopening.mutate();
   }
 
   return (
@@ -71,6 +95,7 @@ export function ReportDetailScreen({
             }
           />
           {report.details ? <AppText selectable>{report.details}</AppText> : null}
+          <DecisionLine report={report} />
         </Card>
         <ReportHistoryNotice
           accountId={report.reported.accountId}
@@ -79,10 +104,10 @@ export function ReportDetailScreen({
         />
         <ReportParties report={report} />
         <EvidenceCard report={report} />
-        {report.status === 'open' && <Notice message={t('moderation.reportQueue.decisionHint')} />}
+        {report.status === 'open' && <Notice message={t(`moderation.reportQueue.${hintKey}`)} />}
       </ScrollBody>
-      {report.status === 'open' && (
-        <Footer>
+      <Footer>
+        {report.status === 'open' ? (
           <Row wrap>
             {OUTCOMES.map((outcome) => (
               <Button
@@ -97,8 +122,16 @@ export function ReportDetailScreen({
               />
             ))}
           </Row>
-        </Footer>
-      )}
+        ) : (
+          <Button
+            needsConnection
+            variant="tonal"
+            label={t('moderation.reportQueue.reopen')}
+            isLoading={reopening.isPending}
+            onPress={confirmReopening}
+          />
+        )}
+      </Footer>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client.js';
 import { isUniqueViolation } from '../../db/errors.js';
-import { auditEntries } from '../../db/schema/audit.js';
 import { OPEN_REPORT_INDEX, reports } from '../../db/schema/reports.js';
 import { ApiError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
@@ -10,8 +9,6 @@ import { suspendAccount } from '../suspensions/service.js';
 import { getQueuedReport, getReport } from './editor-service.js';
 import { reportMessages } from './messages.js';
 import type { QueuedReport, ReportDetail, ReportResolution } from './schemas.js';
-
-const UNDO_WINDOW_MINUTES = 5;
 
 /** Runs `applyChange` with the report locked, and returns the changed report. */
 async function changeReport(
@@ -73,29 +70,6 @@ export function suspendReportedAccount(
   });
 }
 
-/** Reopening reveals the conversation again, so it is limited to the editor who has just read it. */
-async function assertUndoAllowed(tx: Transaction, editor: Caller, reportId: string): Promise<void> {
-  const [recentDecision] = await tx
-    .select({ editorId: auditEntries.editorId })
-    .from(auditEntries)
-    .where(
-      and(
-        eq(auditEntries.action, 'report.resolve'),
-        eq(auditEntries.targetId, reportId),
-        gt(auditEntries.createdAt, sql`now() - make_interval(mins => ${UNDO_WINDOW_MINUTES})`),
-      ),
-    )
-    .orderBy(desc(auditEntries.createdAt))
-    .limit(1);
-  if (recentDecision?.editorId !== editor.id) {
-    throw new ApiError(
-      409,
-      'undo_unavailable',
-      reportMessages.undoUnavailable(UNDO_WINDOW_MINUTES),
-    );
-  }
-}
-
 /** Idempotent. A suspension stays in force. */
 export async function reopenReport(
   db: Database,
@@ -104,9 +78,7 @@ export async function reopenReport(
 ): Promise<ReportDetail> {
   try {
     return await changeReport(db, editor, reportId, async (tx, report) => {
-      if (report.status === 'open') return;
-      await assertUndoAllowed(tx, editor, report.id);
-      await setReportStatus(tx, editor, report, 'open');
+      if (report.status !== 'open') await setReportStatus(tx, editor, report, 'open');
     });
   } catch (error) {
     if (!isUniqueViolation(error, OPEN_REPORT_INDEX)) throw error;

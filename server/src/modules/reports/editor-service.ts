@@ -1,5 +1,7 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
+import { accounts } from '../../db/schema/accounts.js';
+import { auditEntries } from '../../db/schema/audit.js';
 import { reports } from '../../db/schema/reports.js';
 import {
   contactRequests,
@@ -109,6 +111,17 @@ export async function listReports(
   return { ...page, items: page.items.map(toQueuedReport) };
 }
 
+async function findLastDecision(db: Executor, reportId: string): Promise<ReportDetail['decision']> {
+  const [decision] = await db
+    .select({ editorName: accounts.name, decidedAt: auditEntries.createdAt })
+    .from(auditEntries)
+    .leftJoin(accounts, eq(accounts.id, auditEntries.editorId))
+    .where(and(eq(auditEntries.action, 'report.resolve'), eq(auditEntries.targetId, reportId)))
+    .orderBy(desc(auditEntries.createdAt))
+    .limit(1);
+  return decision ?? null;
+}
+
 /** A conversation with an advocate is confidential, so editors read only what was reported. */
 export async function getReport(
   db: Executor,
@@ -119,7 +132,10 @@ export async function getReport(
   const { report, request } = record;
   const queuedReport = toQueuedReport(record);
   const history = await getReportHistory(db, editor, queuedReport.reported.accountId, report.id);
-  if (report.status !== 'open') return { ...queuedReport, history, evidence: null };
+  if (report.status !== 'open') {
+    const decision = await findLastDecision(db, report.id);
+    return { ...queuedReport, history, decision, evidence: null };
+  }
 
   const query = { limit: EVIDENCE_MESSAGE_COUNT };
   const { items } = await selectMessagePage(db, request.id, query, report.lastSequence);
@@ -129,5 +145,5 @@ export async function getReport(
     declineNote: report.lastSequence >= DECISION_SEQUENCE ? request.declineNote : null,
     messages: items.toReversed(),
   };
-  return { ...queuedReport, history, evidence };
+  return { ...queuedReport, history, decision: null, evidence };
 }

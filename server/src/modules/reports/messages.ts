@@ -1,5 +1,3 @@
-import type { LocalizedText } from '../../lib/language.js';
-
 export const reportMessages = {
   alreadyReported: {
     en: "You've already reported this. An editor will look at it.",
@@ -13,12 +11,8 @@ export const reportMessages = {
     en: 'This report has already been resolved.',
     hi: 'इस शिकायत पर फ़ैसला हो चुका है।',
   },
-  undoUnavailable: (minutes: number): LocalizedText => ({
-    en: `Only the editor who decided can undo it, and only within ${minutes} minutes.`,
-    hi: `फ़ैसला वही एडिटर वापस ले सकते हैं जिन्होंने उसे लिया था, और वह भी ${minutes} मिनट के अंदर।`,
-  }),
   reportedAgain: {
-    en: 'This request has been reported again. Decide on the new report instead.',
-    hi: 'इस अनुरोध की फिर से शिकायत हुई है। नई शिकायत पर फ़ैसला करें।',
+    en: 'This request has been reported again. Decide on the new report first.',
+    hi: 'इस अनुरोध की फिर से शिकायत हुई है। पहले नई शिकायत पर फ़ैसला करें।',
   },
 };

@@ -91,7 +91,7 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
     {
       config: { access: 'editor' },
       schema: {
-        summary: 'Undo the decision that the caller has just made on a report',
+        summary: 'Reopen a decided report, which reveals its evidence again',
         params: IdParams,
         response: { 200: ReportDetail },
       },

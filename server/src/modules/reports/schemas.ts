@@ -48,6 +48,15 @@ export type ReportHistory = Static<typeof ReportHistory>;
 export const ReportDetail = Type.Object({
   ...QueuedReport.properties,
   history: ReportHistory,
+  decision: Nullable(
+    Type.Object(
+      {
+        editorName: Nullable(Type.String({ description: 'Null for an erased editor' })),
+        decidedAt: DateTime,
+      },
+      { description: 'The last decision. Null while the report is open.' },
+    ),
+  ),
   evidence: Nullable(
     Type.Object(
       {
