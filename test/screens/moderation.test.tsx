@@ -5,6 +5,7 @@ import { recordDecision } from '../../dev/standIn/handlers/audit';
 import { createReport } from '../../dev/standIn/handlers/reports';
 import { suspendAccount } from '../../dev/standIn/handlers/suspensions';
 import { addRequest } from '../../dev/standIn/requestFactories';
+import type { AuditEntry } from '../../src/hooks/useAuditLog';
 import { expectAccessibleControls } from '../support/accessibility';
 import { pressControl } from '../support/interactions';
 import { renderApp, standIn } from '../support/renderApp';
@@ -12,6 +13,16 @@ import { renderApp, standIn } from '../support/renderApp';
 function addReportAbout(user: Session) {
   const { requestId, advocate } = addRequest(standIn.state, { user });
   return createReport(standIn.state, advocate.account, requestId, { reason: 'spam' });
+}
+
+function addDeletionRequest({ account }: Session) {
+  standIn.state.deletionRequests.push({
+    id: '1',
+    accountId: account.id,
+    status: 'open',
+    createdAt: '2027-01-04T10:00:00Z',
+    completedAt: null,
+  });
 }
 
 function listSuspendedIds() {
@@ -59,6 +70,15 @@ describe('a report', () => {
     expect(await screen.findByText('Fraud or a scam')).toBeVisible();
   });
 
+  test('about a suspended person says that Dismiss does not lift the suspension', async () => {
+    const user = addAccount(standIn.state);
+    suspendAccount(standIn.state, user.account.id);
+
+    await openReportAbout(user);
+
+    expect(await screen.findByText(/does not lift the suspension/)).toBeVisible();
+  });
+
   test('returns to the queue when its dismissal is undone', async () => {
     await openReportAbout(addAccount(standIn.state));
     await pressControl('Dismiss');
@@ -67,6 +87,38 @@ describe('a report', () => {
     await pressControl('Undo');
 
     expect(await screen.findByText('Spam or advertising')).toBeVisible();
+  });
+});
+
+describe('a decided report', () => {
+  async function renderDecidedReport(editorName: string | null) {
+    const { id: reportId } = Object.assign(addReportAbout(addAccount(standIn.state)), {
+      status: 'dismissed',
+      decision: { editorName, decidedAt: '2027-01-04T10:00:00Z' },
+    });
+    await renderApp({
+      signedInAs: addEditor(standIn.state),
+      screen: 'ReportDetail',
+      params: { reportId },
+    });
+  }
+
+  test.each([
+    ['Kabir Sen', /^Dismissed by Kabir Sen on 4 Jan 2027/],
+    [null, /^Dismissed by a former editor on 4 Jan 2027/],
+  ])('says who decided it and when, for editorName %s', async (editorName, expected) => {
+    await renderDecidedReport(editorName);
+
+    expect(await screen.findByText(expected)).toBeVisible();
+  });
+
+  test('shows its conversation once it is reopened', async () => {
+    await renderDecidedReport('Kabir Sen');
+
+    await pressControl('Reopen report');
+    await pressControl('Reopen');
+
+    expect(await screen.findByText(/^My landlord has kept the deposit/)).toBeVisible();
   });
 });
 
@@ -88,13 +140,7 @@ describe('a deletion request with an open report', () => {
     const user = addAccount(standIn.state);
     addReportAbout(user);
     addReportAbout(addAccount(standIn.state, { name: 'Rohan Iyer' }));
-    standIn.state.deletionRequests.push({
-      id: '1',
-      accountId: user.account.id,
-      status: 'open',
-      createdAt: '2027-01-04T10:00:00Z',
-      completedAt: null,
-    });
+    addDeletionRequest(user);
     await renderAsEditor('DeletionQueue');
   }
 
@@ -117,8 +163,46 @@ describe('a deletion request with an open report', () => {
   });
 });
 
+describe('the deletion request of a suspended, revoked and reported advocate', () => {
+  async function renderDeletionQueue() {
+    const advocate = addAdvocate(standIn.state);
+    addReportAbout(advocate).status = 'upheld';
+    suspendAccount(standIn.state, advocate.account.id);
+    standIn.state.decisionsByAccountId.set(advocate.account.id, [
+      {
+        action: 'revoke',
+        reason: 'Not on the roll.',
+        decidedAt: '2027-01-04T10:00:00Z',
+        snapshot: null,
+      },
+    ]);
+    addDeletionRequest(advocate);
+    await renderAsEditor('DeletionQueue');
+  }
+
+  test('shows that record on its card', async () => {
+    await renderDeletionQueue();
+
+    for (const label of ['Suspended', 'Verification revoked', '1 upheld report']) {
+      expect(await screen.findByText(label)).toBeVisible();
+    }
+  });
+
+  test('warns in its confirmation that erasure removes that record', async () => {
+    await renderDeletionQueue();
+
+    await pressControl(/^Erase the data of/);
+
+    expect(
+      await screen.findByText(
+        /^Suspended · Verification revoked · 1 upheld report This record is erased too/,
+      ),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('the audit log', () => {
-  async function renderAuditLog() {
+  async function renderAuditLog(overrides: Partial<AuditEntry> = {}) {
     const { state } = standIn;
     recordDecision(state, addEditor(state).account, 'profile.approve', addAdvocate(state).profile);
     state.auditEntries.push({
@@ -131,6 +215,7 @@ describe('the audit log', () => {
       reportReason: 'spam',
       reportStatus: 'upheld',
       createdAt: '2027-01-04T10:00:00Z',
+      ...overrides,
     });
     await renderAsEditor('AuditLog');
     await screen.findByText('Profile approved');
@@ -141,6 +226,18 @@ describe('the audit log', () => {
 
     expect(screen.getByText('Report upheld')).toBeVisible();
     expect(screen.getByText('Asha Verma · Spam or advertising')).toBeVisible();
+  });
+
+  test.each([
+    ['account.suspend', 'Erased account'],
+    ['profile.revoke', 'Erased account'],
+    ['deletion.complete', 'Erased account'],
+    ['editor.grant', 'Erased account'],
+    ['report.resolve', 'About or from an erased account'],
+  ] as const)('names the erased target of %s', async (action, expected) => {
+    await renderAuditLog({ action, targetTitle: null, reportReason: null });
+
+    expect(screen.getByText(expected)).toBeVisible();
   });
 
   test('filters by kind', async () => {

@@ -1,10 +1,28 @@
+import type { ItemOf } from '../../../src/services/api/types';
 import { createId } from '../createId';
 import { requireFound } from '../errors';
 import { paginate } from '../paginate';
+import type { StandInState } from '../state';
 import type { Handlers } from '../types';
 import { endSessions } from './auth';
 import { findProfile } from './profiles';
-import { listReports } from './reports';
+import { getReportHistory, listReports } from './reports';
+
+function toQueueItem(
+  state: StandInState,
+  request: StandInState['deletionRequests'][number],
+): ItemOf<'GET /editor/deletions'> {
+  const account = state.accounts.find(({ id }) => id === request.accountId) ?? null;
+  const decisions = account && state.decisionsByAccountId.get(account.id);
+  const lastChange = decisions?.find(({ action }) => action === 'approve' || action === 'revoke');
+  return {
+    ...request,
+    account,
+    openReportCount: account ? listReports(state, 'open', account.id).length : 0,
+    upheldReportCount: account ? getReportHistory(state, account.id).upheldReportCount : 0,
+    verificationRevoked: lastChange?.action === 'revoke',
+  };
+}
 
 export const deletionHandlers: Handlers = {
   'POST /me/deletion': ({ state, account }) => {
@@ -27,13 +45,7 @@ export const deletionHandlers: Handlers = {
   'GET /editor/deletions': ({ state, query }) => {
     const items = state.deletionRequests
       .filter(({ status }) => !query.status || status === query.status)
-      .map((request) => ({
-        ...request,
-        account: state.accounts.find(({ id }) => id === request.accountId) ?? null,
-        openReportCount: request.accountId
-          ? listReports(state, 'open', request.accountId).length
-          : 0,
-      }));
+      .map((request) => toQueueItem(state, request));
     return paginate(items, query);
   },
 

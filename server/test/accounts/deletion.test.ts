@@ -4,6 +4,7 @@ import { createSession } from '../../src/modules/auth/sessions.js';
 import { createAccount, createEditor, type TestAccount } from '../support/accounts.js';
 import { createTestApp, startSmtpServer } from '../support/app.js';
 import { isSessionActive, postRegistration } from '../support/auth.js';
+import { createListedAdvocate } from '../support/profiles.js';
 import { createOpenReport } from '../support/reports.js';
 import { sendAs } from '../support/send.js';
 
@@ -65,6 +66,8 @@ test('a completed request stays, marked done, with no personal data', async () =
     accountId: null,
     account: null,
     openReportCount: 0,
+    upheldReportCount: 0,
+    verificationRevoked: false,
     createdAt: expect.any(String),
     completedAt: expect.any(String),
   });
@@ -110,6 +113,46 @@ test('the queue counts the open reports about or from the account', async () => 
 
   expect(await findInQueue('open', id)).toMatchObject({ openReportCount: 2 });
 });
+
+test('the queue counts the upheld reports about the account, and not those from it', async () => {
+  const reportAbout = await createOpenReport(app, 'advocate');
+  const reportFrom = await createOpenReport(app, 'user', { user: reportAbout.user });
+  for (const { url } of [reportAbout, reportFrom]) {
+    await sendAs(app, editor, `POST ${url}/resolve`, { status: 'upheld' });
+  }
+
+  const id = await requestDeletion(reportAbout.user);
+
+  expect(await findInQueue('open', id)).toMatchObject({ upheldReportCount: 1 });
+});
+
+test('the queue says that the account is suspended', async () => {
+  const { url, user } = await createOpenReport(app, 'advocate');
+  await sendAs(app, editor, `POST ${url}/suspend`);
+
+  const id = await requestDeletion(user);
+
+  expect(await findInQueue('open', id)).toMatchObject({ account: { suspended: true } });
+});
+
+test.each([
+  { laterAction: 'reject', expected: true },
+  { laterAction: 'approve', expected: false },
+])(
+  'verificationRevoked is $expected after a revocation and $laterAction',
+  async ({ laterAction, expected }) => {
+    const advocate = await createListedAdvocate(app);
+    const url = `/editor/profiles/${advocate.id}`;
+    const reason = 'Not on the roll.';
+    await sendAs(app, editor, `POST ${url}/revoke`, { reason });
+    const { revision } = await sendAs(app, advocate, 'POST /me/profile/submit');
+    await sendAs(app, editor, `POST ${url}/${laterAction}`, { revision, reason });
+
+    const id = await requestDeletion(advocate);
+
+    expect(await findInQueue('open', id)).toMatchObject({ verificationRevoked: expected });
+  },
+);
 
 test('a report that is erased undecided is audited', async () => {
   const { id, user } = await createOpenReport(app, 'advocate');

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ import { IconLine } from '../../components/ui/IconLine';
 import { IconTile } from '../../components/ui/IconTile';
 import { Notice } from '../../components/ui/Notice';
 import { PagedList } from '../../components/ui/PagedList';
+import { Pill } from '../../components/ui/Pill';
 import { Column, Row } from '../../components/ui/Stack';
 import { StateCard } from '../../components/ui/StateCard';
 import {
@@ -57,6 +59,27 @@ function ErasedAccountCard({ createdAt, completedAt }: DeletionRequest): ReactEl
   );
 }
 
+/** Lists what editors have decided against the account. */
+function listRecordLabels(request: DeletionRequest, t: TFunction): string[] {
+  const { account, verificationRevoked, upheldReportCount: count } = request;
+  return [
+    account?.suspended && t('moderation.deletions.record.suspended'),
+    verificationRevoked && t('moderation.deletions.record.revoked'),
+    count > 0 && t('moderation.history.upheld', { count }),
+  ].filter((label) => typeof label === 'string');
+}
+
+function describeErasure(request: DeletionRequest, t: TFunction): string {
+  const record = listRecordLabels(request, t).join(' · ');
+  const count = request.openReportCount;
+  const paragraphs = [
+    count > 0 && t('moderation.deletions.reportWarning', { count }),
+    record && `${record}\n${t('moderation.deletions.recordWarning')}`,
+    t('moderation.deletions.eraseMessage'),
+  ];
+  return paragraphs.filter(Boolean).join('\n\n');
+}
+
 function DeletionCard(request: DeletionRequest): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -65,19 +88,18 @@ function DeletionCard(request: DeletionRequest): ReactElement {
   if (!account || !accountId) return <ErasedAccountCard {...request} />;
 
   const { name } = account;
+  const recordLabels = listRecordLabels(request, t);
   const hasOpenReports = openReportCount > 0;
   const openReportQueue = (): void =>
     navigation.navigate('ReportQueue', { accountId, name, status: 'open' });
 
   async function confirmErasure(): Promise<void> {
-    const message = t('moderation.deletions.eraseMessage');
     const isConfirmed = await askConfirmation({
       title: t('moderation.deletions.eraseTitle', { name }),
-      message,
+      message: describeErasure(request, t),
       confirmLabel: t('moderation.deletions.erase'),
       isDestructive: true,
       ...(hasOpenReports && {
-        message: `${t('moderation.deletions.reportWarning', { count: openReportCount })} ${message}`,
         alternative: { label: t('moderation.deletions.reviewReports'), onPress: openReportQueue },
       }),
     });
@@ -93,6 +115,13 @@ function DeletionCard(request: DeletionRequest): ReactElement {
       <AccountSummary account={account}>
         <RequestDateLine createdAt={request.createdAt} />
       </AccountSummary>
+      {recordLabels.length > 0 && (
+        <Row wrap>
+          {recordLabels.map((label) => (
+            <Pill key={label} tone="error" label={label} />
+          ))}
+        </Row>
+      )}
       {hasOpenReports && (
         <Notice
           tone="warning"

@@ -19,12 +19,16 @@ export const DeletionQueueItem = Type.Object({
   ...DeletionRequest.properties,
   account: Nullable(
     Type.Object(
-      { name: Type.String(), email: Type.String(), role: AccountRole },
+      { name: Type.String(), email: Type.String(), role: AccountRole, suspended: Type.Boolean() },
       { description: 'Null once the account is erased' },
     ),
   ),
   openReportCount: Type.Integer({
     description: 'Open reports about or from the account, which erasure removes',
+  }),
+  upheldReportCount: Type.Integer({ description: 'Upheld reports about the account' }),
+  verificationRevoked: Type.Boolean({
+    description: "The profile's verification was revoked, and no approval has followed",
   }),
 });
 export type DeletionQueueItem = Static<typeof DeletionQueueItem>;

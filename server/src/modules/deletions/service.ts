@@ -4,6 +4,7 @@ import type { Database, Transaction } from '../../db/client.js';
 import { getOnlyRow } from '../../db/rows.js';
 import { accounts, type AccountRow } from '../../db/schema/accounts.js';
 import { deletionRequests } from '../../db/schema/deletions.js';
+import { advocateProfiles, type ProfileDecision } from '../../db/schema/profiles.js';
 import { ApiError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
 import { createKeyset, type Page } from '../../lib/pagination.js';
@@ -15,7 +16,7 @@ import type { Mail } from '../mail/mailer.js';
 import { cancelQueuedMail } from '../mail/queue.js';
 import { hideProfile } from '../profiles/queries.js';
 import { erasureMail, messages } from './messages.js';
-import { buildOpenReportCount, recordErasedReports } from './open-reports.js';
+import { buildReportCounts, recordErasedReports } from './reports.js';
 import type { DeletionQueueItem, DeletionQueueQuery, DeletionRequest } from './schemas.js';
 
 /** Ends all sessions and hides the profile. An editor erases the data later. */
@@ -33,6 +34,11 @@ export async function requestDeletion(db: Database, caller: Caller): Promise<Del
   });
 }
 
+function isVerificationRevoked(decisions: ProfileDecision[]): boolean {
+  const lastChange = decisions.find(({ action }) => action === 'approve' || action === 'revoke');
+  return lastChange?.action === 'revoke';
+}
+
 /** The open queue is ordered oldest first; any other listing newest first. */
 export async function listDeletionRequests(
   db: Database,
@@ -44,18 +50,25 @@ export async function listDeletionRequests(
     deletionRequests.id,
     status === 'open' ? 'asc' : 'desc',
   );
+  const { name, email, role, suspended } = accounts;
   const rows = await db
     .select({
       ...getTableColumns(deletionRequests),
-      account: { name: accounts.name, email: accounts.email, role: accounts.role },
-      openReportCount: buildOpenReportCount(db, editor, deletionRequests.accountId),
+      account: { name, email, role, suspended },
+      decisions: advocateProfiles.decisions,
+      ...buildReportCounts(db, editor, deletionRequests.accountId),
     })
     .from(deletionRequests)
     .leftJoin(accounts, eq(accounts.id, deletionRequests.accountId))
+    .leftJoin(advocateProfiles, eq(advocateProfiles.accountId, deletionRequests.accountId))
     .where(and(status && eq(deletionRequests.status, status), keyset.after(cursor)))
     .orderBy(...keyset.orderBy)
     .limit(limit + 1);
-  return keyset.toPage(rows, limit, (row) => [row.createdAt, row.id]);
+  const items = rows.map(({ decisions, ...row }) => ({
+    ...row,
+    verificationRevoked: isVerificationRevoked(decisions ?? []),
+  }));
+  return keyset.toPage(items, limit, (item) => [item.createdAt, item.id]);
 }
 
 /** Erases the account's rows, through ON DELETE CASCADE, its files and its bylines. */

@@ -4,20 +4,27 @@ import { reports } from '../../db/schema/reports.js';
 import { contactRequests } from '../../db/schema/requests.js';
 import type { Caller } from '../../lib/caller.js';
 import { recordAuditEntry } from '../audit/service.js';
-import { excludeOwnRequests, hasParty } from '../reports/conditions.js';
+import { excludeOwnRequests, hasParty, reportedAccountId } from '../reports/conditions.js';
 
-/** Builds a subquery that counts the open reports about or from an account that `editor` may see. */
-export function buildOpenReportCount(
+/** Builds the subqueries that count an account's reports, of those that `editor` may see. */
+export function buildReportCounts(
   db: Executor,
   editor: Caller,
   accountId: AnyColumn,
-): SQL<number> {
-  const subquery = db
-    .select({ reportCount: count() })
-    .from(reports)
-    .innerJoin(contactRequests, eq(contactRequests.id, reports.requestId))
-    .where(and(eq(reports.status, 'open'), hasParty(accountId), excludeOwnRequests(editor)));
-  return sql`${subquery}`.mapWith(Number);
+): Record<'openReportCount' | 'upheldReportCount', SQL<number>> {
+  function buildCount(...conditions: SQL[]): SQL<number> {
+    const subquery = db
+      .select({ reportCount: count() })
+      .from(reports)
+      .innerJoin(contactRequests, eq(contactRequests.id, reports.requestId))
+      .where(and(...conditions, hasParty(accountId), excludeOwnRequests(editor)));
+    return sql`${subquery}`.mapWith(Number);
+  }
+
+  return {
+    openReportCount: buildCount(eq(reports.status, 'open')),
+    upheldReportCount: buildCount(eq(reports.status, 'upheld'), eq(reportedAccountId, accountId)),
+  };
 }
 
 /** Logs each report that erasing `accountId` removes undecided. A decided one has its entry already. */
