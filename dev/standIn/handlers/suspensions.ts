@@ -17,6 +17,10 @@ export function suspendAccount(state: StandInState, accountId: string): void {
   if (profile) profile.visible = false;
 }
 
+export function liftSuspension(state: StandInState, accountId: string): void {
+  getAccount(state, accountId).suspended = false;
+}
+
 export function enforceSuspension(account: Account, route: string): void {
   const isRestricted = RESTRICTED_ROUTES.includes(route.replace('{id}', ':id'));
   if (isRestricted && account.suspended) {
@@ -35,7 +39,6 @@ export const suspensionHandlers: Handlers = {
       query,
     ),
 
-  'DELETE /editor/suspensions/{accountId}': ({ state, params }) => {
-    getAccount(state, params.accountId).suspended = false;
-  },
+  'DELETE /editor/suspensions/{accountId}': ({ state, params }) =>
+    liftSuspension(state, params.accountId),
 };
