@@ -1,28 +1,41 @@
 import type { ActSection } from '../services/acts/types';
+import { formatCitation } from './formatCitation';
+import { listProvisionParagraphs } from './listProvisionParagraphs';
 
 export interface ProvisionText {
   provision: string;
   /** A blank line separates its paragraphs. */
   text: string;
+  /** The other sections that this text corresponds to, which may hold what the comparison lacks. */
+  otherCitations: string[];
 }
 
-/** Returns the one sub-section or clause of `section` that `other` maps to, or else all of it. */
-export function selectCounterpartText(section: ActSection, other: ActSection): ProvisionText {
-  const lines = section.text.split('\n');
-  const references = other.counterparts.filter(({ sectionId }) => sectionId === section.id);
-  const { provision, paragraphIndex } = references[0] ?? {};
-  const startIndex = paragraphIndex ?? -1;
-  const firstParagraph = section.paragraphs[startIndex];
-  if (references.length > 1 || !provision || !firstParagraph) {
-    return { provision: section.number, text: lines.join('\n\n') };
-  }
+function listOtherCitations(section: ActSection, provision: string, other: ActSection): string[] {
+  return section.counterparts
+    .filter(({ actId, sectionId }) => actId === other.actId && sectionId !== other.id)
+    .filter(({ ownProvision }) => provision === section.number || provision === ownProvision)
+    .flatMap((counterpart) =>
+      counterpart.provision ? formatCitation(counterpart.actShortName, counterpart.provision) : [],
+    );
+}
 
-  const endIndex = section.paragraphs.findIndex(
-    ({ kind, depth }, index) =>
-      index > startIndex &&
-      (kind === 'subsection' || kind === 'clause') &&
-      depth <= firstParagraph.depth,
-  );
-  const selectedLines = lines.slice(startIndex, endIndex < 0 ? undefined : endIndex);
-  return { provision, text: selectedLines.join('\n\n') };
+/** Returns the parts of `section` that `other` maps to, or all of it if one cannot be located. */
+export function selectCounterpartText(section: ActSection, other: ActSection): ProvisionText {
+  const citedProvision =
+    other.counterparts.find(({ sectionId }) => sectionId === section.id)?.provision ??
+    section.number;
+  const indexLists = citedProvision
+    .split(', ')
+    .map((part) => listProvisionParagraphs(section, part));
+  const isLocated = indexLists.every((indexes) => indexes.length > 0);
+  const provision = isLocated ? citedProvision : section.number;
+  const citedIndexes = new Set(indexLists.flat());
+  const lines = section.text
+    .split('\n')
+    .filter((_, index) => !isLocated || citedIndexes.has(index));
+  return {
+    provision,
+    text: lines.join('\n\n'),
+    otherCitations: listOtherCitations(section, provision, other),
+  };
 }

@@ -1,6 +1,7 @@
 const LEADING_LABELS = /^(?:\[?\(\w+\) ?)+/;
 
-function splitLabels(text: string): string[] {
+/** Returns "(1)" and "(a)" for "19(1)(a)". */
+export function splitLabels(text: string): string[] {
   return text.toLowerCase().match(/\(\w+\)/g) ?? [];
 }
 

@@ -73,6 +73,7 @@ export const acts = {
   compare: 'Compare',
   compareWith: 'Compare with {{citation}}',
   compareHint: 'Words that differ are highlighted.',
+  otherCounterparts: 'This text also corresponds to {{citations}}.',
   tooDifferent: 'Too different to highlight word by word.',
   sides: { old: 'Old law', new: 'New law' },
   advocatesFor: 'Find an advocate',

@@ -71,6 +71,7 @@ export const acts: typeof english = {
   compare: 'तुलना करें',
   compareWith: '{{citation}} से तुलना करें',
   compareHint: 'जो शब्द अलग हैं, उन पर रंग है।',
+  otherCounterparts: 'इसके बराबर प्रावधान {{citations}} में भी हैं।',
   tooDifferent: 'दोनों इतने अलग हैं कि शब्दों पर रंग नहीं लगाया।',
   sides: { old: 'पुराना कानून', new: 'नया कानून' },
   advocatesFor: 'वकील खोजें',

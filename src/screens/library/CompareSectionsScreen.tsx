@@ -9,6 +9,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TopBar } from '../../components/layout/TopBar';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
+import { Notice } from '../../components/ui/Notice';
 import { Pill } from '../../components/ui/Pill';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Column } from '../../components/ui/Stack';
@@ -38,6 +39,7 @@ function SideCard({
   section,
   provision,
   text,
+  otherCitations,
   differences = [],
 }: SideCardProps): ReactElement {
   const { t } = useTranslation();
@@ -56,6 +58,13 @@ function SideCard({
       </Column>
       <AppText variant="subheading">{section.heading}</AppText>
       <SectionNotice notice={section.notice} />
+      {otherCitations.length > 0 && (
+        <Notice
+          tone="info"
+          icon="swap-horizontal"
+          message={t('acts.otherCounterparts', { citations: otherCitations.join(', ') })}
+        />
+      )}
       <HighlightedText
         variant="reading"
         style={useReadingStyle()}
