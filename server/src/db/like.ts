@@ -1,5 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { normalizeSearchText } from '../lib/text.js';
+import { splitSearchWords } from '../shared/text-normalization.js';
 
 const ZERO_WIDTH_JOINERS = '\u200C\u200D';
 
@@ -10,8 +10,7 @@ export function escapeLikePattern(text: string): string {
 
 /** Returns one LIKE pattern for each word of `searchText`. */
 export function buildWordPatterns(searchText: string): string[] {
-  const words = normalizeSearchText(searchText).split(' ').filter(Boolean);
-  return words.map((word) => `%${escapeLikePattern(word)}%`);
+  return splitSearchWords(searchText).map((word) => `%${escapeLikePattern(word)}%`);
 }
 
 /** `patterns` is a parameter or placeholder for the result of `buildWordPatterns`. */

@@ -1,11 +1,11 @@
 import { and, eq, isNull, ne, not, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client.js';
-import { buildWordPatterns, matchWordPatterns } from '../../db/like.js';
+import { buildWordPatterns } from '../../db/like.js';
 import { prepareOnce, type Statement } from '../../db/prepared.js';
 import { getOnlyRow } from '../../db/rows.js';
-import { accounts } from '../../db/schema/accounts.js';
 import { contactRequests, type RequestSide } from '../../db/schema/requests.js';
 import type { Page, PageQuery } from '../../lib/pagination.js';
+import { buildNumberPattern } from '../../shared/number-pattern.js';
 import { MAX_HISTORY_LENGTH, MAX_UNREAD_TOTAL } from './limits.js';
 import {
   ACCOUNT_ID,
@@ -15,15 +15,8 @@ import {
   type RequestRecord,
 } from './queries.js';
 import type { InboxQuery } from './schemas.js';
+import { MATCHES_SEARCH } from './search.js';
 import { isAccessibleTo, isArchivedBy, isUnreadBy, SIDES } from './sides.js';
-
-const SEARCHED_TEXT = sql`${accounts.name} || ' ' || ${contactRequests.subject}`;
-
-// Given a join condition, the planner expects few matches, and joins and sorts all of them. Given
-// a subquery, it reads the inbox in list order and stops when the page is full.
-const MATCHES_SEARCH = sql`(
-  select ${matchWordPatterns(SEARCHED_TEXT, sql.placeholder('patterns'))}
-  from ${accounts} where ${accounts.id} = ${contactRequests.userId})`;
 
 function prepareList(
   db: Executor,
@@ -140,7 +133,12 @@ export function selectInboxPage(
 ): Promise<Page<RequestRecord>> {
   const { list, search } = getStatements(db).inbox[query.filter ?? 'all'];
   const patterns = buildWordPatterns(query.q ?? '');
-  return selectPage(patterns.length > 0 ? search : list, { accountId, patterns }, query);
+  const numberPattern = buildNumberPattern(query.q ?? '');
+  return selectPage(
+    patterns.length > 0 ? search : list,
+    { accountId, patterns, numberPattern },
+    query,
+  );
 }
 
 export function selectRequestHistory(
