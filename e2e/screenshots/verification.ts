@@ -60,7 +60,7 @@ scenario('resubmission', async ({ api, app, page, logins, capture }) => {
   await capture('queue-other-status');
   await page.getByRole('button', { name: 'Show Rejected' }).click();
   await page.getByRole('button', { name: 'Aarav Gupta' }).click();
-  await expect(page.getByRole('button', { name: 'Return to queue' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Undo decision' })).toBeVisible();
   await capture('review-revoked');
   await api.call('POST /me/profile/submit', { as: advocate });
   for (const language of ['en', 'hi'] as const) {
@@ -68,6 +68,25 @@ scenario('resubmission', async ({ api, app, page, logins, capture }) => {
     await expect(page.getByText('suspended you from practice')).toBeVisible();
     await capture(`review-resubmitted-${language}`, { small: true });
   }
+});
+
+scenario('copied number, then a second editor', async ({ api, app, page, logins, capture }) => {
+  const enrolment = { enrolmentNo: 'UP01234/21', enrolmentYear: 2021 };
+  await api.createListedAdvocate({
+    ...enrolment,
+    displayName: 'Imran Qureshi',
+    barCouncil: 'uttar-pradesh',
+  });
+  const applicant = await api.createPendingAdvocate({ ...enrolment, displayName: 'Imran Kureshi' });
+  await api.createPendingAdvocate();
+  const params = { accountId: applicant.account.id, opensNext: true };
+  await app.open({ signedInAs: logins.editor, screen: 'ProfileReview', params });
+  await expect(page.getByText('The Bar Councils disagree')).toBeVisible();
+  await capture('review-other-council', { small: true });
+  await api.approveAdvocate(applicant);
+  await page.getByRole('button', { name: 'Approve' }).click();
+  await expect(page.getByRole('button', { name: 'Next applicant' })).toBeVisible();
+  await capture('review-already-decided', { small: true });
 });
 
 scenario('revocation and erasure', async ({ app, page, logins, capture }) => {

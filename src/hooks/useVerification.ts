@@ -79,6 +79,11 @@ function replaceDuplicate(review: ProfileReview, profile: Profile): ProfileRevie
   return { ...review, duplicates };
 }
 
+/** The profile, or another with its number, has changed since the review was loaded. */
+export function isConflict(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status === 409;
+}
+
 export function useDecideProfile(
   review: ProfileReview,
 ): UseMutationResult<Profile, Error, Decision> {
@@ -98,10 +103,10 @@ export function useDecideProfile(
       invalidateQuery('verification', 'queue');
       invalidateQuery('advocates');
     },
-    // A conflict tells the editor that the profile changed, so the screen shows the new revision.
-    onError: (error) => {
-      if (error instanceof ApiError && error.status === 409)
-        invalidateQuery('verification', 'review', review.accountId);
+    // The mutation stays pending until the screen has the profile's current state.
+    onError: async (error) => {
+      const queryKey = ['verification', 'review', review.accountId];
+      if (isConflict(error)) await queryClient.invalidateQueries({ queryKey });
     },
   });
 }

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { addAdvocate, addEditor } from '../../dev/standIn/factories';
 import { saveProfile, submitProfile } from '../../dev/standIn/handlers/profiles';
 import { suspendAccount } from '../../dev/standIn/handlers/suspensions';
-import { refuseProfile } from '../../dev/standIn/handlers/verification';
+import { approveProfile, refuseProfile } from '../../dev/standIn/handlers/verification';
 import type { Profile } from '../../dev/standIn/types';
 import { expectAccessibleControls } from '../support/accessibility';
 import { fillFields, pressControl } from '../support/interactions';
@@ -198,7 +198,7 @@ describe('decisions', () => {
     const profile = addProfile();
     await renderReview(profile);
     await pressControl('Reject');
-    await pressControl('Claims or fees');
+    await pressControl('Claims or fees', 'checkbox');
     await pressControl('Reject profile');
 
     await pressControl('Undo');
@@ -207,21 +207,27 @@ describe('decisions', () => {
     expect(profile).toMatchObject({ status: 'pending', rejectionReason: null });
   });
 
-  test('a rejected profile can be returned to the queue', async () => {
-    await renderReview(addProfile({ status: 'rejected' }));
+  test.each(['verified', 'rejected'] as const)(
+    'Undo decision makes a %s profile pending',
+    async (status) => {
+      const profile = addProfile({ status });
+      await renderReview(profile);
 
-    await pressControl('Return to queue');
-    await pressControl('Check again');
+      await pressControl('Undo decision');
+      await screen.findByText('Undo this decision?');
+      await pressControl('Undo decision');
 
-    expect(await screen.findByRole('button', { name: 'Approve' })).toBeVisible();
-  });
+      expect(await screen.findByRole('button', { name: 'Approve' })).toBeVisible();
+      expect(profile).toMatchObject({ status: 'pending', rejectionReason: null });
+    },
+  );
 
   test('a revocation with a preset reason rejects and hides the profile', async () => {
     const profile = addProfile({ status: 'verified' });
     await renderReview(profile);
 
     await pressControl('Revoke verification');
-    await pressControl('Suspended by the council');
+    await pressControl('Suspended by the council', 'checkbox');
     await pressControl('Revoke and hide');
 
     await screen.findByText('Verification revoked');
@@ -273,5 +279,61 @@ describe('decisions', () => {
     await pressControl('Revoke and hide');
 
     expect(await screen.findByRole('button', { name: 'Approve' })).toBeVisible();
+  });
+});
+
+describe("another editor's decision", () => {
+  async function openFirstOfTwoProfiles(): Promise<Profile> {
+    const profile = addProfile({ bio: 'The first bio' });
+    addProfile({ displayName: 'Kabir Sethi', bio: 'The next bio' });
+    await renderQueue();
+    await pressControl(/^Meera Kulkarni/);
+    await screen.findByText('The first bio');
+    return profile;
+  }
+
+  async function rejectOpenProfile(): Promise<void> {
+    await pressControl('Reject');
+    await pressControl('Claims or fees', 'checkbox');
+    await pressControl('Reject profile');
+  }
+
+  test('closes the Reject sheet and is named', async () => {
+    approveProfile(standIn.state, await openFirstOfTwoProfiles());
+
+    await rejectOpenProfile();
+
+    expect(await screen.findByText('An editor has already approved this profile.')).toBeVisible();
+    expect(screen.queryByLabelText('Reason')).toBeNull();
+  });
+
+  test('leads to the next applicant without asking about the typed reason', async () => {
+    approveProfile(standIn.state, await openFirstOfTwoProfiles());
+    await rejectOpenProfile();
+
+    await pressControl('Next applicant');
+
+    expect(await screen.findByText('The next bio')).toBeVisible();
+  });
+
+  test('removes the profile from the pending list', async () => {
+    refuseProfile(standIn.state, await openFirstOfTwoProfiles(), 'reject', 'Not on the roll.');
+
+    await pressControl('Back');
+
+    await screen.findByText('Kabir Sethi');
+    await waitFor(() => expect(screen.queryByText('Meera Kulkarni')).toBeNull());
+  });
+
+  test('is named when a stale row of the pending list opens', async () => {
+    const profile = addProfile();
+    await renderQueue();
+    await screen.findByText('Meera Kulkarni');
+    refuseProfile(standIn.state, profile, 'reject', 'Not on the roll.');
+
+    await pressControl(/^Meera Kulkarni/);
+
+    expect(await screen.findByText('An editor has already rejected this profile.')).toBeVisible();
+    expectAccessibleControls();
   });
 });

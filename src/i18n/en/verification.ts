@@ -49,11 +49,16 @@ export const verification = {
   approve: 'Approve',
   approved: '{{name}} is verified',
   numberTaken: 'To approve this profile, revoke that one first.',
+  alreadyDecided: {
+    verified: 'An editor has already approved this profile.',
+    rejected: 'An editor has already rejected this profile.',
+  },
+  nextApplicant: 'Next applicant',
   reopen: {
-    action: 'Return to queue',
-    title: 'Check this profile again?',
-    message: 'It becomes pending again, and the advocate is told by email.',
-    confirm: 'Check again',
+    action: 'Undo decision',
+    title: 'Undo this decision?',
+    message:
+      'The profile becomes pending and is hidden until it is checked again. The advocate is told by email.',
     done: '{{name}} is back in the queue',
   },
   reason: 'Reason',

@@ -85,7 +85,13 @@ export function ProfileReviewScreen({
           />
         </Card>
       </ScrollBody>
-      {!isOwnProfile && <DecisionFooter review={review} onDecided={leaveReview} />}
+      {!isOwnProfile && (
+        <DecisionFooter
+          review={review}
+          opensNext={route.params.opensNext ?? false}
+          onDone={leaveReview}
+        />
+      )}
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { PagedList } from '../../components/ui/PagedList';
 import { SearchField } from '../../components/ui/SearchField';
 import { StateCard } from '../../components/ui/StateCard';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useVerificationQueue, type QueueStatus } from '../../hooks/useVerification';
 import type { ScreenProps } from '../../navigation/types';
 import { NoMatchCard } from './verification/NoMatchCard';
@@ -22,6 +23,7 @@ export function VerificationQueueScreen({
   const [status, setStatus] = useState<QueueStatus>('pending');
   const [searchText, setSearchText] = useState('');
   const queue = useVerificationQueue(status, searchText);
+  useRefetchOnFocus(queue.refetch);
   const isWholeQueue = status === 'pending' && !searchText;
 
   const emptyState = isWholeQueue ? (

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Footer } from '../../../components/layout/Screen';
 import { Button } from '../../../components/ui/Button';
-import { ErrorNotice } from '../../../components/ui/Notice';
+import { ErrorNotice, Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Stack';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import {
+  isConflict,
   useDecideProfile,
   type Decision,
   type ProfileReview,
@@ -22,24 +24,37 @@ import { ReasonSheet } from './ReasonSheet';
 
 interface DecisionFooterProps {
   review: ProfileReview;
-  onDecided: () => void;
+  /** The editor came from the pending list, and `onDone` opens the profile that follows. */
+  opensNext: boolean;
+  onDone: () => void;
 }
 
-/** Approve or Reject if pending, Revoke if verified, and Return to queue if rejected. */
-export function DecisionFooter({ review, onDecided }: DecisionFooterProps): ReactElement | null {
+/** Approve or Reject if pending, Revoke if verified, and Undo decision if verified or rejected. */
+export function DecisionFooter({
+  review,
+  opensNext,
+  onDone,
+}: DecisionFooterProps): ReactElement | null {
   const { t } = useTranslation();
   const { mutate, mutateAsync, reset, isPending, error } = useDecideProfile(review);
   const reasonForm = useValidatedForm(reasonSchema, { reason: '' });
-  const { allowLeave } = useDiscardGuard(reasonForm.formState.isDirty);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [sheetAction, setSheetAction] = useState<'reject' | 'revoke' | null>(null);
   const { accountId, displayName: name, status } = review;
   const isNumberTaken = review.duplicates.some((duplicate) => blocksApproval(duplicate, review));
   const refusal = status === 'verified' ? 'revoke' : 'reject';
+  const isDecided = status === 'verified' || status === 'rejected';
+  const isStatusConflict = isConflict(error) && error.code === 'profile_not_pending';
+  const conflictMessage =
+    isDecided && (opensNext || isStatusConflict)
+      ? t(`verification.alreadyDecided.${status}`)
+      : undefined;
+  const { allowLeave } = useDiscardGuard(reasonForm.formState.isDirty && !conflictMessage);
+  useAnnouncement(conflictMessage);
   if (status === 'draft') return null;
 
   function openReasonSheet(): void {
     reset();
-    setIsSheetOpen(true);
+    setSheetAction(refusal);
   }
 
   /** Runs after this screen has closed, when `mutate` would no longer call its callbacks. */
@@ -56,42 +71,47 @@ export function DecisionFooter({ review, onDecided }: DecisionFooterProps): Reac
     };
     mutate(decision, {
       onSuccess: () => {
-        setIsSheetOpen(false);
+        setSheetAction(null);
         showSuccess(successText, decision.action === 'revoke' ? undefined : undoAction);
         allowLeave();
-        onDecided();
+        onDone();
+      },
+      // A retry in the sheet would apply to a profile or a status that the editor has not read.
+      onError: (failure) => {
+        if (isConflict(failure)) setSheetAction(null);
       },
     });
   }
 
-  async function confirmReopening(): Promise<void> {
+  async function confirmReopening(decidedStatus: 'verified' | 'rejected'): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t('verification.reopen.title'),
       message: t('verification.reopen.message'),
-      confirmLabel: t('verification.reopen.confirm'),
+      confirmLabel: t('verification.reopen.action'),
     });
     if (!isConfirmed) return;
     mutate(
-      { action: 'reopen', status: 'rejected' },
+      { action: 'reopen', status: decidedStatus },
       { onSuccess: () => showSuccess(t('verification.reopen.done', { name })) },
     );
   }
 
   return (
     <Footer>
-      {!isSheetOpen && <ErrorNotice error={error} />}
+      {conflictMessage && <Notice tone="warning" message={conflictMessage} />}
+      {!sheetAction && !(isDecided && isStatusConflict) && <ErrorNotice error={error} />}
       <Row wrap>
-        {status === 'rejected' ? (
+        {isDecided && (
           <Button
             fill
             needsConnection
             variant="tonal"
-            icon="arrow-undo-outline"
             label={t('verification.reopen.action')}
-            isLoading={isPending}
-            onPress={confirmReopening}
+            isLoading={isPending && !sheetAction}
+            onPress={() => confirmReopening(status)}
           />
-        ) : (
+        )}
+        {status !== 'rejected' && (
           <Button
             fill
             needsConnection
@@ -111,16 +131,27 @@ export function DecisionFooter({ review, onDecided }: DecisionFooterProps): Reac
           />
         )}
       </Row>
-      {isSheetOpen && (
+      {conflictMessage && (
+        <Button
+          label={t(
+            opensNext && review.nextPendingId ? 'verification.nextApplicant' : 'common.done',
+          )}
+          onPress={onDone}
+        />
+      )}
+      {sheetAction && (
         <ReasonSheet
-          action={refusal}
+          action={sheetAction}
           form={reasonForm}
           isSending={isPending}
           error={error}
           onConfirm={(reason) =>
-            sendDecision({ action: refusal, reason }, t(`verification.${refusal}.done`, { name }))
+            sendDecision(
+              { action: sheetAction, reason },
+              t(`verification.${sheetAction}.done`, { name }),
+            )
           }
-          onClose={() => setIsSheetOpen(false)}
+          onClose={() => setSheetAction(null)}
         />
       )}
     </Footer>
