@@ -33,6 +33,15 @@ scenario('years that disagree', async ({ api, app, page, capture }) => {
   await capture('editor-year-warning');
 });
 
+scenario('a shown email that is empty', async ({ api, app, page, capture }) => {
+  const signedInAs = await api.createAccount({ role: 'advocate' });
+  await app.open({ signedInAs, screen: 'ProfileEditor' });
+  await page.getByRole('switch', { name: 'Show my email' }).click();
+  await page.getByRole('button', { name: 'Save draft' }).click();
+  await expect(page.getByText('Enter an email, or turn off')).toBeVisible();
+  await capture('editor-email-required', { small: true });
+});
+
 scenario('verified profile', async ({ app, page, logins, capture }) => {
   await app.open({ signedInAs: logins.advocate, screen: 'ProfileEditor', language: 'hi' });
   await expect(page.getByRole('textbox', { name: 'परिचय' })).toBeVisible();

@@ -1,5 +1,7 @@
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/min';
 import { useTranslation } from 'react-i18next';
 
+import { hasAdvocateTitle } from '../../server/src/shared/honorifics';
 import { buildDeepLink } from '../navigation/deepLinks';
 import { getServices } from '../services/registry';
 import { showError } from '../stores/feedbackStore';
@@ -30,11 +32,11 @@ export function useShareProfile(): (profile: PublicProfile) => void {
   }) => {
     const link = buildDeepLink({ name: 'AdvocateDetail', params: { accountId } });
     const lines = [
-      t('profile.share.name', { name: displayName }),
+      hasAdvocateTitle(displayName) ? displayName : t('profile.share.name', { name: displayName }),
       getLabel('practiceAreas', practiceAreas),
       formatLocation(city, getLabel('states', state)),
       `${t('profile.fields.enrolmentNo')}: ${formatEnrolmentNumber(enrolmentNo)}`,
-      phone && `${t('profile.fields.phone')}: ${phone}`,
+      phone && `${t('profile.fields.phone')}: ${formatIncompletePhoneNumber(phone)}`,
       officeEmail && `${t('profile.fields.officeEmail')}: ${officeEmail}`,
       `${t('profile.share.link')}: ${link}`,
     ];

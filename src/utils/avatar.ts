@@ -1,9 +1,8 @@
+import { removeHonorifics } from '../../server/src/shared/honorifics';
 import { AVATAR_COLORS, type ColorPair } from '../constants/theme';
 
-const TITLE_PATTERN = /^(adv|advocate|dr|mr|mrs|ms|shri|smt)[.\s]+/i;
-
 export function getInitials(name: string): string {
-  const words = name.trim().replace(TITLE_PATTERN, '').split(/\s+/);
+  const words = removeHonorifics(name.trim()).split(/\s+/);
   const outerWords = words.filter((_, index) => index === 0 || index === words.length - 1);
   return outerWords
     .map((word) => [...word][0])

@@ -1,6 +1,8 @@
 import { t } from 'i18next';
 import { boolean, mixed, object, type InferType } from 'yup';
 
+import { parseEnrolmentYear } from '../../server/src/shared/enrolment-number';
+import { hasNewIdentity } from '../../server/src/shared/profile-identity';
 import { MAX_NAME_LENGTH } from '../constants/limits';
 import {
   MAX_BIO_LENGTH,
@@ -20,8 +22,6 @@ import {
   optionalPhoneField,
 } from './fields';
 
-const IDENTITY_FIELDS = ['displayName', 'barCouncil', 'enrolmentNo', 'enrolmentYear'] as const;
-
 function splitCourts(text: string): string[] {
   return text
     .split('\n')
@@ -29,7 +29,7 @@ function splitCourts(text: string): string[] {
     .filter(Boolean);
 }
 
-export function isEnrolmentYear(text: string): boolean {
+function isEnrolmentYear(text: string): boolean {
   const year = Number(text);
   return Number.isInteger(year) && year >= MIN_ENROLMENT_YEAR && year <= new Date().getFullYear();
 }
@@ -55,8 +55,14 @@ export const profileSchema = object({
       t('profile.invalidYear', { min: MIN_ENROLMENT_YEAR, max: new Date().getFullYear() }),
     test: (text) => text === '' || isEnrolmentYear(text),
   }),
-  phone: optionalPhoneField,
-  officeEmail: optionalEmailField,
+  phone: optionalPhoneField.when('showPhone', {
+    is: true,
+    then: (field) => field.required(() => t('profile.phoneRequired')),
+  }),
+  officeEmail: optionalEmailField.when('showEmail', {
+    is: true,
+    then: (field) => field.required(() => t('profile.emailRequired')),
+  }),
   showPhone: boolean().defined(),
   showEmail: boolean().defined(),
 });
@@ -86,20 +92,15 @@ export function convertValuesToChanges(values: ProfileValues): ProfileChanges {
   };
 }
 
-/** Removes letter case and whitespace, except for a space that separates two numbers. */
-function normalizeIdentityValue(value: unknown): string {
-  return String(value)
-    .toLowerCase()
-    .replace(/\s+/g, ' ')
-    .replace(/(?<!\d) | (?!\d)/g, '');
+/** True if saving `values` would take a verified profile back to pending. */
+export function needsNewVerification(profile: Profile, values: ProfileValues): boolean {
+  const edited = { ...profile, ...convertValuesToChanges(values) };
+  return profile.status === 'verified' && hasNewIdentity(profile, edited);
 }
 
-/** True if saving `changes` would take a verified profile back to pending. */
-export function needsNewVerification(profile: Profile, changes: ProfileChanges): boolean {
-  return (
-    profile.status === 'verified' &&
-    IDENTITY_FIELDS.some(
-      (field) => normalizeIdentityValue(changes[field]) !== normalizeIdentityValue(profile[field]),
-    )
-  );
+/** Returns the year in `enrolmentNo`, or else the saved year unless that disagrees with its number. */
+export function suggestEnrolmentYear(enrolmentNo: string, saved: Profile): string {
+  const yearInNumber = String(parseEnrolmentYear(enrolmentNo));
+  if (isEnrolmentYear(yearInNumber)) return yearInNumber;
+  return saved.conflictingYear === null ? String(saved.enrolmentYear ?? '') : '';
 }

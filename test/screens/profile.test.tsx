@@ -128,6 +128,16 @@ describe('Profile Editor', () => {
     expect(profile).toMatchObject({ displayName: 'R. K. Sharma', visible: true });
   });
 
+  test('removing an honorific saves on a verified profile with no warning', async () => {
+    const profile = await renderEditor('verified', { displayName: 'Adv. Rutuja Deshmukh' });
+
+    await fillFields({ 'Display name': 'Rutuja Deshmukh' });
+    await pressControl('Save changes');
+
+    expect(await screen.findByText('Changes saved')).toBeVisible();
+    expect(profile).toMatchObject({ displayName: 'Rutuja Deshmukh', visible: true });
+  });
+
   test('a new name warns that visibility must be turned on again', async () => {
     await renderEditor('verified');
 
@@ -146,6 +156,63 @@ describe('Profile Editor', () => {
     await screen.findByText('Draft saved');
     expect(screen.getByLabelText('Enrolment year')).toHaveDisplayValue('2011');
     expect(profile.enrolmentYear).toBe(2011);
+  });
+
+  test.each([
+    [2013, 'MAH/12/2011', '2011'],
+    [2013, 'एमएच/१२/२०११', '2011'],
+    [2013, 'MAH/77', '2013'],
+    [2001, 'MAH/12/2011', '2001'],
+  ])(
+    'the saved year %i and the new number %s give %s',
+    async (enrolmentYear, enrolmentNo, expectedYear) => {
+      await renderEditor('draft', { enrolmentNo: 'MAH/12/2013', enrolmentYear });
+
+      for (const text of ['MAH/12/201', 'MAH/12/20', enrolmentNo])
+        await fillFields({ 'Enrolment number': text });
+
+      expect(await screen.findByLabelText('Enrolment year')).toHaveDisplayValue(expectedYear);
+    },
+  );
+
+  test("completing the number clears the year's error", async () => {
+    await renderEditor('draft', { enrolmentNo: 'MAH/45', enrolmentYear: null });
+    await pressControl('Submit for verification');
+    await screen.findByText('Enter your enrolment year.');
+
+    await fillFields({ 'Enrolment number': 'mah/4512/2022' });
+
+    await waitFor(() => expect(screen.queryByText('Enter your enrolment year.')).toBeNull());
+  });
+
+  describe.each([
+    ['Show my phone', { phone: null, showPhone: false }],
+    ['Show my email', { officeEmail: null, showEmail: false }],
+  ])('"%s" with its field empty', (switchName, options) => {
+    const errorText = new RegExp(`or turn off “${switchName}”`);
+
+    async function saveWithSwitchOn() {
+      const profile = await renderEditor('verified', options);
+      await pressControl(switchName, 'switch');
+      await pressControl('Save changes');
+      return profile;
+    }
+
+    test('is refused beside the field', async () => {
+      const profile = await saveWithSwitchOn();
+
+      expect(await screen.findByText(errorText)).toBeVisible();
+      expect(profile).toMatchObject(options);
+    });
+
+    test('loses its error when the switch is turned off', async () => {
+      await saveWithSwitchOn();
+      await screen.findByText(errorText);
+
+      await pressControl(switchName, 'switch');
+
+      await waitFor(() => expect(screen.queryByText(errorText)).toBeNull());
+    });
   });
 
   test.each([
@@ -263,9 +330,20 @@ test.each([
       'Family',
       'Pune, Maharashtra',
       'Enrolment number: MAH/12/2013',
-      'Phone: +919876543210',
+      'Phone: +91 98765 43210',
       `In the Pairvi app: pairvi://advocates/${accountId}`,
     ].join('\n'),
+  );
+});
+
+test('a shared name that has "Adv." does not repeat the profession', async () => {
+  const advocate = addAdvocate(standIn.state, { displayName: 'Adv. Rutuja Deshmukh' });
+  await renderApp({ signedInAs: advocate, screen: 'Visibility' });
+
+  await pressControl('Share my profile');
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/^Adv\. Rutuja Deshmukh\n/),
   );
 });
 

@@ -1,10 +1,11 @@
-import { IDENTITY_FIELDS } from '../../../server/src/modules/profiles/identity';
 import type { ResponseOf } from '../../../src/services/api/types';
 import type { StandInState } from '../state';
 import type { Profile } from '../types';
 
 type Decision = ResponseOf<'GET /me/export'>['profileDecisions'][number];
 type Review = ResponseOf<'GET /editor/profiles/{accountId}'>;
+
+const IDENTITY_FIELDS = ['displayName', 'barCouncil', 'enrolmentNo', 'enrolmentYear'] as const;
 
 function listDecisions(state: StandInState, profile: Profile): Decision[] {
   return state.decisionsByAccountId.get(profile.accountId) ?? [];

@@ -1,12 +1,12 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { findConflictingBarCouncil } from '../../../server/src/modules/profiles/council-prefixes';
-import { hasNewIdentity } from '../../../server/src/modules/profiles/identity';
 import {
   missingFieldMessages,
   profileMessages,
 } from '../../../server/src/modules/profiles/messages';
 import { STATES } from '../../../server/src/modules/reference-data/states';
 import { parseEnrolmentYear } from '../../../server/src/shared/enrolment-number';
+import { hasNewIdentity } from '../../../server/src/shared/profile-identity';
 import type { ProfileInput } from '../../testInputs';
 import { createId } from '../createId';
 import { createFieldError, StandInError } from '../errors';

@@ -156,6 +156,13 @@ describe('editing a verified profile', () => {
 
   it.each([
     ['displayName', 'r.k. sharma', 'R. K. Sharma', 'verified'],
+    ['displayName', 'Adv. Rutuja Deshmukh', 'Rutuja Deshmukh', 'verified'],
+    ['displayName', 'Rutuja Deshmukh', 'Smt. Rutuja Deshmukh, Advocate', 'verified'],
+    ['displayName', 'एडवोकेट राम वर्मा', 'श्री राम वर्मा', 'verified'],
+    ['displayName', 'MR. RAM VERMA', 'Mr. Ram Verma', 'verified'],
+    ['displayName', 'MS Rao', 'MR Rao', 'pending'],
+    ['displayName', 'Advait Rao', 'Ait Rao', 'pending'],
+    ['displayName', 'Adv. Rutuja Deshmukh', 'Adv. Rutuja Patil', 'pending'],
     ['enrolmentNo', 'mah / 501 / 2012', 'MAH/501/2012', 'verified'],
     ['enrolmentNo', 'MAH 502 2012', 'MAH 5022012', 'pending'],
     ['enrolmentNo', 'MAH/503 A B/2012', 'MAH/503 AB/2012', 'pending'],

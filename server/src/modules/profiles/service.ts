@@ -3,10 +3,10 @@ import type { ProfileRow } from '../../db/schema/profiles.js';
 import { ApiError } from '../../lib/api-error.js';
 import type { Caller } from '../../lib/caller.js';
 import { commonMessages } from '../../lib/messages.js';
+import { hasNewIdentity } from '../../shared/profile-identity.js';
 import { isSuspended } from '../suspensions/restrictions.js';
 import { toProfileColumns } from './columns.js';
 import { assertComplete, normalizeProfileFields } from './fields.js';
-import { hasNewIdentity } from './identity.js';
 import { profileMessages } from './messages.js';
 import {
   findProfile,
@@ -62,9 +62,7 @@ export async function saveProfile(
     if (isSubmitted(profile)) assertComplete(columns, profileMessages.mustStayComplete);
 
     const changes = { ...columns, revision: profile.revision + 1 };
-    const needsVerification =
-      hasNewIdentity(profile, columns) || columns.enrolmentKey !== profile.enrolmentKey;
-    if (profile.status !== 'verified' || !needsVerification) return changes;
+    if (profile.status !== 'verified' || !hasNewIdentity(profile, columns)) return changes;
     return {
       ...changes,
       status: 'pending',

@@ -11,17 +11,25 @@ import type { FieldGroupProps } from './types';
 
 interface DisclosureSwitchProps extends Pick<FieldGroupProps, 'form'> {
   name: 'showPhone' | 'showEmail';
+  /** The text field that the switch makes public, and therefore required. */
+  disclosedName: 'phone' | 'officeEmail';
 }
 
-function DisclosureSwitch({ form, name }: DisclosureSwitchProps): ReactElement {
+function DisclosureSwitch({ form, name, disclosedName }: DisclosureSwitchProps): ReactElement {
   const { t } = useTranslation();
-  const { field } = useController({ control: form.control, name });
+  const { field } = useController({ control: form.control, name, rules: { deps: disclosedName } });
+
+  function changeDisclosure(isShown: boolean): void {
+    field.onChange(isShown);
+    if (isShown && !form.getValues(disclosedName)) form.setFocus(disclosedName);
+  }
+
   return (
     <SwitchRow
       title={t(`profile.fields.${name}`)}
       subtitle={t(`profile.hints.${name}`)}
       value={field.value}
-      onChange={field.onChange}
+      onChange={changeDisclosure}
     />
   );
 }
@@ -40,7 +48,7 @@ export function ContactFields({ form }: FieldGroupProps): ReactElement {
           icon="call-outline"
           label={t('profile.fields.phone')}
         />
-        <DisclosureSwitch form={form} name="showPhone" />
+        <DisclosureSwitch form={form} name="showPhone" disclosedName="phone" />
         <FormTextField
           form={form}
           name="officeEmail"
@@ -49,7 +57,7 @@ export function ContactFields({ form }: FieldGroupProps): ReactElement {
           returnKeyType="done"
           label={t('profile.fields.officeEmail')}
         />
-        <DisclosureSwitch form={form} name="showEmail" />
+        <DisclosureSwitch form={form} name="showEmail" disclosedName="officeEmail" />
       </Column>
     </Card>
   );

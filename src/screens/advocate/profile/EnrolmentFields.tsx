@@ -8,15 +8,29 @@ import { Card } from '../../../components/ui/Card';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { SelectField } from '../../../components/ui/SelectField';
 import { FormTextField } from '../../../components/ui/TextField';
+import { suggestEnrolmentYear } from '../../../validation/profile';
 import { CertificatePicker } from './CertificatePicker';
 import type { FieldGroupProps } from './types';
 
 export function EnrolmentFields({ form, profile, referenceData }: FieldGroupProps): ReactElement {
   const { t } = useTranslation();
   const barCouncil = useController({ control: form.control, name: 'barCouncil' });
+  const numberField = useController({ control: form.control, name: 'enrolmentNo' }).field;
   const { dirtyFields } = useFormState({ control: form.control });
   const areCouncilsSaved = !dirtyFields.enrolmentNo && !dirtyFields.barCouncil;
   const areYearsSaved = !dirtyFields.enrolmentNo && !dirtyFields.enrolmentYear;
+
+  /** The year follows the number, unless the advocate has entered another one. */
+  function changeNumber(enrolmentNo: string): void {
+    const { enrolmentNo: previousNumber, enrolmentYear } = form.getValues();
+    const isYearDerived =
+      !enrolmentYear || enrolmentYear === suggestEnrolmentYear(previousNumber, profile);
+    const suggestedYear = suggestEnrolmentYear(enrolmentNo, profile);
+    numberField.onChange(enrolmentNo);
+    if (isYearDerived && suggestedYear !== enrolmentYear)
+      form.setValue('enrolmentYear', suggestedYear, { shouldDirty: true, shouldValidate: true });
+  }
+
   return (
     <Card>
       <SectionTitle title={t('profile.sections.enrolment')} />
@@ -36,6 +50,7 @@ export function EnrolmentFields({ form, profile, referenceData }: FieldGroupProp
         autoCorrect={false}
         label={t('profile.fields.enrolmentNo')}
         hint={t('profile.hints.enrolmentNo')}
+        onChangeText={changeNumber}
       />
       <FormTextField
         form={form}

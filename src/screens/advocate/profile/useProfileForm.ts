@@ -9,7 +9,6 @@ import { askConfirmation, showSuccess } from '../../../stores/feedbackStore';
 import {
   convertProfileToValues,
   convertValuesToChanges,
-  isEnrolmentYear,
   needsNewVerification,
   profileSchema,
   type ProfileValues,
@@ -40,17 +39,9 @@ export function useProfileForm(
   const { mutateAsync: saveProfile } = useSaveProfile();
   const { mutateAsync: submitProfile, error: submissionError } = useSubmitProfile();
 
-  /** Saves `values`, then fills an empty year with the one that the server read in the number. */
   async function saveValues(values: ProfileValues): Promise<Profile> {
     const typedValues = form.getValues();
-    let saved = await saveProfile(convertValuesToChanges(values));
-    const yearInNumber = String(saved.conflictingYear);
-    const isYearEmpty = saved.enrolmentYear === null && !form.getValues('enrolmentYear');
-    if (isYearEmpty && isEnrolmentYear(yearInNumber)) {
-      form.setValue('enrolmentYear', yearInNumber);
-      typedValues.enrolmentYear = yearInNumber;
-      saved = await saveProfile({ enrolmentYear: saved.conflictingYear });
-    }
+    const saved = await saveProfile(convertValuesToChanges(values));
     // Text that was typed while the request was in flight stays, and counts as unsaved.
     form.reset(typedValues, { keepValues: true, keepIsSubmitted: true });
     return saved;
@@ -94,7 +85,7 @@ export function useProfileForm(
 
   async function confirmAndWrite(values: ProfileValues, intent: Intent): Promise<void> {
     const isConfirmed =
-      !needsNewVerification(profile, convertValuesToChanges(values)) ||
+      !needsNewVerification(profile, values) ||
       (await askConfirmation({
         title: t('profile.identityTitle'),
         message: t('profile.identityMessage'),

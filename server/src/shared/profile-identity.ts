@@ -1,0 +1,36 @@
+import { normalizeEnrolmentNumber } from './enrolment-number.ts';
+import { removeHonorifics } from './honorifics.ts';
+
+interface Identity {
+  displayName: string;
+  barCouncil: string | null;
+  enrolmentNo: string;
+  enrolmentYear: number | null;
+}
+
+/** Ignores letter case and whitespace. */
+function isSameText(first: string, second: string): boolean {
+  return first.toLowerCase().replace(/\s/g, '') === second.toLowerCase().replace(/\s/g, '');
+}
+
+function isSameName(first: string, second: string): boolean {
+  return isSameText(first, second) || isSameText(removeHonorifics(first), removeHonorifics(second));
+}
+
+/** The keys differ if a space splits or joins the number's parts. */
+function isSameNumber(first: string, second: string): boolean {
+  return (
+    isSameText(first, second) &&
+    normalizeEnrolmentNumber(first) === normalizeEnrolmentNumber(second)
+  );
+}
+
+/** A new identity returns a verified profile to `pending`. */
+export function hasNewIdentity(saved: Identity, edited: Identity): boolean {
+  return (
+    !isSameName(saved.displayName, edited.displayName) ||
+    !isSameNumber(saved.enrolmentNo, edited.enrolmentNo) ||
+    saved.barCouncil !== edited.barCouncil ||
+    saved.enrolmentYear !== edited.enrolmentYear
+  );
+}
