@@ -15,12 +15,12 @@ export function getParty(state: StandInState, request: StoredRequest, side: Side
   return requireFound(state.accounts.find(({ id }) => id === request[`${side}Id`]));
 }
 
-/** Omits withdrawn requests for the advocate, and requests whose other party was erased. */
+/** Omits requests whose other party was erased and, for the advocate, those withdrawn unread. */
 export function listRequests(state: StandInState, account: Account, side: Side): StoredRequest[] {
   return state.requests.filter(
     (request) =>
       request[`${side}Id`] === account.id &&
-      (side === 'user' || request.status !== 'withdrawn') &&
+      (side === 'user' || request.status !== 'withdrawn' || request.internal.withdrawnAfterRead) &&
       state.accounts.some(({ id }) => id === request[`${COUNTERPART_SIDES[side]}Id`]),
   );
 }

@@ -19,6 +19,7 @@ export interface StoredRequest extends Omit<ContactRequest, DerivedField> {
   internal: {
     advocateName: string;
     phone?: string;
+    withdrawnAfterRead?: boolean;
     isArchived: Record<Side, boolean>;
     /** For each side, the unread message ids, preceded by the request's id for itself or its decision. */
     unreadIds: Record<Side, string[]>;

@@ -52,6 +52,25 @@ test('a fourth sent request is refused', async ({ api }) => {
   });
 });
 
+test('a request that is withdrawn after it was read stays in the inbox', async ({ api }) => {
+  const { requestId, user, advocate } = await createRequest(api);
+  await api.call('POST /inbox/{id}/read', { as: advocate, params: { id: requestId } });
+
+  await api.call('POST /requests/{id}/withdraw', { as: user, params: { id: requestId } });
+
+  expect((await api.call('GET /inbox', { as: advocate })).items).toMatchObject([
+    { status: 'withdrawn' },
+  ]);
+});
+
+test('an unchanged replacement is refused', async ({ api }) => {
+  const { requestId, user, advocate } = await createRequest(api);
+
+  await expect(
+    createRequest(api, { user, advocate, replacedRequestId: requestId }),
+  ).rejects.toMatchObject({ status: 409, code: 'request_unchanged' });
+});
+
 test('a request to oneself is refused', async ({ api }) => {
   const advocate = await api.createListedAdvocate();
 

@@ -28,8 +28,8 @@ import { findProfile } from './profiles';
 
 const INBOX_FILTERS: Record<string, (request: ContactRequest) => boolean> = {
   unread: ({ unreadCount, isArchived }) => unreadCount > 0 && !isArchived,
-  pending: ({ decidedAt, contactState, isArchived }) =>
-    decidedAt === null && contactState !== 'blocked' && !isArchived,
+  pending: ({ status, contactState, isArchived }) =>
+    ['sent', 'read'].includes(status) && contactState !== 'blocked' && !isArchived,
   accepted: ({ status, isArchived }) => status === 'accepted' && !isArchived,
   archived: ({ isArchived }) => isArchived,
 };
@@ -53,9 +53,25 @@ function getReplaceableRequest(
   const request = getRequest(state, user, requestId, ['user']);
   if (request.internal.isArchived.user)
     throw new StandInError(409, 'already_replaced', requestMessages.alreadyReplaced.en);
-  if (request.status !== 'sent' && request.status !== 'withdrawn')
-    throw new StandInError(409, 'already_opened', requestMessages.openedBeforeReplacement.en);
+  if (request.decidedAt)
+    throw new StandInError(409, 'already_opened', requestMessages.decidedBeforeReplacement.en);
   return request;
+}
+
+function markWithdrawn(request: StoredRequest): void {
+  request.internal.withdrawnAfterRead ||= request.status === 'read';
+  request.status = 'withdrawn';
+}
+
+function markReplaced(original: StoredRequest, replacement: StoredRequest): void {
+  const fields = ['advocateId', 'subject', 'message', 'preferredMethod'] as const;
+  const isUnchanged =
+    fields.every((field) => original[field] === replacement[field]) &&
+    original.internal.phone === replacement.internal.phone;
+  if (isUnchanged && original.status !== 'withdrawn')
+    throw new StandInError(409, 'request_unchanged', requestMessages.unchangedReplacement.en);
+  markWithdrawn(original);
+  original.internal.isArchived = { user: true, advocate: true };
 }
 
 export function createRequest(
@@ -86,11 +102,6 @@ export function createRequest(
     );
   }
 
-  if (replacedRequest) {
-    replacedRequest.status = 'withdrawn';
-    replacedRequest.internal.isArchived.user = true;
-  }
-
   const createdAt = new Date().toISOString();
   const request: StoredRequest = {
     practiceArea: null,
@@ -111,8 +122,43 @@ export function createRequest(
       messages: [],
     },
   };
+  if (replacedRequest) markReplaced(replacedRequest, request);
   recordEvent(state, request, 'user', request.id);
   return request;
+}
+
+export function withdrawRequest(
+  state: StandInState,
+  user: Account,
+  requestId: string,
+): ContactRequest {
+  const request = getRequest(state, user, requestId, ['user']);
+  if (request.decidedAt)
+    throw new StandInError(409, 'already_opened', requestMessages.decidedBeforeWithdrawal.en);
+  markWithdrawn(request);
+  return toContactRequest(state, user, request);
+}
+
+function getReceivedRequest(
+  state: StandInState,
+  advocate: Account,
+  requestId: string,
+): StoredRequest {
+  const request = getRequest(state, advocate, requestId, ['advocate']);
+  if (request.status === 'withdrawn')
+    throw new StandInError(409, 'already_withdrawn', requestMessages.alreadyWithdrawn.en);
+  return request;
+}
+
+export function markRequestRead(
+  state: StandInState,
+  advocate: Account,
+  requestId: string,
+): ContactRequest {
+  const request = getReceivedRequest(state, advocate, requestId);
+  if (request.status === 'sent') request.status = 'read';
+  markEventsRead(request, 'advocate', request.id);
+  return toContactRequest(state, advocate, request);
 }
 
 export function decideRequest(
@@ -122,7 +168,7 @@ export function decideRequest(
   status: 'accepted' | 'declined',
   note?: string | null,
 ): ContactRequest {
-  const request = getRequest(state, advocate, requestId, ['advocate']);
+  const request = getReceivedRequest(state, advocate, requestId);
   if (request.status !== status) {
     if (request.decidedAt)
       throw new StandInError(409, 'already_decided', requestMessages.alreadyDecided.en);
@@ -186,13 +232,8 @@ export const requestHandlers: Handlers = {
     return toContactRequest(state, account, request);
   },
 
-  'POST /requests/{id}/withdraw': ({ state, account, params }) => {
-    const request = getRequest(state, account, params.id, ['user']);
-    if (request.status === 'sent') request.status = 'withdrawn';
-    if (request.status !== 'withdrawn')
-      throw new StandInError(409, 'already_opened', requestMessages.alreadyOpened.en);
-    return toContactRequest(state, account, request);
-  },
+  'POST /requests/{id}/withdraw': ({ state, account, params }) =>
+    withdrawRequest(state, account, params.id),
 
   'POST /requests/{id}/archive': ({ state, account, params }) =>
     setRequestArchived(state, account, params.id, true),
@@ -219,12 +260,8 @@ export const requestHandlers: Handlers = {
     return paginate(matchesFilter ? requests.filter(matchesFilter) : requests, query);
   },
 
-  'POST /inbox/{id}/read': ({ state, account, params }) => {
-    const request = getRequest(state, account, params.id, ['advocate']);
-    if (request.status === 'sent') request.status = 'read';
-    markEventsRead(request, 'advocate', request.id);
-    return toContactRequest(state, account, request);
-  },
+  'POST /inbox/{id}/read': ({ state, account, params }) =>
+    markRequestRead(state, account, params.id),
 
   'POST /inbox/{id}/accept': ({ state, account, params }) =>
     decideRequest(state, account, params.id, 'accepted'),

@@ -4,6 +4,7 @@ import { createAccount } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
 import {
   createAcceptedRequest,
+  createReadRequest,
   createSentRequest,
   postRequest,
   type TestRequest,
@@ -64,11 +65,47 @@ describe('a replacement', () => {
     });
   });
 
-  it('is refused once the advocate has opened the original', async () => {
-    const request = await createSentRequest(app);
-    await client.post(request.advocate, `/inbox/${request.id}/read`);
+  it("moves a read original to the advocate's archive", async () => {
+    const request = await createReadRequest(app);
+
+    await replaceRequest(request);
+
+    const { items } = (await client.get(request.advocate, '/inbox?filter=archived')).json();
+    expect(items).toMatchObject([{ id: request.id, status: 'withdrawn' }]);
+  });
+
+  it('is refused once the advocate has answered the original', async () => {
+    const request = await createAcceptedRequest(app);
 
     expect((await replaceRequest(request)).json().code).toBe('already_opened');
+  });
+
+  it.each([
+    ['is refused if nothing changed', {}, { code: 'request_unchanged' }],
+    [
+      'is refused if only spaces changed',
+      { subject: ' Late  rent ' },
+      { code: 'request_unchanged' },
+    ],
+    [
+      'is refused for the same number respelled',
+      { phone: '+91 98765 43210' },
+      { code: 'request_unchanged' },
+    ],
+    ['succeeds if only the number changed', { phone: '9876543211' }, { status: 'sent' }],
+    ['succeeds if only the method changed', { preferredMethod: 'email' }, { status: 'sent' }],
+  ] as const)('%s', async (_title, changes, expected) => {
+    const fields = { subject: 'Late rent', preferredMethod: 'phone', phone: '9876543210' } as const;
+    const { id, user, advocate } = await createSentRequest(app, fields);
+
+    const response = await postRequest(app, user, {
+      ...fields,
+      ...changes,
+      advocateId: advocate.id,
+      replacedRequestId: id,
+    });
+
+    expect(response.json()).toMatchObject(expected);
   });
 
   it('returns the same request to a retry', async () => {

@@ -97,7 +97,7 @@ export function predictChanges(
     case 'decline':
       return moveRequest(['sent', 'read'], 'declined');
     case 'withdraw':
-      return moveRequest(['sent'], 'withdrawn');
+      return moveRequest(['sent', 'read'], 'withdrawn');
     case 'block':
       return requestStatus !== undefined && { isBlocked: true };
     case 'unblock':

@@ -2,7 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { createTestApp } from '../support/app.js';
 import { listQueuedMail } from '../support/mail.js';
 import { createListedAdvocate } from '../support/profiles.js';
-import { createAcceptedRequest, createSentRequest } from '../support/requests.js';
+import {
+  createAcceptedRequest,
+  createReadRequest,
+  createSentRequest,
+} from '../support/requests.js';
 import { createClient } from './client.js';
 
 const app = await createTestApp();
@@ -120,9 +124,47 @@ describe('withdrawing', () => {
     expect((await client.get(advocate, `/requests/${id}`)).statusCode).toBe(404);
   });
 
-  it('is refused once the advocate has opened the request', async () => {
+  it("keeps a read request in the advocate's inbox, without contact details", async () => {
+    const { id, user, advocate } = await createReadRequest(app);
+
+    await client.post(user, `/requests/${id}/withdraw`);
+
+    const { items } = (await client.get(advocate, '/inbox')).json();
+    expect(items).toMatchObject([{ id, status: 'withdrawn' }]);
+    expect(Object.keys(items[0].requester)).toEqual(['name']);
+  });
+
+  it("removes a read request from the advocate's pending filter", async () => {
+    const { id, user, advocate } = await createReadRequest(app);
+
+    await client.post(user, `/requests/${id}/withdraw`);
+
+    expect((await client.get(advocate, '/inbox?filter=pending')).json().items).toEqual([]);
+  });
+
+  it('does not stop the advocate from reporting a read request', async () => {
+    const { id, user, advocate } = await createReadRequest(app);
+    await client.post(user, `/requests/${id}/withdraw`);
+
+    const response = await client.post(advocate, `/requests/${id}/report`, {
+      reason: 'harassment',
+    });
+
+    expect(response.statusCode).toBe(201);
+  });
+
+  it.each(['accept', 'decline'])('makes a later %s of a read request fail', async (action) => {
+    const { id, user, advocate } = await createReadRequest(app);
+    await client.post(user, `/requests/${id}/withdraw`);
+
+    const response = await client.post(advocate, `/inbox/${id}/${action}`);
+
+    expect([response.statusCode, response.json().code]).toEqual([409, 'already_withdrawn']);
+  });
+
+  it.each(['accept', 'decline'])('is refused after %s', async (action) => {
     const { id, user, advocate } = await createSentRequest(app);
-    await client.post(advocate, `/inbox/${id}/read`);
+    await client.post(advocate, `/inbox/${id}/${action}`);
 
     const response = await client.post(user, `/requests/${id}/withdraw`);
 

@@ -57,6 +57,17 @@ export async function createSentRequest(
   return { id: response.json<ContactRequest>().id, user, advocate };
 }
 
+export async function createReadRequest(app: FastifyInstance): Promise<TestRequest> {
+  const request = await createSentRequest(app);
+  const response = await app.inject({
+    method: 'POST',
+    url: `/inbox/${request.id}/read`,
+    headers: request.advocate.headers,
+  });
+  expect(response.statusCode).toBe(200);
+  return request;
+}
+
 export async function createAcceptedRequest(
   app: FastifyInstance,
   fields: Partial<NewRequest> = {},

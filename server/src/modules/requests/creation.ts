@@ -13,7 +13,7 @@ import { enqueueNotification } from '../mail/queue.js';
 import { MAX_SENT_PER_ADVOCATE, MIN_MESSAGE_LENGTH } from './limits.js';
 import { newRequestMail, requestMessages } from './messages.js';
 import type { ContactRequest, NewRequest } from './schemas.js';
-import { getRequest } from './service.js';
+import { getRequest, lockRequest } from './service.js';
 import { withdrawReplacedRequest } from './transitions.js';
 
 type RequestContent = Pick<ContactRequestRow, Exclude<keyof NewRequest, 'replacedRequestId'>>;
@@ -68,6 +68,28 @@ async function getRecipientName(
   return profile.displayName;
 }
 
+function hasContent(request: ContactRequest, content: RequestContent): boolean {
+  return (
+    request.advocateId === content.advocateId &&
+    request.subject === content.subject &&
+    request.message === content.message &&
+    request.preferredMethod === content.preferredMethod &&
+    (request.requester.phone ?? null) === content.phone
+  );
+}
+
+function assertReplaceable(original: ContactRequest, content: RequestContent): void {
+  if (original.isArchived) {
+    throw new ApiError(409, 'already_replaced', requestMessages.alreadyReplaced);
+  }
+  if (original.decidedAt) {
+    throw new ApiError(409, 'already_opened', requestMessages.decidedBeforeReplacement);
+  }
+  if (original.status !== 'withdrawn' && hasContent(original, content)) {
+    throw new ApiError(409, 'request_unchanged', requestMessages.unchangedReplacement);
+  }
+}
+
 async function assertWithinLimits(
   tx: Transaction,
   userId: string,
@@ -120,7 +142,11 @@ export async function createRequest(
     if (isRetry) return getRequest(tx, caller, id);
 
     const advocateName = await getRecipientName(tx, userId, advocateId);
-    if (replacedRequestId) await withdrawReplacedRequest(tx, caller, replacedRequestId);
+    if (replacedRequestId) {
+      const original = await lockRequest(tx, caller, replacedRequestId, 'user');
+      assertReplaceable(original, content);
+      await withdrawReplacedRequest(tx, caller, original);
+    }
     await assertWithinLimits(tx, userId, advocateId, dailyLimit);
     await tx.insert(contactRequests).values({ ...content, id, userId, advocateName });
     await enqueueNotification(tx, advocateId, newRequestMail);

@@ -37,13 +37,21 @@ export const requestMessages = {
     en: "You've already answered this request.",
     hi: 'आप इस अनुरोध का जवाब दे चुके हैं।',
   },
-  alreadyOpened: {
-    en: "The advocate has opened this request, so it can't be withdrawn.",
-    hi: 'वकील यह अनुरोध खोल चुके हैं, इसलिए इसे वापस नहीं लिया जा सकता।',
+  alreadyWithdrawn: {
+    en: 'The sender has withdrawn this request.',
+    hi: 'भेजने वाले ने यह अनुरोध वापस ले लिया है।',
   },
-  openedBeforeReplacement: {
-    en: 'The advocate has already opened your earlier request, so it stays as it was. You can send this as a new request.',
-    hi: 'वकील आपका पिछला अनुरोध खोल चुके हैं, इसलिए वह वैसा ही रहेगा। आप इसे नए अनुरोध के रूप में भेज सकते हैं।',
+  decidedBeforeWithdrawal: {
+    en: "The advocate has answered this request, so it can't be withdrawn.",
+    hi: 'वकील इस अनुरोध का जवाब दे चुके हैं, इसलिए इसे वापस नहीं लिया जा सकता।',
+  },
+  decidedBeforeReplacement: {
+    en: 'The advocate has already answered your earlier request, so it stays as it was. You can send this as a new request.',
+    hi: 'वकील आपके पिछले अनुरोध का जवाब दे चुके हैं, इसलिए वह वैसा ही रहेगा। आप इसे नए अनुरोध के रूप में भेज सकते हैं।',
+  },
+  unchangedReplacement: {
+    en: "You haven't changed anything. The advocate already has this request.",
+    hi: 'आपने कुछ नहीं बदला है। यह अनुरोध वकील के पास पहले से है।',
   },
   alreadyReplaced: {
     en: 'This request was already sent again or removed. Check My requests.',

@@ -86,7 +86,7 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
     {
       config: { access: 'account' },
       schema: {
-        summary: 'Withdraw a request that the advocate has not opened',
+        summary: 'Withdraw a request that the advocate has not answered',
         params: IdParams,
         response: { 200: ContactRequest },
       },

@@ -26,7 +26,7 @@ export function getCounterpartId(
 
 /**
  * Matches the requests that `accountId` may open as `side`, or as either side when it is omitted.
- * A withdrawn request no longer exists for the advocate.
+ * A request that was withdrawn before the advocate opened it no longer exists for them.
  */
 export function isAccessibleTo(
   accountId: string | Placeholder,
@@ -36,7 +36,7 @@ export function isAccessibleTo(
     user: eq(contactRequests.userId, accountId),
     advocate: and(
       eq(contactRequests.advocateId, accountId),
-      ne(contactRequests.status, 'withdrawn'),
+      or(ne(contactRequests.status, 'withdrawn'), contactRequests.withdrawnAfterRead),
     ),
   };
   return side ? conditions[side] : or(conditions.user, conditions.advocate);

@@ -18,16 +18,28 @@ interface Decision {
   declineNote: string | null;
 }
 
-const WITHDRAWAL = { status: 'withdrawn', advocateReadSequence: REQUEST_SEQUENCE } as const;
+type RequestChanges = PgUpdateSetSource<typeof contactRequests>;
 
 async function updateRequest(
   tx: Transaction,
   caller: Caller,
   requestId: string,
-  values: PgUpdateSetSource<typeof contactRequests>,
+  values: RequestChanges,
 ): Promise<ContactRequest> {
   await tx.update(contactRequests).set(values).where(eq(contactRequests.id, requestId));
   return getRequest(tx, caller, requestId);
+}
+
+async function lockReceivedRequest(
+  tx: Transaction,
+  caller: Caller,
+  requestId: string,
+): Promise<ContactRequest> {
+  const request = await lockRequest(tx, caller, requestId, 'advocate');
+  if (request.status === 'withdrawn') {
+    throw new ApiError(409, 'already_withdrawn', requestMessages.alreadyWithdrawn);
+  }
+  return request;
 }
 
 export function markRequestRead(
@@ -36,7 +48,7 @@ export function markRequestRead(
   requestId: string,
 ): Promise<ContactRequest> {
   return db.transaction(async (tx) => {
-    const request = await lockRequest(tx, caller, requestId, 'advocate');
+    const request = await lockReceivedRequest(tx, caller, requestId);
     if (request.status !== 'sent') return request;
     return updateRequest(tx, caller, requestId, {
       status: 'read',
@@ -52,7 +64,7 @@ function decideRequest(
   decision: Decision,
 ): Promise<ContactRequest> {
   return db.transaction(async (tx) => {
-    const request = await lockRequest(tx, caller, requestId, 'advocate');
+    const request = await lockReceivedRequest(tx, caller, requestId);
     if (request.status === decision.status && request.declineNote === decision.declineNote) {
       return request;
     }
@@ -85,6 +97,14 @@ export function declineRequest(
   return decideRequest(db, caller, requestId, { status: 'declined', declineNote });
 }
 
+function buildWithdrawal({ status }: ContactRequest): RequestChanges {
+  return {
+    status: 'withdrawn',
+    advocateReadSequence: REQUEST_SEQUENCE,
+    ...(status === 'read' && { withdrawnAfterRead: true }),
+  };
+}
+
 export function withdrawRequest(
   db: Database,
   caller: Caller,
@@ -93,24 +113,23 @@ export function withdrawRequest(
   return db.transaction(async (tx) => {
     const request = await lockRequest(tx, caller, requestId, 'user');
     if (request.status === 'withdrawn') return request;
-    if (request.status !== 'sent')
-      throw new ApiError(409, 'already_opened', requestMessages.alreadyOpened);
-    return updateRequest(tx, caller, requestId, WITHDRAWAL);
+    if (request.decidedAt)
+      throw new ApiError(409, 'already_opened', requestMessages.decidedBeforeWithdrawal);
+    return updateRequest(tx, caller, requestId, buildWithdrawal(request));
   });
 }
 
-/** Withdraws and archives the request that `tx` replaces, so that both changes commit or neither. */
+/** Withdraws and archives a `request` that `tx` has locked and is replacing. */
 export async function withdrawReplacedRequest(
   tx: Transaction,
   caller: Caller,
-  requestId: string,
+  request: ContactRequest,
 ): Promise<void> {
-  const { status, isArchived } = await lockRequest(tx, caller, requestId, 'user');
-  if (isArchived) throw new ApiError(409, 'already_replaced', requestMessages.alreadyReplaced);
-  if (status !== 'sent' && status !== 'withdrawn') {
-    throw new ApiError(409, 'already_opened', requestMessages.openedBeforeReplacement);
-  }
-  await updateRequest(tx, caller, requestId, { ...WITHDRAWAL, userArchived: true });
+  await updateRequest(tx, caller, request.id, {
+    ...buildWithdrawal(request),
+    userArchived: true,
+    advocateArchived: true,
+  });
 }
 
 export function setRequestArchived(
