@@ -4,7 +4,6 @@ import { t } from 'i18next';
 import { callApi } from '../services/api/client';
 import type { ItemOf, ResponseOf } from '../services/api/types';
 import { showError, showSuccess } from '../stores/feedbackStore';
-import { getCounterpart } from '../utils/counterpart';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { applyRequestChange, invalidateRequests, type ContactRequest } from './useRequests';
 
@@ -22,10 +21,7 @@ export function useBlockCounterpart(
 ): UseMutationResult<ContactRequest, Error, void> {
   return useMutation({
     mutationFn: () => callApi('POST /requests/{id}/block', { params: { id: requestId } }),
-    onSuccess: (request) => {
-      applyRequestChange(request);
-      showSuccess(t('requests.block.blocked', { name: getCounterpart(request).name }));
-    },
+    onSuccess: applyRequestChange,
     onError: (error) => showError(error),
   });
 }

@@ -13,6 +13,7 @@ import type { BodyOf, ResponseOf } from '../services/api/types';
 import { getMessagesKey, getRequestKey } from '../services/requests/queryKeys';
 import { discardRequest } from '../services/requests/requestCopies';
 import { showError } from '../stores/feedbackStore';
+import { needsAnswer } from '../utils/requestState';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import type { IdempotentCall } from './useIdempotentCall';
 import { useIsOnline } from './useIsOnline';
@@ -49,18 +50,16 @@ function deleteLocalRequest(requestId: string): void {
   discardRequest(requestId);
 }
 
-/** Returns the next request to answer, once the advocate has decided `request` on this screen. */
+/** Returns another request to answer, if `request` needed an answer when its screen opened. */
 export function useNextRequest(request: ContactRequest): ContactRequest | undefined {
-  const [wasUnanswered] = useState(request.callerSide === 'advocate' && !request.decidedAt);
+  const [neededAnswer] = useState(needsAnswer(request));
   const { data } = useQuery({
     queryKey: ['requests', 'next', request.id],
     queryFn: ({ signal }) =>
       callApi('GET /inbox', { query: { filter: 'pending', limit: 2 }, signal }),
-    enabled: wasUnanswered,
+    enabled: neededAnswer,
   });
-  return wasUnanswered && request.decidedAt
-    ? data?.items.find(({ id }) => id !== request.id)
-    : undefined;
+  return neededAnswer ? data?.items.find(({ id }) => id !== request.id) : undefined;
 }
 
 export function useContactHistory(accountId: string): UseQueryResult<ContactHistory> {
@@ -112,7 +111,7 @@ export function useWithdrawRequest(id: string): RequestMutation {
     onSuccess: applyRequestChange,
     onError: (error) => {
       showError(error);
-      // The usual cause is that the advocate has opened the request since it was loaded.
+      // The usual cause is that the advocate has answered the request since it was loaded.
       void invalidateRequests();
     },
   });

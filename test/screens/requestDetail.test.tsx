@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addAccount, addAdvocate, addEditor } from '../../dev/standIn/factories';
 import { createReport } from '../../dev/standIn/handlers/reports';
-import { decideRequest } from '../../dev/standIn/handlers/requests';
+import { decideRequest, markRequestRead } from '../../dev/standIn/handlers/requests';
 import {
   addAcceptedRequest,
   addBlock,
@@ -154,6 +154,17 @@ describe('the user', () => {
     expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
   });
 
+  test('withdraws a request that was read but not answered', async () => {
+    const request = addRequest(standIn.state);
+    markRequestRead(standIn.state, request.advocate.account, request.requestId);
+    await renderDetail(request, 'user');
+
+    await pressControl('Withdraw request');
+    await pressControl('Withdraw');
+
+    expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
+  });
+
   test('clears the badge by opening a decided request', async () => {
     await renderDetail(addAcceptedRequest(standIn.state), 'user');
 
@@ -173,17 +184,39 @@ describe('the user', () => {
     expect(await screen.findByRole('searchbox')).toHaveDisplayValue(SAMPLE_REQUEST.subject);
   });
 
-  test('is offered other advocates in the area after a decline', async () => {
+  test("is offered the area's advocates in any city after a decline", async () => {
     const request = addRequest(standIn.state, { practiceArea: 'tax' });
     decideRequest(standIn.state, request.advocate.account, request.requestId, 'declined');
-    addAdvocate(standIn.state, { displayName: 'Imran Shaikh', practiceAreas: ['tax'] });
+    addAdvocate(standIn.state, {
+      displayName: 'Imran Shaikh',
+      city: 'Nashik',
+      practiceAreas: ['tax'],
+    });
     await renderDetail(request, 'user');
 
-    await pressControl('Find another advocate, Tax · Pune');
+    await pressControl('Find another advocate, Tax');
 
     expect(await screen.findByText('Imran Shaikh')).toBeOnTheScreen();
     expect(screen.getByRole('tab', { name: 'Advocates' })).toBeSelected();
   });
+});
+
+test.each([
+  ['user', 'Advocate’s note'],
+  ['advocate', 'Your note'],
+] as const)('the %s sees a decline note as "%s"', async (side, title) => {
+  const request = addRequest(standIn.state);
+  decideRequest(
+    standIn.state,
+    request.advocate.account,
+    request.requestId,
+    'declined',
+    'I am away.',
+  );
+
+  await renderDetail(request, side);
+
+  expect(screen.getByText(title)).toBeOnTheScreen();
 });
 
 describe('blocking and reporting', () => {
@@ -230,6 +263,7 @@ describe('blocking and reporting', () => {
 
     expect(await screen.findByRole('button', { name: 'Unblock' })).toBeOnTheScreen();
     expect(screen.getByText('You reported this')).toBeOnTheScreen();
+    expect(screen.getByText('Report sent. Meera Kulkarni is blocked.')).toBeOnTheScreen();
   });
 
   test.each([

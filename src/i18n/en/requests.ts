@@ -14,6 +14,7 @@ export const requests = {
   form: {
     title: 'New request',
     editTitle: 'Edit request',
+    alreadySent: 'You already wrote to this advocate',
     reuseLatest: 'Use your last request',
     subject: 'Subject',
     message: 'Message',
@@ -39,6 +40,7 @@ export const requests = {
     declined: 'Your request was declined',
     withdrawn: 'You withdrew your request',
     closed: 'Your earlier request',
+    view: 'View request',
   },
   list: {
     ownMessage: 'You: {{text}}',
@@ -83,18 +85,19 @@ export const requests = {
     openConversation: 'Message',
     accept: 'Accept',
     acceptHint: 'Accepting shows their contact details and opens a conversation.',
-    declineNote: 'Advocate’s note',
+    declineNote: { user: 'Advocate’s note', advocate: 'Your note' },
     userStatuses: {
       sent: 'The advocate has not opened your request yet.',
       read: 'The advocate has read your request and has not answered yet.',
       accepted:
         'The advocate accepted and can see your contact details. You can now message each other.',
       declined: 'This advocate cannot take your matter. Another one may be able to.',
-      withdrawn: 'You withdrew this request. The advocate can no longer see it.',
+      withdrawn: 'You withdrew this request. The advocate can no longer accept it.',
     },
     advocateStatuses: {
       accepted: 'You accepted this request on {{date}}.',
       declined: 'You declined this request on {{date}}.',
+      withdrawn: 'The sender withdrew this request. It needs no answer.',
     },
     unavailable: 'This person can no longer be contacted here.',
     otherAdvocates: 'Find another advocate',
@@ -121,7 +124,8 @@ export const requests = {
   withdraw: {
     action: 'Withdraw request',
     title: 'Withdraw this request?',
-    message: 'It will be removed from the advocate’s inbox.',
+    message:
+      'The advocate will not be able to accept it or get your contact details from it. If they have already opened it, they keep its text.',
     confirm: 'Withdraw',
   },
   resend: { sent: 'Edit and resend', withdrawn: 'Send again' },
@@ -130,6 +134,12 @@ export const requests = {
     hint: 'Only for you, until a new message',
     status: 'Archived',
     archived: 'Moved to Archived',
+    unansweredTitle: 'Archive without answering?',
+    unansweredMessage:
+      '{{name}} will keep waiting. If you decline, they know to look for another advocate.',
+    confirm: 'Archive only',
+    decline: 'Decline and archive',
+    declined: 'Declined and archived',
     restore: 'Move to Inbox',
     restoreHint: 'This request is archived',
     restored: 'Moved to Inbox',
@@ -140,6 +150,7 @@ export const requests = {
     title: 'Remove this request?',
     message: 'You will no longer see it or its messages.',
     advocateKeepsCopy: 'The advocate keeps their copy.',
+    advocateMayKeepCopy: 'If the advocate opened it, they keep their copy.',
     mayReturn: 'It comes back if they reply, unless you block them first.',
     staysBlocked: 'Their name stays under Blocked people in Account.',
     removed: 'Request removed',
@@ -189,5 +200,6 @@ export const requests = {
       'An editor will read this request and its recent messages. The other person is not notified.',
     send: 'Send report',
     sent: 'Report sent to the editors',
+    sentAndBlocked: 'Report sent. {{name}} is blocked.',
   },
 };

@@ -6,7 +6,12 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody, type ScrollBodyHandle } from '../../components/layout/ScrollBody';
 import { TopBar } from '../../components/layout/TopBar';
 import { RequestTextCard } from '../../components/requests/RequestTextCard';
-import { useMarkRequestRead, useRequest, type ContactRequest } from '../../hooks/useRequests';
+import {
+  useMarkRequestRead,
+  useNextRequest,
+  useRequest,
+  type ContactRequest,
+} from '../../hooks/useRequests';
 import type { ScreenProps } from '../../navigation/types';
 import { isNotFoundError } from '../../services/api/ApiError';
 import { CounterpartCard } from './requestDetail/CounterpartCard';
@@ -23,6 +28,7 @@ interface RequestDetailProps {
 function RequestDetail({ request, onRefresh }: RequestDetailProps): ReactElement {
   const { t } = useTranslation();
   useMarkRequestRead(request);
+  const nextRequest = useNextRequest(request);
   const needsAnotherAdvocate =
     request.callerSide === 'user' &&
     (request.status === 'declined' || request.contactState === 'unavailable');
@@ -41,9 +47,9 @@ function RequestDetail({ request, onRefresh }: RequestDetailProps): ReactElement
         <StatusSummary request={request} />
         {needsAnotherAdvocate && <OtherAdvocatesCard request={request} />}
         <RequestTextCard request={request} />
-        <RequestActions request={request} />
+        <RequestActions request={request} hasNextRequest={nextRequest !== undefined} />
       </ScrollBody>
-      <RequestFooter request={request} />
+      <RequestFooter request={request} nextRequest={nextRequest} />
     </Screen>
   );
 }

@@ -3,20 +3,66 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/ui/ListRow';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useSetRequestArchived, type ContactRequest } from '../../../hooks/useRequests';
+import {
+  useDeclineRequest,
+  useSetRequestArchived,
+  type ContactRequest,
+} from '../../../hooks/useRequests';
 import { returnToList } from '../../../navigation/requestActions';
-import { showSuccess } from '../../../stores/feedbackStore';
+import { askConfirmation, showError, showSuccess } from '../../../stores/feedbackStore';
+import { isUnanswered } from '../../../utils/requestState';
+
+interface ArchiveRowProps {
+  request: ContactRequest;
+  /** The screen then stays open after archiving, so that its footer can offer that request. */
+  hasNextRequest: boolean;
+}
 
 /** Moves a received request between the Inbox and its Archived filter. */
-export function ArchiveRow({ request }: { request: ContactRequest }): ReactElement {
+export function ArchiveRow({ request, hasNextRequest }: ArchiveRowProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const setArchived = useSetRequestArchived(request.id);
+  const decline = useDeclineRequest(request.id);
   const { isArchived } = request;
 
-  function handleSuccess(result: ContactRequest): void {
-    showSuccess(t(result.isArchived ? 'requests.archive.archived' : 'requests.archive.restored'));
-    if (result.isArchived) returnToList('Inbox');
+  function restoreRequest(): void {
+    setArchived.mutate(false, { onSuccess: () => showSuccess(t('requests.archive.restored')) });
+  }
+
+  function archiveRequest(successText: string, onUndo?: () => void): void {
+    setArchived.mutate(true, {
+      onSuccess: () => {
+        showSuccess(successText, onUndo && { label: t('common.undo'), onPress: onUndo });
+        if (!hasNextRequest) returnToList('Inbox');
+      },
+    });
+  }
+
+  function declineAndArchive(): void {
+    decline.mutate(
+      { note: '' },
+      {
+        onSuccess: () => archiveRequest(t('requests.archive.declined')),
+        onError: (error) => showError(error),
+      },
+    );
+  }
+
+  function confirmUnanswered(): Promise<boolean> {
+    return askConfirmation({
+      title: t('requests.archive.unansweredTitle'),
+      message: t('requests.archive.unansweredMessage', { name: request.requester.name }),
+      confirmLabel: t('requests.archive.confirm'),
+      isDestructive: true,
+      alternative: { label: t('requests.archive.decline'), onPress: declineAndArchive },
+    });
+  }
+
+  async function startArchiving(): Promise<void> {
+    const isSenderWaiting = isUnanswered(request) && request.contactState === 'open';
+    if (isSenderWaiting && !(await confirmUnanswered())) return;
+    archiveRequest(t('requests.archive.archived'), restoreRequest);
   }
 
   return (
@@ -25,8 +71,8 @@ export function ArchiveRow({ request }: { request: ContactRequest }): ReactEleme
       tone="neutral"
       title={t(isArchived ? 'requests.archive.restore' : 'requests.archive.action')}
       subtitle={t(isArchived ? 'requests.archive.restoreHint' : 'requests.archive.hint')}
-      disabled={!isOnline || setArchived.isPending}
-      onPress={() => setArchived.mutate(!isArchived, { onSuccess: handleSuccess })}
+      disabled={!isOnline || setArchived.isPending || decline.isPending}
+      onPress={isArchived ? restoreRequest : startArchiving}
     />
   );
 }

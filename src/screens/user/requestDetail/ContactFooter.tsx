@@ -71,7 +71,7 @@ export function ContactFooter({ request, children }: ContactFooterProps): ReactE
           style={styles.primary}
         />
       </Row>
-      {children}
+      {children && <Row>{children}</Row>}
     </Footer>
   );
 }

@@ -13,7 +13,11 @@ function describeRemoval({ status, contactState }: ContactRequest, t: TFunction)
   const isFinal = status === 'declined' || status === 'withdrawn';
   const sentences = [
     t('requests.remove.message'),
-    status !== 'withdrawn' && t('requests.remove.advocateKeepsCopy'),
+    t(
+      status === 'withdrawn'
+        ? 'requests.remove.advocateMayKeepCopy'
+        : 'requests.remove.advocateKeepsCopy',
+    ),
     !isBlocked && !isFinal && t('requests.remove.mayReturn'),
     isBlocked && t('requests.remove.staysBlocked'),
   ];

@@ -6,27 +6,37 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { useBlockCounterpart } from '../../../hooks/useBlocks';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { ContactRequest } from '../../../hooks/useRequests';
-import { askConfirmation } from '../../../stores/feedbackStore';
+import { askConfirmation, showSuccess } from '../../../stores/feedbackStore';
 import { getCounterpart } from '../../../utils/counterpart';
 import { ArchiveRow } from './ArchiveRow';
 import { RemoveRow } from './RemoveRow';
 import { ReportSheet } from './ReportSheet';
 
-export function RequestActions({ request }: { request: ContactRequest }): ReactElement {
+interface RequestActionsProps {
+  request: ContactRequest;
+  hasNextRequest: boolean;
+}
+
+export function RequestActions({ request, hasNextRequest }: RequestActionsProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const block = useBlockCounterpart(request.id);
   const [isReporting, setIsReporting] = useState(false);
   const { reportStatus } = request;
+  const { name } = getCounterpart(request);
+
+  function blockCounterpart(successText: string): void {
+    block.mutate(undefined, { onSuccess: () => showSuccess(successText) });
+  }
 
   async function confirmBlock(): Promise<void> {
     const isConfirmed = await askConfirmation({
-      title: t('requests.block.title', { name: getCounterpart(request).name }),
+      title: t('requests.block.title', { name }),
       message: t('requests.block.message'),
       confirmLabel: t('requests.block.action'),
       isDestructive: true,
     });
-    if (isConfirmed) block.mutate();
+    if (isConfirmed) blockCounterpart(t('requests.block.blocked', { name }));
   }
 
   return (
@@ -35,7 +45,7 @@ export function RequestActions({ request }: { request: ContactRequest }): ReactE
         {request.callerSide === 'user' ? (
           <RemoveRow request={request} />
         ) : (
-          <ArchiveRow request={request} />
+          <ArchiveRow request={request} hasNextRequest={hasNextRequest} />
         )}
         {reportStatus && (
           <ListRow
@@ -69,7 +79,7 @@ export function RequestActions({ request }: { request: ContactRequest }): ReactE
       {isReporting && (
         <ReportSheet
           request={request}
-          onBlock={block.mutate}
+          onBlock={() => blockCounterpart(t('requests.report.sentAndBlocked', { name }))}
           onClose={() => setIsReporting(false)}
         />
       )}

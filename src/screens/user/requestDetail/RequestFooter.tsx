@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Footer } from '../../../components/layout/Screen';
 import { ClosedContactFooter } from '../../../components/requests/ClosedContactFooter';
 import { Button } from '../../../components/ui/Button';
-import { cacheRequest, useNextRequest, type ContactRequest } from '../../../hooks/useRequests';
+import { Row } from '../../../components/ui/Stack';
+import { cacheRequest, type ContactRequest } from '../../../hooks/useRequests';
+import { isUnanswered, needsAnswer } from '../../../utils/requestState';
 import { ContactFooter } from './ContactFooter';
 import { DecisionFooter } from './DecisionFooter';
-import { UnopenedFooter } from './UnopenedFooter';
+import { SenderFooter } from './SenderFooter';
 
 function NextRequestButton({ nextRequest }: { nextRequest: ContactRequest }): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +23,7 @@ function NextRequestButton({ nextRequest }: { nextRequest: ContactRequest }): Re
 
   return (
     <Button
+      fill
       variant="tonal"
       icon="arrow-forward"
       label={t('requests.detail.nextRequest')}
@@ -29,18 +32,33 @@ function NextRequestButton({ nextRequest }: { nextRequest: ContactRequest }): Re
   );
 }
 
-/** Shows the actions that the request's state allows the caller. */
-export function RequestFooter({ request }: { request: ContactRequest }): ReactElement | null {
-  const { status } = request;
-  const nextRequest = useNextRequest(request);
-  const nextButton = nextRequest && <NextRequestButton nextRequest={nextRequest} />;
+interface RequestFooterProps {
+  request: ContactRequest;
+  nextRequest?: ContactRequest;
+}
 
-  if (request.callerSide === 'advocate' && !request.decidedAt)
+/** Shows the actions that the request's state allows the caller. */
+export function RequestFooter({ request, nextRequest }: RequestFooterProps): ReactElement | null {
+  const { status } = request;
+  const isAdvocate = request.callerSide === 'advocate';
+  const nextButton =
+    nextRequest && !needsAnswer(request) ? (
+      <NextRequestButton nextRequest={nextRequest} />
+    ) : undefined;
+
+  if (isAdvocate && isUnanswered(request) && !nextButton)
     return <DecisionFooter request={request} />;
   if (request.contactState !== 'open')
     return <ClosedContactFooter request={request}>{nextButton}</ClosedContactFooter>;
   if (status === 'accepted') return <ContactFooter request={request}>{nextButton}</ContactFooter>;
-  if (status === 'sent' || (status === 'withdrawn' && request.advocate.listing))
-    return <UnopenedFooter request={request} />;
-  return nextButton ? <Footer>{nextButton}</Footer> : null;
+  if (nextButton)
+    return (
+      <Footer>
+        <Row>{nextButton}</Row>
+      </Footer>
+    );
+  if (isAdvocate) return null;
+  if (isUnanswered(request) || (status === 'withdrawn' && request.advocate.listing))
+    return <SenderFooter request={request} />;
+  return null;
 }

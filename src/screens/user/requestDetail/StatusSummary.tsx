@@ -13,13 +13,14 @@ import type { ContactRequest } from '../../../hooks/useRequests';
 import { formatDate } from '../../../utils/formatDate';
 
 function describeStatus(
-  { callerSide, contactState, status, decidedAt }: ContactRequest,
+  { callerSide, contactState, status, decidedAt, isArchived }: ContactRequest,
   t: TFunction,
 ): string | undefined {
   // The footer explains a closed contact.
   if (contactState !== 'open') return undefined;
   if (callerSide === 'user') return t(`requests.detail.userStatuses.${status}`);
-  if (!decidedAt) return t('requests.detail.acceptHint');
+  if (status === 'withdrawn') return t('requests.detail.advocateStatuses.withdrawn');
+  if (!decidedAt) return isArchived ? undefined : t('requests.detail.acceptHint');
   const decision = status === 'accepted' ? 'accepted' : 'declined';
   return t(`requests.detail.advocateStatuses.${decision}`, { date: formatDate(decidedAt) });
 }
@@ -35,7 +36,7 @@ export function StatusSummary({ request }: { request: ContactRequest }): ReactEl
       {request.declineNote ? (
         <Card>
           <Column gap="xs">
-            <SectionTitle title={t('requests.detail.declineNote')} />
+            <SectionTitle title={t(`requests.detail.declineNote.${request.callerSide}`)} />
             <AppText selectable>{request.declineNote}</AppText>
           </Column>
         </Card>

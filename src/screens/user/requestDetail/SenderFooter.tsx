@@ -9,15 +9,16 @@ import { Row } from '../../../components/ui/Stack';
 import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import { useWithdrawRequest, type ContactRequest } from '../../../hooks/useRequests';
 import { askConfirmation } from '../../../stores/feedbackStore';
+import { isUnanswered } from '../../../utils/requestState';
 import { toRequestValues } from '../../../validation/requests';
 
-/** The sender's actions on a request that is sent or withdrawn. */
-export function UnopenedFooter({ request }: { request: ContactRequest }): ReactElement {
+/** The sender's actions on a request that is unanswered or withdrawn. */
+export function SenderFooter({ request }: { request: ContactRequest }): ReactElement {
   const { t } = useTranslation();
   const isSuspended = useIsSuspended();
   const navigation = useNavigation();
   const withdrawal = useWithdrawRequest(request.id);
-  const isSent = request.status === 'sent';
+  const canWithdraw = isUnanswered(request);
 
   async function confirmWithdrawal(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -41,7 +42,7 @@ export function UnopenedFooter({ request }: { request: ContactRequest }): ReactE
     <Footer>
       {isSuspended && <SuspensionLink />}
       <Row wrap>
-        {isSent && (
+        {canWithdraw && (
           <Button
             fill
             needsConnection
@@ -56,8 +57,8 @@ export function UnopenedFooter({ request }: { request: ContactRequest }): ReactE
           <Button
             fill
             needsConnection
-            variant={isSent ? 'tonal' : 'primary'}
-            label={t(isSent ? 'requests.resend.sent' : 'requests.resend.withdrawn')}
+            variant={canWithdraw ? 'tonal' : 'primary'}
+            label={t(canWithdraw ? 'requests.resend.sent' : 'requests.resend.withdrawn')}
             disabled={isSuspended}
             onPress={openForm}
           />
