@@ -116,6 +116,24 @@ scenario('received request', async ({ app, api, page, capture }) => {
   await capture('inbox-search', { small: true });
 });
 
+scenario('unanswered request', async ({ app, api, page, capture }) => {
+  const { requestId, user, advocate } = await createRequest(api);
+  await createRequest(api, { advocate });
+  const target = { screen: 'RequestDetail', params: { requestId } } as const;
+  await app.open({ signedInAs: advocate, ...target });
+  await page.getByRole('button', { name: 'Archive,' }).click();
+  await capture('received-archive', { small: true });
+
+  await page.getByRole('button', { name: 'Archive only' }).click();
+  await expect(page.getByRole('button', { name: 'Next request' })).toBeVisible();
+  await capture('received-archived');
+
+  await api.call('POST /requests/{id}/withdraw', { as: user, params: { id: requestId } });
+  await app.open(target);
+  await expect(page.getByText('The sender withdrew this request')).toBeVisible();
+  await capture('received-withdrawn');
+});
+
 scenario('sent request', async ({ app, api, page, capture }) => {
   const { requestId, user, advocate } = await createRequest(api);
   const target = { screen: 'RequestDetail', params: { requestId } } as const;
@@ -152,8 +170,8 @@ scenario('earlier request', async ({ app, api, page, capture }) => {
   await capture('profile-history', ALL_SIZES);
 
   await page.getByRole('button', { name: 'Send request' }).click();
-  await expect(page.getByText('Use your last request')).toBeVisible();
-  await capture('form-reuse');
+  await expect(page.getByText('You already wrote to this advocate')).toBeVisible();
+  await capture('form-already-sent');
 
   await page.getByRole('button', { name: 'Back' }).click();
   await requestLink.click();
@@ -170,6 +188,11 @@ scenario('earlier request', async ({ app, api, page, capture }) => {
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
   await capture('profile-blocked');
+
+  const { account } = await api.createListedAdvocate();
+  await app.open({ screen: 'ContactRequest', params: { advocateId: account.id } });
+  await expect(page.getByText('Use your last request')).toBeVisible();
+  await capture('form-reuse');
 });
 
 scenario('long request', async ({ app, api, page, capture }) => {

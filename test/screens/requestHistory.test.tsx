@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { addAccount, addAdvocate } from '../../dev/standIn/factories';
+import { decideRequest } from '../../dev/standIn/handlers/requests';
 import {
   addAcceptedRequest,
   addBlock,
@@ -9,7 +11,7 @@ import {
 } from '../../dev/standIn/requestFactories';
 import { queryClient } from '../../src/services/api/queryClient';
 import { expectAccessibleControls } from '../support/accessibility';
-import { pressControl } from '../support/interactions';
+import { fillFields, pressControl } from '../support/interactions';
 import { renderApp, standIn } from '../support/renderApp';
 
 async function renderProfile({ user, advocate }: AddedRequest): Promise<void> {
@@ -26,7 +28,67 @@ function addConversation(): AddedRequest {
   return request;
 }
 
+function declineRequest({ advocate, requestId }: AddedRequest): void {
+  decideRequest(standIn.state, advocate.account, requestId, 'declined');
+}
+
+describe("the advocate's card", () => {
+  test('is marked once a request is sent', async () => {
+    addAdvocate(standIn.state);
+    await renderApp({ signedInAs: addAccount(standIn.state) });
+    await pressControl(/^Meera Kulkarni/);
+    await pressControl('Send request');
+    await fillFields({ Subject: SAMPLE_REQUEST.subject, Message: SAMPLE_REQUEST.message });
+    await pressControl('Send request');
+
+    await pressControl('Done');
+
+    expect(
+      await screen.findByRole('button', { name: /^Meera Kulkarni.*Your request was sent$/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('is not marked for a declined request', async () => {
+    const request = addRequest(standIn.state);
+    declineRequest(request);
+    await renderApp({ signedInAs: request.user, screen: 'MyRequests' });
+    await screen.findByText('Declined');
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: /^Meera Kulkarni/ })).not.toHaveAccessibleName(
+      /Your request/,
+    );
+  });
+});
+
 describe("the advocate's profile", () => {
+  test('opens an unanswered request with View request', async () => {
+    await renderProfile(addRequest(standIn.state));
+
+    await pressControl('View request');
+
+    expect(await screen.findByText(SAMPLE_REQUEST.message)).toBeOnTheScreen();
+  });
+
+  test('opens the conversation of an accepted request with Message', async () => {
+    await renderProfile(addAcceptedRequest(standIn.state));
+
+    await pressControl('Message');
+
+    expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
+  });
+
+  test('announces an accepted request and not a declined one beside it', async () => {
+    const { user, advocate } = addAcceptedRequest(standIn.state);
+    const laterRequest = addRequest(standIn.state, { user, advocate });
+    declineRequest(laterRequest);
+
+    await renderProfile(laterRequest);
+
+    expect(await screen.findByText(/^Your request/)).toHaveTextContent('Your request was accepted');
+  });
+
   test('links to a pending request', async () => {
     await renderProfile(addRequest(standIn.state));
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { Session } from '../../dev/launch';
 import { addAccount, addAdvocate } from '../../dev/standIn/factories';
-import { decideRequest } from '../../dev/standIn/handlers/requests';
+import { decideRequest, markRequestRead } from '../../dev/standIn/handlers/requests';
 import { addRequest, SAMPLE_REQUEST, type AddedRequest } from '../../dev/standIn/requestFactories';
 import { countDrafts } from '../../src/stores/draftStore';
 import { fillFields, pressControl } from '../support/interactions';
@@ -43,6 +43,21 @@ describe('a new request', () => {
     await pressControl('Keep editing');
 
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Another matter');
+  });
+
+  test('links to an unanswered one with the same advocate instead of copying it', async () => {
+    const { user, advocate } = addRequest(standIn.state);
+
+    await renderApp({
+      signedInAs: user,
+      screen: 'ContactRequest',
+      params: { advocateId: advocate.account.id },
+    });
+
+    expect(
+      await screen.findByRole('button', { name: /^You already wrote to this advocate/ }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Use your last request')).not.toBeOnTheScreen();
   });
 
   test('starts with the number of an earlier request', async () => {
@@ -90,8 +105,9 @@ describe('a new request', () => {
     await renderApp({ signedInAs: addRequest(standIn.state).user, screen: 'MyRequests' });
     await pressControl(/, Sent,/);
     await pressControl('Meera Kulkarni, Pune');
+    await screen.findByRole('button', { name: 'View request' });
     await pressControl('Send request');
-    await pressControl(/^Use your last request/);
+    await fillFields({ Subject: 'Another matter', Message: SAMPLE_REQUEST.message });
     await pressControl('Send request');
 
     await pressControl('Done');
@@ -121,7 +137,29 @@ describe('a sent request', () => {
     ]);
   });
 
-  test('that is opened during the edit lets the correction go as a new request', async () => {
+  test('that was read can still be corrected', async () => {
+    const request = addRequest(standIn.state, PHONE_FIELDS);
+    markRequestRead(standIn.state, request.advocate.account, request.requestId);
+    await renderDetail(request);
+    await pressControl('Edit and resend');
+    await fillFields({ 'Your phone number': '98765 43211' });
+
+    await pressControl('Send request');
+
+    expect(await screen.findByText('Reply requested: Phone, +91 98765 43211')).toBeOnTheScreen();
+  });
+
+  test('is not replaced when nothing changed', async () => {
+    await renderDetail(addRequest(standIn.state, PHONE_FIELDS));
+    await pressControl('Edit and resend');
+
+    await pressControl('Send request');
+
+    await screen.findByText(/You haven't changed anything/);
+    expect(standIn.state.requests).toMatchObject([{ status: 'sent' }]);
+  });
+
+  test('that is answered during the edit lets the correction go as a new request', async () => {
     const request = addRequest(standIn.state);
     await renderDetail(request);
     await pressControl('Edit and resend');

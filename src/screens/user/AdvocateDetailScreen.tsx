@@ -6,6 +6,7 @@ import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { BlockedFooter } from '../../components/requests/BlockedFooter';
+import { EarlierRequestNotice } from '../../components/requests/EarlierRequestNotice';
 import { Card } from '../../components/ui/Card';
 import { FactRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
@@ -15,9 +16,9 @@ import { useContactHistory } from '../../hooks/useRequests';
 import type { ScreenProps } from '../../navigation/types';
 import { isNotFoundError } from '../../services/api/ApiError';
 import { formatDate } from '../../utils/formatDate';
+import { isActive } from '../../utils/requestState';
 import { AdvocateFooter } from './detail/AdvocateFooter';
 import { AdvocateHero } from './detail/AdvocateHero';
-import { EarlierRequestNotice } from './detail/EarlierRequestNotice';
 import { FactsStrip } from './detail/FactsStrip';
 
 export function AdvocateDetailScreen({ route }: ScreenProps<'AdvocateDetail'>): ReactElement {
@@ -26,6 +27,8 @@ export function AdvocateDetailScreen({ route }: ScreenProps<'AdvocateDetail'>): 
   const query = useAdvocate(accountId);
   const getLabel = useReferenceLabel();
   const history = useContactHistory(accountId).data;
+  const activeRequest = history?.requests.find(isActive);
+  const earlierRequest = activeRequest ?? history?.requests[0];
 
   // A profile that was hidden after it was cached must not stay on screen.
   if (!query.data || isNotFoundError(query.error)) {
@@ -41,9 +44,7 @@ export function AdvocateDetailScreen({ route }: ScreenProps<'AdvocateDetail'>): 
         onRefresh={query.refetch}
       >
         <FactsStrip advocate={advocate} />
-        {history?.requests.map((request) => (
-          <EarlierRequestNotice key={request.id} request={request} />
-        ))}
+        {earlierRequest && <EarlierRequestNotice request={earlierRequest} />}
         <PracticeCard bio={advocate.bio} areaIds={advocate.practiceAreas} />
         <Card>
           <FactRow
@@ -71,7 +72,11 @@ export function AdvocateDetailScreen({ route }: ScreenProps<'AdvocateDetail'>): 
       {history?.isBlocked ? (
         <BlockedFooter person={{ accountId, name: advocate.displayName }} />
       ) : (
-        <AdvocateFooter advocate={advocate} searchContext={searchContext} />
+        <AdvocateFooter
+          advocate={advocate}
+          activeRequest={activeRequest}
+          searchContext={searchContext}
+        />
       )}
     </Screen>
   );

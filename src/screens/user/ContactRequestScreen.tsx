@@ -5,6 +5,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { SubmitFooter } from '../../components/layout/SubmitFooter';
 import { TopBar } from '../../components/layout/TopBar';
+import { EarlierRequestNotice } from '../../components/requests/EarlierRequestNotice';
 import { Avatar } from '../../components/ui/Avatar';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
@@ -12,13 +13,19 @@ import { FormTextField } from '../../components/ui/TextField';
 import { MAX_REQUEST_MESSAGE_LENGTH } from '../../constants/requests';
 import { useAdvocate } from '../../hooks/useAdvocates';
 import { useFormDraft } from '../../hooks/useFormDraft';
-import { cacheRequest, useSendRequest, type ContactRequest } from '../../hooks/useRequests';
+import {
+  cacheRequest,
+  useContactHistory,
+  useSendRequest,
+  type ContactRequest,
+} from '../../hooks/useRequests';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/api/ApiError';
 import { getRequestDraftKey } from '../../services/requests/draftKeys';
 import { getServices } from '../../services/registry';
 import { showSuccess } from '../../stores/feedbackStore';
+import { isActive } from '../../utils/requestState';
 import { contactRequestSchema } from '../../validation/requests';
 import { ContactMethodCard } from './contactRequest/ContactMethodCard';
 import { ReplyMailCard } from './contactRequest/ReplyMailCard';
@@ -34,6 +41,7 @@ export function ContactRequestScreen({
   const { advocateId, subject = '', replacedRequest } = route.params;
   const { data: advocate } = useAdvocate(advocateId);
   const { latestRequest, knownPhone } = useEarlierInput();
+  const activeRequest = useContactHistory(advocateId).data?.requests.find(isActive);
   const practiceArea = advocate?.practiceAreas.find((id) => id === route.params.practiceArea);
   const form = useValidatedForm(
     contactRequestSchema,
@@ -44,8 +52,8 @@ export function ContactRequestScreen({
     getRequestDraftKey(replacedRequest?.id ?? advocateId),
   );
   const sendRequest = useSendRequest(callIdempotently);
-  // The advocate may open the request while it is being edited.
-  const [isAlreadyOpened, setIsAlreadyOpened] = useState(false);
+  // The advocate may answer the request while it is being edited.
+  const [isAlreadyAnswered, setIsAlreadyAnswered] = useState(false);
 
   function handleSuccess(request: ContactRequest): void {
     allowLeave();
@@ -57,7 +65,7 @@ export function ContactRequestScreen({
 
   function handleError(error: Error): void {
     showFieldErrors(form, error);
-    if (hasErrorCode(error, 'already_opened')) setIsAlreadyOpened(true);
+    if (hasErrorCode(error, 'already_opened')) setIsAlreadyAnswered(true);
   }
 
   const submitForm = form.handleSubmit(({ phone, ...values }) =>
@@ -67,7 +75,7 @@ export function ContactRequestScreen({
         advocateId,
         practiceArea,
         phone: values.preferredMethod === 'phone' ? phone : null,
-        replacedRequestId: isAlreadyOpened ? undefined : replacedRequest?.id,
+        replacedRequestId: isAlreadyAnswered ? undefined : replacedRequest?.id,
       },
       { onSuccess: handleSuccess, onError: handleError },
     ),
@@ -88,7 +96,10 @@ export function ContactRequestScreen({
         }
       />
       <ScrollBody>
-        {latestRequest && !replacedRequest && (
+        {activeRequest && !replacedRequest && (
+          <EarlierRequestNotice request={activeRequest} title={t('requests.form.alreadySent')} />
+        )}
+        {latestRequest && !activeRequest && !replacedRequest && (
           <ReuseRequestNotice form={form} request={latestRequest} />
         )}
         <Notice
@@ -119,7 +130,7 @@ export function ContactRequestScreen({
       </ScrollBody>
       <SubmitFooter
         form={form}
-        label={t(isAlreadyOpened ? 'requests.form.sendAsNew' : 'requests.form.send')}
+        label={t(isAlreadyAnswered ? 'requests.form.sendAsNew' : 'requests.form.send')}
         mutation={sendRequest}
         onPress={submitForm}
       />

@@ -9,15 +9,23 @@ import { Row } from '../../../components/ui/Stack';
 import type { Advocate } from '../../../hooks/useAdvocates';
 import { useAccount } from '../../../hooks/useAuth';
 import { useIsSuspended } from '../../../hooks/useIsSuspended';
+import type { ContactRequest } from '../../../hooks/useRequests';
 import type { StackParams } from '../../../navigation/types';
 import { composeEmail, dialPhone } from '../../../services/openExternalUrl';
+import { ActiveRequestButton } from './ActiveRequestButton';
 
 interface AdvocateFooterProps {
   advocate: Advocate;
+  /** Opening it becomes the primary action, and Send request a secondary one. */
+  activeRequest?: ContactRequest;
   searchContext: Omit<StackParams['AdvocateDetail'], 'accountId'>;
 }
 
-export function AdvocateFooter({ advocate, searchContext }: AdvocateFooterProps): ReactElement {
+export function AdvocateFooter({
+  advocate,
+  activeRequest,
+  searchContext,
+}: AdvocateFooterProps): ReactElement {
   const { t } = useTranslation();
   const isSuspended = useIsSuspended();
   const navigation = useNavigation();
@@ -57,6 +65,8 @@ export function AdvocateFooter({ advocate, searchContext }: AdvocateFooterProps)
           <Button
             fill
             needsConnection
+            isCompact={activeRequest !== undefined}
+            variant={activeRequest ? 'tonal' : 'primary'}
             label={t('directory.sendRequest')}
             disabled={isSuspended}
             onPress={() =>
@@ -64,6 +74,7 @@ export function AdvocateFooter({ advocate, searchContext }: AdvocateFooterProps)
             }
           />
         )}
+        {activeRequest && <ActiveRequestButton request={activeRequest} />}
       </Row>
     </Footer>
   );

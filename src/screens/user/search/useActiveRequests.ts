@@ -1,4 +1,4 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import { notifyManager, type InfiniteData } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import { listPageItems } from '../../../hooks/usePagedQuery';
@@ -8,9 +8,14 @@ import type { ResponseOf } from '../../../services/api/types';
 import { OWN_REQUESTS_KEY } from '../../../services/requests/queryKeys';
 import { isActive } from '../../../utils/requestState';
 
+/** The cache also emits events while components render, so `batchCalls` defers `onChange`. */
+function subscribeToCache(onChange: () => void): () => void {
+  return queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
+}
+
 /** Returns the active requests in the phone's copy of My requests. It fetches nothing. */
 export function useActiveRequests(): ContactRequest[] {
-  const list = useSyncExternalStore(queryClient.getQueryCache().subscribe, () =>
+  const list = useSyncExternalStore(subscribeToCache, () =>
     queryClient.getQueryData<InfiniteData<ResponseOf<'GET /requests/mine'>>>(OWN_REQUESTS_KEY),
   );
   return listPageItems(list).filter(isActive);
