@@ -1,4 +1,5 @@
 import { requestMessages } from '../../server/src/modules/requests/messages';
+import { EXCERPT_LENGTH } from '../../server/src/shared/message-excerpt';
 import { requireFound, StandInError } from './errors';
 import { findProfile } from './handlers/profiles';
 import type { ContactRequest, Side, StoredRequest } from './requestTypes';
@@ -82,7 +83,12 @@ export function toContactRequest(
     isArchived: internal.isArchived[callerSide],
     reportStatus: report?.status ?? null,
     unreadCount: internal.unreadIds[callerSide].length,
-    lastMessage: message ? { senderSide: message.senderSide, excerpt: message.text } : null,
+    lastMessage: message
+      ? {
+          senderSide: message.senderSide,
+          excerpt: [...message.text].slice(0, EXCERPT_LENGTH).join(''),
+        }
+      : null,
     requester: isRevealed ? { name, email, phone: internal.phone } : { name },
     advocate: {
       displayName: internal.advocateName,

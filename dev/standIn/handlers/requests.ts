@@ -7,6 +7,7 @@ import {
 } from '../../../server/src/modules/requests/limits';
 import { requestMessages } from '../../../server/src/modules/requests/messages';
 import type { BodyOf } from '../../../src/services/api/types';
+import { isInInbox } from '../../../src/services/requests/listRules';
 import { createId } from '../createId';
 import { createFieldError, StandInError } from '../errors';
 import { paginate } from '../paginate';
@@ -22,17 +23,8 @@ import {
 } from '../requestRecords';
 import type { ContactRequest, Side, StoredRequest } from '../requestTypes';
 import type { StandInState } from '../state';
-import { containsText } from '../text';
 import type { Account, Handlers } from '../types';
 import { findProfile } from './profiles';
-
-const INBOX_FILTERS: Record<string, (request: ContactRequest) => boolean> = {
-  unread: ({ unreadCount, isArchived }) => unreadCount > 0 && !isArchived,
-  pending: ({ status, contactState, isArchived }) =>
-    ['sent', 'read'].includes(status) && contactState !== 'blocked' && !isArchived,
-  accepted: ({ status, isArchived }) => status === 'accepted' && !isArchived,
-  archived: ({ isArchived }) => isArchived,
-};
 
 function getRecipientName(state: StandInState, user: Account, advocateId: string): string {
   if (advocateId === user.id)
@@ -251,13 +243,10 @@ export const requestHandlers: Handlers = {
   }),
 
   'GET /inbox': ({ state, account, query }) => {
-    if (!query.filter && !query.q)
-      return paginate(listUnarchived(state, account, 'advocate'), query);
-    const requests = listResponses(state, account, 'advocate').filter(({ requester, subject }) =>
-      containsText([requester.name, subject], query.q),
+    const requests = listResponses(state, account, 'advocate').filter((request) =>
+      isInInbox(request, getRequest(state, account, request.id).internal.messages, query),
     );
-    const matchesFilter = query.filter && INBOX_FILTERS[query.filter];
-    return paginate(matchesFilter ? requests.filter(matchesFilter) : requests, query);
+    return paginate(requests, query);
   },
 
   'POST /inbox/{id}/read': ({ state, account, params }) =>
