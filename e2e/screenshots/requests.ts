@@ -111,7 +111,7 @@ scenario('received request', async ({ app, api, page, capture }) => {
 
   await api.call('POST /requests/{id}/archive', { as: advocate, params: { id: requestId } });
   await app.open({ screen: 'Inbox' });
-  await page.getByRole('searchbox', { name: 'Name or subject' }).fill('deposit');
+  await page.getByRole('searchbox', { name: 'Name, phone or any word' }).fill('deposit');
   await expect(page.getByRole('button', { name: ', Archived' })).toBeVisible();
   await capture('inbox-search', { small: true });
 });

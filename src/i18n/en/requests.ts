@@ -50,9 +50,10 @@ export const requests = {
     emptyInboxTitle: 'Your inbox is empty',
     emptyInboxMessage: 'People can send you requests while your profile is verified and visible.',
     checkVisibility: 'Check visibility',
-    searchPlaceholder: 'Name or subject',
+    searchPlaceholder: 'Name, phone or any word',
     noSearchMatches: 'No request matches',
-    searchHint: 'Try part of the name or of the subject.',
+    searchHint:
+      'Try part of the name or a word that they wrote. Phone numbers match only accepted requests.',
     searchAll: 'Search all requests',
     showAll: 'Show all requests',
     filters: {

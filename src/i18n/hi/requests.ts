@@ -51,9 +51,9 @@ export const requests: typeof english = {
     emptyInboxTitle: 'आपका इनबॉक्स खाली है',
     emptyInboxMessage: 'प्रोफ़ाइल की जाँच हो जाए और वह सबको दिखे, तब लोग आपको अनुरोध भेज सकते हैं।',
     checkVisibility: 'प्रोफ़ाइल की स्थिति देखें',
-    searchPlaceholder: 'नाम या विषय',
+    searchPlaceholder: 'नाम, फ़ोन या कोई शब्द',
     noSearchMatches: 'कोई अनुरोध नहीं मिला',
-    searchHint: 'नाम या विषय का कोई हिस्सा लिखकर देखें।',
+    searchHint: 'नाम का हिस्सा या उनका लिखा कोई शब्द खोजें। फ़ोन नंबर से सिर्फ़ स्वीकार किए गए अनुरोध मिलते हैं।',
     searchAll: 'सभी अनुरोधों में खोजें',
     showAll: 'सभी अनुरोध देखें',
     filters: {
