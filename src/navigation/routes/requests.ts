@@ -15,7 +15,7 @@ export type RequestParams = {
     advocateId: string;
     subject?: string;
     practiceArea?: string;
-    /** A sent or withdrawn request that the form starts from. */
+    /** An unanswered or withdrawn request that the form starts from. */
     replacedRequest?: { id: string; values: ContactRequestValues };
   };
   MyRequests: undefined;
