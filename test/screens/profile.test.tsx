@@ -138,6 +138,15 @@ describe('Profile Editor', () => {
     expect(profile).toMatchObject({ displayName: 'Rutuja Deshmukh', visible: true });
   });
 
+  test.each([
+    ['verified', 2],
+    ['draft', 0],
+  ] as const)('a %s profile has %i hints about a new check', async (status, hintCount) => {
+    await renderEditor(status);
+
+    expect(screen.queryAllByText(/needs an editor’s check/)).toHaveLength(hintCount);
+  });
+
   test('a new name warns that visibility must be turned on again', async () => {
     await renderEditor('verified');
 

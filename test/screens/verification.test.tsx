@@ -325,6 +325,16 @@ describe("another editor's decision", () => {
     await waitFor(() => expect(screen.queryByText('Meera Kulkarni')).toBeNull());
   });
 
+  test('is named after Approve in a review opened outside the pending list', async () => {
+    const profile = addProfile();
+    await renderReview(profile);
+    refuseProfile(standIn.state, profile, 'reject', 'Not on the roll.');
+
+    await pressControl('Approve');
+
+    expect(await screen.findByText('An editor has already rejected this profile.')).toBeVisible();
+  });
+
   test('is named when a stale row of the pending list opens', async () => {
     const profile = addProfile();
     await renderQueue();

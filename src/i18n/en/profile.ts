@@ -23,6 +23,8 @@ export const profile = {
   },
   hints: {
     displayName: 'As it appears on your enrolment certificate',
+    verifiedName: 'A new name needs an editor’s check',
+    verifiedEnrolment: 'A new council, number or year needs an editor’s check.',
     bio: 'Facts only: no claims of success or fees',
     practiceAreas: 'Choose 1 to {{max}}. The first two show in search.',
     courts: 'One court on each line',

@@ -25,6 +25,8 @@ export const profile: typeof english = {
   },
   hints: {
     displayName: 'जैसा आपके एनरोलमेंट सर्टिफ़िकेट पर है',
+    verifiedName: 'नया नाम एडिटर फिर से जाँचेंगे',
+    verifiedEnrolment: 'काउंसिल, नंबर या साल बदलने पर एडिटर फिर से जाँचेंगे।',
     bio: 'सिर्फ़ तथ्य: जीत के दावे या फ़ीस नहीं',
     practiceAreas: '1 से {{max}} चुनें। पहले दो खोज में दिखते हैं।',
     courts: 'हर लाइन में एक अदालत',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CouncilConflictNotice } from '../../../components/directory/CouncilConflictNotice';
 import { YearConflictNotice } from '../../../components/directory/YearConflictNotice';
+import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { SelectField } from '../../../components/ui/SelectField';
@@ -34,6 +35,11 @@ export function EnrolmentFields({ form, profile, referenceData }: FieldGroupProp
   return (
     <Card>
       <SectionTitle title={t('profile.sections.enrolment')} />
+      {profile.status === 'verified' && (
+        <AppText variant="caption" color="textSecondary">
+          {t('profile.hints.verifiedEnrolment')}
+        </AppText>
+      )}
       <SelectField
         label={t('profile.fields.barCouncil')}
         hint={t('profile.hints.barCouncil')}

@@ -18,7 +18,11 @@ export function IntroductionFields({ form, profile }: FieldGroupProps): ReactEle
         nextField="bio"
         kind="name"
         label={t('profile.fields.displayName')}
-        hint={t('profile.hints.displayName')}
+        hint={t(
+          profile.status === 'verified'
+            ? 'profile.hints.verifiedName'
+            : 'profile.hints.displayName',
+        )}
       />
       <FormTextField
         form={form}

@@ -98,7 +98,7 @@ export function DecisionFooter({
 
   return (
     <Footer>
-      {conflictMessage && <Notice tone="warning" message={conflictMessage} />}
+      {conflictMessage && <Notice tone="info" message={conflictMessage} />}
       {!sheetAction && !(isDecided && isStatusConflict) && <ErrorNotice error={error} />}
       <Row wrap>
         {isDecided && (
