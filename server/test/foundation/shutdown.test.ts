@@ -1,19 +1,12 @@
-import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { accounts } from '../../src/db/schema/accounts.js';
 import { createAccount } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
+import { countBlockedQueries } from '../support/locks.js';
 import { ServerProcess } from '../support/server-process.js';
 
 const app = await createTestApp();
 const WAIT_OPTIONS = { timeout: 30_000 };
-
-function countBlockedQueries() {
-  return app.db.$count(
-    sql`pg_stat_activity`,
-    sql`datname = current_database() and wait_event_type = 'Lock'`,
-  );
-}
 
 test('SIGTERM refuses new requests, finishes the one in progress and exits with 0', async () => {
   const { databaseUrl, storageDirectory, smtpUrl } = app.config;
@@ -30,7 +23,7 @@ test('SIGTERM refuses new requests, finishes the one in progress and exits with 
   const { response, exitCode } = await app.db.transaction(async (tx) => {
     await tx.select().from(accounts).for('update');
     const response = fetch(`${server.url}/me/deletion`, { method: 'POST', headers });
-    await vi.waitUntil(async () => (await countBlockedQueries()) > 0, WAIT_OPTIONS);
+    await vi.waitUntil(async () => (await countBlockedQueries(app)) > 0, WAIT_OPTIONS);
     const exitCode = server.stop('SIGTERM');
     await vi.waitUntil(async () => !(await server.isHealthy()), WAIT_OPTIONS);
     return { response, exitCode };

@@ -2,6 +2,10 @@ import type { Notification } from '../mail/queue.js';
 
 export const messages = {
   notFound: { en: "We couldn't find this deletion request.", hi: 'डेटा हटाने का यह अनुरोध नहीं मिला।' },
+  sharedRequest: {
+    en: 'You have been in contact with this person, so another editor must handle this request.',
+    hi: 'आपका इनसे संपर्क रहा है, इसलिए यह अनुरोध कोई दूसरे एडिटर ही पूरा कर सकते हैं।',
+  },
 };
 
 export const erasureMail: Notification = {

@@ -27,6 +27,17 @@ export function buildReportCounts(
   };
 }
 
+/** A suspension locks its report, then the account. Erasure must use the same order, or they deadlock. */
+export async function lockReports(tx: Transaction, accountId: string): Promise<void> {
+  await tx
+    .select({ id: reports.id })
+    .from(reports)
+    .innerJoin(contactRequests, eq(contactRequests.id, reports.requestId))
+    .where(hasParty(accountId))
+    .orderBy(reports.id)
+    .for('update', { of: reports });
+}
+
 /** Logs each report that erasing `accountId` removes undecided. A decided one has its entry already. */
 export async function recordErasedReports(
   tx: Transaction,

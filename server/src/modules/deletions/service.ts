@@ -15,8 +15,9 @@ import { eraseAuthorNames } from '../blogs/author-names.js';
 import type { Mail } from '../mail/mailer.js';
 import { cancelQueuedMail } from '../mail/queue.js';
 import { hideProfile } from '../profiles/queries.js';
+import { assertImpartialEditor } from './impartiality.js';
 import { erasureMail, messages } from './messages.js';
-import { buildReportCounts, recordErasedReports } from './reports.js';
+import { buildReportCounts, lockReports, recordErasedReports } from './reports.js';
 import type { DeletionQueueItem, DeletionQueueQuery, DeletionRequest } from './schemas.js';
 
 /** Ends all sessions and hides the profile. An editor erases the data later. */
@@ -78,6 +79,8 @@ async function eraseAccount(
   editor: Caller,
   accountId: string,
 ): Promise<AccountRow> {
+  await assertImpartialEditor(tx, editor, accountId);
+  await lockReports(tx, accountId);
   await recordErasedReports(tx, editor, accountId);
   await eraseAuthorNames(tx, accountId);
   const account = getOnlyRow(
