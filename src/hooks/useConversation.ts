@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
@@ -5,6 +6,7 @@ import { useEffect, useState } from 'react';
 import { MESSAGE_POLL_INTERVAL_MS } from '../constants/requests';
 import { callApi } from '../services/api/client';
 import { getMessageDraftKey } from '../services/requests/draftKeys';
+import { findUnloadedMessage } from '../services/requests/lastMessage';
 import {
   containsMessage,
   findLastAttempt,
@@ -13,6 +15,7 @@ import {
   type MessagePage,
 } from '../services/requests/postMessages';
 import { getMessagesKey } from '../services/requests/queryKeys';
+import { listCachedMessages } from '../services/requests/requestCopies';
 import { readDraft, saveDraft } from '../stores/draftStore';
 import { showError } from '../stores/feedbackStore';
 import {
@@ -22,9 +25,16 @@ import {
   type OutboxMessage,
 } from '../stores/outboxStore';
 import { useIsOnline } from './useIsOnline';
-import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import {
+  prefetchPages,
+  usePagedQuery,
+  type PagedQuery,
+  type PagedQueryOptions,
+} from './usePagedQuery';
 import { usePolling } from './usePolling';
-import { invalidateRequests } from './useRequests';
+import { invalidateRequests, type ContactRequest } from './useRequests';
+
+const MAX_PREFETCH_COUNT = 10;
 
 export type MessageQuery = PagedQuery<MessagePage>;
 
@@ -40,14 +50,33 @@ interface MessageDraft {
   sendDraft: () => void;
 }
 
-/** Lists a request's messages, newest first. */
-export function useMessages(id: string): MessageQuery {
-  return usePagedQuery({
+function getMessageQueryOptions(id: string): PagedQueryOptions<MessagePage> {
+  return {
     queryKey: getMessagesKey(id),
     fetchPage: (cursor, signal) =>
       callApi('GET /requests/{id}/messages', { params: { id }, query: { cursor }, signal }),
-    ...usePolling(MESSAGE_POLL_INTERVAL_MS),
-  });
+  };
+}
+
+/** Lists a request's messages, newest first. */
+export function useMessages(id: string): MessageQuery {
+  return usePagedQuery({ ...getMessageQueryOptions(id), ...usePolling(MESSAGE_POLL_INTERVAL_MS) });
+}
+
+/** Loads the unread messages of a list's first rows for offline reading. They stay unread. */
+export function usePrefetchUnreadMessages(requests: ContactRequest[]): void {
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (!isOnline) return;
+    const unreadRequests = requests.filter(
+      ({ unreadCount, lastMessage }) => unreadCount > 0 && lastMessage,
+    );
+    for (const request of unreadRequests.slice(0, MAX_PREFETCH_COUNT)) {
+      if (findUnloadedMessage(request, listCachedMessages(request.id))) {
+        prefetchPages(getMessageQueryOptions(request.id));
+      }
+    }
+  }, [requests, isOnline]);
 }
 
 /** The message that is being typed. The phone keeps it until it is sent or erased. */
@@ -103,12 +132,32 @@ export function useUnsentMessages(
 /** Marks the conversation as read up to `receivedMessageId`. */
 export function useMarkMessagesRead(id: string, receivedMessageId: string | undefined): void {
   const isOnline = useIsOnline();
+  // A list further up the stack may prefetch messages into a conversation that it covers.
+  const isFocused = useIsFocused();
   const { mutate: markRead } = useMutation({
     mutationFn: (messageId: string) =>
       callApi('POST /requests/{id}/messages/read', { params: { id }, body: { messageId } }),
     onSuccess: invalidateRequests,
   });
   useEffect(() => {
-    if (receivedMessageId && isOnline) markRead(receivedMessageId);
-  }, [receivedMessageId, isOnline, markRead]);
+    if (receivedMessageId && isOnline && isFocused) markRead(receivedMessageId);
+  }, [receivedMessageId, isOnline, isFocused, markRead]);
+}
+
+/** Returns the oldest of the messages that were unread when the screen opened, once it is loaded. */
+export function useFirstUnreadMessage(
+  request: ContactRequest,
+  messages: ConversationMessage[],
+  hasEarlierMessages: boolean,
+): ConversationMessage | undefined {
+  const [openedRequest] = useState(request);
+  if (findUnloadedMessage(openedRequest, messages)) return undefined;
+  const { unreadCount, lastActivityAt } = openedRequest;
+  const unreadMessages = messages
+    .filter(({ createdAt }) => createdAt <= lastActivityAt)
+    .slice(0, unreadCount);
+  // `unreadCount` includes an unread decision, so it can exceed the number of messages.
+  return unreadMessages.length < unreadCount && hasEarlierMessages
+    ? undefined
+    : unreadMessages.at(-1);
 }

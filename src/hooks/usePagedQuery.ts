@@ -1,10 +1,14 @@
 import {
   keepPreviousData,
+  noop,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+
+import { queryClient } from '../services/api/queryClient';
 
 export interface ListPage {
   items: unknown[];
@@ -13,7 +17,7 @@ export interface ListPage {
 
 export type PagedQuery<Page extends ListPage> = UseInfiniteQueryResult<InfiniteData<Page>>;
 
-interface PagedQueryOptions<Page> {
+export interface PagedQueryOptions<Page> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page>;
   /** Shows the previous key's rows while a new key loads, as a search should. */
@@ -22,18 +26,35 @@ interface PagedQueryOptions<Page> {
   refetchInterval?: number | false;
 }
 
-export function usePagedQuery<Page extends ListPage>({
+function toInfiniteOptions<Page extends ListPage>({
   fetchPage,
   keepsPreviousRows = false,
   ...options
-}: PagedQueryOptions<Page>): PagedQuery<Page> {
-  return useInfiniteQuery<Page, Error, InfiniteData<Page>, QueryKey, string | undefined>({
+}: PagedQueryOptions<Page>): UseInfiniteQueryOptions<
+  Page,
+  Error,
+  InfiniteData<Page>,
+  QueryKey,
+  string | undefined
+> {
+  return {
     ...options,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepsPreviousRows ? keepPreviousData : undefined,
-  });
+  };
+}
+
+export function usePagedQuery<Page extends ListPage>(
+  options: PagedQueryOptions<Page>,
+): PagedQuery<Page> {
+  return useInfiniteQuery(toInfiniteOptions(options));
+}
+
+/** Loads the first page, or reloads the cached pages. An error stays in the query's state. */
+export function prefetchPages<Page extends ListPage>(options: PagedQueryOptions<Page>): void {
+  queryClient.infiniteQuery(toInfiniteOptions(options)).catch(noop);
 }
 
 export function listPageItems<Page extends ListPage>(

@@ -17,6 +17,17 @@ export const conversation = {
   sentCount_other: '{{count}} messages sent',
   outdated: 'We could not check for new messages. Trying again…',
   linkActions: { phone: 'Call {{target}}', email: 'Email {{target}}', web: 'Open {{target}}' },
+  draft: 'Draft: {{text}}',
+  offlineList: {
+    onlyStored: 'These are the requests on this phone',
+    noneStored: 'None found on this phone',
+    hint: 'Any others will load when you are back online.',
+  },
   deleteTitle: 'Delete this message?',
   deleteMessage: 'It has not been sent, and its text will be lost.',
+  earlierMissing: 'Earlier messages are not on this phone',
+  possiblyMissing: 'Messages may be missing here',
+  missingHint: 'They will load when you are back online.',
+  excerptCaption: 'Start of the message · {{time}}',
+  unreadDivider: 'New messages',
 };

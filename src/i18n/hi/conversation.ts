@@ -23,6 +23,17 @@ export const conversation: typeof english = {
     email: '{{target}} को ईमेल करें',
     web: '{{target}} खोलें',
   },
+  draft: 'ड्राफ़्ट: {{text}}',
+  offlineList: {
+    onlyStored: 'इस फ़ोन में इतने ही अनुरोध हैं',
+    noneStored: 'इस फ़ोन में कोई नहीं मिला',
+    hint: 'और अनुरोध होंगे, तो इंटरनेट आते ही लोड हो जाएँगे।',
+  },
   deleteTitle: 'यह संदेश मिटा दें?',
   deleteMessage: 'यह भेजा नहीं गया है, और जो लिखा है वह मिट जाएगा।',
+  earlierMissing: 'पुराने संदेश इस फ़ोन में नहीं हैं',
+  possiblyMissing: 'यहाँ कुछ संदेश छूटे हो सकते हैं',
+  missingHint: 'इंटरनेट आते ही वे लोड हो जाएँगे।',
+  excerptCaption: 'संदेश की शुरुआत · {{time}}',
+  unreadDivider: 'नए संदेश',
 };

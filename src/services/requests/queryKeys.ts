@@ -3,6 +3,7 @@ import type { QueryKey } from '@tanstack/react-query';
 export const OWN_REQUESTS_KEY = ['requests', 'mine'];
 export const INBOX_KEY = ['requests', 'inbox'];
 export const DETAILS_KEY = ['requests', 'detail'];
+export const UNREAD_COUNTS_KEY = ['requests', 'unread'];
 export const MESSAGES_KEY = ['messages'];
 
 export function getRequestKey(requestId: string): string[] {

@@ -4,13 +4,14 @@ import {
   type QueryCacheNotifyEvent,
   type QueryKey,
 } from '@tanstack/react-query';
+import { compareDesc } from 'date-fns/compareDesc';
 
 import { saveDraft } from '../../stores/draftStore';
 import { showError } from '../../stores/feedbackStore';
 import { removeFromOutbox } from '../../stores/outboxStore';
 import { hasErrorCode } from '../api/ApiError';
 import { queryClient } from '../api/queryClient';
-import type { ResponseOf } from '../api/types';
+import type { ItemOf, ResponseOf } from '../api/types';
 import { getMessageDraftKey, getRequestDraftKey } from './draftKeys';
 import {
   DETAILS_KEY,
@@ -24,6 +25,7 @@ import {
 } from './queryKeys';
 
 type ContactRequest = ResponseOf<'GET /requests/{id}'>;
+type MessageList = InfiniteData<ResponseOf<'GET /requests/{id}/messages'>>;
 type RequestList = InfiniteData<ResponseOf<'GET /inbox'>>;
 
 function getCachedLists(): [QueryKey, RequestList | undefined][] {
@@ -34,12 +36,25 @@ function listRows(list: RequestList | undefined): ContactRequest[] {
   return list?.pages.flatMap((page) => page.items) ?? [];
 }
 
-function listCachedRequests(): ContactRequest[] {
+function listCachedCopies(): ContactRequest[] {
   const details = queryClient.getQueriesData<ContactRequest>({ queryKey: DETAILS_KEY });
   return [
     ...details.flatMap(([, request]) => request ?? []),
     ...getCachedLists().flatMap(([, list]) => listRows(list)),
   ];
+}
+
+/** Lists each cached request once, most recently active first. */
+export function listCachedRequests(): ContactRequest[] {
+  const requestsById = new Map(listCachedCopies().map((request) => [request.id, request]));
+  return [...requestsById.values()].sort((first, second) =>
+    compareDesc(first.lastActivityAt, second.lastActivityAt),
+  );
+}
+
+export function listCachedMessages(requestId: string): ItemOf<'GET /requests/{id}/messages'>[] {
+  const data = queryClient.getQueryData<MessageList>(getMessagesKey(requestId));
+  return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
 function updateLists(updateRows: (rows: ContactRequest[]) => ContactRequest[]): void {
@@ -102,7 +117,7 @@ function removeUnlistedCopies(queryKey: QueryKey, list: RequestList): void {
   const rows = listRows(list);
   const listedIds = new Set(rows.map(({ id }) => id));
   const boundary = list.pages.at(-1)?.nextCursor ? rows.at(-1)?.lastActivityAt : undefined;
-  for (const request of listCachedRequests()) {
+  for (const request of listCachedCopies()) {
     const isInLoadedRange = !boundary || request.lastActivityAt > boundary;
     if (isInLoadedRange && belongsToList(request, queryKey) && !listedIds.has(request.id)) {
       removeCopies(request.id);

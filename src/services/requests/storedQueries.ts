@@ -14,6 +14,7 @@ import {
   MESSAGES_KEY,
   OWN_REQUESTS_KEY,
   parseInboxKey,
+  UNREAD_COUNTS_KEY,
 } from './queryKeys';
 
 export type StoredQuery = DehydratedState['queries'][number];
@@ -28,6 +29,7 @@ export const STORAGE_RULES: StorageRule[] = [
   { prefix: OWN_REQUESTS_KEY, maxPageCount: 3 },
   { prefix: INBOX_KEY, maxPageCount: 3 },
   { prefix: DETAILS_KEY },
+  { prefix: UNREAD_COUNTS_KEY },
   { prefix: MESSAGES_KEY, maxPageCount: 2 },
 ];
 

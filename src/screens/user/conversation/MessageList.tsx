@@ -11,6 +11,7 @@ import { Column } from '../../../components/ui/Stack';
 import { SPACING } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import {
+  useFirstUnreadMessage,
   useMarkMessagesRead,
   useUnsentMessages,
   type MessageQuery,
@@ -19,6 +20,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { listPageItems, loadNextPage } from '../../../hooks/usePagedQuery';
 import type { ContactRequest } from '../../../hooks/useRequests';
 import { hasErrorCode } from '../../../services/api/ApiError';
+import { findUnloadedMessage, type DisplayedMessage } from '../../../services/requests/lastMessage';
 import { formatDate } from '../../../utils/formatDate';
 import { MessageRow } from './MessageRow';
 import { UnsentMessageRow } from './UnsentMessageRow';
@@ -62,6 +64,18 @@ function ConversationStart({
   );
 }
 
+function MissingMessagesNotice({ title }: { title: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-offline-outline"
+      title={title}
+      message={t('conversation.missingHint')}
+    />
+  );
+}
+
 /** The list is inverted: its header is at the bottom of the screen, and its footer at the top. */
 export function MessageList({ request, query }: MessageListProps): ReactElement {
   const { t } = useTranslation();
@@ -69,9 +83,9 @@ export function MessageList({ request, query }: MessageListProps): ReactElement 
   const messages = useMemo(() => listPageItems(data), [data]);
   const unsentMessages = useUnsentMessages(request.id, messages);
   const failedMessages = unsentMessages.filter(({ isSending }) => !isSending);
-  // Offline, the banner already says why the stored messages may be out of date.
-  const isOutdated =
-    useIsOnline() && query.isRefetchError && !hasErrorCode(query.error, 'unreachable');
+  const unloadedMessage = findUnloadedMessage(request, messages);
+  const firstUnreadMessage = useFirstUnreadMessage(request, messages, hasNextPage);
+  const isOffline = !useIsOnline() || hasErrorCode(query.error, 'unreachable');
   const [newestMessage] = messages;
   const unansweredMessage =
     newestMessage?.senderSide === request.callerSide ? undefined : newestMessage;
@@ -84,6 +98,13 @@ export function MessageList({ request, query }: MessageListProps): ReactElement 
     if (newestUnsentId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [newestUnsentId]);
 
+  function isFirstOfDay(
+    { createdAt }: DisplayedMessage,
+    previousMessage?: DisplayedMessage,
+  ): boolean {
+    return !isSameDay(createdAt, (previousMessage ?? request).createdAt);
+  }
+
   return (
     <FlatList
       inverted
@@ -93,33 +114,45 @@ export function MessageList({ request, query }: MessageListProps): ReactElement 
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       onEndReached={() => loadNextPage(query)}
-      renderItem={({ item, index }) => {
-        const previousDate = messages[index + 1]?.createdAt ?? request.createdAt;
-        return (
-          <MessageRow
-            request={request}
-            message={item}
-            showsDate={!isSameDay(item.createdAt, previousDate)}
-          />
-        );
-      }}
+      renderItem={({ item, index }) => (
+        <MessageRow
+          request={request}
+          message={item}
+          showsDate={isFirstOfDay(item, messages[index + 1])}
+          isFirstUnread={item === firstUnreadMessage}
+        />
+      )}
       ListHeaderComponent={
         <Column gap="sm">
-          {isOutdated && <Notice tone="warning" message={t('conversation.outdated')} />}
+          {isOffline && unloadedMessage && (
+            <MissingMessagesNotice title={t('conversation.possiblyMissing')} />
+          )}
+          {unloadedMessage && (
+            <MessageRow
+              request={request}
+              message={unloadedMessage}
+              showsDate={isFirstOfDay(unloadedMessage, newestMessage)}
+            />
+          )}
+          {!isOffline && query.isRefetchError && (
+            <Notice tone="warning" message={t('conversation.outdated')} />
+          )}
           {unsentMessages.map((message) => (
             <UnsentMessageRow key={message.id} message={message} failedMessages={failedMessages} />
           ))}
         </Column>
       }
       ListFooterComponent={
-        data && !hasNextPage ? (
+        <Column gap="sm">
           <ConversationStart
             request={request}
-            isEmpty={messages.length + unsentMessages.length === 0}
+            isEmpty={!unloadedMessage && messages.length + unsentMessages.length === 0}
           />
-        ) : (
-          <NextPagePlaceholder query={query} />
-        )
+          {isOffline && hasNextPage && (
+            <MissingMessagesNotice title={t('conversation.earlierMissing')} />
+          )}
+          {!isOffline && (!data || hasNextPage) && <NextPagePlaceholder query={query} />}
+        </Column>
       }
     />
   );

@@ -8,19 +8,27 @@ import { AppText } from '../../../components/ui/AppText';
 import { Column } from '../../../components/ui/Stack';
 import { SPACING } from '../../../constants/theme';
 import type { ContactRequest } from '../../../hooks/useRequests';
-import type { ConversationMessage } from '../../../services/requests/postMessages';
+import type { DisplayedMessage } from '../../../services/requests/lastMessage';
 import { getCounterpart } from '../../../utils/counterpart';
 import { formatDate, formatTime } from '../../../utils/formatDate';
+import { UnreadDivider } from './UnreadDivider';
 
 interface MessageRowProps {
   request: ContactRequest;
-  message: Pick<ConversationMessage, 'senderSide' | 'text' | 'createdAt'>;
+  message: DisplayedMessage;
   showsDate: boolean;
+  isFirstUnread?: boolean;
 }
 
-export function MessageRow({ request, message, showsDate }: MessageRowProps): ReactElement {
+export function MessageRow({
+  request,
+  message,
+  showsDate,
+  isFirstUnread = false,
+}: MessageRowProps): ReactElement {
   const { t } = useTranslation();
-  const { createdAt } = message;
+  const { text, createdAt, isTruncated } = message;
+  const time = formatTime(createdAt);
   const isOwnMessage = message.senderSide === request.callerSide;
   return (
     <Column>
@@ -29,12 +37,14 @@ export function MessageRow({ request, message, showsDate }: MessageRowProps): Re
           {isToday(createdAt) ? t('conversation.today') : formatDate(createdAt)}
         </AppText>
       )}
+      {isFirstUnread && <UnreadDivider />}
       <MessageBubble
-        hasLinks
+        // A truncated number or address would open the wrong target.
+        hasLinks={!isTruncated}
         variant={isOwnMessage ? 'sent' : 'received'}
         senderName={isOwnMessage ? t('conversation.you') : getCounterpart(request).name}
-        text={message.text}
-        caption={formatTime(createdAt)}
+        text={isTruncated ? `${text}…` : text}
+        caption={isTruncated ? t('conversation.excerptCaption', { time }) : time}
       />
     </Column>
   );
