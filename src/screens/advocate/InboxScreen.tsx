@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
-import { RequestCard } from '../../components/requests/RequestCard';
+import { RequestList } from '../../components/requests/RequestList';
 import { ChoiceBar } from '../../components/ui/ChoiceBar';
-import { PagedList } from '../../components/ui/PagedList';
 import { SearchField } from '../../components/ui/SearchField';
 import { StateCard } from '../../components/ui/StateCard';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useInbox, type InboxFilter } from '../../hooks/useRequestLists';
+import { isInInbox } from '../../services/requests/listRules';
+import { listCachedMessages } from '../../services/requests/requestCopies';
 
 const FILTERS: InboxFilter[] = [undefined, 'unread', 'pending', 'accepted', 'archived'];
 
@@ -59,19 +59,13 @@ function EmptyInbox({ filter, searchText, onClearFilter }: EmptyInboxProps): Rea
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<InboxFilter>();
-  const [typedText, setTypedText] = useState('');
-  // The field is blank and disabled while offline, so its text must not hide the stored rows.
-  const searchText = useIsOnline() ? typedText : '';
+  const [searchText, setSearchText] = useState('');
   const query = useInbox(filter, searchText);
 
   return (
     <Screen>
       <GradientHeader hasBackButton title={t('requests.inbox')}>
-        <SearchField
-          needsConnection
-          placeholder={t('requests.list.searchPlaceholder')}
-          onSearch={setTypedText}
-        />
+        <SearchField placeholder={t('requests.list.searchPlaceholder')} onSearch={setSearchText} />
       </GradientHeader>
       <ChoiceBar
         options={FILTERS}
@@ -79,10 +73,12 @@ export function InboxScreen(): ReactElement {
         getLabel={(option) => t(`requests.list.filters.${option ?? 'all'}`)}
         onChange={setFilter}
       />
-      <PagedList
+      <RequestList
         key={`${filter}/${searchText}`}
         query={query}
-        renderItem={({ item }) => <RequestCard request={item} />}
+        isListed={(request) =>
+          isInInbox(request, listCachedMessages(request.id), { filter, q: searchText })
+        }
         emptyState={
           <EmptyInbox
             filter={filter}

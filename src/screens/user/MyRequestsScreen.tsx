@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
-import { RequestCard } from '../../components/requests/RequestCard';
-import { PagedList } from '../../components/ui/PagedList';
+import { RequestList } from '../../components/requests/RequestList';
 import { StateCard } from '../../components/ui/StateCard';
 import { useOwnRequests } from '../../hooks/useRequestLists';
 import { openTab } from '../../navigation/actions';
+import { isInOwnRequests } from '../../services/requests/listRules';
 
 export function MyRequestsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -15,9 +15,9 @@ export function MyRequestsScreen(): ReactElement {
   return (
     <Screen>
       <GradientHeader hasBackButton title={t('requests.myRequests')} />
-      <PagedList
+      <RequestList
         query={query}
-        renderItem={({ item }) => <RequestCard request={item} />}
+        isListed={isInOwnRequests}
         emptyState={
           <StateCard
             icon="chatbubbles-outline"
