@@ -5,10 +5,10 @@ import { navigationRef } from './actions';
 
 type RequestListName = 'MyRequests' | 'Inbox';
 
-/** Opens the conversation once it has a message, and the request's detail before that. */
-export function openRequest(request: ContactRequest): void {
+/** Opens the conversation once it has a message or unsent text, and the detail before that. */
+export function openRequest(request: ContactRequest, hasUnsentText = false): void {
   cacheRequest(request);
-  navigationRef.navigate(request.lastMessage ? 'Conversation' : 'RequestDetail', {
+  navigationRef.navigate(request.lastMessage || hasUnsentText ? 'Conversation' : 'RequestDetail', {
     requestId: request.id,
   });
 }

@@ -2,7 +2,7 @@ import { createAccountStore, saveChanges, waitForHydration } from './persistence
 import { createSessionCheck } from './sessionCheck';
 
 /** Unsaved text by key. A draft is the JSON values of a form, or the text of a message. */
-const useDraftStore = createAccountStore<{ drafts: Record<string, unknown> }>({
+export const useDraftStore = createAccountStore<{ drafts: Record<string, unknown> }>({
   name: 'drafts',
   version: 1,
   initialState: { drafts: {} },

@@ -7,7 +7,7 @@ import {
   addMessage,
   type RequestOptions,
 } from '../../dev/standIn/requestFactories';
-import { MESSAGE_POLL_INTERVAL_MS } from '../../src/constants/requests';
+import { MESSAGE_POLL_INTERVAL_MS, REQUEST_POLL_INTERVAL_MS } from '../../src/constants/requests';
 import { signOut } from '../../src/hooks/useAuth';
 import { applyRequestChange } from '../../src/hooks/useRequests';
 import { navigationRef } from '../../src/navigation/actions';
@@ -15,7 +15,7 @@ import { callApi } from '../../src/services/api/client';
 import { countDrafts } from '../../src/stores/draftStore';
 import { addToOutbox, useOutboxStore } from '../../src/stores/outboxStore';
 import { expectAccessibleControls } from '../support/accessibility';
-import { pressControl } from '../support/interactions';
+import { fillFields, pressControl } from '../support/interactions';
 import { loseNextResponse } from '../support/loseNextResponse';
 import { relaunchApp } from '../support/relaunchApp';
 import { failRoute, renderApp, services, setSwitches, standIn } from '../support/renderApp';
@@ -53,6 +53,38 @@ test('opening a conversation marks it as read', async () => {
 
   await waitFor(() => expect(standIn.state.requests[0]?.internal.unreadIds.user).toEqual([]));
   expectAccessibleControls();
+});
+
+describe('the unread divider', () => {
+  /** The list is inverted, so its rows are in the tree newest first. */
+  function listRowTexts() {
+    return screen
+      .getAllByText(/^(New messages|Any receipts\?|First|Second)$/)
+      .flatMap(({ props }) => props.children);
+  }
+
+  test('stays above the first message that was unread on opening', async () => {
+    const { advocate, requestId } = await renderConversation();
+    await act(() => jest.advanceTimersByTimeAsync(MESSAGE_POLL_INTERVAL_MS));
+    await pressControl('Back');
+    for (const text of ['First', 'Second']) addMessage(standIn.state, advocate, requestId, text);
+    await act(() => jest.advanceTimersByTimeAsync(REQUEST_POLL_INTERVAL_MS));
+
+    await pressControl(/2 unread/);
+    await act(() => jest.advanceTimersByTimeAsync(MESSAGE_POLL_INTERVAL_MS));
+
+    expect(listRowTexts()).toEqual(['Second', 'New messages', 'First', 'Any receipts?']);
+  });
+
+  test('is absent once everything was read', async () => {
+    await renderConversation();
+    await act(() => jest.advanceTimersByTimeAsync(MESSAGE_POLL_INTERVAL_MS));
+    await pressControl('Back');
+
+    await pressControl(/, Accepted,/);
+
+    expect(listRowTexts()).toEqual(['Any receipts?']);
+  });
 });
 
 test('a sent message appears once and empties the field', async () => {
@@ -140,6 +172,25 @@ describe('a half-typed message', () => {
 
     await pressControl('Back');
     await pressControl(/, Accepted,/);
+
+    expect(await screen.findByDisplayValue('Yes, tw')).toBeOnTheScreen();
+  });
+
+  test("is the preview of its request's row", async () => {
+    await typeDraft();
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Draft: Yes, tw')).toBeOnTheScreen();
+  });
+
+  test('opens from its row although the conversation has no message', async () => {
+    const { user, requestId } = addAcceptedRequest(standIn.state);
+    await renderApp({ signedInAs: user, screen: 'Conversation', params: { requestId } });
+    await fillFields({ 'Write a message': 'Yes, tw' });
+    await relaunchApp({ screen: 'MyRequests' });
+
+    await pressControl(/Draft: Yes, tw$/);
 
     expect(await screen.findByDisplayValue('Yes, tw')).toBeOnTheScreen();
   });

@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 import { CONTACT_METHOD_ICONS } from '../../constants/requests';
 import type { ContactRequest } from '../../hooks/useRequests';
 import { openRequest } from '../../navigation/requestActions';
+import { getMessageDraftKey } from '../../services/requests/draftKeys';
+import { useDraftStore } from '../../stores/draftStore';
 import { useOutboxStore } from '../../stores/outboxStore';
 import { getCounterpart } from '../../utils/counterpart';
 import { formatRecentDate } from '../../utils/formatDate';
@@ -23,9 +25,17 @@ export function RequestCard({ request }: { request: ContactRequest }): ReactElem
   const hasUnsentMessage = useOutboxStore(({ messages }) =>
     messages.some(({ requestId }) => requestId === request.id),
   );
+  const draft = useDraftStore(
+    ({ drafts }) => drafts[getMessageDraftKey(request.id)] as string | undefined,
+  );
   const date = formatRecentDate(request.lastActivityAt);
-  const text = (lastMessage?.excerpt ?? request.message).replace(/\s+/g, ' ');
+  const text = lastMessage?.excerpt ?? request.message;
   const isOwnMessage = lastMessage?.senderSide === request.callerSide;
+  const messagePreview = isOwnMessage ? t('requests.list.ownMessage', { text }) : text;
+  // A closed conversation has no field in which to finish or erase its draft.
+  const draftPreview =
+    draft && request.contactState === 'open' ? t('conversation.draft', { text: draft }) : null;
+  const previewColor = unreadCount > 0 ? 'text' : 'textSecondary';
   const unreadLabel = unreadCount > 0 && t('common.unreadCount', { count: unreadCount });
   const pills = listStatusPills(request, t);
   if (request.callerSide === 'advocate' && request.contactState === 'open') {
@@ -36,12 +46,19 @@ export function RequestCard({ request }: { request: ContactRequest }): ReactElem
     });
   }
   if (hasUnsentMessage) pills.push({ label: t('requests.list.unsentMessage'), tone: 'error' });
-  const labelParts = [name, subject, ...pills.map(({ label }) => label), unreadLabel, date];
+  const labelParts = [
+    name,
+    subject,
+    ...pills.map(({ label }) => label),
+    unreadLabel,
+    date,
+    draftPreview,
+  ];
 
   return (
     <PressableCard
       label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => openRequest(request)}
+      onPress={() => openRequest(request, hasUnsentMessage || draftPreview !== null)}
     >
       <Row gap="md">
         <Avatar name={name} photoUrl={listing?.thumbnailUrl} isVerified={listing !== null} />
@@ -54,10 +71,10 @@ export function RequestCard({ request }: { request: ContactRequest }): ReactElem
           </AppText>
           <AppText
             variant="caption"
-            color={unreadCount > 0 ? 'text' : 'textSecondary'}
+            color={draftPreview ? 'error' : previewColor}
             numberOfLines={1}
           >
-            {isOwnMessage ? t('requests.list.ownMessage', { text }) : text}
+            {(draftPreview ?? messagePreview).replace(/\s+/g, ' ')}
           </AppText>
         </Column>
       </Row>
