@@ -56,7 +56,14 @@ const ipc = createCopy({
 const bns = createCopy({
   shortNames: ['BNS'],
   sections: [
-    { number: '318', text: SUBSECTIONS, counterparts: buildCounterparts('IPC', '420', '318(4)') },
+    {
+      number: '318',
+      text: SUBSECTIONS,
+      counterparts: [
+        ...buildCounterparts('IPC', '415', '318(1)'),
+        ...buildCounterparts('IPC', '420', '318(4)'),
+      ],
+    },
   ],
 });
 const cpc = createCopy({
@@ -101,6 +108,8 @@ test.each([
   ['धारा 420', ['IPC 420', 'BNS 318(4)']],
   ['sec 420 ipc', ['IPC 420', 'BNS 318(4)']],
   ['420/406 ipc', ['IPC 406', 'IPC 420', 'BNS 318(4)']],
+  ['415/420 ipc', ['IPC 415', 'IPC 420', 'BNS 318(1), 318(4)']],
+  ['318(1)/318(4) BNS', ['BNS 318(1), 318(4)', 'IPC 415', 'IPC 420']],
   ['406 IPC and 138 NI Act', ['NI Act 138', 'IPC 406']],
   ['138 Companies Act', []],
   ['35', ['Limitation Act 35', 'Limitation Act 35']],

@@ -37,22 +37,24 @@ export function readCitations(text: string): CitationReading[] {
   return (isList ? parts : [readTypedCitation(query)]).flatMap((readings) => readings.reverse());
 }
 
-/** Returns "318(4)" if `readings` cite section `number` of `act`, by its name or with no name. */
-export function findCitedProvision(
+/** Returns each part ("318(4)") of section `number` that `readings` cite, in `act` or in no act. */
+export function listCitedProvisions(
   readings: CitationReading[],
   act: ActNames,
   number: string,
-): string | undefined {
+): string[] {
   for (const reading of readings) {
-    const provision = reading.provisions.find(({ numberKey }) => numberKey === toNumberKey(number));
-    if (!provision) continue;
+    const provisions = reading.provisions.filter(
+      ({ numberKey }) => numberKey === toNumberKey(number),
+    );
+    if (provisions.length === 0) continue;
     const words = listNameWords(reading);
     // The Constitution is cited with either of two years, and its articles are called sections too.
     const agreesWithAct =
       act.unitName === 'article' ||
       (reading.unitName !== 'article' && (!reading.year || !act.year || reading.year === act.year));
     if (agreesWithAct && (words.length === 0 || isActName(words, act)))
-      return number + provision.subsection;
+      return provisions.map(({ subsection }) => number + subsection);
   }
-  return undefined;
+  return [];
 }

@@ -28,8 +28,9 @@ const LATIN_LETTERS: Partial<Record<string, string>> = {
   क: 'a', ख: 'b', ग: 'c', घ: 'd', ङ: 'e', च: 'f', कक: 'aa', कख: 'ab', घक: 'da', घख: 'db',
 };
 
-const QUANTITY_UNIT =
-  /^ ?(?:hours?|days?|months?|years?|rupees|lakhs?|per ?cent|din|saal|दिन|साल)(?![a-z])/;
+export const QUANTITY_UNITS =
+  'hours?|days?|months?|years?|rupees|lakhs?|per\\s?cent|din|saal|दिन|साल';
+const QUANTITY_UNIT = new RegExp(`^ ?(?:${QUANTITY_UNITS})(?![a-z])`);
 
 const FILLER_WORDS = new Set(
   `of the under in as per and or r w read with what is meaning explain case punishment

@@ -92,13 +92,23 @@ describe('counterparts', () => {
     ]);
   });
 
-  test.each(['IPC 420', '420'])('answer "%s" when the old code is not loaded', async (query) => {
-    await edit(`POST /editor/acts/${oldCode.id}/unpublish`);
-
-    expect((await search(query)).sections).toMatchObject([
-      { actId: newCode.id, provision: '318(4)' },
-    ]);
+  test('in one section are all named in search', async () => {
+    expect((await search('415/420 I.P.C.')).sections[2]).toMatchObject({
+      provision: '318(1), 318(4)',
+      mappedFrom: 'IPC 415, IPC 420',
+    });
   });
+
+  test.each(['IPC 420', '420', '420 bail'])(
+    'answer "%s" when the old code is not loaded',
+    async (query) => {
+      await edit(`POST /editor/acts/${oldCode.id}/unpublish`);
+
+      expect((await search(query)).sections).toMatchObject([
+        { actId: newCode.id, provision: '318(4)' },
+      ]);
+    },
+  );
 
   test('that the table lacks are a note in search', async () => {
     expect((await search('377 IPC')).mappingNotes).toMatchObject([

@@ -75,6 +75,12 @@ describe('a citation', () => {
     ]);
   });
 
+  test('of two sub-sections names both', async () => {
+    expect((await search('BNS 303(1)/303(2)')).sections).toMatchObject([
+      { provision: '303(1), 303(2)' },
+    ]);
+  });
+
   test('of an article means the Constitution', async () => {
     expect((await search('Article 21')).sections).toMatchObject([
       { actTitle: 'Constitution of India', isUnambiguous: true },
@@ -101,6 +107,39 @@ describe('a citation', () => {
 
   test('of an act that is not loaded offers no other act', async () => {
     expect(await listHits('section 138 of the Companies Act')).toEqual([]);
+  });
+});
+
+describe('a number beside words', () => {
+  test.each([
+    ['138 notice', ['NI Act 138', 'BNS 138']],
+    ['138 abduction', ['BNS 138', 'NI Act 138']],
+    ['303/138 notice', ['BNS 303', 'BNS 138']],
+    ['is 303 bailable', ['BNS 303']],
+    ['15 days notice under 138', ['NI Act 138']],
+    ['my elder brother was arrested under 303 last night', ['BNS 303']],
+  ])('"%s" starts with %j', async (query, expectedHits) => {
+    expect((await listHits(query)).slice(0, expectedHits.length)).toEqual(expectedHits);
+  });
+
+  test.each([
+    '138 rupees fine',
+    'fine of 138',
+    'Rs. 138 demand',
+    'rs138 demand',
+    '₹138 demand',
+    'demand 138/-',
+    '१३८ रुपये जुर्माना',
+    '21 days notice',
+    '21 to 30 weeks notice',
+    '21% penalty',
+    '21,000 cheque',
+    'notice on 21/3/2024',
+    'abduction under 21',
+    'theft in flat 303',
+    '4 cheques bounced',
+  ])('"%s" cites no section', async (query) => {
+    expect((await search(query)).sections.map(({ match }) => match)).not.toContain('citation');
   });
 });
 
@@ -292,6 +331,16 @@ describe('other results', () => {
       blogs: [{ id: guide.id }],
       forms: [{ id: form.id }],
       sections: [{ number: '7', match: 'topic' }],
+    });
+  });
+
+  test("mark a text match that the problem's guide links to as a topic match", async () => {
+    const sectionLinks = [{ actTitle: 'Model Tenancy Act', actYear: 2020, sectionNumber: '5' }];
+    await createBlog(app, { title: 'Landlord fine', practiceArea: 'rent-tenancy', sectionLinks });
+
+    expect((await search('landlord fine')).sections[0]).toMatchObject({
+      number: '5',
+      match: 'topic',
     });
   });
 

@@ -1,6 +1,7 @@
+import { mergeProvisions } from '../../../server/src/shared/merge-provisions';
 import type { CitationReading } from '../../../server/src/shared/typed-citation';
 import { formatCitation } from '../../utils/formatCitation';
-import { findCitedProvision, type ActNames } from '../../utils/typedCitations';
+import { listCitedProvisions, type ActNames } from '../../utils/typedCitations';
 import { createWordStartPattern } from '../../utils/wordMatching';
 import type { Passage } from './passages';
 import type { Act, ActSection } from './types';
@@ -39,20 +40,24 @@ export function createCitationMatcher(
       shortNames: [actShortName],
       unitName: 'section',
     };
-    const cited = findCitedProvision(readings, names, number);
-    return cited !== undefined && (provision.includes(cited) || cited.startsWith(provision));
+    return listCitedProvisions(readings, names, number).some(
+      (cited) => provision.includes(cited) || cited.startsWith(provision),
+    );
   }
 
   return ({ number, counterparts, scheduleTitle }) => {
     if (scheduleTitle !== undefined) return null;
-    const provision = findCitedProvision(readings, act, number);
-    if (provision) return { rank: RANKS.citation, provision };
-    const counterpart = counterparts?.find(isCited);
-    if (!counterpart?.provision) return null;
+    const provisions = listCitedProvisions(readings, act, number);
+    if (provisions.length > 0)
+      return { rank: RANKS.citation, provision: mergeProvisions(provisions) };
+    const sources = counterparts?.filter(isCited) ?? [];
+    if (sources.length === 0) return null;
     return {
       rank: RANKS.counterpart,
-      provision: counterpart.ownProvision ?? number,
-      mappedFrom: formatCitation(counterpart.actShortName, counterpart.provision),
+      provision: mergeProvisions(sources.map(({ ownProvision }) => ownProvision ?? number)),
+      mappedFrom: sources
+        .map(({ actShortName, provision }) => formatCitation(actShortName, provision ?? ''))
+        .join(', '),
     };
   };
 }

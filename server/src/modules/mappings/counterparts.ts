@@ -2,6 +2,7 @@ import { inArray } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { actSections } from '../../db/schema/acts.js';
 import type { MappingRow } from '../../db/schema/mappings.js';
+import { joinDistinct } from '../../shared/merge-provisions.js';
 import { findCitedParagraph } from '../../shared/paragraph-labels.js';
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
 import { lookUpSections } from '../acts/queries.js';
@@ -28,9 +29,9 @@ function listOtherSides(catalog: ActCatalog, act: CatalogAct): TableSide[] {
 }
 
 /** Joins the sub-sections that several rows give. A row with none covers the whole section. */
-function mergeProvisions(provisions: (string | null)[]): string | null {
+function mergeSubsections(provisions: (string | null)[]): string | null {
   if (provisions.length === 0 || provisions.includes(null)) return null;
-  return [...new Set(provisions.flatMap((provision) => provision?.split(', ')))].join(', ');
+  return joinDistinct(provisions.filter((provision) => provision !== null));
 }
 
 function listSideCounterparts(
@@ -54,8 +55,8 @@ function listSideCounterparts(
       actTitle: otherAct.title,
       actShortName: otherAct.shortName,
       number,
-      provision: mergeProvisions(numberRows.map((row) => row[`${direction}Subsection`])) ?? number,
-      ownProvision: mergeProvisions(numberRows.map((row) => row[`${ownSide}Subsection`])),
+      provision: mergeSubsections(numberRows.map((row) => row[`${direction}Subsection`])) ?? number,
+      ownProvision: mergeSubsections(numberRows.map((row) => row[`${ownSide}Subsection`])),
       sectionId: null,
       heading: null,
       paragraphIndex: null,

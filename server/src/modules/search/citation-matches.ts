@@ -1,12 +1,17 @@
 import type { Database } from '../../db/client.js';
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
-import { lookUpSections, type SectionHeader } from '../acts/queries.js';
-import { resolveTypedCitation, type ResolvedCitation } from '../citations/resolve-citation.js';
-import { findCounterparts, type SectionReference } from '../mappings/counterparts.js';
+import { removeQuantities } from '../citations/quantities.js';
+import {
+  normalizeCitation,
+  resolveTypedCitation,
+  type ResolvedCitation,
+} from '../citations/resolve-citation.js';
+import { findCounterparts } from '../mappings/counterparts.js';
+import { findInActs, findInAnyAct, type CitedSection } from './cited-sections.js';
 import { getTopicRank } from './everyday-terms.js';
-import { getSectionsByNumberQuery } from './queries.js';
+import { rankByOtherWords, type RankedSections } from './number-ranking.js';
 import type { MappingNote, SectionMatch } from './schemas.js';
-import { isContentTerm, tokenizeText, toTerm } from './terms.js';
+import { mergeCitedParts } from './section-hits.js';
 
 export interface CitationMatches {
   matches: SectionMatch[];
@@ -17,85 +22,28 @@ export interface CitationMatches {
   isWholeQuery: boolean;
 }
 
-interface CitedSection extends SectionReference {
-  subsection: string;
-  /** Undefined if the act is not in the library or has no such section. */
-  section: SectionHeader | undefined;
-}
-
-const MAX_PROVISIONS = 12;
-const MAX_CANDIDATE_ACTS = 50;
 /** A large library has a page of candidates for a bare number, which would hide its counterparts. */
 const MAX_CANDIDATES_BEFORE_MAPPINGS = 4;
-/** With more words around it, a number is part of a sentence. */
-const MAX_WORDS_BESIDE_BARE_NUMBER = 3;
 
-async function findInActs(
-  db: Database,
-  { acts, provisions, unitName }: ResolvedCitation,
-): Promise<CitedSection[]> {
-  // "Article 5 of the Limitation Act" is an entry of its Schedule, not its section 5.
-  const candidateActs = (acts ?? [])
-    .filter((act) => unitName !== 'article' || act.summary?.unitName === 'article')
-    .slice(0, MAX_CANDIDATE_ACTS);
-  const references = provisions
-    .slice(0, MAX_PROVISIONS)
-    .flatMap((provision) => candidateActs.map((act) => ({ ...provision, act })));
-  const lookup = await lookUpSections(
-    db,
-    references.flatMap(({ act, numberKey }) =>
-      act.summary ? { actId: act.summary.id, numberKey } : [],
-    ),
-  );
-  return references.map((reference) => ({
-    ...reference,
-    section: lookup.find(reference.act.summary?.id, reference.numberKey),
-  }));
+/** With neither an act nor a unit word beside it, a number may be an amount or a duration. */
+function resolveCitations(catalog: ActCatalog, query: string): ResolvedCitation[] {
+  const citations = resolveTypedCitation(catalog, query);
+  return citations.some(({ acts, unitName }) => acts !== null || unitName !== null)
+    ? citations
+    : resolveTypedCitation(catalog, removeQuantities(normalizeCitation(query)));
 }
 
-/** Lists the candidates for a number with no act: the major acts' sections, and some of the others'. */
-async function findInAnyAct(
+async function findCitedSections(
   db: Database,
   catalog: ActCatalog,
+  query: string,
   citation: ResolvedCitation,
-): Promise<CitedSection[]> {
-  const { unitName, provisions, otherWords } = citation;
-  if (otherWords.length > MAX_WORDS_BESIDE_BARE_NUMBER) return [];
-  const [majorSections, anySections] = await Promise.all([
-    findInActs(db, { ...citation, acts: catalog.acts.filter((act) => act.knownAct) }),
-    getSectionsByNumberQuery(db).execute({
-      numberKeys: provisions.map(({ numberKey }) => numberKey),
-    }),
-  ]);
-  const otherSections = anySections.flatMap((section) => {
-    const act = catalog.findById(section.actId);
-    return act && !act.knownAct
-      ? { act, section, numberKey: section.numberKey, subsection: '' }
-      : [];
-  });
-
-  const otherTerms = otherWords.map(toTerm).filter(isContentTerm);
-  return [...majorSections, ...otherSections]
-    .map((cited) => ({
-      ...cited,
-      topicRank: getTopicRank(cited),
-      isDescribed:
-        otherTerms.length > 0 &&
-        tokenizeText(cited.section?.heading ?? '').some((word) =>
-          otherTerms.includes(toTerm(word)),
-        ),
-      hasUnit: (cited.act.summary?.unitName ?? 'section') === (unitName ?? 'section'),
-    }))
-    .filter(({ section, topicRank }) => section !== undefined || topicRank > 0)
-    .filter(({ hasUnit }) => hasUnit || unitName !== 'article')
-    .filter(({ isDescribed }) => isDescribed || unitName !== null || otherWords.length === 0)
-    .sort(
-      (a, b) =>
-        Number(b.isDescribed) - Number(a.isDescribed) ||
-        Number(b.hasUnit) - Number(a.hasUnit) ||
-        b.topicRank - a.topicRank ||
-        a.act.index - b.act.index,
-    );
+): Promise<RankedSections> {
+  if (citation.acts) return { likely: await findInActs(db, citation), unlikely: [] };
+  const candidates = await findInAnyAct(db, catalog, citation);
+  return citation.otherWords.length > 0
+    ? rankByOtherWords(db, query, citation, candidates)
+    : { likely: candidates, unlikely: [] };
 }
 
 async function listMappings(
@@ -123,24 +71,27 @@ export async function findCitationMatches(
   catalog: ActCatalog,
   query: string,
 ): Promise<CitationMatches> {
-  const citations = resolveTypedCitation(catalog, query);
+  const citations = resolveCitations(catalog, query);
   const namedCitations = citations.filter(({ acts }) => acts !== null);
   const namesAct = namedCitations.length > 0;
-  const citedLists = await Promise.all(
-    namesAct
-      ? namedCitations.map((citation) => findInActs(db, citation))
-      : citations.map((citation) => findInAnyAct(db, catalog, citation)),
+  const isWholeQuery = citations[0]?.otherWords.length === 0;
+  const rankings = await Promise.all(
+    (namesAct ? namedCitations : citations).map((citation) =>
+      findCitedSections(db, catalog, query, citation),
+    ),
   );
-  const citedSections = citedLists.flat();
+  const citedSections = rankings.flatMap(({ likely }) => likely);
   // Of a bare number's candidates, only a well-known one ("420") is worth mapping.
-  const mappingSources = citedSections.filter((cited) => namesAct || getTopicRank(cited) > 0);
+  const isBareNumber = isWholeQuery && !namesAct;
+  const mappingSources = citedSections.filter((cited) => !isBareNumber || getTopicRank(cited) > 0);
   const mappings = await listMappings(db, catalog, mappingSources);
 
-  const isWholeQuery = citations[0]?.otherWords.length === 0;
-  const citationMatches = citedSections.flatMap(({ section, numberKey, subsection }) =>
-    section
-      ? { id: section.id, match: 'citation' as const, provision: numberKey + subsection }
-      : [],
+  const citationMatches = mergeCitedParts(
+    citedSections.flatMap(({ section, numberKey, subsection }) =>
+      section
+        ? { id: section.id, match: 'citation' as const, provision: numberKey + subsection }
+        : [],
+    ),
   );
   const isUnambiguous =
     isWholeQuery &&
@@ -151,14 +102,18 @@ export async function findCitationMatches(
       ? { id: sectionId, match: 'mapping' as const, provision, mappedFrom }
       : [],
   );
+  const numberMatches = rankings
+    .flatMap(({ unlikely }) => unlikely)
+    .flatMap(({ section }) => (section ? { id: section.id, match: 'text' as const } : []));
   return {
     matches: citationMatches
       .map((match): SectionMatch => ({ ...match, isUnambiguous }))
       .toSpliced(
         namesAct ? citationMatches.length : MAX_CANDIDATES_BEFORE_MAPPINGS,
         0,
-        ...mappingMatches,
-      ),
+        ...mergeCitedParts(mappingMatches),
+      )
+      .concat(numberMatches),
     mappingNotes: mappings.filter(({ sectionId }) => sectionId === null),
     acts: namedCitations.flatMap(({ acts }) => acts ?? []),
     isWholeQuery,

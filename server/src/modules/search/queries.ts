@@ -9,10 +9,10 @@ const MAX_CANDIDATES = sql.raw('100');
 
 const { placeholder } = sql;
 
-/**
- * Tries `conditions` (tsqueries, strictest first) until it has enough candidates. `positions` is
- * reduced to `terms`, by giving them a weight and filtering on it.
- */
+/** Reduces the `positions` column to `terms`, by giving them a weight and filtering on it. */
+const termPositions = sql<string>`ts_filter(setweight(positions, 'A', ${placeholder('terms')}::text[]), '{a}')`;
+
+/** Tries `conditions` (tsqueries, strictest first) until it has enough candidates. */
 export const getCandidatesQuery = prepareOnce((db) => {
   const { sectionId, actId, headingTermCount, termCount, positions, keys } = sectionSearch;
   return db
@@ -22,7 +22,7 @@ export const getCandidatesQuery = prepareOnce((db) => {
       hasWholeHeading: sql<boolean>`has_whole_heading`,
       headingTermCount: sql<number>`heading_term_count`,
       termCount: sql<number>`term_count`,
-      positions: sql<string>`ts_filter(setweight(positions, 'A', ${placeholder('terms')}::text[]), '{a}')`,
+      positions: termPositions,
     })
     .from(
       sql`(select matches.*, condition = ${placeholder('wholeHeadingKey')}::tsquery as has_whole_heading
@@ -33,6 +33,18 @@ export const getCandidatesQuery = prepareOnce((db) => {
     )
     .prepare('section_candidates');
 });
+
+/** Selects which of `terms` each section of `ids` contains. */
+export const getSectionTermsQuery = prepareOnce((db) =>
+  db
+    .select({
+      id: sectionSearch.sectionId,
+      terms: sql<string[]>`tsvector_to_array(${termPositions})`,
+    })
+    .from(sectionSearch)
+    .where(sql`${sectionSearch.sectionId} = any(${placeholder('ids')}::uuid[])`)
+    .prepare('section_terms'),
+);
 
 export const getSectionsByNumberQuery = prepareOnce((db) =>
   db

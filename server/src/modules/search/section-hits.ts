@@ -1,4 +1,5 @@
 import type { Database } from '../../db/client.js';
+import { joinDistinct, mergeProvisions } from '../../shared/merge-provisions.js';
 import { findCitedParagraph } from '../../shared/paragraph-labels.js';
 import type { ActCatalog } from '../acts/catalog.js';
 import { getHitSectionsQuery } from './queries.js';
@@ -20,6 +21,27 @@ export function removeDuplicates<Match extends { id: string }>(matches: Match[])
     if (!matchesById.has(match.id)) matchesById.set(match.id, match);
   }
   return [...matchesById.values()];
+}
+
+/** Keeps the first match of each section. A text match that a topic also lists is a topic match. */
+export function mergeMatches(matches: SectionMatch[]): SectionMatch[] {
+  const topicIds = new Set(matches.flatMap(({ id, match }) => (match === 'topic' ? id : [])));
+  return removeDuplicates(matches).map((first) =>
+    first.match === 'text' && topicIds.has(first.id) ? { ...first, match: 'topic' } : first,
+  );
+}
+
+/** Keeps one match of each section, which names all of its cited parts and their sources. */
+export function mergeCitedParts(matches: SectionMatch[]): SectionMatch[] {
+  return removeDuplicates(matches).map((first) => {
+    const parts = matches.filter(({ id }) => id === first.id);
+    return {
+      ...first,
+      provision: mergeProvisions(parts.flatMap(({ provision }) => provision ?? [])),
+      mappedFrom:
+        first.mappedFrom && joinDistinct(parts.flatMap(({ mappedFrom }) => mappedFrom ?? [])),
+    };
+  });
 }
 
 /** Loads the text of `matches` and makes their snippets. A section of an unpublished act is dropped. */

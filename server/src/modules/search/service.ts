@@ -10,7 +10,7 @@ import { searchForms } from '../forms/search.js';
 import { classifyProblem } from '../problem-search/service.js';
 import { PRACTICE_AREAS } from '../reference-data/practice-areas.js';
 import type { SearchQuery, SearchResults, SectionMatch } from './schemas.js';
-import { loadSectionHits, removeDuplicates } from './section-hits.js';
+import { loadSectionHits, mergeMatches } from './section-hits.js';
 import { findStatuteMatches, type StatuteMatches } from './statute-matches.js';
 
 const MAX_ACTS = 10;
@@ -77,7 +77,7 @@ export async function searchLibrary(
 
   const isProblem = areaIds.length > 0 && !citations.isWholeQuery && words.quoted.length === 0;
   const guide = isProblem ? blogs[0] : undefined;
-  const matches = removeDuplicates([
+  const matches = mergeMatches([
     ...words.quoted,
     ...citations.matches,
     ...words.strong,

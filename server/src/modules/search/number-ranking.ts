@@ -1,0 +1,115 @@
+import type { Database } from '../../db/client.js';
+import type { ResolvedCitation } from '../citations/resolve-citation.js';
+import type { CitedSection } from './cited-sections.js';
+import { findTopics, getTopicRank } from './everyday-terms.js';
+import { getSectionTermsQuery } from './queries.js';
+import { listContentTerms } from './terms.js';
+import { OFFENCE_WORDS, PROCEEDING_WORDS } from './topics/section-words.js';
+
+/** Each list is best first. */
+export interface RankedSections {
+  likely: CitedSection[];
+  /** Sections that have the number, and fit the rest of the query much less well. */
+  unlikely: CitedSection[];
+}
+
+interface ScoredSection extends CitedSection {
+  /** True if the other words are an everyday term that lists the section. */
+  isInTopic: boolean;
+  hasWordInHeading: boolean;
+  score: number;
+}
+
+/** These add to a section's topic rank, which is 0 to 3. */
+const SIGNAL_WEIGHTS = { topic: 6, heading: 3, text: 2, offence: 3, inForce: 0.5 };
+const MIN_LIKELY_SCORE_FRACTION = 0.6;
+const MAX_UNLIKELY_SECTIONS = 4;
+/** With more words around it, a number may be part of a sentence. */
+const MAX_WORDS_BESIDE_BARE_NUMBER = 3;
+
+const PUNISHMENT_TERM = 'punish';
+const offenceTerms = new Set(listContentTerms(OFFENCE_WORDS));
+const legalTerms = new Set([...offenceTerms, ...listContentTerms(PROCEEDING_WORDS)]);
+
+function hasAnyTerm(query: string, terms: Set<string>): boolean {
+  return listContentTerms(query).some((term) => terms.has(term));
+}
+
+async function scoreSections(
+  db: Database,
+  query: string,
+  otherText: string,
+  candidates: CitedSection[],
+): Promise<ScoredSection[]> {
+  const terms = listContentTerms(otherText);
+  const topicSections = findTopics(otherText).flatMap(({ sections }) => sections);
+  const isAboutOffence = hasAnyTerm(query, offenceTerms);
+  const rows = await getSectionTermsQuery(db).execute({
+    ids: candidates.flatMap(({ section }) => section?.id ?? []),
+    terms: [...terms, PUNISHMENT_TERM],
+  });
+  const measureCoverage = (foundTerms: string[]): number =>
+    terms.filter((term) => foundTerms.includes(term)).length / (terms.length || 1);
+
+  return candidates.map((cited) => {
+    const { act, numberKey, section } = cited;
+    const textTerms = rows.find(({ id }) => id === section?.id)?.terms ?? [];
+    const headingCoverage = measureCoverage(listContentTerms(section?.heading ?? ''));
+    const isInTopic = topicSections.some(
+      (listed) => listed.knownAct === act.knownAct && listed.numberKey === numberKey,
+    );
+    const score =
+      getTopicRank(cited) +
+      SIGNAL_WEIGHTS.topic * Number(isInTopic) +
+      SIGNAL_WEIGHTS.heading * headingCoverage +
+      SIGNAL_WEIGHTS.text * measureCoverage(textTerms) +
+      SIGNAL_WEIGHTS.offence * Number(isAboutOffence && textTerms.includes(PUNISHMENT_TERM)) +
+      SIGNAL_WEIGHTS.inForce * Number(act.summary?.status === 'in_force');
+    return { ...cited, isInTopic, hasWordInHeading: headingCoverage > 0, score };
+  });
+}
+
+/** Returns false for a number that may be a count or a label: "3 cheques bounced". */
+function isSectionNumber(
+  query: string,
+  { unitName, provisions, otherWords }: ResolvedCitation,
+  sections: ScoredSection[],
+): boolean {
+  const numbers = provisions.map(({ numberKey, subsection }) => numberKey + subsection);
+  const hasCitationForm = unitName !== null || numbers.some((number) => /\D/.test(number));
+  if (hasCitationForm) return true;
+
+  const isShortQuery = otherWords.length <= MAX_WORDS_BESIDE_BARE_NUMBER;
+  if (numbers.some((number) => number.length > 1)) {
+    return isShortQuery || hasAnyTerm(query, legalTerms);
+  }
+  return isShortQuery && sections.some((cited) => cited.isInTopic || cited.hasWordInHeading);
+}
+
+/** Orders the `candidates` for a number with no act by the other words of `query`: "138 notice". */
+export async function rankByOtherWords(
+  db: Database,
+  query: string,
+  citation: ResolvedCitation,
+  candidates: CitedSection[],
+): Promise<RankedSections> {
+  const sections = await scoreSections(db, query, citation.otherWords.join(' '), candidates);
+  if (!isSectionNumber(query, citation, sections)) return { likely: [], unlikely: [] };
+
+  // The numbers of a list such as "107/151" belong to one act, most likely one that has them all.
+  function getActScore({ act }: CitedSection): number {
+    const actSections = sections.filter((cited) => cited.act === act);
+    return actSections.length * actSections.reduce((sum, { score }) => sum + score, 0);
+  }
+  const ranked = sections
+    .map((cited) => ({ ...cited, actScore: getActScore(cited) }))
+    .sort((a, b) => b.actScore - a.actScore);
+  const minLikelyScore = MIN_LIKELY_SCORE_FRACTION * (ranked[0]?.actScore ?? 0);
+  return {
+    likely: ranked.filter(({ actScore }) => actScore >= minLikelyScore),
+    // An everyday term leaves no doubt about the act.
+    unlikely: ranked[0]?.isInTopic
+      ? []
+      : ranked.filter(({ actScore }) => actScore < minLikelyScore).slice(0, MAX_UNLIKELY_SECTIONS),
+  };
+}

@@ -1,0 +1,9 @@
+/** Joins the distinct items of comma-separated lists. */
+export function joinDistinct(lists: string[]): string {
+  return [...new Set(lists.flatMap((list) => list.split(', ')))].join(', ');
+}
+
+/** Joins the parts of one section: "191(2), 191(3)". The bare number covers all of its parts. */
+export function mergeProvisions(provisions: string[]): string {
+  return provisions.find((provision) => !provision.includes('(')) ?? joinDistinct(provisions);
+}
