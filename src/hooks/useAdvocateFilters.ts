@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { TabParams } from '../navigation/types';
 import { useLastCityStore } from '../stores/lastCityStore';
 import { saveChanges, useHasHydrated } from '../stores/persistence';
-import type { AdvocateFilters } from './useAdvocates';
+import { useAdvocateSearch, type AdvocateFilters } from './useAdvocates';
 
 export interface FilterControls {
   filters: AdvocateFilters;
@@ -37,20 +37,30 @@ const NO_FILTERS: Record<keyof AdvocateFilters, undefined> = {
   minYears: undefined,
 };
 
-/** The state of Advocate Search. A new `preset`, from another screen, replaces it. */
+/** A preset replaces the filters, unless it only names an area that their search text suggests. */
+function applyPreset(
+  { area, city, q }: NonNullable<TabParams['Advocates']>,
+  filters: AdvocateFilters,
+  suggestedAreas: string[],
+): AdvocateFilters {
+  if (area && !city && !q && suggestedAreas.includes(area)) return { ...filters, areas: [area] };
+  return { q, areas: area ? [area] : undefined, ...(city && { city, state: undefined }) };
+}
+
+/** The state of Advocate Search. `preset` comes from another screen. */
 export function useAdvocateFilters(preset: TabParams['Advocates']): FilterControls {
   const lastCity = useLastCityStore();
   const isReady = useHasHydrated(useLastCityStore);
   const [search, setSearch] = useState<SearchState>({ filters: {}, searchFieldKey: 0 });
+  const filters = { ...lastCity, ...search.filters };
+  const suggestedAreas = useAdvocateSearch(filters, isReady).data?.pages[0]?.suggestedAreas ?? [];
 
   if (preset && preset !== search.preset) {
-    const { area, city, q } = preset;
-    const filters = {
-      q,
-      areas: area ? [area] : undefined,
-      ...(city && { city, state: undefined }),
-    };
-    setSearch({ preset, filters, searchFieldKey: search.searchFieldKey + 1 });
+    setSearch({
+      preset,
+      filters: applyPreset(preset, search.filters, suggestedAreas),
+      searchFieldKey: search.searchFieldKey + 1,
+    });
   }
 
   function setSearchText(text: string): void {
@@ -77,7 +87,7 @@ export function useAdvocateFilters(preset: TabParams['Advocates']): FilterContro
   }
 
   return {
-    filters: { ...lastCity, ...search.filters },
+    filters,
     isReady,
     searchFieldKey: search.searchFieldKey,
     setSearchText,

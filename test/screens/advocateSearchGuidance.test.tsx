@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addAccount, addAdvocate } from '../../dev/standIn/factories';
-import { addForm } from '../../dev/standIn/publishingFactories';
+import { addBlog, addForm } from '../../dev/standIn/publishingFactories';
 import type { AdvocatePage } from '../../src/hooks/useAdvocates';
 import type { LibraryResults, SectionHit } from '../../src/hooks/useLibrarySearch';
 import { expectAccessibleControls } from '../support/accessibility';
@@ -226,6 +226,41 @@ describe('problems in Advocate Search', () => {
     expect(screen.getByText(/IPC 406/)).toBeVisible();
     expect(screen.getAllByText('Repealed')).toHaveLength(2);
   });
+
+  test('a text match is listed only if the problem makes up most of its heading', async () => {
+    stubInterpretation({ suggestedAreas: ['real-estate'] });
+    stubLibrarySearch({
+      sections: [
+        createHit('105', { match: 'text' }),
+        createHit('106', { match: 'text', headingHighlights: [{ start: 3, end: 10 }] }),
+        createHit('107', { match: 'topic' }),
+      ],
+    });
+    await renderSearch({ q: 'offence by a builder' });
+
+    await pressControl('Sections and forms');
+
+    expect(await screen.findByText('Section 106')).toBeVisible();
+    expect(screen.getByText('Section 107')).toBeVisible();
+    expect(screen.queryByText('Section 105')).toBeNull();
+  });
+
+  test.each([
+    ['real-estate', 'late flat Nashik'],
+    ['tax', ''],
+  ] as const)(
+    'Find advocates on a %s guide leaves the search text "%s"',
+    async (practiceArea, expectedText) => {
+      stubInterpretation({ suggestedAreas: ['real-estate'] });
+      stubLibrarySearch({ blogs: [addBlog(standIn.state, { title: 'A guide', practiceArea })] });
+      await renderSearch({ q: 'late flat Nashik' });
+      await pressControl(/^A guide/);
+
+      await pressControl('Find advocates');
+
+      expect(await screen.findByRole('searchbox')).toHaveDisplayValue(expectedText);
+    },
+  );
 });
 
 test("an advocate's unread row opens the Inbox", async () => {

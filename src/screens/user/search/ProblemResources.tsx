@@ -13,11 +13,20 @@ import { groupFormFiles } from '../../../utils/groupFormFiles';
 
 const SECTION_LIMIT = 10;
 const UNCITED_SECTION_LIMIT = 3;
+const MIN_MATCHED_HEADING_FRACTION = 0.5;
+
+/** A problem's words occur in the text of many unrelated sections, but seldom make up a heading. */
+function isRelevantHit({ match, heading, headingHighlights }: SectionHit): boolean {
+  const matchedLength = headingHighlights.reduce((sum, { start, end }) => sum + end - start, 0);
+  return match === 'topic' || matchedLength > MIN_MATCHED_HEADING_FRACTION * heading.length;
+}
 
 /** Returns the sections that the problem cites and their counterparts, or else the best matches. */
 function selectSections(hits: SectionHit[]): SectionHit[] {
   const citedHits = hits.filter(({ match }) => match === 'citation' || match === 'mapping');
-  return citedHits.length > 0 ? citedHits : hits.slice(0, UNCITED_SECTION_LIMIT);
+  return citedHits.length > 0
+    ? citedHits
+    : hits.filter(isRelevantHit).slice(0, UNCITED_SECTION_LIMIT);
 }
 
 /** The guide for a problem, and its sections and forms collapsed so that advocates stay in view. */
@@ -31,7 +40,8 @@ export function ProblemResources({ problem }: { problem: string }): ReactElement
     forms = [],
   } = useLibrarySearch(problem, SECTION_LIMIT).data ?? {};
   const guide = blogs[0];
-  const hasRelatedItems = sections.length + forms.length > 0;
+  const relatedSections = selectSections(sections);
+  const hasRelatedItems = relatedSections.length + forms.length > 0;
   if (!guide && !hasRelatedItems) return null;
 
   return (
@@ -55,7 +65,7 @@ export function ProblemResources({ problem }: { problem: string }): ReactElement
         )}
       </RowGroup>
       {isExpanded &&
-        selectSections(sections).map((hit) => (
+        relatedSections.map((hit) => (
           <PassageCard
             key={hit.id}
             {...hit}
