@@ -102,6 +102,12 @@ describe('a message that is refused for a suspension', () => {
     expect(screen.queryByLabelText('Write a message')).not.toBeOnTheScreen();
   });
 
+  test('is reported as not sent', async () => {
+    await sendRefusedMessage();
+
+    expect(await screen.findByText(`1 message not sent. ${TITLE}.`)).toBeOnTheScreen();
+  });
+
   test('is not offered for a retry', async () => {
     await sendRefusedMessage();
 

@@ -4,7 +4,7 @@ export const conversation = {
   today: 'Today',
   you: 'You',
   accepted: 'Request accepted on {{date}}',
-  noMessages: 'No messages yet. Write the first one below.',
+  noMessages: 'No messages yet.',
   placeholder: 'Write a message',
   send: 'Send message',
   sending: 'Sending…',

@@ -69,9 +69,11 @@ export const moderation = {
     title: 'Your account is suspended',
     effects: {
       user: 'You can’t send requests or messages.',
-      advocate: 'You can’t appear in search, answer or send requests, or send messages.',
+      advocate: 'You can’t appear in search, or send requests, replies or messages.',
     },
     appeal: 'To appeal, contact {{contact}}',
+    unsent_one: '{{count}} message not sent. Your account is suspended.',
+    unsent_other: '{{count}} messages not sent. Your account is suspended.',
     howToAppeal: 'See how to appeal',
   },
   deletions: {
@@ -91,7 +93,7 @@ export const moderation = {
       suspended: 'Suspended',
       revoked: 'Verification revoked',
     },
-    recordWarning: 'This record is erased too, and the person can register again without it.',
+    recordWarning: 'This record is erased too, and they can register again.',
     reviewReports: 'Review reports',
     erased: 'Data erased',
     emptyTitle: 'No deletion requests',

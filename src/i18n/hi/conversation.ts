@@ -6,7 +6,7 @@ export const conversation: typeof english = {
   today: 'आज',
   you: 'आप',
   accepted: '{{date}} को अनुरोध स्वीकार हुआ',
-  noMessages: 'अभी कोई संदेश नहीं है। पहला संदेश नीचे लिखें।',
+  noMessages: 'अभी कोई संदेश नहीं है।',
   placeholder: 'संदेश लिखें',
   send: 'संदेश भेजें',
   sending: 'भेज रहे हैं…',

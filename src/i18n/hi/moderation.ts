@@ -76,6 +76,8 @@ export const moderation: typeof english = {
       advocate: 'आप न खोज में दिख सकते हैं, न अनुरोध, जवाब या संदेश भेज सकते हैं।',
     },
     appeal: 'अपील के लिए संपर्क करें: {{contact}}',
+    unsent_one: '{{count}} संदेश नहीं गया। आपका खाता निलंबित है।',
+    unsent_other: '{{count}} संदेश नहीं गए। आपका खाता निलंबित है।',
     howToAppeal: 'अपील का तरीका देखें',
   },
   deletions: {
@@ -94,7 +96,7 @@ export const moderation: typeof english = {
       suspended: 'निलंबित',
       revoked: 'मंज़ूरी वापस ली गई',
     },
-    recordWarning: 'यह रिकॉर्ड भी मिट जाएगा, और ये इसके बिना नया खाता बना सकेंगे।',
+    recordWarning: 'यह रिकॉर्ड भी मिट जाएगा, और ये नया खाता बना सकेंगे।',
     reviewReports: 'शिकायतें देखें',
     erased: 'डेटा मिटा दिया',
     emptyTitle: 'कोई अनुरोध नहीं',

@@ -9,6 +9,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { Column } from '../../../components/ui/Stack';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import type { ContactRequest } from '../../../hooks/useRequests';
 import { formatDate } from '../../../utils/formatDate';
 
@@ -28,7 +29,7 @@ function describeStatus(
 /** Says what the status means for the caller, and shows the advocate's note. */
 export function StatusSummary({ request }: { request: ContactRequest }): ReactElement {
   const { t } = useTranslation();
-  const description = describeStatus(request, t);
+  const description = useIsSuspended() ? undefined : describeStatus(request, t);
   useAnnouncement(description);
   return (
     <>
