@@ -144,10 +144,12 @@ export function MessageList({ request, query }: MessageListProps): ReactElement 
       }
       ListFooterComponent={
         <Column gap="sm">
-          <ConversationStart
-            request={request}
-            isEmpty={!unloadedMessage && messages.length + unsentMessages.length === 0}
-          />
+          {(isOffline || !hasNextPage) && (
+            <ConversationStart
+              request={request}
+              isEmpty={!unloadedMessage && messages.length + unsentMessages.length === 0}
+            />
+          )}
           {isOffline && hasNextPage && (
             <MissingMessagesNotice title={t('conversation.earlierMissing')} />
           )}
