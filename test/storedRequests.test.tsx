@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryObserver } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { t } from 'i18next';
 import { addAccount, addAdvocate } from '../dev/standIn/factories';
@@ -236,7 +236,7 @@ test('a closed conversation keeps only its stored pages to poll', async () => {
 describe('the phone keeps nothing of', () => {
   test('a request that gets a 404, its draft included', async () => {
     const { requestId } = await loadConversation();
-    await fillFields({ 'Write a message': 'Bring them' });
+    await fireEventAsync.changeText(screen.getByLabelText('Write a message'), 'Bring them');
     expect(await readStoredJson()).toContain(requestId);
     standIn.state.requests.length = 0;
 

@@ -73,7 +73,7 @@ scenario('stored conversation', async ({ app, api, page, capture }) => {
 
   await app.goOffline();
   await app.open(target);
-  await expect(page.getByText('This will load when')).toBeVisible();
+  await expect(page.getByText('Messages may be missing here')).toBeVisible();
   await capture('conversation-never-loaded');
 
   await app.restoreNetwork();
@@ -84,6 +84,31 @@ scenario('stored conversation', async ({ app, api, page, capture }) => {
   await app.open(target);
   await expect(page.getByText('could not check for new messages')).toBeVisible();
   await capture('conversation-outdated');
+});
+
+scenario('offline inbox', async ({ app, api, page, capture }) => {
+  const request = await createAcceptedRequest(api, {
+    preferredMethod: 'phone',
+    phone: '98765 43210',
+  });
+  await exchangeMessages(api, request);
+  await sendMessage(api, request.user, request.requestId, 'May I come at 5 instead?');
+  await app.open({ signedInAs: request.advocate, screen: 'Inbox' });
+  await page.getByRole('button', { name: '1 unread' }).click();
+  await expect(page.getByText('New messages')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Write a message' }).fill('Yes, and please bring');
+  await capture('conversation-unread');
+
+  await app.goOffline();
+  await app.open({ screen: 'Inbox' });
+  await page.getByRole('searchbox').fill('098765 43210');
+  await expect(page.getByText('Showing only what is on this phone')).toBeVisible();
+  await expect(page.getByText('Draft: Yes, and please bring')).toBeVisible();
+  await capture('inbox-offline-search', { small: true });
+
+  await page.getByRole('searchbox').fill('cheque');
+  await expect(page.getByText('None found on this phone')).toBeVisible();
+  await capture('inbox-offline-no-match', { small: true });
 });
 
 scenario('block', async ({ app, api, page, capture }) => {

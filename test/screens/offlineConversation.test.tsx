@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { addAdvocate } from '../../dev/standIn/factories';
 import {
   addAcceptedRequest,
@@ -9,7 +9,7 @@ import {
 } from '../../dev/standIn/requestFactories';
 import { REQUEST_POLL_INTERVAL_MS } from '../../src/constants/requests';
 import { navigationRef } from '../../src/navigation/actions';
-import { fillFields, pressControl } from '../support/interactions';
+import { pressControl } from '../support/interactions';
 import { relaunchApp } from '../support/relaunchApp';
 import { failRoute, renderApp, setSwitches, standIn } from '../support/renderApp';
 
@@ -117,7 +117,7 @@ describe('offline, a conversation that was never loaded', () => {
     await loadInbox('First');
     await openConversationOffline();
 
-    await fillFields({ 'Write a message': 'In court.' });
+    await fireEventAsync.changeText(screen.getByLabelText('Write a message'), 'In court.');
     await pressControl('Send message');
 
     await screen.findByText("Not sent. You're offline.");

@@ -89,5 +89,5 @@ test('My requests lists an opened request although the list was never loaded', a
   await relaunchApp({ screen: 'MyRequests' });
 
   await expectSubjects(['Matter sent']);
-  expect(screen.getByText('These are the requests on this phone')).toBeOnTheScreen();
+  expect(screen.getByText('Showing only what is on this phone')).toBeOnTheScreen();
 });

@@ -19,9 +19,9 @@ export const conversation = {
   linkActions: { phone: 'Call {{target}}', email: 'Email {{target}}', web: 'Open {{target}}' },
   draft: 'Draft: {{text}}',
   offlineList: {
-    onlyStored: 'These are the requests on this phone',
+    onlyStored: 'Showing only what is on this phone',
     noneStored: 'None found on this phone',
-    hint: 'Any others will load when you are back online.',
+    hint: 'The full list will load when you are back online.',
   },
   deleteTitle: 'Delete this message?',
   deleteMessage: 'It has not been sent, and its text will be lost.',

@@ -25,9 +25,9 @@ export const conversation: typeof english = {
   },
   draft: 'ड्राफ़्ट: {{text}}',
   offlineList: {
-    onlyStored: 'इस फ़ोन में इतने ही अनुरोध हैं',
+    onlyStored: 'सिर्फ़ इस फ़ोन में सेव अनुरोध दिख रहे हैं',
     noneStored: 'इस फ़ोन में कोई नहीं मिला',
-    hint: 'और अनुरोध होंगे, तो इंटरनेट आते ही लोड हो जाएँगे।',
+    hint: 'इंटरनेट आते ही पूरी सूची लोड हो जाएगी।',
   },
   deleteTitle: 'यह संदेश मिटा दें?',
   deleteMessage: 'यह भेजा नहीं गया है, और जो लिखा है वह मिट जाएगा।',

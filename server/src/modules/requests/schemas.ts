@@ -98,7 +98,7 @@ export const InboxQuery = Type.Object({
     Type.String({
       maxLength: MAX_SEARCH_LENGTH,
       description:
-        "Words of the requester's name or the subject. Without `filter`, archived requests match too.",
+        "Words of the requester's name, the subject, the text or the messages, or a phone number that the response reveals. Without `filter`, archived requests match too.",
     }),
   ),
 });
