@@ -296,6 +296,34 @@ describe('the reader', () => {
     ).toBeVisible();
   });
 
+  test("an offence's classification opens its schedule", async () => {
+    const { act } = addAct(standIn.state, {
+      schedules: [
+        { title: 'The First Schedule', text: 'The table of offences.', amendmentNotes: [] },
+      ],
+    });
+    const classification = {
+      provision: '1(2)',
+      offence: 'Hurt',
+      cognizability: 'Non-cognizable',
+      bailability: 'Bailable',
+      court: 'Any Magistrate',
+      actId: act.id,
+      actTitle: act.fullTitle,
+      scheduleIndex: 0,
+      scheduleTitle: 'The First Schedule',
+      paragraphIndex: 0,
+    };
+    await renderSection(
+      addAct(standIn.state, { sections: [{ classifications: [classification] }] }),
+    );
+    await pressControl('Is it bailable?');
+
+    await pressControl(/^1\(2\): Bailable/);
+
+    expect(await screen.findByText('The table of offences.')).toBeVisible();
+  });
+
   test('Compare shows both texts offline', async () => {
     const newAct = addAct(standIn.state, { sections: [{ text: 'A term of seven years.' }] });
     const counterpart = {

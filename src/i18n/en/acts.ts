@@ -70,6 +70,9 @@ export const acts = {
   noCounterpart: 'The table lists no direct counterpart in the {{act}}.',
   counterpartOfPart: 'For {{provision}}',
   notInLibrary: 'Not in the library yet',
+  classification: 'Is it bailable?',
+  classificationHint:
+    'From the First Schedule of the BNSS. Your state may have changed it. Cognizable means that the police may arrest without a warrant. A court can still grant bail for a non-bailable offence.',
   compare: 'Compare',
   compareWith: 'Compare with {{citation}}',
   compareHint: 'Words that differ are highlighted.',

@@ -68,6 +68,9 @@ export const acts: typeof english = {
   noCounterpart: 'टेबल के हिसाब से {{act}} में इसके बराबर कोई सीधी धारा नहीं है।',
   counterpartOfPart: '{{provision}} के लिए',
   notInLibrary: 'अभी लाइब्रेरी में नहीं',
+  classification: 'क्या यह ज़मानती है?',
+  classificationHint:
+    'BNSS की पहली अनुसूची से। आपके राज्य में यह अलग हो सकता है। Cognizable (संज्ञेय) अपराध में पुलिस बिना वारंट गिरफ़्तार कर सकती है। Bailable यानी ज़मानती। Non-bailable (गैर-ज़मानती) अपराध में भी अदालत ज़मानत दे सकती है।',
   compare: 'तुलना करें',
   compareWith: '{{citation}} से तुलना करें',
   compareHint: 'जो शब्द अलग हैं, उन पर रंग है।',

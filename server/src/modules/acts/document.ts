@@ -3,6 +3,7 @@ import type { Database } from '../../db/client.js';
 import type { SectionRow } from '../../db/schema/acts.js';
 import { findCounterparts, locateCounterparts } from '../mappings/counterparts.js';
 import type { ActCatalog } from './catalog.js';
+import { isPenalCode, loadClassifications, selectClassifications } from './classifications.js';
 import { resolveLinks } from './links.js';
 import { describeParagraphs } from './paragraphs.js';
 import { createActNotFoundError, loadActWithSections, toActSummary } from './queries.js';
@@ -57,6 +58,9 @@ export async function buildActDocument(
       sections.map(({ numberKey }) => ({ act: catalogAct, numberKey })),
     ).then((lists) => locateCounterparts(db, lists)),
   ]);
+  const classifications = isPenalCode(act.title)
+    ? await loadClassifications(db, catalog)
+    : undefined;
   const replacement = act.replacedBy ? catalog.findByName(act.replacedBy) : undefined;
 
   return {
@@ -72,6 +76,7 @@ export async function buildActDocument(
       ...section,
       paragraphs: buildParagraphs(section.text, linksBySection.get(section.id) ?? []),
       counterparts: counterpartLists[index] ?? [],
+      classifications: classifications && selectClassifications(classifications, section.numberKey),
     })),
     nextCursor: null,
   };

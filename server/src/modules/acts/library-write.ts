@@ -10,6 +10,7 @@ import { listNameKeys } from '../citations/act-names.js';
 import { listMappedNameKeys } from '../mappings/queries.js';
 import { updateSearchIndex } from '../search/update-index.js';
 import { formatFullTitle } from './act-title.js';
+import { isPenalCode, PROCEDURE_CODE_NAME_KEY, readClassifications } from './classifications.js';
 import { listCitedNameKeys } from './links.js';
 import { loadActWithSections, type ActWithSections } from './queries.js';
 
@@ -52,7 +53,7 @@ function listPublishedSections({ act, sections }: ActWithSections): SectionRow[]
   return act.published ? sections : [];
 }
 
-/** The part of an act that other acts' links and counterparts show. */
+/** The part of an act that other acts' links, counterparts and classifications show. */
 function getLinkTargets({ act, sections }: ActWithSections): unknown {
   const headers = sections.map(({ id, numberKey, heading, text }) => [
     id,
@@ -60,7 +61,15 @@ function getLinkTargets({ act, sections }: ActWithSections): unknown {
     heading,
     listParagraphLabels(text),
   ]);
-  return act.published && [act.title, act.year, act.shortNames, headers];
+  return (
+    act.published && [
+      act.title,
+      act.year,
+      act.shortNames,
+      headers,
+      readClassifications(act.schedules),
+    ]
+  );
 }
 
 /** Gives a new content version to the acts that cite `act` or are mapped to it. */
@@ -79,11 +88,12 @@ export async function renewContentVersion(
   current: ActWithSections,
 ): Promise<void> {
   const mappedNameKeys = await listMappedNameKeys(tx, current.act);
+  const classifierNameKeys = isPenalCode(current.act.title) ? [PROCEDURE_CODE_NAME_KEY] : [];
   await tx
     .update(acts)
     .set({
       sectionCount: current.sections.length,
-      citedNameKeys: [...listCitedNameKeys(current), ...mappedNameKeys],
+      citedNameKeys: [...listCitedNameKeys(current), ...mappedNameKeys, ...classifierNameKeys],
       contentVersion: randomUUID(),
       updatedAt: new Date(),
     })

@@ -87,6 +87,20 @@ export const Counterpart = Type.Object({
 });
 export type Counterpart = Static<typeof Counterpart>;
 
+export const Classification = Type.Object({
+  provision: Type.String({ description: 'The classified part of the section: "351(2)".' }),
+  offence: Type.String(),
+  cognizability: Type.String(),
+  bailability: Type.String(),
+  court: Type.String(),
+  actId: Uuid,
+  actTitle: Type.String({ description: 'The act whose schedule has this row.' }),
+  scheduleIndex: Type.Integer(),
+  scheduleTitle: Type.String(),
+  paragraphIndex: Type.Integer(),
+});
+export type Classification = Static<typeof Classification>;
+
 export const ActSection = Type.Object({
   id: Uuid,
   actId: Uuid,
@@ -101,6 +115,7 @@ export const ActSection = Type.Object({
   amendmentNotes: Type.Array(Type.String()),
   stateAmendments: Type.Array(StateAmendment),
   counterparts: Type.Array(Counterpart),
+  classifications: Type.Optional(Type.Array(Classification, { description: 'Only in the BNS.' })),
 });
 export type ActSection = Static<typeof ActSection>;
 

@@ -3,7 +3,7 @@ import type { ResolvedCitation } from '../citations/resolve-citation.js';
 import type { CitedSection } from './cited-sections.js';
 import { findTopics, getTopicRank } from './everyday-terms.js';
 import { getSectionTermsQuery } from './queries.js';
-import { listContentTerms } from './terms.js';
+import { hasAnyTerm, listContentTerms } from './terms.js';
 import { OFFENCE_WORDS, PROCEEDING_WORDS } from './topics/section-words.js';
 
 /** Each list is best first. */
@@ -30,10 +30,6 @@ const MAX_WORDS_BESIDE_BARE_NUMBER = 3;
 const PUNISHMENT_TERM = 'punish';
 const offenceTerms = new Set(listContentTerms(OFFENCE_WORDS));
 const legalTerms = new Set([...offenceTerms, ...listContentTerms(PROCEEDING_WORDS)]);
-
-function hasAnyTerm(query: string, terms: Set<string>): boolean {
-  return listContentTerms(query).some((term) => terms.has(term));
-}
 
 async function scoreSections(
   db: Database,

@@ -62,6 +62,10 @@ export const ScheduleHit = Type.Object({
   headingHighlights: Type.Array(Highlight),
   match: StringEnum(['citation', 'heading']),
   isUnambiguous: Type.Boolean({ description: 'The query is a citation of this part alone.' }),
+  isClassification: Type.Optional(
+    Type.Boolean({ description: 'The row says whether a cited offence is bailable.' }),
+  ),
+  mappedFrom: Type.Optional(SectionHit.properties.mappedFrom),
 });
 export type ScheduleHit = Static<typeof ScheduleHit>;
 

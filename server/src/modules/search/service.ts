@@ -9,6 +9,7 @@ import { listLinkedSectionIds, searchBlogs } from '../blogs/search.js';
 import { searchForms } from '../forms/search.js';
 import { classifyProblem } from '../problem-search/service.js';
 import { PRACTICE_AREAS } from '../reference-data/practice-areas.js';
+import { findClassificationHits } from './classification-hits.js';
 import type { SearchQuery, SearchResults, SectionMatch } from './schemas.js';
 import { loadSectionHits, mergeMatches } from './section-hits.js';
 import { findStatuteMatches, type StatuteMatches } from './statute-matches.js';
@@ -84,6 +85,7 @@ export async function searchLibrary(
     ...(await findGuideSections(db, guide)),
     ...words.weak,
   ]);
+  const sections = await loadSectionHits(db, catalog, matches.slice(0, limit), words.terms);
 
   return {
     practiceAreas: areaIds
@@ -92,8 +94,8 @@ export async function searchLibrary(
     suggestsViolence,
     acts: listActResults(statutes, text).slice(0, MAX_ACTS),
     missingActTitle: getMissingActTitle(statutes.namedActs),
-    sections: await loadSectionHits(db, catalog, matches.slice(0, limit), words.terms),
-    schedules,
+    sections,
+    schedules: [...(await findClassificationHits(db, catalog, text, sections)), ...schedules],
     mappingNotes: citations.mappingNotes,
     forms,
     blogs,

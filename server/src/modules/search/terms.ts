@@ -54,3 +54,7 @@ export function isContentTerm(term: string): boolean {
 export function listContentTerms(text: string): string[] {
   return [...new Set(tokenizeText(text).map(toTerm).filter(isContentTerm))];
 }
+
+export function hasAnyTerm(text: string, terms: Set<string>): boolean {
+  return listContentTerms(text).some((term) => terms.has(term));
+}

@@ -57,6 +57,9 @@ function ScheduleResults({ schedules }: Pick<LibraryResults, 'schedules'>): Reac
           onPress={() => navigation.navigate('ScheduleReader', getScheduleReaderParams(hit))}
         />
       ))}
+      {schedules.some(({ isClassification }) => isClassification) && (
+        <Notice tone="neutral" message={t('acts.classificationHint')} />
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Column, Row } from '../../../components/ui/Stack';
 import type { Act, ActSection } from '../../../services/acts/types';
 import type { Chapter } from '../../../utils/actContents';
 import { CorrectSectionButton } from '../../editor/acts/CorrectSectionButton';
+import { ClassificationList } from './ClassificationList';
 import { CounterpartList } from './CounterpartList';
 
 interface SectionHeadingProps {
@@ -43,6 +44,7 @@ export function SectionHeading({ act, chapter, section }: SectionHeadingProps): 
       <RepealBanner act={act} />
       {/* A reader of a repealed section needs today's law before the old text. */}
       <CounterpartList section={section} direction="new" />
+      <ClassificationList classifications={section.classifications} />
     </Column>
   );
 }
