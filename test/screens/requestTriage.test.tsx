@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { markRequestRead, withdrawRequest } from '../../dev/standIn/handlers/requests';
+import { suspendAccount } from '../../dev/standIn/handlers/suspensions';
 import {
   addAcceptedRequest,
   addRequest,
@@ -64,6 +65,16 @@ describe('Archive', () => {
 
     expect(await screen.findByText('Archive without answering?')).toBeOnTheScreen();
     expect(standIn.state.requests[0]?.internal.isArchived.advocate).toBe(false);
+  });
+
+  test('does not ask a suspended advocate to answer', async () => {
+    const request = addRequest(standIn.state);
+    suspendAccount(standIn.state, request.advocate.account.id);
+    await renderDetail(request);
+
+    await pressControl(/^Archive,/);
+
+    expect(await screen.findByText('Moved to Archived')).toBeOnTheScreen();
   });
 
   test('can decline in the same step', async () => {

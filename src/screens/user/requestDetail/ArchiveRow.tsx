@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/ui/ListRow';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import {
   useDeclineRequest,
   useSetRequestArchived,
@@ -22,6 +23,7 @@ interface ArchiveRowProps {
 export function ArchiveRow({ request, hasNextRequest }: ArchiveRowProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isSuspended = useIsSuspended();
   const setArchived = useSetRequestArchived(request.id);
   const decline = useDeclineRequest(request.id);
   const { isArchived } = request;
@@ -60,8 +62,8 @@ export function ArchiveRow({ request, hasNextRequest }: ArchiveRowProps): ReactE
   }
 
   async function startArchiving(): Promise<void> {
-    const isSenderWaiting = isUnanswered(request) && request.contactState === 'open';
-    if (isSenderWaiting && !(await confirmUnanswered())) return;
+    const canAnswer = isUnanswered(request) && request.contactState === 'open' && !isSuspended;
+    if (canAnswer && !(await confirmUnanswered())) return;
     archiveRequest(t('requests.archive.archived'), restoreRequest);
   }
 
