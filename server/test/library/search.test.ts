@@ -138,6 +138,7 @@ describe('a number beside words', () => {
     'abduction under 21',
     'theft in flat 303',
     '4 cheques bounced',
+    '303 income tax notice',
   ])('"%s" cites no section', async (query) => {
     expect((await search(query)).sections.map(({ match }) => match)).not.toContain('citation');
   });

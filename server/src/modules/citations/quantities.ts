@@ -7,7 +7,7 @@ function joinAlternatives(words: string): string {
 
 const WORD_BEFORE = joinAlternatives(`
   rs inr rupees amount fine penalty fees? rent salary loan deposit pay paid took worth refund
-  age aged dated flat plot house room shop sector ward survey khasra dial(?:l?ed)? call(?:ed)?
+  age aged class dated flat plot house room shop sector ward survey khasra dial(?:l?ed)? call(?:ed)?
   jurmana umar रु रुपये रुपए जुर्माना उम्र`);
 const WORD_AFTER = joinAlternatives(`
   ${QUANTITY_UNITS} minutes? hrs? weeks? yrs? am pm times jan(?:uary)? feb(?:ruary)? march april may

@@ -9,7 +9,7 @@ import { OFFENCE_WORDS, PROCEEDING_WORDS } from './topics/section-words.js';
 /** Each list is best first. */
 export interface RankedSections {
   likely: CitedSection[];
-  /** Sections that have the number, and fit the rest of the query much less well. */
+  /** Sections that have the number, and little else that the query asks for. */
   unlikely: CitedSection[];
 }
 
@@ -22,6 +22,7 @@ interface ScoredSection extends CitedSection {
 
 /** These add to a section's topic rank, which is 0 to 3. */
 const SIGNAL_WEIGHTS = { topic: 6, heading: 3, text: 2, offence: 3, inForce: 0.5 };
+const MIN_LIKELY_SCORE = 3;
 const MIN_LIKELY_SCORE_FRACTION = 0.6;
 const MAX_UNLIKELY_SECTIONS = 4;
 /** With more words around it, a number may be part of a sentence. */
@@ -65,21 +66,29 @@ async function scoreSections(
   });
 }
 
+function isSentence({ otherWords }: ResolvedCitation): boolean {
+  return otherWords.length > MAX_WORDS_BESIDE_BARE_NUMBER;
+}
+
 /** Returns false for a number that may be a count or a label: "3 cheques bounced". */
 function isSectionNumber(
   query: string,
-  { unitName, provisions, otherWords }: ResolvedCitation,
+  citation: ResolvedCitation,
   sections: ScoredSection[],
 ): boolean {
-  const numbers = provisions.map(({ numberKey, subsection }) => numberKey + subsection);
-  const hasCitationForm = unitName !== null || numbers.some((number) => /\D/.test(number));
-  if (hasCitationForm) return true;
-
-  const isShortQuery = otherWords.length <= MAX_WORDS_BESIDE_BARE_NUMBER;
+  const numbers = citation.provisions.map(({ numberKey, subsection }) => numberKey + subsection);
+  if (citation.unitName !== null || numbers.some((number) => /\D/.test(number))) return true;
   if (numbers.some((number) => number.length > 1)) {
-    return isShortQuery || hasAnyTerm(query, legalTerms);
+    return !isSentence(citation) || hasAnyTerm(query, legalTerms);
   }
-  return isShortQuery && sections.some((cited) => cited.isInTopic || cited.hasWordInHeading);
+  return (
+    !isSentence(citation) && sections.some((cited) => cited.isInTopic || cited.hasWordInHeading)
+  );
+}
+
+/** The numbers of a list such as "107/151" belong to one act, most likely one that has them all. */
+function scoreAct(actSections: ScoredSection[]): number {
+  return actSections.length * actSections.reduce((sum, { score }) => sum + score, 0);
 }
 
 /** Orders the `candidates` for a number with no act by the other words of `query`: "138 notice". */
@@ -92,20 +101,16 @@ export async function rankByOtherWords(
   const sections = await scoreSections(db, query, citation.otherWords.join(' '), candidates);
   if (!isSectionNumber(query, citation, sections)) return { likely: [], unlikely: [] };
 
-  // The numbers of a list such as "107/151" belong to one act, most likely one that has them all.
-  function getActScore({ act }: CitedSection): number {
-    const actSections = sections.filter((cited) => cited.act === act);
-    return actSections.length * actSections.reduce((sum, { score }) => sum + score, 0);
-  }
-  const ranked = sections
-    .map((cited) => ({ ...cited, actScore: getActScore(cited) }))
-    .sort((a, b) => b.actScore - a.actScore);
-  const minLikelyScore = MIN_LIKELY_SCORE_FRACTION * (ranked[0]?.actScore ?? 0);
-  return {
-    likely: ranked.filter(({ actScore }) => actScore >= minLikelyScore),
-    // An everyday term leaves no doubt about the act.
-    unlikely: ranked[0]?.isInTopic
-      ? []
-      : ranked.filter(({ actScore }) => actScore < minLikelyScore).slice(0, MAX_UNLIKELY_SECTIONS),
-  };
+  const [bestGroup = [], ...otherGroups] = [...new Set(sections.map(({ act }) => act))]
+    .map((act) => sections.filter((cited) => cited.act === act))
+    .sort((a, b) => scoreAct(b) - scoreAct(a));
+  // An everyday term leaves no doubt about the act, and a sentence needs room for its text matches.
+  const listsOneAct = bestGroup.some(({ isInTopic }) => isInTopic) || isSentence(citation);
+  const groups = listsOneAct ? [bestGroup] : [bestGroup, ...otherGroups];
+  const likely = groups
+    .filter((group) => group.some(({ score }) => score >= MIN_LIKELY_SCORE))
+    .filter((group) => scoreAct(group) >= MIN_LIKELY_SCORE_FRACTION * scoreAct(bestGroup))
+    .flat();
+  const unlikely = groups.flat().filter((cited) => !likely.includes(cited));
+  return { likely, unlikely: unlikely.slice(0, MAX_UNLIKELY_SECTIONS) };
 }
