@@ -143,3 +143,15 @@ test.each([
 
   expect(warnings.map(({ code }) => code)).toEqual(codes);
 });
+
+test('a section counts as changed if the edition reverts its corrected chapter', async () => {
+  const sections = [{ number: '1', chapter: { label: 'Chapter I', title: 'Prelimnary' } }];
+  const act = await createAct(app.db, { sections });
+  await edit(`PATCH /editor/acts/${act.id}/sections/${getSectionId(act, '1')}`, {
+    chapter: { label: 'Chapter I', title: 'Preliminary' },
+  });
+
+  const preview = await importEdition({ title: act.title, sections });
+
+  expect(preview.sections).toMatchObject([{ change: 'changed' }]);
+});

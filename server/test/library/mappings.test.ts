@@ -163,6 +163,23 @@ describe('counterparts', () => {
 });
 
 describe('a mapping file', () => {
+  test.each([
+    ['IPC,420,BNS,318,', []],
+    ['CrPC,438,BNSS,482,', []],
+    ['IPC,420,BNS,3180,', ["The library's Bharatiya Nyaya Sanhita, 2023 has no Section 3180."]],
+    [
+      'Indian Penal Cod 1860,420,BNS,318,',
+      ['"Indian Penal Cod, 1860" is not in the library. Check its spelling.'],
+    ],
+  ])('with the row %s is previewed with the warnings %j', async (row, expected) => {
+    const response = await postAsEditor(
+      '/editor/mappings/preview',
+      createMultipartBody(createFile(row)),
+    );
+
+    expect(response.json().warnings).toEqual(expected);
+  });
+
   test('without its columns is refused with their documented names', () => {
     expect(() => readMappings(Buffer.from('a,b\n1,2'))).toThrow(
       'old_act, old_section, new_act, new_section',

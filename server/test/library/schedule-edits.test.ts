@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { importAct } from '../../src/modules/act-editions/service.js';
-import { updateSchedule } from '../../src/modules/acts/editor-service.js';
+import { editActSchedules } from '../../src/modules/acts/editor-service.js';
+import { changeSchedule, removeSchedule } from '../../src/modules/acts/schedule-edits.js';
 import { buildParsedAct, createAct } from '../support/acts.js';
 import { createLibraryClient } from './client.js';
 
@@ -44,14 +45,26 @@ describe("a correction to an act's schedule", () => {
     await edit(`PATCH /editor/acts/${id}/schedules/0`, { title: 'First Schedule', checksum });
 
     await expect(
-      updateSchedule(app.db, null, id, 0, { text: 'Stale.', checksum }),
+      editActSchedules(app.db, null, id, (stored) =>
+        changeSchedule(stored, 0, { text: 'Stale.', checksum }),
+      ),
     ).rejects.toMatchObject({ code: 'schedule_changed' });
   });
 
   test('gives a warning when an edition would undo it', async () => {
     const { warnings } = await importEdition(await createCorrectedAct());
 
-    expect(warnings).toMatchObject([{ code: 'undoes_correction', needsConfirmation: true }]);
+    expect(warnings).toMatchObject([
+      { code: 'undoes_correction', needsConfirmation: true, scheduleIndex: 0 },
+    ]);
+  });
+
+  test("is shown beside the edition's schedule that would undo it", async () => {
+    const { actId } = await importEdition(await createCorrectedAct());
+
+    const { superseded } = await edit(`GET /editor/acts/${actId}/edition/schedules/0`);
+
+    expect(superseded).toEqual({ title: 'The Schedule', text: 'Corrected.' });
   });
 
   test('gives no warning when an edition repeats it', async () => {
@@ -81,5 +94,52 @@ describe("a correction to an edition's schedule", () => {
     await publishPendingEdition(id);
 
     expect((await readAct(id)).schedules).toMatchObject([{ title: 'First Schedule' }]);
+  });
+});
+
+describe('a repeated schedule', () => {
+  const repeatedSchedules = [schedule, { ...schedule, text: 'Old fees.' }];
+
+  async function deleteSchedule(url: string) {
+    const { checksum } = await edit(`GET ${url}`);
+    await edit(`DELETE ${url}?checksum=${checksum}`);
+    return checksum;
+  }
+
+  function importRepeatedSchedules() {
+    return importAct(app.db, null, buildParsedAct({ schedules: repeatedSchedules }), 'act.xml');
+  }
+
+  test('gives a warning that opens the second copy', async () => {
+    const { warnings } = await importRepeatedSchedules();
+
+    expect(warnings).toMatchObject([
+      { code: 'duplicate_schedule', scheduleIndex: 1, needsConfirmation: true },
+    ]);
+  });
+
+  test('gives no warning once a copy is deleted', async () => {
+    const { actId } = await importRepeatedSchedules();
+
+    await deleteSchedule(`/editor/acts/${actId}/edition/schedules/1`);
+
+    expect((await edit(`GET /editor/acts/${actId}/edition`)).warnings).toEqual([]);
+  });
+
+  test('is deleted from a published act', async () => {
+    const { id } = await createAct(app.db, { schedules: repeatedSchedules });
+
+    await deleteSchedule(`/editor/acts/${id}/schedules/1`);
+
+    expect((await readAct(id)).schedules).toMatchObject([{ text: 'Fees.' }]);
+  });
+
+  test('does not lose its other copy to a repeated deletion', async () => {
+    const { id } = await createAct(app.db, { schedules: repeatedSchedules });
+    const checksum = await deleteSchedule(`/editor/acts/${id}/schedules/0`);
+
+    await expect(
+      editActSchedules(app.db, null, id, (stored) => removeSchedule(stored, 0, checksum)),
+    ).rejects.toMatchObject({ code: 'schedule_changed' });
   });
 });

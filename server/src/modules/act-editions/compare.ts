@@ -3,7 +3,7 @@ import type { ActRow } from '../../db/schema/acts.js';
 import { normalizeSectionNumber } from '../act-parsing/section-number.js';
 import type { EditorSection, StoredSchedule } from '../acts/editor-schemas.js';
 import { computeScheduleChecksum } from '../acts/schedule-edits.js';
-import { hasSameWording } from '../acts/section-edits.js';
+import { hasSameContent, hasSameWording } from '../acts/section-edits.js';
 import type { EditionContent, SectionComparison } from './schemas.js';
 
 export interface ComparedSection extends SectionComparison {
@@ -32,7 +32,10 @@ function compareSection(
   pending: EditorSection,
 ): ComparedSection {
   if (!current) return { change: 'added', current: null, pending, section: pending };
+  // Sources spell chapter titles differently, so a chapter counts only in a corrected section.
+  const keepsCorrection = !current.isCorrected || hasSameContent(current, pending);
   const isUnchanged =
+    keepsCorrection &&
     hasSameWording(current, pending) &&
     isDeepStrictEqual(current.amendmentNotes, pending.amendmentNotes) &&
     isDeepStrictEqual(current.stateAmendments, pending.stateAmendments);
@@ -89,6 +92,25 @@ export function mergeSchedules(act: ActRow, { schedules }: EditionContent): Stor
       ? { ...schedule, isCorrected: true }
       : schedule,
   );
+}
+
+interface UndoneSchedule {
+  schedule: StoredSchedule;
+  /** The pending schedule with its title or, failing that, at its index. */
+  pendingIndex: number | undefined;
+}
+
+/** Returns the act's corrected schedules that the edition neither repeats nor corrects anew. */
+export function listUndoneSchedules(act: ActRow, { schedules }: EditionContent): UndoneSchedule[] {
+  const pendingChecksums = schedules.map(computeScheduleChecksum);
+  return act.schedules.flatMap((schedule, index) => {
+    if (!schedule.isCorrected || pendingChecksums.includes(computeScheduleChecksum(schedule)))
+      return [];
+    const titleIndex = schedules.findIndex(({ title }) => title === schedule.title);
+    const pendingIndex = titleIndex === -1 ? index : titleIndex;
+    const pending = schedules[pendingIndex];
+    return pending?.isCorrected ? [] : { schedule, pendingIndex: pending && pendingIndex };
+  });
 }
 
 export function getEditionSource(act: ActRow, { source }: EditionContent): string | null {

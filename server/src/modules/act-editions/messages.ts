@@ -2,6 +2,10 @@ import type { LocalizedText } from '../../lib/language.js';
 import type { UnitName } from '../../shared/find-citations.js';
 import { formatSectionList } from '../acts/section-names.js';
 
+function formatDayFirst(isoDate: string): string {
+  return isoDate.split('-').reverse().join('/');
+}
+
 export const editionMessages = {
   editionNotFound: {
     en: 'This act has no import waiting for review.',
@@ -32,8 +36,8 @@ export const editionMessages = {
     hi: 'साल चार अंकों में लिखें, जैसे 1955।',
   },
   olderEdition: (editionDate: string, currentDate: string): LocalizedText => ({
-    en: `This edition (${editionDate}) is older than the current text (${currentDate}).`,
-    hi: `यह संस्करण (${editionDate}) मौजूदा पाठ (${currentDate}) से पुराना है।`,
+    en: `This edition (${formatDayFirst(editionDate)}) is older than the current text (${formatDayFirst(currentDate)}).`,
+    hi: `यह संस्करण (${formatDayFirst(editionDate)}) मौजूदा पाठ (${formatDayFirst(currentDate)}) से पुराना है।`,
   }),
   undatedEdition: {
     en: 'This edition is undated, so it may be older than the current text.',

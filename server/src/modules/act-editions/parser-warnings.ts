@@ -1,3 +1,5 @@
+import { createActWarning } from '../act-parsing/draft.js';
+import { listRepeatedSchedules } from '../act-parsing/review/source-checks.js';
 import type { ParsedAct, ParseWarningCode } from '../act-parsing/schemas.js';
 import type { EditorSection } from '../acts/editor-schemas.js';
 import { listSectionWarnings, type LocalizedWarning } from '../acts/section-warnings.js';
@@ -11,6 +13,7 @@ const RECHECKED_CODES: string[] = [
   'empty_section',
   'repeated_text',
   'missing_heading',
+  'duplicate_schedule',
 ] satisfies ParseWarningCode[];
 
 /** Finds the section that the parser means by `number`. Of several, it is the first with text. */
@@ -43,6 +46,14 @@ function recheckSections(
   );
 }
 
+function recheckSchedules({ schedules }: EditionContent): LocalizedWarning[] {
+  return listRepeatedSchedules(schedules).map((schedule) => ({
+    ...createActWarning('duplicate_schedule', schedule.title),
+    sectionId: null,
+    scheduleIndex: schedules.indexOf(schedule),
+  }));
+}
+
 /** A stored warning about a section is resolved once an editor corrects or removes the section. */
 function listStoredWarnings({ sections, warnings }: EditionContent): LocalizedWarning[] {
   return warnings.flatMap((warning): LocalizedWarning[] => {
@@ -58,5 +69,9 @@ export function listParserWarnings(
   content: EditionContent,
   unitName: ParsedAct['unitName'],
 ): LocalizedWarning[] {
-  return [...listStoredWarnings(content), ...recheckSections(content, unitName)];
+  return [
+    ...listStoredWarnings(content),
+    ...recheckSchedules(content),
+    ...recheckSections(content, unitName),
+  ];
 }

@@ -1,12 +1,13 @@
 import type { Executor } from '../../db/client.js';
 import type { Language } from '../../lib/language.js';
 import { getEditorActSummary } from '../acts/editor-queries.js';
-import { createSectionNotFoundError, loadActWithSections } from '../acts/queries.js';
+import { createSectionNotFoundError, loadAct, loadActWithSections } from '../acts/queries.js';
+import { getSchedule } from '../acts/schedule-edits.js';
 import { toActWarning } from '../acts/section-warnings.js';
-import { compareEdition, getEditionSource } from './compare.js';
+import { compareEdition, getEditionSource, listUndoneSchedules } from './compare.js';
 import { findSectionByNumber } from './parser-warnings.js';
 import { loadEdition } from './queries.js';
-import type { EditionPreview, SectionReview } from './schemas.js';
+import { ScheduleReview, type EditionPreview, type SectionReview } from './schemas.js';
 import { CONFIRMED_WARNING_CODES, listEditionWarnings } from './warnings.js';
 
 export async function getEditionPreview(
@@ -60,4 +61,16 @@ export async function getSectionReview(
     .slice(comparedSections.indexOf(compared) + 1)
     .find(({ change }) => change !== 'unchanged');
   return { ...compared, nextSectionId: next?.section.id ?? null };
+}
+
+export async function getScheduleReview(
+  db: Executor,
+  actId: string,
+  scheduleIndex: number,
+): Promise<ScheduleReview> {
+  const { content } = await loadEdition(db, actId);
+  const undone = listUndoneSchedules(await loadAct(db, actId), content).find(
+    ({ pendingIndex }) => pendingIndex === scheduleIndex,
+  );
+  return { ...getSchedule(content.schedules, scheduleIndex), superseded: undone?.schedule };
 }

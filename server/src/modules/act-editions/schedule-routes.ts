@@ -1,13 +1,16 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import { NoContent } from '../../lib/schemas.js';
 import {
   EditorSchedule,
   MAX_TEXT_BODY_BYTES,
   ScheduleChanges,
   ScheduleParams,
+  ScheduleRemoval,
 } from '../acts/editor-schemas.js';
-import { getSchedule } from '../acts/schedule-edits.js';
-import { loadEdition } from './queries.js';
-import { updateEditionSchedule } from './service.js';
+import { changeSchedule, removeSchedule } from '../acts/schedule-edits.js';
+import { getScheduleReview } from './preview.js';
+import { ScheduleReview } from './schemas.js';
+import { editEditionSchedules } from './service.js';
 
 const editionScheduleRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
   const { db } = fastify;
@@ -19,13 +22,10 @@ const editionScheduleRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
       schema: {
         summary: 'Get a schedule of the pending edition',
         params: ScheduleParams,
-        response: { 200: EditorSchedule },
+        response: { 200: ScheduleReview },
       },
     },
-    async ({ params }) => {
-      const { content } = await loadEdition(db, params.id);
-      return getSchedule(content.schedules, params.scheduleIndex);
-    },
+    ({ params }) => getScheduleReview(db, params.id, params.scheduleIndex),
   );
 
   fastify.patch(
@@ -41,7 +41,28 @@ const editionScheduleRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
       },
     },
     ({ account, params, body }) =>
-      updateEditionSchedule(db, account, params.id, params.scheduleIndex, body),
+      editEditionSchedules(db, account, params.id, (schedules) =>
+        changeSchedule(schedules, params.scheduleIndex, body),
+      ),
+  );
+
+  fastify.delete(
+    '/editor/acts/:id/edition/schedules/:scheduleIndex',
+    {
+      config: { access: 'editor' },
+      schema: {
+        summary: 'Remove a schedule from the pending edition',
+        params: ScheduleParams,
+        querystring: ScheduleRemoval,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ account, params, query }, reply) => {
+      await editEditionSchedules(db, account, params.id, (schedules) =>
+        removeSchedule(schedules, params.scheduleIndex, query.checksum),
+      );
+      return reply.code(204).send();
+    },
   );
 };
 

@@ -6,6 +6,7 @@ import {
   ActWarning,
   ActYear,
   EditorActSummary,
+  EditorSchedule,
   EditorSection,
   EditorSectionSummary,
   NewAct,
@@ -56,6 +57,17 @@ export const SectionReview = Type.Object({
 });
 export type SectionReview = Static<typeof SectionReview>;
 
+export const ScheduleReview = Type.Object({
+  ...EditorSchedule.properties,
+  superseded: Type.Optional(
+    Type.Object(
+      { title: Type.String(), text: Type.String() },
+      { description: "The act's corrected schedule that publishing would replace." },
+    ),
+  ),
+});
+export type ScheduleReview = Static<typeof ScheduleReview>;
+
 export const EditionPreview = Type.Object({
   actId: Uuid,
   revision: Uuid,
@@ -70,7 +82,7 @@ export const EditionPreview = Type.Object({
     Type.Object({
       ...ActWarning.properties,
       needsConfirmation: Type.Boolean({
-        description: 'Publishing would lose text, or the file is of another act.',
+        description: 'Publishing would lose text, or the file is older, damaged or of another act.',
       }),
     }),
   ),

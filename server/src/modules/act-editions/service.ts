@@ -15,12 +15,12 @@ import {
   type EditorAct,
   type EditorSchedule,
   type EditorSection,
-  type ScheduleChanges,
+  type StoredSchedule,
 } from '../acts/editor-schemas.js';
 import { findActByIdentity, insertDraftAct } from '../acts/editor-service.js';
 import { auditAct, changeAct, writeLibrary, type Editor } from '../acts/library-write.js';
 import { loadAct, loadActWithSections } from '../acts/queries.js';
-import { changeSchedule } from '../acts/schedule-edits.js';
+import type { ScheduleEdit } from '../acts/schedule-edits.js';
 import { hasSameNotes, type SectionEdit } from '../acts/section-edits.js';
 import { formatSectionName } from '../acts/section-names.js';
 import { saveSections } from '../acts/section-service.js';
@@ -123,16 +123,15 @@ export function updateEdition(
   });
 }
 
-export function updateEditionSchedule(
+export function editEditionSchedules(
   db: Database,
   editor: Editor,
   actId: string,
-  scheduleIndex: number,
-  changes: ScheduleChanges,
+  edit: (schedules: StoredSchedule[]) => ScheduleEdit,
 ): Promise<EditorSchedule> {
   return writeLibrary(db, async (tx) => {
     const { content } = await loadEdition(tx, actId);
-    const { schedules, schedule } = changeSchedule(content.schedules, scheduleIndex, changes);
+    const { schedules, schedule } = edit(content.schedules);
     await saveEditedContent(tx, actId, { ...content, schedules });
     await auditAct(tx, editor, 'act.update', await loadAct(tx, actId), schedule.title);
     return schedule;

@@ -3,11 +3,10 @@ import type { LocalizedText } from '../../lib/language.js';
 import { normalizeSectionNumber } from '../act-parsing/section-number.js';
 import { formatFullTitle, splitTitle } from '../acts/act-title.js';
 import type { EditorSection } from '../acts/editor-schemas.js';
-import { computeScheduleChecksum } from '../acts/schedule-edits.js';
 import { hasSameContent } from '../acts/section-edits.js';
 import type { LocalizedWarning } from '../acts/section-warnings.js';
 import { createNameKey, listNameKeys } from '../citations/act-names.js';
-import type { ComparedSection } from './compare.js';
+import { listUndoneSchedules, type ComparedSection } from './compare.js';
 import { editionMessages } from './messages.js';
 import { listParserWarnings } from './parser-warnings.js';
 import type { EditionContent } from './schemas.js';
@@ -19,6 +18,10 @@ export const CONFIRMED_WARNING_CODES = [
   'notes_removed',
   'schedules_removed',
   'undoes_correction',
+  'older_edition',
+  'missing_labels',
+  'duplicate_section',
+  'duplicate_schedule',
 ];
 
 function createWarning(
@@ -101,7 +104,7 @@ function undoesCorrection(act: ActRow, { current, pending, section }: ComparedSe
 
 function checkCorrections(
   act: ActRow,
-  { schedules }: EditionContent,
+  content: EditionContent,
   comparedSections: ComparedSection[],
 ): LocalizedWarning[] {
   const sectionWarnings = comparedSections
@@ -110,13 +113,10 @@ function checkCorrections(
       const message = editionMessages.undoesCorrection(act.unitName, section.number);
       return createWarning('undoes_correction', message, section);
     });
-  const pendingChecksums = schedules.map(computeScheduleChecksum);
-  const scheduleWarnings = act.schedules
-    .filter(({ isCorrected }, index) => isCorrected && !schedules[index]?.isCorrected)
-    .filter((schedule) => !pendingChecksums.includes(computeScheduleChecksum(schedule)))
-    .map(({ title }) =>
-      createWarning('undoes_correction', editionMessages.undoesScheduleCorrection(title)),
-    );
+  const scheduleWarnings = listUndoneSchedules(act, content).map(({ schedule, pendingIndex }) => ({
+    ...createWarning('undoes_correction', editionMessages.undoesScheduleCorrection(schedule.title)),
+    scheduleIndex: pendingIndex,
+  }));
   return [...sectionWarnings, ...scheduleWarnings];
 }
 

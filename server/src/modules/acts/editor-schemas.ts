@@ -133,6 +133,8 @@ export const ScheduleChanges = Type.Partial(
 );
 export type ScheduleChanges = Static<typeof ScheduleChanges>;
 
+export const ScheduleRemoval = Type.Required(Type.Pick(ScheduleChanges, ['checksum']));
+
 export const EditorActSummary = Type.Object({
   ...ActSummary.properties,
   source: Nullable(Type.String()),
@@ -158,6 +160,7 @@ export const ActWarning = Type.Object({
   message: Type.String(),
   sectionNumber: Nullable(Type.String()),
   sectionId: Nullable(Uuid),
+  scheduleIndex: Type.Optional(Type.Integer()),
 });
 export type ActWarning = Static<typeof ActWarning>;
 

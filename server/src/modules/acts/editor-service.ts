@@ -14,11 +14,11 @@ import type {
   EditorSection,
   NewAct,
   NewActWithSections,
-  ScheduleChanges,
+  StoredSchedule,
 } from './editor-schemas.js';
 import { applyActChange, changeAct, writeLibrary, type Editor } from './library-write.js';
 import { actMessages } from './messages.js';
-import { changeSchedule } from './schedule-edits.js';
+import type { ScheduleEdit } from './schedule-edits.js';
 import { addSection } from './section-edits.js';
 import { saveSections } from './section-service.js';
 
@@ -142,19 +142,18 @@ export async function updateAct(
   return getEditorAct(db, actId);
 }
 
-export function updateSchedule(
+export function editActSchedules(
   db: Database,
   editor: Editor,
   actId: string,
-  scheduleIndex: number,
-  changes: ScheduleChanges,
+  edit: (schedules: StoredSchedule[]) => ScheduleEdit,
 ): Promise<EditorSchedule> {
   const getPartName = ({ title }: EditorSchedule): string => title;
   return changeAct(
     db,
     { editor, actId, action: 'act.update', getPartName },
     async (tx, { act }) => {
-      const { schedules, schedule } = changeSchedule(act.schedules, scheduleIndex, changes);
+      const { schedules, schedule } = edit(act.schedules);
       await tx.update(acts).set({ schedules }).where(eq(acts.id, actId));
       return schedule;
     },

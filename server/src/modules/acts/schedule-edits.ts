@@ -5,7 +5,7 @@ import type { EditorSchedule, ScheduleChanges, StoredSchedule } from './editor-s
 import { actMessages } from './messages.js';
 
 /** The result of an edit to a list of schedules, which is an act's own or a pending edition's. */
-interface ScheduleEdit {
+export interface ScheduleEdit {
   schedules: StoredSchedule[];
   schedule: EditorSchedule;
 }
@@ -31,17 +31,35 @@ export function getSchedule(schedules: StoredSchedule[], index: number): EditorS
   return { ...schedule, checksum: computeScheduleChecksum(schedule) };
 }
 
+/** A new edition or a deletion can put another schedule at `index`, which `checksum` detects. */
+function getUnchangedSchedule(
+  schedules: StoredSchedule[],
+  index: number,
+  checksum: string | undefined,
+): EditorSchedule {
+  const schedule = getSchedule(schedules, index);
+  if (checksum !== undefined && checksum !== schedule.checksum) {
+    throw new ApiError(409, 'schedule_changed', actMessages.scheduleChanged);
+  }
+  return schedule;
+}
+
+export function removeSchedule(
+  schedules: StoredSchedule[],
+  index: number,
+  checksum: string,
+): ScheduleEdit {
+  const schedule = getUnchangedSchedule(schedules, index, checksum);
+  return { schedules: schedules.toSpliced(index, 1), schedule };
+}
+
 export function changeSchedule(
   schedules: StoredSchedule[],
   index: number,
   changes: ScheduleChanges,
 ): ScheduleEdit {
-  const current = getSchedule(schedules, index);
-  const { title, text, amendmentNotes, checksum } = { ...current, ...changes };
-  // A new edition can put another schedule at `index`.
-  if (checksum !== current.checksum) {
-    throw new ApiError(409, 'schedule_changed', actMessages.scheduleChanged);
-  }
+  const current = getUnchangedSchedule(schedules, index, changes.checksum);
+  const { title, text, amendmentNotes } = { ...current, ...changes };
   const corrected = {
     title: normalizeLine(title),
     text: normalizeScheduleText(text),

@@ -1,13 +1,15 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import { NoContent } from '../../lib/schemas.js';
 import {
   EditorSchedule,
   MAX_TEXT_BODY_BYTES,
   ScheduleChanges,
   ScheduleParams,
+  ScheduleRemoval,
 } from './editor-schemas.js';
-import { updateSchedule } from './editor-service.js';
+import { editActSchedules } from './editor-service.js';
 import { loadAct } from './queries.js';
-import { getSchedule } from './schedule-edits.js';
+import { changeSchedule, getSchedule, removeSchedule } from './schedule-edits.js';
 
 const scheduleRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
   const { db } = fastify;
@@ -41,7 +43,28 @@ const scheduleRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
       },
     },
     ({ account, params, body }) =>
-      updateSchedule(db, account, params.id, params.scheduleIndex, body),
+      editActSchedules(db, account, params.id, (schedules) =>
+        changeSchedule(schedules, params.scheduleIndex, body),
+      ),
+  );
+
+  fastify.delete(
+    '/editor/acts/:id/schedules/:scheduleIndex',
+    {
+      config: { access: 'editor' },
+      schema: {
+        summary: 'Remove a schedule from an act',
+        params: ScheduleParams,
+        querystring: ScheduleRemoval,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ account, params, query }, reply) => {
+      await editActSchedules(db, account, params.id, (schedules) =>
+        removeSchedule(schedules, params.scheduleIndex, query.checksum),
+      );
+      return reply.code(204).send();
+    },
   );
 };
 

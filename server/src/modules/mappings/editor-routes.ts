@@ -55,7 +55,7 @@ const mappingRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
     },
     async (request) => {
       const { bytes } = await readUpload(request, { maxBytes: MAX_MAPPING_BYTES });
-      return previewMappings(db, bytes);
+      return previewMappings(db, bytes, request.language);
     },
   );
 

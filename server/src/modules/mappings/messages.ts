@@ -6,6 +6,14 @@ export const mappingMessages = {
     en: 'This table has no rows with a section number.',
     hi: 'इस तालिका की किसी पंक्ति में धारा का नंबर नहीं है।',
   },
+  actNotInLibrary: (title: string): LocalizedText => ({
+    en: `"${title}" is not in the library. Check its spelling.`,
+    hi: `"${title}" लाइब्रेरी में नहीं है। उसकी वर्तनी जाँच लें।`,
+  }),
+  sectionsNotInAct: (title: string, sections: LocalizedText): LocalizedText => ({
+    en: `The library's ${title} has no ${sections.en}.`,
+    hi: `लाइब्रेरी के ${title} में यह हिस्सा नहीं है: ${sections.hi}।`,
+  }),
   tooManyRows: (maxRowCount: number): LocalizedText => ({
     en: `A file can map at most ${maxRowCount} pairs of sections.`,
     hi: `एक फ़ाइल में धाराओं की ज़्यादा से ज़्यादा ${maxRowCount} जोड़ियाँ हो सकती हैं।`,

@@ -35,5 +35,6 @@ export const MappingPreview = Type.Object({
     Type.Object({ currentTable: MappingTable, newRowCount: Type.Integer() }),
     { description: 'The stored tables that importing the file would replace.' },
   ),
+  warnings: Type.Array(Type.String(), { description: 'Acts and sections that the library lacks.' }),
 });
 export type MappingPreview = Static<typeof MappingPreview>;

@@ -5,6 +5,7 @@ import { acts } from '../../db/schema/acts.js';
 import { mappingTables, sectionMappings, type MappingTableRow } from '../../db/schema/mappings.js';
 import { ApiError } from '../../lib/api-error.js';
 import { splitIntoBatches } from '../../lib/batches.js';
+import type { Language, LocalizedText } from '../../lib/language.js';
 import { createKeyset, type Page, type PageQuery } from '../../lib/pagination.js';
 import { convertParseError } from '../act-editions/import-source.js';
 import { splitTitle } from '../acts/act-title.js';
@@ -14,6 +15,7 @@ import { loadCatalog } from '../acts/load-catalog.js';
 import { loadActWithSections } from '../acts/queries.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { createNameKey, listNameKeys } from '../citations/act-names.js';
+import { checkTable } from './check-table.js';
 import { mappingMessages } from './messages.js';
 import {
   createTableKey,
@@ -81,16 +83,25 @@ async function findStoredTable(
   return storedTables.find((stored) => createTableKey(stored) === createTableKey(actPair));
 }
 
-/** Validates the file and lists the tables that it would replace. Stores nothing. */
-export async function previewMappings(db: Database, bytes: Uint8Array): Promise<MappingPreview> {
+/** Checks the file against the library and lists the tables that it would replace. Stores nothing. */
+export async function previewMappings(
+  db: Database,
+  bytes: Uint8Array,
+  language: Language,
+): Promise<MappingPreview> {
   const catalog = await loadCatalog(db);
   const replacements: MappingPreview['replacements'] = [];
-  for (const { pairs, ...actPair } of parseMappingFile(bytes)) {
-    const stored = await findStoredTable(db, actPair);
+  const warnings: LocalizedText[] = [];
+  for (const table of parseMappingFile(bytes)) {
+    warnings.push(...(await checkTable(db, catalog, table)));
+    const stored = await findStoredTable(db, table);
     if (!stored) continue;
-    replacements.push({ currentTable: describeTable(catalog, stored), newRowCount: pairs.length });
+    replacements.push({
+      currentTable: describeTable(catalog, stored),
+      newRowCount: table.pairs.length,
+    });
   }
-  return { replacements };
+  return { replacements, warnings: warnings.map((warning) => warning[language]) };
 }
 
 async function replaceTable(

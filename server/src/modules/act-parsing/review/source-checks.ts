@@ -21,12 +21,18 @@ function checkLabels(sections: ParsedSection[]): DraftWarning[] {
   return [createActWarning('missing_labels', numbers.slice(0, MIN_UNLABELLED_COUNT).join(', '))];
 }
 
-function checkScheduleTitles(schedules: ParsedSchedule[]): DraftWarning[] {
+/** Returns the second schedule of each title that is repeated. */
+export function listRepeatedSchedules(schedules: ParsedSchedule[]): ParsedSchedule[] {
   const keys = schedules.map(({ title }) => getComparisonKey(title));
-  const repeatedTitles = schedules
-    .map(({ title }) => title)
-    .filter((title, index) => keys.indexOf(getComparisonKey(title)) < index);
-  return [...new Set(repeatedTitles)].map((title) => createActWarning('duplicate_schedule', title));
+  return [...new Set(keys)].flatMap(
+    (key) => schedules[keys.indexOf(key, keys.indexOf(key) + 1)] ?? [],
+  );
+}
+
+function checkScheduleTitles(schedules: ParsedSchedule[]): DraftWarning[] {
+  return listRepeatedSchedules(schedules).map(({ title }) =>
+    createActWarning('duplicate_schedule', title),
+  );
 }
 
 /** Reports damage to the source that belongs to no single section. */
