@@ -51,22 +51,6 @@ export function useEditorAct(id: string | undefined): UseQueryResult<EditorAct> 
   });
 }
 
-/** Creates an act if there is no `id`. With `isEdition`, the edition takes the date and source. */
-export function useSaveActDetails(
-  id: string | undefined,
-  isEdition: boolean,
-): UseMutationResult<EditorActSummary, Error, ActDetails> {
-  return useLibraryMutation(async (details: ActDetails) => {
-    if (!id) return callApi('POST /editor/acts', { body: details });
-    const params = { id };
-    if (!isEdition) return callApi('PATCH /editor/acts/{id}', { params, body: details });
-
-    const { asOfDate = null, source, ...actDetails } = details;
-    await callApi('PATCH /editor/acts/{id}/edition', { params, body: { asOfDate, source } });
-    return callApi('PATCH /editor/acts/{id}', { params, body: actDetails });
-  });
-}
-
 export function useSetActPublished(
   id: string,
 ): UseMutationResult<EditorActSummary, Error, boolean> {

@@ -77,3 +77,7 @@ export function useSectionLinkSearch(searchText: string): UseQueryResult<Section
     placeholderData: keepPreviousData,
   });
 }
+
+export function getBlogDraftKey(blogId = 'new'): string {
+  return `blog/${blogId}`;
+}

@@ -4,7 +4,7 @@ import { callApi } from '../services/api/client';
 import type { BodyOf, ResponseOf } from '../services/api/types';
 import { useLibraryMutation } from './useEditorActs';
 
-export type EditorSchedule = ResponseOf<'GET /editor/acts/{id}/schedules/{scheduleIndex}'>;
+export type EditorSchedule = ResponseOf<'GET /editor/acts/{id}/edition/schedules/{scheduleIndex}'>;
 type ScheduleChanges = BodyOf<'PATCH /editor/acts/{id}/schedules/{scheduleIndex}'>;
 
 export interface ScheduleTarget {
@@ -37,5 +37,18 @@ export function useSaveSchedule({
 }: ScheduleTarget): UseMutationResult<unknown, Error, ScheduleChanges> {
   return useLibraryMutation((body: ScheduleChanges) =>
     callApi(`PATCH ${getSchedulePath(isEdition)}`, { params: { id, scheduleIndex }, body }),
+  );
+}
+
+export function useDeleteSchedule({
+  actId: id,
+  scheduleIndex,
+  isEdition,
+}: ScheduleTarget): UseMutationResult<unknown, Error, string> {
+  return useLibraryMutation((checksum: string) =>
+    callApi(`DELETE ${getSchedulePath(isEdition)}`, {
+      params: { id, scheduleIndex },
+      query: { checksum },
+    }),
   );
 }

@@ -2,6 +2,8 @@ import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack
 
 import { callApi } from '../services/api/client';
 import type { BodyOf, ResponseOf } from '../services/api/types';
+import { confirmChanges, type Edit } from '../services/editConflicts';
+import { convertSectionToBody } from '../validation/sections';
 import { useLibraryMutation } from './useEditorActs';
 
 export type EditorSection = ResponseOf<'GET /editor/acts/{id}/sections/{sectionId}'>;
@@ -58,16 +60,18 @@ export function useSectionVersions(target: SectionTarget): UseQueryResult<Sectio
   });
 }
 
+/** The result is null if the editor declines to replace another editor's change. */
 export function useSaveSection(
   target: SectionTarget,
-): UseMutationResult<unknown, Error, SectionBody> {
+): UseMutationResult<EditorSection | null, Error, Edit<SectionBody>> {
   const { actId: id, sectionId } = target;
   const path = getSectionsPath(target);
-  return useLibraryMutation((body: SectionBody): Promise<unknown> =>
-    sectionId
-      ? callApi(`PATCH ${path}/{sectionId}`, { params: { id, sectionId }, body })
-      : callApi(`POST ${path}`, { params: { id }, body }),
-  );
+  return useLibraryMutation(async (edit: Edit<SectionBody>) => {
+    if (!sectionId) return callApi(`POST ${path}`, { params: { id }, body: edit.edited });
+    const { editable } = await fetchVersions(target);
+    const body = await confirmChanges(edit, convertSectionToBody({ ...editable }));
+    return body && callApi(`PATCH ${path}/{sectionId}`, { params: { id, sectionId }, body });
+  });
 }
 
 export function useDeleteSection(target: SectionTarget): UseMutationResult<unknown, Error, string> {

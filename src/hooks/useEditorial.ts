@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { hasErrorCode } from '../services/api/ApiError';
+import { confirmOverwrite } from '../services/editConflicts';
 import { askConfirmation, showError, showSuccess } from '../stores/feedbackStore';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import type { IdempotentCall } from './useIdempotentCall';
@@ -47,16 +48,6 @@ export interface EditorialActions {
   saveError: Error | null;
   saveItem: (published: boolean) => Promise<void>;
   confirmDeletion: () => Promise<void>;
-}
-
-function confirmOverwrite(): Promise<boolean> {
-  return askConfirmation({
-    title: t('blogs.editorial.conflictTitle'),
-    message: t('blogs.editorial.conflictMessage'),
-    confirmLabel: t('blogs.editorial.overwrite'),
-    cancelLabel: t('common.keepEditing'),
-    isDestructive: true,
-  });
 }
 
 /** Saving, publishing and deleting, as the blog editor and the form editor share them. */

@@ -1,35 +1,31 @@
 import { t } from 'i18next';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { readDraft, saveDraft } from '../stores/draftStore';
 import { dismissSnackbar, showSuccess, useFeedbackStore } from '../stores/feedbackStore';
+import { pickChangedValues } from '../utils/pickChangedValues';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useIdempotentCall, type IdempotentCall } from './useIdempotentCall';
 
-interface FormDraft<Values> {
+export interface FormDraft<Values, Params = unknown> {
   values: Partial<Values>;
   /** An attempt to send the draft may have reached the server before a timeout or a kill. */
   idempotencyKey: string;
+  routeParams?: Params;
 }
 
 interface DraftOptions {
   /** For a form without a revision check, whose other fields may be saved elsewhere meanwhile. */
   storesOnlyChanges?: boolean;
+  /** Stored with the values, for a list that reopens the form. They must be JSON. */
+  routeParams?: object;
 }
 
 interface DraftControls {
   allowLeave: () => void;
   /** Sends the draft's idempotency key. Success deletes the draft, even if the screen has closed. */
   callIdempotently: IdempotentCall;
-}
-
-function pickChangedValues(values: FieldValues, savedValues: FieldValues = {}): FieldValues {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(savedValues[name]),
-    ),
-  );
 }
 
 function dismissRestoredMessage(): void {
@@ -43,12 +39,17 @@ function dismissRestoredMessage(): void {
 export function useFormDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   key: string,
-  { storesOnlyChanges = false }: DraftOptions = {},
+  { storesOnlyChanges = false, routeParams }: DraftOptions = {},
 ): DraftControls {
   const { reset, subscribe, getValues } = form;
   const deleteDraft = (): void => void saveDraft(key, undefined);
   const guard = useDiscardGuard(form.formState.isDirty, deleteDraft);
   const { callIdempotently, idempotencyKeyRef } = useIdempotentCall();
+  const createDraft = useEffectEvent((values: FieldValues) => ({
+    values,
+    idempotencyKey: idempotencyKeyRef.current,
+    routeParams,
+  }));
 
   useEffect(() => {
     void readDraft<FormDraft<Values>>(key).then((draft) => {
@@ -70,8 +71,7 @@ export function useFormDraft<Values extends FieldValues>(
         const draftValues = storesOnlyChanges
           ? pickChangedValues(values, defaultValues)
           : { ...values };
-        const draft = { values: draftValues, idempotencyKey: idempotencyKeyRef.current };
-        void saveDraft(key, isDirty ? draft : undefined);
+        void saveDraft(key, isDirty ? createDraft(draftValues) : undefined);
       },
     });
   }, [key, storesOnlyChanges, reset, subscribe, getValues, idempotencyKeyRef]);

@@ -17,15 +17,16 @@ export function useMappingTables(): PagedQuery<ResponseOf<'GET /editor/mappings'
   });
 }
 
-/** The result is null if the file would replace a table and `confirmReplacement` declines. */
+/** The result is null if the file would replace a table or has warnings, and `confirmImport` declines. */
 export function useImportMappings(
-  confirmReplacement: (preview: MappingPreview) => Promise<boolean>,
+  confirmImport: (preview: MappingPreview) => Promise<boolean>,
 ): UseMutationResult<MappingImport | null, Error, PickedFile> {
   return useLibraryMutation(async (file: PickedFile) => {
     const preview = await callApi('POST /editor/mappings/preview', {
       body: createUploadBody(file),
     });
-    if (preview.replacements.length > 0 && !(await confirmReplacement(preview))) return null;
+    const needsConfirmation = preview.replacements.length > 0 || preview.warnings.length > 0;
+    if (needsConfirmation && !(await confirmImport(preview))) return null;
     return callApi('POST /editor/mappings', { body: createUploadBody(file) });
   });
 }

@@ -20,6 +20,11 @@ const optionalDateField = createOptionalText(30).test({
   test: (text) => text === '' || parseTypedDate(text) !== null,
 });
 
+function isFutureDate(isoDate: string | null): boolean {
+  // With a time and no offset, the date is read in the phone's time zone.
+  return isoDate !== null && new Date(`${isoDate}T00:00:00`) > new Date();
+}
+
 export const actImportSchema = object({
   text: createOptionalText(MAX_TEXT_LENGTH),
   title: createOptionalText(MAX_TITLE_LENGTH),
@@ -37,7 +42,11 @@ export const actDetailsSchema = object({
   shortDescription: createOptionalText(MAX_SUMMARY_LENGTH),
   shortNames: createOptionalText(2000),
   source: createOptionalText(500),
-  asOfDate: optionalDateField,
+  asOfDate: optionalDateField.test({
+    name: 'past',
+    message: () => t('editorActs.futureDate'),
+    test: (text) => !isFutureDate(parseTypedDate(text)),
+  }),
   practiceArea: mixed<string>().defined(),
   status: string().oneOf(ACT_STATUSES).required(),
   repealedOn: optionalDateField,
@@ -81,4 +90,8 @@ export function convertValuesToDetails(values: ActDetailValues): ActDetails {
     repealedOn: isRepealed ? parseTypedDate(values.repealedOn) : null,
     replacedBy: (isRepealed && values.replacedBy) || null,
   };
+}
+
+export function convertActToDetails(act: EditorActSummary | undefined): ActDetails {
+  return convertValuesToDetails(convertActToValues(act));
 }

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { array, boolean, object, string, type InferType } from 'yup';
+import { array, boolean, mixed, object, string, type InferType } from 'yup';
 
 import type { EditorSection, SectionBody } from '../hooks/useEditorSections';
 import { createOptionalText, createRequiredText } from './fields';
@@ -8,7 +8,7 @@ export const NOTICE_KINDS = ['struck_down', 'not_in_force', 'other'] as const;
 
 const longTextField = createOptionalText(200_000);
 
-export const sectionSchema = object({
+const fieldsSchema = object({
   number: createRequiredText(20),
   heading: createOptionalText(1000),
   text: longTextField,
@@ -29,9 +29,13 @@ export const sectionSchema = object({
   stateAmendments: array(object({ state: createOptionalText(500), text: longTextField })).defined(),
 });
 
+type SectionFieldValues = InferType<typeof fieldsSchema>;
+
+/** `base` is a value of the form, so that a restored draft keeps the text that it started from. */
+export const sectionSchema = fieldsSchema.shape({ base: mixed<SectionBody>().defined() });
 export type SectionValues = InferType<typeof sectionSchema>;
 
-export function convertSectionToValues(section: Partial<EditorSection>): SectionValues {
+export function convertSectionToValues(section: Partial<EditorSection>): SectionFieldValues {
   return {
     number: section.number ?? '',
     heading: section.heading ?? '',
@@ -46,7 +50,7 @@ export function convertSectionToValues(section: Partial<EditorSection>): Section
   };
 }
 
-export function convertValuesToSection(values: SectionValues): SectionBody {
+export function convertValuesToSection(values: SectionFieldValues): SectionBody {
   const { noticeKind, noticeText, chapterLabel, chapterTitle, ...fields } = values;
   return {
     ...fields,
@@ -54,4 +58,8 @@ export function convertValuesToSection(values: SectionValues): SectionBody {
     notice: noticeKind === 'none' ? null : { kind: noticeKind, text: noticeText },
     chapter: chapterLabel ? { label: chapterLabel, title: chapterTitle } : null,
   };
+}
+
+export function convertSectionToBody(section: Partial<EditorSection>): SectionBody {
+  return convertValuesToSection(convertSectionToValues(section));
 }

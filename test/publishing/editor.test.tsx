@@ -112,6 +112,17 @@ describe('articles', () => {
     expect(standIn.state.blogs).toHaveLength(1);
   });
 
+  test('the list leads back to an unfinished article', async () => {
+    await openEditor('EditorBlogs', 'New article');
+    await fillFields({ Text: 'Apply early.' });
+    await pressControl('Back');
+    await pressControl('Finish later');
+
+    await pressControl('Continue your unfinished article');
+
+    expect(await screen.findByDisplayValue('Apply early.')).toBeOnTheScreen();
+  });
+
   test('leaving with unsaved text asks first', async () => {
     await openEditor('EditorBlogs', 'New article');
     await fillFields({ Text: 'Apply early.' });
@@ -279,3 +290,12 @@ test.each(['EditorBlog', 'EditorForm'] as const)(
     expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
   },
 );
+
+test("a new form with a stored form's title and format gets a warning", async () => {
+  addForm(standIn.state);
+  await openEditor('EditorForms', 'New form');
+
+  await pickFile('vakalatnama.pdf');
+
+  expect(await screen.findByText('“Vakalatnama” already exists as a PDF')).toBeOnTheScreen();
+});

@@ -95,6 +95,19 @@ describe('the Acts tab', () => {
     expect(screen.queryByText('Continue reading')).toBeNull();
   });
 
+  test('Clear offers to remove the acts that were read', async () => {
+    await renderSection(addAct(standIn.state));
+    await screen.findByText('Short title');
+    screen.unmount();
+    await renderApp({ screen: 'Acts' });
+    await screen.findByText('On this phone');
+    await pressControl('Clear reading history');
+
+    await pressControl('Remove them');
+
+    await waitFor(() => expect(screen.queryByText('On this phone')).toBeNull());
+  });
+
   test('one tap saves an act from the list', async () => {
     const { act } = addAct(standIn.state);
     await renderApp({ screen: 'Acts' });

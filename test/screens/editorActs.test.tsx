@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addAct, addFirstEdition } from '../../dev/standIn/actFactories';
 import { addEditor } from '../../dev/standIn/factories';
 import { startSession } from '../../src/stores/sessionStore';
@@ -72,6 +72,93 @@ test("a section's notes and state amendments are corrected", async () => {
     amendmentNotes: ['Ins. in 2020.', 'Subs. in 2021.'],
     stateAmendments: [...stateAmendments, { state: 'Assam', text: 'Read five.' }],
   });
+});
+
+describe('with another editor', () => {
+  async function editHeading() {
+    const { items } = await renderAct();
+    await pressControl('Section 1, Short title');
+    await fillFields({ Heading: 'My heading' });
+    return items[0];
+  }
+
+  test("a section keeps the other editor's change to another field", async () => {
+    const section = await editHeading();
+    section.text = 'Their text.';
+
+    await pressControl('Save');
+
+    await screen.findByText('Section saved');
+    expect(section).toMatchObject({ heading: 'My heading', text: 'Their text.' });
+  });
+
+  test.each([
+    ['Keep editing', 'Their heading'],
+    ['Replace with mine', 'My heading'],
+  ])('"%s" on a conflict stores "%s"', async (answer, expectedHeading) => {
+    const section = await editHeading();
+    section.heading = 'Their heading';
+    await pressControl('Save');
+
+    await pressControl(answer);
+
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(section.heading).toBe(expectedHeading);
+  });
+
+  test('a draft from before their change is a conflict', async () => {
+    const section = await editHeading();
+    await pressControl('Back');
+    await pressControl('Finish later');
+    section.heading = 'Their heading';
+    await pressControl(/^Section 1/);
+    await screen.findByDisplayValue('My heading');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Someone else changed this')).toBeOnTheScreen();
+  });
+
+  test("an act keeps the other editor's summary", async () => {
+    const storedAct = await renderAct();
+    await pressControl('Summary and details');
+    await fillFields({ Source: 'The Gazette' });
+    storedAct.act.shortDescription = 'Their summary.';
+
+    await pressControl('Save');
+
+    await screen.findByText('Details saved');
+    expect(storedAct.act).toMatchObject({
+      source: 'The Gazette',
+      shortDescription: 'Their summary.',
+    });
+  });
+});
+
+test('a future as-of date is refused', async () => {
+  await renderAct();
+  await pressControl('Summary and details');
+  await fillFields({ 'Text as of': '1/1/2099' });
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('This date is in the future.')).toBeOnTheScreen();
+});
+
+test('a confirmed Delete removes a schedule', async () => {
+  const storedAct = await renderAct({
+    schedules: [{ title: 'The Schedule', text: 'Fees.', amendmentNotes: [] }],
+  });
+  await pressControl('1 schedule');
+  await pressControl('The Schedule');
+  await screen.findByDisplayValue('Fees.');
+  await pressControl('Delete');
+  await screen.findByText('Delete this schedule?');
+
+  await pressControl('Delete');
+
+  await screen.findByText('Schedule deleted');
+  expect(storedAct.schedules).toEqual([]);
 });
 
 test('a schedule is corrected from its act', async () => {

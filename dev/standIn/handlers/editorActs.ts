@@ -74,6 +74,14 @@ export const editorActHandlers: Handlers = {
     return { ...schedule, checksum: updateAct(storedAct, {}).contentVersion };
   },
 
+  'DELETE /editor/acts/{id}/schedules/{scheduleIndex}': ({ state, params }) => {
+    const storedAct = findAct(state, params.id);
+    const schedules = storedAct.schedules.filter(
+      (_, index) => index !== Number(params.scheduleIndex),
+    );
+    updateAct(storedAct, { schedules });
+  },
+
   'POST /editor/acts/{id}/sections': ({ state, params, body }) => {
     const storedAct = findAct(state, params.id);
     const section = buildSection(params.id, storedAct.items.length, body);

@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
-import { MAX_SEARCH_LENGTH, SEARCH_DEBOUNCE_MS } from '../../constants/limits';
+import { MAX_SEARCH_LENGTH } from '../../constants/limits';
 import { FONTS, RADII, SPACING } from '../../constants/theme';
+import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createThemedStyles, useKeyboardAppearance, useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
@@ -43,11 +44,7 @@ export function SearchField({
   const isDimmed = isBlocked && variant === 'header';
   const hintColor = isDimmed ? colors.onHeaderSecondary : colors.textSecondary;
 
-  const reportSearch = useEffectEvent(props.onSearch);
-  useEffect(() => {
-    const timer = setTimeout(() => reportSearch(searchText), SEARCH_DEBOUNCE_MS);
-    return (): void => clearTimeout(timer);
-  }, [searchText]);
+  useDebouncedSearch(searchText, props.onSearch);
 
   function submitSearch(): void {
     props.onSearch(searchText);

@@ -1,6 +1,7 @@
 export const acts = {
   searchPlaceholder: 'Act, year, words or “138 NI Act”',
   continueReading: 'Continue reading',
+  showAll: 'Show all',
   showEarlierParagraphs_one: 'Show the earlier paragraph',
   showEarlierParagraphs_other: 'Show {{count}} earlier paragraphs',
   readingProgress: 'Position in the act',
@@ -97,4 +98,6 @@ export const acts = {
   quoteHint: 'Press and hold a paragraph to copy or share only that part.',
   current: 'You were here',
   savedAct: 'Saved: {{name}}',
+  historyCleared: 'Cleared. The acts you read are still saved.',
+  removeReadActs: 'Remove them',
 };

@@ -74,4 +74,5 @@ export const blogs = {
   },
   noMatchHint: 'Try other words or another tag.',
   search: 'A topic or your problem',
+  continueUnfinished: 'Continue your unfinished article',
 };

@@ -57,4 +57,6 @@ export const forms = {
     saved: 'Open or share {{name}}',
     outdated: 'Get new version: {{name}}',
   },
+  duplicateTitle: '“{{title}}” already exists as a {{format}}',
+  duplicateMessage: 'Open it to replace its file, or give this one another title.',
 };

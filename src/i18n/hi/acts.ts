@@ -3,6 +3,7 @@ import type { acts as english } from '../en/acts';
 export const acts: typeof english = {
   searchPlaceholder: 'कानून, साल, शब्द या “धारा 302 IPC”',
   continueReading: 'आगे पढ़ें',
+  showAll: 'सब दिखाएँ',
   showEarlierParagraphs_one: 'पहले का पैराग्राफ़ दिखाएँ',
   showEarlierParagraphs_other: 'पहले के {{count}} पैराग्राफ़ दिखाएँ',
   readingProgress: 'कानून में आपकी जगह',
@@ -95,4 +96,6 @@ export const acts: typeof english = {
   quoteHint: 'सिर्फ़ एक पैराग्राफ़ कॉपी या शेयर करने के लिए उसे दबाकर रखें।',
   current: 'आप यहाँ थे',
   savedAct: 'सेव हो गया: {{name}}',
+  historyCleared: 'साफ़ हो गया। पढ़े हुए कानून अभी सेव हैं।',
+  removeReadActs: 'उन्हें हटाएँ',
 };

@@ -74,4 +74,5 @@ export const blogs: typeof english = {
   },
   noMatchHint: 'दूसरे शब्द या कोई और टैग आज़माएँ।',
   search: 'विषय या आपकी परेशानी',
+  continueUnfinished: 'अपना अधूरा लेख जारी रखें',
 };

@@ -59,4 +59,6 @@ export const forms: typeof english = {
     saved: '{{name}} खोलें या शेयर करें',
     outdated: 'नया वर्ज़न लें: {{name}}',
   },
+  duplicateTitle: '“{{title}}” {{format}} में पहले से है',
+  duplicateMessage: 'उसकी फ़ाइल बदलने के लिए उसे खोलें, या इसे दूसरा नाम दें।',
 };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
@@ -7,12 +7,14 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { SubmitFooter } from '../../components/layout/SubmitFooter';
 import { TopBar } from '../../components/layout/TopBar';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useEditorAct, useSaveActDetails, type EditorAct } from '../../hooks/useEditorActs';
+import { useEditorAct, type EditorAct } from '../../hooks/useEditorActs';
+import { useSaveActDetails } from '../../hooks/useSaveActDetails';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
 import { showSuccess } from '../../stores/feedbackStore';
 import {
   actDetailsSchema,
+  convertActToDetails,
   convertActToValues,
   convertValuesToDetails,
 } from '../../validation/acts';
@@ -26,10 +28,9 @@ interface ActDetailsFormProps extends ScreenProps<'ActDetails'> {
 function ActDetailsForm({ act, navigation, route }: ActDetailsFormProps): ReactElement {
   const { t } = useTranslation();
   const { edition } = route.params;
-  const form = useValidatedForm(
-    actDetailsSchema,
-    convertActToValues(act && { ...act, ...edition }),
-  );
+  // A refetch must not replace the details that the form started from.
+  const [baseAct] = useState(act && { ...act, ...edition });
+  const form = useValidatedForm(actDetailsSchema, convertActToValues(baseAct));
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
   const saveDetails = useSaveActDetails(act?.id, edition !== undefined);
 
@@ -41,10 +42,13 @@ function ActDetailsForm({ act, navigation, route }: ActDetailsFormProps): ReactE
   }
 
   const submitForm = form.handleSubmit((values) =>
-    saveDetails.mutate(convertValuesToDetails(values), {
-      onSuccess: handleSaved,
-      onError: (error) => showFieldErrors(form, error),
-    }),
+    saveDetails.mutate(
+      { base: convertActToDetails(baseAct), edited: convertValuesToDetails(values) },
+      {
+        onSuccess: (saved) => saved && handleSaved(saved),
+        onError: (error) => showFieldErrors(form, error),
+      },
+    ),
   );
 
   return (

@@ -83,6 +83,7 @@ export function EditorActScreen({ navigation, route }: ScreenProps<'EditorAct'>)
           variant={published ? 'tonal' : 'primary'}
           label={t(published ? 'editorActs.unpublish' : 'editorActs.publish')}
           isLoading={setPublished.isPending}
+          disabled={act.sections.length === 0}
           onPress={togglePublished}
         />
       </Footer>

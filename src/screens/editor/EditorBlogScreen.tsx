@@ -9,7 +9,13 @@ import { Card } from '../../components/ui/Card';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { StateCard } from '../../components/ui/StateCard';
 import { useAccount } from '../../hooks/useAuth';
-import { deleteBlog, fetchEditorBlog, submitBlog, useEditorBlog } from '../../hooks/useEditorBlogs';
+import {
+  deleteBlog,
+  fetchEditorBlog,
+  getBlogDraftKey,
+  submitBlog,
+  useEditorBlog,
+} from '../../hooks/useEditorBlogs';
 import { useEditorialActions } from '../../hooks/useEditorial';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -64,7 +70,7 @@ function BlogEditor({ blog }: { blog: EditorBlog | undefined }): ReactElement {
   const { t } = useTranslation();
   const [view, setView] = useState<'write' | 'preview'>('write');
   const form = useValidatedForm<BlogValues>(blogSchema, getInitialValues(blog, useAccount()?.name));
-  const { allowLeave, callIdempotently } = useFormDraft(form, `blog/${blog?.id ?? 'new'}`);
+  const { allowLeave, callIdempotently } = useFormDraft(form, getBlogDraftKey(blog?.id));
   const revision = useWatch({ control: form.control, name: 'baseRevision' });
   const actions = useEditorialActions({
     form,

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { BlogTile } from '../../components/publishing/BlogTile';
 import { Button } from '../../components/ui/Button';
 import { StateCard } from '../../components/ui/StateCard';
-import { useEditorBlogList } from '../../hooks/useEditorBlogs';
+import { getBlogDraftKey, useEditorBlogList } from '../../hooks/useEditorBlogs';
 import type { ScreenProps } from '../../navigation/types';
+import { useDraftStore } from '../../stores/draftStore';
 import { formatRecentDate } from '../../utils/formatDate';
 import { EditorialCard } from './publishing/EditorialCard';
 import { EditorListScreen } from './publishing/EditorListScreen';
@@ -14,6 +15,7 @@ export function EditorBlogsScreen({ navigation }: ScreenProps<'EditorBlogs'>): R
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useEditorBlogList(searchText);
+  const hasUnfinishedBlog = useDraftStore(({ drafts }) => getBlogDraftKey() in drafts);
 
   return (
     <EditorListScreen
@@ -38,8 +40,8 @@ export function EditorBlogsScreen({ navigation }: ScreenProps<'EditorBlogs'>): R
     >
       <Button
         fill
-        icon="add"
-        label={t('blogs.editor.newTitle')}
+        icon={hasUnfinishedBlog ? 'create-outline' : 'add'}
+        label={t(hasUnfinishedBlog ? 'blogs.continueUnfinished' : 'blogs.editor.newTitle')}
         onPress={() => navigation.navigate('EditorBlog')}
       />
     </EditorListScreen>

@@ -15,6 +15,7 @@ import {
   type EditorForm,
   type LegalFormValues,
 } from '../../validation/publishing';
+import { DuplicateFormNotice } from './publishing/DuplicateFormNotice';
 import { EditorialScreen } from './publishing/EditorialScreen';
 import { FormDetailFields } from './publishing/FormDetailFields';
 import { FormFileField } from './publishing/FormFileField';
@@ -65,6 +66,7 @@ function FormEditor({ storedForm }: { storedForm: EditorForm | undefined }): Rea
     >
       <ScrollBody ref={bodyRef}>
         <FormFileField form={form} storedForm={storedForm} />
+        {!storedForm && <DuplicateFormNotice form={form} />}
         <FormDetailFields form={form} />
       </ScrollBody>
     </EditorialScreen>

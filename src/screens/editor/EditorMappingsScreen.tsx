@@ -43,7 +43,7 @@ function MappingTableCard(table: MappingTable): ReactElement {
         trailing={
           <DeleteButton
             title={t('editorActs.mappings.deleteTitle')}
-            message={t('editorActs.mappings.deleteMessage')}
+            message={t('editorActs.mappings.deleteMessage', { name: formatTableName(t, table) })}
             onConfirm={() => deleteTable.mutate(undefined, { onError: showError })}
           />
         }
@@ -55,16 +55,25 @@ function MappingTableCard(table: MappingTable): ReactElement {
 export function EditorMappingsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useMappingTables();
-  const importMappings = useImportMappings(confirmReplacement);
+  const importMappings = useImportMappings(confirmImport);
 
-  function confirmReplacement({ replacements }: MappingPreview): Promise<boolean> {
+  function confirmImport({ replacements, warnings }: MappingPreview): Promise<boolean> {
+    if (replacements.length === 0)
+      return askConfirmation({
+        title: t('editorActs.mappings.warningTitle'),
+        message: warnings.join('\n\n'),
+        confirmLabel: t('editorActs.mappings.loadAnyway'),
+      });
     const names = replacements.map(({ currentTable }) => formatTableName(t, currentTable));
     return askConfirmation({
       title: t('editorActs.mappings.replaceTitle', {
         count: replacements.reduce((sum, { currentTable }) => sum + currentTable.rowCount, 0),
         newCount: replacements.reduce((sum, { newRowCount }) => sum + newRowCount, 0),
       }),
-      message: t('editorActs.mappings.replaceMessage', { names: names.join(', ') }),
+      message: [
+        t('editorActs.mappings.replaceMessage', { names: names.join(', ') }),
+        ...warnings,
+      ].join('\n\n'),
       confirmLabel: t('editorActs.mappings.replace'),
       isDestructive: true,
     });

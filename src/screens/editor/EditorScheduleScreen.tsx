@@ -10,14 +10,17 @@ import { Card } from '../../components/ui/Card';
 import { FormTextField } from '../../components/ui/TextField';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import {
+  useDeleteSchedule,
   useEditorSchedule,
   useSaveSchedule,
   type EditorSchedule,
 } from '../../hooks/useEditorSchedules';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
-import { showSuccess } from '../../stores/feedbackStore';
+import { showError, showSuccess } from '../../stores/feedbackStore';
 import { scheduleSchema } from '../../validation/acts';
+import { DeleteButton } from './acts/DeleteButton';
+import { TextDifferences } from './acts/TextDifferences';
 
 interface ScheduleFormProps extends ScreenProps<'EditorSchedule'> {
   schedule: EditorSchedule;
@@ -26,13 +29,14 @@ interface ScheduleFormProps extends ScreenProps<'EditorSchedule'> {
 function ScheduleForm({ navigation, route, schedule }: ScheduleFormProps): ReactElement {
   const { t } = useTranslation();
   // A refetch must not replace the checksum of the text that the form started from.
-  const [{ title, text, checksum }] = useState(schedule);
+  const [{ title, text, checksum, superseded }] = useState(schedule);
   const form = useValidatedForm(scheduleSchema, { title, text });
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
   const saveSchedule = useSaveSchedule(route.params);
+  const deleteSchedule = useDeleteSchedule(route.params);
 
-  function handleSaved(): void {
-    showSuccess(t('editorActs.scheduleSaved'));
+  function closeForm(successText: string): void {
+    showSuccess(successText);
     allowLeave();
     navigation.goBack();
   }
@@ -40,14 +44,43 @@ function ScheduleForm({ navigation, route, schedule }: ScheduleFormProps): React
   const submitForm = form.handleSubmit((values) =>
     saveSchedule.mutate(
       { ...values, checksum },
-      { onSuccess: handleSaved, onError: (error) => showFieldErrors(form, error) },
+      {
+        onSuccess: () => closeForm(t('editorActs.scheduleSaved')),
+        onError: (error) => showFieldErrors(form, error),
+      },
     ),
+  );
+
+  function saveWording(current: { title: string; text: string }): void {
+    form.setValue('title', current.title);
+    form.setValue('text', current.text);
+    void submitForm();
+  }
+
+  const deleteButton = (
+    <DeleteButton
+      title={t('editorActs.deleteScheduleTitle')}
+      message={t('editorActs.deleteScheduleMessage', { title })}
+      onConfirm={() =>
+        deleteSchedule.mutate(checksum, {
+          onSuccess: () => closeForm(t('editorActs.scheduleDeleted')),
+          onError: showError,
+        })
+      }
+    />
   );
 
   return (
     <Screen>
-      <TopBar title={t('editorActs.editSchedule')} />
+      <TopBar title={t('editorActs.editSchedule')} actions={deleteButton} />
       <ScrollBody>
+        {superseded && (
+          <TextDifferences
+            currentText={`${superseded.title}\n${superseded.text}`}
+            pendingText={`${title}\n${text}`}
+            onKeepCurrent={() => saveWording(superseded)}
+          />
+        )}
         <Card>
           <FormTextField
             form={form}

@@ -8,7 +8,6 @@ import { SubmitFooter } from '../../components/layout/SubmitFooter';
 import { TopBar } from '../../components/layout/TopBar';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import {
   useDeleteSection,
   useSaveSection,
@@ -16,20 +15,43 @@ import {
   type EditorSection,
   type SectionVersions,
 } from '../../hooks/useEditorSections';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
 import { showError, showSuccess } from '../../stores/feedbackStore';
 import {
+  convertSectionToBody,
   convertSectionToValues,
   convertValuesToSection,
   sectionSchema,
 } from '../../validation/sections';
 import { DeleteButton } from './acts/DeleteButton';
-import { SectionDifferences } from './acts/SectionDifferences';
+import { TextDifferences } from './acts/TextDifferences';
 import { SectionFields } from './acts/SectionFields';
 import { SectionNoteFields } from './acts/SectionNoteFields';
 
+const WORDING_FIELDS = ['heading', 'text'] as const;
+const CORRECTABLE_FIELDS = [
+  ...WORDING_FIELDS,
+  'chapterLabel',
+  'chapterTitle',
+  'isRepealed',
+  'amendmentNotes',
+  'stateAmendments',
+] as const;
+
 type SectionFormProps = ScreenProps<'EditorSection'> & SectionVersions;
+
+function formatComparedText(section: EditorSection, includesChapter: boolean): string {
+  const { chapter, heading, text, amendmentNotes, stateAmendments } = section;
+  return [
+    ...(includesChapter && chapter ? [`${chapter.label} ${chapter.title}`] : []),
+    heading,
+    text,
+    ...amendmentNotes,
+    ...stateAmendments.map((amendment) => `${amendment.state}: ${amendment.text}`),
+  ].join('\n');
+}
 
 function SectionForm({
   navigation,
@@ -39,18 +61,19 @@ function SectionForm({
   nextSectionId,
 }: SectionFormProps): ReactElement {
   const { t } = useTranslation();
-  const { actId, isEdition, suggestedNotice, suggestedNumber } = route.params;
+  const { actId, sectionId, isEdition, suggestedNotice, suggestedNumber } = route.params;
   const target = { actId, isEdition, sectionId: editable?.id };
   const section = editable ?? superseded;
-  const form = useValidatedForm(
-    sectionSchema,
-    convertSectionToValues({
+  const form = useValidatedForm(sectionSchema, {
+    ...convertSectionToValues({
       number: suggestedNumber,
       ...section,
       notice: section?.notice ?? suggestedNotice,
     }),
-  );
-  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+    base: convertSectionToBody({ ...section }),
+  });
+  const draftKey = `${isEdition ? 'edition' : 'act'}/${actId}/${sectionId ?? suggestedNumber ?? 'new'}`;
+  const { allowLeave } = useFormDraft(form, draftKey);
   const saveSection = useSaveSection(target);
   const deleteSection = useDeleteSection(target);
 
@@ -60,23 +83,29 @@ function SectionForm({
     navigation.goBack();
   }
 
-  const submitForm = form.handleSubmit((values) =>
-    saveSection.mutate(convertValuesToSection(values), {
-      onSuccess: () => closeForm(t('editorActs.sectionSaved')),
-      onError: (error) => showFieldErrors(form, error),
-    }),
+  const submitForm = form.handleSubmit(({ base, ...values }) =>
+    saveSection.mutate(
+      { base, edited: convertValuesToSection(values) },
+      {
+        onSuccess: (saved) => saved && closeForm(t('editorActs.sectionSaved')),
+        onError: (error) => showFieldErrors(form, error),
+      },
+    ),
   );
 
-  function saveWording({ heading, text }: EditorSection): void {
-    form.setValue('heading', heading);
-    form.setValue('text', text);
+  function saveWording(current: EditorSection): void {
+    const values = convertSectionToValues(current);
+    for (const name of current.isCorrected ? CORRECTABLE_FIELDS : WORDING_FIELDS)
+      form.setValue(name, values[name]);
     void submitForm();
   }
 
   const deleteButton = editable && (
     <DeleteButton
       title={t('editorActs.deleteSectionTitle')}
-      message={t('editorActs.deleteSectionMessage')}
+      message={t(
+        isEdition ? 'editorActs.deleteImportedSectionMessage' : 'editorActs.deleteSectionMessage',
+      )}
       onConfirm={() =>
         deleteSection.mutate(editable.id, {
           onSuccess: () => closeForm(t('editorActs.sectionDeleted')),
@@ -112,13 +141,17 @@ function SectionForm({
           <Notice tone="warning" message={t('editorActs.removedSection')} />
         )}
         {superseded && editable && (
-          <SectionDifferences
-            current={superseded}
-            pending={editable}
+          <TextDifferences
+            currentText={formatComparedText(superseded, superseded.isCorrected)}
+            pendingText={formatComparedText(editable, superseded.isCorrected)}
             onKeepCurrent={() => saveWording(superseded)}
           />
         )}
-        <SectionFields form={form} isNewSection={!editable} />
+        <SectionFields
+          form={form}
+          isNewSection={!editable}
+          isNoticeFirst={Boolean(suggestedNotice)}
+        />
         <SectionNoteFields form={form} />
       </ScrollBody>
       <SubmitFooter

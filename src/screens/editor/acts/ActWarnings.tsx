@@ -39,8 +39,11 @@ export function ActWarnings({
     code,
     sectionId,
     sectionNumber,
+    scheduleIndex,
   }: ActWarning): (() => void) | undefined {
     if (sectionId) return () => openSection(sectionId);
+    if (scheduleIndex !== undefined)
+      return () => navigation.navigate('EditorSchedule', { ...target, scheduleIndex });
     if (code !== 'missing_section' || !sectionNumber) return undefined;
     return () =>
       navigation.navigate('EditorSection', { ...target, suggestedNumber: sectionNumber });

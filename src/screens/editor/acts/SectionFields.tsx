@@ -11,9 +11,15 @@ import { NOTICE_KINDS, type SectionValues } from '../../../validation/sections';
 interface SectionFieldsProps {
   form: UseFormReturn<SectionValues>;
   isNewSection: boolean;
+  /** Keeps a prefilled notice in view, since Save publishes it. */
+  isNoticeFirst: boolean;
 }
 
-export function SectionFields({ form, isNewSection }: SectionFieldsProps): ReactElement {
+export function SectionFields({
+  form,
+  isNewSection,
+  isNoticeFirst,
+}: SectionFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { value: noticeKind, onChange: setNoticeKind } = useController({
     control: form.control,
@@ -25,8 +31,29 @@ export function SectionFields({ form, isNewSection }: SectionFieldsProps): React
   }).field;
   const noticeOptions = NOTICE_KINDS.map((id) => ({ id, label: t(`acts.notices.${id}`) }));
 
+  const noticeCard = (
+    <Card>
+      <SelectField
+        label={t('editorActs.fields.noticeKind')}
+        hint={t('editorActs.hints.noticeKind')}
+        options={[{ id: 'none', label: t('editorActs.none') }, ...noticeOptions]}
+        selectedIds={[noticeKind]}
+        onChange={([id]) => setNoticeKind(id)}
+      />
+      {noticeKind !== 'none' && (
+        <FormTextField
+          form={form}
+          name="noticeText"
+          multiline
+          label={t('editorActs.fields.noticeText')}
+        />
+      )}
+    </Card>
+  );
+
   return (
     <>
+      {isNoticeFirst && noticeCard}
       <Card>
         <FormTextField
           form={form}
@@ -51,23 +78,7 @@ export function SectionFields({ form, isNewSection }: SectionFieldsProps): React
           hint={t('editorActs.hints.text')}
         />
       </Card>
-      <Card>
-        <SelectField
-          label={t('editorActs.fields.noticeKind')}
-          hint={t('editorActs.hints.noticeKind')}
-          options={[{ id: 'none', label: t('editorActs.none') }, ...noticeOptions]}
-          selectedIds={[noticeKind]}
-          onChange={([id]) => setNoticeKind(id)}
-        />
-        {noticeKind !== 'none' && (
-          <FormTextField
-            form={form}
-            name="noticeText"
-            multiline
-            label={t('editorActs.fields.noticeText')}
-          />
-        )}
-      </Card>
+      {!isNoticeFirst && noticeCard}
       <Card>
         <FormTextField
           form={form}

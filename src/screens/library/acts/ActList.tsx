@@ -11,9 +11,10 @@ import { QueryPlaceholder } from '../../../components/ui/QueryPlaceholder';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { Column } from '../../../components/ui/Stack';
 import { StateCard } from '../../../components/ui/StateCard';
-import { useActList, useSavedActs } from '../../../hooks/useActs';
+import { removeActFromPhone, useActList, useSavedActs } from '../../../hooks/useActs';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { listPageItems, loadNextPage } from '../../../hooks/usePagedQuery';
+import { showError, showSuccess } from '../../../stores/feedbackStore';
 import { clearReadingPositions, useReadingPositionStore } from '../../../stores/readingStore';
 import type { ActListing } from '../../../stores/savedActStore';
 
@@ -36,6 +37,16 @@ export function ActList({ searchText }: ActListProps): ReactElement {
   const savedIds = new Set(savedActs.map(({ id }) => id));
   const otherActs = listPageItems(query.data).filter(({ id }) => !savedIds.has(id));
   const onlineTitle = t(savedActs.length > 0 ? 'acts.moreActs' : 'acts.allActs');
+
+  /** Opening an act saved it, so the list would still show what was read. */
+  function clearHistory(): void {
+    const actIds = useReadingPositionStore.getState().positions.map(({ actId }) => actId);
+    clearReadingPositions();
+    showSuccess(t('acts.historyCleared'), {
+      label: t('acts.removeReadActs'),
+      onPress: () => void Promise.all(actIds.map(removeActFromPhone)).catch(showError),
+    });
+  }
 
   function renderAct({ item, index }: { item: ActListing; index: number }): ReactElement {
     return (
@@ -86,7 +97,7 @@ export function ActList({ searchText }: ActListProps): ReactElement {
                   variant="text"
                   label={t('common.clear')}
                   accessibilityLabel={t('acts.clearPositions')}
-                  onPress={clearReadingPositions}
+                  onPress={clearHistory}
                 />
               }
             />

@@ -7,46 +7,35 @@ import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Card, Divider } from '../../../components/ui/Card';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
-import type { EditorSection } from '../../../hooks/useEditorSections';
 import { findWordDifferences } from '../../../utils/findWordDifferences';
 
-interface SectionDifferencesProps {
-  current: EditorSection;
-  pending: EditorSection;
+interface TextDifferencesProps {
+  currentText: string;
+  pendingText: string;
   onKeepCurrent: () => void;
 }
 
-function listParagraphs(section: EditorSection): string[] {
-  const stateAmendments = section.stateAmendments.map(({ state, text }) => `${state}: ${text}`);
-  return [
-    section.heading,
-    ...section.text.split('\n'),
-    ...section.amendmentNotes,
-    ...stateAmendments,
-  ];
-}
-
-/** Returns the paragraphs that only `current` has, and those that only `pending` has. */
+/** Returns the paragraphs that only `currentText` has, and those that only `pendingText` has. */
 function findChangedParagraphs(
-  current: EditorSection,
-  pending: EditorSection,
+  currentText: string,
+  pendingText: string,
 ): { oldText: string; newText: string } {
-  const changes = diffArrays(listParagraphs(current), listParagraphs(pending));
+  const changes = diffArrays(currentText.split('\n'), pendingText.split('\n'));
   return {
     oldText: changes.flatMap(({ value, removed }) => (removed ? value : [])).join('\n\n'),
     newText: changes.flatMap(({ value, added }) => (added ? value : [])).join('\n\n'),
   };
 }
 
-export function SectionDifferences({
-  current,
-  pending,
+export function TextDifferences({
+  currentText,
+  pendingText,
   onKeepCurrent,
-}: SectionDifferencesProps): ReactElement {
+}: TextDifferencesProps): ReactElement {
   const { t } = useTranslation();
   const { oldText, newText } = useMemo(
-    () => findChangedParagraphs(current, pending),
-    [current, pending],
+    () => findChangedParagraphs(currentText, pendingText),
+    [currentText, pendingText],
   );
   const differences = useMemo(() => findWordDifferences(oldText, newText), [oldText, newText]);
   return (

@@ -1,0 +1,34 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+
+import { callApi } from '../services/api/client';
+import { confirmChanges, type Edit } from '../services/editConflicts';
+import { convertActToDetails } from '../validation/acts';
+import { useLibraryMutation, type ActDetails, type EditorActSummary } from './useEditorActs';
+
+async function fetchDetails(id: string, isEdition: boolean): Promise<ActDetails> {
+  const params = { id };
+  if (!isEdition) return convertActToDetails(await callApi('GET /editor/acts/{id}', { params }));
+  const { act, asOfDate, source } = await callApi('GET /editor/acts/{id}/edition', { params });
+  return convertActToDetails({ ...act, asOfDate, source });
+}
+
+/**
+ * Creates an act if there is no `id`. With `isEdition`, the edition takes the date and source. The
+ * result is null if the editor declines to replace another editor's change.
+ */
+export function useSaveActDetails(
+  id: string | undefined,
+  isEdition: boolean,
+): UseMutationResult<EditorActSummary | null, Error, Edit<ActDetails>> {
+  return useLibraryMutation(async (edit: Edit<ActDetails>) => {
+    if (!id) return callApi('POST /editor/acts', { body: edit.edited });
+    const params = { id };
+    const stored = await fetchDetails(id, isEdition);
+    const changes = await confirmChanges(edit, stored);
+    if (!changes) return null;
+    if (!isEdition) return callApi('PATCH /editor/acts/{id}', { params, body: changes });
+    const { asOfDate = stored.asOfDate ?? null, source, ...actChanges } = changes;
+    await callApi('PATCH /editor/acts/{id}/edition', { params, body: { asOfDate, source } });
+    return callApi('PATCH /editor/acts/{id}', { params, body: actChanges });
+  });
+}
