@@ -10,20 +10,15 @@ import { findUnloadedMessage } from '../services/requests/lastMessage';
 import {
   containsMessage,
   findLastAttempt,
-  postMessages,
+  postNewMessage,
   type ConversationMessage,
   type MessagePage,
 } from '../services/requests/postMessages';
-import { getMessagesKey } from '../services/requests/queryKeys';
+import { getMessagesKey, MESSAGES_KEY } from '../services/requests/queryKeys';
 import { listCachedMessages } from '../services/requests/requestCopies';
 import { readDraft, saveDraft } from '../stores/draftStore';
 import { showError } from '../stores/feedbackStore';
-import {
-  addToOutbox,
-  removeFromOutbox,
-  useOutboxStore,
-  type OutboxMessage,
-} from '../stores/outboxStore';
+import { removeFromOutbox, useOutboxStore, type OutboxMessage } from '../stores/outboxStore';
 import { useIsOnline } from './useIsOnline';
 import {
   prefetchPages,
@@ -96,37 +91,45 @@ export function useMessageDraft(requestId: string): MessageDraft {
   }
 
   function sendDraft(): void {
-    const message = { id: randomUUID(), requestId, text: draft.trim() };
-    addToOutbox(message).catch(showError);
-    void postMessages(requestId, [message]);
+    postNewMessage({ id: randomUUID(), requestId, text: draft.trim() });
     changeDraft('');
   }
 
   return { draft, changeDraft, sendDraft };
 }
 
-/** Lists the messages that are being sent or have failed, oldest first. */
+/** Lists every conversation's messages that are being sent or have failed, oldest first. */
+export function useOutboxMessages(): UnsentMessage[] {
+  const outbox = useOutboxStore((state) => state.messages);
+  const attempts = useMutationState({ filters: { mutationKey: MESSAGES_KEY } });
+  return outbox.map((message) => {
+    const attempt = findLastAttempt(attempts, message.id);
+    const isSending = attempt !== undefined && attempt.status !== 'error';
+    return { ...message, isSending, error: attempt?.error ?? null };
+  });
+}
+
+/** Counts the failed messages that can be sent now, which offline is none. */
+export function useRetryableCount(): number {
+  const failedMessages = useOutboxMessages().filter(({ isSending }) => !isSending);
+  return useIsOnline() ? failedMessages.length : 0;
+}
+
+/** Lists one conversation's outbox messages, except those among `sentMessages`. */
 export function useUnsentMessages(
   requestId: string,
   sentMessages: ConversationMessage[],
 ): UnsentMessage[] {
-  const outbox = useOutboxStore((state) => state.messages);
-  const attempts = useMutationState({ filters: { mutationKey: getMessagesKey(requestId) } });
+  const outbox = useOutboxMessages();
 
   // An attempt that timed out may still have reached the server.
   useEffect(() => {
     removeFromOutbox(({ id }) => containsMessage(sentMessages, id)).catch(showError);
   }, [sentMessages]);
 
-  return outbox
-    .filter(
-      (message) => message.requestId === requestId && !containsMessage(sentMessages, message.id),
-    )
-    .map((message) => {
-      const attempt = findLastAttempt(attempts, message.id);
-      const isSending = attempt !== undefined && attempt.status !== 'error';
-      return { ...message, isSending, error: attempt?.error ?? null };
-    });
+  return outbox.filter(
+    (message) => message.requestId === requestId && !containsMessage(sentMessages, message.id),
+  );
 }
 
 /** Marks the conversation as read up to `receivedMessageId`. */

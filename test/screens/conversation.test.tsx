@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createId } from '../../dev/standIn/createId';
+import { StandInError } from '../../dev/standIn/errors';
 import { addAccount, addAdvocate } from '../../dev/standIn/factories';
 import {
   addAcceptedRequest,
@@ -136,6 +137,20 @@ test('Retry after a lost response stores the message once', async () => {
 
   await screen.findByLabelText(/^You, Yes, two., \d/);
   expect(listStoredTexts()).toEqual(['Yes, two.', 'Any receipts?']);
+});
+
+test('a message that is queued behind a failing one is not sent', async () => {
+  await renderConversation();
+  jest.spyOn(standIn.handlers, 'POST /requests/{id}/messages').mockImplementationOnce(() => {
+    throw new StandInError(500, 'test_error', 'Try later.');
+  });
+  await setSwitches({ delay: true });
+
+  await writeMessage('First');
+  await writeMessage('Second');
+
+  await screen.findByRole('button', { name: 'Retry all' }, { timeout: 10_000 });
+  expect(listStoredTexts()).toEqual(['Any receipts?']);
 });
 
 test('a failed message can be deleted', async () => {
@@ -288,6 +303,42 @@ describe('after reconnection', () => {
 
     await screen.findByLabelText(/^You, Second, \d/);
     expect(listStoredTexts()).toEqual(['Second', 'First', 'Any receipts?']);
+  });
+
+  test('a new message follows the failed ones, as the field says', async () => {
+    await renderConversation();
+    await writeMessagesOffline('First', 'Second');
+    await fireEventAsync.changeText(screen.getByLabelText('Write a message'), 'Third');
+    await screen.findByText('Your unsent messages will be sent first.');
+
+    await pressControl('Send message');
+
+    await screen.findByLabelText(/^You, Third, \d/);
+    expect(listStoredTexts()).toEqual(['Third', 'Second', 'First', 'Any receipts?']);
+  });
+
+  test.each(['Advocates', 'MyRequests'] as const)(
+    'a row on %s sends the failed messages',
+    async (screenName) => {
+      await renderConversation();
+      await writeMessagesOffline('First', 'Second');
+      await relaunchApp({ screen: screenName });
+
+      await pressControl('Send 2 unsent messages');
+
+      await screen.findByText('2 messages sent');
+      expect(listStoredTexts()).toEqual(['Second', 'First', 'Any receipts?']);
+    },
+  );
+
+  test('a new message closes the offer to send', async () => {
+    await renderConversation();
+    await writeMessagesOffline('First');
+    await screen.findByText('1 message not sent');
+
+    await writeMessage('Second');
+
+    await waitFor(() => expect(screen.queryByText('1 message not sent')).toBeNull());
   });
 
   test('Retry stops at the first failure', async () => {

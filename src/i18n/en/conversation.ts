@@ -30,4 +30,7 @@ export const conversation = {
   missingHint: 'They will load when you are back online.',
   excerptCaption: 'Start of the message · {{time}}',
   unreadDivider: 'New messages',
+  sendsFailedFirst: 'Your unsent messages will be sent first.',
+  sendAll_one: 'Send {{count}} unsent message',
+  sendAll_other: 'Send {{count}} unsent messages',
 };

@@ -36,4 +36,7 @@ export const conversation: typeof english = {
   missingHint: 'इंटरनेट आते ही वे लोड हो जाएँगे।',
   excerptCaption: 'संदेश की शुरुआत · {{time}}',
   unreadDivider: 'नए संदेश',
+  sendsFailedFirst: 'जो संदेश नहीं गए, वे पहले भेजे जाएँगे।',
+  sendAll_one: '{{count}} रुका हुआ संदेश भेजें',
+  sendAll_other: '{{count}} रुके हुए संदेश भेजें',
 };

@@ -11,7 +11,7 @@ import { isListKey } from './queryKeys';
 
 let isReminderDue = false;
 
-async function postAllFailedMessages(): Promise<void> {
+export async function postAllFailedMessages(): Promise<void> {
   const isSameSession = createSessionCheck();
   const messages = listFailedMessages();
   if (messages.length === 0) return;

@@ -6,10 +6,11 @@ import { Footer } from '../../../components/layout/Screen';
 import { SuspensionFooter } from '../../../components/SuspensionNotice';
 import { FieldCaption } from '../../../components/ui/FieldCaption';
 import { IconButton } from '../../../components/ui/IconButton';
+import { IconLine } from '../../../components/ui/IconLine';
 import { Row } from '../../../components/ui/Stack';
 import { MAX_CONVERSATION_MESSAGE_LENGTH } from '../../../constants/requests';
 import { MIN_TOUCH_SIZE, RADII, SPACING, TEXT_VARIANTS } from '../../../constants/theme';
-import { useMessageDraft } from '../../../hooks/useConversation';
+import { useMessageDraft, useOutboxMessages } from '../../../hooks/useConversation';
 import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import { createThemedStyles, useKeyboardAppearance, useTheme } from '../../../hooks/useTheme';
 
@@ -20,6 +21,9 @@ export function Composer({ requestId }: { requestId: string }): ReactElement {
   const keyboardAppearance = useKeyboardAppearance();
   const { colors } = useTheme();
   const { draft, changeDraft, sendDraft } = useMessageDraft(requestId);
+  const hasFailedMessage = useOutboxMessages().some(
+    (message) => message.requestId === requestId && !message.isSending,
+  );
   const text = draft.trim();
   const isTooLong = text.length > MAX_CONVERSATION_MESSAGE_LENGTH;
   const label = t('conversation.placeholder');
@@ -27,6 +31,9 @@ export function Composer({ requestId }: { requestId: string }): ReactElement {
 
   return (
     <Footer>
+      {hasFailedMessage && text !== '' && (
+        <IconLine icon="information-circle-outline" text={t('conversation.sendsFailedFirst')} />
+      )}
       <Row style={styles.row}>
         <TextInput
           multiline
