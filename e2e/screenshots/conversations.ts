@@ -111,6 +111,22 @@ scenario('offline inbox', async ({ app, api, page, capture }) => {
   await capture('inbox-offline-no-match', { small: true });
 });
 
+scenario('unsent text', async ({ app, api, page, capture }) => {
+  const { requestId, user, advocate } = await createAcceptedRequest(api);
+  await app.failRoute('POST /requests/{id}/messages');
+  await app.open({ signedInAs: user, screen: 'Conversation', params: { requestId } });
+  await page.getByRole('textbox', { name: 'Write a message' }).fill('I found the receipt.');
+  await page.getByRole('button', { name: 'Send message' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+
+  await app.open({ screen: 'ContactRequest', params: { advocateId: advocate.account.id } });
+  await expect(page.getByText(advocate.account.name)).toBeVisible();
+  await page.getByRole('textbox', { name: 'Subject' }).fill('Notice from my employer');
+  await app.open({ screen: 'MyRequests' });
+  await expect(page.getByRole('button', { name: /^Draft to/ })).toBeVisible();
+  await capture('my-requests-unsent', { small: true });
+});
+
 scenario('block', async ({ app, api, page, capture }) => {
   const request = await createAcceptedRequest(api);
   await exchangeMessages(api, request);

@@ -69,6 +69,10 @@ export const requests = {
       accepted: 'No accepted requests',
       archived: 'No archived requests',
     },
+    draft: 'Draft',
+    draftTo: 'Draft to {{name}}',
+    deleteDraftTitle: 'Delete this draft?',
+    deleteDraftMessage: 'What you typed will be lost.',
   },
   detail: {
     title: 'Request',

@@ -69,6 +69,10 @@ export const requests: typeof english = {
       accepted: 'कोई अनुरोध स्वीकार नहीं किया है',
       archived: 'आर्काइव में कोई अनुरोध नहीं',
     },
+    draft: 'ड्राफ़्ट',
+    draftTo: '{{name}} के लिए ड्राफ़्ट',
+    deleteDraftTitle: 'यह ड्राफ़्ट मिटा दें?',
+    deleteDraftMessage: 'जो लिखा है वह मिट जाएगा।',
   },
   detail: {
     title: 'अनुरोध',

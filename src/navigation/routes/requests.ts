@@ -13,6 +13,8 @@ export type RequestParams = {
   /** `subject` and `practiceArea` come from the search that led to the advocate. */
   ContactRequest: {
     advocateId: string;
+    /** Shown while the profile has not loaded, as when a draft is resumed offline. */
+    advocateName?: string;
     subject?: string;
     practiceArea?: string;
     /** An unanswered or withdrawn request that the form starts from. */

@@ -40,6 +40,7 @@ export function ContactRequestScreen({
   const { t } = useTranslation();
   const { advocateId, subject = '', replacedRequest } = route.params;
   const { data: advocate } = useAdvocate(advocateId);
+  const advocateName = advocate?.displayName ?? route.params.advocateName;
   const { latestRequest, knownPhone } = useEarlierInput();
   const activeRequest = useContactHistory(advocateId).data?.requests.find(isActive);
   const practiceArea = advocate?.practiceAreas.find((id) => id === route.params.practiceArea);
@@ -50,6 +51,7 @@ export function ContactRequestScreen({
   const { allowLeave, callIdempotently } = useFormDraft(
     form,
     getRequestDraftKey(replacedRequest?.id ?? advocateId),
+    { routeParams: { ...route.params, advocateName } },
   );
   const sendRequest = useSendRequest(callIdempotently);
   // The advocate may answer the request while it is being edited.
@@ -88,7 +90,7 @@ export function ContactRequestScreen({
     <Screen>
       <TopBar
         title={t(replacedRequest ? 'requests.form.editTitle' : 'requests.form.title')}
-        subtitle={advocate?.displayName}
+        subtitle={advocateName}
         leading={
           advocate && (
             <Avatar size={40} name={advocate.displayName} photoUrl={advocate.thumbnailUrl} />

@@ -1,3 +1,5 @@
+const REQUEST_KEY_PREFIX = 'request/';
+
 /** Returns the draftStore key of the message that is being typed in a conversation. */
 export function getMessageDraftKey(requestId: string): string {
   return `message/${requestId}`;
@@ -5,5 +7,9 @@ export function getMessageDraftKey(requestId: string): string {
 
 /** `id` is that of the replaced request or, for a new request, of the advocate. */
 export function getRequestDraftKey(id: string): string {
-  return `request/${id}`;
+  return REQUEST_KEY_PREFIX + id;
+}
+
+export function isRequestDraftKey(key: string): boolean {
+  return key.startsWith(REQUEST_KEY_PREFIX);
 }
