@@ -73,6 +73,15 @@ describe('help in Advocate Search', () => {
     expect(screen.queryByText(/^No advocates/)).toBeNull();
   });
 
+  test('a cyber crime offers a call to 1930', async () => {
+    addAdvocate(standIn.state);
+    stubInterpretation({ suggestedAreas: ['cyber'] });
+
+    await renderSearch({ q: 'upi scam' });
+
+    expect(await screen.findByRole('button', { name: /^Call 1930/ })).toBeVisible();
+  });
+
   test('a request for a free advocate shows who qualifies', async () => {
     addAdvocate(standIn.state);
     stubInterpretation({ suggestsLegalAid: true });
@@ -132,6 +141,17 @@ describe('towns in Advocate Search', () => {
 
     expect(await screen.findByText('No matching advocates in Satara')).toBeVisible();
     expect(await screen.findByText(/elsewhere in Maharashtra/)).toBeVisible();
+  });
+
+  test('a town with no match in its state offers its other advocates', async () => {
+    addAdvocate(standIn.state, { city: 'Patna', state: 'bihar', practiceAreas: ['criminal'] });
+    addAdvocate(standIn.state, { city: 'Pune', state: 'maharashtra', practiceAreas: ['tax'] });
+    stubInterpretation({ unmatchedCity: { name: 'Patna', state: 'bihar' } });
+    await renderSearch({ q: 'GST notice Patna', area: 'tax' });
+
+    await pressControl(/^Other advocates in Patna/);
+
+    expect(await screen.findByText(/^Patna · /)).toBeVisible();
   });
 
   test('an unknown town in the search text offers a choice of state', async () => {

@@ -53,6 +53,15 @@ describe('suggestPracticeAreas', () => {
   });
 
   it.each([
+    ['swiggy not paying my payout', 'labour-employment'],
+    ['zomato blocked my id', 'labour-employment'],
+    ['zomato not paying my refund', 'consumer'],
+    ['he is blackmailing me with my photos', 'cyber'],
+  ])('reads "%s" as %s', (query, expectedArea) => {
+    expect(suggestPracticeAreas(query)[0]).toBe(expectedArea);
+  });
+
+  it.each([
     ['a doubled letter', 'tennant', 'tenant'],
     ['transposed letters', 'divroce', 'divorce'],
     ['two edits in a long word', 'arbetrasion', 'arbitration'],

@@ -48,6 +48,9 @@ export const directory = {
   unmatchedCity: {
     title: 'No matching advocates in {{city}}',
     inState: 'Advocates elsewhere in {{state}} come first.',
+    outsideState: 'Those listed are from outside {{state}}.',
+    others: 'Other advocates in {{city}}',
+    othersHint: 'In other areas of practice',
     elsewhere: 'These are from other places. Choose a state.',
   },
   unreadInbox_one: '{{count}} unread in your inbox',

@@ -50,6 +50,9 @@ export const directory: typeof english = {
   unmatchedCity: {
     title: '{{city}} में ऐसा कोई वकील नहीं मिला',
     inState: '{{state}} के बाकी वकील सबसे ऊपर हैं।',
+    outsideState: 'सूची के वकील {{state}} से बाहर के हैं।',
+    others: '{{city}} के दूसरे वकील',
+    othersHint: 'जो दूसरी तरह के मामले देखते हैं',
     elsewhere: 'ये दूसरी जगहों के वकील हैं। राज्य चुनें।',
   },
   unreadInbox_one: 'आपके इनबॉक्स में {{count}} नया संदेश',

@@ -2,12 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { HelplineRow } from '../../../components/help/Helplines';
 import { HelpNowNotice } from '../../../components/HelpNowNotice';
+import { SendUnsentRow } from '../../../components/requests/SendUnsentRow';
 import { AppText } from '../../../components/ui/AppText';
+import { RowGroup } from '../../../components/ui/Card';
 import { Column, Row } from '../../../components/ui/Stack';
 import type { FilterControls } from '../../../hooks/useAdvocateFilters';
 import type { AdvocatePage } from '../../../hooks/useAdvocates';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useRetryableCount } from '../../../hooks/useConversation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTheme } from '../../../hooks/useTheme';
 import { isHelpOnly } from './EmptyResults';
@@ -33,6 +37,7 @@ export function ResultsHeader({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
+  const retryableCount = useRetryableCount();
   const searchText = controls.filters.q;
   const count = firstPage?.items.length ?? 0;
   const countText = t(
@@ -46,8 +51,14 @@ export function ResultsHeader({
   return (
     <Column gap="md">
       {!isOnline && <OfflineLinks />}
+      {!searchText && <SendUnsentRow count={retryableCount} />}
       {!searchText && <UnreadInboxRow />}
       {firstPage?.suggestsViolence && !isHelpOnly(firstPage) && <HelpNowNotice />}
+      {firstPage?.suggestedAreas?.[0] === 'cyber' && (
+        <RowGroup>
+          <HelplineRow id="cyberFraud" />
+        </RowGroup>
+      )}
       {firstPage?.suggestsLegalAid && <LegalAidOffer />}
       {isProblem && searchText ? <ProblemResources problem={searchText} /> : <ProfileBanner />}
       {firstPage && <UnmatchedCityNotice firstPage={firstPage} controls={controls} />}

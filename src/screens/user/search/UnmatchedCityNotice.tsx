@@ -5,6 +5,7 @@ import { Notice } from '../../../components/ui/Notice';
 import type { FilterControls } from '../../../hooks/useAdvocateFilters';
 import { useCityLabel, type AdvocatePage } from '../../../hooks/useAdvocates';
 import { useReferenceLabel } from '../../../hooks/useReferenceData';
+import { LocalAlternatives } from './LocalAlternatives';
 import { StateSheet } from './StateSheet';
 
 interface UnmatchedCityNoticeProps {
@@ -14,7 +15,7 @@ interface UnmatchedCityNoticeProps {
 
 /** Says that the results are not from the city in the search text. */
 export function UnmatchedCityNotice({
-  firstPage: { unmatchedCity, items },
+  firstPage: { unmatchedCity, items, suggestsLegalAid },
   controls,
 }: UnmatchedCityNoticeProps): ReactElement | null {
   const { t } = useTranslation();
@@ -32,6 +33,21 @@ export function UnmatchedCityNotice({
   if (state && items[0]?.state === state) {
     const message = t('directory.unmatchedCity.inState', { state: getLabel('states', state) });
     return <Notice {...appearance} message={message} />;
+  }
+  if (state) {
+    const message = t('directory.unmatchedCity.outsideState', { state: getLabel('states', state) });
+    return (
+      <>
+        <Notice {...appearance} message={message} />
+        {!suggestsLegalAid && (
+          <LocalAlternatives
+            key={unmatchedCity.name}
+            city={unmatchedCity.name}
+            controls={controls}
+          />
+        )}
+      </>
+    );
   }
   return (
     <>

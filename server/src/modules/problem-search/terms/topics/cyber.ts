@@ -81,6 +81,7 @@ export const CYBER_TERMS: WeightedTerms = {
     पिन, पोस्ट, फोन, मोबाइल`,
   situations: [
     [ONLINE_CHANNEL, FRAUD],
+    [PRIVATE_MEDIA, `blackmail, ब्लैकमेल`],
     [
       `${ONLINE_CHANNEL}, calls, कॉल`,
       `

@@ -13,6 +13,9 @@ import {
 } from '../concepts/wrongs.js';
 import type { WeightedTerms } from '../types.js';
 
+const GIG_PLATFORM = `
+  blinkit, ola, rapido, swiggy, uber, urban company, zepto, zomato, उबर, ओला, जोमैटो, स्विगी`;
+
 export const LABOUR_EMPLOYMENT_TERMS: WeightedTerms = {
   decisive: `
     absconding letter, appointment letter, back wages, background check, background verification,
@@ -92,6 +95,8 @@ export const LABOUR_EMPLOYMENT_TERMS: WeightedTerms = {
     मालिक, मेहनत, हटा, हिसाब`,
   contrary: SPOUSE_OR_IN_LAWS,
   situations: [
+    [GIG_PLATFORM, `${PAY}, earnings, incentive, incentives, not paying, payout`],
+    [GIG_PLATFORM, `id, आईडी`, `band, blocked, deactivated, suspended, terminated, बंद, ब्लॉक`],
     [
       PAY,
       `
