@@ -13,6 +13,9 @@ export interface Quotation {
   text: string;
 }
 
+/** After such a line, a clause may belong to a list within the sub-rule's own. */
+const NESTED_LIST_OPENING = /^\[?(?:Provided|Explanation|Illustration|\(i\))/;
+
 /** A quotation carries the repeal and the notice, so that it cannot pass for law in force. */
 function createQuotation(act: Act, name: string, excerpt: string, section?: ActSection): Quotation {
   const { heading, notice } = section ?? {};
@@ -47,6 +50,18 @@ function formatParagraph({ text, cells }: Paragraph): string {
   );
 }
 
+/** Returns "(1)(b)" for a line of a rule's `body`; empty if the labels above it are ambiguous. */
+function getSubruleLabels(body: string, lineIndex: number): string {
+  const labels = listParagraphLabels(body)
+    .slice(0, lineIndex + 1)
+    .map(([label = '']) => label);
+  const subruleIndex = labels.findLastIndex((label) => /\d/.test(label));
+  const subruleLines = body.split('\n').slice(subruleIndex + 1, lineIndex + 1);
+  if (subruleLines.some((line) => NESTED_LIST_OPENING.test(line))) return '';
+  const clauseLabel = lineIndex > subruleIndex ? labels[lineIndex] : '';
+  return `${labels[subruleIndex]?.toUpperCase() ?? ''}${clauseLabel ?? ''}`;
+}
+
 /** Quotes the whole rule or article that the paragraph at `index` opens, or else that paragraph. */
 export function quoteSchedulePart(
   act: Act,
@@ -60,5 +75,10 @@ export function quoteSchedulePart(
     .slice(index, index + paragraphCount)
     .map(formatParagraph)
     .join('\n');
-  return createQuotation(act, formatSchedulePart(act.name, title, entry?.provision ?? ''), excerpt);
+  const labels =
+    entry && index > entry.paragraphIndex
+      ? getSubruleLabels(entry.body, index - entry.paragraphIndex)
+      : '';
+  const provision = (entry?.provision ?? '') + labels;
+  return createQuotation(act, formatSchedulePart(act.name, title, provision), excerpt);
 }

@@ -51,3 +51,37 @@ test('a paragraph index past the end shows the whole text', async () => {
 
   expect(screen.getByText(LONG_PARAGRAPH)).toBeOnTheScreen();
 });
+
+describe('a cited sub-rule', () => {
+  beforeEach(async () => {
+    const text = [
+      '1. Roads',
+      '2. Bridges',
+      '3. Tolls',
+      'These apply:',
+      LONG_PARAGRAPH,
+      CITED_PARAGRAPH,
+    ].join('\n');
+    const { act } = addAct(standIn.state, {
+      schedules: [{ title: 'Order VII', text, amendmentNotes: [] }],
+    });
+    await renderApp({
+      signedInAs: addAccount(standIn.state),
+      screen: 'ScheduleReader',
+      params: { actId: act.id, scheduleIndex: 0, paragraphIndex: 5 },
+    });
+    await screen.findByText(CITED_PARAGRAPH);
+  });
+
+  test("is shown under its rule's heading and opening words", () => {
+    expect(screen.getByText('These apply:')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: '3. Tolls' })).toBeOnTheScreen();
+  });
+
+  test('expands to the start of its rule, not of the Order', async () => {
+    await pressControl('Show the earlier paragraph');
+
+    expect(screen.getByText(LONG_PARAGRAPH)).toBeOnTheScreen();
+    expect(screen.queryByText('2. Bridges')).toBeNull();
+  });
+});

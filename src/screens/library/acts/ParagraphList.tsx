@@ -6,15 +6,17 @@ import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { CardList } from '../../../components/ui/PagedList';
 import { Sheet } from '../../../components/ui/Sheet';
-import { Column } from '../../../components/ui/Stack';
+import { Column, Row } from '../../../components/ui/Stack';
 import { SPACING } from '../../../constants/theme';
+import {
+  getEarlierStartIndex,
+  getInitialStartIndex,
+  listRuleOpening,
+} from '../../../utils/paragraphWindow';
 import type { Quotation } from '../../../utils/quotations';
 import type { Paragraph } from '../../../utils/scheduleParagraphs';
 import { QuotationButtons } from './QuotationButtons';
 import { StatuteParagraph } from './StatuteParagraph';
-
-/** More characters than this above the target would push it off a phone's first screen. */
-const MAX_PRECEDING_LENGTH = 250;
 
 export interface ParagraphListProps {
   paragraphs: Paragraph[];
@@ -36,38 +38,56 @@ export function ParagraphList({
   getQuotation,
 }: ParagraphListProps): ReactElement {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [expandedIndex, setExpandedIndex] = useState<number>();
   const [quotation, setQuotation] = useState<Quotation | null>(null);
-  const preceding = paragraphs.slice(0, targetIndex ?? 0);
-  const precedingLength = preceding.reduce((length, { text }) => length + text.length, 0);
-  // The server's `targetIndex` can lie past the end of an older saved copy.
-  const canCollapse =
-    precedingLength > MAX_PRECEDING_LENGTH && preceding.length < paragraphs.length;
-  const collapsedCount = canCollapse && !isExpanded ? preceding.length : 0;
+  const startIndex = expandedIndex ?? getInitialStartIndex(paragraphs, targetIndex ?? 0);
+  const earlierIndex = getEarlierStartIndex(paragraphs, startIndex);
+  const ruleOpening = listRuleOpening(paragraphs, startIndex);
+
+  function renderParagraph(paragraph: Paragraph, index: number): ReactElement {
+    return (
+      <StatuteParagraph
+        key={index}
+        {...paragraph}
+        isMarked={index === targetIndex}
+        onQuote={() => setQuotation(getQuotation(index))}
+      />
+    );
+  }
+
+  const earlierCount = startIndex - earlierIndex - ruleOpening.length;
+  const expansionButtons = startIndex > 0 && (
+    <Row wrap>
+      <Button
+        isCompact
+        variant="tonal"
+        icon="chevron-expand-outline"
+        label={t('acts.showEarlierParagraphs', { count: earlierCount })}
+        onPress={() => setExpandedIndex(earlierIndex)}
+      />
+      {earlierIndex > 0 && ruleOpening.length === 0 && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('acts.showAll')}
+          onPress={() => setExpandedIndex(0)}
+        />
+      )}
+    </Row>
+  );
 
   return (
     <>
       <CardList
-        data={paragraphs.slice(collapsedCount)}
-        renderItem={({ item, index }) => (
-          <StatuteParagraph
-            {...item}
-            isMarked={collapsedCount + index === targetIndex}
-            onQuote={() => setQuotation(getQuotation(collapsedCount + index))}
-          />
-        )}
+        data={paragraphs.slice(startIndex)}
+        renderItem={({ item, index }) => renderParagraph(item, startIndex + index)}
         ListHeaderComponent={
           <Column gap="md">
             {heading}
-            {collapsedCount > 0 && (
-              <Button
-                isCompact
-                variant="tonal"
-                icon="chevron-expand-outline"
-                label={t('acts.showEarlierParagraphs', { count: collapsedCount })}
-                onPress={() => setIsExpanded(true)}
-              />
+            {ruleOpening.map((paragraph, index) =>
+              renderParagraph(paragraph, earlierIndex + index),
             )}
+            {expansionButtons}
           </Column>
         }
         ListFooterComponent={appendix}
