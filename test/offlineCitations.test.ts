@@ -1,6 +1,7 @@
 import { addAct } from '../dev/standIn/actFactories';
 import { StandInState } from '../dev/standIn/state';
 import { createMemoryCopy } from '../src/services/acts/actCopy';
+import { findScheduleParts } from '../src/services/acts/citedSchedules';
 import { findInActs } from '../src/services/acts/findInActs';
 import { filterContents, findSectionByNumber } from '../src/utils/actContents';
 
@@ -59,6 +60,20 @@ const bns = createCopy({
     {
       number: '318',
       text: SUBSECTIONS,
+      classifications: [
+        {
+          provision: '318(4)',
+          offence: 'Cheating',
+          cognizability: 'Cognizable',
+          bailability: 'Non-bailable',
+          court: 'Any Magistrate',
+          actId: 'bnss',
+          actTitle: 'BNSS',
+          scheduleIndex: 0,
+          scheduleTitle: 'The First Schedule',
+          paragraphIndex: 0,
+        },
+      ],
       counterparts: [
         ...buildCounterparts('IPC', '415', '318(1)'),
         ...buildCounterparts('IPC', '420', '318(4)'),
@@ -78,6 +93,7 @@ const cpc = createCopy({
   ],
 });
 const limitationAct = createCopy({
+  name: 'Limitation Act',
   shortNames: ['Limitation Act'],
   sections: [{ number: '35' }],
   schedules: [
@@ -116,6 +132,13 @@ test.each([
   ['injunctions', ['CPC ']],
   ['Order 39 Rule 1', ['CPC 1']],
   ['O.XXXIX R.2 CPC', ['CPC 2']],
+  ['Order 39 rule 2 r/w 1 CPC', ['CPC 1', 'CPC 2']],
+  ['Art 35', ['Limitation Act 35']],
+  ['limitation act note', ['Limitation Act 35']],
+  ['note limitation', ['Limitation Act 35']],
+  ['438(9) CrPC', ['CrPC 438']],
+  ['anticipatory bail', ['CrPC 438']],
+  ['cheating', ['BNS 318', 'IPC 420', 'IPC 415']],
 ])('"%s" finds %j', async (searchText, expected) => {
   const results = await findInCopies(searchText);
 
@@ -169,4 +192,20 @@ test.each([
 ])('"%s" in the contents is not a section', (text, copy) => {
   expect(findSectionByNumber(copy, text)).toBeUndefined();
   expect(filterContents(copy, text)).toEqual([]);
+});
+
+test.each(['is 318(4) bailable', '420 IPC bailable or not', 'cheating non-bailable'])(
+  '"%s" gives the classification',
+  async (searchText) => {
+    expect(await findInCopies(searchText, [bns])).toMatchObject([
+      { snippet: '318(4): Non-bailable · Cognizable' },
+    ]);
+  },
+);
+
+test.each([
+  ['35', 'On a note', limitationAct],
+  ['breach', 'Breach', cpc],
+])('"%s" in the contents finds "%s"', async (text, heading, copy) => {
+  expect(await findScheduleParts(copy, text)).toMatchObject([{ heading }]);
 });

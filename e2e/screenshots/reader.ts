@@ -11,6 +11,7 @@ scenario('acts tab', async ({ app, page, logins, capture }) => {
   for (const [name, searchText] of Object.entries({
     phrase: 'security deposit',
     mapping: 'IPC 420',
+    'number-with-word': '6 deposit',
     schedule: 'article 2 STA',
     'missing-act': 'motor vehicles act',
     empty: 'qzxv',

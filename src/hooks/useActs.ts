@@ -14,8 +14,9 @@ import {
   openAct,
   refreshSavedActs,
 } from '../services/acts/actDownloads';
-import { findCitedSchedules, type CitedPart } from '../services/acts/citedSchedules';
-import { findInActs, type CopyOpener, type FindResult } from '../services/acts/findInActs';
+import { findScheduleParts, type CitedPart } from '../services/acts/citedSchedules';
+import { findInActs, type CopyOpener } from '../services/acts/findInActs';
+import type { FindResult } from '../services/acts/findResults';
 import type { ActCopy, ActSection, Schedule } from '../services/acts/types';
 import { callApi } from '../services/api/client';
 import { queryClient } from '../services/api/queryClient';
@@ -117,11 +118,11 @@ export function useSchedule(
   });
 }
 
-export function useCitedSchedules(copy: ActCopy, searchText: string): UseQueryResult<CitedPart[]> {
+export function useScheduleParts(copy: ActCopy, searchText: string): UseQueryResult<CitedPart[]> {
   return useQuery({
     ...LOCAL_READ,
-    queryKey: ['citedSchedules', copy.act.contentVersion, searchText],
-    queryFn: () => findCitedSchedules(copy, searchText, true),
+    queryKey: ['scheduleParts', copy.act.contentVersion, searchText],
+    queryFn: () => findScheduleParts(copy, searchText),
     gcTime: 0,
   });
 }

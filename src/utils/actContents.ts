@@ -3,7 +3,7 @@ import type { CitedPart } from '../services/acts/citedSchedules';
 import type { ActOutline, SectionEntry } from '../services/acts/types';
 import { convertDevanagariDigits } from './convertDevanagariDigits';
 import { formatSchedulePart } from './formatCitation';
-import { createWordStartPattern, normalizeCitation, splitWords } from './wordMatching';
+import { createWordTest, normalizeCitation, splitWords } from './wordMatching';
 
 export type Chapter = ActOutline['chapters'][number];
 
@@ -85,11 +85,6 @@ export function findSectionByNumber(outline: ActOutline, text: string): SectionE
   return outline.sections.find(
     ({ number }) => numberKey !== '' && getNumberKey(number) === numberKey,
   );
-}
-
-function createWordTest(text: string): (heading: string) => boolean {
-  const wordPatterns = splitWords(text).map((word) => createWordStartPattern(word));
-  return (heading) => wordPatterns.every((pattern) => pattern.test(heading));
 }
 
 /** Lists the sections whose number starts with `text` or whose heading has its words. */

@@ -1,9 +1,7 @@
 import { t } from 'i18next';
 
 import { readOrderNumeral } from '../../server/src/shared/schedule-citation';
-
-/** The acts whose schedules are cited by article. */
-const ACTS_WITH_ARTICLES = /Limitation Act|Stamp Act|Court.fees/i;
+import { hasScheduleArticles } from '../../server/src/shared/schedule-parts';
 
 /** Gives "BNS 318(4)". A name that ends in its year is kept apart from the number by a word. */
 export function formatCitation(actName: string, provision: string): string {
@@ -22,6 +20,6 @@ export function formatScheduleName(title: string): string {
 export function formatSchedulePart(actTitle: string, title: string, provision: string): string {
   const name = formatScheduleName(title);
   if (!provision) return name;
-  const entryKey = ACTS_WITH_ARTICLES.test(actTitle) ? 'acts.unit.article' : 'acts.entry';
+  const entryKey = hasScheduleArticles(actTitle) ? 'acts.unit.article' : 'acts.entry';
   return `${name}, ${t(readOrderNumeral(title) ? 'acts.rule' : entryKey, { number: provision })}`;
 }

@@ -13,10 +13,25 @@ export type ActNames = Pick<Act, 'name' | 'shortNames' | 'unitName'> & { year?: 
 /** A shorter start of a title may be another act's abbreviation. */
 const MIN_TITLE_PREFIX_LENGTH = 6;
 
+function listNameKeys({ name, shortNames }: ActNames): string[] {
+  return [name, ...shortNames].map((text) => joinNameKey(splitNameWords(text)));
+}
+
+/** Returns `words` without a leading or trailing name of `act`, unless they are only its name. */
+export function removeActName(words: string[], act: ActNames): string[] {
+  const nameKeys = listNameKeys(act);
+  if (nameKeys.includes(joinNameKey(words))) return words;
+  for (let length = words.length - 1; length > 0; length -= 1) {
+    if (nameKeys.includes(joinNameKey(words.slice(0, length)))) return words.slice(length);
+    if (nameKeys.includes(joinNameKey(words.slice(-length)))) return words.slice(0, -length);
+  }
+  return words;
+}
+
 /** Returns true if `words` are a short name of `act`, its title or the start of its title. */
-export function isActName(words: string[], { name, shortNames }: ActNames): boolean {
+export function isActName(words: string[], act: ActNames): boolean {
   const typedKey = joinNameKey(words);
-  const nameKeys = [name, ...shortNames].map((text) => joinNameKey(splitNameWords(text)));
+  const nameKeys = listNameKeys(act);
   return (
     nameKeys.includes(typedKey) ||
     (typedKey.length >= MIN_TITLE_PREFIX_LENGTH && nameKeys.some((key) => key.startsWith(typedKey)))

@@ -29,6 +29,12 @@ export function createWordStartPattern(source: string, flags = 'i'): RegExp {
   return new RegExp(`(?<!${WORD_CHARACTER})(?:${source})${WORD_CHARACTER}*`, flags);
 }
 
+/** Returns a test for a heading that has every word of `text`. */
+export function createWordTest(text: string): (heading: string) => boolean {
+  const wordPatterns = splitWords(text).map((word) => createWordStartPattern(word));
+  return (heading) => wordPatterns.every((pattern) => pattern.test(heading));
+}
+
 export function findWordRanges(text: string, words: string[]): TextRange[] {
   return [...text.matchAll(createWordStartPattern(words.join('|'), 'gi'))].map((match) => ({
     start: match.index,

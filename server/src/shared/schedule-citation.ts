@@ -6,8 +6,9 @@ import {
   WORD_START,
   type Provision,
 } from './find-citations.ts';
+import { readListCitation, type ListCitation } from './legislative-lists.ts';
 import { ROMAN_NUMERALS } from './roman-numerals.ts';
-import { convertHindiSuffixes, splitOtherWords, YEAR } from './typed-citation.ts';
+import { convertHindiSuffixes, QUANTITY_UNITS, splitOtherWords, YEAR } from './typed-citation.ts';
 
 /** "Order XXXIX Rule 1", "Seventh Schedule", or "Article 54" of an act that has sections. */
 export interface ScheduleCitation {
@@ -18,6 +19,7 @@ export interface ScheduleCitation {
   /** The unit of `provisions`; null if there are none. */
   unitName: 'rule' | 'article' | null;
   provisions: Provision[];
+  legislativeList: ListCitation | null;
   /** The query without the citation. */
   remainder: string;
   /** The words of `remainder`, which include the act's name. */
@@ -30,6 +32,8 @@ const ORDINALS = [
   'sixth|छठी', 'seventh|सातवीं?', 'eighth?|आठवीं?', 'ninth|नौवीं?', 'tenth|दसवीं?',
   'eleventh|ग्यारहवीं?', 'twelfth|बारहवीं?',
 ];
+
+const LEGISLATIVE_SCHEDULE_KEY = '7';
 
 const SCHEDULE_WORD = '(?:schedule|sch|anusuchi|अनुसूची)';
 const ORDER_WORD = String.raw`(?:order|ord|or(?=\.)|(?:u/)?o|aa?desh|आदेश|[ऑआ]र्डर)`;
@@ -60,6 +64,14 @@ const ORDINAL_SCHEDULE = createPattern(
   String.raw`(?:(\d{1,2}) ?(?:st|nd|rd|th|वीं?)|(${ORDINALS.join('|')})) ${SCHEDULE_WORD}${WORD_END}`,
 );
 const BARE_SCHEDULE = createPattern(`${SCHEDULE_WORD}(?: to)?${WORD_END}`);
+/** "Tenth Schedule para 2" and "First Schedule 318" number a part as "article" does. */
+const PART_WORD = createPattern(String.raw`(?:para(?:graph)?|entry|item|पैरा)(?=${GAP}\d)`);
+const SCHEDULE_WITH_BARE_NUMBER = new RegExp(
+  String.raw`${ORDINAL_SCHEDULE.source}(?= \d{1,3}\b(?! ?(?:${QUANTITY_UNITS})))`,
+  'iu',
+);
+/** What follows the rule in "Order 39 Rule 1 read with section 151". */
+const SECTION_BESIDE_RULE = /(?:r\/w|read with|\bs(?:ec\w*)?\b|धारा).*/;
 
 function normalizeQuery(query: string): string {
   return (
@@ -70,6 +82,8 @@ function normalizeQuery(query: string): string {
       .replace(/,? (?:sub-? ?rule|clause) ?\(?(\w{1,3})\b\)?(?! of (?:rule|order))/g, '($1)')
       .replace(/(?:sub-? ?rule|clause) ?\(?\w{1,3}\)? of /g, '')
       .replace(ORDER_WITH_BARE_RULE, '$1 rule $2')
+      .replace(SCHEDULE_WITH_BARE_NUMBER, '$& article')
+      .replace(PART_WORD, (word) => (BARE_SCHEDULE.test(query) ? 'article' : word))
   );
 }
 
@@ -98,8 +112,9 @@ export function readScheduleKey(text: string): string | null {
 
 /** Returns null if `query` cites no part of a schedule. It is normalised as for `readTypedCitation`. */
 export function readScheduleCitation(query: string): ScheduleCitation | null {
-  const text = normalizeQuery(query);
-  const scheduleKey = readScheduleKey(text);
+  const legislativeList = readListCitation(query);
+  const text = normalizeQuery(legislativeList?.remainder ?? query);
+  const scheduleKey = legislativeList ? LEGISLATIVE_SCHEDULE_KEY : readScheduleKey(text);
   const orderKey = readOrderKey(text);
   const rules = RULES.exec(text)?.[1];
   const list = rules ?? ARTICLES.exec(text)?.[1];
@@ -118,6 +133,7 @@ export function readScheduleCitation(query: string): ScheduleCitation | null {
     orderKey,
     unitName: rules ? 'rule' : list ? 'article' : null,
     provisions: readProvisions(list ?? '', 0),
+    legislativeList,
     remainder,
     words: splitOtherWords(remainder.replace(YEAR, ' ')),
   };
@@ -126,4 +142,9 @@ export function readScheduleCitation(query: string): ScheduleCitation | null {
 /** Returns false for what may be ordinary words beside other words: "the order I got", "rule 5". */
 export function isCertainCitation({ scheduleKey, orderKey, unitName }: ScheduleCitation): boolean {
   return scheduleKey !== null || (orderKey !== null && unitName === 'rule');
+}
+
+/** Returns the part of a citation's `remainder` that cites a section; empty if there is none. */
+export function extractSectionCitation(remainder: string): string {
+  return SECTION_BESIDE_RULE.exec(remainder)?.[0] ?? '';
 }

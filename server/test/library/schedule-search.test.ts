@@ -24,6 +24,12 @@ await createAct(app.db, {
       '[2A. Disobedience.—It is punished.]',
       '2 B.—Costs.—They follow.',
     ),
+    buildSchedule(
+      'Order XI',
+      '9. Discovery',
+      'Order XI - Before a Commercial Court',
+      '9. Disclosure',
+    ),
   ],
 });
 await createAct(app.db, {
@@ -43,8 +49,22 @@ await createAct(app.db, {
   year: 1950,
   sections,
   schedules: [
-    buildSchedule('Sixth Schedule', 'Areas.'),
-    buildSchedule('Seventh Schedule', 'Lists.'),
+    buildSchedule(
+      'Sixth Schedule',
+      'Areas.',
+      '2. Councils',
+      '8(1) | Theft. | Fine.',
+      '8(2) | Fraud. | Fine.',
+    ),
+    buildSchedule(
+      'Seventh Schedule',
+      '1. List I - Union List',
+      '(13) One.',
+      'List II—State List',
+      '13. Two.',
+      '3. List III-Concurrent List',
+      '(13) Three.',
+    ),
   ],
 });
 
@@ -70,6 +90,11 @@ describe('a citation of a schedule', () => {
     ['7th schedule of the constitution', 1, '', null],
     ['schedule VII', 1, '', null],
     ['सातवीं अनुसूची', 1, '', null],
+    ['sixth schedule para 2', 0, '2', 1],
+    ['sixth schedule 8(2)', 0, '8(2)', 3],
+    ['Entry 13 List III', 1, '13', 5],
+    ['state list entry 13', 1, '13', 3],
+    ['concurrent list', 1, 'III', 4],
   ])(
     '"%s" gives that part and no section',
     async (query, scheduleIndex, provision, paragraphIndex) => {
@@ -107,8 +132,7 @@ describe('a citation of a schedule', () => {
 
   test("an article with no act is the Constitution's", async () => {
     expect(await search('article 35')).toMatchObject({
-      schedules: [],
-      sections: [{ unitName: 'article', number: '35' }],
+      sections: [{ unitName: 'article', number: '35', isUnambiguous: true }],
     });
   });
 
@@ -181,4 +205,17 @@ test("an entry's heading keeps a long dot leader and loses its trailing dots", (
   const expectedHeading = `Name${' .'.repeat(100_000)} Age`;
 
   expect(listScheduleEntries(`1. ${expectedHeading} . . .`)[0]?.heading).toBe(expectedHeading);
+});
+
+test.each([
+  ['sixth schedule 8', ['Theft', 'Fraud']],
+  ['order 11 rule 9', ['Discovery', 'Disclosure (commercial disputes)']],
+  ['note limitation act', ['On a note']],
+  ['my caste is not in the state list', []],
+])('"%s" finds the parts %j', async (query, expectedHeadings) => {
+  expect(await listHeadings(query)).toEqual(expectedHeadings);
+});
+
+test("a bare article also lists the Limitation Act's", async () => {
+  expect((await search('Art 35')).schedules).toMatchObject([{ provision: '35', match: 'heading' }]);
 });

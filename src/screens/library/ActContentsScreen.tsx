@@ -10,9 +10,9 @@ import { QueryPlaceholder } from '../../components/ui/QueryPlaceholder';
 import { SearchField } from '../../components/ui/SearchField';
 import { StateCard } from '../../components/ui/StateCard';
 import { SPACING } from '../../constants/theme';
-import { useAct, useCitedSchedules, useSavedActRefresh } from '../../hooks/useActs';
+import { useAct, useScheduleParts, useSavedActRefresh } from '../../hooks/useActs';
 import type { ScreenProps } from '../../navigation/types';
-import { findCitedSchedules, locatePart } from '../../services/acts/citedSchedules';
+import { findScheduleParts, locatePart } from '../../services/acts/citedSchedules';
 import type { ActCopy } from '../../services/acts/types';
 import { showError } from '../../stores/feedbackStore';
 import {
@@ -38,7 +38,7 @@ function ActContents({ copy, currentKey }: { copy: ActCopy; currentKey?: string 
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const [expansionByFirstSection, setExpansion] = useState<Record<number, boolean>>({});
-  const citedParts = useCitedSchedules(copy, searchText);
+  const scheduleParts = useScheduleParts(copy, searchText);
   const { act, sections } = copy;
   const currentChapter = findChapter(
     copy,
@@ -46,8 +46,8 @@ function ActContents({ copy, currentKey }: { copy: ActCopy; currentKey?: string 
   );
   const entries = searchText
     ? [
-        ...(citedParts.data ?? []).map((part) => createCitedEntry(copy, part)),
         ...filterContents(copy, searchText),
+        ...(scheduleParts.data ?? []).map((part) => createCitedEntry(copy, part)),
       ]
     : listContents(copy, isExpanded);
   const scrollProps = useInitialScroll<ContentsEntry>(
@@ -69,7 +69,7 @@ function ActContents({ copy, currentKey }: { copy: ActCopy; currentKey?: string 
     const section = findSectionByNumber(copy, text);
     if (section)
       return navigation.navigate('SectionReader', { actId: act.id, sectionId: section.id });
-    const [part, otherPart] = await findCitedSchedules(copy, text, true);
+    const [part, otherPart] = await findScheduleParts(copy, text);
     if (part && !otherPart)
       navigation.navigate('ScheduleReader', { actId: act.id, ...locatePart(part) });
   }
@@ -103,7 +103,7 @@ function ActContents({ copy, currentKey }: { copy: ActCopy; currentKey?: string 
         )}
         ListHeaderComponent={searchText ? null : <ActOverview act={act} />}
         ListEmptyComponent={
-          citedParts.data ? (
+          scheduleParts.data ? (
             <StateCard
               icon="search-outline"
               title={t('acts.noHeadingTitle')}
@@ -113,7 +113,7 @@ function ActContents({ copy, currentKey }: { copy: ActCopy; currentKey?: string 
               }}
             />
           ) : (
-            <QueryPlaceholder query={citedParts} skeletonCount={1} />
+            <QueryPlaceholder query={scheduleParts} skeletonCount={1} />
           )
         }
         contentContainerStyle={styles.list}

@@ -5,6 +5,7 @@ import { PassageCard } from '../../components/acts/PassageCard';
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
 import { AppText } from '../../components/ui/AppText';
+import { Notice } from '../../components/ui/Notice';
 import { CardList } from '../../components/ui/PagedList';
 import { QueryPlaceholder } from '../../components/ui/QueryPlaceholder';
 import { SearchField } from '../../components/ui/SearchField';
@@ -12,7 +13,8 @@ import { StateCard } from '../../components/ui/StateCard';
 import { useFindInActs } from '../../hooks/useActs';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../navigation/types';
-import { MAX_FIND_RESULTS, type FindResult } from '../../services/acts/findInActs';
+import { MAX_FIND_RESULTS } from '../../services/acts/findInActs';
+import type { FindResult } from '../../services/acts/findResults';
 
 function ResultCount({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
@@ -75,6 +77,11 @@ export function FindInActsScreen({ navigation, route }: ScreenProps<'FindInActs'
           />
         )}
         ListHeaderComponent={results.length > 0 ? <ResultCount count={results.length} /> : null}
+        ListFooterComponent={
+          results.some(({ isClassification }) => isClassification) ? (
+            <Notice tone="neutral" message={t('acts.classificationHint')} />
+          ) : null
+        }
         ListEmptyComponent={renderEmptyState()}
       />
     </Screen>

@@ -1,15 +1,20 @@
+import { toNumberKey } from '../../../server/src/shared/find-citations';
 import { isStatuteWord } from '../../../server/src/shared/name-keys';
 import {
   isCertainCitation,
+  readOrderKey,
   readScheduleCitation,
 } from '../../../server/src/shared/schedule-citation';
 import {
   citesTitle,
   findCitedParts,
+  hasScheduleArticles,
+  listScheduleEntries,
   type SchedulePart,
 } from '../../../server/src/shared/schedule-parts';
+import { createTimeSlicer } from '../../utils/timeSlicing';
 import { isActName } from '../../utils/typedCitations';
-import { normalizeCitation } from '../../utils/wordMatching';
+import { createWordTest, normalizeCitation, splitWords } from '../../utils/wordMatching';
 import type { ActCopy } from './types';
 
 export interface CitedPart extends SchedulePart {
@@ -27,7 +32,7 @@ export function locatePart({ provision, scheduleIndex, paragraphIndex }: CitedPa
 
 /**
  * Returns the Orders, rules, schedules or articles of `copy` that `searchText` cites. Unless
- * `isOnlyAct` is set, an article needs the act's name: a bare one is the Constitution's.
+ * `isOnlyAct` is set, a bare article is sought only in an act whose schedule is cited by article.
  */
 export async function findCitedSchedules(
   copy: ActCopy,
@@ -40,7 +45,10 @@ export async function findCitedSchedules(
   if (unitName === 'article' && copy.act.unitName === 'article' && !scheduleKey) return [];
   const isActImplied =
     words.length === 0
-      ? isOnlyAct || unitName !== 'article'
+      ? isOnlyAct ||
+        unitName !== 'article' ||
+        scheduleKey !== null ||
+        hasScheduleArticles(copy.act.name)
       : isCertainCitation(citation) && !words.some(isStatuteWord) && (isOnlyAct || !scheduleKey);
   if (!isActImplied && !isActName(words, copy.act)) return [];
 
@@ -53,4 +61,26 @@ export async function findCitedSchedules(
       citedParts.push({ ...part, scheduleIndex, scheduleTitle });
   }
   return citedParts;
+}
+
+/** Returns the cited parts of `copy`, or else the articles of that number and the matching headings. */
+export async function findScheduleParts(copy: ActCopy, searchText: string): Promise<CitedPart[]> {
+  const citedParts = await findCitedSchedules(copy, searchText, true);
+  if (citedParts.length > 0 || splitWords(searchText).length === 0) return citedParts;
+
+  const hasArticles = hasScheduleArticles(copy.act.name);
+  const numberKey = toNumberKey(normalizeCitation(searchText));
+  const hasWords = createWordTest(searchText);
+  const yieldIfDue = createTimeSlicer();
+  const parts: CitedPart[] = [];
+  for (const [scheduleIndex, scheduleTitle] of copy.scheduleTitles.entries()) {
+    if (!hasArticles && !readOrderKey(scheduleTitle)) continue;
+    await yieldIfDue();
+    const schedule = await copy.readSchedule(scheduleIndex);
+    for (const entry of listScheduleEntries(schedule?.text ?? '')) {
+      if ((hasArticles && entry.provision === numberKey) || hasWords(entry.heading))
+        parts.push({ ...entry, scheduleIndex, scheduleTitle });
+    }
+  }
+  return parts;
 }

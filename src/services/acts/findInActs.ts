@@ -1,81 +1,50 @@
-import { findCitedParagraph } from '../../../server/src/shared/paragraph-labels';
-import type { TextRange } from '../../utils/textRanges';
+import {
+  extractSectionCitation,
+  readScheduleCitation,
+} from '../../../server/src/shared/schedule-citation';
+import type { CitationReading } from '../../../server/src/shared/typed-citation';
 import { createTimeSlicer } from '../../utils/timeSlicing';
-import { listNameWords, readCitations } from '../../utils/typedCitations';
-import { createSnippet, findWordRanges, splitWords } from '../../utils/wordMatching';
+import { listNameWords, readCitations, removeActName } from '../../utils/typedCitations';
+import { normalizeCitation, splitWords } from '../../utils/wordMatching';
 import { findCitedSchedules } from './citedSchedules';
+import { addClassifications, createResult, type FindResult, type Match } from './findResults';
 import {
   createCitationMatcher,
+  createTopicMatcher,
   createWordMatcher,
   RANKS,
-  type PassageMatch,
 } from './passageMatchers';
-import { createCitedPassage, listBatchReaders, type Passage } from './passages';
-import type { Act, ActCopy } from './types';
+import { createCitedPassage, listBatchReaders } from './passages';
+import { readTopicCitations } from './topicCitations';
+import type { ActCopy } from './types';
 
 export const MAX_FIND_RESULTS = 100;
 
 /** Returns null if the act is no longer saved. */
 export type CopyOpener = () => Promise<ActCopy | null>;
 
-/** Its `location` has the line of the cited sub-section, or of the first match in the text. */
-export interface FindResult extends Pick<
-  Passage,
-  'heading' | 'notice' | 'scheduleTitle' | 'location'
-> {
-  act: Act;
-  provision: string;
-  mappedFrom?: string;
-  snippet: string;
-  headingHighlights: TextRange[];
-  snippetHighlights: TextRange[];
+/** "Is 420 IPC bailable or not" is a search for "420 IPC". */
+const CLASSIFICATION_QUESTION = /\b(?:non-? ?)?(?:bailable|cogni[sz]able)(?: or\b)?(?: not\b)?/g;
+
+function removeClassificationQuestion(text: string): string {
+  const subject = text.replace(CLASSIFICATION_QUESTION, '');
+  return subject === text ? text : subject.replace(/^is /, '');
 }
 
-interface Match extends PassageMatch {
-  act: Act;
-  passage: Passage;
-}
-
-function locateMatch({ passage: { text }, rank, provision, offset = 0 }: Match): {
-  snippet: string;
-  paragraphIndex?: number;
-} {
-  if (provision) {
-    const paragraphIndex = findCitedParagraph(text, provision) ?? undefined;
-    return {
-      paragraphIndex,
-      snippet: createSnippet(text.split('\n').slice(paragraphIndex).join(' '), 0),
-    };
-  }
-  const snippet = createSnippet(text, offset);
-  if (rank <= RANKS.heading) return { snippet };
-  return { snippet, paragraphIndex: text.slice(0, offset).split('\n').length - 1 };
-}
-
-function createResult(match: Match, words: string[]): FindResult {
-  const { act, passage, rank, provision = passage.number, mappedFrom } = match;
-  const { heading, notice, scheduleTitle, location } = passage;
-  const { snippet, paragraphIndex } = locateMatch(match);
-  const isWordMatch = rank >= RANKS.heading;
-  return {
-    act,
-    provision,
-    mappedFrom,
-    heading,
-    notice,
-    scheduleTitle,
-    location: { paragraphIndex, ...location },
-    snippet,
-    headingHighlights: isWordMatch ? findWordRanges(heading, words) : [],
-    snippetHighlights: isWordMatch ? findWordRanges(snippet, words) : [],
-  };
+function readSectionCitations(text: string): CitationReading[] {
+  const remainder = readScheduleCitation(text)?.remainder ?? '';
+  return readCitations(extractSectionCitation(remainder) || text);
 }
 
 async function findScheduleMatches(copies: ActCopy[], searchText: string): Promise<Match[]> {
   const matches: Match[] = [];
   for (const copy of copies) {
     for (const part of await findCitedSchedules(copy, searchText, copies.length === 1))
-      matches.push({ act: copy.act, passage: createCitedPassage(part), rank: RANKS.citation });
+      matches.push({
+        act: copy.act,
+        passage: createCitedPassage(part),
+        rank: RANKS.scheduleCitation,
+      });
   }
   return matches;
 }
@@ -103,16 +72,23 @@ export async function findInActs(
 
   let bestMatches = await findScheduleMatches(copies, searchText);
   // Many sections have the words of "Order 39 Rule 1", and none of them is an answer to it.
-  const matchWords = bestMatches.length === 0 ? createWordMatcher(words) : undefined;
-  const readings = readCitations(searchText);
+  const citesSchedule = bestMatches.length > 0;
+  const query = normalizeCitation(searchText);
+  const subject = removeClassificationQuestion(query);
+  const readings = readSectionCitations(subject);
+  const topicReadings = [...new Set([query, subject])].flatMap(readTopicCitations);
   const savedActs = copies.map(({ act }) => act);
   for (const copy of copies) {
     const matchCitation = createCitationMatcher(readings, copy.act, savedActs);
+    const matchTopic = createTopicMatcher(topicReadings, copy.act);
+    const matchWords = citesSchedule
+      ? undefined
+      : createWordMatcher(removeActName(words, copy.act));
     for (const readBatch of listBatchReaders(copy)) {
       await yieldIfDue();
       if (signal.aborted) return [];
       const matches = (await readBatch()).flatMap((passage) => {
-        const match = matchCitation(passage) ?? matchWords?.(passage);
+        const match = matchCitation(passage) ?? matchTopic(passage) ?? matchWords?.(passage);
         return match ? { ...match, act: copy.act, passage } : [];
       });
       bestMatches = [...bestMatches, ...matches]
@@ -124,5 +100,8 @@ export async function findInActs(
   const citedMatches = bestMatches.filter(({ rank }) => rank <= RANKS.counterpart);
   const namesAct = readings.every((reading) => listNameWords(reading).length > 0);
   const matches = namesAct && citedMatches.length > 0 ? citedMatches : bestMatches;
-  return matches.map((match) => createResult(match, words));
+  return matches.map((match) => {
+    const result = createResult(match, words);
+    return subject === query ? result : addClassifications(result, match.passage);
+  });
 }

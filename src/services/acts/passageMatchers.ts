@@ -1,4 +1,5 @@
-import { mergeProvisions } from '../../../server/src/shared/merge-provisions';
+import { mergeProvisions } from '../../../server/src/shared/provisions';
+import { findCitedParagraph } from '../../../server/src/shared/paragraph-labels';
 import type { CitationReading } from '../../../server/src/shared/typed-citation';
 import { formatCitation } from '../../utils/formatCitation';
 import { listCitedProvisions, type ActNames } from '../../utils/typedCitations';
@@ -7,7 +8,15 @@ import type { Passage } from './passages';
 import type { Act, ActSection } from './types';
 
 /** Better matches have lower ranks. */
-export const RANKS = { citation: 0, counterpart: 1, heading: 2, phrase: 3, words: 4 };
+export const RANKS = {
+  citation: 0,
+  scheduleCitation: 1,
+  counterpart: 2,
+  topic: 3,
+  heading: 4,
+  phrase: 5,
+  words: 6,
+};
 
 export interface PassageMatch {
   rank: number;
@@ -45,9 +54,12 @@ export function createCitationMatcher(
     );
   }
 
-  return ({ number, counterparts, scheduleTitle }) => {
+  return ({ number, text, counterparts, scheduleTitle }) => {
     if (scheduleTitle !== undefined) return null;
-    const provisions = listCitedProvisions(readings, act, number);
+    // A result must not name a sub-section that the section lacks.
+    const provisions = listCitedProvisions(readings, act, number).map((provision) =>
+      findCitedParagraph(text, provision) === null ? number : provision,
+    );
     if (provisions.length > 0)
       return { rank: RANKS.citation, provision: mergeProvisions(provisions) };
     const sources = counterparts?.filter(isCited) ?? [];
@@ -59,6 +71,17 @@ export function createCitationMatcher(
         .map(({ actShortName, provision }) => formatCitation(actShortName, provision ?? ''))
         .join(', '),
     };
+  };
+}
+
+/** Matches the sections of an everyday term, ranked in the order of `readings`. */
+export function createTopicMatcher(readings: CitationReading[], act: Act): Matcher {
+  return ({ number, scheduleTitle }) => {
+    if (scheduleTitle !== undefined) return null;
+    const index = readings.findIndex(
+      (reading) => listCitedProvisions([reading], act, number).length > 0,
+    );
+    return index < 0 ? null : { rank: RANKS.topic + index / readings.length, provision: number };
   };
 }
 

@@ -7,7 +7,7 @@ import type { ActCopy, ActSection, Schedule } from './types';
 export interface Passage
   extends
     Pick<ActSection, 'number' | 'heading' | 'text'>,
-    Partial<Pick<ActSection, 'notice' | 'counterparts'>> {
+    Partial<Pick<ActSection, 'notice' | 'counterparts' | 'classifications'>> {
   scheduleTitle?: string;
   /** Set where an earlier passage has the same heading, which must match only once. */
   isContinuation?: boolean;

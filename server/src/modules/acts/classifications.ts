@@ -1,3 +1,4 @@
+import { isWithinProvision } from '../../shared/provisions.js';
 import type { ScheduleText } from '../../shared/schedule-parts.js';
 import { createNameKey } from '../citations/act-names.js';
 import { cachePerCatalog } from '../search/catalog-cache.js';
@@ -67,8 +68,5 @@ export function selectClassifications(
   rows: Classification[],
   provisions: string,
 ): Classification[] {
-  const parts = provisions.split(', ');
-  return rows.filter(({ provision }) =>
-    parts.some((part) => provision === part || provision.startsWith(`${part}(`)),
-  );
+  return rows.filter(({ provision }) => isWithinProvision(provision, provisions));
 }

@@ -2,7 +2,7 @@ import { inArray } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { actSections } from '../../db/schema/acts.js';
 import type { MappingRow } from '../../db/schema/mappings.js';
-import { joinDistinct } from '../../shared/merge-provisions.js';
+import { joinDistinct } from '../../shared/provisions.js';
 import { findCitedParagraph } from '../../shared/paragraph-labels.js';
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
 import { lookUpSections } from '../acts/queries.js';

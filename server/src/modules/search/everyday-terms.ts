@@ -1,3 +1,4 @@
+import { TOPICS } from '../../shared/topics/index.js';
 import { readTypedCitation } from '../../shared/typed-citation.js';
 import type { ActCatalog } from '../acts/catalog.js';
 import type { SectionAddress } from '../acts/queries.js';
@@ -6,9 +7,6 @@ import type { SectionReference } from '../mappings/counterparts.js';
 import { countEdits, Vocabulary } from '../problem-search/vocabulary.js';
 import { isEnglishWord, splitTermList, splitWords } from '../problem-search/words.js';
 import { isContentTerm, toTerm } from './terms.js';
-import { CIVIL_TOPICS } from './topics/civil.js';
-import { OFFENCE_TOPICS } from './topics/offences.js';
-import { PROCEDURE_TOPICS } from './topics/procedure.js';
 import { QUESTION_WORDS } from './topics/question-words.js';
 
 interface TopicSection {
@@ -58,11 +56,7 @@ function parseSections(citations: string): TopicSection[] {
   });
 }
 
-for (const [statutoryWording, citations, terms] of [
-  ...OFFENCE_TOPICS,
-  ...PROCEDURE_TOPICS,
-  ...CIVIL_TOPICS,
-]) {
+for (const [statutoryWording, citations, terms] of TOPICS) {
   const topic = { statutoryWording, sections: citations ? parseSections(citations) : [] };
   for (const term of splitTermList(terms)) {
     const keys = splitTopicWords(term).map((word) => vocabulary.addWord(word));

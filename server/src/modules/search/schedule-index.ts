@@ -4,6 +4,7 @@ import { acts } from '../../db/schema/acts.js';
 import { readOrderKey } from '../../shared/schedule-citation.js';
 import {
   describeSchedule,
+  hasScheduleArticles,
   listScheduleEntries,
   type SchedulePart,
   type ScheduleText,
@@ -41,9 +42,10 @@ export interface ScheduleIndex {
 /** By content version, so that a library write reloads only the acts that it changed. */
 const indexedActsByDatabase = new WeakMap<Database, Map<string, IndexedAct>>();
 
-/** Outside an Order, a number usually opens a sentence of a form or a list, not a heading. */
+/** Outside an Order or a table of articles, a number usually opens a sentence of a form or a list, not a heading. */
 function listHeadings(schedule: IndexedSchedule): IndexedHeading[] {
-  const rules = readOrderKey(schedule.title) ? listScheduleEntries(schedule.text) : [];
+  const hasHeadings = readOrderKey(schedule.title) || hasScheduleArticles(schedule.act.name);
+  const rules = hasHeadings ? listScheduleEntries(schedule.text) : [];
   return [describeSchedule(schedule), ...rules].map((part) => ({
     schedule,
     part,

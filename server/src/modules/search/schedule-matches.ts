@@ -1,6 +1,6 @@
 import { isDistinctiveWord, isStatuteWord } from '../../shared/name-keys.js';
 import { isCertainCitation, readScheduleCitation } from '../../shared/schedule-citation.js';
-import { citesTitle, findCitedParts } from '../../shared/schedule-parts.js';
+import { citesTitle, findCitedParts, hasScheduleArticles } from '../../shared/schedule-parts.js';
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
 import { isConstitution } from '../citations/known-acts.js';
 import { listActMentions, normalizeCitation } from '../citations/resolve-citation.js';
@@ -92,6 +92,16 @@ export function findCitedSchedules(
     acts,
     otherText: hasOtherWords ? citation.remainder : null,
   };
+}
+
+/** A bare "Article 58" cites the Constitution, but may mean an article of the Limitation Act. */
+export function findScheduleArticles(index: ScheduleIndex, query: string): ScheduleHit[] {
+  const citation = readScheduleCitation(normalizeCitation(query));
+  if (citation?.unitName !== 'article' || citation.words.length > 0) return [];
+  return index.schedules
+    .filter(({ act, title }) => hasScheduleArticles(act.name) && citesTitle(citation, title))
+    .flatMap((schedule) => findCitedParts(citation, schedule).map((part) => ({ schedule, part })))
+    .map((match) => ({ ...createHit(match, []), match: 'heading' }));
 }
 
 /** Returns the schedule titles and rule headings that have every term of `text`, shortest first. */

@@ -1,5 +1,5 @@
 import type { Database } from '../../db/client.js';
-import { joinDistinct, mergeProvisions } from '../../shared/merge-provisions.js';
+import { joinDistinct, mergeProvisions } from '../../shared/provisions.js';
 import { findCitedParagraph } from '../../shared/paragraph-labels.js';
 import type { ActCatalog } from '../acts/catalog.js';
 import { getHitSectionsQuery } from './queries.js';
@@ -61,6 +61,11 @@ export async function loadSectionHits(
     if (!section || !act?.summary) return [];
     const { id, actId, number, heading, text, notice } = section;
     const { provision = number, isUnambiguous = false, mappedFrom = null } = match;
+    // "318(4)" with no act also finds sections 318 that have no sub-section (4).
+    const lacksCitedPart =
+      match.match === 'citation' &&
+      provision.includes('(') &&
+      findCitedParagraph(text, provision) === null;
     return {
       id,
       actId,
@@ -70,7 +75,7 @@ export async function loadSectionHits(
       actStatus: act.summary.status,
       unitName: act.summary.unitName,
       number,
-      provision,
+      provision: lacksCitedPart ? number : provision,
       heading,
       headingHighlights: findTerms(heading),
       notice,

@@ -1,5 +1,6 @@
 import type { Database } from '../../db/client.js';
 import { isStatuteWord, splitNameWords } from '../../shared/name-keys.js';
+import { extractSectionCitation } from '../../shared/schedule-citation.js';
 import { splitTitle } from '../acts/act-title.js';
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
 import { loadCatalog } from '../acts/load-catalog.js';
@@ -8,6 +9,7 @@ import { findCitationMatches, type CitationMatches } from './citation-matches.js
 import { loadScheduleIndex } from './schedule-index.js';
 import {
   findCitedSchedules,
+  findScheduleArticles,
   findScheduleHeadings,
   type CitedSchedules,
 } from './schedule-matches.js';
@@ -30,8 +32,6 @@ const NO_CITATIONS: CitationMatches = {
   isWholeQuery: true,
 };
 const NO_WORD_MATCHES: WordMatches = { terms: [], quoted: [], strong: [], weak: [] };
-/** What follows the rule in "Order 39 Rule 1 read with section 151". */
-const SECTION_BESIDE_RULE = /(?:r\/w|read with|\bs(?:ec\w*)?\b|धारा).*/;
 
 /** Returns the acts whose name is all of `query`, unless it may be ordinary words: "companies". */
 function findActsByName(catalog: ActCatalog, query: string): CatalogAct[] {
@@ -49,7 +49,7 @@ async function findSectionsBesideSchedule(
 ): Promise<Pick<StatuteMatches, 'citations' | 'words'>> {
   if (otherText === null) return { citations: NO_CITATIONS, words: NO_WORD_MATCHES };
   const [citations, words] = await Promise.all([
-    findCitationMatches(db, catalog, SECTION_BESIDE_RULE.exec(otherText)?.[0] ?? ''),
+    findCitationMatches(db, catalog, extractSectionCitation(otherText)),
     findWordMatches(db, catalog, query),
   ]);
   return {
@@ -76,7 +76,10 @@ export async function findStatuteMatches(db: Database, query: string): Promise<S
   }
 
   const citations = await findCitationMatches(db, catalog, query);
-  if (citations.isWholeQuery) return { ...noMatches, citations, namedActs: citations.acts };
+  if (citations.isWholeQuery) {
+    const schedules = findScheduleArticles(scheduleIndex, query);
+    return { ...noMatches, citations, schedules, namedActs: citations.acts };
+  }
 
   const words = await findWordMatches(db, catalog, query);
   const scopeAct = words.scope && catalog.findById(words.scope.actId);

@@ -1,4 +1,4 @@
-import type { TopicEntry } from './topic-entry.js';
+import type { TopicEntry } from './topic-entry.ts';
 
 // prettier-ignore
 export const CIVIL_TOPICS: TopicEntry[] = [

@@ -7,3 +7,10 @@ export function joinDistinct(lists: string[]): string {
 export function mergeProvisions(provisions: string[]): string {
   return provisions.find((provision) => !provision.includes('(')) ?? joinDistinct(provisions);
 }
+
+/** Returns true if `part` ("351(2)(a)") is one of `provisions` ("351(2), 351(3)") or lies in one. */
+export function isWithinProvision(part: string, provisions: string): boolean {
+  return provisions
+    .split(', ')
+    .some((provision) => part === provision || part.startsWith(`${provision}(`));
+}
