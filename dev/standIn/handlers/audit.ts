@@ -15,6 +15,7 @@ export function recordDecision(
   state.auditEntries.unshift({
     id: createId(),
     action,
+    detail: null,
     editorId: editor.id,
     editorName: editor.name,
     targetId: profile.accountId,

@@ -1,11 +1,12 @@
 import { eq } from 'drizzle-orm';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { accounts } from '../../src/db/schema/accounts.js';
 import { auditEntries } from '../../src/db/schema/audit.js';
 import { encodeCursor } from '../../src/lib/pagination.js';
 import { recordAuditEntry } from '../../src/modules/audit/service.js';
 import { createAccount, createEditor } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
+import { createListedAdvocate } from '../support/profiles.js';
 import { createOpenReport } from '../support/reports.js';
 import { sendAs } from '../support/send.js';
 
@@ -18,6 +19,11 @@ beforeEach(async () => {
 
 async function getAuditPage(query: Record<string, string> = {}) {
   return (await app.inject({ url: '/editor/audit', query, headers: editor.headers })).json();
+}
+
+async function listActions(query: Record<string, string>): Promise<string[]> {
+  const { items } = await getAuditPage(query);
+  return items.map(({ action }: { action: string }) => action).sort();
 }
 
 test('an entry names the editor and the account acted on', async () => {
@@ -86,9 +92,43 @@ test.each<[Record<string, string>, string[]]>([
     { action: 'blog.publish', editorId: editor.id, targetTitle: "A tenant's rent" },
   ]);
 
-  const { items } = await getAuditPage(query);
+  expect(await listActions(query)).toEqual(expectedActions);
+});
 
-  expect(items.map(({ action }: { action: string }) => action).sort()).toEqual(expectedActions);
+async function recordApproval(): Promise<void> {
+  const { id } = await createListedAdvocate(app, {
+    displayName: 'Deepa Kulkarni',
+    enrolmentNo: 'MAH/4512/2013',
+  });
+  onTestFinished(async () => void (await app.db.delete(accounts).where(eq(accounts.id, id))));
+  await app.db.update(accounts).set({ name: 'Deepa Rao' }).where(eq(accounts.id, id));
+  await recordAuditEntry(app.db, { editorId: editor.id, action: 'profile.approve', targetId: id });
+}
+
+test("a profile's entry gives the name that the queue shows", async () => {
+  await recordApproval();
+
+  expect((await getAuditPage()).items).toMatchObject([{ targetTitle: 'Deepa Kulkarni' }]);
+});
+
+test.each(['Deepa Kulkarni', 'Deepa Rao', 'mah/4512'])('%j finds a profile', async (q) => {
+  await recordApproval();
+
+  expect((await getAuditPage({ q })).items).toHaveLength(1);
+});
+
+test.each([
+  ['IPC', ['mappings.import']],
+  ['bns', ['act.update', 'mappings.import']],
+  ['103 BNS', ['act.update']],
+])("an act's short name in %j finds %j", async (q, expectedActions) => {
+  await app.db.insert(auditEntries).values([
+    { action: 'act.update', targetTitle: 'Section 103, Bharatiya Nyaya Sanhita, 2023' },
+    { action: 'act.publish', targetTitle: 'Bharatiya Nagarik Suraksha Sanhita, 2023' },
+    { action: 'mappings.import', targetTitle: 'Indian Penal Code → Bharatiya Nyaya Sanhita' },
+  ]);
+
+  expect(await listActions({ q })).toEqual(expectedActions);
 });
 
 test('a search ignores the zero-width joiners of a Hindi keyboard', async () => {

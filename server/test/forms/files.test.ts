@@ -180,7 +180,7 @@ test('deleting a form removes its file and is recorded in the audit log', async 
     expect.objectContaining({
       action: 'form.delete',
       editorId: editor.id,
-      targetTitle: form.title,
+      targetTitle: `${form.title} (PDF)`,
     }),
   );
 });

@@ -35,12 +35,21 @@ export const AUDIT_ACTIONS = [
   'editor.revoke',
 ] as const;
 
+/** What an update did, beyond editing fields. A part is a section or a schedule. */
+export const AUDIT_DETAILS = [
+  'part_added',
+  'part_deleted',
+  'edition_discarded',
+  'file_replaced',
+] as const;
+
 export const auditEntries = pgTable(
   'audit_entries',
   {
     id: uuid('id').primaryKey().defaultRandom(),
     editorId: uuid('editor_id').references(() => accounts.id, { onDelete: 'set null' }),
     action: text('action', { enum: AUDIT_ACTIONS }).notNull(),
+    detail: text('detail', { enum: AUDIT_DETAILS }),
     targetId: text('target_id'),
     targetTitle: text('target_title'),
     reportReason: reportReason('report_reason'),

@@ -24,6 +24,7 @@ import type { ScheduleEdit } from '../acts/schedule-edits.js';
 import { hasSameNotes, type SectionEdit } from '../acts/section-edits.js';
 import { formatSectionName } from '../acts/section-names.js';
 import { saveSections } from '../acts/section-service.js';
+import { classifyPartChange } from '../audit/service.js';
 import { compareEdition, getEditionSource, mergeEdition, mergeSchedules } from './compare.js';
 import { editionMessages } from './messages.js';
 import { getEditionPreview } from './preview.js';
@@ -133,7 +134,10 @@ export function editEditionSchedules(
     const { content } = await loadEdition(tx, actId);
     const { schedules, schedule } = edit(content.schedules);
     await saveEditedContent(tx, actId, { ...content, schedules });
-    await auditAct(tx, editor, 'act.update', await loadAct(tx, actId), schedule.title);
+    await auditAct(tx, editor, 'act.update', await loadAct(tx, actId), {
+      partName: schedule.title,
+      detail: classifyPartChange(content.schedules.length, schedules.length),
+    });
     return schedule;
   });
 }
@@ -152,7 +156,10 @@ export function editEditionSections(
     );
     const result = edit(pendingSections);
     await saveEditedContent(tx, actId, applyEdit(content, pendingSections, result));
-    await auditAct(tx, editor, 'act.update', act, formatSectionName(result.section, act));
+    await auditAct(tx, editor, 'act.update', act, {
+      partName: formatSectionName(result.section, act),
+      detail: classifyPartChange(pendingSections.length, result.sections.length),
+    });
     return result.section;
   });
 }
@@ -200,8 +207,12 @@ export function discardEdition(db: Database, editor: Editor, actId: string): Pro
   return writeLibrary(db, async (tx) => {
     const { createdAct } = await loadEdition(tx, actId);
     const { act, sections } = await loadActWithSections(tx, actId);
-    const deletesAct = createdAct && sections.length === 0;
-    await (deletesAct ? tx.delete(acts).where(eq(acts.id, actId)) : deleteEdition(tx, actId));
-    await auditAct(tx, editor, deletesAct ? 'act.delete' : 'act.update', act);
+    if (createdAct && sections.length === 0) {
+      await tx.delete(acts).where(eq(acts.id, actId));
+      await auditAct(tx, editor, 'act.delete', act);
+    } else {
+      await deleteEdition(tx, actId);
+      await auditAct(tx, editor, 'act.update', act, { detail: 'edition_discarded' });
+    }
   });
 }

@@ -5,7 +5,12 @@ import type { Database, Transaction } from '../../db/client.js';
 import { acts, libraryState, type ActRow, type SectionRow } from '../../db/schema/acts.js';
 import type { Caller } from '../../lib/caller.js';
 import { listParagraphLabels } from '../../shared/paragraph-labels.js';
-import { recordAuditEntry, type AuditAction } from '../audit/service.js';
+import {
+  classifyPartChange,
+  recordAuditEntry,
+  type AuditAction,
+  type AuditDetail,
+} from '../audit/service.js';
 import { listNameKeys } from '../citations/act-names.js';
 import { listMappedNameKeys } from '../mappings/queries.js';
 import { updateSearchIndex } from '../search/update-index.js';
@@ -38,15 +43,20 @@ export function auditAct(
   editor: Editor,
   action: AuditAction,
   act: ActRow,
-  partName?: string,
+  { partName, detail }: { partName?: string; detail?: AuditDetail } = {},
 ): Promise<void> {
   const targetTitle = [partName, formatFullTitle(act)].filter(Boolean).join(', ');
   return recordAuditEntry(tx, {
     editorId: editor?.id ?? null,
     action,
+    detail,
     targetId: act.id,
     targetTitle,
   });
+}
+
+function countParts({ act, sections }: ActWithSections): number {
+  return sections.length + act.schedules.length;
 }
 
 function listPublishedSections({ act, sections }: ActWithSections): SectionRow[] {
@@ -120,7 +130,11 @@ export async function applyActChange<Result>(
   const before = await loadActWithSections(tx, actId);
   const result = await change(tx, before);
   const after = await loadActWithSections(tx, actId);
-  await auditAct(tx, editor, action, after.act, getPartName?.(result, after.act));
+  const partChange = getPartName && {
+    partName: getPartName(result, after.act),
+    detail: classifyPartChange(countParts(before), countParts(after)),
+  };
+  await auditAct(tx, editor, action, after.act, partChange);
   if (isDeepStrictEqual(before, after)) return result;
 
   await updateSearchIndex(tx, listPublishedSections(before), listPublishedSections(after));

@@ -1,7 +1,7 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { Page } from '../../lib/pagination.js';
+import { listAuditEntries } from './queries.js';
 import { AuditEntry, AuditQuery } from './schemas.js';
-import { listAuditEntries } from './service.js';
 
 const routes: FastifyPluginAsyncTypebox = async (fastify) => {
   fastify.get(

@@ -1,5 +1,5 @@
 import { Type, type Static } from 'typebox';
-import { AUDIT_ACTIONS } from '../../db/schema/audit.js';
+import { AUDIT_ACTIONS, AUDIT_DETAILS } from '../../db/schema/audit.js';
 import { reportReason, reportStatus } from '../../db/schema/reports.js';
 import { PageQuery } from '../../lib/pagination.js';
 import { DateTime, Nullable, StringEnum, Uuid } from '../../lib/schemas.js';
@@ -7,6 +7,7 @@ import { DateTime, Nullable, StringEnum, Uuid } from '../../lib/schemas.js';
 export const AuditEntry = Type.Object({
   id: Uuid,
   action: StringEnum(AUDIT_ACTIONS),
+  detail: Nullable(StringEnum(AUDIT_DETAILS)),
   editorId: Nullable(Uuid),
   editorName: Nullable(
     Type.String({ description: "Null for the operator's commands and for an erased editor" }),
@@ -35,7 +36,8 @@ export const AuditQuery = Type.Object({
   q: Type.Optional(
     Type.String({
       maxLength: 200,
-      description: 'Each word must occur in `targetTitle` or `editorName`',
+      description:
+        "Each word must occur in `targetTitle`, `editorName` or the target's other name or enrolment number, or be the short name of an act there",
     }),
   ),
 });

@@ -113,10 +113,15 @@ export async function createForm(
       editorId,
       action: form.published ? 'form.publish' : 'form.create',
       targetId: form.id,
-      targetTitle: form.title,
+      targetTitle: formatAuditTitle(form),
     });
     return form;
   });
+}
+
+/** A form's PDF and DOCX have the same title. */
+function formatAuditTitle({ title, fileType }: EditorForm): string {
+  return `${title} (${fileType.toUpperCase()})`;
 }
 
 /** Applies `changes` and, if `bytes` is given, replaces the file. */
@@ -149,7 +154,8 @@ export async function updateForm(
       editorId,
       action: `form.${classifyChange(before, after)}`,
       targetId: formId,
-      targetTitle: after.title,
+      targetTitle: formatAuditTitle(after),
+      detail: bytes ? 'file_replaced' : null,
     });
     return { before, after };
   });
@@ -172,7 +178,7 @@ export async function deleteForm(
       editorId,
       action: 'form.delete',
       targetId: formId,
-      targetTitle: form.title,
+      targetTitle: formatAuditTitle(form),
     });
     return form;
   });
