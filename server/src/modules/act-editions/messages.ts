@@ -13,15 +13,15 @@ export const editionMessages = {
   },
   editionChanged: {
     en: 'This import changed while you were reviewing it. Check it again, then publish.',
-    hi: 'आपकी जाँच के दौरान यह इम्पोर्ट बदल गया। इसे फिर से जाँचकर प्रकाशित करें।',
+    hi: 'आपकी जाँच के दौरान यह इम्पोर्ट बदल गया। इसे फिर से जाँचकर पब्लिश करें।',
   },
   editionEmpty: {
     en: 'This import has no sections left to publish.',
-    hi: 'इस इम्पोर्ट में प्रकाशित करने के लिए कोई धारा नहीं बची।',
+    hi: 'इस इम्पोर्ट में पब्लिश करने के लिए कोई धारा नहीं बची।',
   },
   editedEditionPending: (title: string): LocalizedText => ({
     en: `An earlier import of ${title} has corrections that are not published. Publish or discard it first.`,
-    hi: `${title} के पिछले इम्पोर्ट में किए गए सुधार अभी प्रकाशित नहीं हुए हैं। पहले उसे प्रकाशित करें या हटाएँ।`,
+    hi: `${title} के पिछले इम्पोर्ट में किए गए सुधार अभी पब्लिश नहीं हुए हैं। पहले उसे पब्लिश करें या हटाएँ।`,
   }),
   titleMissing: {
     en: "The text does not give the act's title. Enter the title and import again.",
@@ -45,35 +45,35 @@ export const editionMessages = {
   },
   otherAct: (statedTitle: string, actTitle: string): LocalizedText => ({
     en: `This text calls itself "${statedTitle}", but it would be published as "${actTitle}".`,
-    hi: `इस पाठ में इसका नाम "${statedTitle}" है, पर यह "${actTitle}" के नाम से प्रकाशित होगा।`,
+    hi: `इस पाठ में इसका नाम "${statedTitle}" है, पर यह "${actTitle}" के नाम से पब्लिश होगा।`,
   }),
   undoesCorrection: (unitName: UnitName, number: string): LocalizedText => {
     const { en, hi } = formatSectionList(unitName, [number]);
     return {
       en: `Publishing would undo an editor's correction to ${en}.`,
-      hi: `प्रकाशित करने से ${hi} में एडिटर का किया सुधार हट जाएगा।`,
+      hi: `पब्लिश करने से ${hi} में एडिटर का किया सुधार हट जाएगा।`,
     };
   },
   undoesScheduleCorrection: (title: string): LocalizedText => ({
     en: `Publishing would undo an editor's correction to "${title}".`,
-    hi: `प्रकाशित करने से "${title}" में एडिटर का किया सुधार हट जाएगा।`,
+    hi: `पब्लिश करने से "${title}" में एडिटर का किया सुधार हट जाएगा।`,
   }),
   sectionsRemoved: (unitName: UnitName, numbers: string[]): LocalizedText => {
     const { en, hi } = formatSectionList(unitName, numbers);
     return {
       en: `Publishing would remove ${en}, with any notices and bookmarks there.`,
-      hi: `प्रकाशित करने से यह हिस्सा अपनी सूचनाओं और बुकमार्क के साथ हट जाएगा: ${hi}।`,
+      hi: `पब्लिश करने से यह हिस्सा अपनी सूचनाओं और बुकमार्क के साथ हट जाएगा: ${hi}।`,
     };
   },
   notesRemoved: (unitName: UnitName, numbers: string[]): LocalizedText => {
     const { en, hi } = formatSectionList(unitName, numbers);
     return {
       en: `Publishing would remove amendment notes or state amendments from ${en}.`,
-      hi: `प्रकाशित करने से ${hi} से संशोधन के नोट या राज्यों के संशोधन हट जाएँगे।`,
+      hi: `पब्लिश करने से ${hi} से संशोधन के नोट या राज्यों के संशोधन हट जाएँगे।`,
     };
   },
   schedulesRemoved: (count: number): LocalizedText => ({
     en: `Publishing would remove ${count} ${count === 1 ? 'schedule' : 'schedules'}.`,
-    hi: `प्रकाशित करने से ${count} ${count === 1 ? 'अनुसूची हट जाएगी' : 'अनुसूचियाँ हट जाएँगी'}।`,
+    hi: `पब्लिश करने से ${count} ${count === 1 ? 'अनुसूची हट जाएगी' : 'अनुसूचियाँ हट जाएँगी'}।`,
   }),
 };

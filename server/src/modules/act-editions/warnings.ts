@@ -21,6 +21,7 @@ export const CONFIRMED_WARNING_CODES = [
   'older_edition',
   'missing_labels',
   'duplicate_section',
+  'empty_section',
   'duplicate_schedule',
 ];
 

@@ -41,10 +41,10 @@ export const actMessages = {
   },
   lastSection: {
     en: 'A published act needs at least one section. Unpublish it first.',
-    hi: 'प्रकाशित कानून में कम से कम एक धारा होनी चाहिए। पहले उसे अप्रकाशित करें।',
+    hi: 'पब्लिश कानून में कम से कम एक धारा होनी चाहिए। पहले उसे अनपब्लिश करें।',
   },
   nothingToPublish: {
     en: 'This act has no sections yet. Add one, or review and publish its imported text.',
-    hi: 'इस कानून में अभी कोई धारा नहीं है। धारा जोड़ें, या इम्पोर्ट किया हुआ पाठ जाँचकर प्रकाशित करें।',
+    hi: 'इस कानून में अभी कोई धारा नहीं है। धारा जोड़ें, या इम्पोर्ट किया हुआ पाठ जाँचकर पब्लिश करें।',
   },
 };

@@ -9,7 +9,7 @@ const MAX_HEADING_LENGTH = 400;
 const REPEAL_WORD = String.raw`(?:Rep\b|Repealed\b|Omitted\b|Deleted\b|Ceased to have effect|Ins\. by .{1,200} and (?:omitted|rep)\b|निरसित)`;
 
 export const REPEAL_STATEMENT = new RegExp(
-  String.raw`^[^\p{L}]*${REPEAL_WORD}(?:[^\p{L}]*$|[^\p{L}]*(?:by|ibid|vide|w\.e\.f))`,
+  String.raw`^(?:[^\p{L}]*${REPEAL_WORD}){1,2}(?:[^\p{L}]*$|[^\p{L}]*(?:by|ibid|vide|w\.e\.f))`,
   'iu',
 );
 

@@ -49,6 +49,10 @@ Separately, a wife, child or parent who cannot support themselves can ask a Magi
 - Salary slips, bank statements and tax returns of both spouses, if you have them
 - Papers of any earlier complaint or case
 
+## Free legal aid
+
+Every woman and child is eligible, whatever their income. Call [15100](tel:15100).
+
 ## Where state law differs
 
 Some states, including Goa and Uttarakhand, have their own civil codes for marriage and divorce, and others have passed one. Ask whether such a code is in force in your state, because it can replace the rules above.

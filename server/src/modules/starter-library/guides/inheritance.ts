@@ -54,6 +54,10 @@ The time to challenge a deed or a will can be much shorter, so ask as soon as yo
 - Each heir's identity papers and proof of relationship
 - Title deeds, land records, passbooks and share statements
 
+## Free legal aid
+
+Every woman and child is eligible, whatever their income. Call [15100](tel:15100).
+
 ## Where state law differs
 
 Some states, including Goa and Uttarakhand, have their own succession rules, and others have passed a civil code. Ask whether one is in force in your state, because it can replace the rules above. State land laws can change who inherits farm land, and court fees differ by state.
