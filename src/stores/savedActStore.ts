@@ -15,6 +15,8 @@ export type ActListing = Pick<
 export interface SavedAct extends ActListing {
   directory: string;
   sizeBytes: number;
+  /** True if the last refresh found the act unpublished or deleted. */
+  isWithdrawn?: boolean;
 }
 
 /** The index of saved acts. Their text is in files, because Android caps AsyncStorage at 6 MB. */
@@ -88,6 +90,12 @@ export async function removeSavedAct(actId: string): Promise<void> {
   await waitForHydration(useSavedActStore);
   await setIndexEntry(actId, undefined);
   await getServices().files.deletePath(getActDirectory(actId));
+}
+
+export async function setActWithdrawn(actId: string, isWithdrawn: boolean): Promise<void> {
+  const entry = await findSavedAct(actId);
+  if (entry && Boolean(entry.isWithdrawn) !== isWithdrawn)
+    await setIndexEntry(actId, { ...entry, isWithdrawn });
 }
 
 /** Clears the copy's version, so that a refresh replaces it. Its other files stay readable. */

@@ -61,6 +61,8 @@ export function listScheduleParagraphs({ title, text }: Schedule): Paragraph[] {
       labels = cells;
       return { text: cells.join(' · '), kind: 'caption' };
     }
+    const isColumnNumbers = cells.every((cell, column) => cell === String(column + 1));
+    if (isColumnNumbers) return { text: cells.join(' · '), kind: 'caption' };
     // The cells of a row with a missing or extra cell cannot be paired with their columns.
     const rowLabels = cells.length === labels.length ? labels : [];
     const labelledCells = cells.map((cell, column) => ({ label: rowLabels[column], text: cell }));

@@ -76,6 +76,15 @@ test('a search narrows the list', async () => {
   expect(screen.getByText('Rent agreement')).toBeOnTheScreen();
 });
 
+test('a search with no match continues on the Advocates tab', async () => {
+  fireEvent.changeText(screen.getByLabelText('Search forms'), 'bail');
+
+  await pressControl('Find a guide or an advocate');
+
+  await screen.findByText('Find an advocate');
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('bail');
+});
+
 test('one tap saves a form and offers to open or share it', async () => {
   await pressControl(DOWNLOAD_LABEL);
   await pressControl('Open or share');

@@ -108,6 +108,16 @@ describe('the Acts tab', () => {
     await waitFor(() => expect(screen.queryByText('On this phone')).toBeNull());
   });
 
+  test('a saved act says that it has been unpublished', async () => {
+    const storedAct = addAct(standIn.state);
+    await saveAct(storedAct);
+    storedAct.published = false;
+
+    await renderApp({ screen: 'ActContents', params: { actId: storedAct.act.id } });
+
+    expect(await screen.findByText('Our editors have withdrawn this text')).toBeVisible();
+  });
+
   test('one tap saves an act from the list', async () => {
     const { act } = addAct(standIn.state);
     await renderApp({ screen: 'Acts' });

@@ -59,6 +59,17 @@ test('a refresh replaces a changed act and leaves one copy', async () => {
   expect(await services.files.listDirectory(`account/acts/${act.id}`)).toHaveLength(1);
 });
 
+test('a refresh clears isWithdrawn once the act is published again', async () => {
+  const storedAct = addAct(standIn.state, { published: false });
+  await saveAct(storedAct);
+  await refreshSavedActs();
+  storedAct.published = true;
+
+  await refreshSavedActs();
+
+  expect(await listSavedActs()).toMatchObject([{ isWithdrawn: false }]);
+});
+
 test('a refresh downloads nothing for an unchanged act', async () => {
   await saveAct(addAct(standIn.state));
 

@@ -100,4 +100,5 @@ export const acts = {
   savedAct: 'Saved: {{name}}',
   historyCleared: 'Cleared. The acts you read are still saved.',
   removeReadActs: 'Remove them',
+  withdrawn: 'Our editors have withdrawn this text',
 };

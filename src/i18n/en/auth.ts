@@ -39,4 +39,6 @@ export const auth = {
   codeResent: 'New code sent',
   passwordChanged: 'Password changed',
   emailSuggestion: 'Did you mean {{email}}?',
+  noCodeHint:
+    'No email? Look in your spam folder, and check that the address above is the one you registered with.',
 };

@@ -59,4 +59,5 @@ export const forms = {
   },
   duplicateTitle: '“{{title}}” already exists as a {{format}}',
   duplicateMessage: 'Open it to replace its file, or give this one another title.',
+  searchElsewhere: 'Find a guide or an advocate',
 };

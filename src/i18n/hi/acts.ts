@@ -98,4 +98,5 @@ export const acts: typeof english = {
   savedAct: 'सेव हो गया: {{name}}',
   historyCleared: 'साफ़ हो गया। पढ़े हुए कानून अभी सेव हैं।',
   removeReadActs: 'उन्हें हटाएँ',
+  withdrawn: 'हमारे एडिटर ने यह पाठ हटा लिया है',
 };

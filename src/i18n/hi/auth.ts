@@ -39,4 +39,5 @@ export const auth: typeof english = {
   codeResent: 'नया कोड भेज दिया',
   passwordChanged: 'पासवर्ड बदल गया',
   emailSuggestion: 'क्या आपका मतलब {{email}} है?',
+  noCodeHint: 'ईमेल नहीं आया? स्पैम फ़ोल्डर देखें, और जाँचें कि ऊपर वही पता है जिससे आपने खाता बनाया था।',
 };

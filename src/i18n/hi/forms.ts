@@ -61,4 +61,5 @@ export const forms: typeof english = {
   },
   duplicateTitle: '“{{title}}” {{format}} में पहले से है',
   duplicateMessage: 'उसकी फ़ाइल बदलने के लिए उसे खोलें, या इसे दूसरा नाम दें।',
+  searchElsewhere: 'गाइड या वकील खोजें',
 };

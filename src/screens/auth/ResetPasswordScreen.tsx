@@ -81,6 +81,9 @@ export function ResetPasswordScreen({
           isLoading={requestCode.isPending}
           needsConnection
         />
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('auth.noCodeHint')}
+        </AppText>
       </ScrollBody>
       <SubmitFooter
         form={form}

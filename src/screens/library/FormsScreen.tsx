@@ -17,6 +17,7 @@ import { useDownloads, useFormList } from '../../hooks/useForms';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { listPageItems } from '../../hooks/usePagedQuery';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { openTab } from '../../navigation/actions';
 import type { TabScreenProps } from '../../navigation/types';
 import { groupFormFiles, type FormFiles } from '../../utils/groupFormFiles';
 import { FormListItem } from './forms/FormListItem';
@@ -65,6 +66,10 @@ export function FormsScreen({ navigation }: TabScreenProps<'Forms'>): ReactEleme
       icon="search-outline"
       title={t('forms.noMatchTitle')}
       message={t('forms.noMatchHint')}
+      action={{
+        label: t('forms.searchElsewhere'),
+        onPress: () => openTab('Advocates', { q: searchText }),
+      }}
     />
   ) : (
     <StateCard

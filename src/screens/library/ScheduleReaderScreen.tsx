@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActPills } from '../../components/acts/ActPills';
 import { RepealBanner } from '../../components/acts/RepealBanner';
+import { WithdrawnActNotice } from '../../components/acts/WithdrawnActNotice';
 import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { AppText } from '../../components/ui/AppText';
 import { Column } from '../../components/ui/Stack';
@@ -46,6 +47,7 @@ function ScheduleReader({
         {title}
       </AppText>
       <ActPills act={act} />
+      <WithdrawnActNotice actId={act.id} />
       <RepealBanner act={act} />
     </Column>
   );

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import { showSnackbar } from '../../stores/feedbackStore';
-import { listSavedActs, openSavedAct, saveAct } from '../../stores/savedActStore';
+import { listSavedActs, openSavedAct, saveAct, setActWithdrawn } from '../../stores/savedActStore';
 import { createSessionCheck } from '../../stores/sessionCheck';
 import { callApi } from '../api/client';
 import { queryClient } from '../api/queryClient';
@@ -53,8 +53,10 @@ export async function refreshSavedActs(): Promise<number> {
   const uncheckedIds = [...savedVersions.keys()];
   let changedCount = 0;
   while (uncheckedIds.length > 0) {
-    const ids = uncheckedIds.splice(0, MAX_IDS_PER_REQUEST).join(',');
-    const { items } = await callApi('GET /acts', { query: { ids, limit: MAX_IDS_PER_REQUEST } });
+    const ids = uncheckedIds.splice(0, MAX_IDS_PER_REQUEST);
+    const query = { ids: ids.join(','), limit: MAX_IDS_PER_REQUEST };
+    const { items } = await callApi('GET /acts', { query });
+    for (const id of ids) await setActWithdrawn(id, !items.some((act) => act.id === id));
     const changedActs = items.filter((act) => act.contentVersion !== savedVersions.get(act.id));
     for (const { id } of changedActs) await downloadAct(id);
     changedCount += changedActs.length;

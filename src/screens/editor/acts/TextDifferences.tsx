@@ -15,12 +15,17 @@ interface TextDifferencesProps {
   onKeepCurrent: () => void;
 }
 
+/** Saving a correction straightens apostrophes, which is not a difference to show. */
+function splitParagraphs(text: string): string[] {
+  return text.replace(/[‘’]/g, "'").split('\n');
+}
+
 /** Returns the paragraphs that only `currentText` has, and those that only `pendingText` has. */
 function findChangedParagraphs(
   currentText: string,
   pendingText: string,
 ): { oldText: string; newText: string } {
-  const changes = diffArrays(currentText.split('\n'), pendingText.split('\n'));
+  const changes = diffArrays(splitParagraphs(currentText), splitParagraphs(pendingText));
   return {
     oldText: changes.flatMap(({ value, removed }) => (removed ? value : [])).join('\n\n'),
     newText: changes.flatMap(({ value, added }) => (added ? value : [])).join('\n\n'),

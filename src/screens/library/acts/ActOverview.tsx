@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActPills } from '../../../components/acts/ActPills';
 import { ContinueReadingCard } from '../../../components/acts/ContinueReadingCard';
 import { RepealBanner } from '../../../components/acts/RepealBanner';
+import { WithdrawnActNotice } from '../../../components/acts/WithdrawnActNotice';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Disclosure } from '../../../components/ui/Disclosure';
@@ -34,6 +35,7 @@ export function ActOverview({ act }: { act: Act }): ReactElement {
         {act.shortDescription ? (
           <AppText color="textSecondary">{act.shortDescription}</AppText>
         ) : null}
+        <WithdrawnActNotice actId={act.id} />
         <RepealBanner act={act} />
         {facts.length > 0 && (
           <Disclosure title={t('acts.aboutAct')}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActPills } from '../../../components/acts/ActPills';
 import { RepealBanner } from '../../../components/acts/RepealBanner';
 import { SectionNotice } from '../../../components/acts/SectionNotice';
+import { WithdrawnActNotice } from '../../../components/acts/WithdrawnActNotice';
 import { AppText } from '../../../components/ui/AppText';
 import { Column, Row } from '../../../components/ui/Stack';
 import type { Act, ActSection } from '../../../services/acts/types';
@@ -41,6 +42,7 @@ export function SectionHeading({ act, chapter, section }: SectionHeadingProps): 
       </Row>
       <ActPills act={act} section={section} />
       <SectionNotice notice={section.notice} />
+      <WithdrawnActNotice actId={act.id} />
       <RepealBanner act={act} />
       {/* A reader of a repealed section needs today's law before the old text. */}
       <CounterpartList section={section} direction="new" />
