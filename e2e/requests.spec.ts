@@ -11,6 +11,19 @@ async function sendRequestFromDetail(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Send request' }).click();
 }
 
+async function sendRequestAndLoseResponse(page: Page): Promise<void> {
+  await page.route(
+    '**/requests',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await sendRequestFromDetail(page);
+  await expect(page.getByText('The connection dropped. Try again.')).toBeVisible();
+}
+
 async function writeMessage(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Write a message' }).fill(text);
   await page.getByRole('button', { name: 'Send message' }).click();
@@ -104,6 +117,29 @@ test('a message written offline survives a restart and arrives once', async ({
   await expect(page.getByText('I have the agreement.')).toHaveCount(1);
 });
 
+test('a request that is edited after a lost response replaces its first version', async ({
+  app,
+  api,
+  page,
+}) => {
+  const advocate = await api.createListedAdvocate();
+  await app.open({
+    signedInAs: await api.createAccount(),
+    screen: 'AdvocateDetail',
+    params: { accountId: advocate.account.id },
+  });
+  await sendRequestAndLoseResponse(page);
+  await page.getByRole('textbox', { name: 'Subject' }).fill('Shop deposit');
+  await page.getByRole('button', { name: 'Send request' }).click();
+
+  await page.getByRole('button', { name: 'Replace it with this version' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible();
+  expect((await api.call('GET /inbox', { as: advocate })).items).toMatchObject([
+    { subject: 'Shop deposit' },
+  ]);
+});
+
 test('a request whose response is lost arrives once after a second tap', async ({
   app,
   api,
@@ -115,16 +151,7 @@ test('a request whose response is lost arrives once after a second tap', async (
     screen: 'AdvocateDetail',
     params: { accountId: advocate.account.id },
   });
-  await page.route(
-    '**/requests',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-  await sendRequestFromDetail(page);
-  await expect(page.getByText('The connection dropped. Try again.')).toBeVisible();
+  await sendRequestAndLoseResponse(page);
 
   await page.getByRole('button', { name: 'Send request' }).click();
 

@@ -6,6 +6,7 @@ const UNAVAILABLE_RETRY_SECONDS = 2;
 /** A refusal that the error handler sends to the client in the request's language. */
 export class ApiError extends Error {
   retryAfterSeconds?: number;
+  resourceId?: string;
 
   constructor(
     readonly status: number,
@@ -19,6 +20,11 @@ export class ApiError extends Error {
 
   withRetryAfter(seconds: number): this {
     this.retryAfterSeconds = seconds;
+    return this;
+  }
+
+  withResourceId(resourceId: string): this {
+    this.resourceId = resourceId;
     return this;
   }
 }

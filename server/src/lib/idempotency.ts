@@ -46,7 +46,9 @@ export async function reserveResourceId(
       .returning(),
   );
   if (firstAttempt.contentHash !== contentHash) {
-    throw new ApiError(409, 'idempotency_key_reused', conflictMessage);
+    throw new ApiError(409, 'idempotency_key_reused', conflictMessage).withResourceId(
+      firstAttempt.resourceId,
+    );
   }
   return { id: firstAttempt.resourceId, isRetry: firstAttempt.resourceId !== newId };
 }

@@ -19,6 +19,11 @@ export const ErrorResponse = Type.Object(
   {
     code: Type.String(),
     message: Type.String(),
+    resourceId: Type.Optional(
+      Type.String({
+        description: 'With `idempotency_key_reused`, the id that the first attempt created.',
+      }),
+    ),
     fieldErrors: Type.Optional(
       Type.Unsafe<Record<string, string>>({ type: 'object', additionalProperties: Type.String() }),
     ),

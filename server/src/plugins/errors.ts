@@ -32,7 +32,8 @@ function toResponseBody(error: ApiError, language: Language): ErrorResponse {
     Object.fromEntries(
       Object.entries(error.fieldErrors).map(([field, text]) => [field, text[language]]),
     );
-  return { code: error.code, message: error.localizedMessage[language], fieldErrors };
+  const { code, resourceId } = error;
+  return { code, message: error.localizedMessage[language], resourceId, fieldErrors };
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {

@@ -218,6 +218,15 @@ describe('Idempotency-Key', () => {
     expect([response.statusCode, response.json().code]).toEqual([409, 'idempotency_key_reused']);
   });
 
+  it("names the first attempt's request when it refuses different text", async () => {
+    const user = await createAccount(app);
+    const { id } = (await postRequest(app, user, { advocateId }, 'key')).json();
+
+    const response = await postRequest(app, user, { advocateId, subject: 'Another matter' }, 'key');
+
+    expect(response.json().resourceId).toBe(id);
+  });
+
   it('is scoped to the account', async () => {
     await postRequest(app, await createAccount(app), { advocateId }, 'key');
     const otherUser = await createAccount(app);

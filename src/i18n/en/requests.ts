@@ -29,6 +29,7 @@ export const requests = {
     send: 'Send request',
     mailHint: 'Pairvi emails you about replies. Turn this off if someone else reads your email.',
     noMailHint: 'Pairvi will not email you about replies. Look for them in My requests.',
+    replaceEarlier: 'Replace it with this version',
     sendAsNew: 'Send as a new request',
     sentTitle: 'Request sent',
     sentMessage: '{{name}} has your request. The answer will appear in My requests.',

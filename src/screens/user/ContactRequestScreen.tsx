@@ -21,7 +21,6 @@ import {
 } from '../../hooks/useRequests';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
-import { hasErrorCode } from '../../services/api/ApiError';
 import { getRequestDraftKey } from '../../services/requests/draftKeys';
 import { getServices } from '../../services/registry';
 import { showSuccess } from '../../stores/feedbackStore';
@@ -31,6 +30,7 @@ import { ContactMethodCard } from './contactRequest/ContactMethodCard';
 import { ReplyMailCard } from './contactRequest/ReplyMailCard';
 import { RequestConfirmation } from './contactRequest/RequestConfirmation';
 import { ReuseRequestNotice } from './contactRequest/ReuseRequestNotice';
+import { getNextSendAction, type SendAction } from './contactRequest/sendAction';
 import { useEarlierInput } from './contactRequest/useEarlierInput';
 
 export function ContactRequestScreen({
@@ -54,8 +54,10 @@ export function ContactRequestScreen({
     { routeParams: { ...route.params, advocateName } },
   );
   const sendRequest = useSendRequest(callIdempotently);
-  // The advocate may answer the request while it is being edited.
-  const [isAlreadyAnswered, setIsAlreadyAnswered] = useState(false);
+  const [sendAction, setSendAction] = useState<SendAction>({
+    labelKey: 'send',
+    replacedRequestId: replacedRequest?.id,
+  });
 
   function handleSuccess(request: ContactRequest): void {
     allowLeave();
@@ -67,7 +69,7 @@ export function ContactRequestScreen({
 
   function handleError(error: Error): void {
     showFieldErrors(form, error);
-    if (hasErrorCode(error, 'already_opened')) setIsAlreadyAnswered(true);
+    setSendAction(getNextSendAction(sendAction, error));
   }
 
   const submitForm = form.handleSubmit(({ phone, ...values }) =>
@@ -77,7 +79,7 @@ export function ContactRequestScreen({
         advocateId,
         practiceArea,
         phone: values.preferredMethod === 'phone' ? phone : null,
-        replacedRequestId: isAlreadyAnswered ? undefined : replacedRequest?.id,
+        replacedRequestId: sendAction.replacedRequestId,
       },
       { onSuccess: handleSuccess, onError: handleError },
     ),
@@ -132,7 +134,7 @@ export function ContactRequestScreen({
       </ScrollBody>
       <SubmitFooter
         form={form}
-        label={t(isAlreadyAnswered ? 'requests.form.sendAsNew' : 'requests.form.send')}
+        label={t(`requests.form.${sendAction.labelKey}`)}
         mutation={sendRequest}
         onPress={submitForm}
       />

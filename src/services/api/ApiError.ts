@@ -5,6 +5,7 @@ interface ErrorBody {
   code: string;
   message: string;
   fieldErrors?: Record<string, string>;
+  resourceId?: string;
 }
 
 /** A failed API call. `message` is written for the user, in the current language. */
@@ -14,6 +15,8 @@ export class ApiError extends Error {
   /** Null when no response arrived. */
   readonly status: number | null;
   readonly fieldErrors: Record<string, string>;
+  /** With `idempotency_key_reused`, the id that the first attempt created. */
+  readonly resourceId?: string;
 
   constructor(status: number | null, body: ErrorBody) {
     super(body.message);
@@ -21,6 +24,7 @@ export class ApiError extends Error {
     this.status = status;
     this.code = body.code;
     this.fieldErrors = body.fieldErrors ?? {};
+    this.resourceId = body.resourceId;
   }
 }
 
