@@ -165,6 +165,22 @@ describe('the user', () => {
     expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
   });
 
+  test('calls the public number of an advocate who accepted', async () => {
+    const advocate = addAdvocate(standIn.state, { phone: '+919812345678', showPhone: true });
+    await renderDetail(
+      addAcceptedRequest(standIn.state, {
+        advocate,
+        preferredMethod: 'phone',
+        phone: '98765 43210',
+      }),
+      'user',
+    );
+
+    await pressControl('Call');
+
+    expect(services.sharing.openUrl).toHaveBeenCalledWith('tel:+919812345678');
+  });
+
   test('clears the badge by opening a decided request', async () => {
     await renderDetail(addAcceptedRequest(standIn.state), 'user');
 

@@ -7,6 +7,7 @@ import { Footer } from '../../../components/layout/Screen';
 import { Button } from '../../../components/ui/Button';
 import { Row } from '../../../components/ui/Stack';
 import { CONTACT_METHOD_ICONS } from '../../../constants/requests';
+import { useCounterpartPhone } from '../../../hooks/useCounterpartPhone';
 import type { ContactRequest } from '../../../hooks/useRequests';
 import { composeEmail, dialPhone } from '../../../services/openExternalUrl';
 
@@ -26,7 +27,8 @@ interface ContactAction {
 export function ContactFooter({ request, children }: ContactFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { phone, email } = request.requester;
+  const phone = useCounterpartPhone(request);
+  const { email } = request.requester;
   const isAdvocate = request.callerSide === 'advocate';
 
   const messageAction: ContactAction = {
@@ -35,7 +37,7 @@ export function ContactFooter({ request, children }: ContactFooterProps): ReactE
     onPress: () => navigation.navigate('Conversation', { requestId: request.id }, { pop: true }),
   };
   const actions = [messageAction];
-  if (isAdvocate && phone)
+  if (phone)
     actions.push({
       method: 'phone',
       label: t('requests.detail.call'),
@@ -48,7 +50,7 @@ export function ContactFooter({ request, children }: ContactFooterProps): ReactE
       onPress: () => composeEmail(email),
     });
   const primaryAction =
-    actions.find(({ method }) => method === request.preferredMethod) ?? messageAction;
+    actions.find(({ method }) => isAdvocate && method === request.preferredMethod) ?? messageAction;
   const otherActions = actions.filter((action) => action !== primaryAction);
 
   return (
