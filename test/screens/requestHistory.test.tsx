@@ -12,7 +12,7 @@ import {
 import { queryClient } from '../../src/services/api/queryClient';
 import { expectAccessibleControls } from '../support/accessibility';
 import { fillFields, pressControl } from '../support/interactions';
-import { renderApp, standIn } from '../support/renderApp';
+import { renderApp, setSwitches, standIn } from '../support/renderApp';
 
 async function renderProfile({ user, advocate }: AddedRequest): Promise<void> {
   await renderApp({
@@ -46,6 +46,17 @@ describe("the advocate's card", () => {
     expect(
       await screen.findByRole('button', { name: /^Meera Kulkarni.*Your request was sent$/ }),
     ).toBeOnTheScreen();
+  });
+
+  test('opens a screen with their name while offline', async () => {
+    addAdvocate(standIn.state);
+    await renderApp({ signedInAs: addAccount(standIn.state) });
+    await screen.findByText('Meera Kulkarni');
+    await setSwitches({ offline: true });
+
+    await pressControl(/^Meera Kulkarni/);
+
+    expect(await screen.findByRole('heading', { name: 'Meera Kulkarni' })).toBeOnTheScreen();
   });
 
   test('is not marked for a declined request', async () => {

@@ -7,8 +7,13 @@ import { AdvocateDetailScreen } from '../../screens/user/AdvocateDetailScreen';
 import type { ScreenLoaders } from '../types';
 
 export type DirectoryParams = {
-  /** The optional parameters carry what the person searched for to the request form. */
-  AdvocateDetail: { accountId: string; subject?: string; practiceArea?: string };
+  /** The optional parameters come from the search, and are passed on to the request form. */
+  AdvocateDetail: {
+    accountId: string;
+    advocateName?: string;
+    subject?: string;
+    practiceArea?: string;
+  };
   ProfileEditor: undefined;
   Visibility: undefined;
   EditorHome: undefined;

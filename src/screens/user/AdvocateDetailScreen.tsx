@@ -31,8 +31,10 @@ export function AdvocateDetailScreen({ route }: ScreenProps<'AdvocateDetail'>): 
   const earlierRequest = activeRequest ?? history?.requests[0];
 
   // A profile that was hidden after it was cached must not stay on screen.
-  if (!query.data || isNotFoundError(query.error)) {
-    return <PlaceholderScreen title={t('directory.detailTitle')} query={query} />;
+  const isHidden = isNotFoundError(query.error);
+  if (!query.data || isHidden) {
+    const name = isHidden ? undefined : searchContext.advocateName;
+    return <PlaceholderScreen title={name ?? t('directory.detailTitle')} query={query} />;
   }
   const advocate = query.data;
 

@@ -38,9 +38,10 @@ export function AdvocateSearchScreen({
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
-  function openAdvocate({ accountId }: AdvocateSummary): void {
+  function openAdvocate({ accountId, displayName }: AdvocateSummary): void {
     navigation.navigate('AdvocateDetail', {
       accountId,
+      advocateName: displayName,
       subject: suggestedArea && controls.filters.q,
       practiceArea: searchedAreas?.[0],
     });
