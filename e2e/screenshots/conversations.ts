@@ -120,7 +120,7 @@ scenario('unsent text', async ({ app, api, page, capture }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 
   await app.open({ screen: 'ContactRequest', params: { advocateId: advocate.account.id } });
-  await expect(page.getByText(advocate.account.name)).toBeVisible();
+  await expect(page.getByText(advocate.account.name).last()).toBeVisible();
   await page.getByRole('textbox', { name: 'Subject' }).fill('Notice from my employer');
   await app.open({ screen: 'MyRequests' });
   await expect(page.getByRole('button', { name: /^Draft to/ })).toBeVisible();

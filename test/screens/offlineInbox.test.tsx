@@ -83,6 +83,19 @@ test('a search with no match says that it covered only the phone', async () => {
   expect(await screen.findByText('None found on this phone')).toBeOnTheScreen();
 });
 
+test('losing the connection keeps a search result on screen', async () => {
+  const { advocate } = addRequest(standIn.state, { subject: 'Matter new' });
+  const { requestId } = addRequest(standIn.state, { advocate, subject: 'Matter archived' });
+  setRequestArchived(standIn.state, advocate.account, requestId, true);
+  await renderApp({ signedInAs: advocate, screen: 'Inbox' });
+  await searchInbox('archived');
+  await expectSubjects(['Matter archived']);
+
+  await setSwitches({ offline: true });
+
+  await expectSubjects(['Matter archived']);
+});
+
 test('My requests lists an opened request although the list was never loaded', async () => {
   await launchOffline();
 
