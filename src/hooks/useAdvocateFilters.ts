@@ -39,12 +39,12 @@ const NO_FILTERS: Record<keyof AdvocateFilters, undefined> = {
 
 /** A preset replaces the filters, unless it only names an area that their search text suggests. */
 function applyPreset(
-  { area, city, q }: NonNullable<TabParams['Advocates']>,
+  { area, q }: NonNullable<TabParams['Advocates']>,
   filters: AdvocateFilters,
   suggestedAreas: string[],
 ): AdvocateFilters {
-  if (area && !city && !q && suggestedAreas.includes(area)) return { ...filters, areas: [area] };
-  return { q, areas: area ? [area] : undefined, ...(city && { city, state: undefined }) };
+  if (area && !q && suggestedAreas.includes(area)) return { ...filters, areas: [area] };
+  return { q, areas: area ? [area] : undefined };
 }
 
 /** The state of Advocate Search. `preset` comes from another screen. */

@@ -13,7 +13,7 @@ import type { RequestParams } from './routes/requests';
 
 export type TabParams = {
   /** Parameters replace the current search. */
-  Advocates: { area?: string; city?: string; q?: string } | undefined;
+  Advocates: { area?: string; q?: string } | undefined;
   Blogs: undefined;
   Forms: undefined;
   Acts: undefined;

@@ -17,7 +17,7 @@ export function formatDate(isoDate: string): string {
 
 export function formatTime(isoTimestamp: string): string {
   // Hindi speakers write am and pm too; the locale's own words are formal.
-  return format(isoTimestamp, 'h:mm aaa');
+  return format(isoTimestamp, 'h:mm\u00A0aaa');
 }
 
 export function formatDateTime(isoTimestamp: string): string {

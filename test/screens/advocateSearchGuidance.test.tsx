@@ -3,6 +3,8 @@ import { addAccount, addAdvocate } from '../../dev/standIn/factories';
 import { addBlog, addForm } from '../../dev/standIn/publishingFactories';
 import type { AdvocatePage } from '../../src/hooks/useAdvocates';
 import type { LibraryResults, SectionHit } from '../../src/hooks/useLibrarySearch';
+import { useLastCityStore } from '../../src/stores/lastCityStore';
+import { startSession } from '../../src/stores/sessionStore';
 import { expectAccessibleControls } from '../support/accessibility';
 import { fillFields, pressControl } from '../support/interactions';
 import { renderApp, services, setSwitches, standIn } from '../support/renderApp';
@@ -194,12 +196,9 @@ describe('towns in Advocate Search', () => {
       nextCursor: null,
     });
 
-    await renderApp({
-      signedInAs: addAccount(standIn.state),
-      screen: 'Advocates',
-      params: { city: 'Pune' },
-      language: 'hi',
-    });
+    await startSession(addAccount(standIn.state));
+    useLastCityStore.setState({ city: 'Pune' });
+    await renderApp({ screen: 'Advocates', language: 'hi' });
 
     expect(await screen.findByText('पुणे')).toBeVisible();
   });

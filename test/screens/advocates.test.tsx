@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addAccount, addAdvocate } from '../../dev/standIn/factories';
+import { useLastCityStore } from '../../src/stores/lastCityStore';
+import { startSession } from '../../src/stores/sessionStore';
 import { expectAccessibleControls } from '../support/accessibility';
 import { pressAndroidBack } from '../support/backButton';
 import { fillFields, pressControl } from '../support/interactions';
@@ -98,11 +100,9 @@ describe('Advocate Search', () => {
       request.query.state
         ? searchAdvocates(request)
         : { items: [], nextCursor: null, relaxation: { filter: 'city', state: 'maharashtra' } };
-    await renderApp({
-      signedInAs: addAccount(standIn.state),
-      screen: 'Advocates',
-      params: { city: 'Nashik' },
-    });
+    await startSession(addAccount(standIn.state));
+    useLastCityStore.setState({ city: 'Nashik' });
+    await renderApp({ screen: 'Advocates' });
 
     await pressControl('Search all of Maharashtra');
 
