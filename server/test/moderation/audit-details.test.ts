@@ -55,7 +55,10 @@ describe.each([
   });
 
   test('a deleted schedule is logged as part_deleted', async () => {
-    await sendAs(app, editor, `DELETE ${await createActWithEdition()}${urlSuffix}/schedules/0`);
+    const url = `${await createActWithEdition()}${urlSuffix}/schedules/0`;
+    const { checksum } = await sendAs(app, editor, `GET ${url}`);
+
+    await sendAs(app, editor, `DELETE ${url}?${new URLSearchParams({ checksum })}`);
 
     expect(await getLastEntry()).toMatchObject({ detail: 'part_deleted' });
   });

@@ -121,6 +121,12 @@ export const moderation = {
       editor: 'Editor access',
     },
     entry: '{{subject}} {{verb}}',
+    details: {
+      part_added: 'Added to an act',
+      part_deleted: 'Deleted from an act',
+      edition_discarded: 'Import discarded',
+      file_replaced: 'Form’s file replaced',
+    },
     subjects: {
       profile: 'Profile',
       deletion: 'Deletion',

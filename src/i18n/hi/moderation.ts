@@ -14,7 +14,7 @@ export const moderation: typeof english = {
     about: '{{name}} ({{side}}) के खिलाफ़',
     from: '{{name}} की ओर से',
     aboutOrFrom: '{{name}} से जुड़ी',
-    reported: 'जिनकी शिकायत है',
+    reported: 'जिनके खिलाफ़ शिकायत है',
     reporter: 'शिकायत करने वाले',
     emailPerson: '{{name}} को ईमेल करें',
     reviewProfile: 'इनकी प्रोफ़ाइल जाँचें',
@@ -124,6 +124,12 @@ export const moderation: typeof english = {
       editor: 'एडिटर का अधिकार',
     },
     entry: '{{subject}}: {{verb}}',
+    details: {
+      part_added: 'कानून में जोड़ा',
+      part_deleted: 'कानून से मिटाया',
+      edition_discarded: 'इंपोर्ट रद्द किया',
+      file_replaced: 'फ़ॉर्म की फ़ाइल बदली',
+    },
     subjects: {
       profile: 'प्रोफ़ाइल',
       deletion: 'डेटा मिटाना',
