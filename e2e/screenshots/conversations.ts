@@ -1,6 +1,6 @@
 import type { AddedRequest } from '../../dev/standIn/requestFactories';
 import type { TestApi } from '../../dev/testApi';
-import { createAcceptedRequest, sendMessage } from '../support/requests';
+import { createAcceptedRequest, createRequest, sendMessage } from '../support/requests';
 import { expect, scenario } from '../support/scenario';
 
 const LAST_MESSAGE = 'Bring both on Monday at 4 pm. We will start with a legal notice.';
@@ -109,6 +109,18 @@ scenario('offline inbox', async ({ app, api, page, capture }) => {
   await page.getByRole('searchbox').fill('cheque');
   await expect(page.getByText('None found on this phone')).toBeVisible();
   await capture('inbox-offline-no-match', { small: true });
+});
+
+scenario('unanswered request', async ({ app, api, page, capture }) => {
+  const { requestId, advocate } = await createRequest(api);
+  await api.call('POST /inbox/{id}/read', { as: advocate, params: { id: requestId } });
+  await app.open({ signedInAs: advocate });
+  await expect(page.getByText('1 request to answer')).toBeVisible();
+  await capture('home-unanswered', { small: true });
+
+  await app.open({ language: 'hi' });
+  await expect(page.getByText('1 अनुरोध का जवाब बाकी')).toBeVisible();
+  await capture('home-unanswered-hindi');
 });
 
 scenario('unsent text', async ({ app, api, page, capture }) => {

@@ -56,3 +56,14 @@ test('Move to Inbox restores an archived request', async () => {
   await screen.findByText('Moved to Inbox');
   expect(standIn.state.requests[0]?.internal.isArchived.advocate).toBe(false);
 });
+
+test('Home leads to the requests that were read but not answered', async () => {
+  const { advocate, requestId } = addRequest(standIn.state);
+  await renderApp({ signedInAs: advocate, screen: 'RequestDetail', params: { requestId } });
+  await screen.findByText('Read');
+  await pressControl('Back');
+
+  await pressControl('1 request to answer');
+
+  expect(await screen.findByRole('radio', { name: 'To answer' })).toBeChecked();
+});

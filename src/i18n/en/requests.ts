@@ -74,6 +74,9 @@ export const requests = {
     draftTo: 'Draft to {{name}}',
     deleteDraftTitle: 'Delete this draft?',
     deleteDraftMessage: 'What you typed will be lost.',
+    unanswered_one: '{{count}} request to answer',
+    unanswered_other: '{{count}} requests to answer',
+    manyUnanswered: '{{count}}+ requests to answer',
   },
   detail: {
     title: 'Request',

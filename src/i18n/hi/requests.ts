@@ -74,6 +74,9 @@ export const requests: typeof english = {
     draftTo: '{{name}} के लिए ड्राफ़्ट',
     deleteDraftTitle: 'यह ड्राफ़्ट मिटा दें?',
     deleteDraftMessage: 'जो लिखा है वह मिट जाएगा।',
+    unanswered_one: '{{count}} अनुरोध का जवाब बाकी',
+    unanswered_other: '{{count}} अनुरोधों का जवाब बाकी',
+    manyUnanswered: '{{count}}+ अनुरोधों का जवाब बाकी',
   },
   detail: {
     title: 'अनुरोध',

@@ -1,3 +1,4 @@
+import type { InboxFilter } from '../../hooks/useRequestLists';
 import { BlockedPeopleScreen } from '../../screens/account/BlockedPeopleScreen';
 import { InboxScreen } from '../../screens/advocate/InboxScreen';
 import { ReportDetailScreen } from '../../screens/editor/ReportDetailScreen';
@@ -21,7 +22,7 @@ export type RequestParams = {
     replacedRequest?: { id: string; values: ContactRequestValues };
   };
   MyRequests: undefined;
-  Inbox: undefined;
+  Inbox: { filter: InboxFilter } | undefined;
   RequestDetail: { requestId: string };
   Conversation: { requestId: string };
   BlockedPeople: undefined;

@@ -9,6 +9,7 @@ import { ChoiceBar } from '../../components/ui/ChoiceBar';
 import { SearchField } from '../../components/ui/SearchField';
 import { StateCard } from '../../components/ui/StateCard';
 import { useInbox, type InboxFilter } from '../../hooks/useRequestLists';
+import type { ScreenProps } from '../../navigation/types';
 import { isInInbox } from '../../services/requests/listRules';
 import { listCachedMessages } from '../../services/requests/requestCopies';
 
@@ -56,9 +57,9 @@ function EmptyInbox({ filter, searchText, onClearFilter }: EmptyInboxProps): Rea
   );
 }
 
-export function InboxScreen(): ReactElement {
+export function InboxScreen({ route }: ScreenProps<'Inbox'>): ReactElement {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<InboxFilter>();
+  const [filter, setFilter] = useState(route.params?.filter);
   const [searchText, setSearchText] = useState('');
   const query = useInbox(filter, searchText);
 
