@@ -158,6 +158,7 @@ test('the audit log names the action, its target and its editor', async () => {
   const entry = {
     id: '1',
     action: 'profile.revoke',
+    detail: null,
     editorId: '2',
     editorName: 'Devika Rao',
     targetId: '3',

@@ -8,7 +8,7 @@ import { addRequest } from '../../dev/standIn/requestFactories';
 import type { AuditEntry } from '../../src/hooks/useAuditLog';
 import { expectAccessibleControls } from '../support/accessibility';
 import { pressControl } from '../support/interactions';
-import { renderApp, standIn } from '../support/renderApp';
+import { failRoute, renderApp, standIn } from '../support/renderApp';
 
 function addReportAbout(user: Session) {
   const { requestId, advocate } = addRequest(standIn.state, { user });
@@ -34,9 +34,10 @@ function renderAsEditor(screenName: 'ReportQueue' | 'DeletionQueue' | 'AuditLog'
 }
 
 async function openReportAbout(user: Session) {
-  addReportAbout(user);
+  const report = addReportAbout(user);
   await renderAsEditor('ReportQueue');
   await pressControl(/^Spam or advertising/);
+  return report;
 }
 
 describe('a report', () => {
@@ -77,6 +78,17 @@ describe('a report', () => {
     await openReportAbout(user);
 
     expect(await screen.findByText(/does not lift the suspension/)).toBeVisible();
+  });
+
+  test('that another editor has just dismissed offers Reopen after the refusal', async () => {
+    const report = await openReportAbout(addAccount(standIn.state));
+    await pressControl(/^Uphold and suspend/);
+    report.status = 'dismissed';
+    failRoute('POST /editor/reports/{id}/suspend', 'This report has already been resolved.', 409);
+
+    await pressControl('Suspend');
+
+    expect(await screen.findByRole('button', { name: 'Reopen report' })).toBeVisible();
   });
 
   test('returns to the queue when its dismissal is undone', async () => {
@@ -208,6 +220,7 @@ describe('the audit log', () => {
     state.auditEntries.push({
       id: '1',
       action: 'report.resolve',
+      detail: null,
       editorId: '2',
       editorName: 'Kabir Sen',
       targetId: '3',
@@ -238,6 +251,34 @@ describe('the audit log', () => {
     await renderAuditLog({ action, targetTitle: null, reportReason: null });
 
     expect(screen.getByText(expected)).toBeVisible();
+  });
+
+  test('says that an update deleted a section', async () => {
+    await renderAuditLog({ action: 'act.update', detail: 'part_deleted' });
+
+    expect(screen.getByText('Deleted from an act')).toBeVisible();
+  });
+
+  test("opens an entry's profile", async () => {
+    await renderAuditLog();
+
+    await pressControl(/^Profile approved, Meera Kulkarni/);
+
+    expect(await screen.findByRole('button', { name: /^Revoke/ })).toBeVisible();
+  });
+
+  test("opens an entry's report", async () => {
+    await renderAuditLog({ targetId: addReportAbout(addAccount(standIn.state)).id });
+
+    await pressControl(/^Report upheld/);
+
+    expect(await screen.findByText('What was sent')).toBeVisible();
+  });
+
+  test('does not offer to open an erased report', async () => {
+    await renderAuditLog({ targetTitle: null });
+
+    expect(screen.queryByRole('button', { name: /^Report upheld/ })).not.toBeOnTheScreen();
   });
 
   test('filters by kind', async () => {
