@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { requireFound } from '../../dev/standIn/errors';
 import { addAdvocate, addEditor } from '../../dev/standIn/factories';
 import { saveProfile, submitProfile } from '../../dev/standIn/handlers/profiles';
 import { suspendAccount } from '../../dev/standIn/handlers/suspensions';
@@ -192,6 +193,17 @@ describe('decisions', () => {
 
     expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
     expect(profile.status).toBe('pending');
+  });
+
+  test("a preset reason is written in the advocate's language", async () => {
+    const profile = addProfile();
+    requireFound(standIn.state.accounts.find(({ id }) => id === profile.accountId)).language = 'hi';
+    await renderReview(profile);
+    await pressControl('Reject');
+
+    await pressControl('Need certificate', 'checkbox');
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue(/^अपने एनरोलमेंट सर्टिफ़िकेट/);
   });
 
   test('a rejection can be undone', async () => {

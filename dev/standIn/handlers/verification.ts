@@ -107,6 +107,7 @@ export const verificationHandlers: Handlers = {
       ...getDecisionHistory(state, profile),
       accountName: owner.name,
       accountEmail: owner.email,
+      accountLanguage: owner.language,
       duplicates: listDuplicates(state, profile),
       reportHistory: getReportHistory(state, accountId),
       nextPendingId: nextProfile?.accountId ?? null,

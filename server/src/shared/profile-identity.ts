@@ -1,3 +1,4 @@
+import { convertDevanagariDigits } from './devanagari-digits.ts';
 import { normalizeEnrolmentNumber } from './enrolment-number.ts';
 import { removeHonorifics } from './honorifics.ts';
 
@@ -8,9 +9,12 @@ interface Identity {
   enrolmentYear: number | null;
 }
 
-/** Ignores letter case and whitespace. */
+function normalizeText(text: string): string {
+  return convertDevanagariDigits(text).toLowerCase().replace(/\s/g, '');
+}
+
 function isSameText(first: string, second: string): boolean {
-  return first.toLowerCase().replace(/\s/g, '') === second.toLowerCase().replace(/\s/g, '');
+  return normalizeText(first) === normalizeText(second);
 }
 
 function isSameName(first: string, second: string): boolean {

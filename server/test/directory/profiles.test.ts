@@ -31,6 +31,7 @@ describe('saving a profile', () => {
     const response = await advocate.put('/me/profile', {
       displayName: '  Anita  D’Souza ',
       courts: [' High Court', '', 'High Court '],
+      enrolmentNo: 'UP०४५१२/०९',
       phone: '098765 43210',
       officeEmail: ' Office@Example.com',
     });
@@ -38,6 +39,7 @@ describe('saving a profile', () => {
     expect(response.json()).toMatchObject({
       displayName: "Anita D'Souza",
       courts: ['High Court'],
+      enrolmentNo: 'UP04512/09',
       phone: '+919876543210',
       officeEmail: 'office@example.com',
     });
@@ -176,6 +178,14 @@ describe('editing a verified profile', () => {
       status,
       visible: status === 'verified',
     });
+  });
+
+  it('keeps it listed when a save converts its stored Devanagari digits', async () => {
+    const advocate = await createListedAdvocate(app, { enrolmentNo: 'MAH/५०४/२०१२' });
+
+    const response = await createClient(app, advocate).put('/me/profile', { bio: 'A new bio' });
+
+    expect(response.json()).toMatchObject({ enrolmentNo: 'MAH/504/2012', visible: true });
   });
 
   it('refuses to empty a required field', async () => {

@@ -468,6 +468,12 @@ describe('review', () => {
     });
   });
 
+  it("has the account's language", async () => {
+    const advocate = await createAdvocate(app, { status: 'pending' }, { language: 'hi' });
+
+    expect((await getReview(advocate)).accountLanguage).toBe('hi');
+  });
+
   it('lists other profiles with the same number', async () => {
     const holder = await createListedAdvocate(app, { enrolmentNo: 'MAH/9/2012' });
 

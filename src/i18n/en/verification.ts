@@ -63,6 +63,10 @@ export const verification = {
   },
   reason: 'Reason',
   reasonHint: 'The advocate will read this',
+  reasonLanguageHints: {
+    en: 'The advocate uses Pairvi in English',
+    hi: 'The advocate uses Pairvi in Hindi',
+  },
   reject: {
     action: 'Reject',
     confirm: 'Reject profile',

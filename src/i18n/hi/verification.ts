@@ -64,6 +64,7 @@ export const verification: typeof english = {
   },
   reason: 'वजह',
   reasonHint: 'इसे वकील पढ़ेंगे',
+  reasonLanguageHints: { en: 'वकील का ऐप अंग्रेज़ी में है', hi: 'वकील का ऐप हिंदी में है' },
   reject: {
     action: 'नामंज़ूर करें',
     confirm: 'प्रोफ़ाइल नामंज़ूर करें',

@@ -1,7 +1,7 @@
 import { ApiError, createFieldError } from '../../lib/api-error.js';
 import { parseEmail, parsePhone } from '../../lib/contact-details.js';
 import type { LocalizedText } from '../../lib/language.js';
-import { normalizeLine, normalizeMultiline } from '../../lib/text.js';
+import { convertDevanagariDigits, normalizeLine, normalizeMultiline } from '../../lib/text.js';
 import { STATES } from '../reference-data/states.js';
 import { getCurrentYear, MIN_ENROLMENT_YEAR } from './calendar.js';
 import type { ProfileColumns } from './columns.js';
@@ -30,7 +30,7 @@ export function normalizeProfileFields(fields: Required<ProfileBody>): ProfileFi
     city: normalizeLine(fields.city),
     state,
     barCouncil: fields.barCouncil ?? STATES.find(({ id }) => id === state)?.barCouncil ?? null,
-    enrolmentNo: normalizeLine(fields.enrolmentNo),
+    enrolmentNo: convertDevanagariDigits(normalizeLine(fields.enrolmentNo)),
     enrolmentYear,
     phone: phone?.trim() ? parsePhone(phone, 'phone') : null,
     officeEmail: officeEmail?.trim() ? parseEmail(officeEmail, 'officeEmail') : null,

@@ -24,7 +24,12 @@ export async function getProfileReview(
   accountId: string,
 ): Promise<ProfileReview> {
   const [row] = await db
-    .select({ profile: advocateProfiles, accountName: accounts.name, accountEmail: accounts.email })
+    .select({
+      profile: advocateProfiles,
+      accountName: accounts.name,
+      accountEmail: accounts.email,
+      accountLanguage: accounts.language,
+    })
     .from(advocateProfiles)
     .innerJoin(accounts, eq(accounts.id, advocateProfiles.accountId))
     .where(eq(advocateProfiles.accountId, accountId));

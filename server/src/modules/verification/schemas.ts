@@ -1,5 +1,6 @@
 import { Type, type Static } from 'typebox';
 import { MAX_INTEGER } from '../../db/columns.js';
+import { LANGUAGES } from '../../lib/language.js';
 import { Page, PageQuery } from '../../lib/pagination.js';
 import { DateTime, Nullable, StringEnum, Uuid } from '../../lib/schemas.js';
 import { Profile } from '../profiles/schemas.js';
@@ -115,6 +116,7 @@ export const ProfileReview = Type.Object({
   ...Profile.properties,
   accountName: Type.String(),
   accountEmail: Type.String(),
+  accountLanguage: StringEnum(LANGUAGES),
   changes: Nullable(
     Type.Array(ProfileChange, { description: 'Since the last approval. Null if there was none.' }),
   ),

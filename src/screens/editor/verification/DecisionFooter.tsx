@@ -142,6 +142,7 @@ export function DecisionFooter({
       {sheetAction && (
         <ReasonSheet
           action={sheetAction}
+          advocateLanguage={review.accountLanguage}
           form={reasonForm}
           isSending={isPending}
           error={error}

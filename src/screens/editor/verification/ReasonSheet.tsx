@@ -9,6 +9,8 @@ import { PresetChips } from '../../../components/ui/PresetChips';
 import { Sheet } from '../../../components/ui/Sheet';
 import { FormTextField } from '../../../components/ui/TextField';
 import { MAX_REASON_LENGTH } from '../../../constants/profile';
+import { getLanguage } from '../../../i18n';
+import type { Language } from '../../../stores/preferenceStore';
 
 const COMMON_REASONS = {
   reject: ['notFound', 'name', 'years', 'councils', 'claims', 'duplicate', 'certificate'],
@@ -17,6 +19,8 @@ const COMMON_REASONS = {
 
 interface ReasonSheetProps {
   action: 'reject' | 'revoke';
+  /** The language of the presets' texts. Their labels stay in the editor's. */
+  advocateLanguage: Language;
   /** Owned by the caller, so that closing the sheet keeps the typed reason. */
   form: UseFormReturn<{ reason: string }>;
   isSending: boolean;
@@ -27,6 +31,7 @@ interface ReasonSheetProps {
 
 export function ReasonSheet({
   action,
+  advocateLanguage,
   form,
   isSending,
   error,
@@ -36,7 +41,7 @@ export function ReasonSheet({
   const { t } = useTranslation();
   const presets = COMMON_REASONS[action].map((id) => ({
     label: t(`verification.commonReasons.${id}.label`),
-    text: t(`verification.commonReasons.${id}.text`),
+    text: t(`verification.commonReasons.${id}.text`, { lng: advocateLanguage }),
   }));
 
   const footer = (
@@ -59,7 +64,11 @@ export function ReasonSheet({
         name="reason"
         multiline
         label={t('verification.reason')}
-        hint={t('verification.reasonHint')}
+        hint={t(
+          advocateLanguage === getLanguage()
+            ? 'verification.reasonHint'
+            : `verification.reasonLanguageHints.${advocateLanguage}`,
+        )}
         characterLimit={MAX_REASON_LENGTH}
       />
       <PresetChips form={form} name="reason" presets={presets} />
