@@ -80,7 +80,7 @@ function replaceDuplicate(review: ProfileReview, profile: Profile): ProfileRevie
 }
 
 /** The profile, or another with its number, has changed since the review was loaded. */
-export function isConflict(error: unknown): error is ApiError {
+export function isConflict(error: unknown): boolean {
   return error instanceof ApiError && error.status === 409;
 }
 

@@ -359,3 +359,29 @@ describe("another editor's decision", () => {
     expectAccessibleControls();
   });
 });
+
+describe('a decision on an applicant who has requested deletion', () => {
+  async function approveDeletedSecondProfile(): Promise<void> {
+    addProfile();
+    addProfile({ displayName: 'Kabir Sethi', bio: 'The next bio' });
+    await renderQueue();
+    await pressControl(/^Meera Kulkarni/);
+    await pressControl('Approve');
+    await screen.findByText('The next bio');
+    standIn.state.profiles.pop();
+    await pressControl('Approve');
+    await screen.findByRole('button', { name: 'Done' });
+  }
+
+  test("dismisses the previous applicant's snackbar", async () => {
+    await approveDeletedSecondProfile();
+
+    expect(screen.queryByText('Meera Kulkarni is verified')).toBeNull();
+  });
+
+  test('leaves no decision button', async () => {
+    await approveDeletedSecondProfile();
+
+    expect(screen.queryByRole('button', { name: /^(Approve|Reject)$/ })).toBeNull();
+  });
+});

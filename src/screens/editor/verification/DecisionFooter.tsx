@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,18 +8,13 @@ import { Row } from '../../../components/ui/Stack';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import {
-  isConflict,
-  useDecideProfile,
-  type Decision,
-  type ProfileReview,
-} from '../../../hooks/useVerification';
-import { navigationRef } from '../../../navigation/actions';
-import { askConfirmation, showError, showSuccess } from '../../../stores/feedbackStore';
+import { type ProfileReview } from '../../../hooks/useVerification';
+import { hasErrorCode, isNotFoundError } from '../../../services/api/ApiError';
 import { reasonSchema } from '../../../validation/profile';
 import { ApproveButton } from './ApproveButton';
 import { blocksApproval } from './DuplicateNotices';
 import { ReasonSheet } from './ReasonSheet';
+import { useDecisionActions } from './useDecisionActions';
 
 interface DecisionFooterProps {
   review: ProfileReview;
@@ -36,63 +30,53 @@ export function DecisionFooter({
   onDone,
 }: DecisionFooterProps): ReactElement | null {
   const { t } = useTranslation();
-  const { mutate, mutateAsync, reset, isPending, error } = useDecideProfile(review);
   const reasonForm = useValidatedForm(reasonSchema, { reason: '' });
   const [sheetAction, setSheetAction] = useState<'reject' | 'revoke' | null>(null);
-  const { accountId, displayName: name, status } = review;
+  const { isPending, error, clearError, sendDecision, confirmReopening } = useDecisionActions(
+    review,
+    {
+      onDecided: finishReview,
+      // A retry in the sheet would apply to a profile or a status that the editor has not read.
+      onConflict: () => setSheetAction(null),
+    },
+  );
+  const { displayName: name, status } = review;
   const isNumberTaken = review.duplicates.some((duplicate) => blocksApproval(duplicate, review));
   const refusal = status === 'verified' ? 'revoke' : 'reject';
   const isDecided = status === 'verified' || status === 'rejected';
-  const isStatusConflict = isConflict(error) && error.code === 'profile_not_pending';
+  const isStatusConflict = hasErrorCode(error, 'profile_not_pending');
   const conflictMessage =
     isDecided && (opensNext || isStatusConflict)
       ? t(`verification.alreadyDecided.${status}`)
       : undefined;
-  const { allowLeave } = useDiscardGuard(reasonForm.formState.isDirty && !conflictMessage);
+  const isUnavailable = isNotFoundError(error);
+  const { allowLeave } = useDiscardGuard(
+    reasonForm.formState.isDirty && !conflictMessage && !isUnavailable,
+  );
   useAnnouncement(conflictMessage);
   if (status === 'draft') return null;
 
   function openReasonSheet(): void {
-    reset();
+    clearError();
     setSheetAction(refusal);
   }
 
-  /** Runs after this screen has closed, when `mutate` would no longer call its callbacks. */
-  async function undoDecision({ action }: Decision): Promise<void> {
-    await mutateAsync({ action: 'reopen', status: action === 'approve' ? 'verified' : 'rejected' });
-    showSuccess(t('verification.reopen.done', { name }));
-    navigationRef.dispatch(StackActions.push('ProfileReview', { accountId }));
+  function finishReview(): void {
+    setSheetAction(null);
+    allowLeave();
+    onDone();
   }
 
-  function sendDecision(decision: Decision, successText: string): void {
-    const undoAction = {
-      label: t('common.undo'),
-      onPress: (): void => void undoDecision(decision).catch(showError),
-    };
-    mutate(decision, {
-      onSuccess: () => {
-        setSheetAction(null);
-        showSuccess(successText, decision.action === 'revoke' ? undefined : undoAction);
-        allowLeave();
-        onDone();
-      },
-      // A retry in the sheet would apply to a profile or a status that the editor has not read.
-      onError: (failure) => {
-        if (isConflict(failure)) setSheetAction(null);
-      },
-    });
-  }
-
-  async function confirmReopening(decidedStatus: 'verified' | 'rejected'): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('verification.reopen.title'),
-      message: t('verification.reopen.message'),
-      confirmLabel: t('verification.reopen.action'),
-    });
-    if (!isConfirmed) return;
-    mutate(
-      { action: 'reopen', status: decidedStatus },
-      { onSuccess: () => showSuccess(t('verification.reopen.done', { name })) },
+  const doneLabel = t(
+    opensNext && review.nextPendingId ? 'verification.nextApplicant' : 'common.done',
+  );
+  const doneButton = <Button label={doneLabel} onPress={onDone} />;
+  if (isUnavailable) {
+    return (
+      <Footer>
+        <ErrorNotice error={error} />
+        {doneButton}
+      </Footer>
     );
   }
 
@@ -131,14 +115,7 @@ export function DecisionFooter({
           />
         )}
       </Row>
-      {conflictMessage && (
-        <Button
-          label={t(
-            opensNext && review.nextPendingId ? 'verification.nextApplicant' : 'common.done',
-          )}
-          onPress={onDone}
-        />
-      )}
+      {conflictMessage && doneButton}
       {sheetAction && (
         <ReasonSheet
           action={sheetAction}
