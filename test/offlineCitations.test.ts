@@ -133,6 +133,7 @@ test.each([
   ['Order 39 Rule 1', ['CPC 1']],
   ['O.XXXIX R.2 CPC', ['CPC 2']],
   ['Order 39 rule 2 r/w 1 CPC', ['CPC 1', 'CPC 2']],
+  ['O.39 R.1 r/w O.39 R.2', ['CPC 1', 'CPC 2']],
   ['Art 35', ['Limitation Act 35']],
   ['limitation act note', ['Limitation Act 35']],
   ['note limitation', ['Limitation Act 35']],

@@ -21,7 +21,7 @@ const NUMBERED_LIST = /\blist[ -]?(i{1,3}|[123])\b/;
 const ENTRY = /\b(?:entry|item)(?: no\.?)? ?(\d{1,2}[a-c]?)\b/;
 /** Beside other words, a "state list" may be any list. */
 const LIST_CONTEXT = /^\s*$|constitution|schedule/;
-const LIST_HEADING = /^(?:\d\. )?(list i{1,3}\W+(?:union|state|concurrent) list)/i;
+const LIST_HEADING = /^(?:\d\. )?((list i{1,3})\W+(?:union|state|concurrent) list)/i;
 const ENTRY_OPENING = /^\[?\(?(\d{1,2}-?[A-C]?)[.)]\s*/;
 
 /** Reads "entry 13 list iii" or "concurrent list". */
@@ -35,6 +35,11 @@ export function readListCitation(query: string): ListCitation | null {
     entryKey: entry ? toNumberKey(entry) : null,
     remainder,
   };
+}
+
+/** Returns "List III" for the heading of that list. */
+export function readListName(heading: string): string | undefined {
+  return LIST_HEADING.exec(heading)?.[2];
 }
 
 /** Returns the cited list or entry of a schedule's `text`; empty if it has none. */

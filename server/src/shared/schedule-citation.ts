@@ -48,7 +48,7 @@ function createPattern(source: string): RegExp {
 
 /** The list ends at "read with", because a section usually follows that. */
 function createListPattern(unitWord: string): RegExp {
-  const separator = String.raw`\s?(?:,?\s?(?:and|or|to|व|और)\s|[,/&+]\s?)(?:${unitWord}${GAP})?`;
+  const separator = String.raw`\s?(?:,?\s?(?:and|or|to|व|और)\s|[,/&+-]\s?)(?:${unitWord}${GAP})?`;
   return createPattern(`${unitWord}${GAP}(${PROVISION}(?:${separator}${PROVISION})*)`);
 }
 
@@ -147,4 +147,12 @@ export function isCertainCitation({ scheduleKey, orderKey, unitName }: ScheduleC
 /** Returns the part of a citation's `remainder` that cites a section; empty if there is none. */
 export function extractSectionCitation(remainder: string): string {
   return SECTION_BESIDE_RULE.exec(remainder)?.[0] ?? '';
+}
+
+/** Returns `citation` and those of the Orders after it: "O.7 R.11 r/w O.6 R.16". */
+export function listChainedCitations(citation: ScheduleCitation): ScheduleCitation[] {
+  const next = citation.orderKey ? readScheduleCitation(citation.remainder) : null;
+  return next?.orderKey && isCertainCitation(next)
+    ? [citation, ...listChainedCitations(next)]
+    : [citation];
 }

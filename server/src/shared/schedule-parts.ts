@@ -63,7 +63,10 @@ export function listScheduleEntries(text: string): SchedulePart[] {
     if (CROSS_HEADING.test(otherLines.at(-1) ?? '')) otherLines.pop();
     return {
       provision: toNumberKey(number).replace(/\(.*/, (labels) => labels.toLowerCase()),
-      heading: heading.replace(/[[\]]/g, '').replace(TRAILING_DOTS, ''),
+      heading: heading
+        .replace(/[[\]]/g, '')
+        .replace(/\. Explanation\.?$/, '')
+        .replace(TRAILING_DOTS, ''),
       body: [firstLine.slice(opening.length), ...otherLines].join('\n'),
       paragraphIndex,
       paragraphCount: otherLines.length + 1,

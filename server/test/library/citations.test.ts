@@ -55,6 +55,7 @@ describe('typed citations', () => {
     ['BNS equivalent of IPC 498A', 'IPC 498A'],
     ['द.प्र.स. की धारा 319', 'CrPC 319'],
     ['इंडियन पीनल कोड धारा 186', 'IPC 186'],
+    ['25 आर्म्स एक्ट', 'Arms Act 25'],
     ['art 243 ZA', '? 243ZA'],
     ['13(1)(i-a) of Hindu Marriage Act', 'HMA 13(1)(i-a)'],
     ['punishment under 420 IPC', 'IPC 420'],

@@ -211,6 +211,9 @@ test.each([
   ['sixth schedule 8', ['Theft', 'Fraud']],
   ['order 11 rule 9', ['Discovery', 'Disclosure (commercial disputes)']],
   ['note limitation act', ['On a note']],
+  ['limitation for a note', ['On a note']],
+  ['O.7 R.11 r/w O.39 R.2', ['Rejection of plaint', 'Breach']],
+  ['O 39 R 2-2A', ['Breach', 'Disobedience']],
   ['my caste is not in the state list', []],
 ])('"%s" finds the parts %j', async (query, expectedHeadings) => {
   expect(await listHeadings(query)).toEqual(expectedHeadings);

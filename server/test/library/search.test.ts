@@ -154,12 +154,17 @@ describe('a known act that the library lacks', () => {
     });
   });
 
-  test.each(['motor vehicles', 'dowry', 'arbitration', 'atrocities', 'insolvency and bankruptcy'])(
-    '"%s" is searched as words',
-    async (query) => {
-      expect((await search(query)).missingActTitle).toBeNull();
-    },
-  );
+  test.each([
+    'motor vehicles',
+    'dowry',
+    'दहेज',
+    'arms',
+    'arbitration',
+    'atrocities',
+    'insolvency and bankruptcy',
+  ])('"%s" is searched as words', async (query) => {
+    expect((await search(query)).missingActTitle).toBeNull();
+  });
 });
 
 test('a statement of self-harm offers help and no section', async () => {

@@ -58,6 +58,8 @@ export const acts = {
   findPlaceholder: 'Words or a number',
   findHintTitle: 'Works without a connection',
   findHintMessage: 'Type a few words or a section number.',
+  findInSavedEmptyMessage:
+    'Only the acts saved on this phone were searched. Try fewer words or a section number.',
   findEmptyMessage: 'Check the spelling, or try fewer words.',
   textSize: 'Text size',
   textSizes: { small: 'Small', medium: 'Medium', large: 'Large', largest: 'Largest' },
@@ -85,6 +87,7 @@ export const acts = {
   missingMessage: 'A newer edition has removed or renumbered it.',
   order: 'Order {{number}}',
   rule: 'Rule {{number}}',
+  listEntry: 'Entry {{number}}',
   entry: 'No. {{number}}',
   ordersAndSchedules: 'Orders and schedules',
   missingAct: 'The {{title}} is not in the library yet.',

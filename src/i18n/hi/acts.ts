@@ -56,6 +56,8 @@ export const acts: typeof english = {
   findPlaceholder: 'शब्द या नंबर',
   findHintTitle: 'बिना इंटरनेट चलता है',
   findHintMessage: 'कुछ शब्द या धारा का नंबर लिखें।',
+  findInSavedEmptyMessage:
+    'सिर्फ़ इस फ़ोन में सेव कानूनों में खोजा गया। कम शब्द, अंग्रेज़ी शब्द या धारा का नंबर लिखें।',
   findEmptyMessage: 'स्पेलिंग जाँचें या कम शब्द लिखें।',
   textSize: 'अक्षरों का साइज़',
   textSizes: { small: 'छोटा', medium: 'सामान्य', large: 'बड़ा', largest: 'सबसे बड़ा' },
@@ -83,6 +85,7 @@ export const acts: typeof english = {
   missingMessage: 'नए संस्करण में यह हट गया है या इसका नंबर बदल गया है।',
   order: 'आदेश {{number}}',
   rule: 'नियम {{number}}',
+  listEntry: 'प्रविष्टि {{number}}',
   entry: 'क्रमांक {{number}}',
   ordersAndSchedules: 'आदेश और अनुसूचियाँ',
   missingAct: '{{title}} अभी लाइब्रेरी में नहीं है।',

@@ -50,7 +50,7 @@ export function FindInActsScreen({ navigation, route }: ScreenProps<'FindInActs'
       <StateCard
         icon="search-outline"
         title={t('acts.noResultsTitle')}
-        message={t('acts.findEmptyMessage')}
+        message={t(actId ? 'acts.findEmptyMessage' : 'acts.findInSavedEmptyMessage')}
       />
     );
   }

@@ -2,8 +2,10 @@ import { toNumberKey } from '../../../server/src/shared/find-citations';
 import { isStatuteWord } from '../../../server/src/shared/name-keys';
 import {
   isCertainCitation,
+  listChainedCitations,
   readOrderKey,
   readScheduleCitation,
+  type ScheduleCitation,
 } from '../../../server/src/shared/schedule-citation';
 import {
   citesTitle,
@@ -30,6 +32,18 @@ export function locatePart({ provision, scheduleIndex, paragraphIndex }: CitedPa
   return provision ? { scheduleIndex, paragraphIndex } : { scheduleIndex };
 }
 
+async function readCitedParts(copy: ActCopy, citation: ScheduleCitation): Promise<CitedPart[]> {
+  const citedParts: CitedPart[] = [];
+  for (const [scheduleIndex, scheduleTitle] of copy.scheduleTitles.entries()) {
+    const schedule =
+      citesTitle(citation, scheduleTitle) && (await copy.readSchedule(scheduleIndex));
+    if (!schedule) continue;
+    for (const part of findCitedParts(citation, schedule))
+      citedParts.push({ ...part, scheduleIndex, scheduleTitle });
+  }
+  return citedParts;
+}
+
 /**
  * Returns the Orders, rules, schedules or articles of `copy` that `searchText` cites. Unless
  * `isOnlyAct` is set, a bare article is sought only in an act whose schedule is cited by article.
@@ -52,15 +66,8 @@ export async function findCitedSchedules(
       : isCertainCitation(citation) && !words.some(isStatuteWord) && (isOnlyAct || !scheduleKey);
   if (!isActImplied && !isActName(words, copy.act)) return [];
 
-  const citedParts: CitedPart[] = [];
-  for (const [scheduleIndex, scheduleTitle] of copy.scheduleTitles.entries()) {
-    const schedule =
-      citesTitle(citation, scheduleTitle) && (await copy.readSchedule(scheduleIndex));
-    if (!schedule) continue;
-    for (const part of findCitedParts(citation, schedule))
-      citedParts.push({ ...part, scheduleIndex, scheduleTitle });
-  }
-  return citedParts;
+  const partLists = listChainedCitations(citation).map((chained) => readCitedParts(copy, chained));
+  return (await Promise.all(partLists)).flat();
 }
 
 /** Returns the cited parts of `copy`, or else the articles of that number and the matching headings. */

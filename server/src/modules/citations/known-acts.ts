@@ -62,6 +62,7 @@ const ENTRIES: Entry[] = [
   ['Prevention of Corruption Act', 1988, 'PC Act, PCA', 'criminal'],
   ['Prevention of Money-Laundering Act', 2002, 'PMLA', 'criminal'],
   ['Unlawful Activities (Prevention) Act', 1967, 'UAPA', 'criminal'],
+  ['Arms Act', 1959, 'Arms Act, आर्म्स एक्ट, आयुध अधिनियम, शस्त्र अधिनियम', 'criminal'],
   ['Arbitration and Conciliation Act', 1996, 'Arbitration Act, A&C Act', 'arbitration-mediation'],
   ['Companies Act', 2013, 'Companies Act, कंपनी अधिनियम', 'company'],
   ['Insolvency and Bankruptcy Code', 2016, 'IBC', 'insolvency'],

@@ -26,6 +26,8 @@ export interface ScheduleMatch {
 
 interface IndexedHeading extends ScheduleMatch {
   terms: string[];
+  /** The terms of the act's name, where they state the subject: "limitation". */
+  actTerms: string[];
 }
 
 interface IndexedAct {
@@ -44,12 +46,14 @@ const indexedActsByDatabase = new WeakMap<Database, Map<string, IndexedAct>>();
 
 /** Outside an Order or a table of articles, a number usually opens a sentence of a form or a list, not a heading. */
 function listHeadings(schedule: IndexedSchedule): IndexedHeading[] {
-  const hasHeadings = readOrderKey(schedule.title) || hasScheduleArticles(schedule.act.name);
-  const rules = hasHeadings ? listScheduleEntries(schedule.text) : [];
+  const hasArticles = hasScheduleArticles(schedule.act.name);
+  const rules =
+    hasArticles || readOrderKey(schedule.title) ? listScheduleEntries(schedule.text) : [];
   return [describeSchedule(schedule), ...rules].map((part) => ({
     schedule,
     part,
     terms: listContentTerms(part.heading),
+    actTerms: hasArticles ? listContentTerms(schedule.act.name) : [],
   }));
 }
 

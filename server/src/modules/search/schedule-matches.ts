@@ -1,10 +1,15 @@
 import { isDistinctiveWord, isStatuteWord } from '../../shared/name-keys.js';
-import { isCertainCitation, readScheduleCitation } from '../../shared/schedule-citation.js';
+import {
+  isCertainCitation,
+  listChainedCitations,
+  readScheduleCitation,
+  type ScheduleCitation,
+} from '../../shared/schedule-citation.js';
 import { citesTitle, findCitedParts, hasScheduleArticles } from '../../shared/schedule-parts.js';
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
 import { isConstitution } from '../citations/known-acts.js';
 import { listActMentions, normalizeCitation } from '../citations/resolve-citation.js';
-import type { ScheduleIndex, ScheduleMatch } from './schedule-index.js';
+import type { IndexedSchedule, ScheduleIndex, ScheduleMatch } from './schedule-index.js';
 import type { ScheduleHit } from './schemas.js';
 import { createSnippet, createTermFinder } from './snippets.js';
 import { listContentTerms } from './terms.js';
@@ -42,6 +47,12 @@ function createHit({ schedule, part }: ScheduleMatch, terms: string[]): Schedule
   };
 }
 
+function matchCitation(schedules: IndexedSchedule[], citation: ScheduleCitation): ScheduleMatch[] {
+  return schedules
+    .filter(({ title }) => citesTitle(citation, title))
+    .flatMap((schedule) => findCitedParts(citation, schedule).map((part) => ({ schedule, part })));
+}
+
 function findNamedActs(
   catalog: ActCatalog,
   words: string[],
@@ -74,10 +85,12 @@ export function findCitedSchedules(
     citation.unitName === 'article' && (acts?.some(({ title }) => isConstitution(title)) ?? true);
   if (citesConstitution && !isCertainCitation(citation)) return null;
 
-  const matches = index.schedules
-    .filter(({ act }) => acts?.some(({ summary }) => summary?.id === act.id) ?? true)
-    .filter(({ title }) => citesTitle(citation, title))
-    .flatMap((schedule) => findCitedParts(citation, schedule).map((part) => ({ schedule, part })));
+  const schedules = index.schedules.filter(
+    ({ act }) => acts?.some(({ summary }) => summary?.id === act.id) ?? true,
+  );
+  const matches = listChainedCitations(citation).flatMap((chained) =>
+    matchCitation(schedules, chained),
+  );
   const otherTerms = listContentTerms(otherWords.join(' '));
   // The subject confirms the citation in "Order 39 injunction", but not in "protection order 7 days".
   const isDescribed = ({ part }: ScheduleMatch): boolean =>
@@ -98,24 +111,26 @@ export function findCitedSchedules(
 export function findScheduleArticles(index: ScheduleIndex, query: string): ScheduleHit[] {
   const citation = readScheduleCitation(normalizeCitation(query));
   if (citation?.unitName !== 'article' || citation.words.length > 0) return [];
-  return index.schedules
-    .filter(({ act, title }) => hasScheduleArticles(act.name) && citesTitle(citation, title))
-    .flatMap((schedule) => findCitedParts(citation, schedule).map((part) => ({ schedule, part })))
-    .map((match) => ({ ...createHit(match, []), match: 'heading' }));
+  const schedules = index.schedules.filter(({ act }) => hasScheduleArticles(act.name));
+  return matchCitation(schedules, citation).map((match) => ({
+    ...createHit(match, []),
+    match: 'heading',
+  }));
 }
 
-/** Returns the schedule titles and rule headings that have every term of `text`, shortest first. */
+/** Returns the headings that, with their act's name, have every term of `text`, shortest first. */
 export function findScheduleHeadings(
   index: ScheduleIndex,
   { text, actId }: { text: string; actId?: string },
 ): ScheduleHit[] {
   const terms = listContentTerms(text);
-  return (index.headingsByTerm.get(terms[0] ?? '') ?? [])
+  const headings = new Set(terms.flatMap((term) => index.headingsByTerm.get(term) ?? []));
+  return [...headings]
     .filter(
       (heading) =>
         (actId === undefined || heading.schedule.act.id === actId) &&
         terms.length >= heading.terms.length * MIN_HEADING_COVERAGE &&
-        terms.every((term) => heading.terms.includes(term)),
+        terms.every((term) => heading.terms.includes(term) || heading.actTerms.includes(term)),
     )
     .sort((first, second) => first.terms.length - second.terms.length)
     .slice(0, MAX_HEADING_MATCHES)
