@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { TabParams } from '../navigation/types';
 import { useLastCityStore } from '../stores/lastCityStore';
@@ -47,13 +47,24 @@ function applyPreset(
   return { q, areas: area ? [area] : undefined };
 }
 
+function hasOnlyCity({ city, q, areas, lang, minYears }: AdvocateFilters): boolean {
+  return Boolean(city) && ![q, areas?.length, lang, minYears].some(Boolean);
+}
+
 /** The state of Advocate Search. `preset` comes from another screen. */
 export function useAdvocateFilters(preset: TabParams['Advocates']): FilterControls {
   const lastCity = useLastCityStore();
   const isReady = useHasHydrated(useLastCityStore);
   const [search, setSearch] = useState<SearchState>({ filters: {}, searchFieldKey: 0 });
   const filters = { ...lastCity, ...search.filters };
-  const suggestedAreas = useAdvocateSearch(filters, isReady).data?.pages[0]?.suggestedAreas ?? [];
+  const { data, isPlaceholderData } = useAdvocateSearch(filters, isReady);
+  const { suggestedAreas = [], items } = (!isPlaceholderData && data?.pages[0]) || {};
+  const isCityEmpty = hasOnlyCity(filters) && items?.length === 0;
+
+  // A remembered city with no advocates would open every launch on an empty list.
+  useEffect(() => {
+    if (isCityEmpty) saveChanges(useLastCityStore, { city: undefined, state: undefined });
+  }, [isCityEmpty]);
 
   if (preset && preset !== search.preset) {
     setSearch({
@@ -61,6 +72,9 @@ export function useAdvocateFilters(preset: TabParams['Advocates']): FilterContro
       filters: applyPreset(preset, search.filters, suggestedAreas),
       searchFieldKey: search.searchFieldKey + 1,
     });
+  } else if (isCityEmpty && !search.filters.city) {
+    // The city stays on screen after the store forgets it.
+    setSearch({ ...search, filters });
   }
 
   function setSearchText(text: string): void {

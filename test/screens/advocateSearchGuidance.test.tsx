@@ -9,7 +9,7 @@ import { expectAccessibleControls } from '../support/accessibility';
 import { fillFields, pressControl } from '../support/interactions';
 import { renderApp, services, setSwitches, standIn } from '../support/renderApp';
 
-function renderSearch(params: { area?: string; city?: string; q?: string } = {}) {
+function renderSearch(params: { area?: string; q?: string } = {}) {
   return renderApp({ signedInAs: addAccount(standIn.state), screen: 'Advocates', params });
 }
 
@@ -167,7 +167,9 @@ describe('towns in Advocate Search', () => {
   });
 
   test('an unknown town in the city filter is replaced by the chosen state', async () => {
-    await renderSearch({ city: 'Phaltan' });
+    await startSession(addAccount(standIn.state));
+    useLastCityStore.setState({ city: 'Phaltan' });
+    await renderApp({ screen: 'Advocates' });
 
     await pressControl('Choose a state');
     await pressControl('Maharashtra', 'radio');

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { addAccount, addAdvocate } from '../../dev/standIn/factories';
 import { useLastCityStore } from '../../src/stores/lastCityStore';
 import { startSession } from '../../src/stores/sessionStore';
@@ -82,6 +82,14 @@ describe('Advocate Search', () => {
     await renderApp();
 
     expect(await screen.findByRole('button', { name: 'Remove Mumbai' })).toBeVisible();
+  });
+
+  test('a last city with no advocates is forgotten', async () => {
+    await renderApp({ signedInAs: addAccount(standIn.state) });
+
+    act(() => void useLastCityStore.setState({ city: 'Nashik' }));
+
+    await waitFor(() => expect(useLastCityStore.getState().city).toBeUndefined());
   });
 
   test('Clear filters empties the search field and restores the list', async () => {
