@@ -36,6 +36,18 @@ describe('sending a request', () => {
     });
   });
 
+  it.each([
+    ['मेरे पति मुझे रोज़ मारते हैं, मदद करो', undefined, 'domestic-violence'],
+    ['Please call me tomorrow morning.', undefined, null],
+    ['My landlord has kept the deposit.', 'tax', 'tax'],
+  ] as const)('for "%s" with the area %s, stores %s', async (message, practiceArea, expected) => {
+    const fields = { advocateId, subject: 'मदद चाहिए', message, practiceArea };
+
+    const response = await postRequest(app, await createAccount(app), fields);
+
+    expect(response.json().practiceArea).toBe(expected);
+  });
+
   it.each([20, 1000])('accepts a message of %i characters', async (length) => {
     const response = await postRequest(app, await createAccount(app), {
       advocateId,

@@ -17,7 +17,11 @@ export interface ProblemClassification {
   suggestsLegalAid: boolean;
 }
 
-export function classifyProblem(text: string): ProblemClassification {
+/** An area is suggested only with a score of at least `minAreaScore`. */
+export function classifyProblem(
+  text: string,
+  minAreaScore: number = WEIGHTS.weak,
+): ProblemClassification {
   const { isSelfHarm, isUrgent, isLegalAidRequest } = detectHelpNeeds(text);
   if (isSelfHarm) {
     return {
@@ -32,7 +36,7 @@ export function classifyProblem(text: string): ProblemClassification {
   const ranking = [...scores]
     .flatMap(([topic, score]) => (topic === 'violence' ? [] : [{ area: topic, score }]))
     .sort((first, second) => second.score - first.score);
-  const minScore = Math.max(WEIGHTS.weak, (ranking[0]?.score ?? 0) * MIN_RELATIVE_SCORE);
+  const minScore = Math.max(minAreaScore, (ranking[0]?.score ?? 0) * MIN_RELATIVE_SCORE);
   const practiceAreas = ranking
     .filter(({ score }) => score >= minScore)
     .slice(0, MAX_SUGGESTIONS)

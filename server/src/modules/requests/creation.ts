@@ -10,6 +10,8 @@ import { parsePhone } from '../../lib/contact-details.js';
 import { reserveResourceId } from '../../lib/idempotency.js';
 import { normalizeLine, normalizeMultiline } from '../../lib/text.js';
 import { enqueueNotification } from '../mail/queue.js';
+import { WEIGHTS } from '../problem-search/scoring.js';
+import { classifyProblem } from '../problem-search/service.js';
 import { MAX_SENT_PER_ADVOCATE, MIN_MESSAGE_LENGTH } from './limits.js';
 import { newRequestMail, requestMessages } from './messages.js';
 import type { ContactRequest, NewRequest } from './schemas.js';
@@ -40,6 +42,11 @@ function normalizeContent(input: NewRequest): RequestContent {
     phone: phone ? parsePhone(phone, 'phone') : null,
     practiceArea: input.practiceArea ?? null,
   };
+}
+
+/** Almost any message has a weak term, such as "call" or "office", so those do not suffice. */
+function inferPracticeArea({ subject, message }: RequestContent): RequestContent['practiceArea'] {
+  return classifyProblem(`${subject}\n${message}`, WEIGHTS.strong).practiceAreas[0] ?? null;
 }
 
 /** Returns the display name of an advocate who is listed and may be contacted by `userId`. */
@@ -124,6 +131,7 @@ export async function createRequest(
   const { advocateId, replacedRequestId } = input;
   const userId = caller.id;
   if (advocateId === userId) throw new ApiError(403, 'self_request', requestMessages.selfRequest);
+  const practiceArea = content.practiceArea ?? inferPracticeArea(content);
 
   return db.transaction(async (tx) => {
     // Serializes one sender's requests, so that simultaneous ones cannot all pass the limits.
@@ -148,7 +156,7 @@ export async function createRequest(
       await withdrawReplacedRequest(tx, caller, original);
     }
     await assertWithinLimits(tx, userId, advocateId, dailyLimit);
-    await tx.insert(contactRequests).values({ ...content, id, userId, advocateName });
+    await tx.insert(contactRequests).values({ ...content, id, userId, advocateName, practiceArea });
     await enqueueNotification(tx, advocateId, newRequestMail);
     return getRequest(tx, caller, id);
   });
