@@ -120,7 +120,8 @@ export function recordEvent(
 ): void {
   request.internal.unreadIds[senderSide] = [];
   request.internal.unreadIds[COUNTERPART_SIDES[senderSide]].push(eventId);
-  request.internal.isArchived = { user: false, advocate: false };
+  request.internal.isArchived.advocate = false;
+  if (request.status !== 'declined') request.internal.isArchived.user = false;
   request.lastActivityAt = new Date().toISOString();
   state.requests = [request, ...state.requests.filter((other) => other !== request)];
 }

@@ -156,14 +156,14 @@ describe('removing a request', () => {
     expect(JSON.stringify(cachedData)).not.toContain(request.requestId);
   });
 
-  test('warns that a reply brings it back', async () => {
+  test('warns that it can come back, and points to signing out', async () => {
     const { user, requestId } = addRequest(standIn.state);
     await renderApp({ signedInAs: user, screen: 'RequestDetail', params: { requestId } });
 
     await pressControl(/^Remove from my list/);
 
     expect(
-      await screen.findByText(/keeps their copy. It comes back if they reply/),
+      await screen.findByText(/keeps their copy. It comes back if they accept.* sign out/),
     ).toBeOnTheScreen();
   });
 

@@ -9,9 +9,14 @@ import { SIDES } from './sides.js';
 
 /**
  * Records a decision or message from the caller's side and returns its sequence number.
- * The request leaves both archives. The counterpart gets mail only for their first unread event.
+ * The request leaves both archives, except that a decline does not undo the user's removal of it.
+ * The counterpart gets mail only for their first unread event on a request in their list.
  */
-export async function recordReply(tx: Transaction, request: ContactRequest): Promise<number> {
+export async function recordReply(
+  tx: Transaction,
+  request: ContactRequest,
+  { isDecline = false } = {},
+): Promise<number> {
   const sender = SIDES[request.callerSide];
   const recipient = SIDES[sender.counterpart];
   const nextSequence = sql`${contactRequests.lastSequence} + 1`;
@@ -21,14 +26,14 @@ export async function recordReply(tx: Transaction, request: ContactRequest): Pro
       .set({
         lastSequence: nextSequence,
         [sender.readSequenceKey]: nextSequence,
-        userArchived: false,
+        ...(!isDecline && { userArchived: false }),
         advocateArchived: false,
         lastActivityAt: sql`now()`,
       })
       .where(eq(contactRequests.id, request.id))
       .returning(),
   );
-  if (row.lastSequence - row[recipient.readSequenceKey] === 1) {
+  if (row.lastSequence - row[recipient.readSequenceKey] === 1 && !row[recipient.archivedKey]) {
     await enqueueNotification(tx, row[recipient.accountIdKey], newReplyMail);
   }
   return row.lastSequence;

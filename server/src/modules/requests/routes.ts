@@ -99,7 +99,7 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
     {
       config: { access: 'account' },
       schema: {
-        summary: "Take a request off the caller's list until its next decision or message",
+        summary: "Take a request off the caller's list until it is accepted or gets a message",
         params: IdParams,
         response: { 200: ContactRequest },
       },

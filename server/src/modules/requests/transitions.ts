@@ -73,7 +73,8 @@ function decideRequest(
 
     // Declining without a note conveys nothing, so it can clear the inbox even after a block.
     if (decision.status === 'accepted' || decision.declineNote) assertContactOpen(request);
-    if (request.contactState === 'open') await recordReply(tx, request);
+    const isDecline = decision.status === 'declined';
+    if (request.contactState === 'open') await recordReply(tx, request, { isDecline });
     else await advanceReadSequence(tx, request, REQUEST_SEQUENCE);
     return updateRequest(tx, caller, requestId, { ...decision, decidedAt: sql`now()` });
   });

@@ -20,6 +20,7 @@ function describeRemoval({ status, contactState }: ContactRequest, t: TFunction)
     ),
     !isBlocked && !isFinal && t('requests.remove.mayReturn'),
     isBlocked && t('requests.remove.staysBlocked'),
+    t('requests.remove.signOutHint'),
   ];
   return sentences.filter(Boolean).join(' ');
 }
