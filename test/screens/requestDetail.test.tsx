@@ -181,6 +181,27 @@ describe('the user', () => {
     expect(services.sharing.openUrl).toHaveBeenCalledWith('tel:+919812345678');
   });
 
+  test('calls a number from the decline note', async () => {
+    const request = addRequest(standIn.state);
+    const note = 'Try my colleague on 98765 43210.';
+    decideRequest(standIn.state, request.advocate.account, request.requestId, 'declined', note);
+    await renderDetail(request, 'user');
+
+    fireEvent.press(screen.getByText('98765 43210'));
+
+    expect(services.sharing.openUrl).toHaveBeenCalledWith('tel:+919876543210');
+  });
+
+  test('calls the legal aid helpline after a decline', async () => {
+    const request = addRequest(standIn.state);
+    decideRequest(standIn.state, request.advocate.account, request.requestId, 'declined');
+    await renderDetail(request, 'user');
+
+    await pressControl(/^Call 15100/);
+
+    expect(services.sharing.openUrl).toHaveBeenCalledWith('tel:15100');
+  });
+
   test('clears the badge by opening a decided request', async () => {
     await renderDetail(addAcceptedRequest(standIn.state), 'user');
 

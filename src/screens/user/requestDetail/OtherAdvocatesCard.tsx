@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HelplineRow } from '../../../components/help/Helplines';
 import { RowGroup } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { useReferenceLabel } from '../../../hooks/useReferenceData';
 import type { ContactRequest } from '../../../hooks/useRequests';
 import { openTab } from '../../../navigation/actions';
 
-/** Searches the directory for the request's area or, without one, for its subject. */
+/** Offers a search for the request's area or, without one, its subject, and free legal aid. */
 export function OtherAdvocatesCard({ request }: { request: ContactRequest }): ReactElement {
   const { t } = useTranslation();
   const getLabel = useReferenceLabel();
@@ -20,6 +21,7 @@ export function OtherAdvocatesCard({ request }: { request: ContactRequest }): Re
         subtitle={area ? getLabel('practiceAreas', area) : subject}
         onPress={() => openTab('Advocates', area ? { area } : { q: subject })}
       />
+      <HelplineRow id="legalAid" />
     </RowGroup>
   );
 }

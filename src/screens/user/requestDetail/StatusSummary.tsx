@@ -2,9 +2,8 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MessageBubble } from '../../../components/requests/MessageBubble';
 import { STATUS_APPEARANCE } from '../../../components/requests/statusPills';
-import { AppText } from '../../../components/ui/AppText';
-import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { Column } from '../../../components/ui/Stack';
@@ -35,12 +34,15 @@ export function StatusSummary({ request }: { request: ContactRequest }): ReactEl
     <>
       {description ? <Notice message={description} {...STATUS_APPEARANCE[request.status]} /> : null}
       {request.declineNote ? (
-        <Card>
-          <Column gap="xs">
-            <SectionTitle title={t(`requests.detail.declineNote.${request.callerSide}`)} />
-            <AppText selectable>{request.declineNote}</AppText>
-          </Column>
-        </Card>
+        <Column gap="xs">
+          <SectionTitle title={t(`requests.detail.declineNote.${request.callerSide}`)} />
+          <MessageBubble
+            hasLinks
+            variant={request.callerSide === 'user' ? 'received' : 'sent'}
+            senderName={request.advocate.displayName}
+            text={request.declineNote}
+          />
+        </Column>
       ) : null}
     </>
   );
