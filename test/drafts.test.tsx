@@ -70,6 +70,18 @@ test('an attempt to save ends the offer to discard a restored draft', async () =
   expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
 });
 
+test('discarding a restored draft can be undone', async () => {
+  await typeBio();
+  screen.unmount();
+  await renderApp({ screen: 'ProfileEditor' });
+  await pressControl('Discard');
+
+  await pressControl('Undo');
+
+  expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Typed bio');
+  expect(await countDrafts()).toBe(1);
+});
+
 test('a restored draft can be discarded', async () => {
   await typeBio();
   screen.unmount();

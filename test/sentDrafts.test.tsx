@@ -24,7 +24,7 @@ const REQUEST_FORM = {
 const ARTICLE_FORM = {
   route: 'POST /editor/blogs',
   renderScreen: () => renderApp({ signedInAs: addEditor(standIn.state), screen: 'EditorBlogs' }),
-  openLabel: 'New article',
+  openLabel: /New article|Continue your unfinished article/,
   fields: { Title: 'Bail', Text: 'Apply early.' },
   submitLabel: 'Publish',
   successText: 'Published. Everyone can see it.',

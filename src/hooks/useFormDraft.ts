@@ -28,8 +28,9 @@ interface DraftControls {
   callIdempotently: IdempotentCall;
 }
 
-function dismissRestoredMessage(): void {
-  if (useFeedbackStore.getState().snackbar?.text === t('common.draftRestored')) dismissSnackbar();
+function dismissDraftMessage(): void {
+  const text = useFeedbackStore.getState().snackbar?.text;
+  if (text === t('common.draftRestored') || text === t('common.draftDiscarded')) dismissSnackbar();
 }
 
 /**
@@ -59,9 +60,17 @@ export function useFormDraft<Values extends FieldValues>(
       const changedValues = pickChangedValues(draft.values, savedValues);
       if (Object.keys(changedValues).length === 0) return saveDraft(key, undefined);
       reset({ ...savedValues, ...changedValues }, { keepDefaultValues: true });
+      function discardDraft(): void {
+        const draftValues = getValues();
+        reset(savedValues);
+        showSuccess(t('common.draftDiscarded'), {
+          label: t('common.undo'),
+          onPress: () => reset(draftValues, { keepDefaultValues: true }),
+        });
+      }
       showSuccess(t('common.draftRestored'), {
         label: t('common.discard'),
-        onPress: () => reset(savedValues),
+        onPress: discardDraft,
       });
     });
     return subscribe({
@@ -76,9 +85,9 @@ export function useFormDraft<Values extends FieldValues>(
     });
   }, [key, storesOnlyChanges, reset, subscribe, getValues, idempotencyKeyRef]);
 
-  // The message would cover the footer's error, and its Discard would revert a saved value.
+  // After a submit the message would cover the footer's error, and after unmount its action is dead.
   const { isSubmitting, submitCount } = form.formState;
-  useEffect(dismissRestoredMessage, [isSubmitting, submitCount]);
+  useEffect(() => dismissDraftMessage, [isSubmitting, submitCount]);
 
   const callAndDeleteDraft: IdempotentCall = async (sendAttempt) => {
     const result = await callIdempotently(sendAttempt);
@@ -87,7 +96,7 @@ export function useFormDraft<Values extends FieldValues>(
   };
 
   function allowLeave(): void {
-    dismissRestoredMessage();
+    dismissDraftMessage();
     reset(getValues());
     guard.allowLeave();
   }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { clearLastTap, useLastTapStore } from '../../stores/lastTapStore';
 
-const DURATION_MS = 400;
+const DURATION_MS = 500;
 const SIZE = 64;
 
 /**

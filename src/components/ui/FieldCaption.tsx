@@ -10,7 +10,7 @@ interface FieldCaptionProps {
   fieldLabel: string;
   error?: string;
   hint?: string;
-  counter?: string;
+  counter?: { count: number; limit: number };
 }
 
 /** The line under a field: its error or hint, and its character count. */
@@ -28,8 +28,11 @@ export function FieldCaption({
         {error ?? hint}
       </AppText>
       {counter ? (
-        <AppText variant="caption" color="textSecondary">
-          {counter}
+        <AppText
+          variant="caption"
+          color={counter.count > counter.limit ? 'error' : 'textSecondary'}
+        >
+          {`${counter.count}/${counter.limit}`}
         </AppText>
       ) : null}
     </Row>

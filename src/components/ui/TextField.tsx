@@ -95,7 +95,9 @@ export function TextField({
         fieldLabel={props.label}
         error={error}
         hint={hint}
-        counter={characterLimit ? `${props.value?.length ?? 0}/${characterLimit}` : undefined}
+        counter={
+          characterLimit ? { count: props.value?.length ?? 0, limit: characterLimit } : undefined
+        }
       />
     </View>
   );

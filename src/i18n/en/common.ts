@@ -55,4 +55,5 @@ export const common = {
   waitingCount: '{{count}} waiting',
   undo: 'Undo',
   refreshFailed: 'This list may be out of date. Tap to try again.',
+  draftDiscarded: 'Changes discarded',
 };

@@ -51,4 +51,5 @@ export const common: typeof english = {
   waitingCount: '{{count}} बाकी',
   undo: 'पहले जैसा करें',
   refreshFailed: 'यह सूची पुरानी हो सकती है। फिर कोशिश करने के लिए दबाएँ।',
+  draftDiscarded: 'बदलाव हटा दिए गए',
 };
