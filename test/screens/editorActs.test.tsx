@@ -135,6 +135,16 @@ describe('with another editor', () => {
   });
 });
 
+test("a published act's edition offers no detail that readers would see at once", async () => {
+  const actId = addAct(standIn.state).act.id;
+  const edition = { asOfDate: null, source: 'The Gazette' };
+
+  await renderApp({ screen: 'ActDetails', params: { actId, edition } });
+
+  await screen.findByDisplayValue('The Gazette');
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});
+
 test('a future as-of date is refused', async () => {
   await renderAct();
   await pressControl('Summary and details');

@@ -138,4 +138,5 @@ export const editorActs = {
   scheduleDeleted: 'Schedule deleted',
   futureDate: 'This date is in the future.',
   deleteImportedSectionMessage: 'It is left out of this import.',
+  editionDetails: 'Source and date',
 };

@@ -138,4 +138,5 @@ export const editorActs: typeof english = {
   scheduleDeleted: 'अनुसूची हटा दी गई',
   futureDate: 'यह तारीख अभी आई नहीं है।',
   deleteImportedSectionMessage: 'यह इस इम्पोर्ट से हट जाएगी।',
+  editionDetails: 'स्रोत और तारीख',
 };

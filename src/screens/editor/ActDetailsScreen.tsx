@@ -6,6 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { SubmitFooter } from '../../components/layout/SubmitFooter';
 import { TopBar } from '../../components/layout/TopBar';
+import { Card } from '../../components/ui/Card';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useEditorAct, type EditorAct } from '../../hooks/useEditorActs';
 import { useSaveActDetails } from '../../hooks/useSaveActDetails';
@@ -18,7 +19,7 @@ import {
   convertActToValues,
   convertValuesToDetails,
 } from '../../validation/acts';
-import { ActDetailFields } from './acts/ActDetailFields';
+import { ActDetailFields, EditionFields } from './acts/ActDetailFields';
 
 interface ActDetailsFormProps extends ScreenProps<'ActDetails'> {
   /** Undefined for a new act. */
@@ -33,6 +34,10 @@ function ActDetailsForm({ act, navigation, route }: ActDetailsFormProps): ReactE
   const form = useValidatedForm(actDetailsSchema, convertActToValues(baseAct));
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
   const saveDetails = useSaveActDetails(act?.id, edition !== undefined);
+
+  // Readers of a published act would see any other detail before the edition is published.
+  const isEditionOnly = edition && act?.published;
+  const editTitle = t(isEditionOnly ? 'editorActs.editionDetails' : 'editorActs.details');
 
   function handleSaved({ id }: { id: string }): void {
     showSuccess(t('editorActs.detailsSaved'));
@@ -53,9 +58,15 @@ function ActDetailsForm({ act, navigation, route }: ActDetailsFormProps): ReactE
 
   return (
     <Screen>
-      <TopBar title={t(act ? 'editorActs.details' : 'editorActs.newAct')} />
+      <TopBar title={act ? editTitle : t('editorActs.newAct')} />
       <ScrollBody>
-        <ActDetailFields form={form} />
+        {isEditionOnly ? (
+          <Card>
+            <EditionFields form={form} />
+          </Card>
+        ) : (
+          <ActDetailFields form={form} />
+        )}
       </ScrollBody>
       <SubmitFooter
         form={form}

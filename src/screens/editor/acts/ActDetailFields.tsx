@@ -10,7 +10,33 @@ import { FormTextField } from '../../../components/ui/TextField';
 import { useReferenceData } from '../../../hooks/useReferenceData';
 import { ACT_STATUSES, MAX_SUMMARY_LENGTH, type ActDetailValues } from '../../../validation/acts';
 
-export function ActDetailFields({ form }: { form: UseFormReturn<ActDetailValues> }): ReactElement {
+interface FieldsProps {
+  form: UseFormReturn<ActDetailValues>;
+}
+
+/** The details that belong to an edition of the text, and not to the act. */
+export function EditionFields({ form }: FieldsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormTextField
+        form={form}
+        name="source"
+        nextField="asOfDate"
+        label={t('editorActs.fields.source')}
+        hint={t('editorActs.hints.source')}
+      />
+      <FormTextField
+        form={form}
+        name="asOfDate"
+        label={t('editorActs.fields.asOfDate')}
+        hint={t('editorActs.hints.date')}
+      />
+    </>
+  );
+}
+
+export function ActDetailFields({ form }: FieldsProps): ReactElement {
   const { t } = useTranslation();
   const practiceAreas = useReferenceData().data?.practiceAreas ?? [];
   const { value: area, onChange: setArea } = useController({
@@ -54,19 +80,7 @@ export function ActDetailFields({ form }: { form: UseFormReturn<ActDetailValues>
           label={t('editorActs.fields.shortNames')}
           hint={t('editorActs.hints.shortNames')}
         />
-        <FormTextField
-          form={form}
-          name="source"
-          nextField="asOfDate"
-          label={t('editorActs.fields.source')}
-          hint={t('editorActs.hints.source')}
-        />
-        <FormTextField
-          form={form}
-          name="asOfDate"
-          label={t('editorActs.fields.asOfDate')}
-          hint={t('editorActs.hints.date')}
-        />
+        <EditionFields form={form} />
         <SelectField
           label={t('editorActs.fields.practiceArea')}
           options={[{ id: '', label: t('editorActs.none') }, ...practiceAreas]}

@@ -41,7 +41,7 @@ export function ActSummaryCard({ act, edition, children }: ActSummaryCardProps):
         isCompact
         variant="tonal"
         icon="create-outline"
-        label={t('editorActs.details')}
+        label={t(edition && act.published ? 'editorActs.editionDetails' : 'editorActs.details')}
         onPress={() => navigation.navigate('ActDetails', { actId: act.id, edition })}
       />
       {children}
