@@ -5,8 +5,9 @@ export function getHitReaderParams({
   actId,
   id,
   paragraphIndex,
+  provision,
 }: SectionHit): StackParams['SectionReader'] {
-  return { actId, sectionId: id, paragraphIndex };
+  return { actId, sectionId: id, paragraphIndex, provision };
 }
 
 export function getScheduleReaderParams({

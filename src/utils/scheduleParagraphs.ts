@@ -4,8 +4,9 @@ import {
   isCaption,
   listScheduleEntries,
   type SchedulePart,
+  type ScheduleText,
 } from '../../server/src/shared/schedule-parts';
-import type { ActSection, Schedule } from '../services/acts/types';
+import type { ActSection } from '../services/acts/types';
 
 export interface TableCell {
   /** The heading of the cell's column, if it is known. */
@@ -26,6 +27,10 @@ export type Paragraph = Partial<ActSection['paragraphs'][number]> & {
 const CELL_SEPARATOR = ' | ';
 const COLUMN_HEADING = /^[A-Z]\D{0,60}[^.,;\d]$|\bNo\.$/;
 
+function isColumnNumberRow(cells: string[] = []): boolean {
+  return cells.length > 1 && cells.every((cell, column) => cell === String(column + 1));
+}
+
 /** Column headings are short phrases above a numbered row. Anything less certain stays a row. */
 function isHeadingRow(rows: string[][], index: number): boolean {
   const nextRow = rows.find((cells, rowIndex) => rowIndex > index && cells.length > 1);
@@ -36,7 +41,7 @@ function isHeadingRow(rows: string[][], index: number): boolean {
 }
 
 /** Returns one paragraph for each line of the schedule's text. */
-export function listScheduleParagraphs({ title, text }: Schedule): Paragraph[] {
+export function listScheduleParagraphs({ title, text }: ScheduleText): Paragraph[] {
   const isOrder = readOrderKey(title) !== null;
   const entries = listScheduleEntries(text);
   const rows = text.split('\n').map((line) => line.split(CELL_SEPARATOR));
@@ -55,17 +60,36 @@ export function listScheduleParagraphs({ title, text }: Schedule): Paragraph[] {
 
     // A printed table repeats its headings on a new page.
     const hasLabels =
-      line === labels.join(CELL_SEPARATOR) || (isTableStart && isHeadingRow(rows, index));
+      line === labels.join(CELL_SEPARATOR) ||
+      (isTableStart && isHeadingRow(rows, index)) ||
+      (rows[index - 1]?.length === 1 && isColumnNumberRow(rows[index + 1]));
     isTableStart = false;
     if (hasLabels) {
       labels = cells;
       return { text: cells.join(' · '), kind: 'caption' };
     }
-    const isColumnNumbers = cells.every((cell, column) => cell === String(column + 1));
-    if (isColumnNumbers) return { text: cells.join(' · '), kind: 'caption' };
+    if (isColumnNumberRow(cells)) return { text: cells.join(' · '), kind: 'caption' };
+    // A printed table gives a section's number only in the first of its rows.
+    const continuesSection = entry && entry.paragraphIndex < index && labels[0] === 'Section';
+    const rowCells =
+      continuesSection && cells.length === labels.length - 1 ? [entry.provision, ...cells] : cells;
     // The cells of a row with a missing or extra cell cannot be paired with their columns.
-    const rowLabels = cells.length === labels.length ? labels : [];
-    const labelledCells = cells.map((cell, column) => ({ label: rowLabels[column], text: cell }));
+    const rowLabels = rowCells.length === labels.length ? labels : [];
+    const labelledCells = rowCells.map((cell, column) => ({
+      label: rowLabels[column],
+      text: cell,
+    }));
     return { text: line, entry, cells: labelledCells.filter((cell) => cell.text !== '') };
+  });
+}
+
+/** Returns one paragraph for each line of a section's text. Its tables are read as a schedule's. */
+export function listSectionParagraphs({ text, paragraphs }: ActSection): Paragraph[] {
+  const tableRows = text.includes(CELL_SEPARATOR)
+    ? listScheduleParagraphs({ title: '', text })
+    : [];
+  return text.split('\n').map((line, index): Paragraph => {
+    const tableRow = line.includes(CELL_SEPARATOR) && tableRows[index];
+    return tableRow ? { ...tableRow, entry: undefined } : { text: line, ...paragraphs[index] };
   });
 }

@@ -146,6 +146,8 @@ export function isCertainCitation({ scheduleKey, orderKey, unitName }: ScheduleC
 
 /** Returns the part of a citation's `remainder` that cites a section; empty if there is none. */
 export function extractSectionCitation(remainder: string): string {
+  const next = readScheduleCitation(remainder);
+  if (next?.orderKey) return extractSectionCitation(next.remainder);
   return SECTION_BESIDE_RULE.exec(remainder)?.[0] ?? '';
 }
 

@@ -222,3 +222,7 @@ test.each([
 test("a bare article also lists the Limitation Act's", async () => {
   expect((await search('Art 35')).schedules).toMatchObject([{ provision: '35', match: 'heading' }]);
 });
+
+test("a second Order's rule is not read as a section", async () => {
+  expect((await search('O.39 R.2 r/w O.7 R.11')).sections).toEqual([]);
+});

@@ -15,7 +15,8 @@ type TextTarget = { paragraphIndex?: number | null };
 export type ReaderParams = {
   /** `currentKey` is the entry being read. A new `visitId` clears the query and shows that entry. */
   ActContents: ActAddress & { currentKey?: string; visitId?: string };
-  SectionReader: SectionAddress & TextTarget;
+  /** Every part of `provision` ("351(2), 351(3)") is marked. */
+  SectionReader: { provision?: string } & SectionAddress & TextTarget;
   ScheduleReader: ActAddress & { scheduleIndex: number } & TextTarget;
   CompareSections: { old: SectionAddress; new: SectionAddress };
   /** Without `actId`, it finds in every saved act. */

@@ -31,8 +31,9 @@ export function FindInActsScreen({ navigation, route }: ScreenProps<'FindInActs'
   const results = query.data ?? [];
   const title = t(actId ? 'acts.findInAct' : 'acts.findInSaved');
 
-  function openResult({ act, location }: FindResult): void {
-    if ('sectionId' in location) navigation.push('SectionReader', { actId: act.id, ...location });
+  function openResult({ act, location, provision }: FindResult): void {
+    if ('sectionId' in location)
+      navigation.push('SectionReader', { actId: act.id, provision, ...location });
     else navigation.push('ScheduleReader', { actId: act.id, ...location });
   }
 

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findCitedParagraph } from '../../../server/src/shared/paragraph-labels';
 import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { BookmarkButton } from '../../components/publishing/BookmarkButton';
 import { useAct, useSavedActRefresh, useSection } from '../../hooks/useActs';
@@ -11,6 +12,7 @@ import type { ActOutline, ActSection } from '../../services/acts/types';
 import { recordReadingPosition } from '../../stores/readingStore';
 import { findChapter } from '../../utils/actContents';
 import { quoteParagraph } from '../../utils/quotations';
+import { listSectionParagraphs } from '../../utils/scheduleParagraphs';
 import { formatSectionTitle } from '../../utils/sectionLinks';
 import { ActPlaceholder } from './acts/ActPlaceholder';
 import { MissingText } from './acts/MissingText';
@@ -48,9 +50,10 @@ function SectionReader({ outline, section, navigation, route }: SectionReaderPro
       getQuotation={(index) => quoteParagraph(act, section, index)}
       fraction={fraction}
       targetIndex={route.params.paragraphIndex}
-      paragraphs={section.text
-        .split('\n')
-        .map((text, index) => ({ text, ...section.paragraphs[index] }))}
+      markedIndexes={route.params.provision
+        ?.split(', ')
+        .map((part) => findCitedParagraph(section.text, part))}
+      paragraphs={listSectionParagraphs(section)}
       heading={
         <SectionHeading act={act} chapter={findChapter(outline, sectionIndex)} section={section} />
       }
@@ -73,7 +76,11 @@ function SectionReader({ outline, section, navigation, route }: SectionReaderPro
             sections[index] && formatSectionTitle(unitName, sections[index].number)
           }
           onOpen={(index) =>
-            navigation.setParams({ sectionId: sections[index]?.id, paragraphIndex: null })
+            navigation.setParams({
+              sectionId: sections[index]?.id,
+              paragraphIndex: null,
+              provision: undefined,
+            })
           }
           onOpenContents={() => openContents(actId, sectionId)}
         />

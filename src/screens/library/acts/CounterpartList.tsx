@@ -51,7 +51,7 @@ function CounterpartRow({
         <ListRow
           title={citation}
           subtitle={partLabel + (counterpart.heading ?? '')}
-          onPress={() => openSection({ ...other, paragraphIndex })}
+          onPress={() => openSection({ ...other, paragraphIndex, provision })}
         />
       </Column>
       <Button

@@ -22,6 +22,8 @@ export interface ParagraphListProps {
   paragraphs: Paragraph[];
   /** The paragraph to mark. Long text before it is collapsed, so the heading's notices stay in view. */
   targetIndex?: number | null;
+  /** Further paragraphs to mark. */
+  markedIndexes?: (number | null)[];
   heading: ReactElement;
   appendix: ReactElement;
   /** The deep link to the text. */
@@ -32,6 +34,7 @@ export interface ParagraphListProps {
 export function ParagraphList({
   paragraphs,
   targetIndex,
+  markedIndexes = [],
   heading,
   appendix,
   link,
@@ -49,7 +52,7 @@ export function ParagraphList({
       <StatuteParagraph
         key={index}
         {...paragraph}
-        isMarked={index === targetIndex}
+        isMarked={index === targetIndex || markedIndexes.includes(index)}
         onQuote={() => setQuotation(getQuotation(index))}
       />
     );
