@@ -64,6 +64,18 @@ test('the row of column numbers does not classify section 1', async () => {
   expect(await listClassifications('1')).toEqual([]);
 });
 
+test('a row continues its section after a repeated row of column numbers', async () => {
+  await setScheduleText(SCHEDULE_TEXT.replace('If it is', '1 | 2 | 3 | 4 | 5 | 6\nIf it is'));
+
+  expect(await listClassifications('303')).toHaveLength(3);
+});
+
+test('a table whose import merged cells classifies nothing', async () => {
+  await setScheduleText(SCHEDULE_TEXT.replace('303(2) | Second', '303(2) Second'));
+
+  expect(await listClassifications('30')).toEqual([]);
+});
+
 test("another act's section with the same number has no row", async () => {
   expect(await listClassifications('30', procedureCode.id)).toEqual([]);
 });

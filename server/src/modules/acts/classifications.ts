@@ -15,19 +15,33 @@ export const PROCEDURE_CODE_NAME_KEY = createNameKey(PROCEDURE_CODE);
 const PROVISION_CELL = /^\d+[A-Z]?(?: ?\(\w+\))*$/;
 /** A row that continues the section above it has every cell but the section's. */
 const CONTINUATION_CELL_COUNT = 5;
+/** Each printed page repeats this row, which may separate a section from its continuation. */
+const COLUMN_NUMBERS = '1 | 2 | 3 | 4 | 5 | 6';
 
 export function isPenalCode(title: string): boolean {
   return createNameKey(title) === createNameKey(PENAL_CODE);
 }
 
+function splitCells(line: string): string[] {
+  return line
+    .split(' | ')
+    .filter(Boolean)
+    .map((cell) => cell.replace(/\.$/, ''));
+}
+
+function hasMergedCells(line: string): boolean {
+  return /^\d.*bailable/i.test(line) && splitCells(line).length <= CONTINUATION_CELL_COUNT;
+}
+
 function readSchedule({ title, text }: ScheduleText, scheduleIndex: number): ClassificationRow[] {
+  const lines = text.split('\n');
+  // A row with merged cells looks like a continuation, and would classify the section above it.
+  if (lines.some(hasMergedCells)) return [];
   const rows: ClassificationRow[] = [];
   let provision: string | null = null;
-  for (const [paragraphIndex, line] of text.split('\n').entries()) {
-    const cells = line
-      .split(' | ')
-      .filter(Boolean)
-      .map((cell) => cell.replace(/\.$/, ''));
+  for (const [paragraphIndex, line] of lines.entries()) {
+    if (line === COLUMN_NUMBERS) continue;
+    const cells = splitCells(line);
     const [firstCell = ''] = cells;
     if (PROVISION_CELL.test(firstCell)) {
       provision = firstCell.replaceAll(' ', '');
