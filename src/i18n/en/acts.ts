@@ -75,7 +75,7 @@ export const acts = {
   notInLibrary: 'Not in the library yet',
   classification: 'Is it bailable?',
   classificationHint:
-    'From the First Schedule of the BNSS. Your state may have changed it. Cognizable means that the police may arrest without a warrant. A court can still grant bail for a non-bailable offence.',
+    'From the First Schedule of the BNSS. Your state may have changed it, and it can differ for a case under the IPC. Cognizable means that the police may arrest without a warrant. A court can still grant bail for a non-bailable offence.',
   compare: 'Compare',
   compareWith: 'Compare with {{citation}}',
   compareHint: 'Words that differ are highlighted.',
