@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { Session } from '../../dev/launch';
 import { createId } from '../../dev/standIn/createId';
 import { addAccount, addAdvocate } from '../../dev/standIn/factories';
@@ -9,7 +9,7 @@ import { getMessageDraftKey } from '../../src/services/requests/draftKeys';
 import { moveOutboxToDrafts } from '../../src/services/requests/moveOutboxToDrafts';
 import { readDraft, saveDraft } from '../../src/stores/draftStore';
 import { addToOutbox, countOutboxMessages } from '../../src/stores/outboxStore';
-import { startSession } from '../../src/stores/sessionStore';
+import { startSession, updateAccount } from '../../src/stores/sessionStore';
 import { expectAccessibleControls } from '../support/accessibility';
 import { fillFields, pressControl } from '../support/interactions';
 import { relaunchApp } from '../support/relaunchApp';
@@ -120,6 +120,16 @@ describe('a message that is refused for a suspension', () => {
 
     liftSuspension(standIn.state, user.account.id);
     await relaunchApp({ screen: 'Conversation', params: { requestId } });
+
+    expect(await screen.findByDisplayValue('Are you there?')).toBeVisible();
+  });
+
+  test('is in the composer of a conversation that stayed open until the lift', async () => {
+    const { user } = await sendRefusedMessage();
+    await screen.findByText(`1 message not sent. ${TITLE}.`);
+
+    liftSuspension(standIn.state, user.account.id);
+    await act(() => updateAccount({ ...user.account, suspended: false }));
 
     expect(await screen.findByDisplayValue('Are you there?')).toBeVisible();
   });

@@ -15,7 +15,7 @@ import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import { createThemedStyles, useKeyboardAppearance, useTheme } from '../../../hooks/useTheme';
 
 /** Owns the draft, so that a keystroke does not re-render the message list. */
-export function Composer({ requestId }: { requestId: string }): ReactElement {
+function MessageForm({ requestId }: { requestId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const keyboardAppearance = useKeyboardAppearance();
@@ -27,7 +27,6 @@ export function Composer({ requestId }: { requestId: string }): ReactElement {
   const text = draft.trim();
   const isTooLong = text.length > MAX_CONVERSATION_MESSAGE_LENGTH;
   const label = t('conversation.placeholder');
-  if (useIsSuspended()) return <SuspensionFooter />;
 
   return (
     <Footer>
@@ -62,6 +61,11 @@ export function Composer({ requestId }: { requestId: string }): ReactElement {
       )}
     </Footer>
   );
+}
+
+/** A suspension moves unsent messages into the draft, which the form reads only when it mounts. */
+export function Composer({ requestId }: { requestId: string }): ReactElement {
+  return useIsSuspended() ? <SuspensionFooter /> : <MessageForm requestId={requestId} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
