@@ -17,6 +17,8 @@ type SectionFields = 'unitName' | 'snippetHighlights' | 'notice' | 'mappedFrom';
 interface PassageCardProps
   extends Pick<SectionHit, PassageFields>, Partial<Pick<SectionHit, SectionFields>> {
   scheduleTitle?: string;
+  /** True if `snippet` is the answer itself, so it is announced and never truncated. */
+  isClassification?: boolean;
   onPress: () => void;
 }
 
@@ -25,6 +27,7 @@ export function PassageCard({
   unitName = 'section',
   scheduleTitle,
   mappedFrom,
+  isClassification = false,
   onPress,
   ...passage
 }: PassageCardProps): ReactElement {
@@ -35,7 +38,8 @@ export function PassageCard({
   const unitLabel = passage.provision ? provisionLabel : t('acts.schedules');
   const repealLabel = passage.actStatus === 'repealed' && t('acts.status.repealed');
   const noticeLabel = passage.notice && t(`acts.notices.${passage.notice.kind}`);
-  const label = [unitLabel, passage.actTitle, passage.heading, repealLabel, noticeLabel]
+  const answer = isClassification && passage.snippet;
+  const label = [unitLabel, passage.actTitle, passage.heading, repealLabel, noticeLabel, answer]
     .filter(Boolean)
     .join(', ');
 
@@ -65,7 +69,7 @@ export function PassageCard({
         <HighlightedText
           variant="caption"
           color="textSecondary"
-          numberOfLines={4}
+          numberOfLines={isClassification ? undefined : 4}
           text={passage.snippet}
           ranges={passage.snippetHighlights ?? []}
         />
