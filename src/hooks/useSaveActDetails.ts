@@ -3,7 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { callApi } from '../services/api/client';
 import { confirmChanges, type Edit } from '../services/editConflicts';
 import { convertActToDetails } from '../validation/acts';
-import { useLibraryMutation, type ActDetails, type EditorActSummary } from './useEditorActs';
+import { useLibraryMutation, type ActDetails } from './useEditorActs';
 
 async function fetchDetails(id: string, isEdition: boolean): Promise<ActDetails> {
   const params = { id };
@@ -19,7 +19,7 @@ async function fetchDetails(id: string, isEdition: boolean): Promise<ActDetails>
 export function useSaveActDetails(
   id: string | undefined,
   isEdition: boolean,
-): UseMutationResult<EditorActSummary | null, Error, Edit<ActDetails>> {
+): UseMutationResult<{ id: string } | null, Error, Edit<ActDetails>> {
   return useLibraryMutation(async (edit: Edit<ActDetails>) => {
     if (!id) return callApi('POST /editor/acts', { body: edit.edited });
     const params = { id };
@@ -29,6 +29,7 @@ export function useSaveActDetails(
     if (!isEdition) return callApi('PATCH /editor/acts/{id}', { params, body: changes });
     const { asOfDate = stored.asOfDate ?? null, source, ...actChanges } = changes;
     await callApi('PATCH /editor/acts/{id}/edition', { params, body: { asOfDate, source } });
+    if (Object.keys(actChanges).length === 0) return { id };
     return callApi('PATCH /editor/acts/{id}', { params, body: actChanges });
   });
 }
