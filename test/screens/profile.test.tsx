@@ -70,6 +70,36 @@ describe('Profile Editor', () => {
     expect(await screen.findByText('Find an advocate')).toBeVisible();
   });
 
+  describe.each([
+    ['Remove photo', 'photoUrl'],
+    ['Remove certificate', 'certificate'],
+  ] as const)('%s', (buttonName, field) => {
+    async function pressRemovalButton() {
+      const advocate = addAdvocate(standIn.state);
+      advocate.profile.photoUrl = '/photo';
+      advocate.profile.certificate = { fileUrl: '/certificate', fileType: 'pdf', sizeBytes: 1000 };
+      await renderApp({ signedInAs: advocate, screen: 'ProfileEditor' });
+      await pressControl(buttonName);
+      return advocate.profile;
+    }
+
+    test('keeps the file after Cancel', async () => {
+      const profile = await pressRemovalButton();
+
+      await pressControl('Cancel');
+
+      expect(profile[field]).not.toBeNull();
+    });
+
+    test('deletes the file after a confirmation', async () => {
+      const profile = await pressRemovalButton();
+
+      await pressControl('Remove');
+
+      await waitFor(() => expect(profile[field]).toBeNull());
+    });
+  });
+
   test('a denied photo permission shows a message', async () => {
     jest.mocked(services.pickers.pickPhoto).mockResolvedValue({ status: 'denied' });
     await renderEditor();

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { CertificateRow } from '../../../components/directory/CertificateRow';
 import { Button } from '../../../components/ui/Button';
 import { FieldCaption } from '../../../components/ui/FieldCaption';
-import { IconButton } from '../../../components/ui/IconButton';
 import { Column, Row } from '../../../components/ui/Stack';
 import { useSetProfileFile, type Certificate } from '../../../hooks/useOwnProfile';
 import { getErrorMessage } from '../../../services/api/ApiError';
 import { getServices } from '../../../services/registry';
 import { showError } from '../../../stores/feedbackStore';
+import { RemoveFileButton } from './RemoveFileButton';
 
 const CERTIFICATE_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/webp'];
 
@@ -33,11 +33,10 @@ export function CertificatePicker({
           <Column fill>
             <CertificateRow certificate={certificate} />
           </Column>
-          <IconButton
-            icon="trash-outline"
-            label={t('profile.removeCertificate')}
+          <RemoveFileButton
+            kind="certificate"
             disabled={isPending}
-            onPress={() => setCertificate(null)}
+            onRemove={() => setCertificate(null)}
           />
         </Row>
       ) : (

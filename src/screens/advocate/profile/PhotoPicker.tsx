@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
-import { IconButton } from '../../../components/ui/IconButton';
 import { ErrorNotice, Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Stack';
 import { useSetProfileFile, type Profile } from '../../../hooks/useOwnProfile';
 import { getServices } from '../../../services/registry';
 import { showError } from '../../../stores/feedbackStore';
+import { RemoveFileButton } from './RemoveFileButton';
 
 export function PhotoPicker({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
@@ -35,11 +35,10 @@ export function PhotoPicker({ profile }: { profile: Profile }): ReactElement {
           onPress={() => choosePhoto().catch(showError)}
         />
         {profile.photoUrl ? (
-          <IconButton
-            icon="trash-outline"
-            label={t('profile.removePhoto')}
+          <RemoveFileButton
+            kind="photo"
             disabled={setPhoto.isPending}
-            onPress={() => setPhoto.mutate(null)}
+            onRemove={() => setPhoto.mutate(null)}
           />
         ) : null}
       </Row>
