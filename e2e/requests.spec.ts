@@ -191,3 +191,18 @@ test("a removed conversation leaves nothing in the phone's storage", async ({ ap
   await expect(page.getByText('No requests yet')).toBeVisible();
   await expect.poll(readStorage).not.toContain(requestId);
 });
+
+test('the snackbar stays above a tall footer', async ({ app, api, page }) => {
+  const { requestId, advocate } = await createAcceptedRequest(api);
+  await app.open({ signedInAs: advocate, screen: 'RequestDetail', params: { requestId } });
+  await page.getByRole('button', { name: /^Block/ }).click();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Block' }).click();
+
+  const notice = page.getByText('You have blocked this person.');
+  const snackbar = page.getByRole('status').filter({ hasText: 'is blocked' });
+  await expect(async () => {
+    const { y, height } = (await snackbar.boundingBox())!;
+    expect(y + height).toBeLessThan((await notice.boundingBox())!.y);
+  }).toPass();
+});

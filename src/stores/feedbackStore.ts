@@ -30,12 +30,15 @@ interface Feedback {
   confirmation: (Confirmation & { onAnswer: (isConfirmed: boolean) => void }) | null;
   /** While a sheet or dialog is open, the screen behind it is hidden from screen readers. */
   openOverlayCount: number;
+  /** The height of the focused screen's footer, which the snackbar must not cover. */
+  footerHeight: number;
 }
 
 export const useFeedbackStore = create<Feedback>(() => ({
   snackbar: null,
   confirmation: null,
   openOverlayCount: 0,
+  footerHeight: 0,
 }));
 
 export function showSnackbar(snackbar: SnackbarMessage): void {
@@ -85,4 +88,8 @@ export function changeOverlayCount(increment: 1 | -1): void {
 
 export function useHasOverlay(): boolean {
   return useFeedbackStore((feedback) => feedback.openOverlayCount > 0);
+}
+
+export function setFooterHeight(footerHeight: number): void {
+  useFeedbackStore.setState({ footerHeight });
 }

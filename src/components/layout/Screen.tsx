@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 
 import { SPACING } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useInsets';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { setFooterHeight } from '../../stores/feedbackStore';
 import { Column } from '../ui/Stack';
 
 interface ScreenProps {
@@ -22,8 +24,20 @@ export function Screen({ background = 'background', children }: ScreenProps): Re
 
 /** Keeps a screen's main action in view, above the keyboard and the home indicator. */
 export function Footer({ children }: { children: ReactNode }): ReactElement {
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      setFooterHeight(height);
+      return (): void => setFooterHeight(0);
+    }, [height]),
+  );
+
   return (
-    <Column gap="sm" style={[useStyles().footer, { paddingBottom: useBottomInset() + SPACING.md }]}>
+    <Column
+      gap="sm"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[useStyles().footer, { paddingBottom: useBottomInset() + SPACING.md }]}
+    >
       {children}
     </Column>
   );

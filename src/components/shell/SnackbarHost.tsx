@@ -11,7 +11,7 @@ import { Touchable } from '../ui/Touchable';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
-/** Clears the tab bar and a screen's footer. */
+/** Clears the tab bar. */
 const BOTTOM_OFFSET = 88;
 
 // The snackbar is dark in both themes.
@@ -23,7 +23,8 @@ const KIND_ICONS = {
 export function SnackbarHost(): ReactElement | null {
   const styles = useStyles();
   const snackbar = useFeedbackStore((feedback) => feedback.snackbar);
-  const bottom = useBottomInset() + BOTTOM_OFFSET;
+  const footerHeight = useFeedbackStore((feedback) => feedback.footerHeight);
+  const bottom = Math.max(useBottomInset() + BOTTOM_OFFSET, footerHeight + SPACING.sm);
 
   useEffect(() => {
     if (!snackbar) return undefined;
