@@ -143,7 +143,7 @@ test('pasted text opens the preview', async ({ api, app, page }) => {
   await expect(page.getByRole('button', { name: 'Section 2, Covers' })).toBeVisible();
 });
 
-test('an editor loads a table of old and new sections', async ({ api, app, page }) => {
+test('an editor confirms a table whose acts are not in the library', async ({ api, app, page }) => {
   await app.open({ signedInAs: await api.getEditor(), screen: 'EditorMappings' });
 
   await chooseFile(
@@ -151,6 +151,7 @@ test('an editor loads a table of old and new sections', async ({ api, app, page 
     'Load a table',
     buildMappingFile('Old Roads Act 1901', 'New Roads Act 2021'),
   );
+  await page.getByRole('button', { name: 'Load anyway' }).click();
 
   await expect(page.getByText('1 row loaded')).toBeVisible();
 });
@@ -164,6 +165,7 @@ for (const [answer, expectedFileName] of [
     const file = buildMappingFile(`Old ${answer} Act 1901`, `New ${answer} Act 2021`);
     await app.open({ signedInAs: editor, screen: 'EditorMappings' });
     await chooseFile(page, 'Load a table', { ...file, name: 'first.csv' });
+    await page.getByRole('button', { name: 'Load anyway' }).click();
     await expect(page.getByText('1 row loaded')).toBeVisible();
     await chooseFile(page, 'Load a table', { ...file, name: 'second.csv' });
 
