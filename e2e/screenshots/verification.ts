@@ -96,6 +96,6 @@ scenario('revocation and erasure', async ({ app, page, logins, capture }) => {
   await page.getByRole('button', { name: 'Revoke and hide' }).click();
   await capture('revoke-invalid');
   await app.open({ screen: 'DeletionQueue' });
-  await page.getByRole('button', { name: 'Erase the data of' }).click();
+  await page.getByRole('button', { name: 'Erase the data of Kiran Thapa' }).click();
   await capture('erase-confirmation');
 });
