@@ -22,6 +22,7 @@ interface ActSummaryCardProps {
 export function ActSummaryCard({ act, edition, children }: ActSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isEditionOnly = edition && act.published;
   return (
     <Card>
       <AppText variant="heading">{act.fullTitle}</AppText>
@@ -36,12 +37,16 @@ export function ActSummaryCard({ act, edition, children }: ActSummaryCardProps):
         {act.status === 'repealed' && <Pill tone="warning" label={t('acts.status.repealed')} />}
         <ActDatePill asOfDate={act.asOfDate} />
       </Row>
-      <AppText color="textSecondary">{act.shortDescription || t('editorActs.detailsHint')}</AppText>
+      {!isEditionOnly && (
+        <AppText color="textSecondary">
+          {act.shortDescription || t('editorActs.detailsHint')}
+        </AppText>
+      )}
       <Button
         isCompact
         variant="tonal"
         icon="create-outline"
-        label={t(edition && act.published ? 'editorActs.editionDetails' : 'editorActs.details')}
+        label={t(isEditionOnly ? 'editorActs.editionDetails' : 'editorActs.details')}
         onPress={() => navigation.navigate('ActDetails', { actId: act.id, edition })}
       />
       {children}
