@@ -1,8 +1,20 @@
 import type { Page } from '@playwright/test';
+import type { TestApi } from '../dev/testApi';
+import type { AppDriver } from './support/appDriver';
 import { expect, test } from './support/fixtures';
 import { createAcceptedRequest, reachRequestLimit, sendMessage } from './support/requests';
 
 const MESSAGE_OF_25_CHARACTERS = 'The owner kept my deposit';
+
+async function openNewAdvocate(app: AppDriver, api: TestApi) {
+  const advocate = await api.createListedAdvocate();
+  await app.open({
+    signedInAs: await api.createAccount(),
+    screen: 'AdvocateDetail',
+    params: { accountId: advocate.account.id },
+  });
+  return advocate;
+}
 
 async function sendRequestFromDetail(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Send request' }).click();
@@ -122,12 +134,7 @@ test('a request that is edited after a lost response replaces its first version'
   api,
   page,
 }) => {
-  const advocate = await api.createListedAdvocate();
-  await app.open({
-    signedInAs: await api.createAccount(),
-    screen: 'AdvocateDetail',
-    params: { accountId: advocate.account.id },
-  });
+  const advocate = await openNewAdvocate(app, api);
   await sendRequestAndLoseResponse(page);
   await page.getByRole('textbox', { name: 'Subject' }).fill('Shop deposit');
   await page.getByRole('button', { name: 'Send request' }).click();
@@ -145,12 +152,7 @@ test('a request whose response is lost arrives once after a second tap', async (
   api,
   page,
 }) => {
-  const advocate = await api.createListedAdvocate();
-  await app.open({
-    signedInAs: await api.createAccount(),
-    screen: 'AdvocateDetail',
-    params: { accountId: advocate.account.id },
-  });
+  const advocate = await openNewAdvocate(app, api);
   await sendRequestAndLoseResponse(page);
 
   await page.getByRole('button', { name: 'Send request' }).click();

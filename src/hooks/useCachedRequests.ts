@@ -1,14 +1,9 @@
-import { notifyManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { queryClient } from '../services/api/queryClient';
+import { subscribeToCache } from '../services/api/queryClient';
 import { listCachedRequests } from '../services/requests/requestCopies';
 import type { ContactRequest } from './useRequests';
-
-function subscribeToCache(listener: () => void): () => void {
-  return queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener));
-}
 
 /** Lists every request that the phone has loaded, in a list or alone, most recently active first. */
 export function useCachedRequests(): ContactRequest[] {

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { compareDesc } from 'date-fns/compareDesc';
 
+import { listPageItems } from '../../hooks/usePagedQuery';
 import { saveDraft } from '../../stores/draftStore';
 import { showError } from '../../stores/feedbackStore';
 import { removeFromOutbox } from '../../stores/outboxStore';
@@ -32,15 +33,11 @@ function getCachedLists(): [QueryKey, RequestList | undefined][] {
   return queryClient.getQueriesData({ predicate: ({ queryKey }) => isListKey(queryKey) });
 }
 
-function listRows(list: RequestList | undefined): ContactRequest[] {
-  return list?.pages.flatMap((page) => page.items) ?? [];
-}
-
 function listCachedCopies(): ContactRequest[] {
   const details = queryClient.getQueriesData<ContactRequest>({ queryKey: DETAILS_KEY });
   return [
     ...details.flatMap(([, request]) => request ?? []),
-    ...getCachedLists().flatMap(([, list]) => listRows(list)),
+    ...getCachedLists().flatMap(([, list]) => listPageItems(list)),
   ];
 }
 
@@ -54,7 +51,7 @@ export function listCachedRequests(): ContactRequest[] {
 
 export function listCachedMessages(requestId: string): ItemOf<'GET /requests/{id}/messages'>[] {
   const data = queryClient.getQueryData<MessageList>(getMessagesKey(requestId));
-  return data?.pages.flatMap((page) => page.items) ?? [];
+  return listPageItems(data);
 }
 
 function updateLists(updateRows: (rows: ContactRequest[]) => ContactRequest[]): void {
@@ -114,7 +111,7 @@ function belongsToList(request: ContactRequest, queryKey: QueryKey): boolean {
  * `list` is ordered by activity, so it is complete for the time after its last loaded row.
  */
 function removeUnlistedCopies(queryKey: QueryKey, list: RequestList): void {
-  const rows = listRows(list);
+  const rows = listPageItems(list);
   const listedIds = new Set(rows.map(({ id }) => id));
   const boundary = list.pages.at(-1)?.nextCursor ? rows.at(-1)?.lastActivityAt : undefined;
   for (const request of listCachedCopies()) {
@@ -141,8 +138,8 @@ export function synchronizeCopies(event: QueryCacheNotifyEvent): void {
     replaceRows([action.data as ContactRequest]);
   } else if (action.type === 'success' && !action.manual && isListKey(queryKey)) {
     const list = action.data as RequestList;
-    replaceRows(listRows(list));
-    replaceDetails(listRows(list));
+    replaceRows(listPageItems(list));
+    replaceDetails(listPageItems(list));
     // Loading a further page does not reload the earlier ones.
     if (!query.state.fetchMeta?.fetchMore) removeUnlistedCopies(queryKey, list);
   }

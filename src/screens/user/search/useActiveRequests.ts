@@ -1,17 +1,12 @@
-import { notifyManager, type InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import { listPageItems } from '../../../hooks/usePagedQuery';
 import type { ContactRequest } from '../../../hooks/useRequests';
-import { queryClient } from '../../../services/api/queryClient';
+import { queryClient, subscribeToCache } from '../../../services/api/queryClient';
 import type { ResponseOf } from '../../../services/api/types';
 import { OWN_REQUESTS_KEY } from '../../../services/requests/queryKeys';
 import { isActive } from '../../../utils/requestState';
-
-/** The cache also emits events while components render, so `batchCalls` defers `onChange`. */
-function subscribeToCache(onChange: () => void): () => void {
-  return queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
-}
 
 /** Returns the active requests in the phone's copy of My requests. It fetches nothing. */
 export function useActiveRequests(): ContactRequest[] {
