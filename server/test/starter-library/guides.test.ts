@@ -1,10 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { builderDelayGuide } from '../../src/modules/starter-library/guides/builder-delay.js';
 import { divorceAndMaintenanceGuide } from '../../src/modules/starter-library/guides/divorce-and-maintenance.js';
-import {
-  GUIDE_TRANSLATIONS,
-  STARTER_GUIDES,
-} from '../../src/modules/starter-library/guides/index.js';
+import { GUIDE_TRANSLATIONS } from '../../src/modules/starter-library/guides/hindi/index.js';
+import { STARTER_GUIDES } from '../../src/modules/starter-library/guides/index.js';
 import { onlineFraudGuide } from '../../src/modules/starter-library/guides/online-fraud.js';
 import { rightToInformationGuide } from '../../src/modules/starter-library/guides/right-to-information.js';
 
@@ -36,13 +34,47 @@ it.each([
   expect(bodyMarkdown).toContain(expectedText);
 });
 
-function listNumbers(markdown: string) {
-  return markdown.match(/\d+/g)?.toSorted();
+it('translates every guide into Hindi once', () => {
+  expect(GUIDE_TRANSLATIONS.map(({ original }) => original)).toEqual(STARTER_GUIDES);
+});
+
+/** Sorts the matches of each line, because the word order of the two languages differs. */
+function listMatchesByLine(markdown: string, pattern: RegExp) {
+  return markdown.split('\n').map((line) => line.match(pattern)?.toSorted());
 }
 
-it.each(GUIDE_TRANSLATIONS)(
-  '$title has exactly the numbers of its original',
+function listQuantities(markdown: string, unitPattern: string) {
+  return listMatchesByLine(markdown, new RegExp(String.raw`\d+(?= ${unitPattern})`, 'g'));
+}
+
+const UNITS = [
+  { en: 'hour', hi: 'घंटे' },
+  { en: '(calendar )?day', hi: 'दिन' },
+  { en: 'working day', hi: 'कामकाजी दिन' },
+  { en: 'week', hi: 'हफ़्ता' },
+  { en: 'month', hi: '(महीना|महीने)' },
+  { en: 'year', hi: 'साल' },
+  { en: 'lakh', hi: 'लाख' },
+  { en: 'crore', hi: 'करोड़' },
+];
+
+describe.each(GUIDE_TRANSLATIONS)(
+  'the translation of $original.title',
   ({ bodyMarkdown, original }) => {
-    expect(listNumbers(bodyMarkdown)).toEqual(listNumbers(original.bodyMarkdown));
+    it.each([
+      ['numbers', /₹?\d+(?:,\d+)*[A-Z%]?/g],
+      ['link targets', /(?<=\]\()[^)]+/g],
+      ['heading, list and bold markers', /^## |^- |\*\*/g],
+    ])('has the %s of the original on each line', (_kind, pattern) => {
+      expect(listMatchesByLine(bodyMarkdown, pattern)).toEqual(
+        listMatchesByLine(original.bodyMarkdown, pattern),
+      );
+    });
+
+    it('gives each period and amount the unit of the original', () => {
+      expect(UNITS.map(({ hi }) => listQuantities(bodyMarkdown, hi))).toEqual(
+        UNITS.map(({ en }) => listQuantities(original.bodyMarkdown, en)),
+      );
+    });
   },
 );

@@ -21,8 +21,8 @@ async function getStoredGuide({ title }: GuideDefinition) {
 }
 
 describe('loadStarterLibrary', () => {
-  it('adds fifteen guides and twelve forms in two file types', () => {
-    expect(firstResult).toEqual({ newGuideCount: 15, newFormFileCount: 24 });
+  it('adds twelve guides in two languages and twelve forms in two file types', () => {
+    expect(firstResult).toEqual({ newGuideCount: 24, newFormFileCount: 24 });
   });
 
   it.each([

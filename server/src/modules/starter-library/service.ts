@@ -5,7 +5,9 @@ import { createBlog } from '../blogs/editor-service.js';
 import { createForm, type FormDependencies } from '../forms/editor-service.js';
 import { STARTER_FORMS } from './forms/index.js';
 import type { FormDefinition } from './forms/types.js';
-import { GUIDE_TRANSLATIONS, STARTER_GUIDES } from './guides/index.js';
+import { GUIDE_TRANSLATIONS } from './guides/hindi/index.js';
+import { STARTER_GUIDES } from './guides/index.js';
+import { HINDI_TAGS } from './guides/tags.js';
 import { renderDocx } from './render-docx.js';
 import { renderPdf } from './render-pdf.js';
 
@@ -51,7 +53,7 @@ export async function loadStarterLibrary({ db, storage }: FormDependencies): Pro
   const hindiGuides = GUIDE_TRANSLATIONS.map(({ original, ...texts }) => ({
     ...original,
     ...texts,
-    tags: ['हिन्दी'],
+    tags: original.tags.map((tag) => HINDI_TAGS[tag]),
   }));
   let newGuideCount = 0;
   for (const { forms, ...guide } of [...STARTER_GUIDES, ...hindiGuides]) {

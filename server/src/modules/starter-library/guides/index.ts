@@ -5,21 +5,12 @@ import { consumerComplaintGuide } from './consumer-complaint.js';
 import { divorceAndMaintenanceGuide } from './divorce-and-maintenance.js';
 import { domesticViolenceGuide } from './domestic-violence.js';
 import { firAndArrestGuide } from './fir-and-arrest.js';
-import { domesticViolenceTranslation } from './hindi/domestic-violence.js';
-import { firAndArrestTranslation } from './hindi/fir-and-arrest.js';
-import { onlineFraudTranslation } from './hindi/online-fraud.js';
 import { inheritanceGuide } from './inheritance.js';
 import { onlineFraudGuide } from './online-fraud.js';
 import { rightToInformationGuide } from './right-to-information.js';
 import { securityDepositGuide } from './security-deposit.js';
 import { unpaidSalaryGuide } from './unpaid-salary.js';
 import type { GuideDefinition } from './types.js';
-
-export const GUIDE_TRANSLATIONS = [
-  domesticViolenceTranslation,
-  firAndArrestTranslation,
-  onlineFraudTranslation,
-];
 
 export const STARTER_GUIDES: GuideDefinition[] = [
   bouncedChequeGuide,

@@ -26,7 +26,7 @@ At central authorities, the application costs **₹10** and copies cost **₹2**
 
 - **30 days** for the reply, or **48 hours** if someone's life or liberty is at stake. No reply counts as a refusal (section 7).
 - **5 days** for an office to pass your application to the right one.
-- **30 days** for your first appeal, from the reply or from the day it was due. It goes to a senior officer of the same authority, who has 30 days to decide, or at most 45 (section 19).
+- **30 days** for your first appeal, from the reply or from the day it was due. It goes to a senior officer of the same authority, who has 30 days to decide, or at most 45 days (section 19).
 - **90 days** for your second appeal, from the day the decision on the first appeal was due or the day you received it. It goes to the Central or State Information Commission (section 19).
 
 The Commission can fine an officer who delays without reasonable cause ₹250 a day, up to ₹25,000 (section 20).
