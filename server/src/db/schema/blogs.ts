@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -10,10 +10,16 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { LANGUAGES, type Language } from '../../lib/language.js';
 import type { PracticeAreaId } from '../../modules/reference-data/practice-areas.js';
 import { tsvector } from '../columns.js';
 import { accounts } from './accounts.js';
 import { legalForms } from './forms.js';
+
+/** A text with any Devanagari is Hindi. The expression has no parameter, so an index can match it. */
+export function isWrittenIn(value: SQLWrapper, language: Language): SQL<boolean> {
+  return sql`(${value} ${language === 'hi' ? sql`~` : sql`!~`} '[ऀ-ॿ]')`;
+}
 
 export const blogs = pgTable(
   'blogs',
@@ -37,6 +43,11 @@ export const blogs = pgTable(
     index('blogs_published_at_index')
       .on(table.publishedAt, table.id)
       .where(sql`${table.published}`),
+    ...LANGUAGES.map((language) =>
+      index(`blogs_${language}_first_index`)
+        .on(isWrittenIn(table.title, language), table.publishedAt, table.id)
+        .where(sql`${table.published}`),
+    ),
     index('blogs_updated_at_index').on(table.updatedAt, table.id),
     index('blogs_practice_area_index').on(table.practiceArea),
     index('blogs_search_vector_index').using('gin', table.searchVector),

@@ -1,0 +1,2 @@
+CREATE INDEX "blogs_en_first_index" ON "blogs" USING btree (("title" !~ '[ऀ-ॿ]'),"published_at","id") WHERE "blogs"."published";--> statement-breakpoint
+CREATE INDEX "blogs_hi_first_index" ON "blogs" USING btree (("title" ~ '[ऀ-ॿ]'),"published_at","id") WHERE "blogs"."published";
