@@ -13,6 +13,7 @@ import { Row } from '../../components/ui/Stack';
 import { SPACING } from '../../constants/theme';
 import { useOwnProfile } from '../../hooks/useOwnProfile';
 import { useReferenceData } from '../../hooks/useReferenceData';
+import { translatePresets } from '../../i18n/translatePresets';
 import type { ScreenProps } from '../../navigation/types';
 import { ContactFields } from './profile/ContactFields';
 import { EnrolmentFields } from './profile/EnrolmentFields';
@@ -66,7 +67,7 @@ function ProfileEditor({ profile, referenceData, onSubmitted }: ProfileEditorPro
           <Notice
             tone="error"
             title={t('profile.rejectionTitle')}
-            message={profile.rejectionReason}
+            message={translatePresets(profile.rejectionReason)}
           />
         ) : null}
         {FIELD_GROUPS.map(({ Fields }, index) => (

@@ -9,6 +9,7 @@ import { Column, Row } from '../../../components/ui/Stack';
 import { SPACING } from '../../../constants/theme';
 import type { Profile } from '../../../hooks/useOwnProfile';
 import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
+import { translatePresets } from '../../../i18n/translatePresets';
 import { formatDate } from '../../../utils/formatDate';
 
 const STEP_MARKERS = {
@@ -36,7 +37,11 @@ function getSubmissionStep({ submittedAt }: Profile, t: TFunction): Step {
 
 function getReviewStep({ status, verifiedAt, rejectionReason }: Profile, t: TFunction): Step {
   if (rejectionReason)
-    return { state: 'failed', title: t('profile.steps.checkRejected'), detail: rejectionReason };
+    return {
+      state: 'failed',
+      title: t('profile.steps.checkRejected'),
+      detail: translatePresets(rejectionReason),
+    };
   if (verifiedAt)
     return { state: 'done', title: t('profile.steps.checkDone'), detail: formatDate(verifiedAt) };
   return {

@@ -8,6 +8,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { Column } from '../../../components/ui/Stack';
 import type { ReportDetail } from '../../../hooks/useReports';
+import { translatePresets } from '../../../i18n/translatePresets';
 import { formatRecentDate } from '../../../utils/formatDate';
 
 /** Shows the conversation as the reporter saw it. */
@@ -21,7 +22,11 @@ export function EvidenceCard({ report }: { report: ReportDetail }): ReactElement
 
   const entries = [
     { senderSide: 'user', text: evidence.message, label: t('requests.detail.title') },
-    { senderSide: 'advocate', text: evidence.declineNote, label: t('requests.statuses.declined') },
+    {
+      senderSide: 'advocate',
+      text: translatePresets(evidence.declineNote ?? ''),
+      label: t('requests.statuses.declined'),
+    },
     ...evidence.messages.map((message) => ({
       ...message,
       label: formatRecentDate(message.createdAt),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/ui/Notice';
 import type { ProfileReview } from '../../../hooks/useVerification';
+import { translatePresets } from '../../../i18n/translatePresets';
 import { formatDate } from '../../../utils/formatDate';
 import { ProfileChanges } from './ProfileChanges';
 
@@ -22,7 +23,7 @@ export function DecisionHistory({ review }: { review: ProfileReview }): ReactEle
           tone={status === 'verified' ? 'neutral' : REFUSAL_TONES[action]}
           icon="close-circle-outline"
           title={t(`verification.${action}.decidedOn`, { date: formatDate(decidedAt) })}
-          message={reason}
+          message={translatePresets(reason)}
         />
       ))}
       {status === 'pending' && changesSinceRefusal?.length === 0 && (

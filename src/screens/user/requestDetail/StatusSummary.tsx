@@ -10,6 +10,7 @@ import { Column } from '../../../components/ui/Stack';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import type { ContactRequest } from '../../../hooks/useRequests';
+import { translatePresets } from '../../../i18n/translatePresets';
 import { formatDate } from '../../../utils/formatDate';
 
 function describeStatus(
@@ -40,7 +41,7 @@ export function StatusSummary({ request }: { request: ContactRequest }): ReactEl
             hasLinks
             variant={request.callerSide === 'user' ? 'received' : 'sent'}
             senderName={request.advocate.displayName}
-            text={request.declineNote}
+            text={translatePresets(request.declineNote)}
           />
         </Column>
       ) : null}
