@@ -51,8 +51,10 @@ export const acts = pgTable(
     notes: jsonb('notes').$type<string[]>().notNull().default([]),
     schedules: jsonb('schedules').$type<StoredSchedule[]>().notNull().default([]),
     sectionCount: integer('section_count').notNull().default(0),
-    /** Sections that an editor deleted since the last edition, which an import would restore. */
+    /** Sections that an editor deleted or renumbered, which an import would restore. */
     deletedNumberKeys: text('deleted_number_keys').array().notNull().default([]),
+    /** Title keys of the schedules that an editor deleted or renamed. */
+    deletedScheduleKeys: text('deleted_schedule_keys').array().notNull().default([]),
     /** Name keys of the acts that this act links to, whether or not they are in the library. */
     citedNameKeys: text('cited_name_keys').array().notNull().default([]),
     contentVersion: uuid('content_version').notNull().defaultRandom(),

@@ -1,0 +1,1 @@
+ALTER TABLE "acts" ADD COLUMN "deleted_schedule_keys" text[] DEFAULT '{}' NOT NULL;
