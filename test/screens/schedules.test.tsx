@@ -3,10 +3,9 @@ import { addAct } from '../../dev/standIn/actFactories';
 import { addAccount } from '../../dev/standIn/factories';
 import { startSession } from '../../src/stores/sessionStore';
 import { expectAccessibleControls } from '../support/accessibility';
+import { JUMP_FIELD } from '../support/acts';
 import { fillFields, pressControl } from '../support/interactions';
 import { renderApp, services, standIn } from '../support/renderApp';
-
-const JUMP_FIELD = 'Go to a number or heading';
 
 const TEXTS_BY_TITLE = {
   'Order VII - Plaint': '10. Return.\nIt is returned.\n11. Rejection of plaint.\nIt is rejected.',
