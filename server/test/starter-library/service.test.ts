@@ -4,9 +4,13 @@ import { getOnlyRow } from '../../src/db/rows.js';
 import { blogs } from '../../src/db/schema/blogs.js';
 import { legalForms } from '../../src/db/schema/forms.js';
 import { getEditorBlog, updateBlog } from '../../src/modules/blogs/editor-service.js';
+import { updateForm } from '../../src/modules/forms/editor-service.js';
 import { bailGuide } from '../../src/modules/starter-library/guides/bail.js';
 import { bouncedChequeGuide } from '../../src/modules/starter-library/guides/bounced-cheque.js';
-import type { GuideDefinition } from '../../src/modules/starter-library/guides/types.js';
+import { bailTranslation } from '../../src/modules/starter-library/guides/hindi/bail.js';
+import { firAndArrestTranslation } from '../../src/modules/starter-library/guides/hindi/fir-and-arrest.js';
+import { onlineFraudTranslation } from '../../src/modules/starter-library/guides/hindi/online-fraud.js';
+import { inheritanceGuide } from '../../src/modules/starter-library/guides/inheritance.js';
 import { loadStarterLibrary } from '../../src/modules/starter-library/service.js';
 import { createEditor } from '../support/accounts.js';
 import { createAct } from '../support/acts.js';
@@ -15,7 +19,7 @@ import { createTestApp } from '../support/app.js';
 const app = await createTestApp();
 const firstResult = await loadStarterLibrary(app);
 
-async function getStoredGuide({ title }: GuideDefinition) {
+async function getStoredGuide({ title }: { title: string }) {
   const { id } = getOnlyRow(await app.db.select().from(blogs).where(eq(blogs.title, title)));
   return getEditorBlog(app.db, id);
 }
@@ -63,6 +67,17 @@ describe('loadStarterLibrary', () => {
     expect(sectionLinks[0]).toMatchObject({ sectionNumber: '138', section: { actId: act.id } });
   });
 
+  it('gives a translation the area, forms and sections of its original, and its tags in Hindi', async () => {
+    const { practiceArea, forms, sectionLinks } = await getStoredGuide(bailGuide);
+
+    expect(await getStoredGuide(bailTranslation)).toMatchObject({
+      practiceArea,
+      forms,
+      sectionLinks,
+      tags: ['पुलिस'],
+    });
+  });
+
   it('adds nothing on a second run', async () => {
     expect(await loadStarterLibrary(app)).toEqual({ newGuideCount: 0, newFormFileCount: 0 });
   });
@@ -74,6 +89,52 @@ describe('loadStarterLibrary', () => {
     await loadStarterLibrary(app);
 
     expect(await getStoredGuide(bailGuide)).toMatchObject({ id, bodyMarkdown: 'Corrected text.' });
+  });
+
+  it('does not add a renamed guide again', async () => {
+    const editor = await createEditor(app);
+    const { id } = await getStoredGuide(inheritanceGuide);
+    await updateBlog(app.db, editor.id, id, { title: 'Who inherits' });
+
+    expect(await loadStarterLibrary(app)).toMatchObject({ newGuideCount: 0 });
+  });
+
+  it('does not add a renamed form again', async () => {
+    const editor = await createEditor(app);
+    for (const { id, title } of (await getStoredGuide(bailGuide)).forms) {
+      await updateForm(app, editor.id, id, { title: `Delhi: ${title}` });
+    }
+
+    expect(await loadStarterLibrary(app)).toMatchObject({ newFormFileCount: 0 });
+  });
+
+  it('replaces the tag that 1.1.0 stored, and keeps the text and publication of the guide', async () => {
+    const { id } = await getStoredGuide(firAndArrestTranslation);
+    const editedGuide = await updateBlog(app.db, null, id, {
+      tags: ['हिन्दी'],
+      bodyMarkdown: 'सुधारा हुआ लेख।',
+      awaitingReview: false,
+      published: true,
+    });
+
+    await loadStarterLibrary(app);
+
+    expect(await getStoredGuide(firAndArrestTranslation)).toEqual({
+      ...editedGuide,
+      tags: ['पुलिस', 'सुरक्षा'],
+      revision: editedGuide.revision + 1,
+      updatedAt: expect.any(Date),
+    });
+  });
+
+  it('keeps tags that an editor changed after 1.1.0 stored them', async () => {
+    const { id } = await getStoredGuide(onlineFraudTranslation);
+    const tags = ['हिन्दी', 'ठगी'];
+    await updateBlog(app.db, null, id, { tags });
+
+    await loadStarterLibrary(app);
+
+    expect(await getStoredGuide(onlineFraudTranslation)).toMatchObject({ tags });
   });
 
   it('adds only the missing items after an incomplete run', async () => {

@@ -120,7 +120,10 @@ export async function createForm(
 }
 
 /** A form's PDF and DOCX have the same title. */
-function formatAuditTitle({ title, fileType }: EditorForm): string {
+export function formatAuditTitle({
+  title,
+  fileType,
+}: Pick<EditorForm, 'title' | 'fileType'>): string {
   return `${title} (${fileType.toUpperCase()})`;
 }
 
