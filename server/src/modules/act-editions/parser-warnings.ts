@@ -1,4 +1,5 @@
 import { createActWarning } from '../act-parsing/draft.js';
+import { checkNumbering } from '../act-parsing/review/checks.js';
 import { listRepeatedSchedules } from '../act-parsing/review/source-checks.js';
 import type { ParsedAct, ParseWarningCode } from '../act-parsing/schemas.js';
 import type { EditorSection } from '../acts/editor-schemas.js';
@@ -25,21 +26,19 @@ export function findSectionByNumber(
   return copies.find(({ text }) => text !== '') ?? copies[0];
 }
 
-function listMissingNumbers(warnings: { code: string; sectionNumber: string | null }[]): string[] {
-  return warnings.flatMap(({ code, sectionNumber }) =>
-    code === 'missing_section' ? (sectionNumber ?? []) : [],
-  );
-}
-
 function recheckSections(
   { sections, warnings }: EditionContent,
   unitName: ParsedAct['unitName'],
 ): LocalizedWarning[] {
+  const numbers = sections.map(({ number }) => number);
+  const missingNumbers = warnings.flatMap(({ code, sectionNumber }) =>
+    code === 'missing_section' ? (sectionNumber ?? []) : [],
+  );
   // A missing section that leaves no gap is known only from the source's Arrangement of Sections.
-  const gapNumbers = listMissingNumbers(listSectionWarnings(sections, unitName));
+  const gapNumbers = checkNumbering(numbers).map(({ number }) => number);
   const listedNumbers = [
-    ...sections.map(({ number }) => number),
-    ...listMissingNumbers(warnings).filter((number) => !gapNumbers.includes(number)),
+    ...numbers,
+    ...missingNumbers.filter((number) => !gapNumbers.includes(number)),
   ];
   return listSectionWarnings(sections, unitName, listedNumbers).filter(({ code }) =>
     RECHECKED_CODES.includes(code),

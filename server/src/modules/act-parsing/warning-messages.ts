@@ -42,6 +42,14 @@ export const sectionWarningMessages = {
   }),
 };
 
+/** The `missing_section` message for a `range` such as "12–40". */
+export function formatMissingRange(range: string, unit: UnitWords): LocalizedText {
+  return {
+    en: `${unit.label}s ${range} were not found, although the contents or the numbering call for them.`,
+    hi: `${unit.hi} ${range} पाठ में नहीं हैं, जबकि विषय-सूची या क्रम के हिसाब से इन्हें होना चाहिए।`,
+  };
+}
+
 /** Each message takes the warning's subject, such as a page list or a column name. */
 export const actWarningMessages = {
   missing_labels: (numbers: string): LocalizedText => ({

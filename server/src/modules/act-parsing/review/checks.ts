@@ -6,7 +6,7 @@ import {
   isRegularNumber,
   normalizeSectionNumber,
 } from '../section-number.js';
-import { sectionWarningMessages, UNIT_WORDS } from '../warning-messages.js';
+import { formatMissingRange, sectionWarningMessages, UNIT_WORDS } from '../warning-messages.js';
 
 export interface SectionWarning extends DraftWarning {
   /** The index of the section among those checked; null if the section is missing. */
@@ -16,7 +16,7 @@ export interface SectionWarning extends DraftWarning {
 interface Defect {
   code: keyof typeof sectionWarningMessages;
   number: string;
-  /** Replaces `number` in the message. */
+  /** Set if several consecutive numbers are missing, starting at `number`. */
   range?: string;
   index?: number;
 }
@@ -25,7 +25,7 @@ const MIN_REPEATED_TEXT_LENGTH = 150;
 const LETTERED_OPENING = /(?<=(?:^|[a-z]{3}\.|\]) ?\[?)\d+-?[A-Z]{1,3}(?=\.? \[?[A-Z][a-z])/gm;
 
 /** Reports a run of absent numbers once, as "12–40". */
-function checkNumbering(numbers: string[]): Defect[] {
+export function checkNumbering(numbers: string[]): Defect[] {
   const bases = [...new Set(numbers.filter(isRegularNumber).map(getBaseNumber))].sort(
     (first, second) => first - second,
   );
@@ -33,7 +33,7 @@ function checkNumbering(numbers: string[]): Defect[] {
     const firstAbsent = (bases[index - 1] ?? 0) + 1;
     const lastAbsent = numbers.includes(`${base}`) ? base - 1 : base;
     if (firstAbsent > lastAbsent) return [];
-    const range = firstAbsent === lastAbsent ? `${firstAbsent}` : `${firstAbsent}–${lastAbsent}`;
+    const range = firstAbsent === lastAbsent ? undefined : `${firstAbsent}–${lastAbsent}`;
     return [{ code: 'missing_section', number: `${firstAbsent}`, range }];
   });
 }
@@ -111,6 +111,8 @@ export function checkSections(
       code,
       sectionNumber: number,
       sectionIndex: index ?? null,
-      localizedMessage: sectionWarningMessages[code](range ?? number, UNIT_WORDS[unitName]),
+      localizedMessage: range
+        ? formatMissingRange(range, UNIT_WORDS[unitName])
+        : sectionWarningMessages[code](number, UNIT_WORDS[unitName]),
     }));
 }
