@@ -8,18 +8,30 @@ import {
 
 const MAX_POSITION_COUNT = 50;
 
-export interface ReadingPosition {
+interface ActPosition {
   actId: string;
   actTitle: string;
+  /** How far through the act's sections, or its schedules, the text is, from 0 to 1. */
+  fraction: number;
+}
+
+interface SectionPosition extends ActPosition {
   unitName: Act['unitName'];
   sectionId: string;
   number: string;
   heading: string;
-  /** How far through the act the section is, from 0 to 1. */
-  fraction: number;
 }
 
-/** The last section read in each act, most recent first. */
+interface SchedulePosition extends ActPosition {
+  scheduleIndex: number;
+  scheduleTitle: string;
+  /** The rule or row at which the schedule was opened. */
+  paragraphIndex?: number | null;
+}
+
+export type ReadingPosition = SectionPosition | SchedulePosition;
+
+/** The last section or schedule read in each act, most recent first. */
 export const useReadingPositionStore = createAccountStore<{ positions: ReadingPosition[] }>({
   name: 'readingPositions',
   version: 1,

@@ -17,13 +17,20 @@ interface ContinueReadingCardProps {
 export function ContinueReadingCard({ position, caption }: ContinueReadingCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { actId, actTitle, sectionId, number } = position;
-  const title = formatSectionTitle(position.unitName, number, position.heading);
+  const isSection = 'sectionId' in position;
+  const title = isSection
+    ? formatSectionTitle(position.unitName, position.number, position.heading)
+    : position.scheduleTitle;
+
+  function openPosition(): void {
+    const { actId, actTitle } = position;
+    if (isSection)
+      navigation.navigate('SectionReader', { actId, actTitle, sectionId: position.sectionId });
+    else navigation.navigate('ScheduleReader', position);
+  }
+
   return (
-    <PressableCard
-      label={`${t('acts.continueReading')}: ${title}`}
-      onPress={() => navigation.navigate('SectionReader', { actId, actTitle, sectionId })}
-    >
+    <PressableCard label={`${t('acts.continueReading')}: ${title}`} onPress={openPosition}>
       <Column>
         <AppText variant="caption" color="textSecondary">
           {caption}

@@ -13,11 +13,12 @@ type SectionAddress = ActAddress & { sectionId: string };
 type TextTarget = { paragraphIndex?: number | null };
 
 export type ReaderParams = {
-  /** `currentKey` is the entry being read. A new `visitId` clears the query and shows that entry. */
-  ActContents: ActAddress & { currentKey?: string; visitId?: string };
+  /** `currentKey` is the entry that the reader on the screen below shows. */
+  ActContents: ActAddress & { currentKey?: string };
   /** Every part of `provision` ("351(2), 351(3)") is marked. */
   SectionReader: { provision?: string } & SectionAddress & TextTarget;
-  ScheduleReader: ActAddress & { scheduleIndex: number } & TextTarget;
+  /** `scheduleTitle` finds the schedule again if a later edition has changed its index. */
+  ScheduleReader: ActAddress & { scheduleIndex: number; scheduleTitle?: string } & TextTarget;
   CompareSections: { old: SectionAddress; new: SectionAddress };
   /** Without `actId`, it finds in every saved act. */
   FindInActs: { actId?: string; searchText?: string };

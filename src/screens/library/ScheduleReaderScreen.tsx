@@ -1,4 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActPills } from '../../components/acts/ActPills';
@@ -10,8 +11,9 @@ import { Column } from '../../components/ui/Stack';
 import { useAct, useSavedActRefresh, useSchedule } from '../../hooks/useActs';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { buildDeepLink } from '../../navigation/deepLinks';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps, StackParams } from '../../navigation/types';
 import type { ActOutline, Schedule } from '../../services/acts/types';
+import { recordReadingPosition } from '../../stores/readingStore';
 import { getScheduleKey } from '../../utils/actContents';
 import { formatScheduleName } from '../../utils/formatCitation';
 import { listScheduleParagraphs } from '../../utils/scheduleParagraphs';
@@ -26,20 +28,40 @@ import { useReaderNavigation } from './acts/useReaderNavigation';
 interface ScheduleReaderProps extends ScreenProps<'ScheduleReader'> {
   outline: ActOutline;
   schedule: Schedule;
+  scheduleIndex: number;
+}
+
+/** Returns -1 if the act no longer has a schedule with `scheduleTitle`. */
+function findScheduleIndex(
+  titles: string[],
+  { scheduleIndex, scheduleTitle }: StackParams['ScheduleReader'],
+): number {
+  const hasMoved = scheduleTitle !== undefined && titles[scheduleIndex] !== scheduleTitle;
+  return hasMoved ? titles.indexOf(scheduleTitle) : scheduleIndex;
 }
 
 function ScheduleReader({
   outline,
   schedule,
+  scheduleIndex,
   navigation,
   route,
 }: ScheduleReaderProps): ReactElement {
   const { openContents } = useReaderNavigation();
   const { act, scheduleTitles } = outline;
-  const { actId, scheduleIndex, paragraphIndex } = route.params;
+  const { id: actId, fullTitle: actTitle } = act;
+  const { paragraphIndex } = route.params;
   const { title, amendmentNotes } = schedule;
   const paragraphs = useMemo(() => listScheduleParagraphs(schedule), [schedule]);
+  const fraction = (scheduleIndex + 1) / scheduleTitles.length;
+  const isFocused = useIsFocused();
+
   useAnnouncement(title);
+  useEffect(() => {
+    if (!isFocused) return;
+    const location = { scheduleIndex, scheduleTitle: title, paragraphIndex };
+    void recordReadingPosition({ actId, actTitle, fraction, ...location });
+  }, [isFocused, actId, actTitle, fraction, scheduleIndex, title, paragraphIndex]);
 
   const heading = (
     <Column gap="md">
@@ -58,7 +80,7 @@ function ScheduleReader({
       textKey={getScheduleKey(scheduleIndex)}
       link={buildDeepLink({ name: 'ActContents', params: { actId } })}
       getQuotation={(index) => quoteSchedulePart(act, title, paragraphs, index)}
-      fraction={(scheduleIndex + 1) / scheduleTitles.length}
+      fraction={fraction}
       targetIndex={paragraphIndex}
       paragraphs={paragraphs}
       heading={heading}
@@ -67,7 +89,13 @@ function ScheduleReader({
         <ReaderPager
           index={scheduleIndex}
           getName={(index) => scheduleTitles[index] && formatScheduleName(scheduleTitles[index])}
-          onOpen={(index) => navigation.setParams({ scheduleIndex: index, paragraphIndex: null })}
+          onOpen={(index) =>
+            navigation.setParams({
+              scheduleIndex: index,
+              scheduleTitle: undefined,
+              paragraphIndex: null,
+            })
+          }
           onOpenContents={() => openContents(actId, getScheduleKey(scheduleIndex))}
         />
       }
@@ -77,14 +105,23 @@ function ScheduleReader({
 
 export function ScheduleReaderScreen(props: ScreenProps<'ScheduleReader'>): ReactElement {
   const { t } = useTranslation();
-  const { actId, actTitle, scheduleIndex } = props.route.params;
+  const { actId, actTitle } = props.route.params;
   const act = useAct(actId);
-  const schedule = useSchedule(act.data, scheduleIndex);
+  const scheduleIndex = findScheduleIndex(act.data?.scheduleTitles ?? [], props.route.params);
+  const isMissing = scheduleIndex < 0;
+  const schedule = useSchedule(isMissing ? undefined : act.data, scheduleIndex);
   useSavedActRefresh();
 
   const title = t('acts.schedules');
   if (!act.data) return <ActPlaceholder title={title} actTitle={actTitle} query={act} />;
-  if (schedule.data === undefined) return <PlaceholderScreen title={title} query={schedule} />;
-  if (!schedule.data) return <MissingText act={act.data.act} />;
-  return <ScheduleReader {...props} outline={act.data} schedule={schedule.data} />;
+  if (isMissing || schedule.data === null) return <MissingText act={act.data.act} />;
+  if (!schedule.data) return <PlaceholderScreen title={title} query={schedule} />;
+  return (
+    <ScheduleReader
+      {...props}
+      outline={act.data}
+      schedule={schedule.data}
+      scheduleIndex={scheduleIndex}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,11 +36,13 @@ function SectionReader({ outline, section, navigation, route }: SectionReaderPro
   const sectionIndex = sections.findIndex(({ id }) => id === sectionId);
   const fraction = (sectionIndex + 1) / sections.length;
   const link = buildDeepLink({ name: 'SectionReader', params: { actId, sectionId } });
+  const isFocused = useIsFocused();
 
   useAnnouncement(heading);
   useEffect(() => {
+    if (!isFocused) return;
     void recordReadingPosition({ actId, actTitle, unitName, sectionId, number, heading, fraction });
-  }, [actId, actTitle, unitName, sectionId, number, heading, fraction]);
+  }, [isFocused, actId, actTitle, unitName, sectionId, number, heading, fraction]);
 
   return (
     <ReaderFrame
