@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { addAct } from '../../dev/standIn/actFactories';
 import { addAccount } from '../../dev/standIn/factories';
+import { navigationRef } from '../../src/navigation/actions';
 import { startSession } from '../../src/stores/sessionStore';
 import { expectAccessibleControls } from '../support/accessibility';
 import { JUMP_FIELD, renderSection } from '../support/acts';
@@ -56,4 +57,40 @@ test('a removed section offers the contents', async () => {
   await pressControl('Contents');
 
   expect(await screen.findByText('Short title')).toBeVisible();
+});
+
+describe('opened from a section', () => {
+  beforeEach(async () => {
+    const schedules = [{ title: 'The Schedule', text: 'Form of notice', amendmentNotes: [] }];
+    const { act } = addAct(standIn.state, { schedules });
+    await renderApp({ screen: 'ActContents', params: { actId: act.id } });
+    await pressControl('Section 1, Short title');
+    await pressControl('Contents');
+  });
+
+  test('Back returns to that section', async () => {
+    await pressControl('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Short title' })).toBeVisible();
+  });
+
+  test.each([
+    ['Return of deposit', 'SectionReader'],
+    ['The Schedule', 'ScheduleReader'],
+  ])('choosing "%s" replaces that section', async (heading, expectedScreen) => {
+    await pressControl(new RegExp(heading));
+
+    expect(await screen.findByRole('heading', { name: heading })).toBeVisible();
+    const screenNames = navigationRef.getRootState().routes.map(({ name }) => name);
+    expect(screenNames).toEqual(['Home', 'ActContents', expectedScreen]);
+  });
+});
+
+test('Back from Contents returns to a section that a link opened', async () => {
+  await renderSection(addAct(standIn.state));
+  await pressControl('Contents');
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Short title' })).toBeVisible();
 });

@@ -29,6 +29,7 @@ import { ActPlaceholder } from './acts/ActPlaceholder';
 import { ContentsRow } from './acts/ContentsRow';
 import { FindButton } from './acts/FindButton';
 import { useInitialScroll } from './acts/useInitialScroll';
+import { useReaderNavigation } from './acts/useReaderNavigation';
 
 /** A longer act opens as a list of collapsed chapters. */
 const MAX_SECTIONS_EXPANDED = 60;
@@ -36,6 +37,7 @@ const MAX_SECTIONS_EXPANDED = 60;
 function ActContents({ copy, currentKey }: { copy: ActCopy; currentKey?: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { openContentsEntry } = useReaderNavigation();
   const [searchText, setSearchText] = useState('');
   const [expansionByFirstSection, setExpansion] = useState<Record<number, boolean>>({});
   const scheduleParts = useScheduleParts(copy, searchText);
@@ -68,10 +70,10 @@ function ActContents({ copy, currentKey }: { copy: ActCopy; currentKey?: string 
   async function jumpToCitation(text: string): Promise<void> {
     const section = findSectionByNumber(copy, text);
     if (section)
-      return navigation.navigate('SectionReader', { actId: act.id, sectionId: section.id });
+      return openContentsEntry('SectionReader', { actId: act.id, sectionId: section.id });
     const [part, otherPart] = await findScheduleParts(copy, text);
     if (part && !otherPart)
-      navigation.navigate('ScheduleReader', { actId: act.id, ...locatePart(part) });
+      openContentsEntry('ScheduleReader', { actId: act.id, ...locatePart(part) });
   }
 
   return (
@@ -101,7 +103,9 @@ function ActContents({ copy, currentKey }: { copy: ActCopy; currentKey?: string 
             onToggleChapter={toggleChapter}
           />
         )}
-        ListHeaderComponent={searchText ? null : <ActOverview act={act} />}
+        ListHeaderComponent={
+          searchText ? null : <ActOverview act={act} showsPosition={!currentKey} />
+        }
         ListEmptyComponent={
           scheduleParts.data ? (
             <StateCard
@@ -124,12 +128,12 @@ function ActContents({ copy, currentKey }: { copy: ActCopy; currentKey?: string 
 
 export function ActContentsScreen({ route }: ScreenProps<'ActContents'>): ReactElement {
   const { t } = useTranslation();
-  const { actId, actTitle, currentKey, visitId } = route.params;
+  const { actId, actTitle, currentKey } = route.params;
   const query = useAct(actId);
   useSavedActRefresh();
   if (!query.data)
     return <ActPlaceholder actTitle={actTitle} title={t('acts.contents')} query={query} />;
-  return <ActContents key={visitId ?? actId} copy={query.data} currentKey={currentKey} />;
+  return <ActContents key={actId} copy={query.data} currentKey={currentKey} />;
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,13 @@ import type { Act } from '../../../services/acts/types';
 import { useReadingPositionStore } from '../../../stores/readingStore';
 import { NoteList } from './NoteList';
 
-export function ActOverview({ act }: { act: Act }): ReactElement {
+interface ActOverviewProps {
+  act: Act;
+  /** Offers Continue reading. */
+  showsPosition: boolean;
+}
+
+export function ActOverview({ act, showsPosition }: ActOverviewProps): ReactElement {
   const { t } = useTranslation();
   const position = useReadingPositionStore((state) =>
     state.positions.find(({ actId }) => actId === act.id),
@@ -48,7 +54,9 @@ export function ActOverview({ act }: { act: Act }): ReactElement {
           </Disclosure>
         ) : null}
       </Card>
-      {position && <ContinueReadingCard position={position} caption={t('acts.continueReading')} />}
+      {showsPosition && position && (
+        <ContinueReadingCard position={position} caption={t('acts.continueReading')} />
+      )}
     </Column>
   );
 }

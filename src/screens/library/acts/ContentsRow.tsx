@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { Pill } from '../../../components/ui/Pill';
 import { SPACING } from '../../../constants/theme';
 import type { Act } from '../../../services/acts/types';
 import type { Chapter, ContentsEntry } from '../../../utils/actContents';
+import { useReaderNavigation } from './useReaderNavigation';
 
 interface ContentsRowProps {
   act: Act;
@@ -24,7 +24,7 @@ export function ContentsRow({
   onToggleChapter,
 }: ContentsRowProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { openContentsEntry } = useReaderNavigation();
 
   if (entry.kind === 'section') {
     const address = { actId: act.id, sectionId: entry.section.id };
@@ -32,7 +32,7 @@ export function ContentsRow({
       <SectionRow
         unitName={act.unitName}
         section={entry.section}
-        onPress={() => navigation.navigate('SectionReader', address)}
+        onPress={() => openContentsEntry('SectionReader', address)}
       >
         {isCurrent && <Pill tone="primary" label={t('acts.current')} />}
       </SectionRow>
@@ -54,7 +54,7 @@ export function ContentsRow({
           title={entry.title}
           subtitle={isCurrent ? t('acts.current') : entry.subtitle}
           onPress={() =>
-            navigation.navigate('ScheduleReader', {
+            openContentsEntry('ScheduleReader', {
               actId: act.id,
               scheduleIndex: entry.scheduleIndex,
               paragraphIndex: entry.paragraphIndex,

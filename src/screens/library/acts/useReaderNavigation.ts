@@ -1,12 +1,16 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 
 import type { StackParams } from '../../../navigation/types';
+
+type ReaderName = 'SectionReader' | 'ScheduleReader';
 
 interface ReaderNavigation {
   /** Goes back if the screen below shows that section, so that round trips do not grow the stack. */
   openSection: (params: StackParams['SectionReader']) => void;
+  /** Opens the contents above the reader, so that Back returns to its text. */
   openContents: (actId: string, currentKey: string) => void;
+  /** Contents that a reader opened close, and the entry replaces that reader. */
+  openContentsEntry: <Name extends ReaderName>(name: Name, params: StackParams[Name]) => void;
 }
 
 export function useReaderNavigation(): ReaderNavigation {
@@ -25,10 +29,17 @@ export function useReaderNavigation(): ReaderNavigation {
   }
 
   function openContents(actId: string, currentKey: string): void {
-    navigation.dispatch(
-      StackActions.popTo('ActContents', { actId, currentKey, visitId: randomUUID() }),
-    );
+    navigation.dispatch(StackActions.push('ActContents', { actId, currentKey }));
   }
 
-  return { openSection, openContents };
+  function openContentsEntry<Name extends ReaderName>(name: Name, params: StackParams[Name]): void {
+    const { key: stackKey, routes = [] } = navigation.getState() ?? {};
+    const isAboveReader = 'currentKey' in (routes.at(-1)?.params ?? {});
+    if (!isAboveReader) return navigation.dispatch(CommonActions.navigate(name, params));
+    const source = routes.at(-2)?.key;
+    navigation.dispatch({ ...StackActions.replace(name, params), source, target: stackKey });
+    navigation.goBack();
+  }
+
+  return { openSection, openContents, openContentsEntry };
 }
