@@ -158,6 +158,21 @@ scenario('sent request', async ({ app, api, page, capture }) => {
   await capture('sent-erased');
 });
 
+scenario('preset decline note', async ({ app, api, page, capture }) => {
+  const { requestId, user, advocate } = await createRequest(api);
+  const target = { screen: 'RequestDetail', params: { requestId } } as const;
+  await app.open({ signedInAs: advocate, ...target });
+  await page.getByRole('button', { name: 'Decline' }).click();
+  await page.getByRole('checkbox', { name: 'No time now' }).click();
+  await page.getByRole('checkbox', { name: 'Legal aid' }).click();
+  await page.getByRole('button', { name: 'Decline request' }).click();
+  await expect(page.getByText('Your note')).toBeVisible();
+
+  await app.open({ signedInAs: user, language: 'hi', ...target });
+  await page.getByText('अभी नया मामला लेना').scrollIntoViewIfNeeded();
+  await capture('sent-declined-hindi', ALL_SIZES);
+});
+
 scenario('earlier request', async ({ app, api, page, capture }) => {
   const { user, advocate } = await createRequest(api);
   await app.open({

@@ -14,6 +14,12 @@ function pairPresetTexts<Id extends string>(
 const PRESET_TEXTS = [
   ...pairPresetTexts(en.requests.decline.presets, hi.requests.decline.presets),
   ...pairPresetTexts(en.verification.commonReasons, hi.verification.commonReasons),
+  // Stored notes can have the Hindi wording of version 1.0.0.
+  { en: en.requests.decline.presets.area.text, hi: 'ऐसे मामले मेरे कार्यक्षेत्र में नहीं आते।' },
+  {
+    en: en.requests.decline.presets.legalAid.text,
+    hi: 'मुफ़्त कानूनी सहायता के बारे में पूछने के लिए 15100 पर कॉल करें।',
+  },
 ];
 
 /**
