@@ -1,9 +1,10 @@
 import { readScheduleCitation } from '../../server/src/shared/schedule-citation';
+import { normalizeCitation } from '../../server/src/shared/text-normalization';
 import type { CitedPart } from '../services/acts/citedSchedules';
 import type { ActOutline, SectionEntry } from '../services/acts/types';
 import { convertDevanagariDigits } from './convertDevanagariDigits';
 import { formatSchedulePart } from './formatCitation';
-import { createWordTest, normalizeCitation, splitWords } from './wordMatching';
+import { createWordTest, splitWords } from './wordMatching';
 
 export type Chapter = ActOutline['chapters'][number];
 

@@ -1,12 +1,12 @@
 import { toNumberKey } from '../../server/src/shared/find-citations';
 import { joinNameKey, splitNameWords } from '../../server/src/shared/name-keys';
+import { normalizeCitation } from '../../server/src/shared/text-normalization';
 import {
   readTypedCitation,
   splitCitedActs,
   type CitationReading,
 } from '../../server/src/shared/typed-citation';
 import type { Act } from '../services/acts/types';
-import { normalizeCitation } from './wordMatching';
 
 export type ActNames = Pick<Act, 'name' | 'shortNames' | 'unitName'> & { year?: number };
 

@@ -1,5 +1,5 @@
 import { joinTableCells } from '../../server/src/shared/schedule-parts';
-import { convertDevanagariDigits } from './convertDevanagariDigits';
+import { normalizeSearchText } from '../../server/src/shared/text-normalization';
 import type { TextRange } from './textRanges';
 
 const SNIPPET_LEAD = 50;
@@ -8,20 +8,8 @@ const SNIPPET_LENGTH = 180;
 /** Latin letters, digits, and Devanagari without its full stops. */
 const WORD_CHARACTER = '[a-z0-9\\u0900-\\u0963\\u0966-\\u097F]';
 
-function normalizeText(text: string): string {
-  return text
-    .normalize()
-    .toLowerCase()
-    .replace(/\u200C|\u200D/g, '');
-}
-
-/** Returns `text` in the form that the citation grammar reads. */
-export function normalizeCitation(text: string): string {
-  return convertDevanagariDigits(normalizeText(text)).replace(/\s+/g, ' ');
-}
-
 export function splitWords(text: string): string[] {
-  return normalizeText(text).match(new RegExp(`${WORD_CHARACTER}+`, 'g')) ?? [];
+  return normalizeSearchText(text).match(new RegExp(`${WORD_CHARACTER}+`, 'g')) ?? [];
 }
 
 /** Matches `source` at the start of a word. Words from `splitWords` need no escaping. */

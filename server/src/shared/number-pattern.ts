@@ -1,5 +1,4 @@
-import { convertDevanagariDigits } from './devanagari-digits.ts';
-import { normalizeSearchText } from './text-normalization.ts';
+import { normalizeCitation } from './text-normalization.ts';
 
 const SEPARATORS = /[ ().\u2010-\u2015-]/g;
 /** Captures the digits after an international prefix, India's calling code and a trunk zero. */
@@ -10,7 +9,7 @@ const TYPED_NUMBER = /^(?:\+91|0091|\+|91(?=\d{10}$))?0?(\d{4,})$/;
  * for JavaScript and PostgreSQL alike, that matches its digits in any grouping. Otherwise null.
  */
 export function buildNumberPattern(searchText: string): string | null {
-  const text = convertDevanagariDigits(normalizeSearchText(searchText)).replace(SEPARATORS, '');
+  const text = normalizeCitation(searchText).replace(SEPARATORS, '');
   const digits = TYPED_NUMBER.exec(text)?.[1];
   return digits ? [...digits].join('[ ,-]?') : null;
 }

@@ -1,3 +1,5 @@
+import { convertDevanagariDigits } from './devanagari-digits.ts';
+
 // Zero-width spaces and bidirectional controls, which pasted text often has.
 // Zero-width joiners are kept, because they shape Indic conjuncts.
 const INVISIBLE_CHARACTERS = /[\u200B\u2060\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
@@ -19,6 +21,11 @@ export function normalizeMultiline(text: string): string {
 /** Hindi keyboards insert zero-width joiners, which make equal words compare as different. */
 export function normalizeSearchText(text: string): string {
   return normalizeLine(text.replace(/[\u200B-\u200D]/g, '')).toLowerCase();
+}
+
+/** Returns `text` in the form that the citation grammar reads. */
+export function normalizeCitation(text: string): string {
+  return convertDevanagariDigits(normalizeSearchText(text));
 }
 
 export function splitSearchWords(searchText: string): string[] {

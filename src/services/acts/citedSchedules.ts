@@ -14,9 +14,10 @@ import {
   listScheduleEntries,
   type SchedulePart,
 } from '../../../server/src/shared/schedule-parts';
+import { normalizeCitation } from '../../../server/src/shared/text-normalization';
 import { createTimeSlicer } from '../../utils/timeSlicing';
 import { isActName } from '../../utils/typedCitations';
-import { createWordTest, normalizeCitation, splitWords } from '../../utils/wordMatching';
+import { createWordTest, splitWords } from '../../utils/wordMatching';
 import type { ActCopy } from './types';
 
 export interface CitedPart extends SchedulePart {

@@ -2,10 +2,11 @@ import {
   extractSectionCitation,
   readScheduleCitation,
 } from '../../../server/src/shared/schedule-citation';
+import { normalizeCitation } from '../../../server/src/shared/text-normalization';
 import type { CitationReading } from '../../../server/src/shared/typed-citation';
 import { createTimeSlicer } from '../../utils/timeSlicing';
 import { listNameWords, readCitations, removeActName } from '../../utils/typedCitations';
-import { normalizeCitation, splitWords } from '../../utils/wordMatching';
+import { splitWords } from '../../utils/wordMatching';
 import { findCitedSchedules } from './citedSchedules';
 import { addClassifications, createResult, type FindResult, type Match } from './findResults';
 import {

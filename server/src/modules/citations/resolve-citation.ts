@@ -1,5 +1,5 @@
-import { convertDevanagariDigits, normalizeSearchText } from '../../lib/text.js';
 import { isDistinctiveWord, isStatuteWord, joinNameKey } from '../../shared/name-keys.js';
+import { normalizeCitation } from '../../shared/text-normalization.js';
 import {
   readTypedCitation,
   splitCitedActs,
@@ -26,11 +26,6 @@ const MAX_NAME_WORDS = 14;
 /** The "B" of "section 304 B" is not the start of "Bharatiya". */
 const MIN_PREFIX_LENGTH = 3;
 const MAX_MENTION_SEARCH_WORDS = 24;
-
-/** Returns `query` in the form that the citation grammar reads. */
-export function normalizeCitation(query: string): string {
-  return convertDevanagariDigits(normalizeSearchText(query));
-}
 
 /** Returns the runs of `words` that are exactly an act's title or short name, longest first. */
 export function listActMentions(catalog: ActCatalog, words: string[]): ActMention[] {

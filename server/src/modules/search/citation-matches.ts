@@ -1,11 +1,8 @@
 import type { Database } from '../../db/client.js';
+import { normalizeCitation } from '../../shared/text-normalization.js';
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
 import { removeQuantities } from '../citations/quantities.js';
-import {
-  normalizeCitation,
-  resolveTypedCitation,
-  type ResolvedCitation,
-} from '../citations/resolve-citation.js';
+import { resolveTypedCitation, type ResolvedCitation } from '../citations/resolve-citation.js';
 import { findCounterparts } from '../mappings/counterparts.js';
 import { findInActs, findInAnyAct, type CitedSection } from './cited-sections.js';
 import { getTopicRank } from './everyday-terms.js';

@@ -6,9 +6,10 @@ import {
   type ScheduleCitation,
 } from '../../shared/schedule-citation.js';
 import { citesTitle, findCitedParts, hasScheduleArticles } from '../../shared/schedule-parts.js';
+import { normalizeCitation } from '../../shared/text-normalization.js';
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
 import { isConstitution } from '../citations/known-acts.js';
-import { listActMentions, normalizeCitation } from '../citations/resolve-citation.js';
+import { listActMentions } from '../citations/resolve-citation.js';
 import type { IndexedSchedule, ScheduleIndex, ScheduleMatch } from './schedule-index.js';
 import type { ScheduleHit } from './schemas.js';
 import { createSnippet, createTermFinder } from './snippets.js';
