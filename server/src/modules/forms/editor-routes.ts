@@ -1,11 +1,8 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
-import type { FastifyRequest } from 'fastify';
-import { Type, type Static, type TObject } from 'typebox';
+import { Type } from 'typebox';
 import { IdempotencyHeaders } from '../../lib/idempotency.js';
 import { Page } from '../../lib/pagination.js';
 import { IdParams, NoContent } from '../../lib/schemas.js';
-import { readUpload } from '../../lib/uploads.js';
-import { parseFields } from '../../lib/validation.js';
 import {
   createForm,
   deleteForm,
@@ -14,23 +11,10 @@ import {
   listCategories,
   updateForm,
 } from './editor-service.js';
-import { MAX_FORM_BYTES } from './files.js';
 import { EditorForm, FormChanges, FormInput, FormListQuery } from './schemas.js';
+import { readFormUpload } from './upload.js';
 
 const config = { access: 'editor' } as const;
-
-/** Multipart fields are text, so `practiceAreas` arrives comma-separated. */
-async function readFormUpload<Schema extends TObject>(
-  request: FastifyRequest,
-  schema: Schema,
-): Promise<{ bytes: Buffer; input: Static<Schema> }> {
-  const { bytes, fields } = await readUpload(request, { maxBytes: MAX_FORM_BYTES });
-  const practiceAreas = fields.practiceAreas?.split(/[\s,]+/).filter(Boolean);
-  return {
-    bytes,
-    input: parseFields(schema, { ...fields, ...(practiceAreas && { practiceAreas }) }),
-  };
-}
 
 const routes: FastifyPluginAsyncTypebox = async (fastify) => {
   fastify.get(
