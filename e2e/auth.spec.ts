@@ -44,6 +44,8 @@ test("Export my data shares a file with the account's data", async ({ api, app, 
   await app.open({ signedInAs: session, screen: 'Account' });
 
   await page.getByRole('button', { name: 'Export my data' }).click();
+  await page.getByRole('textbox', { name: 'Your password' }).fill(TEST_PASSWORD);
+  await page.getByRole('button', { name: 'Get my file' }).click();
 
   await expect.poll(() => app.listSharingCalls()).toHaveLength(1);
   expect(String(await app.readFile('account/pairvi-data.json'))).toContain(session.account.email);

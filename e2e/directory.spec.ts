@@ -143,6 +143,7 @@ test('acceptance 12: a deletion request signs out and removes the profile from s
   await app.open({ signedInAs: advocate, screen: 'Account' });
 
   await page.getByRole('button', { name: 'Request data deletion' }).click();
+  await page.getByRole('textbox', { name: 'Your password' }).fill(TEST_PASSWORD);
   await page.getByRole('button', { name: 'Delete my data' }).click();
 
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();

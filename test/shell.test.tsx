@@ -15,7 +15,7 @@ function renderAccount() {
 
 test('session expiry closes an open confirmation', async () => {
   await renderAccount();
-  await pressControl('Request data deletion');
+  await pressControl('Sign out other devices');
   await screen.findByRole('button', { name: 'Cancel' });
 
   await act(expireSession);

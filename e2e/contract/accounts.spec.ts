@@ -86,6 +86,15 @@ test('a wrong current password answers 403', async ({ api }) => {
   await expect(response).rejects.toMatchObject({ status: 403, code: 'wrong_password' });
 });
 
+test('a check of a wrong password answers 403', async ({ api }) => {
+  const response = api.call('POST /me/password/check', {
+    as: await api.createAccount(),
+    body: { currentPassword: NEW_PASSWORD },
+  });
+
+  await expect(response).rejects.toMatchObject({ status: 403, code: 'wrong_password' });
+});
+
 test('a changed email signs in', async ({ api }) => {
   const session = await api.createAccount();
   const email = `new-${session.account.email}`;

@@ -3,6 +3,8 @@ import { expect, scenario } from '../support/scenario';
 scenario('account', async ({ app, page, logins, capture }) => {
   await app.open({ signedInAs: logins.editor, screen: 'Account', language: 'hi' });
   await capture('account-editor-hindi');
+  await page.getByRole('button', { name: 'डेटा मिटाने का अनुरोध करें' }).click();
+  await capture('deletion-sheet-hindi', { small: true });
   await app.open({ signedInAs: logins.advocate, screen: 'Account' });
   await capture('account-advocate', { small: true, largeText: true });
   await app.open({ signedInAs: logins.user, screen: 'Account' });
@@ -11,8 +13,15 @@ scenario('account', async ({ app, page, logins, capture }) => {
   await capture('edit-name');
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Request data deletion' }).click();
-  await capture('deletion-dialog', { small: true, largeText: true });
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await capture('deletion-sheet', { small: true, largeText: true });
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Export my data' }).click();
+  await capture('export-sheet');
+  await page.getByRole('textbox', { name: 'Your password' }).fill('wrong-password');
+  await page.getByRole('button', { name: 'Get my file' }).click();
+  await expect(page.getByText(/incorrect/)).toBeVisible();
+  await capture('export-refused');
+  await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'About Pairvi' }).click();
   await capture('about');
   await page.getByRole('button', { name: 'Back' }).click();

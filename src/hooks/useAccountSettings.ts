@@ -10,6 +10,11 @@ import { createSessionCheck } from '../stores/sessionCheck';
 import { endSession, updateAccount, type Account } from '../stores/sessionStore';
 import { useExclusiveMutation } from './useExclusiveMutation';
 
+type PasswordInput = BodyOf<'POST /me/password/check'>;
+
+/** Runs only after the password is checked, because anyone may be holding a signed-in phone. */
+export type PasswordProtectedMutation = UseMutationResult<void, Error, PasswordInput>;
+
 const EXPORT_PATH = `${ACCOUNT_DIRECTORY}/pairvi-data.json`;
 
 function showSavedAccount(account: Account): void {
@@ -39,8 +44,9 @@ export function useSignOutOtherDevices(): UseMutationResult<unknown, Error, void
   return useMutation({ mutationFn: () => callApi('DELETE /me/sessions/others') });
 }
 
-async function exportAccountData(): Promise<void> {
+async function exportAccountData(body: PasswordInput): Promise<void> {
   const isSameSession = createSessionCheck();
+  await callApi('POST /me/password/check', { body });
   const accountData = await callApi('GET /me/export');
   if (!isSameSession()) return;
   const { files, sharing } = getServices();
@@ -51,13 +57,14 @@ async function exportAccountData(): Promise<void> {
   });
 }
 
-export function useExportAccountData(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: exportAccountData });
+export function useExportAccountData(): PasswordProtectedMutation {
+  return useExclusiveMutation({ mutationFn: exportAccountData });
 }
 
-export function useRequestDeletion(): UseMutationResult<void, Error, void> {
-  return useMutation({
-    mutationFn: async () => {
+export function useRequestDeletion(): PasswordProtectedMutation {
+  return useExclusiveMutation({
+    mutationFn: async (body) => {
+      await callApi('POST /me/password/check', { body });
       await callApi('POST /me/deletion');
       await endSession('deletionRequested');
     },

@@ -28,6 +28,8 @@ export const resetPasswordSchema = object({
 
 export const editNameSchema = object({ name: nameField });
 
+export const checkPasswordSchema = object({ currentPassword: currentPasswordField });
+
 export const changePasswordSchema = object({
   currentPassword: currentPasswordField,
   newPassword: newPasswordField,

@@ -86,10 +86,35 @@ test('the export shares a file with the account in it', async () => {
   await renderAccount();
 
   await pressControl(/^Export my data/);
+  await fillFields({ 'Your password': TEST_PASSWORD });
+  await pressControl('Get my file');
 
   await waitFor(() => expect(services.sharing.shareFile).toHaveBeenCalled());
   const [path] = jest.mocked(services.sharing.shareFile).mock.calls[0];
   expect(JSON.parse(await services.files.readText(path)).account.name).toBe('Asha Verma');
+});
+
+test('a wrong password exports nothing', async () => {
+  await renderAccount();
+
+  await pressControl(/^Export my data/);
+  await fillFields({ 'Your password': 'wrong-password' });
+  await pressControl('Get my file');
+
+  expect(await screen.findByText(/incorrect/)).toBeOnTheScreen();
+  expect(services.sharing.shareFile).not.toHaveBeenCalled();
+  expectAccessibleControls();
+});
+
+test('a wrong password requests no deletion', async () => {
+  await renderAccount();
+
+  await pressControl('Request data deletion');
+  await fillFields({ 'Your password': 'wrong-password' });
+  await pressControl('Delete my data');
+
+  expect(await screen.findByText(/incorrect/)).toBeOnTheScreen();
+  expect(standIn.state.deletionRequests).toEqual([]);
 });
 
 describe('the sign-out confirmation', () => {
@@ -139,6 +164,7 @@ test('the Editor area is absent for an account without the editor flag', async (
 test('an editor erases the data of an account that asked for deletion', async () => {
   await renderAccount();
   await pressControl('Request data deletion');
+  await fillFields({ 'Your password': TEST_PASSWORD });
   await pressControl('Delete my data');
   await screen.findByText(/We have your request/);
   screen.unmount();

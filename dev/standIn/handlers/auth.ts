@@ -122,6 +122,9 @@ export const authHandlers: Handlers = {
     return account;
   },
 
+  'POST /me/password/check': ({ state, account, body }) =>
+    assertCurrentPassword(state, account, body.currentPassword),
+
   'PUT /me/password': ({ state, account, token, body }) => {
     assertCurrentPassword(state, account, body.currentPassword);
     setPassword(state, account.id, body.newPassword, 'newPassword');

@@ -25,13 +25,17 @@ export const account = {
   changePassword: 'Change password',
   changePasswordHint: 'Your other devices will be signed out.',
   currentPassword: 'Current password',
+  yourPassword: 'Your password',
+  forgottenPasswordHint: 'Forgot it? Sign out to reset it.',
   signOutOthers: 'Sign out other devices',
   signOutOthersMessage:
     'Every other phone will need your password again. This one stays signed in.',
   signedOutOthers: 'Other devices signed out',
   exportData: 'Export my data',
   exportDataHint: 'Your details in one file, with no photo or certificate',
-  exporting: 'Preparing your file…',
+  exportMessage:
+    'The file has all your requests and messages, even those you removed. Enter your password to show that it is you.',
+  exportConfirm: 'Get my file',
   requestDeletion: 'Request data deletion',
   deletionTitle: 'Delete your data?',
   deletionMessage:

@@ -69,8 +69,7 @@ export async function resetPassword(
   });
 }
 
-/** Checks the current `password`. The caller clears that attempt with `recordSuccessfulAttempt`. */
-export async function authorizeCredentialChange(
+async function assertCurrentPassword(
   db: Database,
   caller: Caller,
   password: string,
@@ -79,6 +78,27 @@ export async function authorizeCredentialChange(
   await throttleAttempt(db, 'password', { email: caller.email, address });
   const account = await getAccount(db, caller);
   if (!(await verifyPassword(account.passwordHash, password))) throw createWrongPasswordError();
+  return account;
+}
+
+export async function checkPassword(
+  db: Database,
+  caller: Caller,
+  password: string,
+  address: string,
+): Promise<void> {
+  await assertCurrentPassword(db, caller, password, address);
+  await recordSuccessfulAttempt(db, caller.id, { email: caller.email, address });
+}
+
+/** Checks the current `password`. The caller clears that attempt with `recordSuccessfulAttempt`. */
+export async function authorizeCredentialChange(
+  db: Database,
+  caller: Caller,
+  password: string,
+  address: string,
+): Promise<AccountRow> {
+  const account = await assertCurrentPassword(db, caller, password, address);
   await throttleCredentialChange(db, account.id);
   return account;
 }

@@ -1,9 +1,15 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import type { FastifyRequest } from 'fastify';
 import { NoContent } from '../../lib/schemas.js';
-import { changePassword, requestPasswordReset, resetPassword } from './password-service.js';
+import {
+  changePassword,
+  checkPassword,
+  requestPasswordReset,
+  resetPassword,
+} from './password-service.js';
 import {
   ChangePasswordBody,
+  CheckPasswordBody,
   ForgotPasswordBody,
   LoginBody,
   RegisterBody,
@@ -102,6 +108,23 @@ const routes: FastifyPluginAsyncTypebox = async (fastify) => {
     },
     async (request, reply) => {
       await resetPassword(db, request.body, request.clientAddress);
+      return reply.code(204).send();
+    },
+  );
+
+  fastify.post(
+    '/me/password/check',
+    {
+      config: { access: 'account' },
+      preHandler: throttleClient,
+      schema: {
+        summary: "Check that the session's user knows the password",
+        body: CheckPasswordBody,
+        response: { 204: NoContent },
+      },
+    },
+    async ({ account, body, clientAddress }, reply) => {
+      await checkPassword(db, account, body.currentPassword, clientAddress);
       return reply.code(204).send();
     },
   );

@@ -25,6 +25,8 @@ export const ResetPasswordBody = Type.Object({
 });
 export type ResetPasswordBody = Static<typeof ResetPasswordBody>;
 
+export const CheckPasswordBody = Type.Object({ currentPassword: Password });
+
 export const ChangePasswordBody = Type.Object({
   currentPassword: Password,
   newPassword: NewPassword,

@@ -13,6 +13,7 @@ import {
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { askConfirmation, showError, showSuccess } from '../../../stores/feedbackStore';
 import { ChangeEmailSheet } from './ChangeEmailSheet';
+import { PasswordSheet } from './PasswordSheet';
 
 export function PrivacyActions(): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +22,8 @@ export function PrivacyActions(): ReactElement {
   const signOutOthers = useSignOutOtherDevices();
   const exportData = useExportAccountData();
   const requestDeletion = useRequestDeletion();
-  const [isChangingEmail, setIsChangingEmail] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'email' | 'export' | 'deletion' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   async function confirmSignOutOthers(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -36,16 +38,6 @@ export function PrivacyActions(): ReactElement {
       });
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('account.deletionTitle'),
-      message: t('account.deletionMessage'),
-      confirmLabel: t('account.deletionConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) requestDeletion.mutate(undefined, { onError: showError });
-  }
-
   return (
     <>
       <SectionTitle title={t('account.groups.privacy')} />
@@ -58,7 +50,7 @@ export function PrivacyActions(): ReactElement {
         <ListRow
           icon="mail-outline"
           title={t('account.changeEmail')}
-          onPress={() => setIsChangingEmail(true)}
+          onPress={() => setOpenSheet('email')}
         />
         <ListRow
           icon="ban-outline"
@@ -75,21 +67,40 @@ export function PrivacyActions(): ReactElement {
         <ListRow
           icon="share-outline"
           title={t('account.exportData')}
-          subtitle={t(exportData.isPending ? 'account.exporting' : 'account.exportDataHint')}
+          subtitle={t('account.exportDataHint')}
           actionIcon={null}
-          disabled={!isOnline || exportData.isPending}
-          onPress={() => exportData.mutate(undefined, { onError: showError })}
+          disabled={!isOnline}
+          onPress={() => setOpenSheet('export')}
         />
         <ListRow
           icon="trash-outline"
           tone="error"
           title={t('account.requestDeletion')}
           actionIcon={null}
-          disabled={!isOnline || requestDeletion.isPending}
-          onPress={confirmDeletion}
+          disabled={!isOnline}
+          onPress={() => setOpenSheet('deletion')}
         />
       </RowGroup>
-      {isChangingEmail && <ChangeEmailSheet onClose={() => setIsChangingEmail(false)} />}
+      {openSheet === 'email' && <ChangeEmailSheet onClose={closeSheet} />}
+      {openSheet === 'export' && (
+        <PasswordSheet
+          title={t('account.exportData')}
+          message={t('account.exportMessage')}
+          confirmLabel={t('account.exportConfirm')}
+          mutation={exportData}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'deletion' && (
+        <PasswordSheet
+          isDestructive
+          title={t('account.deletionTitle')}
+          message={t('account.deletionMessage')}
+          confirmLabel={t('account.deletionConfirm')}
+          mutation={requestDeletion}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }
