@@ -1,7 +1,7 @@
 import { requestMessages } from '../../server/src/modules/requests/messages';
 import { EXCERPT_LENGTH } from '../../server/src/shared/message-excerpt';
 import { requireFound, StandInError } from './errors';
-import { findProfile } from './handlers/profiles';
+import { findProfile, getPublicPhone } from './handlers/profiles';
 import type { ContactRequest, Side, StoredRequest } from './requestTypes';
 import type { StandInState } from './state';
 import type { Account } from './types';
@@ -69,9 +69,8 @@ export function toContactRequest(
   const { name, email } = getParty(state, request, 'user');
   const isRevealed =
     callerSide === 'user' || (request.status === 'accepted' && contactState === 'open');
-  const { visible, thumbnailUrl, city, practiceAreas } = requireFound(
-    findProfile(state, request.advocateId),
-  );
+  const profile = requireFound(findProfile(state, request.advocateId));
+  const { visible, thumbnailUrl, city, practiceAreas } = profile;
   const [message] = internal.messages;
   const report = state.reports.findLast(
     ({ requestId, reporter }) => requestId === request.id && reporter.side === callerSide,
@@ -92,7 +91,9 @@ export function toContactRequest(
     requester: isRevealed ? { name, email, phone: internal.phone } : { name },
     advocate: {
       displayName: internal.advocateName,
-      listing: visible ? { thumbnailUrl, city, practiceAreas } : null,
+      listing: visible
+        ? { thumbnailUrl, city, practiceAreas, phone: getPublicPhone(profile) }
+        : null,
     },
   };
 }

@@ -30,12 +30,11 @@ export function useAdvocateSearch(
   });
 }
 
-export function useAdvocate(accountId: string, enabled = true): UseQueryResult<Advocate> {
+export function useAdvocate(accountId: string): UseQueryResult<Advocate> {
   return useQuery({
     queryKey: ['advocates', 'detail', accountId],
     queryFn: ({ signal }) =>
       callApi('GET /advocates/{accountId}', { params: { accountId }, signal }),
-    enabled,
   });
 }
 

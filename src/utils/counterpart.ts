@@ -14,3 +14,9 @@ export function getCounterpart(request: ContactRequest): Counterpart {
     ? { accountId: request.advocateId, name: advocate.displayName, listing: advocate.listing }
     : { accountId: request.userId, name: requester.name, listing: null };
 }
+
+/** Returns the requester's number once accepted, or the one on the advocate's public profile. */
+export function getCounterpartPhone(request: ContactRequest): string | undefined {
+  if (request.contactState !== 'open') return undefined;
+  return request.callerSide === 'user' ? request.advocate.listing?.phone : request.requester.phone;
+}

@@ -188,3 +188,17 @@ describe('after an offline launch, the unread badge', () => {
     expect(await screen.findAllByRole('button', { name: /^Inbox, 1/ })).not.toHaveLength(0);
   });
 });
+
+test('a user can call the advocate after an offline launch', async () => {
+  const advocate = addAdvocate(standIn.state, { phone: '+919812345678', showPhone: true });
+  const { user } = addConversation([], { advocate });
+  await renderApp({ signedInAs: user, screen: 'MyRequests' });
+  await screen.findByText(SAMPLE_REQUEST.subject);
+  await waitForPoll();
+
+  await setSwitches({ offline: true });
+  await relaunchApp({ screen: 'MyRequests' });
+  await pressControl(/Deposit not returned/);
+
+  expect(await screen.findByRole('button', { name: /^Call/ })).toBeEnabled();
+});

@@ -3,6 +3,7 @@ import { requireFound } from '../errors';
 import { paginate } from '../paginate';
 import { containsText } from '../text';
 import type { Handlers, Profile } from '../types';
+import { getPublicPhone } from './profiles';
 
 function matchesFilters(
   profile: Profile,
@@ -53,7 +54,7 @@ export const advocateHandlers: Handlers = {
       enrolmentNo: profile.enrolmentNo,
       enrolmentYear: requireFound(profile.enrolmentYear),
       verifiedAt: requireFound(profile.verifiedAt),
-      phone: (profile.showPhone && profile.phone) || undefined,
+      phone: getPublicPhone(profile),
       officeEmail: (profile.showEmail && profile.officeEmail) || undefined,
     };
   },

@@ -20,6 +20,10 @@ export function findProfile(state: StandInState, accountId: string): Profile | u
   return state.profiles.find((profile) => profile.accountId === accountId);
 }
 
+export function getPublicPhone({ phone, showPhone }: Profile): string | undefined {
+  return (showPhone && phone) || undefined;
+}
+
 export function updateProfile(profile: Profile, changes: Partial<Profile>): Profile {
   return Object.assign(profile, changes, { updatedAt: new Date().toISOString() });
 }

@@ -86,6 +86,18 @@ describe('the list of sent requests', () => {
     expect(request.lastActivityAt).toBe(createdAt);
   });
 
+  it.each([
+    [true, '+919812345678'],
+    [false, undefined],
+  ])("with showPhone %s, gives the advocate's phone as %s", async (showPhone, expected) => {
+    const { user, advocate } = await createSentRequest(app);
+
+    await client.put(advocate, '/me/profile', { phone: '+919812345678', showPhone });
+
+    const [request] = (await client.get(user, '/requests/mine')).json().items;
+    expect(request.advocate.listing.phone).toBe(expected);
+  });
+
   it('shows only the verified name of an advocate who has since edited it', async () => {
     const { user, advocate } = await createSentRequest(app);
 

@@ -1,7 +1,7 @@
 import type { Database } from '../../db/client.js';
 import { getYearsOfPractice } from '../profiles/calendar.js';
 import { findProfile } from '../profiles/queries.js';
-import { getPhotoUrls } from '../profiles/responses.js';
+import { getPhotoUrls, getPublicPhone } from '../profiles/responses.js';
 import { createProfileNotFoundError } from '../profiles/service.js';
 import type { CardRow } from './queries.js';
 import type { AdvocateCard, AdvocateDetail } from './schemas.js';
@@ -24,7 +24,7 @@ export async function getAdvocate(db: Database, accountId: string): Promise<Advo
   const profile = await findProfile(db, accountId);
   if (!profile?.visible) throw createProfileNotFoundError();
 
-  const { state, barCouncil, enrolmentYear, verifiedAt, phone, officeEmail } = profile;
+  const { state, barCouncil, enrolmentYear, verifiedAt, officeEmail } = profile;
   if (!state || !barCouncil || !enrolmentYear || !verifiedAt) {
     throw new Error(`Listed profile ${accountId} lacks a field that verification requires`);
   }
@@ -36,7 +36,7 @@ export async function getAdvocate(db: Database, accountId: string): Promise<Advo
     enrolmentNo: profile.enrolmentNo,
     enrolmentYear,
     verifiedAt,
-    ...(profile.showPhone && phone && { phone }),
+    phone: getPublicPhone(profile),
     ...(profile.showEmail && officeEmail && { officeEmail }),
   };
 }

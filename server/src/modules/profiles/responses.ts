@@ -13,6 +13,13 @@ export function getPhotoUrls({
   return { photoUrl: `${baseUrl}/full`, thumbnailUrl: `${baseUrl}/thumbnail` };
 }
 
+export function getPublicPhone({
+  phone,
+  showPhone,
+}: Pick<ProfileRow, 'phone' | 'showPhone'>): string | undefined {
+  return showPhone && phone ? phone : undefined;
+}
+
 /** The whole profile, as its owner and editors see it. */
 export function toProfile(row: ProfileRow): Profile {
   const {

@@ -30,7 +30,7 @@ export interface RequestRecord {
   advocate: Party;
   listedProfile: Pick<
     ProfileRow,
-    'accountId' | 'displayName' | 'photoId' | 'city' | 'practiceAreas'
+    'accountId' | 'displayName' | 'photoId' | 'city' | 'practiceAreas' | 'phone' | 'showPhone'
   > | null;
   lastMessage: { senderSide: RequestSide; excerpt: string } | null;
   /** Of the account that the record was selected for. */
@@ -93,6 +93,8 @@ export function prepareRecordQuery(
         photoId: advocateProfiles.photoId,
         city: advocateProfiles.city,
         practiceAreas: advocateProfiles.practiceAreas,
+        phone: advocateProfiles.phone,
+        showPhone: advocateProfiles.showPhone,
       },
       lastMessage: {
         senderSide: lastMessages.senderSide,

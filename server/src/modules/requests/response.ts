@@ -1,5 +1,5 @@
 import type { RequestSide } from '../../db/schema/requests.js';
-import { getPhotoUrls } from '../profiles/responses.js';
+import { getPhotoUrls, getPublicPhone } from '../profiles/responses.js';
 import type { RequestRecord } from './queries.js';
 import type { ContactRequest, ContactState } from './schemas.js';
 import { SIDES } from './sides.js';
@@ -17,7 +17,8 @@ function toAdvocate({ request, listedProfile }: RequestRecord): ContactRequest['
   if (!listedProfile) return { displayName: request.advocateName, listing: null };
   const { displayName, city, practiceAreas } = listedProfile;
   const { thumbnailUrl } = getPhotoUrls(listedProfile);
-  return { displayName, listing: { thumbnailUrl, city, practiceAreas } };
+  const phone = getPublicPhone(listedProfile);
+  return { displayName, listing: { thumbnailUrl, city, practiceAreas, phone } };
 }
 
 /** Returns the part of `record` that the party with `callerId` may see. */

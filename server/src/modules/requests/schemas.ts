@@ -62,6 +62,7 @@ export const ContactRequest = Type.Object({
           thumbnailUrl: Nullable(Type.String()),
           city: Type.String(),
           practiceAreas: Type.Array(PracticeArea),
+          phone: Type.Optional(Type.String({ description: 'Absent unless the advocate shows it' })),
         },
         { description: 'Null unless the profile is verified and visible.' },
       ),

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/ui/IconButton';
-import { useCounterpartPhone } from '../../../hooks/useCounterpartPhone';
 import type { ContactRequest } from '../../../hooks/useRequests';
 import { dialPhone } from '../../../services/openExternalUrl';
-import { getCounterpart } from '../../../utils/counterpart';
+import { getCounterpart, getCounterpartPhone } from '../../../utils/counterpart';
 
 export function CallButton({ request }: { request: ContactRequest }): ReactElement | null {
   const { t } = useTranslation();
-  const phone = useCounterpartPhone(request);
+  const phone = getCounterpartPhone(request);
   if (!phone) return null;
   return (
     <IconButton

@@ -7,9 +7,9 @@ import { Footer } from '../../../components/layout/Screen';
 import { Button } from '../../../components/ui/Button';
 import { Row } from '../../../components/ui/Stack';
 import { CONTACT_METHOD_ICONS } from '../../../constants/requests';
-import { useCounterpartPhone } from '../../../hooks/useCounterpartPhone';
 import type { ContactRequest } from '../../../hooks/useRequests';
 import { composeEmail, dialPhone } from '../../../services/openExternalUrl';
+import { getCounterpartPhone } from '../../../utils/counterpart';
 
 interface ContactFooterProps {
   request: ContactRequest;
@@ -27,7 +27,7 @@ interface ContactAction {
 export function ContactFooter({ request, children }: ContactFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const phone = useCounterpartPhone(request);
+  const phone = getCounterpartPhone(request);
   const { email } = request.requester;
   const isAdvocate = request.callerSide === 'advocate';
 
