@@ -35,7 +35,7 @@ A section is easier to follow once you know its parts. This article takes sectio
   {
     title: 'वकील से पहली मुलाक़ात की तैयारी कैसे करें',
     authorName,
-    tags: ['Basics', 'हिन्दी'],
+    tags: ['बुनियादी बातें'],
     published: true,
     bodyMarkdown: `
 थोड़ी तैयारी से पहली मुलाक़ात में ही आपकी बात साफ़ हो जाती है और समय बचता है।
