@@ -9,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 
 import { queryClient } from '../services/api/queryClient';
+import { useIsOnline } from './useIsOnline';
 
 export interface ListPage {
   items: unknown[];
@@ -49,7 +50,15 @@ function toInfiniteOptions<Page extends ListPage>({
 export function usePagedQuery<Page extends ListPage>(
   options: PagedQueryOptions<Page>,
 ): PagedQuery<Page> {
-  return useInfiniteQuery(toInfiniteOptions(options));
+  // Offline, the new key does not load, so the previous rows would pass for its results.
+  const keepsPreviousRows = useIsOnline() && options.keepsPreviousRows;
+  return useInfiniteQuery(toInfiniteOptions({ ...options, keepsPreviousRows }));
+}
+
+/** Whether a tab lists what is saved on the phone. The loaded results of a search stay offline. */
+export function useShowsSavedItems(query: PagedQuery<ListPage>, isSearching: boolean): boolean {
+  const hasResults = isSearching && query.data !== undefined;
+  return useIsOnline() ? query.isLoadingError : !hasResults;
 }
 
 /** Loads the first page, or reloads the cached pages. An error stays in the query's state. */

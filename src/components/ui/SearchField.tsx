@@ -18,7 +18,7 @@ interface SearchFieldProps {
   /** Called by the keyboard's Search key, after `onSearch`. */
   onSubmit?: (text: string) => void;
   defaultText?: string;
-  /** Disables the field while offline, and says so. */
+  /** Disables typing while offline. Text that was typed stays, and can be cleared. */
   needsConnection?: boolean;
   /** `header` sits on the gradient; `inset` sits on a surface. */
   variant?: 'header' | 'inset';
@@ -59,7 +59,7 @@ export function SearchField({
         aria-label={props.placeholder}
         aria-disabled={isBlocked}
         editable={!isBlocked}
-        value={isBlocked ? '' : text}
+        value={text}
         onChangeText={setText}
         onSubmitEditing={submitSearch}
         placeholder={isBlocked ? t('common.offline') : props.placeholder}
@@ -71,12 +71,12 @@ export function SearchField({
         keyboardAppearance={keyboardAppearance}
         maxLength={maxLength}
         maxFontSizeMultiplier={2}
-        style={styles.input}
+        style={[styles.input, isBlocked && { color: hintColor }]}
       />
-      {text !== '' && !isBlocked && (
+      {text !== '' && (
         <IconButton
           icon="close-circle"
-          color={colors.textSecondary}
+          color={hintColor}
           label={t('common.clearSearch')}
           onPress={() => setText('')}
         />
