@@ -5,7 +5,7 @@ import type { ParseWarning } from '../../src/modules/act-parsing/schemas.js';
 import { buildParsedAct, createAct, getSectionId, type ActOverrides } from '../support/acts.js';
 import { createLibraryClient } from './client.js';
 
-const { app, edit } = await createLibraryClient();
+const { app, edit, publishPendingEdition } = await createLibraryClient();
 
 function importEdition(overrides: ActOverrides): Promise<EditionPreview> {
   const parsedAct = buildParsedAct({ asOfDate: '2025-01-01', ...overrides });
@@ -83,7 +83,7 @@ describe("a parser's warning", () => {
     await edit(`POST /editor/acts/${preview.actId}/edition/sections`, { number: '2', ...wording });
 
     expect(await listWarnings(preview)).toMatchObject([
-      { sectionNumber: '3', message: expect.stringContaining('3–4') },
+      { sectionNumber: '3', message: expect.stringContaining('Sections 3–4 were not found') },
     ]);
   });
 
@@ -154,4 +154,23 @@ test('a section counts as changed if the edition reverts its corrected chapter',
   const preview = await importEdition({ title: act.title, sections });
 
   expect(preview.sections).toMatchObject([{ change: 'changed' }]);
+});
+
+test('a section deleted from the previous edition gives a warning when it returns', async () => {
+  const overrides = { title: 'Weirs Act', sections: [{ number: '1' }, { number: '2' }] };
+  const preview = await importEdition(overrides);
+  await edit(`DELETE /editor/acts/${preview.actId}/edition/sections/${getSectionId(preview, '2')}`);
+  await publishPendingEdition(preview.actId);
+
+  const { warnings } = await importEdition(overrides);
+
+  expect(warnings).toMatchObject([{ code: 'undoes_correction', sectionNumber: '2' }]);
+});
+
+test.each(['', '/edition'])('GET /editor/acts/:id%s lists chapters', async (pathSuffix) => {
+  const sections = [{ number: '1', chapter: { label: 'Chapter I', title: 'Preliminary' } }];
+  const { id, title } = await createAct(app.db, { sections });
+  await importEdition({ title, sections });
+
+  expect(await edit(`GET /editor/acts/${id}${pathSuffix}`)).toMatchObject({ sections });
 });

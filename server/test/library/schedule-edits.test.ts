@@ -5,7 +5,7 @@ import { changeSchedule, removeSchedule } from '../../src/modules/acts/schedule-
 import { buildParsedAct, createAct } from '../support/acts.js';
 import { createLibraryClient } from './client.js';
 
-const { app, readAct, edit, publishPendingEdition } = await createLibraryClient();
+const { app, readAct, edit, postAsEditor, publishPendingEdition } = await createLibraryClient();
 const schedule = { title: 'The Schedule', text: 'Fees.', amendmentNotes: ['Ins. in 2021.'] };
 const schedules = [schedule];
 
@@ -18,6 +18,12 @@ async function createCorrectedAct(text = 'Corrected.') {
   const act = await createAct(app.db, { schedules });
   await edit(`PATCH /editor/acts/${act.id}/schedules/0`, { text });
   return act;
+}
+
+async function deleteSchedule(url: string) {
+  const { checksum } = await edit(`GET ${url}`);
+  await edit(`DELETE ${url}?checksum=${checksum}`);
+  return checksum;
 }
 
 describe("a correction to an act's schedule", () => {
@@ -100,12 +106,6 @@ describe("a correction to an edition's schedule", () => {
 describe('a repeated schedule', () => {
   const repeatedSchedules = [schedule, { ...schedule, text: 'Old fees.' }];
 
-  async function deleteSchedule(url: string) {
-    const { checksum } = await edit(`GET ${url}`);
-    await edit(`DELETE ${url}?checksum=${checksum}`);
-    return checksum;
-  }
-
   function importRepeatedSchedules() {
     return importAct(app.db, null, buildParsedAct({ schedules: repeatedSchedules }), 'act.xml');
   }
@@ -141,5 +141,128 @@ describe('a repeated schedule', () => {
     await expect(
       editActSchedules(app.db, null, id, (stored) => removeSchedule(stored, 0, checksum)),
     ).rejects.toMatchObject({ code: 'schedule_changed' });
+  });
+});
+
+describe('a deleted schedule', () => {
+  const restorationWarning = {
+    code: 'undoes_correction',
+    message: 'Publishing would bring back "The Schedule", which an editor deleted.',
+    needsConfirmation: true,
+    scheduleIndex: 0,
+  };
+
+  test('gives a warning when an edition would restore it', async () => {
+    const act = await createAct(app.db, { schedules });
+    await deleteSchedule(`/editor/acts/${act.id}/schedules/0`);
+
+    const { warnings } = await importEdition(act, 'Other fees.');
+
+    expect(warnings).toMatchObject([restorationWarning]);
+  });
+
+  test('gives that warning if it was renamed first', async () => {
+    const act = await createAct(app.db, { schedules });
+    await edit(`PATCH /editor/acts/${act.id}/schedules/0`, { title: 'Appendix' });
+    await deleteSchedule(`/editor/acts/${act.id}/schedules/0`);
+
+    expect((await importEdition(act)).warnings).toMatchObject([restorationWarning]);
+  });
+
+  test('gives that warning if it was deleted from the previous edition', async () => {
+    const { actId, act } = await importEdition({ title: 'Tolls Act' });
+    await deleteSchedule(`/editor/acts/${actId}/edition/schedules/0`);
+    await publishPendingEdition(actId);
+
+    expect((await importEdition(act)).warnings).toMatchObject([restorationWarning]);
+  });
+
+  test('gives no warning for the remaining schedule with its title', async () => {
+    const act = await createAct(app.db, { schedules: [schedule, { ...schedule, text: 'Old.' }] });
+    await deleteSchedule(`/editor/acts/${act.id}/schedules/1`);
+
+    expect((await importEdition(act, 'New fees.')).warnings).toEqual([]);
+  });
+});
+
+describe('an added schedule', () => {
+  const appendix = { title: 'Appendix', text: 'Forms.' };
+  const removalWarning = {
+    code: 'undoes_correction',
+    message: 'Publishing would remove "Appendix", which an editor added.',
+    needsConfirmation: true,
+  };
+
+  async function createExtendedAct(overrides: object = {}) {
+    const act = await createAct(app.db, { schedules });
+    await edit(`POST /editor/acts/${act.id}/schedules`, { ...appendix, ...overrides });
+    return act;
+  }
+
+  test('reaches readers as the last schedule', async () => {
+    const { id } = await createExtendedAct();
+
+    expect((await readAct(id)).schedules).toMatchObject([schedule, appendix]);
+  });
+
+  test('is inserted at scheduleIndex', async () => {
+    const { id } = await createExtendedAct({ scheduleIndex: 0 });
+
+    expect((await readAct(id)).schedules).toMatchObject([appendix, schedule]);
+  });
+
+  test('is refused if its title is taken, so that a retry adds no copy', async () => {
+    const { id } = await createExtendedAct();
+
+    const response = await postAsEditor(`/editor/acts/${id}/schedules`, appendix);
+
+    expect(response.json().fieldErrors).toEqual({
+      title: 'This act already has a schedule with this title.',
+    });
+  });
+
+  test('is published with the edition that it was added to', async () => {
+    const { actId } = await importEdition(await createAct(app.db, { schedules }));
+    await edit(`POST /editor/acts/${actId}/edition/schedules`, appendix);
+
+    await publishPendingEdition(actId);
+
+    expect((await readAct(actId)).schedules).toMatchObject([schedule, appendix]);
+  });
+
+  test('gives a warning when an edition would remove it', async () => {
+    const { warnings } = await importEdition(await createExtendedAct());
+
+    expect(warnings).toMatchObject([
+      { code: 'schedules_removed' },
+      { ...removalWarning, removedScheduleIndex: 1 },
+    ]);
+  });
+
+  test('gives that warning if the edition has another corrected schedule at its index', async () => {
+    const act = await createAct(app.db);
+    await edit(`POST /editor/acts/${act.id}/schedules`, appendix);
+    await edit(`PATCH /editor/acts/${act.id}/schedules/0`, { text: 'More forms.' });
+    await importEdition(act);
+
+    await edit(`PATCH /editor/acts/${act.id}/edition/schedules/0`, { text: 'Corrected.' });
+
+    const { warnings } = await edit(`GET /editor/acts/${act.id}/edition`);
+    expect(warnings).toMatchObject([removalWarning]);
+  });
+
+  test('gives that warning in an act with no sections', async () => {
+    const act = await edit('POST /editor/acts', { title: 'Wharves Act', year: 2020 });
+    await edit(`POST /editor/acts/${act.id}/schedules`, appendix);
+
+    expect((await importEdition(act)).warnings).toMatchObject([removalWarning]);
+  });
+
+  test('gives no warning once it is added to the edition too', async () => {
+    const { actId } = await importEdition(await createExtendedAct());
+
+    await edit(`POST /editor/acts/${actId}/edition/schedules`, appendix);
+
+    expect((await edit(`GET /editor/acts/${actId}/edition`)).warnings).toEqual([]);
   });
 });

@@ -2,7 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ActRow } from '../../db/schema/acts.js';
 import { normalizeSectionNumber } from '../act-parsing/section-number.js';
 import type { EditorSection, StoredSchedule } from '../acts/editor-schemas.js';
-import { computeScheduleChecksum } from '../acts/schedule-edits.js';
+import {
+  computeScheduleChecksum,
+  filterByScheduleKey,
+  getScheduleKey,
+} from '../acts/schedule-edits.js';
 import { hasSameContent, hasSameWording } from '../acts/section-edits.js';
 import type { EditionContent, SectionComparison } from './schemas.js';
 
@@ -96,20 +100,50 @@ export function mergeSchedules(act: ActRow, { schedules }: EditionContent): Stor
 
 interface UndoneSchedule {
   schedule: StoredSchedule;
-  /** The pending schedule with its title or, failing that, at its index. */
+  /** The pending schedule that replaces it. Undefined if the edition has none. */
   pendingIndex: number | undefined;
 }
 
+/** Pairs by title. An imported schedule may have been renamed, so it also pairs by its index. */
+function findPendingSchedule(
+  act: ActRow,
+  { schedules }: EditionContent,
+  schedule: StoredSchedule,
+): StoredSchedule | undefined {
+  const [titleMatch] = filterByScheduleKey(schedules, getScheduleKey(schedule));
+  if (titleMatch || schedule.isAdded) return titleMatch;
+  const indexMatch = schedules[act.schedules.indexOf(schedule)];
+  if (!indexMatch || indexMatch.isAdded) return undefined;
+  const isPaired = filterByScheduleKey(act.schedules, getScheduleKey(indexMatch)).length > 0;
+  return isPaired ? undefined : indexMatch;
+}
+
 /** Returns the act's corrected schedules that the edition neither repeats nor corrects anew. */
-export function listUndoneSchedules(act: ActRow, { schedules }: EditionContent): UndoneSchedule[] {
-  const pendingChecksums = schedules.map(computeScheduleChecksum);
-  return act.schedules.flatMap((schedule, index) => {
+export function listUndoneSchedules(act: ActRow, content: EditionContent): UndoneSchedule[] {
+  const pendingChecksums = content.schedules.map(computeScheduleChecksum);
+  return act.schedules.flatMap((schedule) => {
     if (!schedule.isCorrected || pendingChecksums.includes(computeScheduleChecksum(schedule)))
       return [];
-    const titleIndex = schedules.findIndex(({ title }) => title === schedule.title);
-    const pendingIndex = titleIndex === -1 ? index : titleIndex;
-    const pending = schedules[pendingIndex];
-    return pending?.isCorrected ? [] : { schedule, pendingIndex: pending && pendingIndex };
+    const pending = findPendingSchedule(act, content, schedule);
+    if (pending?.isCorrected) return [];
+    return { schedule, pendingIndex: pending && content.schedules.indexOf(pending) };
+  });
+}
+
+/** Returns the edition's schedules that an editor deleted from the act. */
+export function listRestoredSchedules(act: ActRow, content: EditionContent): StoredSchedule[] {
+  const currentChecksums = act.schedules.map(computeScheduleChecksum);
+  const pairedIndexes = listUndoneSchedules(act, content).map(({ pendingIndex }) => pendingIndex);
+  return content.schedules.filter((schedule, index) => {
+    const key = getScheduleKey(schedule);
+    if (schedule.isCorrected || !act.deletedScheduleKeys.includes(key)) return false;
+    // A title can be repeated, and the act may still have one copy.
+    const addsCopy =
+      filterByScheduleKey(content.schedules, key).length >
+      filterByScheduleKey(act.schedules, key).length;
+    const isPaired =
+      pairedIndexes.includes(index) || currentChecksums.includes(computeScheduleChecksum(schedule));
+    return addsCopy && !isPaired;
   });
 }
 

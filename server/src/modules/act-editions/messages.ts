@@ -58,6 +58,14 @@ export const editionMessages = {
     en: `Publishing would undo an editor's correction to "${title}".`,
     hi: `पब्लिश करने से "${title}" में एडिटर का किया सुधार हट जाएगा।`,
   }),
+  restoresSchedule: (title: string): LocalizedText => ({
+    en: `Publishing would bring back "${title}", which an editor deleted.`,
+    hi: `पब्लिश करने से "${title}" वापस आ जाएगी, जिसे एडिटर ने हटाया था।`,
+  }),
+  removesAddedSchedule: (title: string): LocalizedText => ({
+    en: `Publishing would remove "${title}", which an editor added.`,
+    hi: `पब्लिश करने से "${title}" हट जाएगी, जिसे एडिटर ने जोड़ा था।`,
+  }),
   sectionsRemoved: (unitName: UnitName, numbers: string[]): LocalizedText => {
     const { en, hi } = formatSectionList(unitName, numbers);
     return {

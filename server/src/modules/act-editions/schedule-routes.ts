@@ -1,13 +1,14 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
-import { NoContent } from '../../lib/schemas.js';
+import { IdParams, NoContent } from '../../lib/schemas.js';
 import {
   EditorSchedule,
   MAX_TEXT_BODY_BYTES,
+  NewSchedule,
   ScheduleChanges,
   ScheduleParams,
   ScheduleRemoval,
 } from '../acts/editor-schemas.js';
-import { changeSchedule, removeSchedule } from '../acts/schedule-edits.js';
+import { addSchedule, changeSchedule, removeSchedule } from '../acts/schedule-edits.js';
 import { getScheduleReview } from './preview.js';
 import { ScheduleReview } from './schemas.js';
 import { editEditionSchedules } from './service.js';
@@ -26,6 +27,26 @@ const editionScheduleRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
       },
     },
     ({ params }) => getScheduleReview(db, params.id, params.scheduleIndex),
+  );
+
+  fastify.post(
+    '/editor/acts/:id/edition/schedules',
+    {
+      config: { access: 'editor' },
+      bodyLimit: MAX_TEXT_BODY_BYTES,
+      schema: {
+        summary: 'Add a schedule to the pending edition',
+        params: IdParams,
+        body: NewSchedule,
+        response: { 201: EditorSchedule },
+      },
+    },
+    async ({ account, params, body }, reply) => {
+      const schedule = await editEditionSchedules(db, account, params.id, (schedules) =>
+        addSchedule(schedules, body),
+      );
+      return reply.code(201).send(schedule);
+    },
   );
 
   fastify.patch(

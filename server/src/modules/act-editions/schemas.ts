@@ -22,6 +22,9 @@ export interface EditionContent extends Omit<ParsedAct, 'sections'> {
   noticeEditedIds: string[];
   /** Sections whose notes the editor changed here. They inherit none from the current text. */
   notesEditedIds?: string[];
+  /** What the editor deleted here. Publishing appends them to the act's columns of these names. */
+  deletedNumberKeys?: string[];
+  deletedScheduleKeys?: string[];
   /** Replaces the act's source on publishing. Undefined keeps it. */
   source?: string | null;
 }

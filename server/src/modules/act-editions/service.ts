@@ -20,10 +20,10 @@ import {
 import { findActByIdentity, insertDraftAct } from '../acts/editor-service.js';
 import { auditAct, changeAct, writeLibrary, type Editor } from '../acts/library-write.js';
 import { loadAct, loadActWithSections } from '../acts/queries.js';
-import type { ScheduleEdit } from '../acts/schedule-edits.js';
+import { listDeletedScheduleKeys, type ScheduleEdit } from '../acts/schedule-edits.js';
 import { hasSameNotes, type SectionEdit } from '../acts/section-edits.js';
 import { formatSectionName } from '../acts/section-names.js';
-import { saveSections } from '../acts/section-service.js';
+import { listDeletedNumberKeys, saveSections } from '../acts/section-service.js';
 import { classifyPartChange } from '../audit/service.js';
 import { compareEdition, getEditionSource, mergeEdition, mergeSchedules } from './compare.js';
 import { editionMessages } from './messages.js';
@@ -87,6 +87,9 @@ function applyEdit(
     sections,
     noticeEditedIds: content.noticeEditedIds.concat(isNoticeEdited ? section.id : []),
     notesEditedIds: (content.notesEditedIds ?? []).concat(areNotesEdited ? section.id : []),
+    deletedNumberKeys: (content.deletedNumberKeys ?? []).concat(
+      listDeletedNumberKeys(previousSections, sections),
+    ),
   };
 }
 
@@ -133,7 +136,10 @@ export function editEditionSchedules(
   return writeLibrary(db, async (tx) => {
     const { content } = await loadEdition(tx, actId);
     const { schedules, schedule } = edit(content.schedules);
-    await saveEditedContent(tx, actId, { ...content, schedules });
+    const deletedScheduleKeys = (content.deletedScheduleKeys ?? []).concat(
+      listDeletedScheduleKeys(content.schedules, schedules),
+    );
+    await saveEditedContent(tx, actId, { ...content, schedules, deletedScheduleKeys });
     await auditAct(tx, editor, 'act.update', await loadAct(tx, actId), {
       partName: schedule.title,
       detail: classifyPartChange(content.schedules.length, schedules.length),
@@ -188,6 +194,8 @@ export async function publishEdition(
         asOfDate: content.asOfDate ?? (before.sections.length === 0 ? act.asOfDate : null),
         source: getEditionSource(act, content),
         schedules: mergeSchedules(act, content),
+        deletedNumberKeys: act.deletedNumberKeys.concat(content.deletedNumberKeys ?? []),
+        deletedScheduleKeys: act.deletedScheduleKeys.concat(content.deletedScheduleKeys ?? []),
         notes: content.notes.length > 0 ? content.notes : act.notes,
         // These are fixed at enactment, so an edition that omits them does not erase them.
         actNumber: content.actNumber ?? act.actNumber,
@@ -202,12 +210,12 @@ export async function publishEdition(
   return getEditorAct(db, actId);
 }
 
-/** Also deletes the act, if the import created it and it has no sections of its own. */
+/** Also deletes the act, if the import created it and it has no sections or schedules of its own. */
 export function discardEdition(db: Database, editor: Editor, actId: string): Promise<void> {
   return writeLibrary(db, async (tx) => {
     const { createdAct } = await loadEdition(tx, actId);
     const { act, sections } = await loadActWithSections(tx, actId);
-    if (createdAct && sections.length === 0) {
+    if (createdAct && sections.length === 0 && act.schedules.length === 0) {
       await tx.delete(acts).where(eq(acts.id, actId));
       await auditAct(tx, editor, 'act.delete', act);
     } else {

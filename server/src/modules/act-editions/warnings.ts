@@ -6,7 +6,7 @@ import type { EditorSection } from '../acts/editor-schemas.js';
 import { hasSameContent } from '../acts/section-edits.js';
 import type { LocalizedWarning } from '../acts/section-warnings.js';
 import { createNameKey, listNameKeys } from '../citations/act-names.js';
-import { listUndoneSchedules, type ComparedSection } from './compare.js';
+import { listRestoredSchedules, listUndoneSchedules, type ComparedSection } from './compare.js';
 import { editionMessages } from './messages.js';
 import { listParserWarnings } from './parser-warnings.js';
 import type { EditionContent } from './schemas.js';
@@ -103,22 +103,37 @@ function undoesCorrection(act: ActRow, { current, pending, section }: ComparedSe
   return current.isCorrected && (!pending || !hasSameContent(current, pending));
 }
 
-function checkCorrections(
+function checkSectionCorrections(
   act: ActRow,
-  content: EditionContent,
+  _content: EditionContent,
   comparedSections: ComparedSection[],
 ): LocalizedWarning[] {
-  const sectionWarnings = comparedSections
+  return comparedSections
     .filter((compared) => undoesCorrection(act, compared))
     .map(({ section }) => {
       const message = editionMessages.undoesCorrection(act.unitName, section.number);
       return createWarning('undoes_correction', message, section);
     });
-  const scheduleWarnings = listUndoneSchedules(act, content).map(({ schedule, pendingIndex }) => ({
-    ...createWarning('undoes_correction', editionMessages.undoesScheduleCorrection(schedule.title)),
-    scheduleIndex: pendingIndex,
+}
+
+function checkScheduleCorrections(act: ActRow, content: EditionContent): LocalizedWarning[] {
+  const undoneWarnings = listUndoneSchedules(act, content).map(({ schedule, pendingIndex }) => {
+    const isRemoved = pendingIndex === undefined;
+    const message =
+      isRemoved && schedule.isAdded
+        ? editionMessages.removesAddedSchedule(schedule.title)
+        : editionMessages.undoesScheduleCorrection(schedule.title);
+    return {
+      ...createWarning('undoes_correction', message),
+      scheduleIndex: pendingIndex,
+      removedScheduleIndex: isRemoved ? act.schedules.indexOf(schedule) : undefined,
+    };
+  });
+  const restoredWarnings = listRestoredSchedules(act, content).map((schedule) => ({
+    ...createWarning('undoes_correction', editionMessages.restoresSchedule(schedule.title)),
+    scheduleIndex: content.schedules.indexOf(schedule),
   }));
-  return [...sectionWarnings, ...scheduleWarnings];
+  return [...undoneWarnings, ...restoredWarnings];
 }
 
 /** Returns what publishing would get wrong or lose, then the parser's warnings. */
@@ -128,10 +143,11 @@ export function listEditionWarnings(
   comparedSections: ComparedSection[],
 ): LocalizedWarning[] {
   const replacementChecks =
-    act.sectionCount > 0 ? [checkDate, checkRemovals, checkCorrections] : [];
+    act.sectionCount > 0 ? [checkDate, checkRemovals, checkSectionCorrections] : [];
   return [
     ...checkIdentity(act, content),
     ...replacementChecks.flatMap((check) => check(act, content, comparedSections)),
+    ...checkScheduleCorrections(act, content),
     ...listParserWarnings(content, act.unitName),
   ];
 }

@@ -72,9 +72,9 @@ export async function getEditorActSummary(db: Executor, actId: string): Promise<
 
 export async function getEditorAct(db: Executor, actId: string): Promise<EditorAct> {
   const act = await getEditorActSummary(db, actId);
-  const { id, number, heading, isRepealed, notice, isCorrected } = actSections;
+  const { id, number, heading, chapter, isRepealed, notice, isCorrected } = actSections;
   const sections = await db
-    .select({ id, number, heading, isRepealed, notice, isCorrected })
+    .select({ id, number, heading, chapter, isRepealed, notice, isCorrected })
     .from(actSections)
     .where(eq(actSections.actId, actId))
     .orderBy(asc(actSections.order));

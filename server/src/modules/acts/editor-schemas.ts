@@ -16,6 +16,7 @@ import {
 export const MIN_ACT_YEAR = 1600;
 export const MAX_ACT_YEAR = 2099;
 export const MAX_TITLE_LENGTH = 300;
+const MAX_SCHEDULE_INDEX = 10_000;
 /** The body limit of a route that takes a whole act or schedule as text. */
 export const MAX_TEXT_BODY_BYTES = 8 * BYTES_PER_MEGABYTE;
 
@@ -26,7 +27,7 @@ export const SectionParams = Type.Object({ id: Uuid, sectionId: Uuid });
 
 export const ScheduleParams = Type.Object({
   id: Uuid,
-  scheduleIndex: Type.Integer({ minimum: 0, maximum: 10_000 }),
+  scheduleIndex: Type.Integer({ minimum: 0, maximum: MAX_SCHEDULE_INDEX }),
 });
 
 export const EditorActQuery = Type.Object({
@@ -105,6 +106,7 @@ export const EditorSectionSummary = Type.Pick(EditorSection, [
   'id',
   'number',
   'heading',
+  'chapter',
   'isRepealed',
   'notice',
   'isCorrected',
@@ -113,6 +115,8 @@ export const EditorSectionSummary = Type.Pick(EditorSection, [
 export interface StoredSchedule extends ParsedSchedule {
   /** True if an editor changed it, so that an import warns before undoing that. */
   isCorrected?: boolean;
+  /** True if an editor added it, so that no imported schedule with another title is paired with it. */
+  isAdded?: boolean;
 }
 
 export const EditorSchedule = Type.Object({
@@ -121,10 +125,22 @@ export const EditorSchedule = Type.Object({
 });
 export type EditorSchedule = Static<typeof EditorSchedule>;
 
+const ScheduleWording = {
+  title: Type.String({ minLength: 1, maxLength: 1000 }),
+  text: Type.String({ maxLength: 2_000_000 }),
+};
+
+export const NewSchedule = Type.Object({
+  ...ScheduleWording,
+  scheduleIndex: Type.Optional(
+    Type.Integer({ minimum: 0, maximum: MAX_SCHEDULE_INDEX, description: 'Defaults to the end.' }),
+  ),
+});
+export type NewSchedule = Static<typeof NewSchedule>;
+
 export const ScheduleChanges = Type.Partial(
   Type.Object({
-    title: Type.String({ minLength: 1, maxLength: 1000 }),
-    text: Type.String({ maxLength: 2_000_000 }),
+    ...ScheduleWording,
     checksum: Type.String({
       maxLength: 64,
       description: 'The change is refused with 409 if the schedule now has another checksum.',
@@ -161,6 +177,9 @@ export const ActWarning = Type.Object({
   sectionNumber: Nullable(Type.String()),
   sectionId: Nullable(Uuid),
   scheduleIndex: Type.Optional(Type.Integer()),
+  removedScheduleIndex: Type.Optional(
+    Type.Integer({ description: "The act's schedule that the pending edition lacks." }),
+  ),
 });
 export type ActWarning = Static<typeof ActWarning>;
 

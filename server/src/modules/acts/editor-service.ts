@@ -18,7 +18,7 @@ import type {
 } from './editor-schemas.js';
 import { applyActChange, changeAct, writeLibrary, type Editor } from './library-write.js';
 import { actMessages } from './messages.js';
-import type { ScheduleEdit } from './schedule-edits.js';
+import { listDeletedScheduleKeys, type ScheduleEdit } from './schedule-edits.js';
 import { addSection } from './section-edits.js';
 import { saveSections } from './section-service.js';
 
@@ -154,7 +154,10 @@ export function editActSchedules(
     { editor, actId, action: 'act.update', getPartName },
     async (tx, { act }) => {
       const { schedules, schedule } = edit(act.schedules);
-      await tx.update(acts).set({ schedules }).where(eq(acts.id, actId));
+      const deletedScheduleKeys = act.deletedScheduleKeys.concat(
+        listDeletedScheduleKeys(act.schedules, schedules),
+      );
+      await tx.update(acts).set({ schedules, deletedScheduleKeys }).where(eq(acts.id, actId));
       return schedule;
     },
   );

@@ -14,6 +14,10 @@ export const actMessages = {
     hi: 'यह अनुसूची लाइब्रेरी में नहीं है।',
   },
   scheduleTitleRequired: { en: "Enter the schedule's title.", hi: 'अनुसूची का नाम लिखें।' },
+  duplicateSchedule: {
+    en: 'This act already has a schedule with this title.',
+    hi: 'इस कानून में इस नाम की अनुसूची पहले से है।',
+  },
   scheduleChanged: {
     en: 'This schedule changed while you were editing it. Copy your correction, then open the schedule again.',
     hi: 'आपके सुधार करते समय यह अनुसूची बदल गई। अपना सुधार कॉपी करें, फिर अनुसूची दोबारा खोलें।',
@@ -28,16 +32,16 @@ export const actMessages = {
     hi: 'इस नाम और साल का कानून पहले से है। उसे बदलें, या उसका नया संस्करण इम्पोर्ट करें।',
   },
   numberRequired: {
-    en: 'Enter a section number, such as 12 or 13B.',
-    hi: 'धारा का नंबर लिखें, जैसे 12 या 13B।',
+    en: 'Enter a number, such as 12 or 13B.',
+    hi: 'नंबर लिखें, जैसे 12 या 13B।',
   },
   duplicateSection: (number: string): LocalizedText => ({
-    en: `This act already has a section ${number}.`,
-    hi: `इस कानून में धारा ${number} पहले से है।`,
+    en: `Number ${number} is already used in this act.`,
+    hi: `इस कानून में नंबर ${number} पहले से है।`,
   }),
   noticeTextRequired: {
-    en: 'Write what readers should know about this section.',
-    hi: 'लिखें कि पढ़ने वालों को इस धारा के बारे में क्या पता होना चाहिए।',
+    en: 'Write what readers should know.',
+    hi: 'लिखें कि पढ़ने वालों को क्या पता होना चाहिए।',
   },
   lastSection: {
     en: 'A published act needs at least one section. Unpublish it first.',

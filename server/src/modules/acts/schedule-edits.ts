@@ -1,7 +1,13 @@
 import { createHash } from 'node:crypto';
 import { ApiError, createFieldError } from '../../lib/api-error.js';
 import { normalizeLine } from '../../lib/text.js';
-import type { EditorSchedule, ScheduleChanges, StoredSchedule } from './editor-schemas.js';
+import { getComparisonKey } from '../act-parsing/layout/typography.js';
+import type {
+  EditorSchedule,
+  NewSchedule,
+  ScheduleChanges,
+  StoredSchedule,
+} from './editor-schemas.js';
 import { actMessages } from './messages.js';
 
 /** The result of an edit to a list of schedules, which is an act's own or a pending edition's. */
@@ -23,6 +29,24 @@ function normalizeScheduleText(text: string): string {
 export function computeScheduleChecksum({ title, text }: StoredSchedule): string {
   const wording = `${normalizeLine(title)}\n${normalizeScheduleText(text)}`;
   return createHash('sha256').update(wording).digest('hex');
+}
+
+export function getScheduleKey({ title }: Pick<StoredSchedule, 'title'>): string {
+  return getComparisonKey(title);
+}
+
+export function filterByScheduleKey(schedules: StoredSchedule[], key: string): StoredSchedule[] {
+  return schedules.filter((schedule) => getScheduleKey(schedule) === key);
+}
+
+/** Returns the title keys of which `after` has fewer schedules than `before`. */
+export function listDeletedScheduleKeys(
+  before: StoredSchedule[],
+  after: StoredSchedule[],
+): string[] {
+  return [...new Set(before.map(getScheduleKey))].filter(
+    (key) => filterByScheduleKey(after, key).length < filterByScheduleKey(before, key).length,
+  );
 }
 
 export function getSchedule(schedules: StoredSchedule[], index: number): EditorSchedule {
@@ -53,22 +77,36 @@ export function removeSchedule(
   return { schedules: schedules.toSpliced(index, 1), schedule };
 }
 
+function createCorrectedSchedule({ title, text, ...fields }: StoredSchedule): StoredSchedule {
+  const wording = { title: normalizeLine(title), text: normalizeScheduleText(text) };
+  if (!wording.title) throw createFieldError('title', actMessages.scheduleTitleRequired);
+  return { ...fields, ...wording, isCorrected: true };
+}
+
+/** Refuses a title that is in use, so that a retry after a timeout adds no second copy. */
+export function addSchedule(
+  schedules: StoredSchedule[],
+  { title, text, scheduleIndex = schedules.length }: NewSchedule,
+): ScheduleEdit {
+  const added = createCorrectedSchedule({ title, text, amendmentNotes: [], isAdded: true });
+  if (filterByScheduleKey(schedules, getScheduleKey(added)).length > 0) {
+    throw createFieldError('title', actMessages.duplicateSchedule);
+  }
+  const schedule = { ...added, checksum: computeScheduleChecksum(added) };
+  return { schedules: schedules.toSpliced(scheduleIndex, 0, added), schedule };
+}
+
 export function changeSchedule(
   schedules: StoredSchedule[],
   index: number,
   changes: ScheduleChanges,
 ): ScheduleEdit {
   const current = getUnchangedSchedule(schedules, index, changes.checksum);
-  const { title, text, amendmentNotes } = { ...current, ...changes };
-  const corrected = {
-    title: normalizeLine(title),
-    text: normalizeScheduleText(text),
-    amendmentNotes,
-    isCorrected: true,
-  };
-  if (!corrected.title) throw createFieldError('title', actMessages.scheduleTitleRequired);
+  const { checksum, ...stored } = current;
+  const { title = stored.title, text = stored.text } = changes;
+  const corrected = createCorrectedSchedule({ ...stored, title, text });
   const schedule = { ...corrected, checksum: computeScheduleChecksum(corrected) };
-  return schedule.checksum === current.checksum
+  return schedule.checksum === checksum
     ? { schedules, schedule: current }
     : { schedules: schedules.with(index, corrected), schedule };
 }

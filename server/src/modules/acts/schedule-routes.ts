@@ -1,15 +1,16 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
-import { NoContent } from '../../lib/schemas.js';
+import { IdParams, NoContent } from '../../lib/schemas.js';
 import {
   EditorSchedule,
   MAX_TEXT_BODY_BYTES,
+  NewSchedule,
   ScheduleChanges,
   ScheduleParams,
   ScheduleRemoval,
 } from './editor-schemas.js';
 import { editActSchedules } from './editor-service.js';
 import { loadAct } from './queries.js';
-import { changeSchedule, getSchedule, removeSchedule } from './schedule-edits.js';
+import { addSchedule, changeSchedule, getSchedule, removeSchedule } from './schedule-edits.js';
 
 const scheduleRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
   const { db } = fastify;
@@ -27,6 +28,26 @@ const scheduleRoutes: FastifyPluginAsyncTypebox = async (fastify) => {
     async ({ params }) => {
       const { schedules } = await loadAct(db, params.id);
       return getSchedule(schedules, params.scheduleIndex);
+    },
+  );
+
+  fastify.post(
+    '/editor/acts/:id/schedules',
+    {
+      config: { access: 'editor' },
+      bodyLimit: MAX_TEXT_BODY_BYTES,
+      schema: {
+        summary: 'Add a schedule to an act',
+        params: IdParams,
+        body: NewSchedule,
+        response: { 201: EditorSchedule },
+      },
+    },
+    async ({ account, params, body }, reply) => {
+      const schedule = await editActSchedules(db, account, params.id, (schedules) =>
+        addSchedule(schedules, body),
+      );
+      return reply.code(201).send(schedule);
     },
   );
 

@@ -50,17 +50,11 @@ export async function saveSections(
   }
 }
 
-async function recordDeletedNumbers(
-  tx: Transaction,
-  { act, sections: storedSections }: ActWithSections,
-  sections: EditorSection[],
-): Promise<void> {
-  const keptKeys = new Set(sections.map(({ number }) => normalizeSectionNumber(number)));
-  const deletedNumberKeys = storedSections
-    .map(({ numberKey }) => numberKey)
-    .concat(act.deletedNumberKeys)
-    .filter((numberKey) => !keptKeys.has(numberKey));
-  await tx.update(acts).set({ deletedNumberKeys }).where(eq(acts.id, act.id));
+/** Returns the number keys that `before` has and `after` lacks. */
+export function listDeletedNumberKeys(before: EditorSection[], after: EditorSection[]): string[] {
+  const getNumberKey = ({ number }: EditorSection): string => normalizeSectionNumber(number);
+  const keptKeys = new Set(after.map(getNumberKey));
+  return before.map(getNumberKey).filter((numberKey) => !keptKeys.has(numberKey));
 }
 
 /** Applies `edit` to an act's own sections. Readers see the result at once if the act is published. */
@@ -82,7 +76,10 @@ export function editActSections(
       throw new ApiError(409, 'act_empty', actMessages.lastSection);
     }
     await saveSections(tx, before, sections);
-    await recordDeletedNumbers(tx, before, sections);
+    const deletedNumberKeys = before.act.deletedNumberKeys.concat(
+      listDeletedNumberKeys(before.sections, sections),
+    );
+    await tx.update(acts).set({ deletedNumberKeys }).where(eq(acts.id, actId));
     return section;
   });
 }
