@@ -11,7 +11,6 @@ import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { type ProfileReview } from '../../../hooks/useVerification';
 import { hasErrorCode, isNotFoundError } from '../../../services/api/ApiError';
 import { reasonSchema } from '../../../validation/profile';
-import { ApproveButton } from './ApproveButton';
 import { blocksApproval } from './DuplicateNotices';
 import { ReasonSheet } from './ReasonSheet';
 import { useDecisionActions } from './useDecisionActions';
@@ -106,8 +105,11 @@ export function DecisionFooter({
           />
         )}
         {status === 'pending' && !isNumberTaken && (
-          <ApproveButton
-            key={review.revision}
+          <Button
+            fill
+            needsConnection
+            icon="shield-checkmark-outline"
+            label={t('verification.approve')}
             isLoading={isPending}
             onPress={() =>
               sendDecision({ action: 'approve' }, t('verification.approved', { name }))
