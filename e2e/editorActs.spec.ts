@@ -80,6 +80,28 @@ test('publishing an edition that removes a section asks first', async ({ api, ap
   await expect(page.getByRole('dialog')).toContainText('Publishing would remove Section 2');
 });
 
+test('a warning leads to keeping a schedule that the edition lacks', async ({ api, app, page }) => {
+  const editor = await api.getEditor();
+  const params = { id: (await publishAct(api, 'Sample Wharves Act')).id };
+  const schedule = { title: 'The Schedule', text: 'Ten rupees.' };
+  await api.call('POST /editor/acts/{id}/schedules', { as: editor, params, body: schedule });
+  await app.open({ signedInAs: editor, screen: 'ActImport' });
+  const rows = [
+    ['1', 'Licence', 'A licence is valid for one year.'],
+    ['2', 'Renewal', 'A licence under section 1 may be renewed.'],
+  ];
+  await chooseFile(page, 'Choose file', buildActFile('sample-wharves-act-2020.csv', rows));
+
+  await page.getByRole('button', { name: 'which an editor added' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('button', { name: '1 schedule', exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Publish', exact: true }).click();
+
+  await expect(page.getByText('Act published')).toBeVisible();
+  const { schedules } = await api.call('GET /acts/{id}/sections', { as: editor, params });
+  expect(schedules).toMatchObject([schedule]);
+});
+
 test('a missing section opens Add section with its number', async ({ api, app, page }) => {
   await app.open({ signedInAs: await api.getEditor(), screen: 'ActImport' });
   const rows = [

@@ -23,7 +23,11 @@ const SCREENS = [
   ['EditorAct', 'GET /editor/acts/{id}', { actId: ID }],
   ['ActDetails', 'GET /editor/acts/{id}', { actId: ID }],
   ['EditionPreview', 'GET /editor/acts/{id}/edition', { actId: ID }],
-  ['EditorSection', 'GET /editor/acts/{id}/sections/{sectionId}', { ...SECTION, isEdition: false }],
+  [
+    'EditorSection',
+    'GET /editor/acts/{id}/sections/{sectionId}',
+    { ...SECTION, isEdition: false, unitName: 'section' },
+  ],
   ['EditorMappings', 'GET /editor/mappings', undefined],
 ] as const;
 

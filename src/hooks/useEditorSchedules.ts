@@ -5,6 +5,7 @@ import type { BodyOf, ResponseOf } from '../services/api/types';
 import { useLibraryMutation } from './useEditorActs';
 
 export type EditorSchedule = ResponseOf<'GET /editor/acts/{id}/edition/schedules/{scheduleIndex}'>;
+type NewSchedule = BodyOf<'POST /editor/acts/{id}/schedules'>;
 type ScheduleChanges = BodyOf<'PATCH /editor/acts/{id}/schedules/{scheduleIndex}'>;
 
 export interface ScheduleTarget {
@@ -14,10 +15,8 @@ export interface ScheduleTarget {
   isEdition: boolean;
 }
 
-function getSchedulePath(
-  isEdition: boolean,
-): `/editor/acts/{id}${'/edition' | ''}/schedules/{scheduleIndex}` {
-  return `/editor/acts/{id}${isEdition ? '/edition' : ''}/schedules/{scheduleIndex}`;
+function getSchedulesPath(isEdition: boolean): `/editor/acts/{id}${'/edition' | ''}/schedules` {
+  return `/editor/acts/{id}${isEdition ? '/edition' : ''}/schedules`;
 }
 
 export function useEditorSchedule(target: ScheduleTarget): UseQueryResult<EditorSchedule> {
@@ -25,9 +24,21 @@ export function useEditorSchedule(target: ScheduleTarget): UseQueryResult<Editor
   return useQuery({
     queryKey: ['editorSchedule', target],
     queryFn: ({ signal }) =>
-      callApi(`GET ${getSchedulePath(isEdition)}`, { params: { id, scheduleIndex }, signal }),
+      callApi(`GET ${getSchedulesPath(isEdition)}/{scheduleIndex}`, {
+        params: { id, scheduleIndex },
+        signal,
+      }),
     gcTime: 0,
   });
+}
+
+export function useAddSchedule({
+  actId: id,
+  isEdition,
+}: Omit<ScheduleTarget, 'scheduleIndex'>): UseMutationResult<unknown, Error, NewSchedule> {
+  return useLibraryMutation((body: NewSchedule) =>
+    callApi(`POST ${getSchedulesPath(isEdition)}`, { params: { id }, body }),
+  );
 }
 
 export function useSaveSchedule({
@@ -36,7 +47,10 @@ export function useSaveSchedule({
   isEdition,
 }: ScheduleTarget): UseMutationResult<unknown, Error, ScheduleChanges> {
   return useLibraryMutation((body: ScheduleChanges) =>
-    callApi(`PATCH ${getSchedulePath(isEdition)}`, { params: { id, scheduleIndex }, body }),
+    callApi(`PATCH ${getSchedulesPath(isEdition)}/{scheduleIndex}`, {
+      params: { id, scheduleIndex },
+      body,
+    }),
   );
 }
 
@@ -46,7 +60,7 @@ export function useDeleteSchedule({
   isEdition,
 }: ScheduleTarget): UseMutationResult<unknown, Error, string> {
   return useLibraryMutation((checksum: string) =>
-    callApi(`DELETE ${getSchedulePath(isEdition)}`, {
+    callApi(`DELETE ${getSchedulesPath(isEdition)}/{scheduleIndex}`, {
       params: { id, scheduleIndex },
       query: { checksum },
     }),

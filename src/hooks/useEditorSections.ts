@@ -3,6 +3,7 @@ import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack
 import { callApi } from '../services/api/client';
 import type { BodyOf, ResponseOf } from '../services/api/types';
 import { confirmChanges, type Edit } from '../services/editConflicts';
+import { formatSectionVersion } from '../utils/formatVersions';
 import { convertSectionToBody } from '../validation/sections';
 import { useLibraryMutation } from './useEditorActs';
 
@@ -69,7 +70,8 @@ export function useSaveSection(
   return useLibraryMutation(async (edit: Edit<SectionBody>) => {
     if (!sectionId) return callApi(`POST ${path}`, { params: { id }, body: edit.edited });
     const { editable } = await fetchVersions(target);
-    const body = await confirmChanges(edit, convertSectionToBody({ ...editable }));
+    const stored = convertSectionToBody({ ...editable });
+    const body = await confirmChanges(edit, stored, formatSectionVersion);
     return body && callApi(`PATCH ${path}/{sectionId}`, { params: { id, sectionId }, body });
   });
 }

@@ -8,11 +8,17 @@ import { confirmOverwrite } from '../services/editConflicts';
 import { askConfirmation, showError, showSuccess } from '../stores/feedbackStore';
 import { useExclusiveMutation } from './useExclusiveMutation';
 import type { IdempotentCall } from './useIdempotentCall';
+import { useReferenceLabel, type LabelLookup } from './useReferenceData';
 import { omitFieldError, showFieldErrors } from './useValidatedForm';
 
 interface ItemRevision {
   id: string;
   revision: number;
+}
+
+interface EditorialItem extends ItemRevision {
+  title: string;
+  published: boolean;
 }
 
 export interface SubmitOptions {
@@ -26,11 +32,13 @@ export interface SubmitOptions {
 /** An edited item is fetched once per visit, so that its revision is the one that the editor saw. */
 export const EDITED_ITEM_OPTIONS = { gcTime: 0, staleTime: 'static' } as const;
 
-interface EditorialOptions<Values extends FieldValues> {
+interface EditorialOptions<Values extends FieldValues, Item extends EditorialItem> {
   form: UseFormReturn<Values>;
   /** Undefined for a new item. */
-  item: (ItemRevision & { title: string; published: boolean }) | undefined;
-  fetchItem: (id: string) => Promise<ItemRevision>;
+  item: Item | undefined;
+  fetchItem: (id: string) => Promise<Item>;
+  convertItem: (item: Item) => Values;
+  formatVersion: (values: Values, getLabel: LabelLookup) => string;
   submitItem: (values: Values, options: SubmitOptions) => Promise<void>;
   deleteItem: (id: string) => Promise<void>;
   deleteTitle: string;
@@ -51,12 +59,18 @@ export interface EditorialActions {
 }
 
 /** Saving, publishing and deleting, as the blog editor and the form editor share them. */
-export function useEditorialActions<Values extends FieldValues>({
+export function useEditorialActions<Values extends FieldValues, Item extends EditorialItem>({
   form,
   item,
   ...options
-}: EditorialOptions<Values>): EditorialActions {
+}: EditorialOptions<Values, Item>): EditorialActions {
   const navigation = useNavigation();
+  const getLabel = useReferenceLabel();
+
+  function formatVersion(values: Values, published: boolean): string {
+    const status = t(published ? 'blogs.editorial.published' : 'blogs.editorial.draft');
+    return `${status}\n${options.formatVersion(values, getLabel)}`;
+  }
 
   async function submitValues({
     values,
@@ -70,9 +84,11 @@ export function useEditorialActions<Values extends FieldValues>({
         options.submitItem(values, { published, base: item, headers }),
       );
     } catch (error) {
-      const isConflict = hasErrorCode(error, 'stale_revision');
-      if (!item || !isConflict || !(await confirmOverwrite())) throw error;
-      await options.submitItem(values, { published, base: await options.fetchItem(item.id) });
+      if (!item || !hasErrorCode(error, 'stale_revision')) throw error;
+      const stored = await options.fetchItem(item.id);
+      const storedText = formatVersion(options.convertItem(stored), stored.published);
+      if (!(await confirmOverwrite(storedText, formatVersion(values, published)))) throw error;
+      await options.submitItem(values, { published, base: stored });
     }
   }
 

@@ -18,6 +18,8 @@ export interface FormDraft<Values, Params = unknown> {
 interface DraftOptions {
   /** For a form without a revision check, whose other fields may be saved elsewhere meanwhile. */
   storesOnlyChanges?: boolean;
+  /** The field that holds what the changes are based on. It is stored although it never changes. */
+  baseFieldName?: string;
   /** Stored with the values, for a list that reopens the form. They must be JSON. */
   routeParams?: object;
 }
@@ -40,7 +42,7 @@ function dismissDraftMessage(): void {
 export function useFormDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   key: string,
-  { storesOnlyChanges = false, routeParams }: DraftOptions = {},
+  { storesOnlyChanges = false, baseFieldName, routeParams }: DraftOptions = {},
 ): DraftControls {
   const { reset, subscribe, getValues } = form;
   const deleteDraft = (): void => void saveDraft(key, undefined);
@@ -78,12 +80,15 @@ export function useFormDraft<Values extends FieldValues>(
       callback: ({ values, defaultValues, isDirty }) => {
         // The form mutates its values in place, so the store gets a copy.
         const draftValues = storesOnlyChanges
-          ? pickChangedValues(values, defaultValues)
+          ? {
+              ...pickChangedValues(values, defaultValues),
+              ...(baseFieldName && { [baseFieldName]: values[baseFieldName] }),
+            }
           : { ...values };
         void saveDraft(key, isDirty ? createDraft(draftValues) : undefined);
       },
     });
-  }, [key, storesOnlyChanges, reset, subscribe, getValues, idempotencyKeyRef]);
+  }, [key, storesOnlyChanges, baseFieldName, reset, subscribe, getValues, idempotencyKeyRef]);
 
   // After a submit the message would cover the footer's error, and after unmount its action is dead.
   const { isSubmitting, submitCount } = form.formState;

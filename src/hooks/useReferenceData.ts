@@ -5,7 +5,7 @@ import type { ResponseOf } from '../services/api/types';
 
 export type ReferenceData = ResponseOf<'GET /reference-data'>;
 
-type LabelLookup = (listName: keyof ReferenceData, ids: string | string[] | null) => string;
+export type LabelLookup = (listName: keyof ReferenceData, ids: string | string[] | null) => string;
 
 export function useReferenceData(): UseQueryResult<ReferenceData> {
   return useQuery({

@@ -2,14 +2,23 @@ import type { UseMutationResult } from '@tanstack/react-query';
 
 import { callApi } from '../services/api/client';
 import { confirmChanges, type Edit } from '../services/editConflicts';
+import { formatActVersion } from '../utils/formatVersions';
 import { convertActToDetails } from '../validation/acts';
 import { useLibraryMutation, type ActDetails } from './useEditorActs';
+import { useReferenceLabel } from './useReferenceData';
 
 async function fetchDetails(id: string, isEdition: boolean): Promise<ActDetails> {
   const params = { id };
   if (!isEdition) return convertActToDetails(await callApi('GET /editor/acts/{id}', { params }));
   const { act, asOfDate, source } = await callApi('GET /editor/acts/{id}/edition', { params });
   return convertActToDetails({ ...act, asOfDate, source });
+}
+
+/** The server clears `repealedOn` and `replacedBy` in an act in force, so they go with `status`. */
+function includeStatus(edit: Edit<ActDetails>): Edit<ActDetails> {
+  const { touchedNames } = edit;
+  const touchesRepeal = touchedNames.includes('repealedOn') || touchedNames.includes('replacedBy');
+  return touchesRepeal ? { ...edit, touchedNames: [...touchedNames, 'status'] } : edit;
 }
 
 /**
@@ -20,11 +29,14 @@ export function useSaveActDetails(
   id: string | undefined,
   isEdition: boolean,
 ): UseMutationResult<{ id: string } | null, Error, Edit<ActDetails>> {
+  const getLabel = useReferenceLabel();
   return useLibraryMutation(async (edit: Edit<ActDetails>) => {
     if (!id) return callApi('POST /editor/acts', { body: edit.edited });
     const params = { id };
     const stored = await fetchDetails(id, isEdition);
-    const changes = await confirmChanges(edit, stored);
+    const changes = await confirmChanges(includeStatus(edit), stored, (details) =>
+      formatActVersion(details, getLabel),
+    );
     if (!changes) return null;
     if (!isEdition) return callApi('PATCH /editor/acts/{id}', { params, body: changes });
     const { asOfDate = stored.asOfDate ?? null, source, ...actChanges } = changes;

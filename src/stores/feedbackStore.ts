@@ -1,6 +1,7 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
+import type { TextComparison } from '../components/ui/TextDifferences';
 import { getErrorMessage } from '../services/api/ApiError';
 import { getServices } from '../services/registry';
 
@@ -18,6 +19,8 @@ export interface SnackbarMessage {
 export interface Confirmation {
   title: string;
   message: string;
+  /** Shown below the message. */
+  comparison?: TextComparison;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;

@@ -36,6 +36,8 @@ export const scheduleSchema = object({
   text: createOptionalText(MAX_TEXT_LENGTH),
 });
 
+export type ScheduleValues = InferType<typeof scheduleSchema>;
+
 export const actDetailsSchema = object({
   title: createRequiredText(MAX_TITLE_LENGTH),
   year: optionalYearField.required(() => t('common.required')),
@@ -55,7 +57,7 @@ export const actDetailsSchema = object({
 
 export type ActDetailValues = InferType<typeof actDetailsSchema>;
 
-function formatTypedDate(isoDate: string | null | undefined): string {
+export function formatTypedDate(isoDate: string | null | undefined): string {
   return isoDate?.split('-').reverse().join('/') ?? '';
 }
 

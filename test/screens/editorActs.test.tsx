@@ -119,6 +119,82 @@ describe('with another editor', () => {
     expect(await screen.findByText('Someone else changed this')).toBeOnTheScreen();
   });
 
+  test('a conflict shows both versions of the field', async () => {
+    const section = await editHeading();
+    section.heading = 'Their heading';
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Heading: Their heading')).toBeOnTheScreen();
+    expect(screen.getByText('Heading: My heading')).toBeOnTheScreen();
+  });
+
+  test("a section's field that is set back to its first value is stored", async () => {
+    const section = await editHeading();
+    section.heading = 'Their heading';
+    await fillFields({ Heading: 'Short title' });
+    await pressControl('Save');
+
+    await pressControl('Replace with mine');
+
+    await screen.findByText('Section saved');
+    expect(section.heading).toBe('Short title');
+  });
+
+  async function restoreDraftAfterTheirChange() {
+    const section = await editHeading();
+    await pressControl('Back');
+    await pressControl('Finish later');
+    section.number = '1A';
+    // The closed form's query is removed from the cache by a timer.
+    await act(() => jest.advanceTimersByTimeAsync(1));
+    await pressControl(/^Section 1/);
+    await screen.findByDisplayValue('My heading');
+    return section;
+  }
+
+  test('a restored draft shows their change to another field', async () => {
+    await restoreDraftAfterTheirChange();
+
+    expect(screen.getByLabelText('Number')).toHaveDisplayValue('1A');
+  });
+
+  test("a restored draft's field that is set back to its first value is stored", async () => {
+    const section = await restoreDraftAfterTheirChange();
+    await fillFields({ Number: '1' });
+    await pressControl('Save');
+
+    await pressControl('Replace with mine');
+
+    await screen.findByText('Section saved');
+    expect(section.number).toBe('1');
+  });
+
+  test("an act's detail that is set back to its first value is stored", async () => {
+    const storedAct = await renderAct({ source: 'India Code' });
+    await pressControl('Summary and details');
+    await fillFields({ Source: 'The Gazette' });
+    storedAct.act.source = 'Their source';
+    await fillFields({ Source: 'India Code' });
+    await pressControl('Save');
+
+    await pressControl('Replace with mine');
+
+    await screen.findByText('Details saved');
+    expect(storedAct.act.source).toBe('India Code');
+  });
+
+  test('a repeal date conflicts with their change of the status', async () => {
+    const storedAct = await renderAct({ status: 'repealed' });
+    await pressControl('Summary and details');
+    await fillFields({ 'Repealed on': '1 July 2024' });
+    storedAct.act.status = 'in_force';
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Someone else changed this')).toBeOnTheScreen();
+  });
+
   test("an act keeps the other editor's summary", async () => {
     const storedAct = await renderAct();
     await pressControl('Summary and details');
@@ -171,6 +247,50 @@ test('a confirmed Delete removes a schedule', async () => {
   expect(storedAct.schedules).toEqual([]);
 });
 
+test('an act with no schedule gets one', async () => {
+  const { schedules } = await renderAct();
+  await pressControl('Add schedule');
+  await fillFields({ Title: 'The Schedule', Text: 'Fees.' });
+
+  await pressControl('Save');
+
+  await screen.findByText('1 schedule');
+  expect(schedules).toMatchObject([{ title: 'The Schedule', text: 'Fees.' }]);
+});
+
+test('a schedule is added at the chosen position', async () => {
+  const { schedules } = await renderAct({
+    schedules: [{ title: 'Second Schedule', text: 'Forms.', amendmentNotes: [] }],
+  });
+  await pressControl('1 schedule');
+  await pressControl('Add schedule');
+  await pressControl('Position: After Second Schedule');
+  await pressControl('First', 'radio');
+  await fillFields({ Title: 'First Schedule' });
+
+  await pressControl('Save');
+
+  await screen.findByText('Schedule saved');
+  expect(schedules.map(({ title }) => title)).toEqual(['First Schedule', 'Second Schedule']);
+});
+
+test("a chapter's sections are listed under one heading", async () => {
+  await renderAct({
+    chapters: [{ label: 'Chapter I', title: 'Preliminary', firstSectionIndex: 0, sectionCount: 2 }],
+  });
+
+  expect(screen.getByRole('heading', { name: 'Chapter I · Preliminary' })).toBeOnTheScreen();
+});
+
+test('an act of articles is edited without the word "section"', async () => {
+  await renderAct({ unitName: 'article' });
+
+  await pressControl('Article 1, Short title');
+
+  await screen.findByText('This article is repealed');
+  expect(screen.queryAllByText(/section/i, { includeHiddenElements: true })).toEqual([]);
+});
+
 test('a schedule is corrected from its act', async () => {
   const { schedules } = await renderAct({
     schedules: [{ title: 'The Schedule', text: 'Fes.', amendmentNotes: [] }],
@@ -196,7 +316,10 @@ test("a new edition starts with the act's title and year", async () => {
 
 test('Next opens the next changed section of an edition', async () => {
   const [{ actId, id: sectionId }] = addFirstEdition(standIn.state, 'Sample Wages Act');
-  await renderApp({ screen: 'EditorSection', params: { actId, sectionId, isEdition: true } });
+  await renderApp({
+    screen: 'EditorSection',
+    params: { actId, sectionId, isEdition: true, unitName: 'section' },
+  });
 
   await pressControl('Next change');
 
@@ -217,7 +340,7 @@ test('a confirmed Delete removes the act', async () => {
   await renderAct();
 
   await pressControl('Delete');
-  await screen.findByText('Delete this act?');
+  await screen.findByText(/^“Sample Tenancy Act, 2024” is removed for good/);
   await pressControl('Delete');
 
   await screen.findByText('Act deleted');

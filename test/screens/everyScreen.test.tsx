@@ -197,13 +197,18 @@ const SCREEN_CASES: { [Name in ScreenName]: (data: SampleData) => ScreenCase<Nam
   }),
   EditorSection: ({ editor, pendingSection }) => ({
     signedInAs: editor,
-    params: { ...pendingSection, isEdition: true },
+    params: { ...pendingSection, isEdition: true, unitName: 'section' },
     expectedText: 'Save',
   }),
   EditorSchedule: ({ editor, actId }) => ({
     signedInAs: editor,
     params: { actId, scheduleIndex: 0, isEdition: false },
     expectedText: 'Save',
+  }),
+  NewSchedule: ({ editor, actId }) => ({
+    signedInAs: editor,
+    params: { actId, isEdition: false, scheduleTitles: ['The Schedule'] },
+    expectedText: 'After The Schedule',
   }),
   EditorMappings: ({ editor }) => ({ signedInAs: editor, expectedText: /SRA/ }),
 };

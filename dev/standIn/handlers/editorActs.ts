@@ -18,13 +18,16 @@ export function toEditorSection(section: ActSection): EditorSection {
   return { ...section, chapter: null, isCorrected: false };
 }
 
-export function toEditorAct({ act, items, schedules, published }: StoredAct): EditorAct {
+export function toEditorAct({ act, items, chapters, schedules, published }: StoredAct): EditorAct {
   return {
     ...act,
     published,
     updatedAt: new Date().toISOString(),
     pendingEdition: null,
-    sections: items.map(toEditorSection),
+    sections: items.map((section, index) => ({
+      ...toEditorSection(section),
+      chapter: chapters.findLast(({ firstSectionIndex }) => firstSectionIndex <= index) ?? null,
+    })),
     scheduleTitles: schedules.map(({ title }) => title),
     warnings: [],
   };
@@ -64,6 +67,12 @@ export const editorActHandlers: Handlers = {
   'POST /editor/acts/{id}/unpublish': ({ state, params }) =>
     updateAct(findAct(state, params.id), { published: false }),
 
+  'POST /editor/acts/{id}/schedules': ({ state, params, body: { scheduleIndex, ...wording } }) => {
+    const storedAct = findAct(state, params.id);
+    const schedule = { ...wording, amendmentNotes: [] };
+    storedAct.schedules.splice(scheduleIndex ?? storedAct.schedules.length, 0, schedule);
+    return { ...schedule, checksum: updateAct(storedAct, {}).contentVersion };
+  },
   'GET /editor/acts/{id}/schedules/{scheduleIndex}': ({ state, params }) => {
     const { act, schedules } = findAct(state, params.id);
     return { ...requireFound(schedules[params.scheduleIndex]), checksum: act.contentVersion };

@@ -3,15 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useFeedbackStore } from '../../stores/feedbackStore';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Divider } from '../ui/Card';
 import { Overlay } from '../ui/Overlay';
 import { Column, Row } from '../ui/Stack';
+import { TextDifferences } from '../ui/TextDifferences';
 
 export function ConfirmationHost(): ReactElement | null {
   const { t } = useTranslation();
   const confirmation = useFeedbackStore((feedback) => feedback.confirmation);
+  const hasLargeText = useHasLargeText();
   if (!confirmation) return null;
   const { title, message, confirmLabel, cancelLabel, isDestructive, alternative, onAnswer } =
     confirmation;
@@ -26,13 +30,19 @@ export function ConfirmationHost(): ReactElement | null {
       label={title}
       position="center"
       onClose={() => onAnswer(false)}
-      panelStyle={styles.panel}
+      panelStyle={[styles.panel, hasLargeText && styles.widePanel]}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
         <AppText role="heading" variant="title">
           {title}
         </AppText>
         <AppText color="textSecondary">{message}</AppText>
+        {confirmation.comparison && (
+          <>
+            <Divider />
+            <TextDifferences {...confirmation.comparison} />
+          </>
+        )}
       </ScrollView>
       <Column gap="sm">
         {alternative && <Button label={alternative.label} onPress={chooseAlternative} />}
@@ -57,5 +67,6 @@ export function ConfirmationHost(): ReactElement | null {
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.xl, margin: SPACING.xxl, padding: SPACING.xxl, borderRadius: RADII.header },
+  widePanel: { gap: SPACING.md, margin: SPACING.sm, padding: SPACING.xl },
   content: { gap: SPACING.sm },
 });

@@ -8,6 +8,8 @@ import { EditorActsScreen } from '../../screens/editor/EditorActsScreen';
 import { EditorMappingsScreen } from '../../screens/editor/EditorMappingsScreen';
 import { EditorScheduleScreen } from '../../screens/editor/EditorScheduleScreen';
 import { EditorSectionScreen } from '../../screens/editor/EditorSectionScreen';
+import { NewScheduleScreen } from '../../screens/editor/NewScheduleScreen';
+import type { Act } from '../../services/acts/types';
 import type { ScreenLoaders } from '../types';
 
 export type EditorActParams = {
@@ -19,10 +21,17 @@ export type EditorActParams = {
   ActImport: { title: string; year: string } | undefined;
   EditionPreview: { actId: string };
   EditorSection: SectionTarget & {
+    unitName: Act['unitName'];
     suggestedNotice?: EditorSection['notice'];
     suggestedNumber?: string;
   };
   EditorSchedule: ScheduleTarget;
+  NewSchedule: Omit<ScheduleTarget, 'scheduleIndex'> & {
+    /** The schedules among which the new one is placed. */
+    scheduleTitles: string[];
+    /** The act's own schedule that the form starts from. */
+    copiedIndex?: number;
+  };
   EditorMappings: undefined;
 };
 
@@ -34,5 +43,6 @@ export const EDITOR_ACT_SCREENS: ScreenLoaders<EditorActParams> = {
   EditionPreview: () => EditionPreviewScreen,
   EditorSection: () => EditorSectionScreen,
   EditorSchedule: () => EditorScheduleScreen,
+  NewSchedule: () => NewScheduleScreen,
   EditorMappings: () => EditorMappingsScreen,
 };

@@ -10,6 +10,7 @@ import { Card } from '../../components/ui/Card';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useEditorAct, type EditorAct } from '../../hooks/useEditorActs';
 import { useSaveActDetails } from '../../hooks/useSaveActDetails';
+import { useTouchedNames } from '../../hooks/useTouchedNames';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
 import { showSuccess } from '../../stores/feedbackStore';
@@ -33,6 +34,7 @@ function ActDetailsForm({ act, navigation, route }: ActDetailsFormProps): ReactE
   const [baseAct] = useState(act && { ...act, ...edition });
   const form = useValidatedForm(actDetailsSchema, convertActToValues(baseAct));
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const listTouchedNames = useTouchedNames(form, convertValuesToDetails);
   const saveDetails = useSaveActDetails(act?.id, edition !== undefined);
 
   // Readers of a published act would see any other detail before the edition is published.
@@ -48,7 +50,11 @@ function ActDetailsForm({ act, navigation, route }: ActDetailsFormProps): ReactE
 
   const submitForm = form.handleSubmit((values) =>
     saveDetails.mutate(
-      { base: convertActToDetails(baseAct), edited: convertValuesToDetails(values) },
+      {
+        base: convertActToDetails(baseAct),
+        edited: convertValuesToDetails(values),
+        touchedNames: listTouchedNames(),
+      },
       {
         onSuccess: (saved) => saved && handleSaved(saved),
         onError: (error) => showFieldErrors(form, error),

@@ -121,6 +121,7 @@ export function EditionPreviewScreen({
           isEdition
           act={act}
           warnings={preview.warnings}
+          scheduleTitles={preview.scheduleTitles}
           noticeHints={preview.noticeHints}
         />
         {source !== null && (

@@ -24,7 +24,7 @@ export function EditorActScreen({ navigation, route }: ScreenProps<'EditorAct'>)
   if (!query.data) return <PlaceholderScreen title={t('editorActs.editTitle')} query={query} />;
 
   const act = query.data;
-  const { title, year, published, warnings } = act;
+  const { title, year, published, warnings, scheduleTitles } = act;
 
   function handleDeleted(): void {
     showSuccess(t('editorActs.deleted'));
@@ -45,7 +45,7 @@ export function EditorActScreen({ navigation, route }: ScreenProps<'EditorAct'>)
         actions={
           <DeleteButton
             title={t('editorActs.deleteTitle')}
-            message={t('editorActs.deleteMessage')}
+            message={t('editorActs.deleteMessage', { title: act.fullTitle })}
             onConfirm={() => deleteAct.mutate(undefined, { onSuccess: handleDeleted })}
           />
         }
@@ -64,7 +64,14 @@ export function EditorActScreen({ navigation, route }: ScreenProps<'EditorAct'>)
             onPress={() => navigation.navigate('EditionPreview', { actId })}
           />
         )}
-        {warnings.length > 0 && <ActWarnings act={act} isEdition={false} warnings={warnings} />}
+        {warnings.length > 0 && (
+          <ActWarnings
+            act={act}
+            isEdition={false}
+            warnings={warnings}
+            scheduleTitles={scheduleTitles}
+          />
+        )}
         <ActSummaryCard act={act}>
           <Button
             isCompact
@@ -74,7 +81,7 @@ export function EditorActScreen({ navigation, route }: ScreenProps<'EditorAct'>)
             onPress={() => navigation.navigate('ActImport', { title, year: String(year) })}
           />
         </ActSummaryCard>
-        <EditorScheduleList actId={actId} isEdition={false} titles={act.scheduleTitles} />
+        <EditorScheduleList actId={actId} isEdition={false} titles={scheduleTitles} />
       </EditorSectionList>
       <Footer>
         <ErrorNotice error={setPublished.error ?? deleteAct.error} />

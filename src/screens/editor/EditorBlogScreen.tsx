@@ -20,6 +20,7 @@ import { useEditorialActions } from '../../hooks/useEditorial';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
+import { formatBlogVersion } from '../../utils/formatVersions';
 import {
   blogSchema,
   parseTags,
@@ -78,6 +79,8 @@ function BlogEditor({ blog }: { blog: EditorBlog | undefined }): ReactElement {
     callIdempotently,
     item: blog && { ...blog, revision },
     fetchItem: fetchEditorBlog,
+    convertItem: getInitialValues,
+    formatVersion: formatBlogVersion,
     submitItem: submitBlog,
     deleteItem: deleteBlog,
     deleteTitle: t('blogs.editor.deleteTitle'),

@@ -10,6 +10,7 @@ import { useEditorialActions } from '../../hooks/useEditorial';
 import { useIdempotentCall } from '../../hooks/useIdempotentCall';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
+import { formatFormVersion } from '../../utils/formatVersions';
 import {
   legalFormSchema,
   type EditorForm,
@@ -45,6 +46,8 @@ function FormEditor({ storedForm }: { storedForm: EditorForm | undefined }): Rea
     callIdempotently,
     item: storedForm,
     fetchItem: fetchEditorForm,
+    convertItem: getInitialValues,
+    formatVersion: formatFormVersion,
     submitItem: (values, options) =>
       submitForm(values, options, setUploadedFraction).finally(() => setUploadedFraction(null)),
     deleteItem: deleteForm,

@@ -7,7 +7,6 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { SubmitFooter } from '../../components/layout/SubmitFooter';
 import { TopBar } from '../../components/layout/TopBar';
 import { Card } from '../../components/ui/Card';
-import { FormTextField } from '../../components/ui/TextField';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import {
   useDeleteSchedule,
@@ -20,7 +19,8 @@ import type { ScreenProps } from '../../navigation/types';
 import { showError, showSuccess } from '../../stores/feedbackStore';
 import { scheduleSchema } from '../../validation/acts';
 import { DeleteButton } from './acts/DeleteButton';
-import { TextDifferences } from './acts/TextDifferences';
+import { EditionDifferences } from './acts/EditionDifferences';
+import { ScheduleFields } from './acts/ScheduleFields';
 
 interface ScheduleFormProps extends ScreenProps<'EditorSchedule'> {
   schedule: EditorSchedule;
@@ -75,27 +75,14 @@ function ScheduleForm({ navigation, route, schedule }: ScheduleFormProps): React
       <TopBar title={t('editorActs.editSchedule')} actions={deleteButton} />
       <ScrollBody>
         {superseded && (
-          <TextDifferences
+          <EditionDifferences
             currentText={`${superseded.title}\n${superseded.text}`}
             pendingText={`${title}\n${text}`}
             onKeepCurrent={() => saveWording(superseded)}
           />
         )}
         <Card>
-          <FormTextField
-            form={form}
-            name="title"
-            nextField="text"
-            label={t('editorActs.fields.title')}
-          />
-          <FormTextField
-            form={form}
-            name="text"
-            isLongText
-            autoCorrect={false}
-            label={t('editorActs.fields.text')}
-            hint={t('editorActs.hints.scheduleText')}
-          />
+          <ScheduleFields form={form} />
         </Card>
       </ScrollBody>
       <SubmitFooter

@@ -16,6 +16,7 @@ import {
   type SectionVersions,
 } from '../../hooks/useEditorSections';
 import { useFormDraft } from '../../hooks/useFormDraft';
+import { useTouchedNames } from '../../hooks/useTouchedNames';
 import { showFieldErrors, useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
 import { showError, showSuccess } from '../../stores/feedbackStore';
@@ -26,7 +27,7 @@ import {
   sectionSchema,
 } from '../../validation/sections';
 import { DeleteButton } from './acts/DeleteButton';
-import { TextDifferences } from './acts/TextDifferences';
+import { EditionDifferences } from './acts/EditionDifferences';
 import { SectionFields } from './acts/SectionFields';
 import { SectionNoteFields } from './acts/SectionNoteFields';
 
@@ -61,7 +62,7 @@ function SectionForm({
   nextSectionId,
 }: SectionFormProps): ReactElement {
   const { t } = useTranslation();
-  const { actId, sectionId, isEdition, suggestedNotice, suggestedNumber } = route.params;
+  const { actId, sectionId, isEdition, unitName, suggestedNotice, suggestedNumber } = route.params;
   const target = { actId, isEdition, sectionId: editable?.id };
   const section = editable ?? superseded;
   const form = useValidatedForm(sectionSchema, {
@@ -73,7 +74,11 @@ function SectionForm({
     base: convertSectionToBody({ ...section }),
   });
   const draftKey = `${isEdition ? 'edition' : 'act'}/${actId}/${sectionId ?? suggestedNumber ?? 'new'}`;
-  const { allowLeave } = useFormDraft(form, draftKey);
+  const { allowLeave } = useFormDraft(form, draftKey, {
+    storesOnlyChanges: true,
+    baseFieldName: 'base',
+  });
+  const listTouchedNames = useTouchedNames(form, convertValuesToSection);
   const saveSection = useSaveSection(target);
   const deleteSection = useDeleteSection(target);
 
@@ -85,9 +90,9 @@ function SectionForm({
 
   const submitForm = form.handleSubmit(({ base, ...values }) =>
     saveSection.mutate(
-      { base, edited: convertValuesToSection(values) },
+      { base, edited: convertValuesToSection(values), touchedNames: listTouchedNames() },
       {
-        onSuccess: (saved) => saved && closeForm(t('editorActs.sectionSaved')),
+        onSuccess: (saved) => saved && closeForm(t(`editorActs.${unitName}.saved`)),
         onError: (error) => showFieldErrors(form, error),
       },
     ),
@@ -102,13 +107,11 @@ function SectionForm({
 
   const deleteButton = editable && (
     <DeleteButton
-      title={t('editorActs.deleteSectionTitle')}
-      message={t(
-        isEdition ? 'editorActs.deleteImportedSectionMessage' : 'editorActs.deleteSectionMessage',
-      )}
+      title={t(`editorActs.${unitName}.deleteTitle`, { number: editable.number })}
+      message={t(`editorActs.${unitName}.${isEdition ? 'deleteImportedMessage' : 'deleteMessage'}`)}
       onConfirm={() =>
         deleteSection.mutate(editable.id, {
-          onSuccess: () => closeForm(t('editorActs.sectionDeleted')),
+          onSuccess: () => closeForm(t(`editorActs.${unitName}.deleted`)),
           onError: showError,
         })
       }
@@ -120,14 +123,16 @@ function SectionForm({
       variant="text"
       label={t('editorActs.next')}
       accessibilityLabel={t('editorActs.nextChange')}
-      onPress={() => navigation.replace('EditorSection', { ...target, sectionId: nextSectionId })}
+      onPress={() =>
+        navigation.replace('EditorSection', { ...target, unitName, sectionId: nextSectionId })
+      }
     />
   ) : null;
 
   return (
     <Screen>
       <TopBar
-        title={t(section ? 'editorActs.editSection' : 'editorActs.addSection')}
+        title={t(`editorActs.${unitName}.${section ? 'edit' : 'add'}`)}
         subtitle={section ? `${section.number}. ${section.heading}` : undefined}
         actions={
           <>
@@ -138,10 +143,10 @@ function SectionForm({
       />
       <ScrollBody>
         {superseded && !editable && (
-          <Notice tone="warning" message={t('editorActs.removedSection')} />
+          <Notice tone="warning" message={t(`editorActs.${unitName}.removed`)} />
         )}
         {superseded && editable && (
-          <TextDifferences
+          <EditionDifferences
             currentText={formatComparedText(superseded, superseded.isCorrected)}
             pendingText={formatComparedText(editable, superseded.isCorrected)}
             onKeepCurrent={() => saveWording(superseded)}
@@ -149,6 +154,7 @@ function SectionForm({
         )}
         <SectionFields
           form={form}
+          unitName={unitName}
           isNewSection={!editable}
           isNoticeFirst={Boolean(suggestedNotice)}
         />
@@ -167,6 +173,7 @@ function SectionForm({
 export function EditorSectionScreen(props: ScreenProps<'EditorSection'>): ReactElement {
   const { t } = useTranslation();
   const query = useSectionVersions(props.route.params);
-  if (!query.data) return <PlaceholderScreen title={t('editorActs.editSection')} query={query} />;
+  const title = t(`editorActs.${props.route.params.unitName}.edit`);
+  if (!query.data) return <PlaceholderScreen title={title} query={query} />;
   return <SectionForm {...props} {...query.data} />;
 }

@@ -17,6 +17,7 @@ interface ActWarningsProps {
   act: EditorActSummary;
   isEdition: boolean;
   warnings: ActWarning[];
+  scheduleTitles: string[];
   noticeHints?: EditionPreview['noticeHints'];
 }
 
@@ -25,14 +26,16 @@ export function ActWarnings({
   act,
   isEdition,
   warnings,
+  scheduleTitles,
   noticeHints = [],
 }: ActWarningsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const target = { actId: act.id, isEdition };
+  const { id: actId, unitName } = act;
+  const target = { actId, isEdition };
 
   function openSection(sectionId: string, suggestedNotice?: EditorSection['notice']): void {
-    navigation.navigate('EditorSection', { ...target, sectionId, suggestedNotice });
+    navigation.navigate('EditorSection', { ...target, unitName, sectionId, suggestedNotice });
   }
 
   function getPressHandler({
@@ -40,13 +43,16 @@ export function ActWarnings({
     sectionId,
     sectionNumber,
     scheduleIndex,
+    removedScheduleIndex: copiedIndex,
   }: ActWarning): (() => void) | undefined {
     if (sectionId) return () => openSection(sectionId);
     if (scheduleIndex !== undefined)
       return () => navigation.navigate('EditorSchedule', { ...target, scheduleIndex });
+    if (copiedIndex !== undefined)
+      return () => navigation.navigate('NewSchedule', { ...target, scheduleTitles, copiedIndex });
     if (code !== 'missing_section' || !sectionNumber) return undefined;
     return () =>
-      navigation.navigate('EditorSection', { ...target, suggestedNumber: sectionNumber });
+      navigation.navigate('EditorSection', { ...target, unitName, suggestedNumber: sectionNumber });
   }
 
   const warningNotices = warnings.map((warning, index) => (
@@ -64,7 +70,7 @@ export function ActWarnings({
         key={`hint-${index}`}
         tone="info"
         title={t('editorActs.noticeHint', {
-          section: t(`acts.unit.${act.unitName}`, { number: sectionNumber }),
+          section: t(`acts.unit.${unitName}`, { number: sectionNumber }),
           kind: t(`acts.notices.${kind}`),
         })}
         message={note}

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useAccount } from '../../../hooks/useAuth';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { Act } from '../../../services/acts/types';
 
 interface CorrectSectionButtonProps {
   actId: string;
   sectionId: string;
+  unitName: Act['unitName'];
 }
 
 /** Opens a published section for correction. Renders nothing unless the account is an editor. */
@@ -22,7 +24,7 @@ export function CorrectSectionButton(target: CorrectSectionButtonProps): ReactEl
     <IconButton
       icon="create-outline"
       variant="tinted"
-      label={t('editorActs.editSection')}
+      label={t(`editorActs.${target.unitName}.edit`)}
       disabled={!isOnline}
       onPress={() => navigation.navigate('EditorSection', { ...target, isEdition: false })}
     />

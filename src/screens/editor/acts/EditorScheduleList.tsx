@@ -11,15 +11,19 @@ interface EditorScheduleListProps {
   titles: string[];
 }
 
-/** Starts collapsed, since it stands above the sections. Renders nothing without `titles`. */
-export function EditorScheduleList({
-  titles,
-  ...target
-}: EditorScheduleListProps): ReactElement | null {
+/** Starts collapsed, since it stands above the sections. */
+export function EditorScheduleList({ titles, ...target }: EditorScheduleListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (titles.length === 0) return null;
+  const addRow = (
+    <ListRow
+      icon="add"
+      title={t('editorActs.addSchedule')}
+      onPress={() => navigation.navigate('NewSchedule', { ...target, scheduleTitles: titles })}
+    />
+  );
+  if (titles.length === 0) return <RowGroup>{addRow}</RowGroup>;
   return (
     <RowGroup>
       <ListRow
@@ -36,6 +40,7 @@ export function EditorScheduleList({
             onPress={() => navigation.navigate('EditorSchedule', { ...target, scheduleIndex })}
           />
         ))}
+      {isExpanded && addRow}
     </RowGroup>
   );
 }

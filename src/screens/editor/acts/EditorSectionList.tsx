@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type FlatList } from 'react-native';
+import { View, type FlatList, type ListRenderItemInfo } from 'react-native';
 
 import { SectionRow } from '../../../components/acts/SectionRow';
 import { Button } from '../../../components/ui/Button';
@@ -16,6 +16,7 @@ import type { EditionPreview } from '../../../hooks/useActEditions';
 import type { EditorAct, EditorActSummary } from '../../../hooks/useEditorActs';
 import { useFocusedFieldScroll } from '../../../hooks/useFocusedFieldScroll';
 import { filterSections } from '../../../utils/actContents';
+import { ChapterHeading } from './ChapterHeading';
 
 type SectionChange = EditionPreview['sections'][number]['change'];
 type ListedSection = EditorAct['sections'][number] & { change?: SectionChange };
@@ -41,6 +42,8 @@ export function EditorSectionList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
+  const { id: actId, unitName } = act;
+  const listedSections = filterSections(sections, searchText);
   const listRef = useRef<FlatList<ListedSection>>(null);
   const { viewportProps, recordOffset } = useFocusedFieldScroll({
     // The search field moves to the top, which leaves the most room for its results.
@@ -49,18 +52,24 @@ export function EditorSectionList({
   });
 
   function openSection(sectionId?: string): void {
-    navigation.navigate('EditorSection', { actId: act.id, sectionId, isEdition });
+    navigation.navigate('EditorSection', { actId, unitName, sectionId, isEdition });
   }
 
-  function renderSection({ item }: { item: ListedSection }): ReactElement {
+  function renderSection({ item, index }: ListRenderItemInfo<ListedSection>): ReactElement {
     const { change = 'unchanged' } = item;
     return (
-      <SectionRow unitName={act.unitName} section={item} onPress={() => openSection(item.id)}>
-        {change !== 'unchanged' && (
-          <Pill tone={CHANGE_TONES[change]} label={t(`editorActs.changes.${change}`)} />
-        )}
-        {item.isCorrected && <Pill tone="pending" label={t('editorActs.corrected')} />}
-      </SectionRow>
+      <>
+        <ChapterHeading
+          chapter={item.chapter}
+          previousChapter={listedSections[index - 1]?.chapter ?? null}
+        />
+        <SectionRow unitName={unitName} section={item} onPress={() => openSection(item.id)}>
+          {change !== 'unchanged' && (
+            <Pill tone={CHANGE_TONES[change]} label={t(`editorActs.changes.${change}`)} />
+          )}
+          {item.isCorrected && <Pill tone="pending" label={t('editorActs.corrected')} />}
+        </SectionRow>
+      </>
     );
   }
 
@@ -69,12 +78,12 @@ export function EditorSectionList({
       {children}
       <Column>
         <SectionTitle
-          title={t('acts.results.sections')}
+          title={t(`editorActs.${unitName}.listTitle`)}
           trailing={
             <Button
               variant="text"
               icon="add"
-              label={t('editorActs.addSection')}
+              label={t(`editorActs.${unitName}.add`)}
               onPress={() => openSection()}
             />
           }
@@ -93,15 +102,15 @@ export function EditorSectionList({
       <CardList
         ref={listRef}
         onScroll={recordOffset}
-        data={filterSections(sections, searchText)}
+        data={listedSections}
         renderItem={renderSection}
         onRefresh={onRefresh}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <StateCard
             icon="list-outline"
-            title={t('editorActs.noSectionsTitle')}
-            message={t('editorActs.noSectionsMessage')}
+            title={t(`editorActs.${unitName}.emptyTitle`)}
+            message={t(`editorActs.${unitName}.emptyMessage`)}
           />
         }
         contentContainerStyle={{ gap: 0 }}

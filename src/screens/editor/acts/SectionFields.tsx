@@ -6,10 +6,12 @@ import { Card } from '../../../components/ui/Card';
 import { SwitchRow } from '../../../components/ui/ListRow';
 import { SelectField } from '../../../components/ui/SelectField';
 import { FormTextField } from '../../../components/ui/TextField';
+import type { Act } from '../../../services/acts/types';
 import { NOTICE_KINDS, type SectionValues } from '../../../validation/sections';
 
 interface SectionFieldsProps {
   form: UseFormReturn<SectionValues>;
+  unitName: Act['unitName'];
   isNewSection: boolean;
   /** Keeps a prefilled notice in view, since Save publishes it. */
   isNoticeFirst: boolean;
@@ -17,6 +19,7 @@ interface SectionFieldsProps {
 
 export function SectionFields({
   form,
+  unitName,
   isNewSection,
   isNoticeFirst,
 }: SectionFieldsProps): ReactElement {
@@ -94,7 +97,7 @@ export function SectionFields({
           hint={t(`editorActs.hints.${isNewSection ? 'newSectionChapter' : 'chapterTitle'}`)}
         />
         <SwitchRow
-          title={t('editorActs.fields.isRepealed')}
+          title={t(`editorActs.${unitName}.isRepealed`)}
           value={isRepealed}
           onChange={setIsRepealed}
         />

@@ -38,7 +38,7 @@ export function SectionHeading({ act, chapter, section }: SectionHeadingProps): 
             {section.heading}
           </AppText>
         </Column>
-        <CorrectSectionButton actId={act.id} sectionId={section.id} />
+        <CorrectSectionButton actId={act.id} sectionId={section.id} unitName={act.unitName} />
       </Row>
       <ActPills act={act} section={section} />
       <SectionNotice notice={section.notice} />
