@@ -4,7 +4,12 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import App from '../App';
 import { createDeviceServices } from '../src/services/device';
-import { addPhoneFieldStyles, consumeLaunchOptions, createBrowserServices } from './browser';
+import {
+  addPhoneFieldStyles,
+  consumeLaunchOptions,
+  createBrowserServices,
+  reportStoredFontScale,
+} from './browser';
 import { prepareLaunch } from './launch';
 import { StandInApp } from './standIn/StandInApp';
 
@@ -16,7 +21,10 @@ const apiUrl = `http://${hostname ?? 'localhost'}:${process.env.EXPO_PUBLIC_DEV_
 
 const services = isBrowser ? createBrowserServices(apiUrl) : createDeviceServices(apiUrl);
 const launchOptions = isBrowser ? consumeLaunchOptions() : null;
-if (isBrowser) addPhoneFieldStyles();
+if (isBrowser) {
+  addPhoneFieldStyles();
+  reportStoredFontScale();
+}
 
 function registerApp(initialState?: InitialState): void {
   registerRootComponent(() => <App services={services} initialState={initialState} />);

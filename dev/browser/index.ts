@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { createNetworkService } from '../../src/services/device/network';
 import type { Services } from '../../src/services/device/types';
 import type { LaunchOptions } from '../launch';
@@ -34,6 +35,13 @@ export function addPhoneFieldStyles(): void {
   const styleSheet = new CSSStyleSheet();
   styleSheet.replaceSync('textarea { field-sizing: content; }');
   document.adoptedStyleSheets.push(styleSheet);
+}
+
+/** A browser has no font scale, so react-native-web always reports 1. */
+export function reportStoredFontScale(): void {
+  Dimensions.addEventListener('change', (dimensions) => {
+    dimensions.window.fontScale = Number(localStorage.getItem(STORAGE_KEYS.fontScale) ?? 1);
+  });
 }
 
 /** Returns the stored launch options and removes them, so that a reload starts normally. */

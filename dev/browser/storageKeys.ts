@@ -6,6 +6,8 @@ export const STORAGE_KEYS = {
   launchOptions: 'pairvi.dev.launchOptions',
   /** The value `denied` makes the photo picker report a denied permission. */
   photoPermission: 'pairvi.dev.photoPermission',
+  /** The font scale that `Dimensions` reports from the next resize on. */
+  fontScale: 'pairvi.dev.fontScale',
   /** A JSON array of SharingCall, appended to by the sharing stand-in. */
   sharingCalls: 'pairvi.dev.sharingCalls',
 } as const;
