@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createThemedStyles } from '../../hooks/useTheme';
 import type { Act, SectionEntry } from '../../services/acts/types';
 import { AppText } from '../ui/AppText';
@@ -25,6 +26,7 @@ export function SectionRow({
 }: SectionRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { number, heading, isRepealed, notice } = section;
   const labelParts = [
     t(`acts.unit.${unitName}`, { number }),
@@ -33,11 +35,11 @@ export function SectionRow({
   ];
   return (
     <Touchable label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
-      <Row style={styles.row}>
+      <Row style={[styles.row, hasLargeText && styles.stacked]}>
         <AppText variant="label" color="primary" style={styles.number}>
           {number}
         </AppText>
-        <Row fill wrap>
+        <Row fill={!hasLargeText} wrap>
           <AppText color={isRepealed ? 'textSecondary' : 'text'}>{heading}</AppText>
           <SectionNoticePill notice={notice} />
           {children}
@@ -55,5 +57,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   number: { minWidth: 40, marginTop: 2 },
 }));

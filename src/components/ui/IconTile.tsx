@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, type Tone } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -13,8 +14,10 @@ interface IconTileProps {
   tone?: Tone;
 }
 
-export function IconTile({ icon, text, tone = 'primary' }: IconTileProps): ReactElement {
+/** An `icon` is decoration, so its tile is omitted when large text needs the width. */
+export function IconTile({ icon, text, tone = 'primary' }: IconTileProps): ReactElement | null {
   const toneColors = useTheme().tones[tone];
+  if (useHasLargeText() && icon) return null;
   return (
     <View style={[styles.tile, { backgroundColor: toneColors.tint }]}>
       {icon ? (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { SPACING, type Tone } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { getServices } from '../../services/registry';
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
@@ -21,6 +22,7 @@ interface RowContentProps {
   trailing?: ReactNode;
 }
 
+/** With large text, `leading` and `trailing` move above the text. `indicator` stays beside it. */
 function RowContent({
   title,
   subtitle,
@@ -28,11 +30,19 @@ function RowContent({
   tone,
   leading,
   trailing,
-}: RowContentProps): ReactElement {
+  indicator,
+}: RowContentProps & { indicator?: ReactNode }): ReactElement {
+  const isStacked = useHasLargeText() && Boolean(leading || trailing);
   return (
     <Row gap="md" style={styles.row}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon ? <IconTile icon={icon} tone={tone} /> : !isStacked && leading}
       <Column fill>
+        {isStacked && (
+          <Row wrap style={styles.stackedParts}>
+            {leading}
+            {trailing}
+          </Row>
+        )}
         <AppText variant="subheading">{title}</AppText>
         {subtitle ? (
           <AppText variant="caption" color="textSecondary">
@@ -40,7 +50,8 @@ function RowContent({
           </AppText>
         ) : null}
       </Column>
-      {trailing}
+      {!isStacked && trailing}
+      {indicator}
     </Row>
   );
 }
@@ -70,9 +81,8 @@ export function ListRow({
   ...content
 }: ListRowProps): ReactElement {
   if (!onPress) return <RowContent {...content} />;
-  const trailing = (
+  const indicator = (
     <>
-      {content.trailing}
       <CountBadge count={badgeCount} />
       {actionIcon && <Icon name={actionIcon} size={18} />}
     </>
@@ -84,7 +94,7 @@ export function ListRow({
       onPress={() => void onPress()}
       disabled={disabled}
     >
-      <RowContent {...content} trailing={trailing} />
+      <RowContent {...content} indicator={indicator} />
     </Touchable>
   );
 }
@@ -116,7 +126,7 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
       onPress={toggleValue}
       style={styles.switchRow}
     >
-      <RowContent {...content} trailing={indicator} />
+      <RowContent {...content} indicator={indicator} />
     </Touchable>
   );
 }
@@ -147,6 +157,7 @@ export function FactRow({ icon, label, value }: FactRowProps): ReactElement | nu
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
+  stackedParts: { marginBottom: SPACING.xs },
   // The subtitle says why a switch is disabled, so only the switch itself is dimmed.
   switchRow: { opacity: 1 },
   indicator: { pointerEvents: 'none' },

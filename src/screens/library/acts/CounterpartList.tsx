@@ -7,6 +7,7 @@ import { Button } from '../../../components/ui/Button';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Column, Row } from '../../../components/ui/Stack';
 import { RADII, SPACING } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import type { ActSection } from '../../../services/acts/types';
 import { formatCitation } from '../../../utils/formatCitation';
@@ -24,6 +25,7 @@ function CounterpartRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { openSection } = useReaderNavigation();
   const { actId, sectionId, provision, ownProvision, paragraphIndex } = counterpart;
   const partLabel = ownProvision
@@ -46,8 +48,8 @@ function CounterpartRow({
   const sides =
     counterpart.direction === 'new' ? { old: own, new: other } : { old: other, new: own };
   return (
-    <Row>
-      <Column fill>
+    <Row style={hasLargeText && styles.stacked}>
+      <Column fill={!hasLargeText}>
         <ListRow
           title={citation}
           subtitle={partLabel + (counterpart.heading ?? '')}
@@ -97,5 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.divider,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingBottom: SPACING.lg },
   absence: { paddingVertical: SPACING.md },
 }));
