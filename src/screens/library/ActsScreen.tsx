@@ -5,7 +5,6 @@ import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
 import { OpenBookmarksButton } from '../../components/publishing/OpenBookmarksButton';
 import { SearchField } from '../../components/ui/SearchField';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { findCitedHit } from '../../hooks/useLibrarySearch';
 import { getHitReaderParams, getScheduleReaderParams } from '../../navigation/sectionParams';
 import type { TabScreenProps } from '../../navigation/types';
@@ -14,7 +13,6 @@ import { LibraryResultList } from './acts/LibraryResultList';
 
 export function ActsScreen({ navigation }: TabScreenProps<'Acts'>): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState('');
 
   async function openCitedHit(text: string): Promise<void> {
@@ -34,11 +32,7 @@ export function ActsScreen({ navigation }: TabScreenProps<'Acts'>): ReactElement
           onSubmit={(text) => void openCitedHit(text)}
         />
       </GradientHeader>
-      {searchText && isOnline ? (
-        <LibraryResultList searchText={searchText} />
-      ) : (
-        <ActList searchText={searchText} />
-      )}
+      {searchText ? <LibraryResultList searchText={searchText} /> : <ActList searchText="" />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
@@ -17,16 +17,16 @@ import { listPageItems, loadNextPage } from '../../../hooks/usePagedQuery';
 import { showError, showSuccess } from '../../../stores/feedbackStore';
 import { clearReadingPositions, useReadingPositionStore } from '../../../stores/readingStore';
 import type { ActListing } from '../../../stores/savedActStore';
+import { FindInSavedButton } from './FindInSavedButton';
 
 interface ActListProps {
-  /** The query that was typed before the connection dropped. */
+  /** The query whose results had not loaded when the connection dropped. */
   searchText: string;
 }
 
-/** The last section read, the saved acts, and then the server's other acts. */
+/** The last text read, the saved acts, and then the server's other acts. */
 export function ActList({ searchText }: ActListProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const query = useActList();
   const savedActs = useSavedActs();
@@ -54,15 +54,7 @@ export function ActList({ searchText }: ActListProps): ReactElement {
         {index === 0 && savedActs.length > 0 && (
           <>
             <SectionTitle title={t('acts.onThisPhone')} />
-            <Button
-              isCompact
-              variant="tonal"
-              icon="search-outline"
-              label={
-                searchText ? t('acts.findTextInSaved', { text: searchText }) : t('acts.findInSaved')
-              }
-              onPress={() => navigation.navigate('FindInActs', { searchText })}
-            />
+            <FindInSavedButton searchText={searchText} />
           </>
         )}
         {index === savedActs.length && (

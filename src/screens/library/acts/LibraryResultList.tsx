@@ -14,10 +14,13 @@ import { QueryPlaceholder } from '../../../components/ui/QueryPlaceholder';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { StateCard } from '../../../components/ui/StateCard';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLibrarySearch, type LibraryResults } from '../../../hooks/useLibrarySearch';
 import { getHitReaderParams, getScheduleReaderParams } from '../../../navigation/sectionParams';
 import { formatCitation } from '../../../utils/formatCitation';
 import { groupFormFiles } from '../../../utils/groupFormFiles';
+import { ActList } from './ActList';
+import { FindInSavedButton } from './FindInSavedButton';
 
 function MappingNote({
   mappedFrom,
@@ -129,8 +132,12 @@ function ResultGroups({
 
 export function LibraryResultList({ searchText }: { searchText: string }): ReactElement {
   const search = useLibrarySearch(searchText);
+  const isOnline = useIsOnline();
+  const hasResults = search.data !== undefined && !search.isPlaceholderData;
+  if (!isOnline && !hasResults) return <ActList searchText={searchText} />;
   return (
     <ScrollBody key={searchText}>
+      {!isOnline && <FindInSavedButton searchText={searchText} />}
       {search.data?.suggestsViolence && <HelpNowNotice />}
       {search.data ? <ResultGroups {...search.data} /> : <QueryPlaceholder query={search} />}
     </ScrollBody>
