@@ -92,11 +92,19 @@ describe('Advocate Search', () => {
     await waitFor(() => expect(useLastCityStore.getState().city).toBeUndefined());
   });
 
-  test('Clear filters empties the search field and restores the list', async () => {
-    await renderApp({ signedInAs: addAccount(standIn.state) });
+  test.each([
+    { area: 'criminal', advice: 'Try fewer filters.', control: 'Clear filters' },
+    { area: undefined, advice: 'Try other words.', control: 'Search without these words' },
+  ])('after "$advice", $control restores the list', async ({ area, advice, control }) => {
+    await renderApp({
+      signedInAs: addAccount(standIn.state),
+      screen: 'Advocates',
+      params: { area },
+    });
     await fillFields({ [SEARCH_FIELD]: 'Nobody' });
+    await screen.findByText(`No advocates match. ${advice}`);
 
-    await pressControl('Clear filters');
+    await pressControl(control);
 
     expect(await screen.findByText('2 advocates')).toBeVisible();
     expect(screen.getByLabelText(SEARCH_FIELD)).toHaveDisplayValue('');

@@ -27,6 +27,8 @@ export const directory = {
   dailyOrder: 'Order changes daily',
   bestMatchFirst: 'Closest match first',
   noResults: 'No advocates match. Try fewer filters.',
+  noTextResults: 'No advocates match. Try other words.',
+  noTextResultsHint: 'Check the spelling of a name, or name the problem, such as “rent” or “bail”.',
   clearFilters: 'Clear filters',
   searchState: 'Search all of {{state}}',
   relax: {

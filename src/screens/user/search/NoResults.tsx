@@ -13,12 +13,17 @@ interface NoResultsProps {
   relaxation: AdvocatePage['relaxation'];
 }
 
-export function NoResults({ controls, relaxation }: NoResultsProps): ReactElement {
+export function NoResults({
+  controls,
+  relaxation: suggestedRelaxation,
+}: NoResultsProps): ReactElement {
   const { t } = useTranslation();
   const getLabel = useReferenceLabel();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { filters } = controls;
-  if (!Object.values(filters).flat().some(Boolean)) {
+  const { q, areas, city, lang, minYears } = filters;
+  const hasFilter = [areas?.length, city, filters.state, lang, minYears].some(Boolean);
+  if (!q && !hasFilter) {
     return (
       <StateCard
         icon="people-outline"
@@ -28,10 +33,11 @@ export function NoResults({ controls, relaxation }: NoResultsProps): ReactElemen
     );
   }
 
+  const relaxation: AdvocatePage['relaxation'] = hasFilter ? suggestedRelaxation : { filter: 'q' };
   const state = relaxation?.state;
   const isTextUnmatched = relaxation?.filter === 'q';
   // The city or the search text may be a town whose state the server does not know.
-  const canChooseState = (Boolean(filters.city) || isTextUnmatched) && !state && !filters.state;
+  const canChooseState = (Boolean(city) || isTextUnmatched) && !state && !filters.state;
 
   function chooseState(chosenState: typeof state): void {
     controls.updateFilters({
@@ -42,7 +48,11 @@ export function NoResults({ controls, relaxation }: NoResultsProps): ReactElemen
   }
 
   return (
-    <StateCard icon="search-outline" title={t('directory.noResults')}>
+    <StateCard
+      icon="search-outline"
+      title={t(hasFilter ? 'directory.noResults' : 'directory.noTextResults')}
+      message={hasFilter ? undefined : t('directory.noTextResultsHint')}
+    >
       {relaxation && (
         <Button
           needsConnection
@@ -64,12 +74,14 @@ export function NoResults({ controls, relaxation }: NoResultsProps): ReactElemen
           onPress={() => setIsSheetOpen(true)}
         />
       )}
-      <Button
-        needsConnection
-        variant={relaxation || canChooseState ? 'text' : 'tonal'}
-        label={t('directory.clearFilters')}
-        onPress={controls.clearFilters}
-      />
+      {hasFilter && (
+        <Button
+          needsConnection
+          variant={relaxation || canChooseState ? 'text' : 'tonal'}
+          label={t('directory.clearFilters')}
+          onPress={controls.clearFilters}
+        />
+      )}
       {isSheetOpen && <StateSheet onChoose={chooseState} onClose={() => setIsSheetOpen(false)} />}
     </StateCard>
   );
