@@ -57,6 +57,14 @@ describe('suggestPracticeAreas', () => {
     ['zomato blocked my id', 'labour-employment'],
     ['zomato not paying my refund', 'consumer'],
     ['he is blackmailing me with my photos', 'cyber'],
+    ['my son threw me out I am 70', 'family'],
+    ['my son threw me out', 'family'],
+    ['75 years old and my children do not look after me', 'family'],
+    ['bete ne nikal diya meri umar 70 hai', 'family'],
+    ['बेटे ने मुझे निकाल दिया मैं ७० साल का हूँ', 'family'],
+    ['landlord threw me out I am 70', 'rent-tenancy'],
+    ['mere bete ko naukri se nikal diya', 'labour-employment'],
+    ['bahu ko ghar se nikal diya', 'domestic-violence'],
   ])('reads "%s" as %s', (query, expectedArea) => {
     expect(suggestPracticeAreas(query)[0]).toBe(expectedArea);
   });

@@ -1,3 +1,4 @@
+import { convertDevanagariDigits } from '../../shared/devanagari-digits.js';
 import { PhraseIndex, type PhraseMatch } from './phrase-index.js';
 import { AMBIGUOUS_TERMS, NEUTRAL_PHRASES, PROBLEM_WORDS } from './terms/exceptions.js';
 import { TERMS_BY_TOPIC } from './terms/index.js';
@@ -10,6 +11,9 @@ export type TermMatch = PhraseMatch<TermList>;
 
 /** Sums as people write them: "13,500", "50k", "1.5L", "2lakh", "₹700". */
 const AMOUNT = /₹|\b\d[\d,.]{0,12}([05]00|k|l|lacs?|lakhs?|cr)\b/gi;
+/** An age from 60 to 99: "I am 70", "umar 70", "70 years old", "७० साल की". */
+const OLD_AGE =
+  /(?<=(?:\b(?:am|i['’]?m|aged?|umar|umr)|उम्र|उमर) (?:is )?)[6-9]\d\b|\b[6-9]\d(?=[ -]?(?:(?:years?|yrs?)[ -]old|(?:saa?l|साल|वर्ष) (?:k[aei]\b|का|की|के)|वर्षीय))/gi;
 
 const topicTerms = Object.values(TERMS_BY_TOPIC);
 const weightedLists = new Set(
@@ -66,9 +70,14 @@ function hidesNestedTerms(match: TermMatch): boolean {
   );
 }
 
+/** Replaces sums and ages with words that the term lists can contain. */
+function replaceNumbers(text: string): string {
+  return convertDevanagariDigits(text).replace(AMOUNT, ' rupees ').replace(OLD_AGE, ' elderly ');
+}
+
 /** Omits a term inside a weighted phrase: "property tax" does not match "property". */
 export function findTermMatches(text: string): TermMatch[] {
-  const allMatches = termIndex.findMatches(text.replace(AMOUNT, ' rupees '));
+  const allMatches = termIndex.findMatches(replaceNumbers(text));
   const neutralMatches = allMatches.filter((match) => isInList(match, NEUTRAL_PHRASES));
   const topicalMatches = allMatches.filter(
     (match) => !neutralMatches.some((neutralMatch) => isOverlapping(match, neutralMatch)),

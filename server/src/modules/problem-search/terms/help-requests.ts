@@ -14,7 +14,7 @@ export const URGENT_PHRASES: readonly TermSequence[] = [
   [
     `kicked, kicked me, kicked us, threw me, threw us, thrown, thrown me`,
     `out from, out of`,
-    `home, house, my home, my house, the house`,
+    `home, house, my home, my house, my own house, our home, our house, our own house, the house`,
   ],
 ];
 

@@ -59,6 +59,15 @@ export const CHILD = `
   daughter, grandchild, infant, kid, minor, new born, newborn, santan, son, toddler, twins, औलाद,
   नवजात, पुत्र, पुत्री, बच्चा, बच्ची, बिटिया, बेटा, बेटियां, बेटियों, बेटी, शिशु, संतान`;
 
+export const ADULT_CHILD = `
+  aulad, bacha, bahu, beta, bete, beti, children, daughter, daughter in law, grandson, kids, pota,
+  santan, son, son in law, औलाद, पुत्र, पोता, बच्चा, बहू, बेटा, बेटी, संतान`;
+
+export const SENIOR_CITIZEN = `
+  aged parents, budha, budhapa, budhe, budhi, buzurg, elderly, old age, old father, old mother,
+  old parents, senior citizen, varishth nagrik, vridh, बुजुर्ग, बुढ़ापा, बूढ़ा, बूढ़ी, बूढ़े,
+  वरिष्ठ नागरिक, वृद्ध, सीनियर सिटीजन`;
+
 export const ROMANTIC_PARTNER = `
   aashiq, bf, boy friend, boyfriend, ex, ex boyfriend, ex girlfriend, fiance, fiancee, gf,
   girl friend, girlfriend, live in, live in partner, lover, mangetar, premi, premika, आशिक,

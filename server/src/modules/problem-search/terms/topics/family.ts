@@ -1,9 +1,12 @@
 import { DEMAND, MARRIAGE, RESIDING, SEPARATION } from '../concepts/actions.js';
 import {
+  ADULT_CHILD,
   CHILD,
   ELDER,
   IN_LAWS,
+  RELATIVE,
   ROMANTIC_PARTNER,
+  SENIOR_CITIZEN,
   SPOUSE,
   SPOUSE_OR_IN_LAWS,
   WIFE,
@@ -20,11 +23,13 @@ import {
 import {
   BEATING,
   CONCEALMENT,
+  EXPULSION,
   FALSE_CASE,
   HARASSMENT,
   INFIDELITY,
   INTOXICATION,
   NEGATION,
+  NEGLECT,
   OBSTRUCTION,
   QUARREL,
   THREAT,
@@ -186,14 +191,18 @@ export const FAMILY_TERMS: WeightedTerms = {
         ${CONCEALMENT}, ${INFIDELITY}, ${SEPARATION}, again, against, dobara, ghar wale, gharwale,
         not agreeing, not happy, not working, opposing, unhappy, घरवाले, दोबारा`,
     ],
+    [`${ELDER}, ${SENIOR_CITIZEN}`, NEGLECT],
+    [SENIOR_CITIZEN, RELATIVE, `${EXPULSION}, evict`],
+    [SENIOR_CITIZEN, ADULT_CHILD, `${EXPULSION}, ${HARASSMENT}, ${NEGLECT}, evict`],
     [
+      ADULT_CHILD,
       `
-        ${ELDER}, budhapa, budhe, buzurg, elderly, old age, senior citizen, बुजुर्ग, बुढ़ापा,
-        बूढ़े, वृद्ध`,
-      `
-        abandoned, dekhbhal, khana nahi, kharcha, maintenance, nahi rakh, neglect, no money,
-        not look after, not looking after, not maintaining, not supporting, not taking care,
-        old age home, seva nahi, खर्चा, खाना नहीं, देखभाल, नहीं रख, वृद्धाश्रम, सेवा नहीं`,
+        abandoned me, abandoned us, kicked me out, kicked us out, neglects me, neglects us,
+        not look after me, not look after us, throw me out, throw us out`,
+    ],
+    [
+      `beta, bete, बेटा`,
+      `ghar se bahar, ghar se bhaga, ghar se nikal, घर से निकाल, घर से बाहर, घर से भगा`,
     ],
     [
       `alag, court, ex, ex parte, order, separated, she, अलग, कोर्ट`,
