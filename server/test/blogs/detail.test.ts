@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { updateBlog } from '../../src/modules/blogs/editor-service.js';
 import type { Blog } from '../../src/modules/blogs/schemas.js';
 import { createAccount, createEditor } from '../support/accounts.js';
 import { createAct } from '../support/acts.js';
@@ -39,6 +40,33 @@ test('a section link resolves once its act is loaded, however it was spelt', asy
     actId: act.id,
     heading: 'Mutual consent',
   });
+});
+
+test('a mention of a linked section appears once its act is loaded', async () => {
+  const { id } = await createBlog(app, {
+    bodyMarkdown: 'See section 13B.',
+    sectionLinks: [{ actTitle: 'Later Act', actYear: 2021, sectionNumber: '13B' }],
+  });
+  expect((await getBlog(id)).sectionMentions).toEqual([]);
+
+  const act = await createAct(app.db, { title: 'Later Act', year: 2021, sections });
+
+  expect((await getBlog(id)).sectionMentions).toEqual([
+    { start: 4, end: 15, actId: act.id, sectionId: act.sections[0]?.id },
+  ]);
+});
+
+test("an edit of the body moves a mention's offsets", async () => {
+  await createAct(app.db, { title: 'Cited Act', year: 2022, sections });
+  const { id } = await createBlog(app, {
+    bodyMarkdown: 'See section 13B.',
+    sectionLinks: [{ actTitle: 'Cited Act', actYear: 2022, sectionNumber: '13B' }],
+  });
+  await getBlog(id);
+
+  await updateBlog(app.db, null, id, { bodyMarkdown: 'Section 13B applies.' });
+
+  expect((await getBlog(id)).sectionMentions).toMatchObject([{ start: 0, end: 11 }]);
 });
 
 test('a link into a draft act reveals nothing of the act', async () => {

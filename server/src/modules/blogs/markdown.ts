@@ -6,6 +6,10 @@ const WORDS_PER_MINUTE = 180;
 // The app renders Markdown with the same library, so both agree on what is text.
 const parser = new MarkdownIt();
 
+const CODE_BLOCK_TYPES = ['fence', 'code_block'];
+/** A code span, a link or image with its destination, and a link reference definition. */
+const INLINE_MARKUP = /(`+)[^`]+\1|\[(?:[^[\]]|\[[^[\]]*\])*\](?:\([^()]*\)|:.*)?/g;
+
 export interface MarkdownSummary {
   plainText: string;
   excerpt: string;
@@ -25,6 +29,22 @@ export function summarizeMarkdown(markdown: string): MarkdownSummary {
     excerpt: truncateAtWord(firstParagraph ?? plainText),
     readingMinutes: Math.ceil(plainText.split(' ').length / WORDS_PER_MINUTE),
   };
+}
+
+/** Returns the text in which a link can be inserted. Every character keeps its offset. */
+export function maskMarkup(markdown: string): string {
+  const maskText = (text: string): string => '#'.repeat(text.length);
+  const codeLineRanges = parser
+    .parse(markdown, {})
+    .flatMap(({ type, map }) => (map && CODE_BLOCK_TYPES.includes(type) ? [map] : []));
+  return markdown
+    .split('\n')
+    .map((line, index) =>
+      codeLineRanges.some(([start, end]) => index >= start && index < end) ? maskText(line) : line,
+    )
+    .join('\n')
+    .replace(INLINE_MARKUP, maskText)
+    .replace(/[*_]/g, ' ');
 }
 
 function getInlineText(token: Token): string {

@@ -1,7 +1,8 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
 import { IdParams } from '../../lib/schemas.js';
+import { listBlogs } from './list.js';
 import { Blog, BlogListQuery, BlogPage } from './schemas.js';
-import { getBlog, listBlogs } from './service.js';
+import { getBlog } from './service.js';
 
 const routes: FastifyPluginAsyncTypebox = async (fastify) => {
   fastify.get(

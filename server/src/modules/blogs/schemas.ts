@@ -1,13 +1,14 @@
 import { Type, type Static } from 'typebox';
+import { LANGUAGES } from '../../lib/language.js';
 import { Page, PageQuery } from '../../lib/pagination.js';
-import { DateTime, Nullable, Uuid } from '../../lib/schemas.js';
+import { DateTime, Nullable, StringEnum, Uuid } from '../../lib/schemas.js';
 import { ActTitle, ActYear } from '../acts/editor-schemas.js';
 import { UnitName } from '../acts/schemas.js';
 import { Revision } from '../editorial/editing.js';
 import { EditorForm, LegalForm } from '../forms/schemas.js';
 import { PracticeArea } from '../reference-data/schemas.js';
 
-const MAX_LINK_COUNT = 20;
+export const MAX_LINK_COUNT = 20;
 
 const Tag = Type.String({ maxLength: 40 });
 
@@ -34,6 +35,14 @@ export const ResolvedSectionLink = Type.Object({
 });
 export type ResolvedSectionLink = Static<typeof ResolvedSectionLink>;
 
+export const SectionMention = Type.Object({
+  start: Type.Integer({ description: 'UTF-16 offset in `bodyMarkdown`.' }),
+  end: Type.Integer(),
+  actId: Uuid,
+  sectionId: Uuid,
+});
+export type SectionMention = Static<typeof SectionMention>;
+
 export const BlogSummary = Type.Object({
   id: Uuid,
   title: Type.String(),
@@ -49,16 +58,26 @@ export const BlogSummary = Type.Object({
 });
 export type BlogSummary = Static<typeof BlogSummary>;
 
-export const Blog = Type.Object({
+const BlogContent = Type.Object({
   ...BlogSummary.properties,
   bodyMarkdown: Type.String(),
   sectionLinks: Type.Array(ResolvedSectionLink),
+});
+
+export const Blog = Type.Object({
+  ...BlogContent.properties,
+  // Optional, because the app gives this type to the copies that version 1.1.0 saved.
+  sectionMentions: Type.Optional(
+    Type.Array(SectionMention, {
+      description: 'Where the body names a published section of `sectionLinks`, in order.',
+    }),
+  ),
   forms: Type.Array(LegalForm),
 });
 export type Blog = Static<typeof Blog>;
 
 export const EditorBlog = Type.Object({
-  ...Blog.properties,
+  ...BlogContent.properties,
   forms: Type.Array(EditorForm),
   revision: Revision,
 });
@@ -67,6 +86,11 @@ export type EditorBlog = Static<typeof EditorBlog>;
 export const BlogListQuery = Type.Object({
   ...PageQuery,
   tag: Type.Optional(Tag),
+  language: Type.Optional(
+    StringEnum(LANGUAGES, {
+      description: 'Lists the blogs and tags in this language before the others.',
+    }),
+  ),
   q: Type.Optional(
     Type.String({
       maxLength: 200,

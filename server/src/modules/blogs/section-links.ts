@@ -60,6 +60,10 @@ export function listSectionLinks(db: Executor, blogId: string): Promise<Resolved
   return getSectionLinksQuery(db).execute({ blogId });
 }
 
+export function createNumberKey(sectionNumber: string): string {
+  return normalizeSectionNumber(sectionNumber.replace(SUBSECTION_SUFFIX, ''));
+}
+
 function normalizeLink(link: SectionLink): StoredLink {
   const actTitle = requireText('sectionLinks', splitTitle(normalizeLine(link.actTitle)).name);
   const sectionNumber = requireText('sectionLinks', normalizeLine(link.sectionNumber));
@@ -68,7 +72,7 @@ function normalizeLink(link: SectionLink): StoredLink {
     actTitleKey: createTitleKey(actTitle),
     actYear: link.actYear,
     sectionNumber,
-    sectionNumberKey: normalizeSectionNumber(sectionNumber.replace(SUBSECTION_SUFFIX, '')),
+    sectionNumberKey: createNumberKey(sectionNumber),
   };
 }
 

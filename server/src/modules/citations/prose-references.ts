@@ -58,6 +58,8 @@ const OWNER_BEFORE = /(?<!(?:इस|इसी) (?:कानून|अधिन�
 /** The last word of any act's name. "The Act" and "इस अधिनियम" name none. */
 const STATUTE_WORD =
   '(?<![Tt]he |[Tt]his |इस )(?:Act|Code|Sanhita|Adhiniyam|Ordinance|Rules|अधिनियम|संहिता|एक्ट)';
+/** Hindi prose explains an act's formal name: "परिसीमा अधिनियम, यानी लिमिटेशन एक्ट,". */
+const GLOSS = ', यानी [^,।]{1,60},';
 // The Constitution has no sections, so its name does not make a section number ambiguous.
 const KNOWN_NAMES = KNOWN_ACTS.flatMap((act) => (isConstitution(act.title) ? [] : act.shortNames));
 
@@ -74,7 +76,7 @@ function createNameFinder(actTitles: string[]): (paragraph: string) => ActName[]
     .sort((first, second) => second.length - first.length)
     .map(escapePattern);
   const pattern = new RegExp(
-    String.raw`${WORD_START}(${alternatives.join('|')}|${STATUTE_WORD})(?:(?:,| of)?\s(\d{4}))?${WORD_END}`,
+    String.raw`${WORD_START}(${alternatives.join('|')}|${STATUTE_WORD})(?:(?:,| of)?\s(\d{4}))?(?:${GLOSS})?${WORD_END}`,
     'gu',
   );
 

@@ -1,0 +1,51 @@
+import { convertDevanagariDigits } from '../../shared/devanagari-digits.js';
+import { findProseReferences, type ProseReference } from '../citations/prose-references.js';
+import { maskMarkup } from './markdown.js';
+import type { ResolvedSectionLink, SectionMention } from './schemas.js';
+import { createNumberKey } from './section-links.js';
+
+interface LinkTarget extends Pick<ResolvedSectionLink, 'section'> {
+  act: string;
+  numberKey: string;
+}
+
+/** Returns the references that can only mean `target`. No link is better than a wrong one. */
+function selectReferences(
+  target: LinkTarget,
+  targets: LinkTarget[],
+  references: ProseReference[],
+): ProseReference[] {
+  const isOtherAct = (act: string | null): boolean => act !== null && act !== target.act;
+  const candidates = references.filter(({ numberKey }) => numberKey === target.numberKey);
+  const isNumberAmbiguous =
+    targets.some(({ numberKey, act }) => numberKey === target.numberKey && isOtherAct(act)) ||
+    candidates.some(({ statedAct }) => isOtherAct(statedAct));
+  return candidates.filter(({ statedAct, nearbyActs }) =>
+    statedAct ? statedAct === target.act : !isNumberAmbiguous && ![...nearbyActs].some(isOtherAct),
+  );
+}
+
+/** Finds where a blog's body names one of the published sections among its `links`. */
+export function findSectionMentions(
+  bodyMarkdown: string,
+  links: ResolvedSectionLink[],
+): SectionMention[] {
+  if (!links.some(({ section }) => section)) return [];
+  const targets = links.map(({ actTitle, actYear, sectionNumber, section }) => ({
+    act: `${actTitle}, ${actYear}`,
+    numberKey: createNumberKey(sectionNumber),
+    section,
+  }));
+  const text = convertDevanagariDigits(maskMarkup(bodyMarkdown));
+  const references = findProseReferences(text, [...new Set(targets.map(({ act }) => act))]);
+
+  return targets
+    .flatMap((target) =>
+      selectReferences(target, targets, references).flatMap(({ start, end, unitName }) =>
+        target.section?.unitName === unitName
+          ? [{ start, end, actId: target.section.actId, sectionId: target.section.id }]
+          : [],
+      ),
+    )
+    .sort((first, second) => first.start - second.start);
+}
