@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 
 import {
+  pruneBookmarkCopies,
   setBookmarked,
   synchronizeBookmarks,
   uploadBookmarkChanges,
@@ -9,6 +10,14 @@ import {
   type Bookmark,
 } from '../stores/bookmarkStore';
 import { showError, showSuccess } from '../stores/feedbackStore';
+import {
+  findSavedBlog,
+  readSavedBlog,
+  saveBookmarkCopy,
+  useSavedBlogStore,
+  type Blog,
+} from '../stores/savedBlogStore';
+import { showSaveError } from './useBlogs';
 
 interface SyncOptions {
   enabled?: boolean;
@@ -42,9 +51,15 @@ export function useHasFailedBookmarks(): boolean {
   return useBookmarkStore((state) => state.pendingChanges.some(({ hasFailed }) => hasFailed));
 }
 
-/** Sends changes made offline once the connection returns, whichever screen is open. */
-export function usePendingBookmarkUpload(): void {
-  useBookmarkSync({ enabled: useHasPendingBookmarks() });
+/**
+ * Whichever screen is open, sends the changes made offline once the connection returns, and
+ * removes the copies of blogs whose bookmarks another phone has removed.
+ */
+export function useBackgroundBookmarkSync(): void {
+  const hasBookmarkCopies = useSavedBlogStore(({ savedBlogs }) =>
+    savedBlogs.some(({ isBookmarkCopy }) => isBookmarkCopy),
+  );
+  useBookmarkSync({ enabled: useHasPendingBookmarks() || hasBookmarkCopies });
 }
 
 async function changeBookmark(bookmark: Bookmark, isBookmarked: boolean): Promise<void> {
@@ -52,14 +67,32 @@ async function changeBookmark(bookmark: Bookmark, isBookmarked: boolean): Promis
   uploadBookmarkChanges().catch(showError);
 }
 
-export function addBookmark(bookmark: Bookmark): void {
-  changeBookmark(bookmark, true).then(() => showSuccess(t('bookmarks.added')), showError);
+/** Also saves `blog`, because a bookmark has to open without a connection. */
+export async function addBookmark(bookmark: Bookmark, blog?: Blog | null): Promise<void> {
+  try {
+    await changeBookmark(bookmark, true);
+    showSuccess(t('bookmarks.added'));
+    if (!blog) return;
+    await saveBookmarkCopy(blog).catch(showSaveError);
+    // The bookmark may have been removed during the save.
+    await pruneBookmarkCopies();
+  } catch (error) {
+    showError(error);
+  }
 }
 
-export function removeBookmark(bookmark: Bookmark): void {
-  const undoAction = { label: t('common.undo'), onPress: (): void => addBookmark(bookmark) };
-  changeBookmark(bookmark, false).then(
-    () => showSuccess(t('bookmarks.removed'), undoAction),
-    showError,
-  );
+export async function removeBookmark(bookmark: Bookmark): Promise<void> {
+  try {
+    // Undo restores the copy from memory, so it works offline.
+    const blog = await readSavedBlog(bookmark.targetId);
+    const hasBookmarkCopy = findSavedBlog(bookmark.targetId)?.isBookmarkCopy;
+    await changeBookmark(bookmark, false);
+    await pruneBookmarkCopies();
+    showSuccess(t(hasBookmarkCopy ? 'bookmarks.removedWithCopy' : 'bookmarks.removed'), {
+      label: t('common.undo'),
+      onPress: () => void addBookmark(bookmark, blog),
+    });
+  } catch (error) {
+    showError(error);
+  }
 }

@@ -6,6 +6,7 @@ import { callApi } from '../services/api/client';
 import type { ItemOf } from '../services/api/types';
 import { showError, showSnackbar } from './feedbackStore';
 import { createAccountStore, waitForHydration } from './persistence';
+import { removeSavedBlog, useSavedBlogStore } from './savedBlogStore';
 import { createSessionCheck } from './sessionCheck';
 
 export type Bookmark = Pick<
@@ -66,6 +67,18 @@ export async function setBookmarked(bookmark: Bookmark, isBookmarked: boolean): 
       change,
     ],
   }));
+}
+
+/** Removes each blog that was saved only because of a bookmark that no longer exists. */
+export async function pruneBookmarkCopies(): Promise<void> {
+  await Promise.all([waitForHydration(useBookmarkStore), waitForHydration(useSavedBlogStore)]);
+  const targetIds = new Set(useBookmarkStore.getState().bookmarks.map(({ targetId }) => targetId));
+  const orphanedCopies = useSavedBlogStore
+    .getState()
+    .savedBlogs.filter(
+      ({ isBookmarkCopy, summary }) => isBookmarkCopy && !targetIds.has(summary.id),
+    );
+  await Promise.all(orphanedCopies.map(({ summary }) => removeSavedBlog(summary.id)));
 }
 
 export async function countPendingBookmarkChanges(): Promise<number> {
@@ -141,5 +154,6 @@ export async function synchronizeBookmarks(): Promise<void> {
     await useBookmarkStore.setState(({ pendingChanges }) => ({
       bookmarks: pendingChanges.reduce(applyChange, serverBookmarks),
     }));
+    await pruneBookmarkCopies();
   });
 }

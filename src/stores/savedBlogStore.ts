@@ -13,6 +13,8 @@ export interface SavedBlog {
   summary: BlogSummary;
   localPath: string;
   sizeBytes: number;
+  /** True if the copy exists only because the blog is bookmarked. */
+  isBookmarkCopy?: boolean;
 }
 
 /** The index of saved blogs, newest first. Each blog is a file, because AsyncStorage is capped. */
@@ -22,7 +24,7 @@ export const useSavedBlogStore = createAccountStore<{ savedBlogs: SavedBlog[] }>
   initialState: { savedBlogs: [] },
 });
 
-function findSavedBlog(blogId: string): SavedBlog | undefined {
+export function findSavedBlog(blogId: string): SavedBlog | undefined {
   return useSavedBlogStore.getState().savedBlogs.find(({ summary }) => summary.id === blogId);
 }
 
@@ -37,7 +39,10 @@ async function replaceEntry(blogId: string, entry: SavedBlog | null): Promise<vo
 }
 
 /** Writes a new file each time, so that a failed save leaves the earlier copy readable. */
-export async function saveBlog(blog: Blog): Promise<void> {
+export async function saveBlog(
+  blog: Blog,
+  { isBookmarkCopy }: Pick<SavedBlog, 'isBookmarkCopy'> = {},
+): Promise<void> {
   const { files } = getServices();
   const isSameSession = createSessionCheck();
   const { bodyMarkdown, sectionLinks, forms, ...summary } = blog;
@@ -46,7 +51,8 @@ export async function saveBlog(blog: Blog): Promise<void> {
   try {
     await files.writeText(localPath, JSON.stringify(blog));
     const sizeBytes = await files.getSize(localPath);
-    if (isSameSession()) await replaceEntry(blog.id, { summary, localPath, sizeBytes });
+    if (isSameSession())
+      await replaceEntry(blog.id, { summary, localPath, sizeBytes, isBookmarkCopy });
   } finally {
     if (findSavedBlog(blog.id)?.localPath !== localPath) await files.deletePath(localPath);
   }
@@ -69,5 +75,11 @@ export async function readSavedBlog(blogId: string): Promise<Blog | null> {
 /** Replaces the saved copy of `blog`, if there is one and it differs. */
 export async function refreshSavedBlog(blog: Blog): Promise<void> {
   const savedCopy = await readSavedBlog(blog.id);
-  if (savedCopy && JSON.stringify(savedCopy) !== JSON.stringify(blog)) await saveBlog(blog);
+  if (savedCopy && JSON.stringify(savedCopy) !== JSON.stringify(blog))
+    await saveBlog(blog, findSavedBlog(blog.id));
+}
+
+/** Saves `blog` as a bookmark copy, unless it is already saved. */
+export async function saveBookmarkCopy(blog: Blog): Promise<void> {
+  if (!(await readSavedBlog(blog.id))) await saveBlog(blog, { isBookmarkCopy: true });
 }

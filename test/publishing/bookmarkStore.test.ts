@@ -1,11 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addAccount } from '../../dev/standIn/factories';
 import { addBlog } from '../../dev/standIn/publishingFactories';
+import { addBookmark, removeBookmark } from '../../src/hooks/useBookmarks';
 import {
   setBookmarked,
   synchronizeBookmarks,
   useBookmarkStore,
   type Bookmark,
 } from '../../src/stores/bookmarkStore';
+import { useSavedBlogStore } from '../../src/stores/savedBlogStore';
 import { endSession, startSession } from '../../src/stores/sessionStore';
 import { failRoute, services, standIn } from '../support/renderApp';
 
@@ -102,4 +105,31 @@ test('a list that arrives after sign-out is not stored', async () => {
   await synchronizeBookmarks();
 
   expect(getTitles()).toEqual({ phone: [], server: ['Deposit'] });
+});
+
+test('an article that version 1.1.0 saved stays without a bookmark', async () => {
+  const savedBlogs = [
+    { summary: addBlog(standIn.state), localPath: 'account/blogs/1.json', sizeBytes: 1 },
+  ];
+  await AsyncStorage.setItem(
+    'pairvi/account/savedBlogs',
+    JSON.stringify({ version: 1, state: { savedBlogs } }),
+  );
+  await useSavedBlogStore.persist.rehydrate();
+
+  await synchronizeBookmarks();
+
+  expect(useSavedBlogStore.getState().savedBlogs).toEqual(savedBlogs);
+});
+
+test('a bookmark that is removed while its article is being saved leaves no copy', async () => {
+  const bookmark = createBookmark();
+  jest.spyOn(services.files, 'getSize').mockImplementationOnce(async () => {
+    await removeBookmark(bookmark);
+    return 1;
+  });
+
+  await addBookmark(bookmark, standIn.state.blogs[0]);
+
+  expect(useSavedBlogStore.getState().savedBlogs).toEqual([]);
 });

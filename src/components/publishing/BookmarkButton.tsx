@@ -9,6 +9,7 @@ import {
 } from '../../hooks/useBookmarks';
 import { useTheme } from '../../hooks/useTheme';
 import type { Bookmark } from '../../stores/bookmarkStore';
+import type { Blog } from '../../stores/savedBlogStore';
 import { IconButton } from '../ui/IconButton';
 
 /** Keeps paging through an act from fetching the bookmark list for every section. */
@@ -16,23 +17,20 @@ const SYNC_INTERVAL_MS = 5 * 60 * 1000;
 
 interface BookmarkButtonProps {
   bookmark: Bookmark;
-  onAdd?: () => void;
+  /** Saved on the phone together with the bookmark. */
+  blog?: Blog;
 }
 
 /** Adds or removes a bookmark, with or without a connection. */
-export function BookmarkButton({ bookmark, onAdd }: BookmarkButtonProps): ReactElement {
+export function BookmarkButton({ bookmark, blog }: BookmarkButtonProps): ReactElement {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const isBookmarked = useIsBookmarked(bookmark.targetId);
   useBookmarkSync({ staleTime: SYNC_INTERVAL_MS });
 
   function toggleBookmark(): void {
-    if (isBookmarked) {
-      removeBookmark(bookmark);
-    } else {
-      addBookmark(bookmark);
-      onAdd?.();
-    }
+    if (isBookmarked) void removeBookmark(bookmark);
+    else void addBookmark(bookmark, blog);
   }
 
   return (

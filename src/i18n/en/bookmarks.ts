@@ -4,6 +4,7 @@ export const bookmarks = {
   remove: 'Remove bookmark',
   added: 'Bookmark added',
   removed: 'Bookmark removed',
+  removedWithCopy: 'Bookmark and saved copy removed',
   emptyTitle: 'No bookmarks yet',
   emptyHint: 'Tap the bookmark on a section or an article to find it here.',
   browseActs: 'Browse acts',

@@ -6,6 +6,7 @@ export const bookmarks: typeof english = {
   remove: 'बुकमार्क हटाएँ',
   added: 'बुकमार्क जुड़ गया',
   removed: 'बुकमार्क हटा दिया',
+  removedWithCopy: 'बुकमार्क और सेव की हुई कॉपी हटा दी',
   emptyTitle: 'अभी कोई बुकमार्क नहीं है',
   emptyHint: 'किसी धारा या लेख पर बुकमार्क दबाएँ, वह यहाँ मिलेगा।',
   browseActs: 'कानून देखें',

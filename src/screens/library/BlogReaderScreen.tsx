@@ -19,10 +19,10 @@ import { buildDeepLink } from '../../navigation/deepLinks';
 import type { ScreenProps } from '../../navigation/types';
 import { getServices } from '../../services/registry';
 import { showError } from '../../stores/feedbackStore';
-import { saveBlog, type Blog } from '../../stores/savedBlogStore';
+import type { Blog } from '../../stores/savedBlogStore';
 import { formatDate } from '../../utils/formatDate';
 import { BlogLinks } from './blogs/BlogLinks';
-import { SaveBlogButton, showSaveError } from './blogs/SaveBlogButton';
+import { SaveBlogButton } from './blogs/SaveBlogButton';
 
 function BlogActions({ blog }: { blog: Blog }): ReactElement {
   const { t } = useTranslation();
@@ -44,8 +44,7 @@ function BlogActions({ blog }: { blog: Blog }): ReactElement {
           source: blog.authorName,
           section: null,
         }}
-        // A bookmark has to open without a connection.
-        onAdd={() => void saveBlog(blog).catch(showSaveError)}
+        blog={blog}
       />
     </>
   );
