@@ -1,10 +1,14 @@
+import type { Blog } from '../../src/stores/savedBlogStore';
 import type { EditorBlog, EditorForm } from '../../src/validation/publishing';
 import { createId } from './createId';
 import { SAMPLE_PDF } from './sampleFiles';
 import type { StandInState } from './state';
 
 /** Adds a blog, by default published. */
-export function addBlog(state: StandInState, overrides: Partial<EditorBlog> = {}): EditorBlog {
+export function addBlog(
+  state: StandInState,
+  overrides: Partial<EditorBlog> & Pick<Blog, 'sectionMentions'> = {},
+): EditorBlog {
   const now = new Date().toISOString();
   const blog: EditorBlog = {
     id: createId(),

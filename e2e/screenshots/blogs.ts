@@ -2,6 +2,7 @@ import { createBlog } from '../support/publishing';
 import { expect, scenario } from '../support/scenario';
 
 const CHEQUE_GUIDE = 'A cheque has bounced';
+const HINDI_GUIDE = 'ऑनलाइन ठगी में पैसे गए';
 
 const EVERY_MARKDOWN_ELEMENT = `A **written notice** comes first, *before* any case. Read [the rules](https://example.com).
 
@@ -28,12 +29,19 @@ scenario('blog list', async ({ app, page, logins, capture }) => {
   await expect(page.getByText(CHEQUE_GUIDE)).toBeVisible();
   await capture('list-tag');
 
-  await app.open({ screen: 'Blogs', language: 'hi' });
-  await page.getByRole('radio', { name: 'Money' }).click();
-  await capture('list-hindi');
+  await page.getByRole('button', { name: 'हिन्दी', exact: true }).click();
+  await page.getByRole('searchbox').fill('otp scam');
+  await expect(page.getByText(CHEQUE_GUIDE)).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'Articles in English' })).toBeInViewport();
+  await capture('list-other-language');
 
-  await page.getByRole('button', { name: CHEQUE_GUIDE }).click();
-  await expect(page.getByRole('heading', { name: 'First steps' })).toBeVisible();
+  await app.open({ screen: 'Blogs', language: 'hi' });
+  await expect(page.getByRole('radio', { name: 'सभी' })).toBeVisible();
+  await capture('list-hindi', { small: true, largeText: true });
+
+  await page.getByRole('searchbox').fill(HINDI_GUIDE);
+  await page.getByRole('button', { name: HINDI_GUIDE }).click();
+  await expect(page.getByRole('button', { name: 'वकील खोजें' })).toBeVisible();
   await capture('reader-hindi', { small: true });
 });
 
@@ -74,6 +82,33 @@ scenario('blog reader', async ({ app, page, logins, capture }) => {
   await app.open({ screen: 'Blogs' });
   await expect(page.getByRole('heading', { name: 'On this phone' })).toBeVisible();
   await capture('list-offline');
+});
+
+scenario('blog section mentions', async ({ app, api, page, logins, capture }) => {
+  const { id } = await createBlog(api, {
+    title: 'Rent and repairs',
+    bodyMarkdown:
+      'Start with section 6 of the Sample Tenancy Act. Its words are defined in **section 2**, unlike section 6 of your lease.\n\nपूरा नियम धारा 2 में पढ़ें।',
+    sectionLinks: ['2', '6'].map((sectionNumber) => ({
+      actTitle: 'Sample Tenancy Act',
+      actYear: 2024,
+      sectionNumber,
+    })),
+  });
+  await app.open({ signedInAs: logins.user, screen: 'BlogReader', params: { blogId: id } });
+  await expect(page.getByRole('link')).toHaveCount(3);
+  await capture('reader-mentions', { small: true });
+
+  await page.getByRole('button', { name: 'Bookmark', exact: true }).click();
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await app.open({ screen: 'BlogReader', params: { blogId: id } });
+  await page.getByRole('button', { name: 'Remove bookmark' }).click();
+  await expect(page.getByText('Bookmark and saved copy removed')).toBeVisible();
+  await capture('reader-bookmark-removed', { small: true });
+
+  await page.getByRole('link', { name: 'धारा 2' }).click();
+  await expect(page.getByRole('heading', { name: 'Definitions' })).toBeVisible();
+  await api.call('DELETE /editor/blogs/{id}', { as: logins.editor, params: { id } });
 });
 
 scenario('blog reader with long content', async ({ app, api, page, logins, capture }) => {

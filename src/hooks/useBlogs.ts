@@ -1,8 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { t } from 'i18next';
 
 import { isNotFoundError } from '../services/api/ApiError';
 import { callApi } from '../services/api/client';
 import type { ResponseOf } from '../services/api/types';
+import { showSnackbar } from '../stores/feedbackStore';
+import type { Language } from '../stores/preferenceStore';
 import {
   readSavedBlog,
   refreshSavedBlog,
@@ -15,11 +18,12 @@ import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 export function useBlogList(
   tag: string | undefined,
   searchText: string,
+  language: Language,
 ): PagedQuery<ResponseOf<'GET /blogs'>> {
   return usePagedQuery({
-    queryKey: ['blogs', 'list', tag, searchText],
+    queryKey: ['blogs', 'list', tag, searchText, language],
     fetchPage: (cursor, signal) =>
-      callApi('GET /blogs', { query: { tag, q: searchText, cursor }, signal }),
+      callApi('GET /blogs', { query: { tag, q: searchText, language, cursor }, signal }),
     keepsPreviousRows: true,
   });
 }
@@ -70,4 +74,8 @@ export function useIsBlogSaved(blogId: string): boolean {
   return useSavedBlogStore(({ savedBlogs }) =>
     savedBlogs.some(({ summary }) => summary.id === blogId),
   );
+}
+
+export function showSaveError(): void {
+  showSnackbar({ kind: 'error', text: t('blogs.saveFailed') });
 }

@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { addAct } from '../../dev/standIn/actFactories';
 import { addAccount, addAdvocate } from '../../dev/standIn/factories';
 import { addBlog, addForm } from '../../dev/standIn/publishingFactories';
 import { queryClient } from '../../src/services/api/queryClient';
+import { setLanguage } from '../../src/stores/preferenceStore';
 import type { EditorBlog } from '../../src/validation/publishing';
 import { expectAccessibleControls } from '../support/accessibility';
 import { failRoute, renderApp, services, setSwitches, standIn } from '../support/renderApp';
@@ -11,7 +12,7 @@ import { fillFields, pressControl } from '../support/interactions';
 
 const FIRST_PARAGRAPH = 'Ask for the deposit in writing.';
 
-async function openReader(overrides: Partial<EditorBlog> = {}): Promise<EditorBlog> {
+async function openReader(overrides?: Parameters<typeof addBlog>[1]): Promise<EditorBlog> {
   const blog = addBlog(standIn.state, overrides);
   await renderApp({
     signedInAs: addAccount(standIn.state),
@@ -45,6 +46,59 @@ describe('list', () => {
     await pressControl('Retry');
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
+  });
+});
+
+describe('language', () => {
+  const TITLES = /^(Bail|ज़मानत)$/;
+
+  function listTexts(pattern: RegExp): string[] {
+    return screen.getAllByText(pattern).map((element) => element.props.children);
+  }
+
+  async function openBilingualList(): Promise<void> {
+    addBlog(standIn.state, { title: 'Bail', tags: ['Police'] });
+    addBlog(standIn.state, { title: 'ज़मानत', tags: ['पुलिस'] });
+    await renderApp({ signedInAs: addAccount(standIn.state), screen: 'Blogs' });
+    await screen.findByText('Bail');
+  }
+
+  test("the list follows the app's language", async () => {
+    await openBilingualList();
+    expect(listTexts(TITLES)).toEqual(['Bail', 'ज़मानत']);
+
+    await act(async () => setLanguage('hi'));
+
+    await waitFor(() => expect(listTexts(TITLES)).toEqual(['ज़मानत', 'Bail']));
+  });
+
+  test('the language button leads with the other language and clears the tag', async () => {
+    await openBilingualList();
+    await pressControl('Police', 'radio');
+
+    await pressControl('हिन्दी');
+
+    await waitFor(() => expect(listTexts(TITLES)).toEqual(['ज़मानत', 'Bail']));
+    expect(screen.getAllByRole('radio')[1]).toHaveAccessibleName('पुलिस');
+    expectAccessibleControls();
+  });
+
+  test('a search in Devanagari leads with Hindi', async () => {
+    await openBilingualList();
+    for (const blog of standIn.state.blogs) blog.bodyMarkdown = 'मुचलका';
+
+    await fillFields({ 'A topic or your problem': 'मुचलका' });
+
+    await waitFor(() => expect(listTexts(TITLES)).toEqual(['ज़मानत', 'Bail']));
+  });
+
+  test('a library in the other language only is listed under its heading', async () => {
+    addBlog(standIn.state, { title: 'ज़मानत' });
+
+    await renderApp({ signedInAs: addAccount(standIn.state), screen: 'Blogs' });
+
+    expect(await screen.findByText('ज़मानत')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Articles in Hindi' })).toBeOnTheScreen();
   });
 });
 
@@ -118,21 +172,41 @@ describe('reader', () => {
     expect(await screen.findByText('Tara Menon')).toBeOnTheScreen();
   });
 
-  test('a linked section opens in the statute reader', async () => {
+  function openReaderWithSection(): Promise<EditorBlog> {
     const section = { id: 'section-id', heading: 'Repairs', unitName: 'section' } as const;
-    const { act } = addAct(standIn.state, {
+    const {
+      id: actId,
+      name,
+      year,
+    } = addAct(standIn.state, {
       sections: [{ ...section, text: 'The landlord repairs the roof.' }],
-    });
-    await openReader({
+    }).act;
+    return openReader({
+      bodyMarkdown: 'See **section 1** first.',
+      sectionMentions: [{ start: 6, end: 15, actId, sectionId: section.id }],
       sectionLinks: [
-        {
-          actTitle: act.name,
-          actYear: act.year,
-          sectionNumber: '1',
-          section: { ...section, actId: act.id },
-        },
+        { actTitle: name, actYear: year, sectionNumber: '1', section: { ...section, actId } },
       ],
     });
+  }
+
+  test('a mention in a saved copy opens its section offline', async () => {
+    const { id: blogId } = await openReaderWithSection();
+    await pressControl('Save for offline');
+    await pressControl('section 1', 'link');
+    await screen.findByText('Saved');
+    await setSwitches({ offline: true });
+    screen.unmount();
+    queryClient.clear();
+    await renderApp({ screen: 'BlogReader', params: { blogId } });
+
+    await pressControl('section 1', 'link');
+
+    expect(await screen.findByText('The landlord repairs the roof.')).toBeOnTheScreen();
+  });
+
+  test('a linked section opens in the statute reader', async () => {
+    await openReaderWithSection();
 
     await pressControl(/^Section 1 · Repairs/);
 

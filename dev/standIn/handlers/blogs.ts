@@ -1,4 +1,5 @@
 import type { BodyOf } from '../../../src/services/api/types';
+import { detectLanguage } from '../../../src/utils/detectLanguage';
 import type { EditorBlog } from '../../../src/validation/publishing';
 import { filterPublished, findById, reviseItem } from '../editorial';
 import { paginate } from '../paginate';
@@ -24,10 +25,16 @@ export const blogHandlers: Handlers = {
   'GET /blogs': ({ state, query }) => {
     const blogs = filterPublished(state.blogs);
     const tag = query.tag?.toLowerCase();
+    const rankLanguage = (text: string): number =>
+      detectLanguage(text) === query.language ? 0 : 1;
     const matches = blogs
       .filter((blog) => containsText([blog.title, blog.bodyMarkdown], query.q))
-      .filter((blog) => !tag || blog.tags.some((other) => other.toLowerCase() === tag));
-    return { ...paginate(matches, query), tags: [...new Set(blogs.flatMap((blog) => blog.tags))] };
+      .filter((blog) => !tag || blog.tags.some((other) => other.toLowerCase() === tag))
+      .sort((first, second) => rankLanguage(first.title) - rankLanguage(second.title));
+    const tags = [...new Set(blogs.flatMap((blog) => blog.tags))].sort(
+      (first, second) => rankLanguage(first) - rankLanguage(second),
+    );
+    return { ...paginate(matches, query), tags };
   },
 
   'GET /blogs/{id}': ({ state, params }) => {

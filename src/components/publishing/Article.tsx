@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 import Markdown, { MarkdownIt } from 'react-native-markdown-display';
 
 import { SPACING } from '../../constants/theme';
+import { buildDeepLink } from '../../navigation/deepLinks';
 import type { Blog } from '../../stores/savedBlogStore';
+import { splitByRanges } from '../../utils/textRanges';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Notice } from '../ui/Notice';
@@ -18,11 +20,24 @@ const markdownParser = MarkdownIt({ typographer: false, linkify: true });
 markdownParser.linkify.set({ fuzzyLink: false });
 
 interface ArticleProps {
-  blog: Pick<Blog, 'title' | 'authorName' | 'tags' | 'bodyMarkdown' | 'awaitingReview'>;
+  blog: Pick<
+    Blog,
+    'title' | 'authorName' | 'tags' | 'bodyMarkdown' | 'sectionMentions' | 'awaitingReview'
+  >;
   /** The line under the author's name. */
   dateline: string;
   /** Shown between the byline and the body. */
   children?: ReactNode;
+}
+
+function linkSectionMentions({ bodyMarkdown, sectionMentions = [] }: ArticleProps['blog']): string {
+  return splitByRanges(bodyMarkdown, sectionMentions)
+    .map(({ text, range }) => {
+      if (!range) return text;
+      const params = { actId: range.actId, sectionId: range.sectionId };
+      return `[${text}](${buildDeepLink({ name: 'SectionReader', params })})`;
+    })
+    .join('');
 }
 
 /** A blog as readers see it. The editor's preview renders the same component. */
@@ -58,7 +73,7 @@ export function Article({ blog, dateline, children }: ArticleProps): ReactElemen
         />
       )}
       <Markdown markdownit={markdownParser} rules={MARKDOWN_RULES}>
-        {blog.bodyMarkdown}
+        {linkSectionMentions(blog)}
       </Markdown>
     </Column>
   );

@@ -2,6 +2,7 @@ export const blogs = {
   subtitle: 'The law in plain words',
   article: 'Article',
   allTags: 'All',
+  inLanguage: { en: 'Articles in English', hi: 'Articles in Hindi' },
   emptyTitle: 'No articles here yet',
   emptyHint: 'New articles appear as our editors publish them.',
   minutes: '{{count}} min',

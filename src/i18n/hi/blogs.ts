@@ -4,6 +4,7 @@ export const blogs: typeof english = {
   subtitle: 'कानून, आसान शब्दों में',
   article: 'लेख',
   allTags: 'सभी',
+  inLanguage: { en: 'अंग्रेज़ी में लेख', hi: 'हिन्दी में लेख' },
   emptyTitle: 'यहाँ अभी कोई लेख नहीं है',
   emptyHint: 'एडिटर के पब्लिश करते ही नए लेख यहाँ दिखेंगे।',
   minutes: '{{count}} मिनट',
