@@ -18,6 +18,32 @@ test('the blog list holds the published blogs of a tag', async ({ api }) => {
   });
 });
 
+test('the blog list and its tags lead with the requested language', async ({ api }) => {
+  const hindiBlog = await createBlog(api, { title: 'वसीयत', tags: ['Wills', 'वसीयत'] });
+  const englishBlog = await createBlog(api, { title: 'Wills', tags: ['Wills'] });
+
+  const { items, tags } = await api.call('GET /blogs', {
+    as: await api.createAccount(),
+    query: { tag: 'Wills', language: 'hi' },
+  });
+
+  expect(items.map(({ id }) => id)).toEqual([hindiBlog.id, englishBlog.id]);
+  expect(tags?.[0]).toBe('वसीयत');
+});
+
+test('a form list restricted to ids omits an unpublished form', async ({ api }) => {
+  const published = await createForm(api, 'Surety bond');
+  const unpublished = await createForm(api, 'Old surety bond', false);
+  await createForm(api, 'Indemnity bond');
+
+  const page = await api.call('GET /forms', {
+    as: await api.createAccount(),
+    query: { ids: `${published.id},${unpublished.id}` },
+  });
+
+  expect(page.items).toMatchObject([{ id: published.id }]);
+});
+
 test('an edit of an earlier revision is refused', async ({ api }) => {
   const { id, revision } = await createBlog(api, {});
   const options = {

@@ -3,6 +3,9 @@ import { expect, scenario } from '../support/scenario';
 scenario('form list', async ({ app, api, page, logins, capture }) => {
   const firstDownloadButton = page.getByRole('button', { name: /^Download .*(PDF|DOCX)$/ }).first();
   await app.open({ signedInAs: logins.user, screen: 'Forms' });
+  await expect(firstDownloadButton).toBeVisible();
+  await capture('list', { small: true, largeText: true });
+
   await firstDownloadButton.click();
   await expect(page.getByText('Form saved')).toBeVisible();
   await capture('list-saved');
@@ -80,4 +83,14 @@ scenario('downloads', async ({ app, page, logins, capture }) => {
 
   await app.open({ screen: 'Downloads', language: 'hi' });
   await capture('downloads-hindi');
+
+  await app.stubRoute('GET /forms', { items: [], nextCursor: null });
+  await app.open({ screen: 'Downloads', language: 'en' });
+  await expect(page.getByText('This form is no longer published')).toHaveCount(2);
+  await capture('downloads-withdrawn', { small: true, largeText: true });
+
+  await app.goOffline();
+  await app.open({ screen: 'Forms', language: 'hi' });
+  await expect(page.getByText('यह फ़ॉर्म अब हटा लिया गया है')).toHaveCount(2);
+  await capture('list-offline-withdrawn');
 });

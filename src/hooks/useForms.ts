@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useCallback } from 'react';
 
@@ -11,6 +11,7 @@ import { getServices } from '../services/registry';
 import { showError, showSnackbar, showSuccess } from '../stores/feedbackStore';
 import {
   downloadForm,
+  markWithdrawnDownloads,
   useFormDownloadStore,
   useTransferStore,
   verifyDownload,
@@ -38,6 +39,14 @@ export function invalidateForms(): void {
 
 export function useDownloads(): Download[] {
   return useFormDownloadStore((state) => state.downloads);
+}
+
+/** Checks the downloads on mount, on reconnection and on return to the foreground. */
+export function useWithdrawnFormCheck(): void {
+  useQuery({
+    queryKey: ['forms', 'withdrawn'],
+    queryFn: () => markWithdrawnDownloads().then(() => null),
+  });
 }
 
 /** Checks that the file still exists whenever the screen or the app comes into view. */

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useSavedActRefresh } from '../hooks/useActs';
 import { useAccountSync, useAdvocateOnboarding } from '../hooks/useAuth';
-import { usePendingBookmarkUpload } from '../hooks/useBookmarks';
+import { useBackgroundBookmarkSync } from '../hooks/useBookmarks';
+import { useWithdrawnFormCheck } from '../hooks/useForms';
 import { TabBarClearanceContext } from '../hooks/useInsets';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { ActsScreen } from '../screens/library/ActsScreen';
@@ -18,7 +19,8 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function HomeTabs(): ReactElement {
   useAccountSync();
   useSavedActRefresh();
-  usePendingBookmarkUpload();
+  useWithdrawnFormCheck();
+  useBackgroundBookmarkSync();
   useAdvocateOnboarding();
   return (
     <TabBarClearanceContext value={TAB_BAR_CLEARANCE}>

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
-import { getRequestHeaders, resolveApiUrl } from '../services/api/client';
+import { FORM_PAGE_SIZE } from '../constants/publishing';
+import { callApi, getRequestHeaders, resolveApiUrl } from '../services/api/client';
 import type { ItemOf } from '../services/api/types';
 import { getServices } from '../services/registry';
 import { createFileName } from '../utils/fileNames';
@@ -16,6 +17,8 @@ export interface Download {
   downloadedAt: string;
   /** The form as it was when downloaded, for listing it offline and noticing a newer file. */
   form: LegalForm;
+  /** True if an editor has unpublished or deleted the form. */
+  isWithdrawn?: boolean;
 }
 
 export type Transfer =
@@ -118,4 +121,23 @@ export async function verifyDownload(formId: string): Promise<Download | undefin
   if (!download || (await getServices().files.hasFile(download.localPath))) return download;
   await removeDownload(formId);
   return undefined;
+}
+
+/** Asks the server which of the downloaded forms are still published, and stores `isWithdrawn`. */
+export async function markWithdrawnDownloads(): Promise<void> {
+  await waitForHydration(useFormDownloadStore);
+  const uncheckedIds = useFormDownloadStore.getState().downloads.map(({ formId }) => formId);
+  while (uncheckedIds.length > 0) {
+    const ids = uncheckedIds.splice(0, FORM_PAGE_SIZE);
+    const { items } = await callApi('GET /forms', {
+      query: { ids: ids.join(','), limit: ids.length },
+    });
+    await useFormDownloadStore.setState(({ downloads }) => ({
+      downloads: downloads.map((download) =>
+        ids.includes(download.formId)
+          ? { ...download, isWithdrawn: !items.some(({ id }) => id === download.formId) }
+          : download,
+      ),
+    }));
+  }
 }

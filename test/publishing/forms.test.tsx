@@ -20,7 +20,7 @@ const OPEN_LABEL = 'Open or share Vakalatnama, PDF';
 let form: EditorForm;
 
 beforeEach(async () => {
-  form = addForm(standIn.state);
+  form = addForm(standIn.state, { description: 'Appoints an advocate.' });
   addForm(standIn.state, { title: 'Rent agreement', category: 'Property', fileType: 'docx' });
   addForm(standIn.state, { title: 'Affidavit' });
   await renderApp({ signedInAs: addAccount(standIn.state), screen: 'Forms' });
@@ -58,6 +58,10 @@ test('forms are grouped under their categories', () => {
     'Property',
   ]);
   expectAccessibleControls();
+});
+
+test("a form's description is shown without a search", () => {
+  expect(screen.getByText('Appoints an advocate.')).toBeOnTheScreen();
 });
 
 test("a form's PDF and DOCX share one row", async () => {
@@ -165,4 +169,39 @@ test('Downloads removes a form from the phone', async () => {
 
   expect(await screen.findByText('No forms downloaded')).toBeOnTheScreen();
   expect(await services.files.listDirectory(`${ACCOUNT_DIRECTORY}/forms`)).toEqual([]);
+});
+
+describe('a downloaded form that an editor has unpublished', () => {
+  const WARNING = 'This form is no longer published';
+
+  beforeEach(async () => {
+    await completeDownload();
+    await pressControl('Download Affidavit, PDF');
+    form.published = false;
+  });
+
+  test('is the only one marked in Downloads', async () => {
+    await pressControl('Downloads');
+
+    expect(await screen.findAllByText(WARNING)).toHaveLength(1);
+  });
+
+  test('stays marked offline', async () => {
+    await returnToForeground();
+    await waitFor(() => expect(screen.queryByText('Vakalatnama')).not.toBeOnTheScreen());
+
+    await setSwitches({ offline: true });
+
+    expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+  });
+
+  test('loses its mark when it is published again', async () => {
+    await pressControl('Downloads');
+    await screen.findByText(WARNING);
+    form.published = true;
+
+    await returnToForeground();
+
+    await waitFor(() => expect(screen.queryByText(WARNING)).not.toBeOnTheScreen());
+  });
 });

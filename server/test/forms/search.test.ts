@@ -77,3 +77,14 @@ test.each([
 ])('library search for "$text" finds $expected', async ({ text, practiceAreas, expected }) => {
   expect(getTitles(await searchForms(app.db, { text, practiceAreas, limit: 5 }))).toEqual(expected);
 });
+
+test('`ids` restricts the list to the published forms among them', async () => {
+  const forms = [
+    await createForm(app, { title: 'Caveat' }),
+    await createForm(app, { title: 'Old caveat', published: false }),
+  ];
+
+  const { items } = await listForms({ ids: [...forms.map(({ id }) => id), 'unknown'].join(',') });
+
+  expect(getTitles(items)).toEqual(['Caveat']);
+});

@@ -8,6 +8,7 @@ import { cancelDownload, type LegalForm } from '../../stores/formDownloadStore';
 import { formatFileSize } from '../../utils/formatFileSize';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Column } from '../ui/Stack';
 import { getFormLabel } from './FileTypeTile';
@@ -54,13 +55,16 @@ export const FormFileButton = memo(function FormFileButton({
   form: LegalForm;
 }): ReactElement {
   const { t } = useTranslation();
-  const savedForm = useDownload(form.id)?.form;
+  const download = useDownload(form.id);
+  const savedForm = download?.form;
   const transfer = useTransfer(form.id);
   const failure = transfer?.status === 'failed' ? t('forms.failed') : undefined;
   useAnnouncement(failure);
   // A saved article can list an older file than the downloaded one.
   const isCurrent =
     savedForm && (savedForm.fileId === form.fileId || savedForm.updatedAt >= form.updatedAt);
+  // A `form` that is newer than the download may have been published again since the last check.
+  const isWithdrawn = download?.isWithdrawn && download.form.updatedAt >= form.updatedAt;
 
   return (
     <Column gap="xs" style={styles.column}>
@@ -77,6 +81,7 @@ export const FormFileButton = memo(function FormFileButton({
           label={t('forms.downloading', { name: getFormLabel(form) })}
         />
       )}
+      {isWithdrawn && <Notice tone="warning" message={t('forms.withdrawn')} />}
       {failure ? (
         <AppText variant="caption" color="error" isCentered>
           {failure}

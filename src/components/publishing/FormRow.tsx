@@ -9,9 +9,10 @@ import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Stack';
 import { FormFileButton } from './FormFileButton';
 
-/** A row of a RowGroup: a form's title, and a button for each of its files. */
+/** A row of a RowGroup: a form's title and description, and a button for each of its files. */
 export function FormRow({ files }: { files: FormFiles }): ReactElement {
   const { t } = useTranslation();
+  const description = files.map((form) => form.description).find(Boolean);
   return (
     <Column gap="md" style={styles.row}>
       <Row gap="md">
@@ -25,6 +26,11 @@ export function FormRow({ files }: { files: FormFiles }): ReactElement {
           )}
         </Column>
       </Row>
+      {description ? (
+        <AppText variant="caption" color="textSecondary">
+          {description}
+        </AppText>
+      ) : null}
       <Row wrap style={styles.buttons}>
         {files.map((form) => (
           <FormFileButton key={form.id} form={form} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { SavedActsSection } from '../../components/acts/SavedActsSection';
 import { Screen } from '../../components/layout/Screen';
@@ -10,8 +11,14 @@ import { RemovableRow } from '../../components/publishing/RemovableRow';
 import { confirmRemoval, SavedItemGroup } from '../../components/publishing/SavedItemGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
+import { SPACING } from '../../constants/theme';
 import { useSavedBlogs } from '../../hooks/useBlogs';
-import { openDownload, useDownload, useDownloads } from '../../hooks/useForms';
+import {
+  openDownload,
+  useDownload,
+  useDownloads,
+  useWithdrawnFormCheck,
+} from '../../hooks/useForms';
 import { openTab } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/types';
 import { removeDownload } from '../../stores/formDownloadStore';
@@ -20,18 +27,24 @@ import { formatDate } from '../../utils/formatDate';
 import { formatFileSize } from '../../utils/formatFileSize';
 
 function DownloadRow({ formId }: { formId: string }): ReactElement | null {
+  const { t } = useTranslation();
   const download = useDownload(formId);
   if (!download) return null;
-  const { form, downloadedAt } = download;
+  const { form, downloadedAt, isWithdrawn } = download;
   return (
-    <RemovableRow
-      leading={<FileTypeTile fileType={form.fileType} />}
-      title={form.title}
-      name={getFormLabel(form)}
-      subtitle={`${formatFileSize(form.sizeBytes)} · ${formatDate(downloadedAt)}`}
-      onPress={() => openDownload(formId)}
-      onRemove={() => confirmRemoval(form.title, () => removeDownload(formId))}
-    />
+    <View style={isWithdrawn && styles.withdrawnRow}>
+      <RemovableRow
+        leading={<FileTypeTile fileType={form.fileType} />}
+        title={form.title}
+        name={getFormLabel(form)}
+        subtitle={`${formatFileSize(form.sizeBytes)} · ${formatDate(downloadedAt)}`}
+        onPress={() => openDownload(formId)}
+        onRemove={() => confirmRemoval(form.title, () => removeDownload(formId))}
+      />
+      {isWithdrawn && (
+        <Notice tone="warning" title={t('forms.withdrawn')} message={t('forms.withdrawnHint')} />
+      )}
+    </View>
   );
 }
 
@@ -39,6 +52,7 @@ export function DownloadsScreen({ navigation }: ScreenProps<'Downloads'>): React
   const { t } = useTranslation();
   const downloads = useDownloads();
   const savedBlogs = useSavedBlogs();
+  useWithdrawnFormCheck();
 
   return (
     <Screen>
@@ -91,3 +105,5 @@ export function DownloadsScreen({ navigation }: ScreenProps<'Downloads'>): React
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ withdrawnRow: { paddingBottom: SPACING.md } });

@@ -14,8 +14,7 @@ import { StateCard } from '../../components/ui/StateCard';
 import { MAX_TITLE_SEARCH_LENGTH } from '../../constants/publishing';
 import { SPACING } from '../../constants/theme';
 import { useDownloads, useFormList } from '../../hooks/useForms';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { listPageItems } from '../../hooks/usePagedQuery';
+import { listPageItems, useShowsSavedItems } from '../../hooks/usePagedQuery';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { openTab } from '../../navigation/actions';
 import type { TabScreenProps } from '../../navigation/types';
@@ -28,7 +27,7 @@ export function FormsScreen({ navigation }: TabScreenProps<'Forms'>): ReactEleme
   const query = useFormList(searchText);
   const forms = groupFormFiles(listPageItems(query.data));
   const downloads = groupFormFiles(useDownloads().map(({ form }) => form));
-  const isOnline = useIsOnline();
+  const showsDownloads = useShowsSavedItems(query, searchText !== '');
   const listRef = useRef<FlatList<FormFiles>>(null);
   useScrollToTop(listRef);
   useRefetchOnFocus(query.refetch);
@@ -39,13 +38,12 @@ export function FormsScreen({ navigation }: TabScreenProps<'Forms'>): ReactEleme
   }
 
   function renderForm({ item, index }: ListRenderItemInfo<FormFiles>): ReactElement {
-    const [{ category, description }] = item;
+    const [{ category }] = item;
     return (
       <FormListItem
         files={item}
         groupTitle={forms[index - 1]?.[0].category === category ? undefined : category}
         isLastInGroup={forms[index + 1]?.[0].category !== category}
-        description={searchText && description}
       />
     );
   }
@@ -99,7 +97,7 @@ export function FormsScreen({ navigation }: TabScreenProps<'Forms'>): ReactEleme
           onSearch={searchForms}
         />
       </GradientHeader>
-      {isOnline && !query.isLoadingError ? (
+      {!showsDownloads ? (
         <PagedRows
           ref={listRef}
           query={query}

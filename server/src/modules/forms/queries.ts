@@ -62,6 +62,9 @@ const MATCHES_SEARCH = or(
   matchWords(sql.placeholder('translatedWords')),
 );
 
+const IDS = sql`${sql.placeholder('ids')}::text`;
+const IS_REQUESTED = sql`(${IDS} = '' or ${legalForms.id}::text = any(string_to_array(${IDS}, ',')))`;
+
 const IS_AFTER_POSITION = sql`(${listOrder}) > (
   lower(${sql.placeholder('category')}), lower(${sql.placeholder('title')}),
   ${sql.placeholder('fileType')}, ${sql.placeholder('id')})`;
@@ -70,7 +73,7 @@ const getPageQuery = prepareOnce((db) =>
   db
     .select(formColumns)
     .from(legalForms)
-    .where(and(IS_ACCESSIBLE, MATCHES_SEARCH, IS_AFTER_POSITION))
+    .where(and(IS_ACCESSIBLE, IS_REQUESTED, MATCHES_SEARCH, IS_AFTER_POSITION))
     .orderBy(listOrder)
     .limit(ROW_LIMIT_PLACEHOLDER)
     .prepare('list_forms'),
@@ -83,7 +86,7 @@ function splitTypedWords(typedText: string): string[] {
 
 export async function selectFormPage(
   db: Executor,
-  { q = '', cursor, limit }: FormListQuery,
+  { q = '', ids = '', cursor, limit }: FormListQuery,
   { includesDrafts }: { includesDrafts: boolean },
 ): Promise<Page<EditorForm>> {
   const [category, title, fileType, id] = cursor
@@ -93,6 +96,7 @@ export async function selectFormPage(
   const rows = await getPageQuery(db).execute({
     words: splitTypedWords(q),
     translatedWords: translation && splitTypedWords(translation),
+    ids,
     includesDrafts,
     category,
     title,

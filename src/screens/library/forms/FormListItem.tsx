@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FormRow } from '../../../components/publishing/FormRow';
-import { AppText } from '../../../components/ui/AppText';
 import { Card, Divider } from '../../../components/ui/Card';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { SPACING } from '../../../constants/theme';
@@ -16,7 +15,6 @@ interface FormListItemProps {
   /** Set on the first form of a group. */
   groupTitle: string | undefined;
   isLastInGroup: boolean;
-  description?: string;
 }
 
 /**
@@ -27,7 +25,6 @@ export function FormListItem({
   files,
   groupTitle,
   isLastInGroup,
-  description,
 }: FormListItemProps): ReactElement {
   return (
     <View style={styles.item}>
@@ -41,11 +38,6 @@ export function FormListItem({
       >
         {!groupTitle && <Divider />}
         <FormRow files={files} />
-        {description ? (
-          <AppText variant="caption" color="textSecondary" style={styles.description}>
-            {description}
-          </AppText>
-        ) : null}
       </Card>
     </View>
   );
@@ -59,7 +51,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   card: { gap: 0, marginBottom: SPACING.xl, paddingVertical: SPACING.xs },
-  description: { marginBottom: SPACING.md },
   joinedAbove: { marginTop: -CARD_OVERFLOW, paddingTop: CARD_OVERFLOW },
   joinedBelow: { marginBottom: -CARD_OVERFLOW, paddingBottom: CARD_OVERFLOW },
 });
