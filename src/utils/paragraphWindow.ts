@@ -1,15 +1,20 @@
 import type { Paragraph } from './scheduleParagraphs';
 
 /** More characters than this above the target would push it off a phone's first screen. */
-const MAX_PRECEDING_LENGTH = 250;
+const MAX_PRECEDING_LENGTHS = { regular: 250, compact: 80 };
 const EXPANSION_PARAGRAPH_COUNT = 5;
 
 /** Returns the index of the first paragraph to show when a text opens at `targetIndex`. */
-export function getInitialStartIndex(paragraphs: Paragraph[], targetIndex: number): number {
+export function getInitialStartIndex(
+  paragraphs: Paragraph[],
+  targetIndex: number,
+  layout: keyof typeof MAX_PRECEDING_LENGTHS,
+): number {
   const preceding = paragraphs.slice(0, targetIndex);
   const precedingLength = preceding.reduce((length, { text }) => length + text.length, 0);
   // The server's `targetIndex` can lie past the end of an older saved copy.
-  if (precedingLength <= MAX_PRECEDING_LENGTH || targetIndex >= paragraphs.length) return 0;
+  if (precedingLength <= MAX_PRECEDING_LENGTHS[layout] || targetIndex >= paragraphs.length)
+    return 0;
   const openingIndex = targetIndex - listRuleOpening(paragraphs, targetIndex).length;
   const followsOpening = openingIndex === paragraphs[targetIndex]?.entry?.paragraphIndex;
   return followsOpening ? openingIndex : targetIndex;

@@ -6,7 +6,7 @@ import { EmailSuggestion } from '../../components/EmailSuggestion';
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { SubmitFooter } from '../../components/layout/SubmitFooter';
+import { SubmitButton } from '../../components/layout/SubmitFooter';
 import { NewPasswordField } from '../../components/NewPasswordField';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
@@ -85,13 +85,14 @@ export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement
           <NewPasswordField form={form} name="password" label={t('auth.password')} />
         </Card>
         <PrivacySummary />
+        {/* The button gives consent, so it follows the notice and is not in a fixed footer. */}
+        <SubmitButton
+          form={form}
+          label={t('auth.createAccount')}
+          mutation={register}
+          onPress={submitForm}
+        />
       </ScrollBody>
-      <SubmitFooter
-        form={form}
-        label={t('auth.createAccount')}
-        mutation={register}
-        onPress={submitForm}
-      />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
@@ -8,6 +8,8 @@ import { CardList } from '../../../components/ui/PagedList';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Column, Row } from '../../../components/ui/Stack';
 import { SPACING } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import {
   getEarlierStartIndex,
   getInitialStartIndex,
@@ -17,6 +19,7 @@ import type { Quotation } from '../../../utils/quotations';
 import type { Paragraph } from '../../../utils/scheduleParagraphs';
 import { QuotationButtons } from './QuotationButtons';
 import { StatuteParagraph } from './StatuteParagraph';
+import { useTargetScroll } from './useTargetScroll';
 
 export interface ParagraphListProps {
   paragraphs: Paragraph[];
@@ -43,18 +46,22 @@ export function ParagraphList({
   const { t } = useTranslation();
   const [expandedIndex, setExpandedIndex] = useState<number>();
   const [quotation, setQuotation] = useState<Quotation | null>(null);
-  const startIndex = expandedIndex ?? getInitialStartIndex(paragraphs, targetIndex ?? 0);
+  const { listRef, targetProps } = useTargetScroll<Paragraph>();
+  const hasLargeText = useHasLargeText();
+  const layout = useIsNarrowScreen() || hasLargeText ? 'compact' : 'regular';
+  const startIndex = expandedIndex ?? getInitialStartIndex(paragraphs, targetIndex ?? 0, layout);
   const earlierIndex = getEarlierStartIndex(paragraphs, startIndex);
   const ruleOpening = listRuleOpening(paragraphs, startIndex);
 
   function renderParagraph(paragraph: Paragraph, index: number): ReactElement {
     return (
-      <StatuteParagraph
-        key={index}
-        {...paragraph}
-        isMarked={index === targetIndex || markedIndexes.includes(index)}
-        onQuote={() => setQuotation(getQuotation(index))}
-      />
+      <View key={index} {...(index === targetIndex && targetProps)}>
+        <StatuteParagraph
+          {...paragraph}
+          isMarked={index === targetIndex || markedIndexes.includes(index)}
+          onQuote={() => setQuotation(getQuotation(index))}
+        />
+      </View>
     );
   }
 
@@ -82,6 +89,7 @@ export function ParagraphList({
   return (
     <>
       <CardList
+        ref={listRef}
         data={paragraphs.slice(startIndex)}
         renderItem={({ item, index }) => renderParagraph(item, startIndex + index)}
         ListHeaderComponent={

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -7,7 +7,7 @@ import { Button } from '../../../components/ui/Button';
 import { FieldCaption } from '../../../components/ui/FieldCaption';
 import { ErrorNotice, Notice } from '../../../components/ui/Notice';
 import { OptionRow } from '../../../components/ui/OptionSheet';
-import { Sheet } from '../../../components/ui/Sheet';
+import { Sheet, type SheetHandle } from '../../../components/ui/Sheet';
 import { Column } from '../../../components/ui/Stack';
 import { FormTextField } from '../../../components/ui/TextField';
 import { MAX_REPORT_DETAILS_LENGTH, REPORT_REASONS } from '../../../constants/requests';
@@ -31,6 +31,13 @@ export function ReportSheet({ request, onBlock, onClose }: ReportSheetProps): Re
   const { field: reason, fieldState } = useController({ control: form.control, name: 'reason' });
   const report = useReportCounterpart(request.id);
   const [shouldBlock, setShouldBlock] = useState(false);
+  const sheetRef = useRef<SheetHandle>(null);
+
+  /** On a small phone, the reasons fill the sheet and hide the text field below them. */
+  function chooseReason(id: (typeof REPORT_REASONS)[number]): void {
+    reason.onChange(id);
+    sheetRef.current?.scrollToEnd();
+  }
 
   function handleSuccess(): void {
     showSuccess(t('requests.report.sent'));
@@ -44,6 +51,7 @@ export function ReportSheet({ request, onBlock, onClose }: ReportSheetProps): Re
 
   return (
     <Sheet
+      ref={sheetRef}
       title={t('requests.report.title', { name: getCounterpart(request).name })}
       hasUnsavedChanges={form.formState.dirtyFields.details}
       onClose={onClose}
@@ -81,7 +89,7 @@ export function ReportSheet({ request, onBlock, onClose }: ReportSheetProps): Re
             role="radio"
             label={t(`requests.report.reasons.${id}`)}
             isSelected={id === reason.value}
-            onPress={() => reason.onChange(id)}
+            onPress={() => chooseReason(id)}
           />
         ))}
       </Column>

@@ -1,0 +1,97 @@
+import type { Locator } from '@playwright/test';
+import { publishAct } from './support/acts';
+import { expect, test } from './support/fixtures';
+import { emulateFontScale } from './support/fontScale';
+import { SMALL_PHONE } from './support/phones';
+import { createRequest } from './support/requests';
+
+function countLines(text: Locator): Promise<number> {
+  return text.evaluate((element) => {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return range.getClientRects().length;
+  });
+}
+
+test.beforeEach(({ app }) => app.emulatePhone(SMALL_PHONE));
+
+test("a cited sub-section opens in view, below its act's repeal", async ({ api, app, page }) => {
+  const { id, sections } = await publishAct(api, 'Sample Tolls Act');
+  const sectionId = sections[0].id;
+  const editor = await api.getEditor();
+  const citedText = '(2) An ambulance pays no toll.';
+  await api.call('PATCH /editor/acts/{id}/sections/{sectionId}', {
+    as: editor,
+    params: { id, sectionId },
+    body: {
+      heading:
+        'Levy and collection of tolls on roads, bridges, tunnels and ferries, and exemptions',
+      text: `(1) ${'A toll is payable. '.repeat(12)}\n${citedText}`,
+    },
+  });
+  await api.call('PATCH /editor/acts/{id}', {
+    as: editor,
+    params: { id },
+    body: { status: 'repealed', repealedOn: '2024-07-01' },
+  });
+
+  await app.open({
+    signedInAs: await api.createAccount(),
+    screen: 'SectionReader',
+    params: { actId: id, sectionId, paragraphIndex: 1 },
+  });
+
+  await expect(page.getByText(citedText)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Repealed on 1 Jul 2024')).toBeInViewport();
+});
+
+test('Create account is in view only with the consent notice', async ({ app, page }) => {
+  await app.open({ screen: 'Register' });
+  const button = page.getByRole('button', { name: 'Create account' });
+  const notice = page.getByText('By creating an account you agree');
+  await expect(notice).toBeAttached();
+  await expect(button).not.toBeInViewport();
+
+  await button.scrollIntoViewIfNeeded();
+
+  await expect(notice).toBeInViewport({ ratio: 1 });
+});
+
+test("choosing a report's reason shows its text field", async ({ api, app, page }) => {
+  const { requestId, user } = await createRequest(api);
+  await app.open({ signedInAs: user, screen: 'RequestDetail', params: { requestId } });
+  await page.getByRole('button', { name: /^Report,/ }).click();
+
+  await page.getByRole('radio', { name: 'Fraud or a scam' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'What happened?' })).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('with text at 200%', () => {
+  for (const [screen, word] of [
+    ['HelpNow', 'Emergency'],
+    ['Account', 'Bookmarks'],
+  ] as const) {
+    test(`${screen} keeps "${word}" on one line`, async ({ api, app, page }) => {
+      await app.open({ signedInAs: await api.createAccount(), screen });
+      const title = page.getByText(word, { exact: true });
+      await expect(title).toBeVisible();
+
+      await emulateFontScale(page, 2);
+
+      expect(await countLines(title)).toBe(1);
+    });
+  }
+
+  test('the discard dialog shows its whole message', async ({ app, page }) => {
+    await app.open({ screen: 'Register' });
+    await page.getByRole('textbox', { name: 'Full name' }).fill('Asha');
+    await page.getByRole('button', { name: 'Back' }).click();
+    const message = page.getByText('What you typed here has not been saved.');
+    await expect(message).toBeVisible();
+
+    await emulateFontScale(page, 2);
+
+    await expect(message).toBeInViewport({ ratio: 1 });
+  });
+});
