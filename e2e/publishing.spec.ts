@@ -1,3 +1,4 @@
+import { chooseFile } from './support/fileChooser';
 import { expect, test } from './support/fixtures';
 import {
   chooseFormFile,
@@ -56,6 +57,20 @@ for (const { extension, bytes } of [
     expect(await app.readFile(filePath)).toEqual(bytes);
   });
 }
+
+test('an editor adds a DOCX to a form and renames both files', async ({ app, api, page }) => {
+  const { id: formId } = await createForm(api, 'Caveat');
+  await app.open({ signedInAs: await api.getEditor(), screen: 'EditorForm', params: { formId } });
+  const file = { name: 'caveat.docx', buffer: DOCX_BYTES, mimeType: 'application/octet-stream' };
+  await chooseFile(page, 'Add or replace file', file);
+  await page.getByLabel('Title').fill('Caveat petition');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Everyone can see it.')).toBeVisible();
+
+  await app.open({ signedInAs: await api.createAccount(), screen: 'Forms' });
+
+  await expect(page.getByRole('button', { name: 'Download Caveat petition' })).toHaveCount(2);
+});
 
 test('an editor publishes an article and a user finds it by its tag', async ({
   app,

@@ -22,7 +22,7 @@ scenario('editor lists', async ({ app, page, logins, capture }) => {
   }
 });
 
-scenario('blog editor', async ({ app, page, logins, capture }) => {
+scenario('blog editor', async ({ api, app, page, logins, capture }) => {
   await app.open({ signedInAs: logins.editor, screen: 'EditorBlog', language: 'hi' });
   await page.getByRole('button', { name: 'पब्लिश करें' }).click();
   await capture('blog-invalid-hindi', { small: true });
@@ -54,6 +54,12 @@ scenario('blog editor', async ({ app, page, logins, capture }) => {
   await page.getByRole('button', { name: 'Done' }).click();
   await capture('blog-links');
 
+  const as = logins.editor;
+  const query = { q: 'A cheque has bounced' };
+  const [{ id }] = (await api.call('GET /editor/blogs', { as, query })).items;
+  const blog = await api.call('GET /editor/blogs/{id}', { as, params: { id } });
+  const bodyMarkdown = blog.bodyMarkdown.replace('30 days', 'thirty days');
+  await app.stubRoute('GET /editor/blogs/{id}', { ...blog, bodyMarkdown });
   await app.stubRoute(
     'PATCH /editor/blogs/{id}',
     { code: 'stale_revision', message: 'Your changes were not saved.' },
@@ -61,7 +67,7 @@ scenario('blog editor', async ({ app, page, logins, capture }) => {
   );
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('Someone else changed this')).toBeVisible();
-  await capture('blog-conflict');
+  await capture('blog-conflict', { small: true, largeText: true });
 });
 
 scenario('form editor', async ({ app, page, logins, capture }) => {
@@ -81,8 +87,12 @@ scenario('form editor', async ({ app, page, logins, capture }) => {
     .first()
     .click();
   await expect(page.getByRole('button', { name: 'Replace file' })).toBeVisible();
-  await capture('form');
+  await capture('form', { small: true, largeText: true });
 
+  await page.getByRole('button', { name: /^Remove .*DOCX/ }).click();
+  await capture('form-delete-file');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'Delete' }).click();
   await capture('form-delete');
 

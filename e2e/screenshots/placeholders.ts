@@ -19,7 +19,7 @@ const SCREENS = [
   ['ReportQueue', 'GET /editor/reports', undefined],
   ['ReportDetail', 'GET /editor/reports/{id}', { reportId: ID }],
   ['EditorBlog', 'GET /editor/blogs/{id}', { blogId: ID }],
-  ['EditorForm', 'GET /editor/forms/{id}', { formId: ID }],
+  ['EditorForm', 'GET /editor/form-groups/{id}', { formId: ID }],
   ['EditorAct', 'GET /editor/acts/{id}', { actId: ID }],
   ['ActDetails', 'GET /editor/acts/{id}', { actId: ID }],
   ['EditionPreview', 'GET /editor/acts/{id}/edition', { actId: ID }],

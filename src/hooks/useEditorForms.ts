@@ -2,13 +2,18 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { FORM_PAGE_SIZE } from '../constants/publishing';
 import { callApi, createUploadBody } from '../services/api/client';
+import { queryClient } from '../services/api/queryClient';
 import type { ResponseOf } from '../services/api/types';
-import type { EditorForm, LegalFormValues } from '../validation/publishing';
+import { listFormGroups, type FormGroup } from '../utils/formGroups';
+import type { LegalFormValues } from '../validation/publishing';
 import { EDITED_ITEM_OPTIONS, type SubmitOptions } from './useEditorial';
 import { invalidateForms } from './useForms';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
-export function useEditorFormList(searchText: string): PagedQuery<ResponseOf<'GET /editor/forms'>> {
+export function useEditorFormList(
+  searchText: string,
+  { enabled = true } = {},
+): PagedQuery<ResponseOf<'GET /editor/forms'>> {
   return usePagedQuery({
     queryKey: ['forms', 'editorList', searchText],
     fetchPage: (cursor, signal) =>
@@ -17,6 +22,7 @@ export function useEditorFormList(searchText: string): PagedQuery<ResponseOf<'GE
         signal,
       }),
     keepsPreviousRows: true,
+    enabled,
   });
 }
 
@@ -28,15 +34,19 @@ export function useFormCategories(): string[] {
   return data?.items ?? [];
 }
 
-export function fetchEditorForm(id: string): Promise<EditorForm> {
-  return callApi('GET /editor/forms/{id}', { params: { id } });
+/** `id` is that of any of the form's files. */
+export async function fetchFormGroup(id: string): Promise<FormGroup> {
+  const { forms } = await callApi('GET /editor/form-groups/{id}', { params: { id } });
+  const [group] = listFormGroups(forms);
+  if (!group) throw new Error(`The form group of id ${id} has no forms`);
+  return group;
 }
 
-export function useEditorForm(formId: string | undefined): UseQueryResult<EditorForm> {
+export function useFormGroup(formId: string | undefined): UseQueryResult<FormGroup> {
   return useQuery({
     ...EDITED_ITEM_OPTIONS,
     queryKey: ['editedForm', formId],
-    queryFn: formId ? (): Promise<EditorForm> => fetchEditorForm(formId) : skipToken,
+    queryFn: formId ? (): Promise<FormGroup> => fetchFormGroup(formId) : skipToken,
   });
 }
 
@@ -58,14 +68,14 @@ export async function submitForm(
       Object.fromEntries(fields.map(([name, value]) => [name, String(value)])),
     );
     if (base)
-      await callApi('PUT /editor/forms/{id}/file', {
+      await callApi('PUT /editor/form-groups/{id}/file', {
         params: { id: base.id },
         body,
         onUploadProgress,
       });
     else await callApi('POST /editor/forms', { body, headers, onUploadProgress });
   } else if (base) {
-    await callApi('PATCH /editor/forms/{id}', {
+    await callApi('PATCH /editor/form-groups/{id}', {
       params: { id: base.id },
       body: { ...values, published, revision: base.revision },
     });
@@ -75,7 +85,17 @@ export async function submitForm(
   invalidateForms();
 }
 
-export async function deleteForm(id: string): Promise<void> {
+export async function deleteFormGroup(id: string): Promise<void> {
+  await callApi('DELETE /editor/form-groups/{id}', { params: { id } });
+  invalidateForms();
+}
+
+export async function deleteFormFile(id: string): Promise<void> {
   await callApi('DELETE /editor/forms/{id}', { params: { id } });
+  // A refetch would replace the revision that the open editor started from.
+  queryClient.setQueriesData<FormGroup>(
+    { queryKey: ['editedForm'] },
+    (group) => group && listFormGroups(group.files.filter((file) => file.id !== id))[0],
+  );
   invalidateForms();
 }

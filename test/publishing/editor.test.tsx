@@ -25,18 +25,22 @@ async function pickFile(name: string, sizeBytes?: number): Promise<void> {
   jest
     .mocked(services.pickers.pickDocument)
     .mockResolvedValue(createPickedFile(name, 'application/octet-stream', sizeBytes));
-  await pressControl(/(Choose|Replace) file/);
+  await pressControl(/(Choose|replace).* file/i);
+}
+
+function addFormPair() {
+  return [addForm(standIn.state), addForm(standIn.state, { fileType: 'docx' })];
 }
 
 describe('articles', () => {
   test('a new article is published with its tags, area and forms', async () => {
-    const form = addForm(standIn.state);
+    const forms = addFormPair();
     await openEditor('EditorBlogs', 'New article');
     await fillFields({ Title: 'Bail', Text: 'Apply early.', Tags: 'Police, Court ,' });
     await pressControl('Area of practice');
     await pressControl('Criminal', 'radio');
     await pressControl('Link forms');
-    await pressControl('Vakalatnama, PDF', 'checkbox');
+    await pressControl('Vakalatnama · Court', 'checkbox');
     await pressControl('Done');
     expectAccessibleControls();
 
@@ -48,7 +52,7 @@ describe('articles', () => {
         authorName: 'Devika Rao',
         tags: ['Police', 'Court'],
         practiceArea: 'criminal',
-        forms: [form],
+        forms,
       },
     ]);
   });
@@ -151,6 +155,31 @@ describe('articles', () => {
     },
   );
 
+  test('a conflict shows the parts that differ in both versions', async () => {
+    const blog = addBlog(standIn.state);
+    await openEditor('EditorBlogs', /Getting your deposit back/);
+    Object.assign(blog, { bodyMarkdown: 'Apply early.\n\nWait a month.', revision: 2 });
+    await fillFields({ Text: 'Apply early.\n\nWait a week.' });
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Wait a month.')).toBeOnTheScreen();
+    expect(screen.getByText('Wait a week.')).toBeOnTheScreen();
+  });
+
+  test('a retry of an edit after a timeout is not a conflict', async () => {
+    addBlog(standIn.state);
+    await openEditor('EditorBlogs', /Getting your deposit back/);
+    await fillFields({ Title: 'My title' });
+    loseNextResponse('PATCH /editor/blogs/{id}');
+    await pressControl('Save');
+    await screen.findByText(TIMEOUT_PATTERN);
+
+    await pressControl('Save');
+
+    expect(await screen.findByText(/Everyone can see it/)).toBeOnTheScreen();
+  });
+
   test("a restored draft does not replace another editor's later save unasked", async () => {
     const blog = addBlog(standIn.state);
     await openEditor('EditorBlogs', /Getting your deposit back/);
@@ -251,7 +280,7 @@ describe('forms', () => {
     ).toBeOnTheScreen();
   });
 
-  test('replacing the file keeps the title', async () => {
+  test('a file of another format is added under the same title', async () => {
     addForm(standIn.state);
     await openEditor('EditorForms', /^Vakalatnama/);
     await pickFile('revised.docx');
@@ -259,12 +288,57 @@ describe('forms', () => {
     await pressControl('Save');
 
     expect(
-      await screen.findByRole('button', { name: /^Vakalatnama, Court · DOCX/ }),
+      await screen.findByRole('button', { name: /^Vakalatnama, Court · PDF, DOCX/ }),
     ).toBeOnTheScreen();
   });
 
-  test('a form is deleted after a confirmation', async () => {
-    addForm(standIn.state);
+  test('a PDF and a DOCX are renamed and unpublished as one form', async () => {
+    const forms = addFormPair();
+    await openEditor('EditorForms', /^Vakalatnama/);
+    await fillFields({ Title: 'Memo of appearance' });
+    expectAccessibleControls();
+
+    await pressControl('Unpublish');
+
+    await screen.findByText(/Only editors see it/);
+    const expectedForm = { title: 'Memo of appearance', published: false };
+    expect(forms).toMatchObject([expectedForm, expectedForm]);
+  });
+
+  test('a form is saved after its first file is deleted', async () => {
+    addFormPair();
+    await openEditor('EditorForms', /^Vakalatnama/);
+    await fillFields({ Title: 'Memo of appearance' });
+    await pressControl('Remove Vakalatnama, PDF');
+    await pressControl('Delete');
+    await screen.findByRole('button', { name: 'Add or replace file' });
+
+    await pressControl('Save');
+
+    await screen.findByText(/Everyone can see it/);
+    expect(standIn.state.forms).toMatchObject([{ title: 'Memo of appearance', fileType: 'docx' }]);
+  });
+
+  test('a draft file of a published form is marked', async () => {
+    addFormPair()[1].published = false;
+
+    await openEditor('EditorForms', /^Vakalatnama/);
+
+    expect(screen.getByText(/^Hidden from readers/)).toBeOnTheScreen();
+  });
+
+  test("a conflict shows the other editor's details", async () => {
+    const form = addForm(standIn.state);
+    await openEditor('EditorForms', /^Vakalatnama/);
+    Object.assign(form, { description: 'For any court.', revision: 2 });
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Description: For any court.')).toBeOnTheScreen();
+  });
+
+  test('a form is deleted with both files after a confirmation', async () => {
+    addFormPair();
     await openEditor('EditorForms', /^Vakalatnama/);
     await pressControl('Delete');
 
@@ -291,11 +365,11 @@ test.each(['EditorBlog', 'EditorForm'] as const)(
   },
 );
 
-test("a new form with a stored form's title and format gets a warning", async () => {
+test("a new form with a stored form's title gets a warning", async () => {
   addForm(standIn.state);
   await openEditor('EditorForms', 'New form');
 
   await pickFile('vakalatnama.pdf');
 
-  expect(await screen.findByText('“Vakalatnama” already exists as a PDF')).toBeOnTheScreen();
+  expect(await screen.findByText('“Vakalatnama” already exists in Court')).toBeOnTheScreen();
 });

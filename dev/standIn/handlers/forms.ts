@@ -1,9 +1,12 @@
+import { groupFormFiles } from '../../../src/utils/groupFormFiles';
 import type { EditorForm } from '../../../src/validation/publishing';
 import { createId } from '../createId';
 import { filterPublished, findById, reviseItem } from '../editorial';
+import { requireFound } from '../errors';
 import { paginate } from '../paginate';
 import { addForm } from '../publishingFactories';
 import { SAMPLE_PDF } from '../sampleFiles';
+import type { StandInState } from '../state';
 import { containsText } from '../text';
 import type { Handlers } from '../types';
 import { readFileName, readFormField } from '../uploads';
@@ -34,9 +37,42 @@ function readUpload(body: FormData): Partial<EditorForm> {
   };
 }
 
+function findGroup(state: StandInState, formId: string): EditorForm[] {
+  return requireFound(
+    groupFormFiles(state.forms).find((forms) => forms.some(({ id }) => id === formId)),
+  );
+}
+
+function reviseGroup(
+  state: StandInState,
+  formId: string,
+  { revision, ...changes }: Partial<EditorForm>,
+): EditorForm[] {
+  const forms = findGroup(state, formId);
+  reviseItem(findById(forms, formId), { ...changes, revision });
+  for (const form of forms.filter(({ id }) => id !== formId)) reviseItem(form, changes);
+  return forms;
+}
+
+function linkAddedForm(state: StandInState, group: EditorForm[], addedForm: EditorForm): void {
+  for (const { forms } of state.blogs) {
+    if (forms.some((form) => group.includes(form))) forms.push(addedForm);
+  }
+}
+
+function deleteForms(state: StandInState, forms: EditorForm[]): void {
+  for (const owner of [state, ...state.blogs]) {
+    owner.forms = owner.forms.filter((form) => !forms.includes(form));
+  }
+}
+
 export const formHandlers: Handlers = {
-  'GET /forms': ({ state, query }) =>
-    paginate(searchForms(filterPublished(state.forms), query.q), query),
+  'GET /forms': ({ state, query }) => {
+    const forms = filterPublished(state.forms).filter(
+      ({ id }) => !query.ids || query.ids.split(',').includes(id),
+    );
+    return paginate(searchForms(forms, query.q), query);
+  },
 
   'GET /forms/{id}/file': ({ state, account, params }) => {
     findById(account.isEditor ? state.forms : filterPublished(state.forms), params.id);
@@ -60,9 +96,25 @@ export const formHandlers: Handlers = {
   'PUT /editor/forms/{id}/file': ({ state, params, body }) =>
     reviseItem(findById(state.forms, params.id), readUpload(body)),
 
-  'DELETE /editor/forms/{id}': ({ state, params }) => {
-    for (const owner of [state, ...state.blogs]) {
-      owner.forms = owner.forms.filter((form) => form.id !== params.id);
-    }
+  'DELETE /editor/forms/{id}': ({ state, params }) =>
+    deleteForms(state, [findById(state.forms, params.id)]),
+
+  'GET /editor/form-groups/{id}': ({ state, params }) => ({ forms: findGroup(state, params.id) }),
+
+  'PATCH /editor/form-groups/{id}': ({ state, params, body }) => ({
+    forms: reviseGroup(state, params.id, body),
+  }),
+
+  'PUT /editor/form-groups/{id}/file': ({ state, params, body }) => {
+    const upload = readUpload(body);
+    const { fileId, fileType, ...changes } = upload;
+    const forms = reviseGroup(state, params.id, changes);
+    const replacedForm = forms.find((form) => form.fileType === fileType);
+    if (replacedForm) Object.assign(replacedForm, { fileId });
+    else linkAddedForm(state, forms, addForm(state, upload));
+    return { forms: findGroup(state, params.id) };
   },
+
+  'DELETE /editor/form-groups/{id}': ({ state, params }) =>
+    deleteForms(state, findGroup(state, params.id)),
 };

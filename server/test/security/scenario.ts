@@ -76,7 +76,7 @@ const RESOURCE_FACTORIES: Record<string, ResourceFactory> = {
     const { id, revision } = await createBlog(app);
     return { id, revision };
   },
-  '/forms': async (app) => {
+  '/form': async (app) => {
     const { id, revision } = await createForm(app);
     return { id, revision, file: createFile('form.pdf', createPdfBytes()) };
   },

@@ -5,6 +5,7 @@ import { Button } from '../../components/ui/Button';
 import { IconTile } from '../../components/ui/IconTile';
 import { StateCard } from '../../components/ui/StateCard';
 import { useEditorActList, type EditorActSummary } from '../../hooks/useEditorActs';
+import { listPageItems } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../navigation/types';
 import { EditorialCard } from './publishing/EditorialCard';
 import { EditorListScreen } from './publishing/EditorListScreen';
@@ -40,6 +41,7 @@ export function EditorActsScreen({ navigation }: ScreenProps<'EditorActs'>): Rea
       title={t('common.tabs.Acts')}
       search={{ text: searchText, placeholder: t('editorActs.search'), onChange: setSearchText }}
       query={query}
+      items={listPageItems(query.data)}
       renderCard={renderAct}
       emptyState={
         <StateCard

@@ -5,6 +5,7 @@ import { BlogTile } from '../../components/publishing/BlogTile';
 import { Button } from '../../components/ui/Button';
 import { StateCard } from '../../components/ui/StateCard';
 import { getBlogDraftKey, useEditorBlogList } from '../../hooks/useEditorBlogs';
+import { listPageItems } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../navigation/types';
 import { useDraftStore } from '../../stores/draftStore';
 import { formatRecentDate } from '../../utils/formatDate';
@@ -22,6 +23,7 @@ export function EditorBlogsScreen({ navigation }: ScreenProps<'EditorBlogs'>): R
       title={t('common.tabs.Blogs')}
       search={{ text: searchText, placeholder: t('blogs.editor.search'), onChange: setSearchText }}
       query={query}
+      items={listPageItems(query.data)}
       renderCard={(blog) => (
         <EditorialCard
           item={blog}

@@ -5,23 +5,25 @@ import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { ScrollBody, type ScrollBodyHandle } from '../../components/layout/ScrollBody';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { deleteForm, fetchEditorForm, submitForm, useEditorForm } from '../../hooks/useEditorForms';
+import {
+  deleteFormGroup,
+  fetchFormGroup,
+  submitForm,
+  useFormGroup,
+} from '../../hooks/useEditorForms';
 import { useEditorialActions } from '../../hooks/useEditorial';
 import { useIdempotentCall } from '../../hooks/useIdempotentCall';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
 import { formatFormVersion } from '../../utils/formatVersions';
-import {
-  legalFormSchema,
-  type EditorForm,
-  type LegalFormValues,
-} from '../../validation/publishing';
+import type { FormGroup } from '../../utils/formGroups';
+import { legalFormSchema, type LegalFormValues } from '../../validation/publishing';
 import { DuplicateFormNotice } from './publishing/DuplicateFormNotice';
 import { EditorialScreen } from './publishing/EditorialScreen';
 import { FormDetailFields } from './publishing/FormDetailFields';
 import { FormFileField } from './publishing/FormFileField';
 
-function getInitialValues(storedForm: EditorForm | undefined): LegalFormValues {
+function getInitialValues(storedForm: FormGroup | undefined): LegalFormValues {
   return {
     hasStoredFile: storedForm !== undefined,
     file: null,
@@ -33,7 +35,7 @@ function getInitialValues(storedForm: EditorForm | undefined): LegalFormValues {
   };
 }
 
-function FormEditor({ storedForm }: { storedForm: EditorForm | undefined }): ReactElement {
+function FormEditor({ storedForm }: { storedForm: FormGroup | undefined }): ReactElement {
   const { t } = useTranslation();
   const bodyRef = useRef<ScrollBodyHandle>(null);
   const [uploadedFraction, setUploadedFraction] = useState<number | null>(null);
@@ -45,12 +47,12 @@ function FormEditor({ storedForm }: { storedForm: EditorForm | undefined }): Rea
     allowLeave,
     callIdempotently,
     item: storedForm,
-    fetchItem: fetchEditorForm,
+    fetchItem: fetchFormGroup,
     convertItem: getInitialValues,
     formatVersion: formatFormVersion,
     submitItem: (values, options) =>
       submitForm(values, options, setUploadedFraction).finally(() => setUploadedFraction(null)),
-    deleteItem: deleteForm,
+    deleteItem: deleteFormGroup,
     deleteTitle: t('forms.editor.deleteTitle'),
     // The file field cannot take focus, so nothing else would bring its error into view.
     onInvalid: () => bodyRef.current?.scrollToOffset(0),
@@ -78,7 +80,7 @@ function FormEditor({ storedForm }: { storedForm: EditorForm | undefined }): Rea
 
 export function EditorFormScreen({ route }: ScreenProps<'EditorForm'>): ReactElement {
   const { t } = useTranslation();
-  const query = useEditorForm(route.params?.formId);
+  const query = useFormGroup(route.params?.formId);
   if (route.params && !query.data)
     return <PlaceholderScreen title={t('forms.editor.editTitle')} query={query} />;
   return <FormEditor storedForm={query.data} />;

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FileTypeTile } from '../../components/publishing/FileTypeTile';
 import { Button } from '../../components/ui/Button';
+import { IconTile } from '../../components/ui/IconTile';
 import { StateCard } from '../../components/ui/StateCard';
 import { useEditorFormList } from '../../hooks/useEditorForms';
+import { listPageItems } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../navigation/types';
-import { formatFileSize } from '../../utils/formatFileSize';
+import { formatFormCaption, listFormGroups } from '../../utils/formGroups';
 import { EditorialCard } from './publishing/EditorialCard';
 import { EditorListScreen } from './publishing/EditorListScreen';
 
@@ -20,15 +21,12 @@ export function EditorFormsScreen({ navigation }: ScreenProps<'EditorForms'>): R
       title={t('common.tabs.Forms')}
       search={{ text: searchText, placeholder: t('forms.search'), onChange: setSearchText }}
       query={query}
+      items={listFormGroups(listPageItems(query.data))}
       renderCard={(form) => (
         <EditorialCard
           item={form}
-          tile={<FileTypeTile fileType={form.fileType} />}
-          caption={[
-            form.category,
-            form.fileType.toUpperCase(),
-            formatFileSize(form.sizeBytes),
-          ].join(' · ')}
+          tile={<IconTile icon="document-text-outline" tone="warning" />}
+          caption={formatFormCaption(form)}
           onPress={() => navigation.navigate('EditorForm', { formId: form.id })}
         />
       )}

@@ -7,6 +7,7 @@ import { createFieldError } from '../../lib/api-error.js';
 import { formColumns } from '../forms/queries.js';
 import type { EditorForm } from '../forms/schemas.js';
 import { blogMessages } from './messages.js';
+import { MAX_LINK_COUNT } from './schemas.js';
 
 const getLinkedFormsQuery = prepareOnce((db) =>
   db
@@ -38,4 +39,23 @@ export async function replaceFormLinks(
   await tx
     .insert(blogFormLinks)
     .values(uniqueIds.map((formId, order) => ({ blogId, order, formId })));
+}
+
+/** Links `addedFormId` from each blog that links one of `formIds` and is below the link limit. */
+export async function extendFormLinks(
+  tx: Transaction,
+  formIds: string[],
+  addedFormId: string,
+): Promise<void> {
+  const positions = await tx
+    .select({ blogId: blogFormLinks.blogId, order: sql<number>`max(${blogFormLinks.order}) + 1` })
+    .from(blogFormLinks)
+    .groupBy(blogFormLinks.blogId)
+    .having(
+      sql`bool_or(${inArray(blogFormLinks.formId, formIds)}) and count(*) < ${MAX_LINK_COUNT}`,
+    );
+  if (positions.length === 0) return;
+  await tx
+    .insert(blogFormLinks)
+    .values(positions.map((position) => ({ ...position, formId: addedFormId })));
 }

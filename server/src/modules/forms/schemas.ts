@@ -1,6 +1,7 @@
 import { Type, type Static } from 'typebox';
 import { PageQuery } from '../../lib/pagination.js';
 import { DateTime, StringEnum, Uuid } from '../../lib/schemas.js';
+import { ActListQuery } from '../acts/schemas.js';
 import { Revision } from '../editorial/editing.js';
 import { PRACTICE_AREA_IDS } from '../reference-data/practice-areas.js';
 import { PracticeArea } from '../reference-data/schemas.js';
@@ -31,9 +32,14 @@ export const EditorForm = Type.Object({
 });
 export type EditorForm = Static<typeof EditorForm>;
 
+export const FormGroup = Type.Object({
+  forms: Type.Array(EditorForm, { description: 'They share a title and category. PDF is first.' }),
+});
+
 export const FormListQuery = Type.Object({
   ...PageQuery,
   q: Type.Optional(Type.String({ maxLength: 100 })),
+  ids: ActListQuery.properties.ids,
 });
 export type FormListQuery = Static<typeof FormListQuery>;
 

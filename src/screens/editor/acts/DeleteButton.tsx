@@ -6,13 +6,20 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { askConfirmation } from '../../../stores/feedbackStore';
 
 interface DeleteButtonProps {
+  /** Names the button where a screen has several. */
+  label?: string;
   /** The confirmation's question. */
   title: string;
   message: string;
   onConfirm: () => void;
 }
 
-export function DeleteButton({ title, message, onConfirm }: DeleteButtonProps): ReactElement {
+export function DeleteButton({
+  label,
+  title,
+  message,
+  onConfirm,
+}: DeleteButtonProps): ReactElement {
   const { t } = useTranslation();
 
   async function confirmDeletion(): Promise<void> {
@@ -30,7 +37,7 @@ export function DeleteButton({ title, message, onConfirm }: DeleteButtonProps): 
   return (
     <IconButton
       icon="trash-outline"
-      label={t('common.delete')}
+      label={label ?? t('common.delete')}
       disabled={!useIsOnline()}
       onPress={confirmDeletion}
     />

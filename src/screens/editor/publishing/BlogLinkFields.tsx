@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FileTypeTile, getFormLabel } from '../../../components/publishing/FileTypeTile';
 import { RemovableRow } from '../../../components/publishing/RemovableRow';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -12,11 +11,17 @@ import { Column } from '../../../components/ui/Stack';
 import { MAX_LINK_COUNT } from '../../../constants/publishing';
 import { useReferenceData } from '../../../hooks/useReferenceData';
 import {
+  formatFormCaption,
+  isFileOf,
+  listFormGroups,
+  type FormGroup,
+} from '../../../utils/formGroups';
+import {
   describeSectionLink,
   getSectionLinkKey,
   type SectionLink,
 } from '../../../utils/sectionLinks';
-import type { BlogValues, EditorForm } from '../../../validation/publishing';
+import type { BlogValues } from '../../../validation/publishing';
 import { FormPickerSheet } from './FormPickerSheet';
 import { SectionPickerSheet } from './SectionPickerSheet';
 
@@ -82,20 +87,20 @@ function FormLinksField({ control }: FieldProps): ReactElement {
   const { value: forms, onChange } = useController({ control, name: 'forms' }).field;
   const [isPicking, setIsPicking] = useState(false);
 
-  function toggleForm(form: EditorForm): void {
-    const others = forms.filter((other) => other.id !== form.id);
-    onChange(others.length < forms.length ? others : [...forms, form]);
+  function toggleForm(form: FormGroup): void {
+    const others = forms.filter((file) => !isFileOf(form, file));
+    onChange(others.length < forms.length ? others : [...forms, ...form.files]);
   }
 
   return (
     <Column>
-      {forms.map((form) => (
+      {listFormGroups(forms).map((form) => (
         <RemovableRow
           key={form.id}
-          leading={<FileTypeTile fileType={form.fileType} />}
+          icon="document-text-outline"
+          tone="warning"
           title={form.title}
-          name={getFormLabel(form)}
-          subtitle={form.published ? form.category : t('blogs.editor.draftForm')}
+          subtitle={form.published ? formatFormCaption(form) : t('blogs.editor.draftForm')}
           removeIcon="close"
           onRemove={() => toggleForm(form)}
         />

@@ -10,7 +10,7 @@ import { listPageItems } from '../../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../../navigation/types';
 import type { LegalFormValues } from '../../../validation/publishing';
 
-/** Leads to a stored form with the same title and format, which readers could not tell from the new one. */
+/** Leads to a stored form with the same title, which readers could not tell from the new one. */
 export function DuplicateFormNotice({
   form,
 }: {
@@ -22,11 +22,9 @@ export function DuplicateFormNotice({
   const title = typedTitle.trim().toLowerCase();
   const [searchText, setSearchText] = useState('');
   useDebouncedSearch(title.slice(0, MAX_TITLE_SEARCH_LENGTH), setSearchText);
-  const query = useEditorFormList(searchText);
+  const query = useEditorFormList(searchText, { enabled: file !== null && searchText !== '' });
   const duplicate = listPageItems(query.data).find(
-    (stored) =>
-      stored.title.toLowerCase() === title &&
-      file?.name.toLowerCase().endsWith(`.${stored.fileType}`),
+    (stored) => stored.title.toLowerCase() === title,
   );
   if (!duplicate) return null;
   return (
@@ -34,7 +32,7 @@ export function DuplicateFormNotice({
       tone="warning"
       title={t('forms.duplicateTitle', {
         title: duplicate.title,
-        format: duplicate.fileType.toUpperCase(),
+        category: duplicate.category,
       })}
       message={t('forms.duplicateMessage')}
       onPress={() => navigation.replace('EditorForm', { formId: duplicate.id })}

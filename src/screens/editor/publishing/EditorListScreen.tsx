@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { GradientHeader } from '../../../components/layout/GradientHeader';
 import { Footer, Screen } from '../../../components/layout/Screen';
-import { PagedList } from '../../../components/ui/PagedList';
+import { PagedRows } from '../../../components/ui/PagedList';
 import { SearchField } from '../../../components/ui/SearchField';
 import { Row } from '../../../components/ui/Stack';
 import { StateCard } from '../../../components/ui/StateCard';
 import { MAX_TITLE_SEARCH_LENGTH } from '../../../constants/publishing';
 import type { ListPage, PagedQuery } from '../../../hooks/usePagedQuery';
 
-interface EditorListScreenProps<Page extends ListPage> {
+interface EditorListScreenProps<Item> {
   title: string;
   search: { text: string; placeholder: string; onChange: (text: string) => void };
-  query: PagedQuery<Page>;
-  renderCard: (item: Page['items'][number]) => ReactElement;
+  query: PagedQuery<ListPage>;
+  items: Item[];
+  renderCard: (item: Item) => ReactElement;
   /** Shown when the list is empty with no search. */
   emptyState: ReactElement;
   /** The footer's buttons. */
@@ -22,14 +23,15 @@ interface EditorListScreenProps<Page extends ListPage> {
 }
 
 /** An editor's searchable list of blogs, forms or acts. */
-export function EditorListScreen<Page extends ListPage>({
+export function EditorListScreen<Item>({
   title,
   search,
   query,
+  items,
   renderCard,
   emptyState,
   children,
-}: EditorListScreenProps<Page>): ReactElement {
+}: EditorListScreenProps<Item>): ReactElement {
   const { t } = useTranslation();
   const noMatchState = (
     <StateCard
@@ -48,7 +50,8 @@ export function EditorListScreen<Page extends ListPage>({
           onSearch={search.onChange}
         />
       </GradientHeader>
-      <PagedList
+      <PagedRows
+        data={items}
         query={query}
         emptyState={search.text ? noMatchState : emptyState}
         renderItem={({ item }) => renderCard(item)}

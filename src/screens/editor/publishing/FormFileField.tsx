@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormRow } from '../../../components/publishing/FormRow';
 import { RemovableRow } from '../../../components/publishing/RemovableRow';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -14,11 +13,20 @@ import { getServices } from '../../../services/registry';
 import { showError } from '../../../stores/feedbackStore';
 import { suggestTitle } from '../../../utils/fileNames';
 import { formatFileSize } from '../../../utils/formatFileSize';
-import type { EditorForm, LegalFormValues } from '../../../validation/publishing';
+import type { FormGroup } from '../../../utils/formGroups';
+import type { LegalFormValues } from '../../../validation/publishing';
+import { StoredFileRow } from './StoredFileRow';
 
 interface FormFileFieldProps {
   form: UseFormReturn<LegalFormValues>;
-  storedForm: EditorForm | undefined;
+  storedForm: FormGroup | undefined;
+}
+
+function getPickLabelKey(
+  storedForm: FormGroup | undefined,
+): `forms.editor.${'chooseFile' | 'addOrReplaceFile' | 'replaceFile'}` {
+  if (!storedForm) return 'forms.editor.chooseFile';
+  return storedForm.files.length > 1 ? 'forms.editor.replaceFile' : 'forms.editor.addOrReplaceFile';
 }
 
 export function FormFileField({ form, storedForm }: FormFileFieldProps): ReactElement {
@@ -39,8 +47,11 @@ export function FormFileField({ form, storedForm }: FormFileFieldProps): ReactEl
 
   return (
     <Card>
-      <SectionTitle title={t('forms.editor.file')} />
-      <Column>
+      <SectionTitle title={t(storedForm ? 'forms.editor.files' : 'forms.editor.file')} />
+      <Column gap="sm">
+        {storedForm?.files.map((storedFile) => (
+          <StoredFileRow key={storedFile.id} group={storedForm} file={storedFile} />
+        ))}
         {file && (
           <RemovableRow
             icon="document-attach-outline"
@@ -50,18 +61,19 @@ export function FormFileField({ form, storedForm }: FormFileFieldProps): ReactEl
             onRemove={() => onChange(null)}
           />
         )}
-        {!file && storedForm && <FormRow files={[storedForm]} />}
         <Button
           isCompact
           variant="tonal"
           icon="cloud-upload-outline"
-          label={t(file || storedForm ? 'forms.editor.replaceFile' : 'forms.editor.chooseFile')}
+          label={file ? t('editorActs.chooseAnotherFile') : t(getPickLabelKey(storedForm))}
           onPress={() => pickFile().catch(showError)}
         />
         <FieldCaption
           fieldLabel={t('forms.editor.file')}
           error={fieldState.error?.message}
-          hint={t('forms.editor.fileHint', { max: MAX_FORM_MEGABYTES })}
+          hint={t(storedForm ? 'forms.editor.storedFileHint' : 'forms.editor.fileHint', {
+            max: MAX_FORM_MEGABYTES,
+          })}
         />
       </Column>
     </Card>

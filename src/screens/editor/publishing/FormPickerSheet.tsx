@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getFormLabel } from '../../../components/publishing/FileTypeTile';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { OptionRow } from '../../../components/ui/OptionSheet';
@@ -12,11 +11,12 @@ import { Column } from '../../../components/ui/Stack';
 import { MAX_LINK_COUNT, MAX_TITLE_SEARCH_LENGTH } from '../../../constants/publishing';
 import { useEditorFormList } from '../../../hooks/useEditorForms';
 import { listPageItems } from '../../../hooks/usePagedQuery';
+import { isFileOf, listFormGroups, type FormGroup } from '../../../utils/formGroups';
 import type { EditorForm } from '../../../validation/publishing';
 
 interface FormPickerSheetProps {
   selectedForms: EditorForm[];
-  onToggle: (form: EditorForm) => void;
+  onToggle: (form: FormGroup) => void;
   onClose: () => void;
 }
 
@@ -28,8 +28,21 @@ export function FormPickerSheet({
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useEditorFormList(searchText);
-  const forms = query.data && listPageItems(query.data);
-  const selectedIds = new Set(selectedForms.map((form) => form.id));
+  const forms = query.data && listFormGroups(listPageItems(query.data));
+
+  function renderForm(form: FormGroup): ReactElement {
+    const isSelected = selectedForms.some((file) => isFileOf(form, file));
+    return (
+      <OptionRow
+        key={form.id}
+        role="checkbox"
+        label={`${form.title} · ${form.category}`}
+        isSelected={isSelected}
+        disabled={!isSelected && selectedForms.length + form.files.length > MAX_LINK_COUNT}
+        onPress={() => onToggle(form)}
+      />
+    );
+  }
 
   return (
     <Sheet
@@ -54,16 +67,7 @@ export function FormPickerSheet({
             {t(searchText ? 'common.noOptions' : 'forms.emptyTitle')}
           </AppText>
         )}
-        {forms?.map((form) => (
-          <OptionRow
-            key={form.id}
-            role="checkbox"
-            label={getFormLabel(form)}
-            isSelected={selectedIds.has(form.id)}
-            disabled={selectedIds.size >= MAX_LINK_COUNT && !selectedIds.has(form.id)}
-            onPress={() => onToggle(form)}
-          />
-        ))}
+        {forms?.map(renderForm)}
         {query.hasNextPage && (
           <AppText color="textSecondary">{t('blogs.editor.moreForms')}</AppText>
         )}
