@@ -31,6 +31,55 @@ scenario('correcting a schedule', async ({ app, page, logins, capture }) => {
   await page.getByRole('button', { name: /^The Schedule/ }).click();
   await expect(page.getByRole('button', { name: 'Save' })).toBeVisible();
   await capture('schedule', { small: true });
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Add schedule' }).click();
+  await expect(page.getByRole('button', { name: /^Position/ })).toBeVisible();
+  await capture('schedule-new', { small: true, largeText: true });
+});
+
+scenario('an act of articles', async ({ api, app, page, logins, capture }) => {
+  const as = logins.editor;
+  const union = { label: 'Part I', title: 'The Union and its territory' };
+  const { id } = await api.call('POST /editor/acts', {
+    as,
+    body: {
+      title: 'Sample Charter',
+      year: 2020,
+      unitName: 'article',
+      sections: [
+        { number: '1', heading: 'Name of the Union', text: 'A sample.', chapter: union },
+        { number: '2', heading: 'New States', text: 'A sample.', chapter: union },
+        {
+          number: '3',
+          heading: 'Citizens',
+          text: 'A sample.',
+          chapter: { label: 'Part II', title: 'Citizenship' },
+        },
+      ],
+    },
+  });
+  const launchOptions = { signedInAs: as, screen: 'EditorAct', params: { actId: id } } as const;
+  await app.open({ ...launchOptions, language: 'hi' });
+  await page.getByText('Citizens', { exact: true }).scrollIntoViewIfNeeded();
+  await capture('articles-hindi');
+  await app.open(launchOptions);
+  await page.getByText('Citizens', { exact: true }).scrollIntoViewIfNeeded();
+  await capture('articles');
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await capture('act-delete');
+
+  const body = { title: 'First Schedule', text: 'The States.' };
+  await api.call('POST /editor/acts/{id}/schedules', { as, params: { id }, body });
+  await app.open({ screen: 'ActImport', params: { title: 'Sample Charter', year: '2020' } });
+  await chooseFile(page, 'Choose file', EDITION_FILE);
+  const warning = page.getByRole('button', { name: 'which an editor added' });
+  await page.getByRole('button', { name: /^\d+ more/ }).click();
+  await warning.scrollIntoViewIfNeeded();
+  await capture('preview-schedule-warning');
+  await warning.click();
+  await expect(page.getByText('Save it to keep it.')).toBeVisible();
+  await capture('schedule-copy');
+  await api.call('DELETE /editor/acts/{id}', { as, params: { id } });
 });
 
 scenario('importing an edition', async ({ api, app, page, logins, capture }) => {

@@ -36,7 +36,7 @@ export const editorActs: typeof english = {
   changeFilter: 'कौन-से बदलाव दिखाएँ',
   allChanges: 'सभी',
   changes: { added: 'जुड़ी', changed: 'बदली', removed: 'हटी', unchanged: 'वैसी ही' },
-  corrected: 'सुधारी हुई',
+  corrected: 'सुधार हुआ',
   discardTitle: 'यह इंपोर्ट छोड़ दें?',
   discardMessage: 'इंपोर्ट किया पाठ और उसमें आपके सुधार हट जाएँगे। पब्लिश किया पाठ नहीं बदलेगा।',
   discarded: 'इंपोर्ट छोड़ दिया',
