@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,17 +7,11 @@ import { RADII, SPACING } from '../../constants/theme';
 import { confirmDiscard } from '../../hooks/useDiscardGuard';
 import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
 import { useBottomInset } from '../../hooks/useInsets';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useFeedbackStore } from '../../stores/feedbackStore';
 import { AppText } from './AppText';
-import { Divider } from './Card';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Column, Row } from './Stack';
-
-export interface SheetHandle {
-  scrollToEnd: () => void;
-}
 
 interface SheetProps {
   title: string;
@@ -30,7 +24,6 @@ interface SheetProps {
   footer?: ReactNode;
   /** Keeps one height while the content changes, as a filtered list needs. */
   isTall?: boolean;
-  ref?: Ref<SheetHandle>;
   children: ReactNode;
 }
 
@@ -45,7 +38,6 @@ export function Sheet({
   header,
   footer,
   isTall,
-  ref,
   children,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
@@ -56,10 +48,6 @@ export function Sheet({
     isInOverlay: true,
     scrollTo: (position) => scrollRef.current?.scrollTo(position),
   });
-  const animated = !useReducedMotion();
-  useImperativeHandle(ref, () => ({
-    scrollToEnd: (): void => scrollRef.current?.scrollToEnd({ animated }),
-  }));
   // The portal is above every screen, including one that a deep link opens over this sheet's own.
   if (!useIsFocused()) return null;
 
@@ -93,7 +81,6 @@ export function Sheet({
           {children}
         </ScrollView>
       </View>
-      {footer ? <Divider /> : null}
       {footer ? <Column style={styles.section}>{footer}</Column> : null}
     </Overlay>
   );

@@ -188,6 +188,7 @@ export const requests = {
     title: 'Report {{name}}',
     reason: 'Reason',
     reasonRequired: 'Choose a reason.',
+    changeReason: 'Change the reason',
     reasons: {
       harassment: 'Abuse or harassment',
       fraud: 'Fraud or a scam',

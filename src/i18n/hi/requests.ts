@@ -179,6 +179,7 @@ export const requests: typeof english = {
     title: '{{name}} की शिकायत',
     reason: 'वजह',
     reasonRequired: 'कोई वजह चुनें।',
+    changeReason: 'वजह बदलें',
     reasons: {
       harassment: 'बदतमीज़ी या परेशान करना',
       fraud: 'धोखाधड़ी या ठगी',

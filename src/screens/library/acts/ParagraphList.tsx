@@ -8,8 +8,7 @@ import { CardList } from '../../../components/ui/PagedList';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Column, Row } from '../../../components/ui/Stack';
 import { SPACING } from '../../../constants/theme';
-import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import {
   getEarlierStartIndex,
   getInitialStartIndex,
@@ -47,8 +46,7 @@ export function ParagraphList({
   const [expandedIndex, setExpandedIndex] = useState<number>();
   const [quotation, setQuotation] = useState<Quotation | null>(null);
   const { listRef, targetProps } = useTargetScroll<Paragraph>();
-  const hasLargeText = useHasLargeText();
-  const layout = useIsNarrowScreen() || hasLargeText ? 'compact' : 'regular';
+  const layout = useIsCompactLayout() ? 'compact' : 'regular';
   const startIndex = expandedIndex ?? getInitialStartIndex(paragraphs, targetIndex ?? 0, layout);
   const earlierIndex = getEarlierStartIndex(paragraphs, startIndex);
   const ruleOpening = listRuleOpening(paragraphs, startIndex);

@@ -1,16 +1,18 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
+import { Divider } from '../../../components/ui/Card';
 import { FieldCaption } from '../../../components/ui/FieldCaption';
 import { ErrorNotice, Notice } from '../../../components/ui/Notice';
 import { OptionRow } from '../../../components/ui/OptionSheet';
-import { Sheet, type SheetHandle } from '../../../components/ui/Sheet';
+import { Sheet } from '../../../components/ui/Sheet';
 import { Column } from '../../../components/ui/Stack';
 import { FormTextField } from '../../../components/ui/TextField';
 import { MAX_REPORT_DETAILS_LENGTH, REPORT_REASONS } from '../../../constants/requests';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useReportCounterpart } from '../../../hooks/useReports';
 import type { ContactRequest } from '../../../hooks/useRequests';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -31,12 +33,14 @@ export function ReportSheet({ request, onBlock, onClose }: ReportSheetProps): Re
   const { field: reason, fieldState } = useController({ control: form.control, name: 'reason' });
   const report = useReportCounterpart(request.id);
   const [shouldBlock, setShouldBlock] = useState(false);
-  const sheetRef = useRef<SheetHandle>(null);
+  const [isChoosingReason, setIsChoosingReason] = useState(true);
+  // In a compact layout, the whole list of reasons would hide the text field below it.
+  const isListCollapsed = useIsCompactLayout() && !isChoosingReason;
+  const shownReasons = isListCollapsed ? [reason.value] : REPORT_REASONS;
 
-  /** On a small phone, the reasons fill the sheet and hide the text field below them. */
   function chooseReason(id: (typeof REPORT_REASONS)[number]): void {
     reason.onChange(id);
-    sheetRef.current?.scrollToEnd();
+    setIsChoosingReason(false);
   }
 
   function handleSuccess(): void {
@@ -51,12 +55,12 @@ export function ReportSheet({ request, onBlock, onClose }: ReportSheetProps): Re
 
   return (
     <Sheet
-      ref={sheetRef}
       title={t('requests.report.title', { name: getCounterpart(request).name })}
       hasUnsavedChanges={form.formState.dirtyFields.details}
       onClose={onClose}
       footer={
         <>
+          <Divider />
           {/* The footer stays in view on a small phone, whatever the scroll offset. */}
           <FieldCaption
             fieldLabel={t('requests.report.reason')}
@@ -83,7 +87,7 @@ export function ReportSheet({ request, onBlock, onClose }: ReportSheetProps): Re
     >
       <Notice icon="eye-outline" message={t('requests.report.disclosure')} />
       <Column role="radiogroup" aria-label={t('requests.report.reason')}>
-        {REPORT_REASONS.map((id) => (
+        {shownReasons.map((id) => (
           <OptionRow
             key={id}
             role="radio"
@@ -92,6 +96,14 @@ export function ReportSheet({ request, onBlock, onClose }: ReportSheetProps): Re
             onPress={() => chooseReason(id)}
           />
         ))}
+        {isListCollapsed && (
+          <Button
+            variant="text"
+            icon="chevron-down"
+            label={t('requests.report.changeReason')}
+            onPress={() => setIsChoosingReason(true)}
+          />
+        )}
       </Column>
       <FormTextField
         multiline
