@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_CITY_LENGTH } from '../../constants/profile';
 import { useCitySuggestions } from '../../hooks/useAdvocates';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useReferenceLabel } from '../../hooks/useReferenceData';
 import type { ItemOf } from '../../services/api/types';
 import { Icon } from '../ui/Icon';
@@ -29,6 +30,7 @@ interface CitySheetProps {
 export function CitySheet({ onChoose, onClose }: CitySheetProps): ReactElement {
   const { t } = useTranslation();
   const getLabel = useReferenceLabel();
+  const hasLargeText = useHasLargeText();
   const [searchText, setSearchText] = useState('');
   const suggestions = useCitySuggestions(searchText);
   const cities = suggestions.data?.items ?? [];
@@ -63,7 +65,7 @@ export function CitySheet({ onChoose, onClose }: CitySheetProps): ReactElement {
         {cities.map((city) => (
           <ListRow
             key={`${city.name} ${city.state}`}
-            leading={<Icon name="location-outline" />}
+            leading={!hasLargeText && <Icon name="location-outline" />}
             title={city.label}
             subtitle={describeCity(city)}
             actionIcon={null}
@@ -72,7 +74,7 @@ export function CitySheet({ onChoose, onClose }: CitySheetProps): ReactElement {
         ))}
         {searchText !== '' && !isSuggested && (
           <ListRow
-            leading={<Icon name="create-outline" />}
+            leading={!hasLargeText && <Icon name="create-outline" />}
             title={t('directory.useTypedCity', { city: searchText })}
             actionIcon={null}
             onPress={() => chooseCity({ name: searchText })}

@@ -3,6 +3,7 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { FONTS, TEXT_VARIANTS, type ColorName, type TextVariant } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { detectLanguage } from '../../utils/detectLanguage';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -10,7 +11,8 @@ export interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-const DEVANAGARI_PATTERN = /[\u0900-\u097F]/;
+/** A larger heading does not fit a word such as "misappropriation" on a 320 dp screen. */
+const MAX_HEADING_FONT_SIZE = 32;
 
 const SYSTEM_FONT_WEIGHTS = {
   [FONTS.regular]: '400',
@@ -29,6 +31,11 @@ function getDevanagariStyle(variant: TextVariant): TextStyle {
   };
 }
 
+function getMaxFontScale(variant: TextVariant): number {
+  const { fontFamily, fontSize } = TEXT_VARIANTS[variant];
+  return fontFamily === FONTS.heavy ? MAX_HEADING_FONT_SIZE / fontSize : 2;
+}
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -38,11 +45,11 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const hasDevanagari = Children.toArray(props.children).some(
-    (child) => typeof child === 'string' && DEVANAGARI_PATTERN.test(child),
+    (child) => typeof child === 'string' && detectLanguage(child) === 'hi',
   );
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[
         hasDevanagari ? getDevanagariStyle(variant) : TEXT_VARIANTS[variant],
