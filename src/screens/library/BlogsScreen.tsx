@@ -16,7 +16,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import { StateCard } from '../../components/ui/StateCard';
 import { useBlogList, useSavedBlogs } from '../../hooks/useBlogs';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { listPageItems } from '../../hooks/usePagedQuery';
+import { listPageItems, useShowsSavedItems } from '../../hooks/usePagedQuery';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { getLanguage } from '../../i18n';
 import type { Language } from '../../stores/preferenceStore';
@@ -42,6 +42,7 @@ export function BlogsScreen(): ReactElement {
   );
   const savedBlogs = useSavedBlogs();
   const isOnline = useIsOnline();
+  const showsSavedBlogs = useShowsSavedItems(query, Boolean(tag || searchText));
   const listRef = useRef<FlatList<BlogSummary>>(null);
   useScrollToTop(listRef);
   useRefetchOnFocus(query.refetch);
@@ -88,7 +89,7 @@ export function BlogsScreen(): ReactElement {
       >
         <SearchField needsConnection placeholder={t('blogs.search')} onSearch={setSearchText} />
       </GradientHeader>
-      {isOnline && (
+      {(isOnline || !showsSavedBlogs) && (
         // A new key scrolls the chips back to their start.
         <TagFilter
           key={language}
@@ -97,7 +98,7 @@ export function BlogsScreen(): ReactElement {
           onSelect={setTag}
         />
       )}
-      {isOnline && !query.isLoadingError ? (
+      {!showsSavedBlogs ? (
         <PagedList
           ref={listRef}
           query={query}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipBar } from '../../../components/ui/Chip';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 
 interface TagFilterProps {
   tags: string[];
@@ -11,6 +12,7 @@ interface TagFilterProps {
 
 export function TagFilter({ tags, selectedTag, onSelect }: TagFilterProps): ReactElement | null {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   // The selected tag stays removable when its request fails or its last blog is unpublished.
   const shownTags = selectedTag && !tags.includes(selectedTag) ? [selectedTag, ...tags] : tags;
   if (shownTags.length === 0) return null;
@@ -28,6 +30,7 @@ export function TagFilter({ tags, selectedTag, onSelect }: TagFilterProps): Reac
           role="radio"
           label={tag}
           isSelected={tag === selectedTag}
+          disabled={!isOnline && tag !== selectedTag}
           onPress={() => onSelect(tag === selectedTag ? undefined : tag)}
         />
       ))}
