@@ -62,6 +62,7 @@ describe('suggestPracticeAreas', () => {
     ['75 years old and my children do not look after me', 'family'],
     ['bete ne nikal diya meri umar 70 hai', 'family'],
     ['बेटे ने मुझे निकाल दिया मैं ७० साल का हूँ', 'family'],
+    ['मेरी उम्र 74 है, लड़के ने मकान से बाहर कर दिया', 'family'],
     ['landlord threw me out I am 70', 'rent-tenancy'],
     ['mere bete ko naukri se nikal diya', 'labour-employment'],
     ['bahu ko ghar se nikal diya', 'domestic-violence'],

@@ -1,4 +1,3 @@
-import { convertDevanagariDigits } from '../../shared/devanagari-digits.js';
 import { PhraseIndex, type PhraseMatch } from './phrase-index.js';
 import { AMBIGUOUS_TERMS, NEUTRAL_PHRASES, PROBLEM_WORDS } from './terms/exceptions.js';
 import { TERMS_BY_TOPIC } from './terms/index.js';
@@ -11,9 +10,14 @@ export type TermMatch = PhraseMatch<TermList>;
 
 /** Sums as people write them: "13,500", "50k", "1.5L", "2lakh", "₹700". */
 const AMOUNT = /₹|\b\d[\d,.]{0,12}([05]00|k|l|lacs?|lakhs?|cr)\b/gi;
-/** An age from 60 to 99: "I am 70", "umar 70", "70 years old", "७० साल की". */
-const OLD_AGE =
-  /(?<=(?:\b(?:am|i['’]?m|aged?|umar|umr)|उम्र|उमर) (?:is )?)[6-9]\d\b|\b[6-9]\d(?=[ -]?(?:(?:years?|yrs?)[ -]old|(?:saa?l|साल|वर्ष) (?:k[aei]\b|का|की|के)|वर्षीय))/gi;
+const SIXTY_TO_NINETY_NINE = String.raw`(?<!\p{N})(?:[6-9]\d|[६-९][०-९])(?!\p{N})`;
+const WORD_BEFORE_AGE = String.raw`(?:\b(?:am|i['’]?m|aged?|umar|umr)|उम्र|उमर) (?:is )?`;
+const WORD_AFTER_AGE = String.raw`[ -]?(?:(?:years?|yrs?)[ -]old|(?:saa?l|साल|वर्ष) (?:k[aei]\b|का|की|के)|वर्षीय)`;
+/** "I am 70", "umar 70", "70 years old", "७० साल की". */
+const OLD_AGE = new RegExp(
+  `(?<=${WORD_BEFORE_AGE})${SIXTY_TO_NINETY_NINE}|${SIXTY_TO_NINETY_NINE}(?=${WORD_AFTER_AGE})`,
+  'giu',
+);
 
 const topicTerms = Object.values(TERMS_BY_TOPIC);
 const weightedLists = new Set(
@@ -72,7 +76,7 @@ function hidesNestedTerms(match: TermMatch): boolean {
 
 /** Replaces sums and ages with words that the term lists can contain. */
 function replaceNumbers(text: string): string {
-  return convertDevanagariDigits(text).replace(AMOUNT, ' rupees ').replace(OLD_AGE, ' elderly ');
+  return text.replace(AMOUNT, ' rupees ').replace(OLD_AGE, ' elderly ');
 }
 
 /** Omits a term inside a weighted phrase: "property tax" does not match "property". */

@@ -60,8 +60,8 @@ export const CHILD = `
   नवजात, पुत्र, पुत्री, बच्चा, बच्ची, बिटिया, बेटा, बेटियां, बेटियों, बेटी, शिशु, संतान`;
 
 export const ADULT_CHILD = `
-  aulad, bacha, bahu, beta, bete, beti, children, daughter, daughter in law, grandson, kids, pota,
-  santan, son, son in law, औलाद, पुत्र, पोता, बच्चा, बहू, बेटा, बेटी, संतान`;
+  aulad, bacha, bahu, beta, bete, beti, children, daughter, daughter in law, grandson, kids, ladka,
+  pota, santan, son, son in law, औलाद, पुत्र, पोता, बच्चा, बहू, बेटा, बेटी, लड़का, संतान`;
 
 export const SENIOR_CITIZEN = `
   aged parents, budha, budhapa, budhe, budhi, buzurg, elderly, old age, old father, old mother,

@@ -132,10 +132,10 @@ export const FALSE_CASE = `
 export const EXPULSION = `
   asked to leave, bahar kar, bahar nikal, bedakhal, beghar, bhaga de, chased out, dhakke maar,
   driven out, drove out, forced out, get out, ghar se bahar, ghar se bhaga, ghar se nikal,
-  ghusne nahi, keep me out, kick out, kicked me out, kicked out, kicked us out, leave house,
-  locked out, nikal, nikl, not allowing me, not allowing us, not let us, not letting me,
-  not letting us, pushed me out, pushed out, rahne nahi, remove from house, sent back, sent me back,
-  throw me, throw me out, throw out, throw us, throw us out, told to leave, घर से निकाल, घर से बाहर,
+  ghusne nahi, keep me out, kick out, kicked me out, kicked out, leave house, locked out, nikal,
+  nikl, not allowing me, not allowing us, not let us, not letting me, not letting us,
+  pushed me out, pushed out, rahne nahi, remove from house, sent back, sent me back, throw me,
+  throw me out, throw out, throw us, throw us out, told to leave, घर से निकाल, घर से बाहर,
   घर से भगा, घुसने नहीं, निकाल, बाहर कर, बेघर, बेदखल, भगा, रहने नहीं`;
 
 export const NEGLECT = `

@@ -193,12 +193,12 @@ export const FAMILY_TERMS: WeightedTerms = {
     ],
     [`${ELDER}, ${SENIOR_CITIZEN}`, NEGLECT],
     [SENIOR_CITIZEN, RELATIVE, `${EXPULSION}, evict`],
-    [SENIOR_CITIZEN, ADULT_CHILD, `${EXPULSION}, ${HARASSMENT}, ${NEGLECT}, evict`],
+    [SENIOR_CITIZEN, ADULT_CHILD, `${EXPULSION}, ${HARASSMENT}, ${NEGLECT}, evict, kicked`],
     [
       ADULT_CHILD,
       `
-        abandoned me, abandoned us, kicked me out, kicked us out, neglects me, neglects us,
-        not look after me, not look after us, throw me out, throw us out`,
+        abandoned me, abandoned us, kicked me out, neglects me, neglects us, not look after me,
+        not look after us, throw me out, throw us out`,
     ],
     [
       `beta, bete, बेटा`,
