@@ -126,14 +126,26 @@ test.each([
   ['420/406 ipc', ['IPC 406', 'IPC 420', 'BNS 318(4)']],
   ['415/420 ipc', ['IPC 415', 'IPC 420', 'BNS 318(1), 318(4)']],
   ['318(1)/318(4) BNS', ['BNS 318(1), 318(4)', 'IPC 415', 'IPC 420']],
-  ['406 IPC and 138 NI Act', ['NI Act 138', 'IPC 406']],
+  ['406 IPC and 138 NI Act', ['IPC 406', 'NI Act 138']],
   ['138 Companies Act', []],
   ['35', ['Limitation Act 35', 'Limitation Act 35']],
   ['injunctions', ['CPC ']],
   ['Order 39 Rule 1', ['CPC 1']],
   ['O.XXXIX R.2 CPC', ['CPC 2']],
-  ['Order 39 rule 2 r/w 1 CPC', ['CPC 1', 'CPC 2']],
+  ['Order 39 rule 2 r/w 1 CPC', ['CPC 2', 'CPC 1']],
   ['O.39 R.1 r/w O.39 R.2', ['CPC 1', 'CPC 2']],
+  ['138 notice', ['NI Act 138']],
+  ['138 NI Act notice', ['NI Act 138']],
+  ['138 notice crpc', ['CrPC 138']],
+  ['138 notice ndps', []],
+  ['438 bail', ['CrPC 438']],
+  ['420 bhartiya nyay sanhita', []],
+  ['138 rupees fine', []],
+  ['notice period 35', []],
+  ['fir against 35 accused', []],
+  ['section 35 limitation amendment act', []],
+  ['section 39 order act', []],
+  ['cheating case against my son', ['BNS 318', 'IPC 420', 'IPC 415']],
   ['Art 35', ['Limitation Act 35']],
   ['limitation act note', ['Limitation Act 35']],
   ['note limitation', ['Limitation Act 35']],
@@ -146,6 +158,38 @@ test.each([
   expect(results.map(({ act, provision }) => `${act.shortNames[0]} ${provision}`)).toEqual(
     expected,
   );
+});
+
+test.each([
+  ['39/1 cpc', ['rule 1', 'CPC 1', 'CPC 39']],
+  ['39/2 application', ['rule 2']],
+  ['39/2 breach', ['rule 2']],
+  ['1/39 cpc', ['CPC 1', 'CPC 39']],
+  ['39/1 NI Act', []],
+  ['138 NI Act r/w O 39 R 2', ['rule 2', 'NI Act 138']],
+  ['O 39 R 2 r/w section 35 limitation act', ['rule 2', 'Limitation Act 35']],
+  ['Order 39 Rules 2 & 1', ['rule 2', 'rule 1']],
+])('"%s" finds the rules and sections %j', async (searchText, expected) => {
+  const results = await findInCopies(searchText);
+
+  expect(
+    results.map(
+      ({ act, provision, scheduleTitle }) =>
+        `${scheduleTitle ? 'rule' : act.shortNames[0]} ${provision}`,
+    ),
+  ).toEqual(expected);
+});
+
+test('a part of a Hindi title names its act', async () => {
+  const copy = createCopy({
+    shortNames: ['दहेज प्रतिषेध अधिनियम'],
+    sections: [{ number: '3' }, { number: '4' }],
+  });
+
+  expect(await findInCopies('3/4 दहेज अधिनियम', [cpc, copy])).toMatchObject([
+    { provision: '3' },
+    { provision: '4' },
+  ]);
 });
 
 test.each([
@@ -174,11 +218,14 @@ describe('when matchAll omits named groups, as in Hermes', () => {
   });
 });
 
-test('a section of an act that is not saved gives its saved counterpart', async () => {
-  expect(await findInCopies('420 IPC', [bns])).toMatchObject([
-    { provision: '318(4)', mappedFrom: 'IPC 420', location: { paragraphIndex: 3 } },
-  ]);
-});
+test.each(['420 IPC', '420 bail'])(
+  '"%s" gives the saved counterpart if its act is not saved',
+  async (searchText) => {
+    expect(await findInCopies(searchText, [bns])).toMatchObject([
+      { provision: '318(4)', mappedFrom: 'IPC 420', location: { paragraphIndex: 3 } },
+    ]);
+  },
+);
 
 test("a table row's snippet has no cell separator", async () => {
   expect(await findInCopies('three years')).toMatchObject([

@@ -1,7 +1,14 @@
 import { toNumberKey } from '../../server/src/shared/find-citations';
-import { joinNameKey, splitNameWords } from '../../server/src/shared/name-keys';
-import { normalizeCitation } from '../../server/src/shared/text-normalization';
 import {
+  isDistinctiveWord,
+  isStatuteWord,
+  joinNameKey,
+  splitNameWords,
+} from '../../server/src/shared/name-keys';
+import { normalizeCitation } from '../../server/src/shared/text-normalization';
+import { readActName } from '../../server/src/shared/typed-act-name';
+import {
+  listNameWords,
   readTypedCitation,
   splitCitedActs,
   type CitationReading,
@@ -28,18 +35,59 @@ export function removeActName(words: string[], act: ActNames): string[] {
   return words;
 }
 
-/** Returns true if `words` are a short name of `act`, its title or the start of its title. */
+/** "दहेज अधिनियम" is a partial name of the दहेज प्रतिषेध अधिनियम. */
+function isPartialName(words: string[], { name, shortNames }: ActNames): boolean {
+  const distinctiveWords = words.filter(isDistinctiveWord);
+  if (!words.some(isStatuteWord) || distinctiveWords.length === 0) return false;
+  return [name, ...shortNames]
+    .map(splitNameWords)
+    .some((nameWords) => distinctiveWords.every((word) => nameWords.includes(word)));
+}
+
+/** Returns true if `words` are a short name of `act`, its title or a part of either. */
 export function isActName(words: string[], act: ActNames): boolean {
   const typedKey = joinNameKey(words);
   const nameKeys = listNameKeys(act);
   return (
     nameKeys.includes(typedKey) ||
-    (typedKey.length >= MIN_TITLE_PREFIX_LENGTH && nameKeys.some((key) => key.startsWith(typedKey)))
+    (typedKey.length >= MIN_TITLE_PREFIX_LENGTH &&
+      nameKeys.some((key) => key.startsWith(typedKey))) ||
+    isPartialName(words, act)
   );
 }
 
-export function listNameWords({ wordsBefore, wordsAfter }: CitationReading): string[] {
-  return [...wordsBefore, ...wordsAfter];
+/** Returns true if `words` are a name of `act`, or start or end with one. */
+export function hasActName(words: string[], act: ActNames): boolean {
+  return isActName(words, act) || removeActName(words, act).length < words.length;
+}
+
+/** Returns the name of one of `acts` that stands next to the number: "138 NI Act notice". */
+export function findCitedName(
+  { wordsBefore, wordsAfter }: CitationReading,
+  acts: ActNames[],
+): string[] | undefined {
+  const nameKeys = acts.flatMap(listNameKeys);
+  const name = [
+    ...wordsAfter.map((_, index) => wordsAfter.slice(0, index + 1)),
+    ...wordsBefore.map((_, index) => wordsBefore.slice(index)),
+  ].find((words) => nameKeys.includes(joinNameKey(words)));
+  if (!name) return undefined;
+  // "Advocates" is only the start of "Advocates Welfare Fund Act".
+  const typedKey = joinNameKey(readActName([...wordsBefore, ...wordsAfter].join(' '))?.words ?? []);
+  return typedKey.includes(joinNameKey(name)) && !nameKeys.includes(typedKey) ? undefined : name;
+}
+
+export function createReading(
+  actName: string,
+  provisions: CitationReading['provisions'],
+): CitationReading {
+  return {
+    unitName: null,
+    provisions,
+    year: null,
+    wordsBefore: splitNameWords(actName),
+    wordsAfter: [],
+  };
 }
 
 /** Returns the ways to read `text` as citations of sections, most likely first. */

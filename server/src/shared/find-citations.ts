@@ -34,6 +34,7 @@ export const TYPED_ARTICLE =
   'arti?[ck][ael]{1,3}s?|arts?|anuchh?ed|anucched|अनु(?:(?:च्)?छेद)?|आर्टिकल';
 /** "Order 7 Rule 11" and "Chapter 5" are numbered apart from sections. */
 const OTHER_UNIT = String.raw`\b(?:order|rule|chapter|part|schedule|form|clause|sub-?\s?section|o|r)\.?\s?\(?`;
+export const ANY_UNIT = String.raw`(?:${OTHER_UNIT}|${WORD_START}(?:${TYPED_SECTION}|${TYPED_ARTICLE})[\s.]*)`;
 
 /**
  * Each captures a section word, an article word and the list. The groups have no names, because
@@ -49,10 +50,7 @@ const CITATION_PATTERNS: Record<CitationStyle, RegExp> = {
     'giu',
   ),
 };
-const NUMBERED_UNIT_PATTERN = new RegExp(
-  String.raw`(?:${OTHER_UNIT}|${WORD_START}(?:${TYPED_SECTION}|${TYPED_ARTICLE})[\s.]*)\d`,
-  'iu',
-);
+const NUMBERED_UNIT_PATTERN = new RegExp(String.raw`${ANY_UNIT}\d`, 'iu');
 const PROVISION_PATTERN = new RegExp(`(${NUMBER})(${SUBSECTION})`, 'giu');
 
 /** Turns "498-a" into "498A". */

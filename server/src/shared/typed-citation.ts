@@ -10,12 +10,16 @@ export interface CitationReading {
   wordsAfter: string[];
 }
 
+export const READ_WITH = 'r/w|read with|सपठित|सहपठित';
 /** What separates the citations of two acts, as an FIR lists them: "498A IPC and 3/4 DP Act". */
-const ACT_SEPARATOR =
-  /(?<=[a-z.]{3})(?:[,;]| and| &| r\/w| read with) (?=(?:u\/s|s|sec|sections?)?\.? ?\d{1,3}(?!\d))/i;
+const ACT_SEPARATOR = new RegExp(
+  String.raw`(?<=[\p{L}\p{M}.]{3})(?:[,;]| (?:and|&|${READ_WITH}|व|और|एवं|तथा)) (?=(?:u/s|s|sec|sections?|धारा)?\.? ?\d{1,3}(?!\d))`,
+  'iu',
+);
 const MAX_CITED_ACTS = 5;
 
 export const YEAR = /(?<!\d)(?:1[6-9]|20)\d\d(?!\d)/;
+export const INITIALS_SEPARATOR = /(?<=\b[a-z])(?:\.? |\.)(?=[a-z]\b)/g;
 const ACT_NUMBER = /\((?:act )?(?:no\.? ?)?\d+ of \d{4}\)/;
 const LEADING_SUBSECTION = /\b(?:sub-? ?section|clause) ?\(?\w{1,4}\)? of /g;
 const TRAILING_SUBSECTION = /(?<=[\d)][a-z]?),? (?:sub-? ?section|clause) ?\(?(\w{1,3})\b\)?/g;
@@ -46,7 +50,7 @@ const REWRITES: readonly (readonly [RegExp, string])[] = [
   [/(\d)-?([a-z]{2,})/g, '$1 $2'],
   [/(\d[a-z])([a-z]{2,})/g, '$1 $2'],
   // "B. N. S. 103" has spaces inside the name.
-  [/(?<=\b[a-z])\.? (?=[a-z]\b)/g, ''],
+  [INITIALS_SEPARATOR, ''],
 ];
 
 function normalizeQuery(query: string): string {
@@ -93,6 +97,10 @@ function readCitation(text: string, year: number | null): CitationReading | null
     wordsBefore: splitOtherWords(text.slice(0, first.start)),
     wordsAfter: splitOtherWords(text.slice(end)),
   };
+}
+
+export function listNameWords({ wordsBefore, wordsAfter }: CitationReading): string[] {
+  return [...wordsBefore, ...wordsAfter];
 }
 
 /** Splits `query` where the citations of another act may start. */

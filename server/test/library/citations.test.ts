@@ -56,6 +56,9 @@ describe('typed citations', () => {
     ['द.प्र.स. की धारा 319', 'CrPC 319'],
     ['इंडियन पीनल कोड धारा 186', 'IPC 186'],
     ['25 आर्म्स एक्ट', 'Arms Act 25'],
+    ['3/4 दहेज अधिनियम', 'DP Act 3'],
+    ['3/4 dahej act', 'DP Act 3'],
+    ['498A dowry', '? 498A'],
     ['art 243 ZA', '? 243ZA'],
     ['13(1)(i-a) of Hindu Marriage Act', 'HMA 13(1)(i-a)'],
     ['punishment under 420 IPC', 'IPC 420'],
@@ -93,14 +96,12 @@ describe('typed citations', () => {
     expect(readCitations('section 304 B')).toEqual(['? 304B']);
   });
 
-  test('a list may cite several acts', () => {
-    expect(readCitations('u/s 498A, 406 I.P.C. and 3/4 DP Act')).toEqual([
-      'IPC 498A',
-      'IPC 406',
-      'DP Act 3',
-      'DP Act 4',
-    ]);
-  });
+  test.each(['u/s 498A, 406 I.P.C. and 3/4 DP Act', 'धारा 498ए, 406 भादवि व 3/4 दहेज अधिनियम'])(
+    '"%s" cites two acts',
+    (query) => {
+      expect(readCitations(query)).toEqual(['IPC 498A', 'IPC 406', 'DP Act 3', 'DP Act 4']);
+    },
+  );
 
   test('any number, name and layout of a citation is read back', () => {
     const citation = fc.record({

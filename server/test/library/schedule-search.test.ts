@@ -167,6 +167,60 @@ describe('a citation of a schedule', () => {
   });
 });
 
+describe('two numbers with a slash', () => {
+  test.each(['7/11 cpc', 'application under 7/11 C.P.C.', '७/११ सीपीसी'])(
+    '"%s" gives the rule and both sections',
+    async (query) => {
+      expect(await search(query)).toMatchObject({
+        schedules: [{ heading: 'Rejection of plaint', match: 'citation', isUnambiguous: false }],
+        sections: [{ number: '7' }, { number: '11' }],
+      });
+    },
+  );
+
+  test.each([
+    ['VII/11 cpc', ['11']],
+    ['7 rule 11 cpc', ['11']],
+    ['7/11 application', ['11']],
+    ['39/1, 2 injunction', ['1', '2']],
+  ])('"%s" gives only the rules %j', async (query, provisions) => {
+    expect(await search(query)).toMatchObject({
+      schedules: provisions.map((provision) => ({ provision })),
+      sections: [],
+    });
+  });
+
+  test.each([
+    ['11/151 cpc', ['11', '151']],
+    ['u/s 7/11 cpc', ['7', '11']],
+    ['7/11 limitation act', ['7', '11']],
+    ['7/11 r/w 35 limitation act', ['7', '11', '35']],
+  ])('"%s" gives only the sections %j', async (query, numbers) => {
+    expect(await search(query)).toMatchObject({
+      schedules: [],
+      sections: numbers.map((number) => ({ number })),
+    });
+  });
+
+  test.each(['7/11 share in land', '7/11/2024'])('"%s" gives no rule', async (query) => {
+    expect(await listHeadings(query)).toEqual([]);
+  });
+});
+
+test.each([
+  ['35 limitation act r/w O 7 R 11', 'Limitation Act'],
+  ['O 7 R 11 r/w 35 limitation act', 'Limitation Act'],
+  ['section 35 of the Limitation Act read with Order VII Rule 11 CPC', 'Limitation Act'],
+  ['article 35 r/w order 7 rule 11', 'Constitution'],
+  ['application u/s 35 r/w order 7 rule 11', 'CPC'],
+  ['आदेश 7 नियम 11 सपठित धारा 35', 'CPC'],
+])('"%s" gives the rule and one section of the %s', async (query, actShortName) => {
+  expect(await search(query)).toMatchObject({
+    schedules: [{ heading: 'Rejection of plaint', isUnambiguous: false }],
+    sections: [{ actShortName, number: '35', isUnambiguous: false }],
+  });
+});
+
 test.each([
   ['rejection of plaint', 'Rejection of plaint'],
   ['plaint rejected CPC', 'Rejection of plaint'],

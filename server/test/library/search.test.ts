@@ -123,6 +123,19 @@ describe('a number beside words', () => {
   });
 
   test.each([
+    ['35(3) notice', 'BNSS 35'],
+    ['91 notice from police', 'CrPC 91'],
+    ['notice under 91', 'CrPC 91'],
+  ])('"%s" prefers the section of an everyday term', async (query, expectedHit) => {
+    const sections = ['35', '91'].map((number) => ({ number, text: '(3) A notice is sent.' }));
+    await createAct(app.db, { title: 'Advocates Act', year: 1961, sections });
+    await createAct(app.db, { title: 'Code of Criminal Procedure', year: 1973, sections });
+    await createAct(app.db, { title: 'Bharatiya Nagarik Suraksha Sanhita', year: 2023, sections });
+
+    expect((await listHits(query))[0]).toBe(expectedHit);
+  });
+
+  test.each([
     '138 rupees fine',
     'fine of 138',
     'Rs. 138 demand',
@@ -139,6 +152,12 @@ describe('a number beside words', () => {
     'theft in flat 303',
     '4 cheques bounced',
     '303 income tax notice',
+    'notice period 21',
+    'fir against 21 accused',
+    'fir against 21 accused NIA',
+    'complaint by 21 villagers',
+    '21 लोगों पर केस',
+    'I am 21 and got a notice',
   ])('"%s" cites no section', async (query) => {
     expect((await search(query)).sections.map(({ match }) => match)).not.toContain('citation');
   });
@@ -164,6 +183,59 @@ describe('a known act that the library lacks', () => {
     'insolvency and bankruptcy',
   ])('"%s" is searched as words', async (query) => {
     expect((await search(query)).missingActTitle).toBeNull();
+  });
+});
+
+describe('an unknown act', () => {
+  test.each([
+    ['section 7 family courts act', 'Family Courts Act'],
+    ['family courts act', 'Family Courts Act'],
+    ['advance under the payment of wages act, 1936 section 7', 'Payment of Wages Act, 1936'],
+    ['7 factories act', 'Factories Act'],
+    ['section 7 contract labour act', 'Contract Labour Act'],
+    ['Kerala Model Tenancy Act section 7', 'Kerala Model Tenancy Act'],
+    ['first schedule stamp act', 'Stamp Act'],
+    ['धारा 7 कुटुंब न्यायालय अधिनियम', 'कुटुंब न्यायालय अधिनियम'],
+  ])('"%s" reports the %s and gives no section', async (query, missingActTitle) => {
+    expect(await search(query)).toMatchObject({ missingActTitle, sections: [] });
+  });
+
+  test('gives no section that only has the words of its citation', async () => {
+    const sections = [{ number: '7', text: 'This section of the Act lets family sue in courts.' }];
+    await createAct(app.db, { sections });
+
+    expect(await listHits('section 7 family courts act')).toEqual([]);
+  });
+
+  test('is reported beside the section of a published act', async () => {
+    expect(await search('138 NI Act r/w 7 family courts act')).toMatchObject({
+      missingActTitle: 'Family Courts Act',
+      sections: [{ number: '138', isUnambiguous: false }],
+    });
+  });
+
+  test.each([
+    'section 7 of this act',
+    '294 obscene act',
+    '138 notice N.I. Act',
+    'section 138 negotiable instrments act',
+    'cheque bounce act',
+  ])('is not reported for "%s"', async (query) => {
+    expect((await search(query)).missingActTitle).toBeNull();
+  });
+});
+
+describe('an everyday term beside other words', () => {
+  test('lists no partial match if they only name a relative', async () => {
+    expect(await listHits('cheque bounce against my son')).toEqual(['NI Act 138']);
+  });
+
+  test('lists its sections before a match that has none of them', async () => {
+    const sections = ['13', '13B'].map((number) => ({ number }));
+    await createAct(app.db, { title: 'Hindu Marriage Act', year: 1955, sections });
+    await createAct(app.db, { sections: [{ number: '902', text: 'A divorce is recorded.' }] });
+
+    expect((await listHits('divorce abroad')).slice(0, 2)).toEqual(['HMA 13', 'HMA 13B']);
   });
 });
 

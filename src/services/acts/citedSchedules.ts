@@ -16,7 +16,7 @@ import {
 } from '../../../server/src/shared/schedule-parts';
 import { normalizeCitation } from '../../../server/src/shared/text-normalization';
 import { createTimeSlicer } from '../../utils/timeSlicing';
-import { isActName } from '../../utils/typedCitations';
+import { hasActName, isActName } from '../../utils/typedCitations';
 import { createWordTest, splitWords } from '../../utils/wordMatching';
 import type { ActCopy } from './types';
 
@@ -65,10 +65,16 @@ export async function findCitedSchedules(
         scheduleKey !== null ||
         hasScheduleArticles(copy.act.name)
       : isCertainCitation(citation) && !words.some(isStatuteWord) && (isOnlyAct || !scheduleKey);
-  if (!isActImplied && !isActName(words, copy.act)) return [];
+  // Beside other words, the act's name does not make a citation of "order 7 days" or "rule 5".
+  const namesAct = isCertainCitation(citation) || citation.isShorthand ? hasActName : isActName;
+  const isCertain = isActImplied || namesAct(words, copy.act);
+  if (!isCertain && !citation.isShorthand) return [];
 
   const partLists = listChainedCitations(citation).map((chained) => readCitedParts(copy, chained));
-  return (await Promise.all(partLists)).flat();
+  const parts = (await Promise.all(partLists)).flat();
+  // The subject confirms the citation in "39/1 injunction".
+  const hasWords = createWordTest(words.join(' '));
+  return isCertain || parts.some(({ heading }) => hasWords(heading)) ? parts : [];
 }
 
 /** Returns the cited parts of `copy`, or else the articles of that number and the matching headings. */

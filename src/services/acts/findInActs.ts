@@ -1,11 +1,10 @@
-import {
-  extractSectionCitation,
-  readScheduleCitation,
-} from '../../../server/src/shared/schedule-citation';
+import { citesSection } from '../../../server/src/shared/quantities';
+import { readOrderKey } from '../../../server/src/shared/schedule-citation';
 import { normalizeCitation } from '../../../server/src/shared/text-normalization';
-import type { CitationReading } from '../../../server/src/shared/typed-citation';
+import { readActName } from '../../../server/src/shared/typed-act-name';
+import { listNameWords, type CitationReading } from '../../../server/src/shared/typed-citation';
 import { createTimeSlicer } from '../../utils/timeSlicing';
-import { listNameWords, readCitations, removeActName } from '../../utils/typedCitations';
+import { removeActName } from '../../utils/typedCitations';
 import { splitWords } from '../../utils/wordMatching';
 import { findCitedSchedules } from './citedSchedules';
 import { addClassifications, createResult, type FindResult, type Match } from './findResults';
@@ -16,6 +15,7 @@ import {
   RANKS,
 } from './passageMatchers';
 import { createCitedPassage, listBatchReaders } from './passages';
+import { resolveSectionCitations } from './sectionCitations';
 import { readTopicCitations } from './topicCitations';
 import type { ActCopy } from './types';
 
@@ -32,11 +32,6 @@ function removeClassificationQuestion(text: string): string {
   return subject === text ? text : subject.replace(/^is /, '');
 }
 
-function readSectionCitations(text: string): CitationReading[] {
-  const remainder = readScheduleCitation(text)?.remainder ?? '';
-  return readCitations(extractSectionCitation(remainder) || text);
-}
-
 async function findScheduleMatches(copies: ActCopy[], searchText: string): Promise<Match[]> {
   const matches: Match[] = [];
   for (const copy of copies) {
@@ -44,10 +39,19 @@ async function findScheduleMatches(copies: ActCopy[], searchText: string): Promi
       matches.push({
         act: copy.act,
         passage: createCitedPassage(part),
-        rank: RANKS.scheduleCitation,
+        rank: readOrderKey(part.scheduleTitle) ? RANKS.order : RANKS.scheduleCitation,
       });
   }
   return matches;
+}
+
+/** Returns the rank of the worst match that still answers `query`. */
+function getMaxRank(query: string, readings: CitationReading[], matches: Match[]): number {
+  // After "section 420", the sections that mention it are of use. After "420 IPC", they are noise.
+  const namesAct = readings.every((reading) => listNameWords(reading).length > 0);
+  if (namesAct && matches.some(({ rank }) => rank <= RANKS.counterpart)) return RANKS.counterpart;
+  // The scattered words of "section 3 Arms Act" would be mistaken for a section of that act.
+  return readActName(query) && citesSection(query) ? RANKS.phrase : RANKS.words;
 }
 
 /**
@@ -76,7 +80,7 @@ export async function findInActs(
   const citesSchedule = bestMatches.length > 0;
   const query = normalizeCitation(searchText);
   const subject = removeClassificationQuestion(query);
-  const readings = readSectionCitations(subject);
+  const readings = await resolveSectionCitations(copies, subject, bestMatches[0]?.act);
   const topicReadings = [...new Set([query, subject])].flatMap(readTopicCitations);
   const savedActs = copies.map(({ act }) => act);
   for (const copy of copies) {
@@ -97,10 +101,8 @@ export async function findInActs(
         .slice(0, MAX_FIND_RESULTS);
     }
   }
-  // After "section 420", the sections that mention it are of use. After "420 IPC", they are noise.
-  const citedMatches = bestMatches.filter(({ rank }) => rank <= RANKS.counterpart);
-  const namesAct = readings.every((reading) => listNameWords(reading).length > 0);
-  const matches = namesAct && citedMatches.length > 0 ? citedMatches : bestMatches;
+  const maxRank = getMaxRank(subject, readings, bestMatches);
+  const matches = bestMatches.filter(({ rank }) => rank <= maxRank);
   return matches.map((match) => {
     const result = createResult(match, words);
     return subject === query ? result : addClassifications(result, match.passage);

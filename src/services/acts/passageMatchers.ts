@@ -9,13 +9,14 @@ import type { Act, ActSection } from './types';
 
 /** Better matches have lower ranks. */
 export const RANKS = {
-  citation: 0,
-  scheduleCitation: 1,
-  counterpart: 2,
-  topic: 3,
-  heading: 4,
-  phrase: 5,
-  words: 6,
+  order: 0,
+  citation: 1,
+  scheduleCitation: 2,
+  counterpart: 3,
+  topic: 4,
+  heading: 5,
+  phrase: 6,
+  words: 7,
 };
 
 export interface PassageMatch {
@@ -29,6 +30,14 @@ export interface PassageMatch {
 }
 
 type Matcher = (passage: Passage) => PassageMatch | null;
+
+/** Returns the position in [0, 1) of the first of `readings` that cites section `number`, or null. */
+function findReadingPosition(readings: CitationReading[], act: Act, number: string): number | null {
+  const index = readings.findIndex(
+    (reading) => listCitedProvisions([reading], act, number).length > 0,
+  );
+  return index < 0 ? null : index / readings.length;
+}
 
 /** Matches the cited sections of `act`, and its counterparts of other acts' cited sections. */
 export function createCitationMatcher(
@@ -60,8 +69,9 @@ export function createCitationMatcher(
     const provisions = listCitedProvisions(readings, act, number).map((provision) =>
       findCitedParagraph(text, provision) === null ? number : provision,
     );
-    if (provisions.length > 0)
-      return { rank: RANKS.citation, provision: mergeProvisions(provisions) };
+    const position = findReadingPosition(readings, act, number);
+    if (position !== null)
+      return { rank: RANKS.citation + position, provision: mergeProvisions(provisions) };
     const sources = counterparts?.filter(isCited) ?? [];
     if (sources.length === 0) return null;
     return {
@@ -78,10 +88,8 @@ export function createCitationMatcher(
 export function createTopicMatcher(readings: CitationReading[], act: Act): Matcher {
   return ({ number, scheduleTitle }) => {
     if (scheduleTitle !== undefined) return null;
-    const index = readings.findIndex(
-      (reading) => listCitedProvisions([reading], act, number).length > 0,
-    );
-    return index < 0 ? null : { rank: RANKS.topic + index / readings.length, provision: number };
+    const position = findReadingPosition(readings, act, number);
+    return position === null ? null : { rank: RANKS.topic + position, provision: number };
   };
 }
 

@@ -1,11 +1,13 @@
 import { isDistinctiveWord, isStatuteWord, joinNameKey } from '../../shared/name-keys.js';
 import { normalizeCitation } from '../../shared/text-normalization.js';
 import {
+  listNameWords,
   readTypedCitation,
   splitCitedActs,
   type CitationReading,
 } from '../../shared/typed-citation.js';
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
+import { findTopics } from '../search/everyday-terms.js';
 import { isAbbreviation } from './act-names.js';
 import { findKnownActBySound } from './phonetic-names.js';
 
@@ -20,6 +22,8 @@ export interface ResolvedCitation extends Pick<CitationReading, 'unitName' | 'pr
   acts: CatalogAct[] | null;
   /** The words that are neither the citation nor the act's name. */
   otherWords: string[];
+  /** True if neither a unit word nor an act's name touches the number, which may be a quantity. */
+  isBare: boolean;
 }
 
 const MAX_NAME_WORDS = 14;
@@ -42,17 +46,31 @@ export function listActMentions(catalog: ActCatalog, words: string[]): ActMentio
   return mentions;
 }
 
+function touchesNumber({ start, end }: ActMention, { wordsBefore }: CitationReading): boolean {
+  return start <= wordsBefore.length && wordsBefore.length <= end;
+}
+
+/** In "498A dowry", the name of the Dowry Act is the everyday term for another act's section. */
+function isSubject({ acts, start, end }: ActMention, reading: CitationReading): boolean {
+  const nameWords = listNameWords(reading).slice(start, end);
+  if (nameWords.some(isStatuteWord)) return false;
+  return findTopics(nameWords.join(' '))
+    .flatMap(({ sections }) => sections)
+    .filter(({ numberKey }) => numberKey === reading.provisions[0]?.numberKey)
+    .some(({ knownAct }) => acts.every((act) => act.knownAct !== knownAct));
+}
+
 /**
  * Finds the name that the number belongs to. A title must touch the number, or "5 Kerala Consumer
  * Act" would cite the central act. A major act's abbreviation need not: "482 quashing CrPC".
  */
 function findCitedMention(catalog: ActCatalog, reading: CitationReading): ActMention | undefined {
-  const { unitName, provisions, wordsBefore, wordsAfter } = reading;
-  const words = [...wordsBefore, ...wordsAfter];
-  const mentions = listActMentions(catalog, words);
-  const adjacentMention = mentions.find(
-    ({ start, end }) => start <= wordsBefore.length && wordsBefore.length <= end,
+  const { unitName, provisions } = reading;
+  const words = listNameWords(reading);
+  const mentions = listActMentions(catalog, words).filter(
+    (mention) => !isSubject(mention, reading),
   );
+  const adjacentMention = mentions.find((mention) => touchesNumber(mention, reading));
   const mayBeQuantity = unitName === null && provisions[0]?.numberKey.length === 1;
   if (adjacentMention || mayBeQuantity || words.some(isStatuteWord)) return adjacentMention;
   return mentions.find(
@@ -61,15 +79,34 @@ function findCitedMention(catalog: ActCatalog, reading: CitationReading): ActMen
   );
 }
 
+/** Returns the acts of which `words` are a partial or misspelt name, in either script. */
+export function findSimilarActs(catalog: ActCatalog, words: string[]): CatalogAct[] {
+  if (words.length > MAX_NAME_WORDS) return [];
+  const hasPrefix = words.some(
+    (word) => word.length >= MIN_PREFIX_LENGTH && isDistinctiveWord(word),
+  );
+  // Hindi titles are short names, and "दहेज अधिनियम" is part of one.
+  const acts = hasPrefix
+    ? catalog.searchNames(
+        words.join(' '),
+        words.some(isStatuteWord) ? ['title', 'names'] : ['title'],
+      )
+    : [];
+  if (acts.length > 0) return acts;
+  const knownAct = findKnownActBySound(words);
+  return knownAct ? catalog.acts.filter((act) => act.knownAct === knownAct) : [];
+}
+
 function resolveReading(catalog: ActCatalog, reading: CitationReading): ResolvedCitation | null {
-  const { unitName, provisions, year, wordsBefore, wordsAfter } = reading;
-  const words = [...wordsBefore, ...wordsAfter];
+  const { unitName, provisions, year } = reading;
+  const words = listNameWords(reading);
   const resolveTo = (acts: CatalogAct[] | null, otherWords: string[]): ResolvedCitation => ({
     unitName,
     provisions,
     acts:
       acts?.filter((act) => year === null || act.year === year || unitName === 'article') ?? null,
     otherWords,
+    isBare: unitName === null && acts === null,
   });
 
   const mention = findCitedMention(catalog, reading);
@@ -77,22 +114,12 @@ function resolveReading(catalog: ActCatalog, reading: CitationReading): Resolved
   if (otherWords.length === 0) return resolveTo(mention?.acts ?? (year ? catalog.acts : null), []);
 
   const hasStatuteWord = words.some(isStatuteWord);
-  if ((unitName || hasStatuteWord || words.length > 1) && words.length <= MAX_NAME_WORDS) {
-    const similarActs = words.some(
-      (word) => word.length >= MIN_PREFIX_LENGTH && isDistinctiveWord(word),
-    )
-      ? catalog.searchNames(words.join(' '), ['title'])
-      : [];
-    if (similarActs.length > 0) return resolveTo(similarActs, []);
-    const knownAct = findKnownActBySound(words);
-    if (knownAct)
-      return resolveTo(
-        catalog.acts.filter((act) => act.knownAct === knownAct),
-        [],
-      );
-  }
-  if (mention) return resolveTo(mention.acts, otherWords);
-  return hasStatuteWord ? null : resolveTo(null, words);
+  const similarActs =
+    unitName || hasStatuteWord || words.length > 1 ? findSimilarActs(catalog, words) : [];
+  if (similarActs.length > 0) return resolveTo(similarActs, []);
+  if (!mention) return hasStatuteWord ? null : resolveTo(null, words);
+  const isBare = unitName === null && !touchesNumber(mention, reading);
+  return { ...resolveTo(mention.acts, otherWords), isBare };
 }
 
 /** Returns the readings of `query` that leave the fewest words unexplained, with their acts. */

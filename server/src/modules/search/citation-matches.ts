@@ -1,11 +1,13 @@
 import type { Database } from '../../db/client.js';
+import { removeQuantities } from '../../shared/quantities.js';
 import { normalizeCitation } from '../../shared/text-normalization.js';
+import { splitCitedActs } from '../../shared/typed-citation.js';
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
-import { removeQuantities } from '../citations/quantities.js';
 import { resolveTypedCitation, type ResolvedCitation } from '../citations/resolve-citation.js';
 import { findCounterparts } from '../mappings/counterparts.js';
 import { findInActs, findInAnyAct, type CitedSection } from './cited-sections.js';
 import { getTopicRank } from './everyday-terms.js';
+import { findUnknownActTitle, getMissingActTitle } from './missing-acts.js';
 import { rankByOtherWords, type RankedSections } from './number-ranking.js';
 import type { MappingNote, SectionMatch } from './schemas.js';
 import { mergeCitedParts } from './section-hits.js';
@@ -15,6 +17,8 @@ export interface CitationMatches {
   mappingNotes: MappingNote[];
   /** The acts that the citation names. */
   acts: CatalogAct[];
+  /** The first act that the query names and the library lacks. */
+  missingActTitle: string | null;
   /** True if the query is a citation and nothing else, so that its words need no text search. */
   isWholeQuery: boolean;
 }
@@ -22,12 +26,23 @@ export interface CitationMatches {
 /** A large library has a page of candidates for a bare number, which would hide its counterparts. */
 const MAX_CANDIDATES_BEFORE_MAPPINGS = 4;
 
-/** With neither an act nor a unit word beside it, a number may be an amount or a duration. */
 function resolveCitations(catalog: ActCatalog, query: string): ResolvedCitation[] {
   const citations = resolveTypedCitation(catalog, query);
-  return citations.some(({ acts, unitName }) => acts !== null || unitName !== null)
-    ? citations
-    : resolveTypedCitation(catalog, removeQuantities(normalizeCitation(query)));
+  return citations.every(({ isBare }) => isBare)
+    ? resolveTypedCitation(catalog, removeQuantities(normalizeCitation(query)))
+    : citations;
+}
+
+/** Without this, "section 10 Contract Labour Act" would cite the Contract Act. */
+function removeUnknownActs(
+  catalog: ActCatalog,
+  query: string,
+): { text: string; unknownActTitle: string | null } {
+  const parts = splitCitedActs(query);
+  const titles = parts.map((part) => findUnknownActTitle(catalog, part));
+  const unknownActTitle = titles.find((title) => title !== null) ?? null;
+  const text = unknownActTitle ? parts.filter((_, index) => !titles[index]).join(' and ') : query;
+  return { text, unknownActTitle };
 }
 
 async function findCitedSections(
@@ -68,7 +83,8 @@ export async function findCitationMatches(
   catalog: ActCatalog,
   query: string,
 ): Promise<CitationMatches> {
-  const citations = resolveCitations(catalog, query);
+  const { text, unknownActTitle } = removeUnknownActs(catalog, query);
+  const citations = resolveCitations(catalog, text);
   const namedCitations = citations.filter(({ acts }) => acts !== null);
   const namesAct = namedCitations.length > 0;
   const isWholeQuery = citations[0]?.otherWords.length === 0;
@@ -90,8 +106,12 @@ export async function findCitationMatches(
         : [],
     ),
   );
+  const [missingActTitle = unknownActTitle] = namedCitations.flatMap(
+    ({ acts }) => getMissingActTitle(acts ?? []) ?? [],
+  );
   const isUnambiguous =
     isWholeQuery &&
+    missingActTitle === null &&
     citationMatches.length === 1 &&
     citations.some(({ acts, unitName }) => (acts ? acts.length === 1 : unitName === 'article'));
   const mappingMatches = mappings.flatMap(({ sectionId, provision, mappedFrom }) =>
@@ -113,6 +133,7 @@ export async function findCitationMatches(
       .concat(numberMatches),
     mappingNotes: mappings.filter(({ sectionId }) => sectionId === null),
     acts: namedCitations.flatMap(({ acts }) => acts ?? []),
+    missingActTitle,
     isWholeQuery,
   };
 }

@@ -1,4 +1,5 @@
 import type { Database } from '../../db/client.js';
+import { CLASSIFICATION_WORDS } from '../../shared/topics/section-words.js';
 import type { ActCatalog } from '../acts/catalog.js';
 import {
   isPenalCode,
@@ -7,7 +8,6 @@ import {
 } from '../acts/classifications.js';
 import type { ScheduleHit, SectionHit } from './schemas.js';
 import { hasAnyTerm, listContentTerms } from './terms.js';
-import { CLASSIFICATION_WORDS } from './topics/section-words.js';
 
 const classificationTerms = new Set(listContentTerms(CLASSIFICATION_WORDS));
 

@@ -1,32 +1,34 @@
 import { TOPICS } from '../../shared/topics/index.js';
-import { readTypedCitation } from '../../shared/typed-citation.js';
+import { PERSON_WORDS, QUESTION_WORDS } from '../../shared/topics/question-words.js';
+import {
+  parseTopicSections,
+  rankTopicSection,
+  type TopicSection,
+} from '../../shared/topics/topic-sections.js';
 import type { ActCatalog } from '../acts/catalog.js';
 import type { SectionAddress } from '../acts/queries.js';
 import { findKnownAct, type KnownAct } from '../citations/known-acts.js';
 import type { SectionReference } from '../mappings/counterparts.js';
 import { countEdits, Vocabulary } from '../problem-search/vocabulary.js';
 import { isEnglishWord, splitTermList, splitWords } from '../problem-search/words.js';
-import { isContentTerm, toTerm } from './terms.js';
-import { QUESTION_WORDS } from './topics/question-words.js';
+import { isContentTerm, listContentTerms, toTerm } from './terms.js';
 
-interface TopicSection {
+interface KnownSection extends TopicSection {
   knownAct: KnownAct;
-  numberKey: string;
-  /** True for the first section that a topic lists for an act. */
-  isMain: boolean;
 }
 
 interface Topic {
   statutoryWording: string;
-  sections: TopicSection[];
+  sections: KnownSection[];
 }
 
 export interface TopicMatch extends Topic {
-  /** True if the query has no other word that matters. */
-  isWholeQuery: boolean;
+  /** The query's other words that matter. */
+  otherWords: string[];
 }
 
 interface QueryKey {
+  word: string;
   key: string;
   isMisspelt: boolean;
 }
@@ -34,39 +36,35 @@ interface QueryKey {
 const MAX_TOPICS = 2;
 const MIN_MISSPELT_LENGTH = 4;
 
-const questionWords = new Set(splitWords(QUESTION_WORDS));
+const questionWords = new Set([QUESTION_WORDS, PERSON_WORDS].flatMap(splitWords));
 const vocabulary = new Vocabulary();
 const termsByKey = new Map<string, { keys: string[]; topic: Topic }[]>();
 const topicRanks = new Map<string, number>();
+const termListsBySection = new Map<string, string[]>();
 
 function splitTopicWords(text: string): string[] {
   return [...new Set(splitWords(text))].filter(isContentTerm);
 }
 
-function parseSections(citations: string): TopicSection[] {
-  return citations.split('; ').flatMap((citation) => {
-    const [reading] = readTypedCitation(citation.toLowerCase());
-    const knownAct = reading && findKnownAct(reading.wordsBefore.join(' '), null);
-    if (!knownAct) throw new Error(`Topic citation "${citation}" does not name a known act`);
-    return reading.provisions.map(({ numberKey }, index) => ({
-      knownAct,
-      numberKey,
-      isMain: index === 0,
-    }));
+function parseSections(citations: string): KnownSection[] {
+  return parseTopicSections(citations).map((section) => {
+    const knownAct = findKnownAct(section.actName, null);
+    if (!knownAct) throw new Error(`Topic citations "${citations}" name an unknown act`);
+    return { ...section, knownAct };
   });
 }
 
 for (const [statutoryWording, citations, terms] of TOPICS) {
-  const topic = { statutoryWording, sections: citations ? parseSections(citations) : [] };
+  const topic = { statutoryWording, sections: parseSections(citations) };
   for (const term of splitTermList(terms)) {
     const keys = splitTopicWords(term).map((word) => vocabulary.addWord(word));
     for (const key of keys) termsByKey.set(key, [...(termsByKey.get(key) ?? []), { keys, topic }]);
   }
-  for (const { knownAct, numberKey, isMain } of topic.sections) {
-    // A number that people quote without its act is most often from the codes replaced in 2024.
-    const rank = isMain ? 2 + Number(knownAct.year < 2023) : 1;
-    const key = knownAct.title + numberKey;
+  for (const section of topic.sections) {
+    const key = section.knownAct.title + section.numberKey;
+    const rank = rankTopicSection(section, section.knownAct.year);
     topicRanks.set(key, Math.max(rank, topicRanks.get(key) ?? 0));
+    termListsBySection.set(key, [...(termListsBySection.get(key) ?? []), terms]);
   }
 }
 
@@ -75,10 +73,16 @@ export function getTopicRank({ act, numberKey }: SectionReference): number {
   return (act.knownAct && topicRanks.get(act.knownAct.title + numberKey)) ?? 0;
 }
 
+/** Returns the search terms of the everyday terms that list a section. */
+export function listTopicTerms({ act, numberKey }: SectionReference): string[] {
+  const termLists = act.knownAct && termListsBySection.get(act.knownAct.title + numberKey);
+  return termLists?.flatMap(listContentTerms) ?? [];
+}
+
 function toQueryKey(word: string): QueryKey {
   const key = vocabulary.findKey(word);
   const isMisspelt = !key && word.length >= MIN_MISSPELT_LENGTH && !isEnglishWord(word);
-  return { key: key ?? toTerm(word), isMisspelt };
+  return { word, key: key ?? toTerm(word), isMisspelt };
 }
 
 /** A word too short to correct alone is recognised beside the rest of its term: "cheque bonce". */
@@ -88,9 +92,8 @@ function matchesKey(queryKey: QueryKey, key: string): boolean {
 
 /** Returns the topics whose terms occur in `query`, in any word order, longest term first. */
 export function findTopics(query: string): TopicMatch[] {
-  const words = splitTopicWords(query);
-  const queryKeys = words.map(toQueryKey);
-  const subjectKeys = queryKeys.filter((_, index) => !questionWords.has(words[index] ?? ''));
+  const queryKeys = splitTopicWords(query).map(toQueryKey);
+  const subjectKeys = queryKeys.filter(({ word }) => !questionWords.has(word));
   const matchingTerms = queryKeys
     .flatMap(({ key }) => termsByKey.get(key) ?? [])
     .filter(({ keys }) =>
@@ -106,7 +109,9 @@ export function findTopics(query: string): TopicMatch[] {
     keys.forEach((key) => usedKeys.add(key));
     matches.set(topic, {
       ...topic,
-      isWholeQuery: subjectKeys.every((queryKey) => keys.some((key) => matchesKey(queryKey, key))),
+      otherWords: subjectKeys
+        .filter((queryKey) => !keys.some((key) => matchesKey(queryKey, key)))
+        .map(({ word }) => word),
     });
   }
   return [...matches.values()].slice(0, MAX_TOPICS);

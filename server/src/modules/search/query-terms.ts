@@ -5,6 +5,7 @@ import { isContentTerm, toTerm } from './terms.js';
 
 /** One word of a query, as the terms of the statutes that it may stand for. */
 export interface QueryTerm {
+  word: string;
   /** The word's own term, or those of its completion and corrections. */
   spellings: string[];
   synonyms: string[];
@@ -78,7 +79,7 @@ export function resolveQueryTerms(
       0,
     );
     const isStopWord = ![term, ...spellings].every(isContentTerm);
-    return { spellings, synonyms, isStopWord, sectionCount };
+    return { word, spellings, synonyms, isStopWord, sectionCount };
   });
 }
 

@@ -18,6 +18,8 @@ export interface Relevance {
   score: number;
   /** The weighted fraction of the query's terms that the section has. */
   coverage: number;
+  /** The query's words that the section has. */
+  foundWords: string[];
   hasAllTerms: boolean;
   hasAllTermsInHeading: boolean;
   /** True if the section has the query word for word. */
@@ -25,6 +27,7 @@ export interface Relevance {
 }
 
 interface TermMatch {
+  word: string;
   queryIndex: number;
   weight: number;
   /** Less than 1 if the section lacks the word as typed. */
@@ -101,9 +104,10 @@ function measureProximity(matches: TermMatch[]): number {
 }
 
 function matchTerms(tsvector: string, titleTerms: string[], terms: WeightedTerm[]): TermMatch[] {
-  return terms.map(({ spellings, synonyms, weight }, queryIndex) => {
+  return terms.map(({ word, spellings, synonyms, weight }, queryIndex) => {
     const literalPositions = readPositions(tsvector, spellings);
     return {
+      word,
       queryIndex,
       weight,
       confidence: literalPositions.length > 0 ? 1 : SYNONYM_CONFIDENCE,
@@ -150,6 +154,9 @@ export function scoreCandidate(
       literalPositions.includes(start + queryIndex),
     ),
   );
+  const foundWords = matches
+    .filter(({ positions }) => positions.length > 0)
+    .map(({ word }) => word);
 
   const score =
     SIGNAL_WEIGHTS.coverage * coverage +
@@ -162,7 +169,8 @@ export function scoreCandidate(
     score,
     coverage,
     isPhrase,
-    hasAllTerms: matches.every(({ positions }) => positions.length > 0),
+    foundWords,
+    hasAllTerms: foundWords.length === matches.length,
     hasAllTermsInHeading: matches.every(isInHeading),
   };
 }

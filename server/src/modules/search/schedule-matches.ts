@@ -1,5 +1,6 @@
 import { isDistinctiveWord, isStatuteWord } from '../../shared/name-keys.js';
 import {
+  extractSectionCitation,
   isCertainCitation,
   listChainedCitations,
   readScheduleCitation,
@@ -19,8 +20,10 @@ export interface CitedSchedules {
   hits: ScheduleHit[];
   /** Null if the query names no act; empty if it names one that the catalog lacks. */
   acts: CatalogAct[] | null;
-  /** The query without the citation, if it has more than the act's name. */
-  otherText: string | null;
+  /** The query's citations of sections; empty if it has none. */
+  sectionCitation: string;
+  /** True if the query has only the schedule's citation and the act's name. */
+  isWholeQuery: boolean;
 }
 
 const MAX_CITED_PARTS = 20;
@@ -96,15 +99,23 @@ export function findCitedSchedules(
   // The subject confirms the citation in "Order 39 injunction", but not in "protection order 7 days".
   const isDescribed = ({ part }: ScheduleMatch): boolean =>
     listContentTerms(part.heading).some((term) => term !== 'order' && otherTerms.includes(term));
-  if (hasOtherWords && !isCertainCitation(citation) && !matches.some(isDescribed)) return null;
+  const isCertain = isCertainCitation(citation) || (citation.isShorthand && acts !== null);
+  if (hasOtherWords && !isCertain && !matches.some(isDescribed)) return null;
+  if (citation.isShorthand && matches.length === 0) return null;
 
-  const isUnambiguous = matches.length === 1 && !hasOtherWords;
+  const actName = matches[0]?.schedule.act.name ?? acts?.[0]?.title ?? '';
+  // The words of "39/1 injunction" exclude its reading as sections.
+  const isOnlyRule = citation.isShorthand && acts === null && hasOtherWords;
+  const sectionCitation = isOnlyRule ? '' : extractSectionCitation(text, citation, actName);
+  const isWholeQuery = !hasOtherWords && sectionCitation === '';
+  const isUnambiguous = isWholeQuery && matches.length === 1;
   return {
     hits: matches
       .slice(0, MAX_CITED_PARTS)
       .map((match) => ({ ...createHit(match, []), isUnambiguous })),
     acts,
-    otherText: hasOtherWords ? citation.remainder : null,
+    sectionCitation,
+    isWholeQuery,
   };
 }
 

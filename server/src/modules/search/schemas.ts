@@ -77,7 +77,7 @@ export const SearchResults = Type.Object({
   suggestsViolence: Type.Boolean({ description: 'The query describes violence or a threat.' }),
   acts: Type.Array(ActSummary),
   missingActTitle: Nullable(
-    Type.String({ description: 'A known act that the query names and the library lacks.' }),
+    Type.String({ description: 'An act that the query names and the library lacks.' }),
   ),
   sections: Type.Array(SectionHit),
   schedules: Type.Array(ScheduleHit),

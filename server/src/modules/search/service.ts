@@ -1,7 +1,6 @@
 import type { Database } from '../../db/client.js';
 import type { Language } from '../../lib/language.js';
 import { normalizeLine } from '../../lib/text.js';
-import type { CatalogAct } from '../acts/catalog.js';
 import type { ActSummary } from '../acts/schemas.js';
 import { searchActs } from '../acts/service.js';
 import type { BlogSummary } from '../blogs/schemas.js';
@@ -10,6 +9,7 @@ import { searchForms } from '../forms/search.js';
 import { classifyProblem } from '../problem-search/service.js';
 import { PRACTICE_AREAS } from '../reference-data/practice-areas.js';
 import { findClassificationHits } from './classification-hits.js';
+import { getMissingActTitle } from './missing-acts.js';
 import type { SearchQuery, SearchResults, SectionMatch } from './schemas.js';
 import { loadSectionHits, mergeMatches } from './section-hits.js';
 import { findStatuteMatches, type StatuteMatches } from './statute-matches.js';
@@ -47,10 +47,6 @@ function listActResults(
   return titleMatches.length > 0 || hasCitedPart
     ? titleMatches
     : [...new Set(namedActs)].flatMap(({ summary }) => summary ?? []);
-}
-
-function getMissingActTitle(namedActs: CatalogAct[]): string | null {
-  return namedActs.some(({ summary }) => summary) ? null : (namedActs[0]?.title ?? null);
 }
 
 export async function searchLibrary(
@@ -93,7 +89,7 @@ export async function searchLibrary(
       .map(({ id, label }) => ({ id, label: label[language] })),
     suggestsViolence,
     acts: listActResults(statutes, text).slice(0, MAX_ACTS),
-    missingActTitle: getMissingActTitle(statutes.namedActs),
+    missingActTitle: citations.missingActTitle ?? getMissingActTitle(statutes.namedActs),
     sections,
     schedules: [...(await findClassificationHits(db, catalog, text, sections)), ...schedules],
     mappingNotes: citations.mappingNotes,

@@ -1,11 +1,13 @@
 import type { Database } from '../../db/client.js';
 import { isStatuteWord, splitNameWords } from '../../shared/name-keys.js';
-import { extractSectionCitation } from '../../shared/schedule-citation.js';
+import { citesSection } from '../../shared/quantities.js';
+import { normalizeCitation } from '../../shared/text-normalization.js';
 import { splitTitle } from '../acts/act-title.js';
 import type { ActCatalog, CatalogAct } from '../acts/catalog.js';
 import { loadCatalog } from '../acts/load-catalog.js';
 import { createNameKey, isAbbreviation } from '../citations/act-names.js';
 import { findCitationMatches, type CitationMatches } from './citation-matches.js';
+import { findUnknownActTitle } from './missing-acts.js';
 import { loadScheduleIndex } from './schedule-index.js';
 import {
   findCitedSchedules,
@@ -29,6 +31,7 @@ const NO_CITATIONS: CitationMatches = {
   matches: [],
   mappingNotes: [],
   acts: [],
+  missingActTitle: null,
   isWholeQuery: true,
 };
 const NO_WORD_MATCHES: WordMatches = { terms: [], quoted: [], strong: [], weak: [] };
@@ -45,15 +48,19 @@ async function findSectionsBesideSchedule(
   db: Database,
   catalog: ActCatalog,
   query: string,
-  { otherText }: CitedSchedules,
+  { hits, sectionCitation, isWholeQuery }: CitedSchedules,
 ): Promise<Pick<StatuteMatches, 'citations' | 'words'>> {
-  if (otherText === null) return { citations: NO_CITATIONS, words: NO_WORD_MATCHES };
+  if (isWholeQuery) return { citations: NO_CITATIONS, words: NO_WORD_MATCHES };
   const [citations, words] = await Promise.all([
-    findCitationMatches(db, catalog, extractSectionCitation(otherText)),
+    findCitationMatches(db, catalog, sectionCitation),
     findWordMatches(db, catalog, query),
   ]);
+  const matches = citations.matches.map((match) =>
+    hits.length > 0 ? { ...match, isUnambiguous: false } : match,
+  );
+  const missingActTitle = citations.missingActTitle ?? findUnknownActTitle(catalog, query);
   return {
-    citations: { ...citations, isWholeQuery: true },
+    citations: { ...citations, matches, missingActTitle, isWholeQuery: true },
     words: { ...words, strong: [], weak: [] },
   };
 }
@@ -82,6 +89,12 @@ export async function findStatuteMatches(db: Database, query: string): Promise<S
   }
 
   const words = await findWordMatches(db, catalog, query);
+  if (citations.missingActTitle && citesSection(normalizeCitation(query))) {
+    // A section with the same number and words would be mistaken for the cited one.
+    const strong = words.strong.filter(({ match }) => match === 'topic');
+    return { ...noMatches, citations, words: { ...words, strong, weak: [] }, namedActs: [] };
+  }
+
   const scopeAct = words.scope && catalog.findById(words.scope.actId);
   return {
     catalog,

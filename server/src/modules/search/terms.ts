@@ -1,19 +1,11 @@
 import { LRUCache } from 'lru-cache';
 import { stemmer } from 'stemmer';
 import { normalizeSearchText } from '../../lib/text.js';
+import { STOP_WORDS } from '../../shared/stop-words.js';
 
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 
 const MAX_WORD_LENGTH = 40;
-
-/** These count only within a phrase. Negations are not here: they decide what a provision means. */
-export const STOP_WORDS = new Set(
-  `a am an and any are as at be been being by can do does for from has have he her him his how i if
-   in into is it its may me my of on or our s shall she so such than that the their them then there
-   these they this those to under upon was we were what when where which who whom whose with you
-   about anyone back could did get gets getting got just please should somebody someone too very want
-   would your`.split(/\s+/),
-);
 
 /** Indian statutes use British spelling, and phone keyboards correct it to American. */
 const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [

@@ -27,7 +27,7 @@ export interface TextSearch {
 export interface TextMatches {
   /** The terms that were searched, after correction. */
   terms: string[];
-  all: SectionMatch[];
+  all: RankedMatch[];
   /** The matches that the query quotes. */
   quoted: SectionMatch[];
   /** True if a section has every word of the query. */

@@ -81,10 +81,11 @@ export async function findWordMatches(
 ): Promise<WordMatches> {
   const scope = findActScope(catalog, query);
   const queryTopics = findTopics(query);
-  const topicScope = scope?.isExplicit && !queryTopics[0]?.isWholeQuery ? scope : undefined;
+  const topicScope =
+    scope?.isExplicit && queryTopics[0]?.otherWords.length !== 0 ? scope : undefined;
   const topics = topicScope ? findTopics(topicScope.text) : queryTopics;
   const [topic] = topics;
-  const isTopicQuery = topic?.isWholeQuery ?? false;
+  const isTopicQuery = topic?.otherWords.length === 0;
   // A section with only some words of a term, an act's name or a citation is no answer to it.
   const isExact = isTopicQuery || scope?.text === '' || hasNumberedUnit(query);
 
@@ -112,11 +113,15 @@ export async function findWordMatches(
     ...(literal.isComplete ? leadingMatches : []),
     ...(scoped.isComplete ? scoped.all.slice(0, LEADING_MATCH_COUNT) : []),
   ];
+  // The topic's own sections answer its words better than a section that only has some of them.
+  const otherWordMatches = leadingMatches.filter(({ relevance }) =>
+    topic?.otherWords.some((word) => relevance.foundWords.includes(word)),
+  );
   // In "bail amount too high", either the topic or the other words may be what matters.
   const mixedMatches =
     textMatches.length > 0
       ? interleaveMatches(textMatches, topicMatches)
-      : interleaveMatches(topicMatches, leadingMatches.slice(0, topicMatches.length));
+      : interleaveMatches(topicMatches, otherWordMatches.slice(0, topicMatches.length));
   return {
     scope: scope?.isExplicit ? scope : undefined,
     terms: [...new Set([...literal.terms, ...scoped.terms, ...reworded.terms])],

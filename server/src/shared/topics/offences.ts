@@ -62,7 +62,7 @@ export const OFFENCE_TOPICS: TopicEntry[] = [
   ['right of private defence', 'BNS 34, 35, 38; IPC 96, 97, 100', 'self defence, self defense, atmaraksha, आत्मरक्षा'],
   ['act of person of unsound mind', 'BNS 22; IPC 84', 'insanity, insanity defence, pagalpan, पागलपन'],
   ['false evidence', 'BNS 229, 227; IPC 193, 191', 'perjury, lying court, false affidavit, jhuthi gawahi, झूठी गवाही'],
-  ['false charge of offence', 'BNS 248, 217; IPC 211, 182', 'false case, fake case, false fir, false complaint, fake fir, falsely implicated, jhutha case, jhutha mukadma, झूठा केस, झूठा मुकदमा'],
+  ['false charge of offence', 'BNS 248, 217; BNSS 528; IPC 211, 182; CrPC 482', 'false case, fake case, false fir, false complaint, fake complaint, fake fir, falsely implicated, jhutha case, jhutha mukadma, jhuthi fir, झूठा केस, झूठा मुकदमा, झूठी एफआईआर'],
   ['causing disappearance of evidence', 'BNS 238; IPC 201', 'destroying evidence, tampering evidence, saboot mitana, सबूत मिटाना'],
   ['public servant being bribed', 'PC Act 7, 8', 'bribe, corruption, rishwat, ghoos, रिश्वत, घूस, भ्रष्टाचार'],
   ['adulteration of food', 'BNS 274, 275; IPC 272, 273', 'milawat, मिलावट'],

@@ -14,7 +14,7 @@ export const PROCEDURE_TOPICS: TopicEntry[] = [
   ['arrest without warrant', 'BNSS 35, 43; CrPC 41, 46', 'arrest, giraftari, giraftar, गिरफ्तारी, गिरफ्तार'],
   ['informed of grounds of arrest', 'BNSS 47, 38, 58; Constitution 22; CrPC 50', 'arrest rights, illegal arrest, illegal detention, गिरफ्तारी अधिकार'],
   ['arrest how made', 'BNSS 43; CrPC 46', 'handcuff, woman arrest night, hathkadi, हथकड़ी'],
-  ['notice of appearance before police officer', 'BNSS 35, 179; CrPC 41A, 160', 'police notice, पुलिस नोटिस'],
+  ['notice of appearance before police officer', 'BNSS 35, 179, 94; CrPC 41A, 160, 91', 'police notice, पुलिस नोटिस'],
   ['warrant of arrest', 'BNSS 72, 73; CrPC 70, 71', 'nbw, non bailable warrant, वारंट, गैर जमानती वारंट'],
   ['proclamation for person absconding', 'BNSS 84, 85; CrPC 82, 83', 'absconder, fugitive, farar, bhagoda, kurki, फरार, भगोड़ा, कुर्की'],
   ['search-warrant', 'BNSS 96, 185; CrPC 93, 165', 'police raid, house search, talashi, तलाशी, छापा'],
