@@ -39,7 +39,7 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SPACING.xxxl, 0] });
@@ -75,6 +75,7 @@ export function Overlay({
         style={[
           StyleSheet.absoluteFill,
           { justifyContent: position, paddingTop: top + SPACING.lg, opacity: progress },
+          position === 'center' && { paddingBottom: bottom },
         ]}
       >
         <Pressable
