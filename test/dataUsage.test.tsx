@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { addAct } from '../dev/standIn/actFactories';
 import { addAccount, addAdvocate, addEditor } from '../dev/standIn/factories';
 import { addAcceptedRequest } from '../dev/standIn/requestFactories';
+import { SEARCH_DEBOUNCE_MS } from '../src/constants/limits';
 import { openAct, refreshSavedActs } from '../src/services/acts/actDownloads';
 import { saveAct } from '../src/stores/savedActStore';
 import { startSession } from '../src/stores/sessionStore';
+import { fillFields } from './support/interactions';
 import { renderApp, services, standIn } from './support/renderApp';
 
 const ADVOCATE_NAME = 'Meera Kulkarni';
@@ -50,17 +52,28 @@ describe('a list loads the thumbnail and not the photo', () => {
   });
 });
 
+function recordRequestUrls() {
+  const urls: (string | undefined)[] = [];
+  services.httpAdapter = (config) => {
+    urls.push(config.url);
+    return standIn.httpAdapter(config);
+  };
+  return urls;
+}
+
+test('a new form searches for no duplicate before it has a file', async () => {
+  const urls = recordRequestUrls();
+  await renderApp({ signedInAs: addEditor(standIn.state), screen: 'EditorForm' });
+
+  await fillFields({ Title: 'Vakalatnama' });
+
+  await act(() => jest.advanceTimersByTimeAsync(SEARCH_DEBOUNCE_MS));
+  expect(urls).toContain('/editor/form-categories');
+  expect(urls).not.toContain('/editor/forms');
+});
+
 describe('unchanged saved acts', () => {
   beforeEach(() => startSession(addAccount(standIn.state)));
-
-  function recordRequestUrls() {
-    const urls: (string | undefined)[] = [];
-    services.httpAdapter = (config) => {
-      urls.push(config.url);
-      return standIn.httpAdapter(config);
-    };
-    return urls;
-  }
 
   test('are checked with one request for all', async () => {
     for (let index = 0; index < 3; index += 1) await saveAct(addAct(standIn.state));
