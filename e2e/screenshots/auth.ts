@@ -30,6 +30,9 @@ scenario('register', async ({ app, page, capture }) => {
   await capture('register', { small: true });
   await page.getByRole('button', { name: 'Create account' }).click();
   await capture('register-invalid');
+  await page.getByRole('textbox', { name: 'Full name' }).fill('Asha');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await capture('register-discard', { small: true, largeText: true });
 });
 
 scenario('help now', async ({ app, page, capture }) => {

@@ -21,6 +21,12 @@ scenario('acts tab', async ({ app, page, logins, capture }) => {
     await response;
     await capture(`search-${name}`);
   }
+  await page.getByRole('searchbox').fill('deposit');
+  await expect(page.getByRole('heading', { name: 'Sections' })).toBeVisible();
+  await app.goOffline();
+  await expect(page.getByRole('searchbox')).toBeDisabled();
+  await capture('search-offline', { small: true });
+  await app.restoreNetwork();
   await app.stubRoute('GET /acts', { items: [], nextCursor: null });
   await app.open(launchOptions);
   await capture('acts-empty');
@@ -37,6 +43,8 @@ scenario('reading an act', async ({ app, page, logins, capture }) => {
   await capture('quotation', { small: true });
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Continue reading' }).scrollIntoViewIfNeeded();
+  await capture('contents-continue-schedule', { largeText: true });
   await page.getByRole('button', { name: 'Section 11,' }).click();
   await capture('section-notice');
   await page.getByRole('button', { name: 'Contents' }).click();
@@ -70,7 +78,7 @@ scenario('a cited sub-section', async ({ app, page, logins, capture }) => {
   await page.getByRole('searchbox').fill('STA 6(3)');
   await page.getByRole('searchbox').press('Enter');
   await expect(page.getByRole('button', { name: 'earlier paragraphs' })).toBeVisible();
-  await capture('section-cited');
+  await capture('section-cited', { small: true });
 });
 
 scenario('a repealed act', async ({ app, page, logins, capture }) => {
