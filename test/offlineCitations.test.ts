@@ -136,6 +136,7 @@ test.each([
   ['O.39 R.1 r/w O.39 R.2', ['CPC 1', 'CPC 2']],
   ['138 notice', ['NI Act 138']],
   ['138 NI Act notice', ['NI Act 138']],
+  ['offence u/s 138 of the NI Act', ['NI Act 138']],
   ['138 notice crpc', ['CrPC 138']],
   ['138 notice ndps', []],
   ['438 bail', ['CrPC 438']],

@@ -36,7 +36,7 @@ export function removeActName(words: string[], act: ActNames): string[] {
 }
 
 /** "दहेज अधिनियम" is a partial name of the दहेज प्रतिषेध अधिनियम. */
-function isPartialName(words: string[], { name, shortNames }: ActNames): boolean {
+export function isPartialName(words: string[], { name, shortNames }: ActNames): boolean {
   const distinctiveWords = words.filter(isDistinctiveWord);
   if (!words.some(isStatuteWord) || distinctiveWords.length === 0) return false;
   return [name, ...shortNames]
@@ -44,15 +44,13 @@ function isPartialName(words: string[], { name, shortNames }: ActNames): boolean
     .some((nameWords) => distinctiveWords.every((word) => nameWords.includes(word)));
 }
 
-/** Returns true if `words` are a short name of `act`, its title or a part of either. */
+/** Returns true if `words` are a short name of `act`, its title or the start of its title. */
 export function isActName(words: string[], act: ActNames): boolean {
   const typedKey = joinNameKey(words);
   const nameKeys = listNameKeys(act);
   return (
     nameKeys.includes(typedKey) ||
-    (typedKey.length >= MIN_TITLE_PREFIX_LENGTH &&
-      nameKeys.some((key) => key.startsWith(typedKey))) ||
-    isPartialName(words, act)
+    (typedKey.length >= MIN_TITLE_PREFIX_LENGTH && nameKeys.some((key) => key.startsWith(typedKey)))
   );
 }
 
@@ -73,8 +71,10 @@ export function findCitedName(
   ].find((words) => nameKeys.includes(joinNameKey(words)));
   if (!name) return undefined;
   // "Advocates" is only the start of "Advocates Welfare Fund Act".
-  const typedKey = joinNameKey(readActName([...wordsBefore, ...wordsAfter].join(' '))?.words ?? []);
-  return typedKey.includes(joinNameKey(name)) && !nameKeys.includes(typedKey) ? undefined : name;
+  const isInOtherName = [wordsBefore, wordsAfter]
+    .map((words) => joinNameKey(readActName(words.join(' '))?.words ?? []))
+    .some((key) => key.includes(joinNameKey(name)) && !nameKeys.includes(key));
+  return isInOtherName ? undefined : name;
 }
 
 export function createReading(

@@ -8,7 +8,7 @@ import {
 import { STOP_WORDS } from '../../../server/src/shared/stop-words';
 import { readActName } from '../../../server/src/shared/typed-act-name';
 import { listNameWords, type CitationReading } from '../../../server/src/shared/typed-citation';
-import { findCitedName, isActName, readCitations } from '../../utils/typedCitations';
+import { findCitedName, isActName, isPartialName, readCitations } from '../../utils/typedCitations';
 import { rankByOtherWords } from './numberCitations';
 import type { Act, ActCopy } from './types';
 
@@ -56,7 +56,10 @@ export async function resolveSectionCitations(
 
   const namedReadings = readings.flatMap((reading) => {
     const nameWords = findCitedName(reading, savedActs);
-    return nameWords ? replaceNameWords(reading, nameWords) : [];
+    if (nameWords) return replaceNameWords(reading, nameWords);
+    return savedActs
+      .filter((act) => isPartialName(listNameWords(reading), act))
+      .map(({ name }) => replaceNameWords(reading, splitNameWords(name)));
   });
   if (namedReadings.length > 0) return namedReadings;
 
