@@ -28,7 +28,7 @@ export const directory = {
   bestMatchFirst: 'Closest match first',
   noResults: 'No advocates match. Try fewer filters.',
   noTextResults: 'No advocates match. Try other words.',
-  noTextResultsHint: 'Check the spelling of a name, or name the problem, such as “rent” or “bail”.',
+  noTextResultsHint: 'Check the spelling, or type a problem such as “rent” or “bail”.',
   clearFilters: 'Clear filters',
   searchState: 'Search all of {{state}}',
   relax: {
