@@ -8,3 +8,5 @@ export const MAX_ENROLMENT_NO_LENGTH = 40;
 export const MIN_ENROLMENT_YEAR = 1950;
 export const MAX_REASON_LENGTH = 500;
 export const PENDING_PROFILE_POLL_INTERVAL_MS = 15_000;
+/** Longer than a double tap and a screen transition. */
+export const APPROVAL_DELAY_MS = 1000;

@@ -45,13 +45,14 @@ describe('queue', () => {
     expect(profile.status).toBe('verified');
   });
 
-  test('a decision opens the next profile', async () => {
+  test('a decision opens the next profile, with Approve disabled at first', async () => {
     addProfile();
     addProfile({ displayName: 'Kabir Sethi', bio: 'The next bio' });
 
     await approveFirstProfile();
 
-    expect(await screen.findByText('The next bio')).toBeVisible();
+    await screen.findByText('The next bio');
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
   });
 
   test('Back returns from the next profile to the queue', async () => {

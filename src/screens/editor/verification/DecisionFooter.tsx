@@ -11,6 +11,7 @@ import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { type ProfileReview } from '../../../hooks/useVerification';
 import { hasErrorCode, isNotFoundError } from '../../../services/api/ApiError';
 import { reasonSchema } from '../../../validation/profile';
+import { ApproveButton } from './ApproveButton';
 import { blocksApproval } from './DuplicateNotices';
 import { ReasonSheet } from './ReasonSheet';
 import { useDecisionActions } from './useDecisionActions';
@@ -105,11 +106,8 @@ export function DecisionFooter({
           />
         )}
         {status === 'pending' && !isNumberTaken && (
-          <Button
-            fill
-            needsConnection
-            icon="shield-checkmark-outline"
-            label={t('verification.approve')}
+          <ApproveButton
+            key={review.revision}
             isLoading={isPending}
             onPress={() =>
               sendDecision({ action: 'approve' }, t('verification.approved', { name }))
