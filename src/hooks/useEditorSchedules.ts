@@ -1,7 +1,10 @@
 import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
+import { hasErrorCode } from '../services/api/ApiError';
 import { callApi } from '../services/api/client';
 import type { BodyOf, ResponseOf } from '../services/api/types';
+import { confirmOverwrite } from '../services/editConflicts';
+import type { ScheduleValues } from '../validation/acts';
 import { useLibraryMutation } from './useEditorActs';
 
 export type EditorSchedule = ResponseOf<'GET /editor/acts/{id}/edition/schedules/{scheduleIndex}'>;
@@ -19,15 +22,30 @@ function getSchedulesPath(isEdition: boolean): `/editor/acts/{id}${'/edition' | 
   return `/editor/acts/{id}${isEdition ? '/edition' : ''}/schedules`;
 }
 
+function fetchSchedule(
+  { actId: id, scheduleIndex, isEdition }: ScheduleTarget,
+  signal?: AbortSignal,
+): Promise<EditorSchedule> {
+  return callApi(`GET ${getSchedulesPath(isEdition)}/{scheduleIndex}`, {
+    params: { id, scheduleIndex },
+    signal,
+  });
+}
+
+function patchSchedule(
+  { actId: id, scheduleIndex, isEdition }: ScheduleTarget,
+  body: ScheduleChanges,
+): Promise<EditorSchedule> {
+  return callApi(`PATCH ${getSchedulesPath(isEdition)}/{scheduleIndex}`, {
+    params: { id, scheduleIndex },
+    body,
+  });
+}
+
 export function useEditorSchedule(target: ScheduleTarget): UseQueryResult<EditorSchedule> {
-  const { actId: id, scheduleIndex, isEdition } = target;
   return useQuery({
     queryKey: ['editorSchedule', target],
-    queryFn: ({ signal }) =>
-      callApi(`GET ${getSchedulesPath(isEdition)}/{scheduleIndex}`, {
-        params: { id, scheduleIndex },
-        signal,
-      }),
+    queryFn: ({ signal }) => fetchSchedule(target, signal),
     gcTime: 0,
   });
 }
@@ -41,17 +59,23 @@ export function useAddSchedule({
   );
 }
 
-export function useSaveSchedule({
-  actId: id,
-  scheduleIndex,
-  isEdition,
-}: ScheduleTarget): UseMutationResult<unknown, Error, ScheduleChanges> {
-  return useLibraryMutation((body: ScheduleChanges) =>
-    callApi(`PATCH ${getSchedulesPath(isEdition)}/{scheduleIndex}`, {
-      params: { id, scheduleIndex },
-      body,
-    }),
-  );
+/** Asks before it replaces a text that changed after `base`, and resolves to null if declined. */
+export function useSaveSchedule(
+  target: ScheduleTarget,
+  base: EditorSchedule,
+): UseMutationResult<EditorSchedule | null, Error, ScheduleValues> {
+  return useLibraryMutation(async (values: ScheduleValues) => {
+    try {
+      return await patchSchedule(target, { ...values, checksum: base.checksum });
+    } catch (error) {
+      if (!hasErrorCode(error, 'schedule_changed')) throw error;
+      const stored = await fetchSchedule(target);
+      // With another title, it may be a different schedule that has moved to this index.
+      if (stored.title !== base.title) throw error;
+      if (!(await confirmOverwrite(stored.text, values.text))) return null;
+      return patchSchedule(target, { ...values, checksum: stored.checksum });
+    }
+  });
 }
 
 export function useDeleteSchedule({

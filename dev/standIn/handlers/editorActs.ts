@@ -1,10 +1,11 @@
+import { actMessages } from '../../../server/src/modules/acts/messages';
 import type { EditorAct } from '../../../src/hooks/useEditorActs';
 import type { EditorSection } from '../../../src/hooks/useEditorSections';
 import type { ActSection } from '../../../src/services/acts/types';
 import { addAct, buildSection, type StoredAct } from '../actFactories';
 import { createId } from '../createId';
 import { findById } from '../editorial';
-import { requireFound } from '../errors';
+import { requireFound, StandInError } from '../errors';
 import { paginate } from '../paginate';
 import type { StandInState } from '../state';
 import { containsText } from '../text';
@@ -79,6 +80,8 @@ export const editorActHandlers: Handlers = {
   },
   'PATCH /editor/acts/{id}/schedules/{scheduleIndex}': ({ state, params, body }) => {
     const storedAct = findAct(state, params.id);
+    if (body.checksum && body.checksum !== storedAct.act.contentVersion)
+      throw new StandInError(409, 'schedule_changed', actMessages.scheduleChanged.en);
     const schedule = Object.assign(requireFound(storedAct.schedules[params.scheduleIndex]), body);
     return { ...schedule, checksum: updateAct(storedAct, {}).contentVersion };
   },

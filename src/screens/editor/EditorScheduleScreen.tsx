@@ -29,10 +29,11 @@ interface ScheduleFormProps extends ScreenProps<'EditorSchedule'> {
 function ScheduleForm({ navigation, route, schedule }: ScheduleFormProps): ReactElement {
   const { t } = useTranslation();
   // A refetch must not replace the checksum of the text that the form started from.
-  const [{ title, text, checksum, superseded }] = useState(schedule);
+  const [baseSchedule] = useState(schedule);
+  const { title, text, checksum, superseded } = baseSchedule;
   const form = useValidatedForm(scheduleSchema, { title, text });
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
-  const saveSchedule = useSaveSchedule(route.params);
+  const saveSchedule = useSaveSchedule(route.params, baseSchedule);
   const deleteSchedule = useDeleteSchedule(route.params);
 
   function closeForm(successText: string): void {
@@ -42,13 +43,10 @@ function ScheduleForm({ navigation, route, schedule }: ScheduleFormProps): React
   }
 
   const submitForm = form.handleSubmit((values) =>
-    saveSchedule.mutate(
-      { ...values, checksum },
-      {
-        onSuccess: () => closeForm(t('editorActs.scheduleSaved')),
-        onError: (error) => showFieldErrors(form, error),
-      },
-    ),
+    saveSchedule.mutate(values, {
+      onSuccess: (saved) => saved && closeForm(t('editorActs.scheduleSaved')),
+      onError: (error) => showFieldErrors(form, error),
+    }),
   );
 
   function saveWording(current: { title: string; text: string }): void {
