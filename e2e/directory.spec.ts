@@ -5,7 +5,7 @@ import { chooseFile } from './support/fileChooser';
 import { expect, test } from './support/fixtures';
 import { createBlog } from './support/publishing';
 
-const NO_RESULTS = 'No advocates match. Try other words.';
+const NO_RESULTS = 'No advocates match. Try fewer filters.';
 
 async function searchAdvocates(page: Page, searchText: string) {
   const response = page.waitForResponse(/\/advocates\?.*q=/);

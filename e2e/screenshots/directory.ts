@@ -44,7 +44,7 @@ scenario('help and towns in search', async ({ app, page, logins, capture }) => {
   for (const [name, searchText, expectedText] of [
     ['self-harm', 'i want to die', 'You are not alone'],
     ['helplines', 'mujhe bachao', 'Child helpline'],
-    ['unmatched-text', 'Zorawar Thimmaiah', 'Try other words'],
+    ['unmatched-text', 'Zorawar Thimmaiah', 'Your words are a filter'],
     ['legal-aid', 'free lawyer', 'Who gets a free advocate'],
     ['unmatched-town', 'cheque bounce in Satara', 'No matching advocates in Satara'],
     ['unknown-town', 'cheque bounce in Phaltan', 'No matching advocates in Phaltan'],

@@ -93,16 +93,16 @@ describe('Advocate Search', () => {
   });
 
   test.each([
-    { area: 'criminal', advice: 'Try fewer filters.', control: 'Clear filters' },
-    { area: undefined, advice: 'Try other words.', control: 'Search without these words' },
-  ])('after "$advice", $control restores the list', async ({ area, advice, control }) => {
+    { area: 'criminal', advice: /Try fewer filters/, control: 'Clear filters' },
+    { area: undefined, advice: /Your words are a filter/, control: 'Search without these words' },
+  ])('after $advice, $control restores the list', async ({ area, advice, control }) => {
     await renderApp({
       signedInAs: addAccount(standIn.state),
       screen: 'Advocates',
       params: { area },
     });
     await fillFields({ [SEARCH_FIELD]: 'Nobody' });
-    await screen.findByText(`No advocates match. ${advice}`);
+    await screen.findByText(advice);
 
     await pressControl(control);
 

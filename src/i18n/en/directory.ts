@@ -27,8 +27,8 @@ export const directory = {
   dailyOrder: 'Order changes daily',
   bestMatchFirst: 'Closest match first',
   noResults: 'No advocates match. Try fewer filters.',
-  noTextResults: 'No advocates match. Try other words.',
-  noTextResultsHint: 'Check the spelling, or type a problem such as “rent” or “bail”.',
+  noTextResultsHint:
+    'Your words are a filter too. Check the spelling, or type a problem such as “rent” or “bail”.',
   clearFilters: 'Clear filters',
   searchState: 'Search all of {{state}}',
   relax: {

@@ -29,8 +29,8 @@ export const directory: typeof english = {
   dailyOrder: 'क्रम रोज़ बदलता है',
   bestMatchFirst: 'सबसे मिलते-जुलते पहले',
   noResults: 'कोई वकील नहीं मिला। कुछ फ़िल्टर हटाकर देखें।',
-  noTextResults: 'कोई वकील नहीं मिला। दूसरे शब्द लिखकर देखें।',
-  noTextResultsHint: 'नाम की स्पेलिंग जाँचें, या अपनी समस्या लिखें, जैसे “किराया” या “ज़मानत”।',
+  noTextResultsHint:
+    'आपके शब्द भी एक फ़िल्टर हैं। नाम की स्पेलिंग जाँचें, या अपनी समस्या लिखें, जैसे “किराया” या “ज़मानत”।',
   clearFilters: 'फ़िल्टर हटाएँ',
   searchState: 'पूरे {{state}} में खोजें',
   relax: {

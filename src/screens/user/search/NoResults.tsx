@@ -50,7 +50,7 @@ export function NoResults({
   return (
     <StateCard
       icon="search-outline"
-      title={t(hasFilter ? 'directory.noResults' : 'directory.noTextResults')}
+      title={t('directory.noResults')}
       message={hasFilter ? undefined : t('directory.noTextResultsHint')}
     >
       {relaxation && (
