@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { accounts } from '../../src/db/schema/accounts.js';
 import { createAccount } from '../support/accounts.js';
@@ -8,7 +10,7 @@ import { ServerProcess } from '../support/server-process.js';
 const app = await createTestApp();
 const WAIT_OPTIONS = { timeout: 30_000 };
 
-test('SIGTERM refuses new requests, finishes the one in progress and exits with 0', async () => {
+async function startServer() {
   const { databaseUrl, storageDirectory, smtpUrl } = app.config;
   const server = new ServerProcess({
     DATABASE_URL: databaseUrl,
@@ -17,6 +19,21 @@ test('SIGTERM refuses new requests, finishes the one in progress and exits with 
   });
   onTestFinished(async () => void (await server.stop('SIGKILL')));
   await server.start();
+  return server;
+}
+
+test('SIGTERM does not wait for a connection that has sent nothing', async () => {
+  const server = await startServer();
+  const { hostname, port } = new URL(server.url);
+  await once(connect(Number(port), hostname), 'connect');
+  // The server accepts connections in order, so it has accepted the first once it answers this.
+  await server.isHealthy();
+
+  expect(await server.stop('SIGTERM')).toBe(0);
+});
+
+test('SIGTERM refuses new requests, finishes the one in progress and exits with 0', async () => {
+  const server = await startServer();
   const { headers } = await createAccount(app);
 
   // The row lock keeps the request in progress until the transaction ends.
