@@ -44,7 +44,7 @@ export function maskMarkup(markdown: string): string {
     )
     .join('\n')
     .replace(INLINE_MARKUP, maskText)
-    .replace(/[*_]/g, ' ');
+    .replace(/[*_>]/g, ' ');
 }
 
 function getInlineText(token: Token): string {

@@ -7,7 +7,7 @@ import {
   type UnitName,
 } from '../../shared/find-citations.js';
 import { splitTitle } from '../acts/act-title.js';
-import { isConstitution, KNOWN_ACTS, suggestShortNames } from './known-acts.js';
+import { isConstitution, KNOWN_ACTS, suggestShortNames, type KnownAct } from './known-acts.js';
 
 /** An act is one of the caller's `actTitles`, or `OTHER_ACT` for any other act or document. */
 export interface ProseReference {
@@ -38,7 +38,7 @@ const NUMBER_SUFFIX = new RegExp(
 );
 
 /** A line that starts with a letter continues the paragraph; a list item or table row does not. */
-const PARAGRAPH = /.+(?:\n\p{L}.*)*/gu;
+const PARAGRAPH = /.+(?:\n *\p{L}.*)*/gu;
 const SENTENCE_END = /(?<![A-Z])[.?!]\s|।|$/;
 const MAX_CONTEXT_LENGTH = 300;
 
@@ -52,8 +52,14 @@ const EARLIER_MEMBERS = new RegExp(`(?:${LIST_MEMBER}${LIST_GAP})+$`, 'iu');
 const GAP_BEFORE_NAME = /^\s*(?:(?:of|in|under)\s+(?:the\s+)?)?$/i;
 const GAP_AFTER_NAME = /^(?:'s)?\s*(?:(?:की|का|के)\s+)?$/;
 /** The same wording without a known name: "section 5 of your lease", "किरायानामे की धारा 5". */
-const OWNER_AFTER = /^\s+of\s+(?!\s|(?:this|the)\s+Act\b)/i;
+const OWNER_AFTER = /^\s+of\s+(?!\s|(?:this|the)\s+Act\b(?! of \d))/i;
 const OWNER_BEFORE = /(?<!(?:इस|इसी) (?:कानून|अधिनियम))\s(?:की|का)\s+$/;
+/** An abbreviation that is not a known name: "section 3 MCOCA", "Cr.P.C. section 482", "भा.द.वि.". */
+const ABBREVIATION = String.raw`(?:[A-Z][a-z]?\.?){2,}|(?:[\p{L}\p{M}]{1,3}\.){3,}`;
+const ABBREVIATION_AFTER = new RegExp(String.raw`^\s+(?:${ABBREVIATION})`, 'u');
+const ABBREVIATION_BEFORE = new RegExp(String.raw`${WORD_START}(?:${ABBREVIATION})\s+$`, 'u');
+/** "The old section 302" is a section of an earlier act. */
+const FORMER_BEFORE = /(?:\b(?:old|earlier|former|formerly|erstwhile)|पुरानी)\s+$/i;
 
 /** The last word of any act's name. "The Act" and "इस अधिनियम" name none. */
 const STATUTE_WORD =
@@ -76,7 +82,7 @@ function createNameFinder(actTitles: string[]): (paragraph: string) => ActName[]
     .sort((first, second) => second.length - first.length)
     .map(escapePattern);
   const pattern = new RegExp(
-    String.raw`${WORD_START}(${alternatives.join('|')}|${STATUTE_WORD})(?:(?:,| of)?\s(\d{4}))?(?:${GLOSS})?${WORD_END}`,
+    String.raw`${WORD_START}(${alternatives.join('|')}|${STATUTE_WORD})(?:(?:,| of)?\s\(?(\d{4}))?(?:${GLOSS})?${WORD_END}`,
     'gu',
   );
 
@@ -102,7 +108,10 @@ function readStatedAct(paragraph: string, citation: Citation, names: ActName[]):
     .replace(LATER_MEMBERS, '');
   if (next && GAP_BEFORE_NAME.test(after)) return next.act;
   if (previous && GAP_AFTER_NAME.test(before)) return previous.act;
-  return OWNER_AFTER.test(after) || OWNER_BEFORE.test(before) ? OTHER_ACT : null;
+  const namesOtherAct =
+    [OWNER_AFTER, ABBREVIATION_AFTER].some((pattern) => pattern.test(after)) ||
+    [OWNER_BEFORE, ABBREVIATION_BEFORE, FORMER_BEFORE].some((pattern) => pattern.test(before));
+  return namesOtherAct ? OTHER_ACT : null;
 }
 
 function readReferences(paragraph: string, citation: Citation, names: ActName[]): ProseReference[] {
@@ -127,6 +136,18 @@ function readReferences(paragraph: string, citation: Citation, names: ActName[])
       nearbyActs,
     }))
     .filter(({ end }) => !NUMBER_SUFFIX.test(paragraph.slice(end)));
+}
+
+/** Whether `text` names the code that `actTitle` replaced or was replaced by. Ignores case and dots. */
+export function namesCounterpartCode(text: string, actTitle: string): boolean {
+  const formatTitle = ({ title, year }: KnownAct): string => `${title}, ${year}`;
+  const successor = KNOWN_ACTS.find((act) => formatTitle(act) === actTitle)?.repeal?.replacedBy;
+  const counterpart = KNOWN_ACTS.find(
+    (act) => act.repeal?.replacedBy === actTitle || formatTitle(act) === successor,
+  );
+  if (!counterpart) return false;
+  const names = [counterpart.title, ...counterpart.shortNames].join('|').replaceAll('.', '');
+  return new RegExp(`${WORD_START}(?:${names})${WORD_END}`, 'iu').test(text.replaceAll('.', ''));
 }
 
 /**
