@@ -3,6 +3,7 @@ import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { accounts } from '../../src/db/schema/accounts.js';
 import { auditEntries } from '../../src/db/schema/audit.js';
 import { encodeCursor } from '../../src/lib/pagination.js';
+import { MAX_MATCHED_ACCOUNT_COUNT } from '../../src/modules/audit/queries.js';
 import { recordAuditEntry } from '../../src/modules/audit/service.js';
 import { createAccount, createEditor } from '../support/accounts.js';
 import { createTestApp } from '../support/app.js';
@@ -115,6 +116,28 @@ test.each(['Deepa Kulkarni', 'Deepa Rao', 'mah/4512'])('%j finds a profile', asy
   await recordApproval();
 
   expect((await getAuditPage({ q })).items).toHaveLength(1);
+});
+
+test('a name that very many accounts share finds a profile', async () => {
+  await app.db.insert(accounts).values(
+    Array.from({ length: MAX_MATCHED_ACCOUNT_COUNT + 1 }, (_, index) => ({
+      email: `namesake-${index}@example.com`,
+      name: 'Anil Kulkarni',
+      passwordHash: '',
+      role: 'user' as const,
+    })),
+  );
+  await recordApproval();
+
+  expect((await getAuditPage({ q: 'Kulkarni' })).items).toHaveLength(1);
+});
+
+test("a reported account's name finds the report's entry", async () => {
+  const { url, advocate } = await createOpenReport(app, 'user');
+  await sendAs(app, advocate, 'PATCH /me', { name: 'Zubin Wadia' });
+  await sendAs(app, editor, `POST ${url}/resolve`, { status: 'upheld' });
+
+  expect(await listActions({ q: 'Zubin' })).toEqual(['report.resolve']);
 });
 
 test.each([

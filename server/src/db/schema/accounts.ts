@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { removeZeroWidthJoiners } from '../like.js';
 
 export const accountRole = pgEnum('account_role', ['user', 'advocate']);
 export const accountLanguage = pgEnum('account_language', ['en', 'hi']);
@@ -22,6 +23,10 @@ export const accounts = pgTable(
     createdAt: timestamp('created_at', { withTimezone: true, precision: 3 }).notNull().defaultNow(),
   },
   (table) => [
+    index('accounts_name_index').using(
+      'gin',
+      sql`${removeZeroWidthJoiners(table.name)} gin_trgm_ops`,
+    ),
     index('accounts_suspended_index')
       .on(table.createdAt, table.id)
       .where(sql`${table.suspended}`),

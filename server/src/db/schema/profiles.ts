@@ -17,6 +17,7 @@ import type { SpokenLanguageId } from '../../modules/reference-data/languages.js
 import type { PracticeAreaId } from '../../modules/reference-data/practice-areas.js';
 import type { StateId } from '../../modules/reference-data/states.js';
 import { tsvector } from '../columns.js';
+import { removeZeroWidthJoiners } from '../like.js';
 import { accounts } from './accounts.js';
 
 export const PROFILE_STATUSES = ['draft', 'pending', 'verified', 'rejected'] as const;
@@ -98,6 +99,11 @@ export const advocateProfiles = pgTable(
       .where(sql`${table.visible}`),
     index('advocate_profiles_queue_index').on(table.status, table.submittedAt, table.accountId),
     index('advocate_profiles_name_index').using('gin', table.displayName.op('gin_trgm_ops')),
+    index('advocate_profiles_identity_index').using(
+      'gin',
+      sql`${removeZeroWidthJoiners(table.displayName)} gin_trgm_ops`,
+      sql`${removeZeroWidthJoiners(table.enrolmentNo)} gin_trgm_ops`,
+    ),
   ],
 );
 

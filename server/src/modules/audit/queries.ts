@@ -1,7 +1,7 @@
-import { and, eq, getTableColumns, isNull, or, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, getTableColumns, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { alias, unionAll } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/client.js';
-import { buildWordPatterns, matchWordPatterns } from '../../db/like.js';
+import { matchWord } from '../../db/like.js';
 import { accounts } from '../../db/schema/accounts.js';
 import { auditEntries } from '../../db/schema/audit.js';
 import { advocateProfiles } from '../../db/schema/profiles.js';
@@ -15,6 +15,8 @@ import { loadCatalog } from '../acts/load-catalog.js';
 import { excludeOwnRequests, reportedAccountId } from '../reports/conditions.js';
 import type { AuditEntry, AuditQuery } from './schemas.js';
 
+export const MAX_MATCHED_ACCOUNT_COUNT = 1000;
+
 const keyset = createKeyset(auditEntries.createdAt, auditEntries.id);
 const editors = alias(accounts, 'editors');
 const targets = alias(accounts, 'targets');
@@ -22,27 +24,54 @@ const targets = alias(accounts, 'targets');
 const entryKind = sql`split_part(${auditEntries.action}, '.', 1)`;
 const targetReportId = sql`case when ${entryKind} = 'report' then ${auditEntries.targetId}::uuid end`;
 const targetAccountId = sql`
-  case when ${entryKind} in ('profile', 'account', 'editor') then ${auditEntries.targetId}::uuid
-  else ${reportedAccountId} end`;
+  case when ${entryKind} in ('profile', 'account', 'editor') then ${auditEntries.targetId}::uuid end`;
 const profileName = sql`case when ${entryKind} = 'profile' then nullif(${advocateProfiles.displayName}, '') end`;
 const targetTitle = sql<string | null>`
   coalesce(${auditEntries.targetTitle}, ${profileName}, ${targets.name})`;
-const searchedText = sql`
-  concat_ws(' ', ${auditEntries.targetTitle}, ${targets.name}, ${editors.name},
+const personNames = sql`
+  concat_ws(' ', ${targets.name}, ${editors.name},
     ${advocateProfiles.displayName}, ${advocateProfiles.enrolmentNo})`;
 
-function matchWords(text: string): SQL {
-  return matchWordPatterns(searchedText, sql.param(buildWordPatterns(text)));
+function matchTitle(word: string): SQL {
+  return matchWord(auditEntries.targetTitle, word);
+}
+
+/**
+ * Equivalent to `matchWord(personNames, word)`. A rare word makes the search read the whole log,
+ * so its accounts are found first, which saves looking up the names of every entry.
+ */
+async function matchAccounts(db: Database, word: string): Promise<SQL | undefined> {
+  const { accountId, displayName, enrolmentNo } = advocateProfiles;
+  const rows = await unionAll(
+    db.select({ id: accounts.id }).from(accounts).where(matchWord(accounts.name, word)),
+    db
+      .select({ id: accountId })
+      .from(advocateProfiles)
+      .where(or(matchWord(displayName, word), matchWord(enrolmentNo, word))),
+  ).limit(MAX_MATCHED_ACCOUNT_COUNT + 1);
+  if (rows.length > MAX_MATCHED_ACCOUNT_COUNT) return matchWord(personNames, word);
+  const ids = rows.map(({ id }) => id);
+  return or(
+    inArray(auditEntries.editorId, ids),
+    inArray(targetAccountId, ids),
+    // The redundant `entryKind` test lets the planner drop the other entries before any join.
+    and(eq(entryKind, 'report'), inArray(reportedAccountId, ids)),
+  );
 }
 
 /** A word that is an act's short name, such as "BNS", also matches that act's title. */
 async function buildSearchCondition(db: Database, searchText: string): Promise<SQL | undefined> {
   const catalog = await loadCatalog(db);
-  const conditions = splitSearchWords(searchText).map((word) => {
+  const wordsByLength = splitSearchWords(searchText).sort((a, b) => b.length - a.length);
+  const conditions = wordsByLength.map(async (word, index) => {
     const act = catalog.findByName(word);
-    return or(matchWords(word), act && matchWords(splitTitle(act.title).name));
+    return or(
+      index === 0 ? await matchAccounts(db, word) : matchWord(personNames, word),
+      matchTitle(word),
+      act && and(...splitSearchWords(splitTitle(act.title).name).map(matchTitle)),
+    );
   });
-  return and(...conditions);
+  return and(...(await Promise.all(conditions)));
 }
 
 /**
@@ -61,7 +90,7 @@ export async function listAuditEntries(
     .leftJoin(editors, eq(editors.id, auditEntries.editorId))
     .leftJoin(reports, eq(reports.id, targetReportId))
     .leftJoin(contactRequests, eq(contactRequests.id, reports.requestId))
-    .leftJoin(targets, eq(targets.id, targetAccountId))
+    .leftJoin(targets, eq(targets.id, sql`coalesce(${targetAccountId}, ${reportedAccountId})`))
     .leftJoin(advocateProfiles, eq(advocateProfiles.accountId, targets.id))
     .where(
       and(

@@ -1,0 +1,2 @@
+CREATE INDEX "accounts_name_index" ON "accounts" USING gin (translate("name", U&'\200C\200D', '') gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "advocate_profiles_identity_index" ON "advocate_profiles" USING gin (translate("display_name", U&'\200C\200D', '') gin_trgm_ops,translate("enrolment_no", U&'\200C\200D', '') gin_trgm_ops);
