@@ -54,7 +54,7 @@ export const openApiPlugin = fastifyPlugin(async (fastify) => {
   await fastify.register(fastifySwagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Pairvi API', version: '1.1.0' },
+      info: { title: 'Pairvi API', version: '1.2.0' },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
     refResolver: { buildLocalReference: (schema) => schema.$id as string },
