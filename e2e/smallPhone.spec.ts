@@ -1,8 +1,10 @@
 import type { Locator } from '@playwright/test';
+import { hi } from '../src/i18n/hi';
 import { publishAct } from './support/acts';
 import { expect, test } from './support/fixtures';
 import { emulateFontScale } from './support/fontScale';
 import { SMALL_PHONE } from './support/phones';
+import { createBlog } from './support/publishing';
 import { createRequest } from './support/requests';
 
 function countLines(text: Locator): Promise<number> {
@@ -45,6 +47,33 @@ test("a cited sub-section opens in view, below its act's repeal", async ({ api, 
   await expect(page.getByText('Repealed on 1 Jul 2024')).toBeInViewport();
 });
 
+test("a cited sub-section does not scroll its section's notice away", async ({
+  api,
+  app,
+  page,
+}) => {
+  const { id, sections } = await publishAct(api, 'Sample Ferries Act');
+  const sectionId = sections[0].id;
+  await api.call('PATCH /editor/acts/{id}/sections/{sectionId}', {
+    as: await api.getEditor(),
+    params: { id, sectionId },
+    body: {
+      text: '(1) A fare is payable for each crossing, before the passenger boards the ferry.\n(2) A child pays no fare.',
+      notice: { kind: 'struck_down', text: 'A court has held this section void. '.repeat(12) },
+    },
+  });
+
+  await app.open({
+    signedInAs: await api.createAccount(),
+    screen: 'SectionReader',
+    params: { actId: id, sectionId, paragraphIndex: 1 },
+  });
+
+  await expect(page.getByText('(2) A child pays no fare.')).toBeAttached();
+  await expect(page.getByRole('heading', { name: 'Licence' })).not.toBeInViewport();
+  await expect(page.getByText('Struck down')).toBeInViewport();
+});
+
 test('Create account is in view only with the consent notice', async ({ app, page }) => {
   await app.open({ screen: 'Register' });
   const button = page.getByRole('button', { name: 'Create account' });
@@ -83,9 +112,10 @@ test.describe('with text at 200%', () => {
   for (const [screen, word] of [
     ['HelpNow', 'Emergency'],
     ['Account', 'Bookmarks'],
+    ['Account', 'Meenakshi'],
   ] as const) {
     test(`${screen} keeps "${word}" on one line`, async ({ api, app, page }) => {
-      await app.open({ signedInAs: await api.createAccount(), screen });
+      await app.open({ signedInAs: await api.createAccount({ name: 'Meenakshi' }), screen });
       const title = page.getByText(word, { exact: true });
       await expect(title).toBeVisible();
 
@@ -94,6 +124,24 @@ test.describe('with text at 200%', () => {
       expect(await countLines(title)).toBe(1);
     });
   }
+
+  test("a snackbar's action is on one line", async ({ api, app, page }) => {
+    const { id: blogId } = await createBlog(api, {});
+    await app.open({
+      signedInAs: await api.createAccount(),
+      screen: 'BlogReader',
+      params: { blogId },
+      language: 'hi',
+    });
+    await page.getByRole('button', { name: hi.bookmarks.add }).click();
+    await page.getByRole('button', { name: hi.blogs.savedOnPhone }).click();
+    const action = page.getByText(hi.common.undo);
+    await expect(action).toBeVisible();
+
+    await emulateFontScale(page, 2);
+
+    expect(await countLines(action)).toBe(1);
+  });
 
   test('the discard dialog shows its whole message', async ({ app, page }) => {
     await app.open({ screen: 'Register' });

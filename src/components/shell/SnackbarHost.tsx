@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { DARK_THEME, RADII, SPACING } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useBottomInset } from '../../hooks/useInsets';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { dismissSnackbar, useFeedbackStore } from '../../stores/feedbackStore';
@@ -22,6 +23,7 @@ const KIND_ICONS = {
 
 export function SnackbarHost(): ReactElement | null {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const snackbar = useFeedbackStore((feedback) => feedback.snackbar);
   const footerHeight = useFeedbackStore((feedback) => feedback.footerHeight);
   const bottom = Math.max(useBottomInset() + BOTTOM_OFFSET, footerHeight + SPACING.sm);
@@ -47,14 +49,20 @@ export function SnackbarHost(): ReactElement | null {
   return (
     <Row
       role="status"
-      style={[styles.snackbar, { bottom, pointerEvents: action ? 'auto' : 'none' }]}
+      style={[
+        styles.snackbar,
+        hasLargeText && styles.stacked,
+        { bottom, pointerEvents: action ? 'auto' : 'none' },
+      ]}
     >
-      <Icon {...KIND_ICONS[kind]} />
-      <AppText color="onHeader" style={styles.text}>
-        {text}
-      </AppText>
+      <Row fill={!hasLargeText}>
+        <Icon {...KIND_ICONS[kind]} />
+        <AppText color="onHeader" style={styles.text}>
+          {text}
+        </AppText>
+      </Row>
       {action && (
-        <Touchable label={action.label} onPress={runAction} style={styles.action}>
+        <Touchable label={action.label} onPress={runAction} style={!hasLargeText && styles.action}>
           <AppText variant="label" color="snackbarAction" isCentered>
             {action.label}
           </AppText>
@@ -75,6 +83,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.snackbar,
     boxShadow: shadows.floating,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   text: { flex: 1, paddingVertical: SPACING.md },
   action: { maxWidth: '45%' },
 }));

@@ -3,8 +3,6 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActPills } from '../../components/acts/ActPills';
-import { RepealBanner } from '../../components/acts/RepealBanner';
-import { WithdrawnActNotice } from '../../components/acts/WithdrawnActNotice';
 import { PlaceholderScreen } from '../../components/layout/PlaceholderScreen';
 import { AppText } from '../../components/ui/AppText';
 import { Column } from '../../components/ui/Stack';
@@ -22,6 +20,7 @@ import { ActPlaceholder } from './acts/ActPlaceholder';
 import { MissingText } from './acts/MissingText';
 import { AmendmentNotes } from './acts/NoteList';
 import { ReaderFrame } from './acts/ReaderFrame';
+import { ReaderNotices } from './acts/ReaderNotices';
 import { ReaderPager } from './acts/ReaderPager';
 import { useReaderNavigation } from './acts/useReaderNavigation';
 
@@ -63,16 +62,6 @@ function ScheduleReader({
     void recordReadingPosition({ actId, actTitle, fraction, ...location });
   }, [isFocused, actId, actTitle, fraction, scheduleIndex, title, paragraphIndex]);
 
-  const heading = (
-    <Column gap="md">
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
-      <ActPills act={act} />
-      <WithdrawnActNotice actId={act.id} />
-      <RepealBanner act={act} />
-    </Column>
-  );
   return (
     <ReaderFrame
       act={act}
@@ -83,7 +72,15 @@ function ScheduleReader({
       fraction={fraction}
       targetIndex={paragraphIndex}
       paragraphs={paragraphs}
-      heading={heading}
+      renderHeading={(noticesRef) => (
+        <Column gap="md">
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <ActPills act={act} />
+          <ReaderNotices ref={noticesRef} act={act} />
+        </Column>
+      )}
       appendix={<AmendmentNotes notes={amendmentNotes} />}
       footer={
         <ReaderPager

@@ -57,9 +57,14 @@ function SectionReader({ outline, section, navigation, route }: SectionReaderPro
         ?.split(', ')
         .map((part) => findCitedParagraph(section.text, part))}
       paragraphs={listSectionParagraphs(section)}
-      heading={
-        <SectionHeading act={act} chapter={findChapter(outline, sectionIndex)} section={section} />
-      }
+      renderHeading={(noticesRef) => (
+        <SectionHeading
+          act={act}
+          chapter={findChapter(outline, sectionIndex)}
+          section={section}
+          noticesRef={noticesRef}
+        />
+      )}
       appendix={<SectionAppendix act={act} section={section} link={link} />}
       action={
         <BookmarkButton

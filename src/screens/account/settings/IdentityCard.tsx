@@ -7,6 +7,7 @@ import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Pill } from '../../../components/ui/Pill';
 import { Column, Row } from '../../../components/ui/Stack';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useOwnProfile } from '../../../hooks/useOwnProfile';
 import type { Account } from '../../../stores/sessionStore';
 import { ChangeEmailSheet } from './ChangeEmailSheet';
@@ -15,13 +16,14 @@ import { EditNameSheet } from './EditNameSheet';
 export function IdentityCard({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation();
   const profile = useOwnProfile().data;
+  const hasLargeText = useHasLargeText();
   const [editedField, setEditedField] = useState<'name' | 'email'>();
   const closeSheet = (): void => setEditedField(undefined);
 
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={account.name} photoUrl={profile?.thumbnailUrl} />
+        {!hasLargeText && <Avatar name={account.name} photoUrl={profile?.thumbnailUrl} />}
         <Column fill gap="xs">
           <Column>
             <AppText variant="heading">{account.name}</AppText>

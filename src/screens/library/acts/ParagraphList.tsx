@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,7 +26,7 @@ export interface ParagraphListProps {
   targetIndex?: number | null;
   /** Further paragraphs to mark. */
   markedIndexes?: (number | null)[];
-  heading: ReactElement;
+  renderHeading: (noticesRef: Ref<View>) => ReactElement;
   appendix: ReactElement;
   /** The deep link to the text. */
   link: string;
@@ -37,7 +37,7 @@ export function ParagraphList({
   paragraphs,
   targetIndex,
   markedIndexes = [],
-  heading,
+  renderHeading,
   appendix,
   link,
   getQuotation,
@@ -45,7 +45,7 @@ export function ParagraphList({
   const { t } = useTranslation();
   const [expandedIndex, setExpandedIndex] = useState<number>();
   const [quotation, setQuotation] = useState<Quotation | null>(null);
-  const { listRef, targetProps } = useTargetScroll<Paragraph>();
+  const { listRef, noticesRef, targetProps } = useTargetScroll<Paragraph>();
   const layout = useIsCompactLayout() ? 'compact' : 'regular';
   const startIndex = expandedIndex ?? getInitialStartIndex(paragraphs, targetIndex ?? 0, layout);
   const earlierIndex = getEarlierStartIndex(paragraphs, startIndex);
@@ -92,7 +92,7 @@ export function ParagraphList({
         renderItem={({ item, index }) => renderParagraph(item, startIndex + index)}
         ListHeaderComponent={
           <Column gap="md">
-            {heading}
+            {renderHeading(noticesRef)}
             {ruleOpening.map((paragraph, index) =>
               renderParagraph(paragraph, earlierIndex + index),
             )}

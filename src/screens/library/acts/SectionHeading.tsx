@@ -1,10 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 
 import { ActPills } from '../../../components/acts/ActPills';
-import { RepealBanner } from '../../../components/acts/RepealBanner';
-import { SectionNotice } from '../../../components/acts/SectionNotice';
-import { WithdrawnActNotice } from '../../../components/acts/WithdrawnActNotice';
 import { AppText } from '../../../components/ui/AppText';
 import { Column, Row } from '../../../components/ui/Stack';
 import type { Act, ActSection } from '../../../services/acts/types';
@@ -12,14 +10,21 @@ import type { Chapter } from '../../../utils/actContents';
 import { CorrectSectionButton } from '../../editor/acts/CorrectSectionButton';
 import { ClassificationList } from './ClassificationList';
 import { CounterpartList } from './CounterpartList';
+import { ReaderNotices } from './ReaderNotices';
 
 interface SectionHeadingProps {
   act: Act;
   chapter: Chapter | undefined;
   section: ActSection;
+  noticesRef: Ref<View>;
 }
 
-export function SectionHeading({ act, chapter, section }: SectionHeadingProps): ReactElement {
+export function SectionHeading({
+  act,
+  chapter,
+  section,
+  noticesRef,
+}: SectionHeadingProps): ReactElement {
   const { t } = useTranslation();
   const context = [chapter?.label, chapter?.title, section.subheading].filter(Boolean).join(' · ');
   return (
@@ -41,9 +46,7 @@ export function SectionHeading({ act, chapter, section }: SectionHeadingProps): 
         <CorrectSectionButton actId={act.id} sectionId={section.id} unitName={act.unitName} />
       </Row>
       <ActPills act={act} section={section} />
-      <SectionNotice notice={section.notice} />
-      <WithdrawnActNotice actId={act.id} />
-      <RepealBanner act={act} />
+      <ReaderNotices ref={noticesRef} act={act} notice={section.notice} />
       {/* A reader of a repealed section needs today's law before the old text. */}
       <CounterpartList section={section} direction="new" />
       <ClassificationList classifications={section.classifications} />
