@@ -17,8 +17,8 @@ export interface Download {
   downloadedAt: string;
   /** The form as it was when downloaded, for listing it offline and noticing a newer file. */
   form: LegalForm;
-  /** True if an editor has unpublished or deleted the form. */
-  isWithdrawn?: boolean;
+  /** The time of the last check, if it found that an editor has unpublished or deleted the form. */
+  withdrawalCheckedAt?: string;
 }
 
 export type Transfer =
@@ -123,7 +123,7 @@ export async function verifyDownload(formId: string): Promise<Download | undefin
   return undefined;
 }
 
-/** Asks the server which of the downloaded forms are still published, and stores `isWithdrawn`. */
+/** Asks the server which of the downloaded forms are still published, and marks the others. */
 export async function markWithdrawnDownloads(): Promise<void> {
   await waitForHydration(useFormDownloadStore);
   const uncheckedIds = useFormDownloadStore.getState().downloads.map(({ formId }) => formId);
@@ -133,11 +133,12 @@ export async function markWithdrawnDownloads(): Promise<void> {
       query: { ids: ids.join(','), limit: ids.length },
     });
     await useFormDownloadStore.setState(({ downloads }) => ({
-      downloads: downloads.map((download) =>
-        ids.includes(download.formId)
-          ? { ...download, isWithdrawn: !items.some(({ id }) => id === download.formId) }
-          : download,
-      ),
+      downloads: downloads.map((download) => {
+        if (!ids.includes(download.formId)) return download;
+        const isPublished = items.some(({ id }) => id === download.formId);
+        const withdrawalCheckedAt = isPublished ? undefined : new Date().toISOString();
+        return { ...download, withdrawalCheckedAt };
+      }),
     }));
   }
 }

@@ -1,9 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addAccount } from '../../dev/standIn/factories';
-import { addForm } from '../../dev/standIn/publishingFactories';
+import { addBlog, addForm } from '../../dev/standIn/publishingFactories';
 import type { DownloadOptions } from '../../src/services/device/types';
 import { ACCOUNT_DIRECTORY } from '../../src/stores/persistence';
+import { saveBlog } from '../../src/stores/savedBlogStore';
 import { formatFileSize } from '../../src/utils/formatFileSize';
 import type { EditorForm } from '../../src/validation/publishing';
 import { expectAccessibleControls } from '../support/accessibility';
@@ -191,6 +192,20 @@ describe('a downloaded form that an editor has unpublished', () => {
     await waitFor(() => expect(screen.queryByText('Vakalatnama')).not.toBeOnTheScreen());
 
     await setSwitches({ offline: true });
+
+    expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+  });
+
+  test('is marked in an article that lists a version newer than the download', async () => {
+    const updatedAt = new Date(Date.parse(form.updatedAt) + 1).toISOString();
+    const blog = addBlog(standIn.state, { forms: [{ ...form, updatedAt, published: true }] });
+    await act(() => saveBlog(blog));
+    await returnToForeground();
+    await waitFor(() => expect(screen.queryByText('Vakalatnama')).not.toBeOnTheScreen());
+    await setSwitches({ offline: true });
+    screen.unmount();
+
+    await renderApp({ screen: 'BlogReader', params: { blogId: blog.id } });
 
     expect(await screen.findByText(WARNING)).toBeOnTheScreen();
   });

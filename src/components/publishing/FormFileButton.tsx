@@ -63,8 +63,8 @@ export const FormFileButton = memo(function FormFileButton({
   // A saved article can list an older file than the downloaded one.
   const isCurrent =
     savedForm && (savedForm.fileId === form.fileId || savedForm.updatedAt >= form.updatedAt);
-  // A `form` that is newer than the download may have been published again since the last check.
-  const isWithdrawn = download?.isWithdrawn && download.form.updatedAt >= form.updatedAt;
+  // A `form` that is newer than the last check has been published again.
+  const isWithdrawn = (download?.withdrawalCheckedAt ?? '') >= form.updatedAt;
 
   return (
     <Column gap="xs" style={styles.column}>

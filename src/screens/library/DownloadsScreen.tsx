@@ -30,7 +30,8 @@ function DownloadRow({ formId }: { formId: string }): ReactElement | null {
   const { t } = useTranslation();
   const download = useDownload(formId);
   if (!download) return null;
-  const { form, downloadedAt, isWithdrawn } = download;
+  const { form, downloadedAt } = download;
+  const isWithdrawn = download.withdrawalCheckedAt !== undefined;
   return (
     <View style={isWithdrawn && styles.withdrawnRow}>
       <RemovableRow
