@@ -45,7 +45,7 @@ export async function saveBlog(
 ): Promise<void> {
   const { files } = getServices();
   const isSameSession = createSessionCheck();
-  const { bodyMarkdown, sectionLinks, forms, ...summary } = blog;
+  const { bodyMarkdown, sectionLinks, sectionMentions, forms, ...summary } = blog;
   const localPath = `${ACCOUNT_DIRECTORY}/blogs/${randomUUID()}.json`;
   await waitForHydration(useSavedBlogStore);
   try {

@@ -5,6 +5,7 @@ import { addAccount, addAdvocate } from '../../dev/standIn/factories';
 import { addBlog, addForm } from '../../dev/standIn/publishingFactories';
 import { queryClient } from '../../src/services/api/queryClient';
 import { setLanguage } from '../../src/stores/preferenceStore';
+import { findSavedBlog } from '../../src/stores/savedBlogStore';
 import type { EditorBlog } from '../../src/validation/publishing';
 import { expectAccessibleControls } from '../support/accessibility';
 import { failRoute, renderApp, services, setSwitches, standIn } from '../support/renderApp';
@@ -153,6 +154,12 @@ describe('reader', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  test("bold text in a heading inherits the heading's maximum font scale", async () => {
+    await openReader({ bodyMarkdown: '## Reply **within** a month' });
+
+    expect(screen.getByText('within').props.maxFontSizeMultiplier).toBeUndefined();
+  });
+
   test('an unreviewed article says so and offers its forms', async () => {
     await openReader({ awaitingReview: true, forms: [addForm(standIn.state)] });
 
@@ -203,6 +210,15 @@ describe('reader', () => {
     await pressControl('section 1', 'link');
 
     expect(await screen.findByText('The landlord repairs the roof.')).toBeOnTheScreen();
+  });
+
+  test("a saved copy's mentions are not stored in the index", async () => {
+    const { id: blogId } = await openReaderWithSection();
+
+    await pressControl('Save for offline');
+
+    await screen.findByText('Saved on this phone');
+    expect(findSavedBlog(blogId)?.summary).not.toHaveProperty('sectionMentions');
   });
 
   test('a linked section opens in the statute reader', async () => {

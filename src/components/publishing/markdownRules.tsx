@@ -78,6 +78,8 @@ function renderStrong(node: ASTNode, children: ReactNode[], parents: ASTNode[]):
     <AppText
       key={node.key}
       variant="heading"
+      // Inherits the enclosing text's limit, so both scale alike.
+      maxFontSizeMultiplier={undefined}
       color={hasParents(parents, 'link') ? 'primary' : 'text'}
       style={[{ lineHeight }, variant !== 'reading' && { fontSize }]}
     >
