@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import {
   AccessibilityInfo,
   DeviceEventEmitter,
+  Keyboard,
   ScrollView,
   TextInput,
   View,
@@ -99,6 +100,16 @@ describe('a focused field', () => {
 
     expect(scrollTo.mock.calls).toEqual([[{ y: 188, animated: true }]]);
   });
+});
+
+test('Create account closes the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderApp({ screen: 'Register' });
+  dismissKeyboard.mockClear();
+
+  await pressControl('Create account');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('the tab bar hides and returns as the keyboard starts to move', async () => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { EmailSuggestion } from '../../components/EmailSuggestion';
 import { GradientHeader } from '../../components/layout/GradientHeader';
@@ -34,9 +35,13 @@ export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactElement
   const register = useRegister();
   useDiscardGuard(form.formState.isDirty);
 
-  const submitForm = form.handleSubmit((values) =>
-    register.mutate(values, { onError: (error) => showFieldErrors(form, error) }),
-  );
+  function submitForm(): Promise<void> {
+    // An invalid field above the viewport scrolls into view only if it gains focus anew.
+    Keyboard.dismiss();
+    return form.handleSubmit((values) =>
+      register.mutate(values, { onError: (error) => showFieldErrors(form, error) }),
+    )();
+  }
 
   return (
     <Screen>
