@@ -59,6 +59,7 @@ describe('suggestPracticeAreas', () => {
     ['he is blackmailing me with my photos', 'cyber'],
     ['my son threw me out I am 70', 'family'],
     ['my son threw me out', 'family'],
+    ['son and daughter in law threw me out', 'family'],
     ['75 years old and my children do not look after me', 'family'],
     ['bete ne nikal diya meri umar 70 hai', 'family'],
     ['बेटे ने मुझे निकाल दिया मैं ७० साल का हूँ', 'family'],
@@ -66,6 +67,13 @@ describe('suggestPracticeAreas', () => {
     ['landlord threw me out I am 70', 'rent-tenancy'],
     ['mere bete ko naukri se nikal diya', 'labour-employment'],
     ['bahu ko ghar se nikal diya', 'domestic-violence'],
+    ['husband threw me out with my son', 'domestic-violence'],
+    ['my husband threatens to throw me out with my daughter', 'domestic-violence'],
+    ['my elderly mother in law threw me out with my son', 'domestic-violence'],
+    ['pati ne mujhe aur mere bete ko ghar se nikal diya', 'domestic-violence'],
+    ['मुझे बेटे के साथ घर से निकाल दिया', 'domestic-violence'],
+    ['hospital did not care for my mother', 'medical-negligence'],
+    ['60 year old building maintenance dispute', 'property'],
   ])('reads "%s" as %s', (query, expectedArea) => {
     expect(suggestPracticeAreas(query)[0]).toBe(expectedArea);
   });

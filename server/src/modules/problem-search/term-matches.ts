@@ -13,9 +13,10 @@ const AMOUNT = /₹|\b\d[\d,.]{0,12}([05]00|k|l|lacs?|lakhs?|cr)\b/gi;
 const SIXTY_TO_NINETY_NINE = String.raw`(?<!\p{N})(?:[6-9]\d|[६-९][०-९])(?!\p{N})`;
 const WORD_BEFORE_AGE = String.raw`(?:\b(?:am|i['’]?m|aged?|umar|umr)|उम्र|उमर) (?:is )?`;
 const WORD_AFTER_AGE = String.raw`[ -]?(?:(?:years?|yrs?)[ -]old|(?:saa?l|साल|वर्ष) (?:k[aei]\b|का|की|के)|वर्षीय)`;
+const WORD_AFTER_OTHER_NUMBER = String.raw`[ -]?(?:%|per ?cent|\w+[ -]old (?:building|flat|house))`;
 /** "I am 70", "umar 70", "70 years old", "७० साल की". */
 const OLD_AGE = new RegExp(
-  `(?<=${WORD_BEFORE_AGE})${SIXTY_TO_NINETY_NINE}|${SIXTY_TO_NINETY_NINE}(?=${WORD_AFTER_AGE})`,
+  `(?:(?<=${WORD_BEFORE_AGE})${SIXTY_TO_NINETY_NINE}|${SIXTY_TO_NINETY_NINE}(?=${WORD_AFTER_AGE}))(?!${WORD_AFTER_OTHER_NUMBER})`,
   'giu',
 );
 

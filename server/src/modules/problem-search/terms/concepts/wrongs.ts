@@ -139,10 +139,10 @@ export const EXPULSION = `
   घर से भगा, घुसने नहीं, निकाल, बाहर कर, बेघर, बेदखल, भगा, रहने नहीं`;
 
 export const NEGLECT = `
-  abandoned, dekhbhal, dhyan nahi, khana nahi, kharcha, khayal nahi, maintenance, nahi rakh,
-  neglect, no money, not care, not give me food, not giving food, not look after,
-  not looking after, not maintaining, not supporting, not taking care, old age home, seva nahi,
-  खयाल नहीं, खर्चा, खाना नहीं, ख्याल नहीं, देखभाल, ध्यान नहीं, नहीं रख, वृद्धाश्रम, सेवा नहीं`;
+  abandoned, dekhbhal, khana nahi, kharcha, khayal nahi, maintenance, nahi rakh, neglect, no money,
+  not give me food, not giving food, not look after, not looking after, not maintaining,
+  not supporting, not taking care, old age home, seva nahi, खयाल नहीं, खर्चा, खाना नहीं, ख्याल नहीं,
+  देखभाल, नहीं रख, वृद्धाश्रम, सेवा नहीं`;
 
 export const OCCUPATION = `
   captured, claiming ownership, daba, dabang, dakhal, encroach, fenced, forcibly, gher, grab,

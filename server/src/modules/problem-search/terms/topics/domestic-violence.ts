@@ -1,5 +1,13 @@
 import { COLLISION, DEMAND, MARRIAGE } from '../concepts/actions.js';
-import { ELDER, HUSBAND, IN_LAWS, RELATIVE, SPOUSE_OR_IN_LAWS, WIFE } from '../concepts/people.js';
+import {
+  CHILD,
+  ELDER,
+  HUSBAND,
+  IN_LAWS,
+  RELATIVE,
+  SPOUSE_OR_IN_LAWS,
+  WIFE,
+} from '../concepts/people.js';
 import { BODY_PART, JEWELLERY, MONEY, PAY, VEHICLE, WEAPON } from '../concepts/things.js';
 import {
   BEATING,
@@ -56,6 +64,11 @@ export const DOMESTIC_VIOLENCE_TERMS: WeightedTerms = {
       `
         ${EXPULSION}, band rakh, bhukha, confined, isolate, kaid, khana nahi, locked, no food,
         not allowed, not giving food, send me home, starve, कैद, खाना नहीं, बंद कर, बंद रख, भूखा`,
+    ],
+    [
+      `${HUSBAND}, saas, sasur, ससुर, सास`,
+      CHILD,
+      `ghar se nikal, kicked me out, kicked out, throw me out, throw out, throw us out, घर से निकाल`,
     ],
     [`${HUSBAND}, ${IN_LAWS}`, `${INTOXICATION}, ${THREAT}, jaan se marne, जान से मारने`],
     [

@@ -125,7 +125,10 @@ export const FAMILY_TERMS: WeightedTerms = {
     single mother, temper, together, unmarried, wedding, अनबन, अलग, उम्र, औरत, गर्भवती, घर छोड़,
     घरवाले, छोड़, झगड़ा, पंडित, परिवार, प्यार, प्रेम, बुढ़ापा, भत्ता, भाभी, महीना, रहना, लड़ाई,
     साथ, हर महीने`,
-  contrary: `banquet, caterer, hall, photographer, tent wale, venue, टेंट वाले, फोटोग्राफर, हॉल`,
+  // In "he threw me out with my son", the child has not evicted a parent.
+  contrary: `
+    banquet, caterer, hall, photographer, tent wale, venue, टेंट वाले, फोटोग्राफर, हॉल,
+    bete sath ghar se nikal, me out with, us out with, बेटे साथ घर से निकाल`,
   situations: [
     [SPOUSE, SEPARATION],
     [
@@ -200,10 +203,7 @@ export const FAMILY_TERMS: WeightedTerms = {
         abandoned me, abandoned us, kicked me out, neglects me, neglects us, not look after me,
         not look after us, throw me out, throw us out`,
     ],
-    [
-      `beta, bete, बेटा`,
-      `ghar se bahar, ghar se bhaga, ghar se nikal, घर से निकाल, घर से बाहर, घर से भगा`,
-    ],
+    [`beta, bete, बेटा`, `ghar se nikal, घर से निकाल`],
     [
       `alag, court, ex, ex parte, order, separated, she, अलग, कोर्ट`,
       `every month, kharcha, maintenance, monthly amount, monthly money, per month, खर्चा`,
