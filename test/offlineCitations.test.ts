@@ -167,6 +167,8 @@ test.each([
   ['39/2 breach', ['rule 2']],
   ['1/39 cpc', ['CPC 1', 'CPC 39']],
   ['39/1 NI Act', []],
+  ['plot 39/2 breach', []],
+  ['order 39 rule 2 1 cpc', ['rule 2']],
   ['138 NI Act r/w O 39 R 2', ['rule 2', 'NI Act 138']],
   ['O 39 R 2 r/w section 35 limitation act', ['rule 2', 'Limitation Act 35']],
   ['Order 39 Rules 2 & 1', ['rule 2', 'rule 1']],
@@ -179,6 +181,27 @@ test.each([
         `${scheduleTitle ? 'rule' : act.shortNames[0]} ${provision}`,
     ),
   ).toEqual(expected);
+});
+
+test('a number after a schedule and its act is not a section', async () => {
+  const copy = createCopy({
+    shortNames: ['BNSS'],
+    sections: [{ number: '318' }],
+    schedules: [{ title: 'The First Schedule', text: 'Offences.', amendmentNotes: [] }],
+  });
+
+  expect(await findInCopies('first schedule bnss 318', [copy])).toMatchObject([
+    { scheduleTitle: 'The First Schedule' },
+  ]);
+});
+
+test('a long list of numbers beside a word does not read a file for each', async () => {
+  const numbers = Array.from({ length: 30 }, (_, index) => String(index + 101));
+  const copy = createCopy({ sections: numbers.map((number) => ({ number, heading: 'Bail' })) });
+  const readChunk = jest.spyOn(copy, 'readChunk');
+
+  expect(await findInCopies(`${numbers.join(',')} bail`, [copy])).toHaveLength(numbers.length);
+  expect(readChunk.mock.calls.length).toBeLessThan(10);
 });
 
 test('a part of a Hindi title names its act', async () => {

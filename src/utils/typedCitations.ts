@@ -1,10 +1,5 @@
 import { toNumberKey } from '../../server/src/shared/find-citations';
-import {
-  isDistinctiveWord,
-  isStatuteWord,
-  joinNameKey,
-  splitNameWords,
-} from '../../server/src/shared/name-keys';
+import { joinNameKey, splitNameWords } from '../../server/src/shared/name-keys';
 import { normalizeCitation } from '../../server/src/shared/text-normalization';
 import { readActName } from '../../server/src/shared/typed-act-name';
 import {
@@ -33,15 +28,6 @@ export function removeActName(words: string[], act: ActNames): string[] {
     if (nameKeys.includes(joinNameKey(words.slice(-length)))) return words.slice(0, -length);
   }
   return words;
-}
-
-/** "दहेज अधिनियम" is a partial name of the दहेज प्रतिषेध अधिनियम. */
-export function isPartialName(words: string[], { name, shortNames }: ActNames): boolean {
-  const distinctiveWords = words.filter(isDistinctiveWord);
-  if (!words.some(isStatuteWord) || distinctiveWords.length === 0) return false;
-  return [name, ...shortNames]
-    .map(splitNameWords)
-    .some((nameWords) => distinctiveWords.every((word) => nameWords.includes(word)));
 }
 
 /** Returns true if `words` are a short name of `act`, its title or the start of its title. */

@@ -4,6 +4,8 @@ const STATUTE_WORDS = new Set(['act', 'code', 'अधिनियम', 'एक�
 const COUNTRY_WORDS = new Set(['india', 'indian', 'इंडियन']);
 /** Anusvara and nukta, which people often leave out: दं.प्र.सं. is also typed द.प्र.स. */
 const OPTIONAL_HINDI_MARKS = /\u0902|\u093C/g;
+/** A word of this length also matches its inflections: महिला matches महिलाओं. */
+const MIN_STEM_LENGTH = 5;
 
 /** Splits a name into lower-case words. "Cr.P.C." gives "cr", "p" and "c". */
 export function splitNameWords(name: string): string[] {
@@ -23,6 +25,21 @@ export function isStatuteWord(word: string): boolean {
 /** Returns false for the words that people add to or drop from a name at will. */
 export function isDistinctiveWord(word: string): boolean {
   return !CONNECTIVES.has(word) && !STATUTE_WORDS.has(word) && !COUNTRY_WORDS.has(word);
+}
+
+function hasWord(nameWords: string[], word: string): boolean {
+  return word.length < MIN_STEM_LENGTH
+    ? nameWords.includes(word)
+    : nameWords.some((nameWord) => nameWord.startsWith(word));
+}
+
+/** "दहेज अधिनियम" is a partial name of the दहेज प्रतिषेध अधिनियम. */
+export function isPartialName(words: string[], names: string[]): boolean {
+  const distinctiveWords = words.filter(isDistinctiveWord);
+  if (!words.some(isStatuteWord) || distinctiveWords.length === 0) return false;
+  return names
+    .map(splitNameWords)
+    .some((nameWords) => distinctiveWords.every((word) => hasWord(nameWords, word)));
 }
 
 /** Joins `words` into the key that the spellings of one name share. */

@@ -6,10 +6,11 @@ function joinAlternatives(words: string): string {
   return `(?:${words.trim().split(/\s+/).join('|')})`;
 }
 
-const WORD_BEFORE = joinAlternatives(`
+const PROCEEDING_WORD = joinAlternatives(PROCEEDING_WORDS);
+const WORD_BEFORE = joinAlternatives(String.raw`
   rs inr rupees amount fine penalty fees? rent salary loan deposit pay paid took worth refund
   age aged class dated flat plot house room shop sector ward survey khasra dial(?:l?ed)? call(?:ed)?
-  jurmana umar रु रुपये रुपए जुर्माना उम्र`);
+  (?:case|cr|crime|fir|suit)\sno jurmana umar रु रुपये रुपए जुर्माना उम्र`);
 const WORD_AFTER = joinAlternatives(`
   ${QUANTITY_UNITS} minutes? hrs? weeks? yrs? am pm times jan(?:uary)? feb(?:ruary)? march april may
   june july aug(?:ust)? sept?(?:ember)? oct(?:ober)? nov(?:ember)? dec(?:ember)?
@@ -18,9 +19,8 @@ const WORD_AFTER = joinAlternatives(`
   k?gs? gm grams? litres? km kmph met(?:er|re)s? feet ft sq sqft acres? gaj bigha
   ghante hafte mahin[ae] sal ha[jz]aa?r jurmana log
   घंटे हफ्ते महीने महीना माह वर्ष रु रुपये रुपए रुपया हज़?ार लाख करोड़? जुर्माना लोग गज बीघा`);
-/** "Under 18" is an age and "notice period 60" a duration, but "notice under 91" is a section. */
 const WORD_BEFORE_COUNT = joinAlternatives(String.raw`
-  (?<!${joinAlternatives(PROCEEDING_WORDS)}\s)under below above over than only total least upto within after before since last past
+  below above over than only total least upto within after before since last past
   period limit duration delay(?:ed)? late(?:\sby)? am im (?<=\w\s)(?<!what\s)is
   avadhi kul अवधि कुल`);
 /** These plurals describe the section that precedes them: "13 grounds". */
@@ -41,12 +41,15 @@ const NUMBER_END = String.raw`${WORD_END}(?! ?\()`;
 
 const QUANTITY = new RegExp(
   [
-    String.raw`(?<=(?:${WORD_START}${WORD_BEFORE}|₹)[ .:]{0,2}(?:(?:of|is|no\.?) )?)${NUMBERS}${NUMBER_END}`,
+    String.raw`(?<=(?:${WORD_START}${WORD_BEFORE}|₹)[ .:]{0,2}(?:(?:of|is|no\.?) )?)${NUMBERS}(?:/\d+)?${NUMBER_END}`,
     String.raw`${NUMBERS}(?=[ -]?(?:${WORD_AFTER}${WORD_END}|[%₹]|/-))`,
-    String.raw`(?<=${WORD_START}${WORD_BEFORE_COUNT} (?:of )?)${COUNT}${NUMBER_END}`,
-    String.raw`${COUNT}(?= ${WORD_AFTER_COUNT}${WORD_END})(?!${ACT_TITLE})`,
-    // A date, a decimal, and a round amount with digit grouping.
-    String.raw`\b(?:\d\d?[/.-]\d\d?[/.-](?:\d\d){1,2}|\d+\.\d+|\d\d?(?:,\d\d)*,\d00)${NUMBER_END}`,
+    String.raw`(?<=${WORD_START}${WORD_BEFORE_COUNT} (?:of )?)${COUNT}${NUMBER_END}(?! ${PROCEEDING_WORD}${WORD_END})`,
+    // "Under 18" is an age, but "under 420" and "notice under 91" are sections.
+    String.raw`(?<=\bunder )(?<!${PROCEEDING_WORD} under )\d\d?${NUMBER_END}(?!/|${ACT_TITLE})`,
+    // With no other word, "32 writs" is a section and its subject.
+    String.raw`(?!^\d+ [a-z]+s$)${COUNT}(?= ${WORD_AFTER_COUNT}${WORD_END})(?!${ACT_TITLE})`,
+    // A date, a case number, a decimal, and a round amount with digit grouping.
+    String.raw`\b(?:\d\d?[/.-]\d\d?[/.-](?:\d\d){1,2}|\d+/(?:19|20)\d\d|\d+\.\d+|\d\d?(?:,\d\d)*,\d00)${NUMBER_END}`,
   ].join('|'),
   'gu',
 );

@@ -1,5 +1,6 @@
 import {
   ANY_UNIT,
+  hasNumberedUnit,
   PROVISION,
   readProvisions,
   TYPED_ARTICLE,
@@ -91,7 +92,10 @@ const SCHEDULE_WITH_BARE_NUMBER = new RegExp(
   'iu',
 );
 const SCHEDULE_PATTERNS = [ORDINAL_SCHEDULE, NUMBERED_SCHEDULE, BARE_SCHEDULE];
+const READ_WITH_PATTERN = new RegExp(READ_WITH);
 const CLAUSE_SEPARATOR = new RegExp(`;|${READ_WITH}`);
+/** In the remainder of "Order 39 Rule 1 2 CPC", the 2 is not a section. */
+const UNSEPARATED_RULES = /;(?: +\d(?!\S))+/g;
 /** These words accompany the citation of a rule, and name no act: "7/11 application". */
 const APPLICATION_WORDS = new Set(
   'application petition reply arzi aavedan आवेदन अर्जी प्रार्थना पत्र जवाब'.split(' '),
@@ -203,7 +207,7 @@ function removeScheduleCitations(query: string, citation: ScheduleCitation): str
   let text = query;
   for (const { isShorthand, remainder } of listChainedCitations(citation)) {
     if (isShorthand) break;
-    text = remainder;
+    text = remainder.replace(UNSEPARATED_RULES, ';');
   }
   return text;
 }
@@ -225,8 +229,12 @@ export function extractSectionCitation(
     .filter(citesSection)
     .map((clause) => clause.trim())
     .join(' and ');
+  if (citation.isShorthand) return text;
   const reading = readTypedCitation(text).find(lacksAct);
-  if (!reading || citation.isShorthand) return text;
+  const isExplicit = hasNumberedUnit(text) || READ_WITH_PATTERN.test(query);
+  // Neither "O.7 R.11 in 138 case" nor "First Schedule BNSS 318" cites a section of the schedule's act.
+  if (!isExplicit && (reading || !citation.orderKey)) return '';
+  if (!reading) return text;
   const provisions = reading.provisions.map(({ numberKey, subsection }) => numberKey + subsection);
   return `section ${provisions.join(', ')} ${actName}`;
 }

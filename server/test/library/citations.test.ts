@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { ActCatalog } from '../../src/modules/acts/catalog.js';
 import { listNameKeys } from '../../src/modules/citations/act-names.js';
 import { findCitations } from '../../src/shared/find-citations.js';
+import { citesSection } from '../../src/shared/quantities.js';
 import { KNOWN_ACTS, suggestShortNames } from '../../src/modules/citations/known-acts.js';
 import { resolveTypedCitation } from '../../src/modules/citations/resolve-citation.js';
 
@@ -58,6 +59,7 @@ describe('typed citations', () => {
     ['25 आर्म्स एक्ट', 'Arms Act 25'],
     ['3/4 दहेज अधिनियम', 'DP Act 3'],
     ['3/4 dahej act', 'DP Act 3'],
+    ['धारा 12 महिला संरक्षण अधिनियम', 'DV Act 12'],
     ['498A dowry', '? 498A'],
     ['art 243 ZA', '? 243ZA'],
     ['13(1)(i-a) of Hindu Marriage Act', 'HMA 13(1)(i-a)'],
@@ -86,10 +88,22 @@ describe('typed citations', () => {
     'section 8 of the Lighthouse Act',
     'section 8 of the Tea Act',
     'section 8 of the Bonus Act',
+    'धारा 4 भारतीय न्यास अधिनियम',
+    'धारा 5 नागरिकता अधिनियम',
     'section 12 Consumer Protection Act, 1986',
     'section 5 of the Kerala Consumer Protection Act',
   ])('"%s" cites nothing', (query) => {
     expect(readCitations(query)).toEqual([]);
+  });
+
+  test.each([
+    'kidnapping under 365',
+    'arrested under 120 b',
+    'booked under 25 arms act',
+    'arrest after 41 notice',
+    '32 writs',
+  ])('the number in "%s" is not a quantity', (query) => {
+    expect(citesSection(query)).toBe(true);
   });
 
   test('a letter after the number does not name an act', () => {

@@ -152,6 +152,8 @@ describe('a number beside words', () => {
     'theft in flat 303',
     '4 cheques bounced',
     '303 income tax notice',
+    'fir no 21/24',
+    'fir 21/2024',
     'notice period 21',
     'fir against 21 accused',
     'fir against 21 accused NIA',
@@ -191,7 +193,9 @@ describe('an unknown act', () => {
     ['section 7 family courts act', 'Family Courts Act'],
     ['family courts act', 'Family Courts Act'],
     ['advance under the payment of wages act, 1936 section 7', 'Payment of Wages Act, 1936'],
+    ['section 8 suchna ka adhikar adhiniyam', 'Right to Information Act, 2005'],
     ['7 factories act', 'Factories Act'],
+    ['section 7 consumer protection act 1986', 'Consumer Protection Act, 1986'],
     ['section 7 contract labour act', 'Contract Labour Act'],
     ['Kerala Model Tenancy Act section 7', 'Kerala Model Tenancy Act'],
     ['first schedule stamp act', 'Stamp Act'],
@@ -220,6 +224,14 @@ describe('an unknown act', () => {
     '138 notice N.I. Act',
     'section 138 negotiable instrments act',
     'cheque bounce act',
+    '138 cheque bounce act',
+    '138 wala act',
+    'section 13 divorce act',
+    'dhara 9 hindu vivah act',
+    'bharatiya nyaya sanhita 2024',
+    'fraudulent act',
+    'can police act under section 35',
+    'error code 41',
   ])('is not reported for "%s"', async (query) => {
     expect((await search(query)).missingActTitle).toBeNull();
   });

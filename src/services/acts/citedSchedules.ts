@@ -1,5 +1,6 @@
 import { toNumberKey } from '../../../server/src/shared/find-citations';
 import { isStatuteWord } from '../../../server/src/shared/name-keys';
+import { citesSection } from '../../../server/src/shared/quantities';
 import {
   isCertainCitation,
   listChainedCitations,
@@ -54,7 +55,8 @@ export async function findCitedSchedules(
   searchText: string,
   isOnlyAct: boolean,
 ): Promise<CitedPart[]> {
-  const citation = readScheduleCitation(normalizeCitation(searchText));
+  const query = normalizeCitation(searchText);
+  const citation = readScheduleCitation(query);
   if (!citation) return [];
   const { words, unitName, scheduleKey } = citation;
   if (unitName === 'article' && copy.act.unitName === 'article' && !scheduleKey) return [];
@@ -68,7 +70,7 @@ export async function findCitedSchedules(
   // Beside other words, the act's name does not make a citation of "order 7 days" or "rule 5".
   const namesAct = isCertainCitation(citation) || citation.isShorthand ? hasActName : isActName;
   const isCertain = isActImplied || namesAct(words, copy.act);
-  if (!isCertain && !citation.isShorthand) return [];
+  if (!isCertain && !(citation.isShorthand && citesSection(query))) return [];
 
   const partLists = listChainedCitations(citation).map((chained) => readCitedParts(copy, chained));
   const parts = (await Promise.all(partLists)).flat();

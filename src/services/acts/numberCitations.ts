@@ -19,6 +19,8 @@ interface NumberedSection {
   section?: ActSection;
 }
 
+/** Each ranked number costs one file read for each saved act. */
+const MAX_RANKED_NUMBERS = 4;
 const OFFENCE_WORD = createWordStartPattern(splitWords(OFFENCE_WORDS).join('|'));
 const PROCEEDING_WORD = createWordStartPattern(splitWords(PROCEEDING_WORDS).join('|'));
 
@@ -83,7 +85,9 @@ export async function rankByOtherWords(
   const otherWords = listNameWords(reading);
   const words = splitTermWords(otherWords.join(' ')).filter((word) => !STOP_WORDS.has(word));
   const sectionLists = await Promise.all(
-    reading.provisions.map(({ numberKey }) => listNumberedSections(copies, numberKey)),
+    reading.provisions
+      .slice(0, MAX_RANKED_NUMBERS)
+      .map(({ numberKey }) => listNumberedSections(copies, numberKey)),
   );
   const candidates = sectionLists.flat().map((section) => measureSection(query, words, section));
   const hasLegalWord = OFFENCE_WORD.test(query) || PROCEEDING_WORD.test(query);

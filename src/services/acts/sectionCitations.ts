@@ -1,5 +1,10 @@
 import { MAJOR_ACTS } from '../../../server/src/shared/major-acts';
-import { isStatuteWord, joinNameKey, splitNameWords } from '../../../server/src/shared/name-keys';
+import {
+  isPartialName,
+  isStatuteWord,
+  joinNameKey,
+  splitNameWords,
+} from '../../../server/src/shared/name-keys';
 import { removeQuantities } from '../../../server/src/shared/quantities';
 import {
   extractSectionCitation,
@@ -8,7 +13,7 @@ import {
 import { STOP_WORDS } from '../../../server/src/shared/stop-words';
 import { readActName } from '../../../server/src/shared/typed-act-name';
 import { listNameWords, type CitationReading } from '../../../server/src/shared/typed-citation';
-import { findCitedName, isActName, isPartialName, readCitations } from '../../utils/typedCitations';
+import { findCitedName, isActName, readCitations } from '../../utils/typedCitations';
 import { rankByOtherWords } from './numberCitations';
 import type { Act, ActCopy } from './types';
 
@@ -25,12 +30,12 @@ function isActAbbreviation(word: string): boolean {
   return abbreviationKeys.has(joinNameKey([word])) && !STOP_WORDS.has(word);
 }
 
-/** An "article" may be the Constitution's, so only the citation of an Order is always removed. */
+/** An "article" may be the Constitution's, so it stays in `query` unless a section is cited too. */
 function getSectionText(query: string, scheduleAct: Act | undefined): string {
   const citation = readScheduleCitation(query);
   if (!citation || (citation.isShorthand && !scheduleAct)) return query;
   const text = extractSectionCitation(query, citation, scheduleAct?.name ?? '');
-  return citation.orderKey ? text : text || query;
+  return citation.orderKey || (citation.scheduleKey && scheduleAct) ? text : text || query;
 }
 
 function replaceNameWords(reading: CitationReading, nameWords: string[]): CitationReading {
@@ -58,7 +63,7 @@ export async function resolveSectionCitations(
     const nameWords = findCitedName(reading, savedActs);
     if (nameWords) return replaceNameWords(reading, nameWords);
     return savedActs
-      .filter((act) => isPartialName(listNameWords(reading), act))
+      .filter((act) => isPartialName(listNameWords(reading), [act.name, ...act.shortNames]))
       .map(({ name }) => replaceNameWords(reading, splitNameWords(name)));
   });
   if (namedReadings.length > 0) return namedReadings;

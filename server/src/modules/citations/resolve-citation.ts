@@ -1,4 +1,9 @@
-import { isDistinctiveWord, isStatuteWord, joinNameKey } from '../../shared/name-keys.js';
+import {
+  isDistinctiveWord,
+  isPartialName,
+  isStatuteWord,
+  joinNameKey,
+} from '../../shared/name-keys.js';
 import { normalizeCitation } from '../../shared/text-normalization.js';
 import {
   listNameWords,
@@ -85,14 +90,13 @@ export function findSimilarActs(catalog: ActCatalog, words: string[]): CatalogAc
   const hasPrefix = words.some(
     (word) => word.length >= MIN_PREFIX_LENGTH && isDistinctiveWord(word),
   );
-  // Hindi titles are short names, and "दहेज अधिनियम" is part of one.
-  const acts = hasPrefix
-    ? catalog.searchNames(
-        words.join(' '),
-        words.some(isStatuteWord) ? ['title', 'names'] : ['title'],
-      )
-    : [];
-  if (acts.length > 0) return acts;
+  const titleMatches = hasPrefix ? catalog.searchNames(words.join(' '), ['title']) : [];
+  if (titleMatches.length > 0) return titleMatches;
+  // Hindi titles are short names. They allow no typo, because न्यास (trust) is one edit from न्याय.
+  const shortNameMatches = catalog.acts.filter(({ shortNames }) =>
+    isPartialName(words, shortNames),
+  );
+  if (shortNameMatches.length > 0) return shortNameMatches;
   const knownAct = findKnownActBySound(words);
   return knownAct ? catalog.acts.filter((act) => act.knownAct === knownAct) : [];
 }

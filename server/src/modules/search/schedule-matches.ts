@@ -1,4 +1,5 @@
 import { isDistinctiveWord, isStatuteWord } from '../../shared/name-keys.js';
+import { citesSection } from '../../shared/quantities.js';
 import {
   extractSectionCitation,
   isCertainCitation,
@@ -102,10 +103,11 @@ export function findCitedSchedules(
   const isCertain = isCertainCitation(citation) || (citation.isShorthand && acts !== null);
   if (hasOtherWords && !isCertain && !matches.some(isDescribed)) return null;
   if (citation.isShorthand && matches.length === 0) return null;
+  // The words of "39/1 injunction" exclude its reading as sections. "Flat 12/4 notice" has neither reading.
+  const isOnlyRule = citation.isShorthand && !isCertain && hasOtherWords;
+  if (isOnlyRule && !citesSection(text)) return null;
 
   const actName = matches[0]?.schedule.act.name ?? acts?.[0]?.title ?? '';
-  // The words of "39/1 injunction" exclude its reading as sections.
-  const isOnlyRule = citation.isShorthand && acts === null && hasOtherWords;
   const sectionCitation = isOnlyRule ? '' : extractSectionCitation(text, citation, actName);
   const isWholeQuery = !hasOtherWords && sectionCitation === '';
   const isUnambiguous = isWholeQuery && matches.length === 1;
