@@ -177,7 +177,7 @@ describe('a citation of a schedule', () => {
 });
 
 describe('two numbers with a slash', () => {
-  test.each(['7/11 cpc', '7/11 petition', 'application under 7/11 C.P.C.', '७/११ सीपीसी'])(
+  test.each(['7/11 cpc', 'application under 7/11 C.P.C.', '७/११ सीपीसी'])(
     '"%s" gives the rule and both sections',
     async (query) => {
       expect(await search(query)).toMatchObject({
@@ -208,6 +208,13 @@ describe('two numbers with a slash', () => {
       schedules: [],
       sections: numbers.map((number) => ({ number })),
     });
+  });
+
+  test('beside "petition" give the rule and the sections of any act', async () => {
+    const { schedules, sections } = await search('7/11 petition');
+
+    expect(schedules).toMatchObject([{ heading: 'Rejection of plaint' }]);
+    expect(sections.map(({ number }) => number)).toEqual(['7', '11', '7', '11']);
   });
 
   test.each(['7/11 share in land', '7/11/2024', 'plot 39/1 injunction'])(
