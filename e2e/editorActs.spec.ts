@@ -83,7 +83,11 @@ test('publishing an edition that removes a section asks first', async ({ api, ap
 test('a warning leads to keeping a schedule that the edition lacks', async ({ api, app, page }) => {
   const editor = await api.getEditor();
   const params = { id: (await publishAct(api, 'Sample Wharves Act')).id };
-  const schedule = { title: 'The Schedule', text: 'Ten rupees.' };
+  const schedule = {
+    title: 'The Schedule',
+    text: 'Ten rupees.',
+    amendmentNotes: ['Ins. in 2021.'],
+  };
   await api.call('POST /editor/acts/{id}/schedules', { as: editor, params, body: schedule });
   await app.open({ signedInAs: editor, screen: 'ActImport' });
   const rows = [

@@ -70,7 +70,7 @@ export const editorActHandlers: Handlers = {
 
   'POST /editor/acts/{id}/schedules': ({ state, params, body: { scheduleIndex, ...wording } }) => {
     const storedAct = findAct(state, params.id);
-    const schedule = { ...wording, amendmentNotes: [] };
+    const schedule = { amendmentNotes: [], ...wording };
     storedAct.schedules.splice(scheduleIndex ?? storedAct.schedules.length, 0, schedule);
     return { ...schedule, checksum: updateAct(storedAct, {}).contentVersion };
   },

@@ -73,6 +73,18 @@ describe("a correction to an act's schedule", () => {
     expect(superseded).toEqual({ title: 'The Schedule', text: 'Corrected.' });
   });
 
+  test('is paired after a rename, although a schedule was added before it', async () => {
+    const act = await createAct(app.db, { schedules });
+    const url = `/editor/acts/${act.id}/schedules`;
+    await edit(`PATCH ${url}/0`, { title: 'Table of fees' });
+    await edit(`POST ${url}`, { title: 'Appendix', text: 'Forms.', scheduleIndex: 0 });
+    await importEdition(act);
+
+    const { superseded } = await edit(`GET /editor/acts/${act.id}/edition/schedules/0`);
+
+    expect(superseded).toMatchObject({ title: 'Table of fees' });
+  });
+
   test('gives no warning when an edition repeats it', async () => {
     const { warnings } = await importEdition(await createCorrectedAct(), 'Corrected.');
 
@@ -106,9 +118,31 @@ describe("a correction to an edition's schedule", () => {
 describe('a repeated schedule', () => {
   const repeatedSchedules = [schedule, { ...schedule, text: 'Old fees.' }];
 
-  function importRepeatedSchedules() {
-    return importAct(app.db, null, buildParsedAct({ schedules: repeatedSchedules }), 'act.xml');
+  function importRepeatedSchedules(overrides: Parameters<typeof buildParsedAct>[0] = {}) {
+    const parsedAct = buildParsedAct({ schedules: repeatedSchedules, ...overrides });
+    return importAct(app.db, null, parsedAct, 'act.xml');
   }
+
+  test("pairs a corrected second copy with the edition's second copy", async () => {
+    const { id, title } = await createAct(app.db, { schedules: repeatedSchedules });
+    await edit(`PATCH /editor/acts/${id}/schedules/1`, { text: 'Corrected.' });
+
+    const { warnings } = await importRepeatedSchedules({ title });
+
+    expect(warnings.find(({ code }) => code === 'undoes_correction')?.scheduleIndex).toBe(1);
+  });
+
+  test('pairs the remaining copy by the letter case of its title', async () => {
+    const { title } = await createCorrectedAct();
+    const deletedCopy = { ...schedule, title: 'THE SCHEDULE' };
+
+    const { warnings } = await importRepeatedSchedules({
+      title,
+      schedules: [deletedCopy, schedule],
+    });
+
+    expect(warnings.find(({ code }) => code === 'undoes_correction')?.scheduleIndex).toBe(1);
+  });
 
   test('gives a warning that opens the second copy', async () => {
     const { warnings } = await importRepeatedSchedules();
@@ -203,6 +237,12 @@ describe('an added schedule', () => {
     const { id } = await createExtendedAct();
 
     expect((await readAct(id)).schedules).toMatchObject([schedule, appendix]);
+  });
+
+  test('keeps the given amendmentNotes', async () => {
+    const { id } = await createExtendedAct({ amendmentNotes: ['Ins. in 2022.'] });
+
+    expect((await readAct(id)).schedules[1]?.amendmentNotes).toEqual(['Ins. in 2022.']);
   });
 
   test('is inserted at scheduleIndex', async () => {

@@ -31,7 +31,7 @@ function NewScheduleForm({
   const { t } = useTranslation();
   const { scheduleTitles, copiedIndex = Infinity } = route.params;
   const [scheduleIndex, setScheduleIndex] = useState(Math.min(copiedIndex, scheduleTitles.length));
-  const { title = '', text = '' } = copiedSchedule ?? {};
+  const { title = '', text = '', amendmentNotes } = copiedSchedule ?? {};
   const form = useValidatedForm(scheduleSchema, { title, text });
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
   const addSchedule = useAddSchedule(route.params);
@@ -48,7 +48,7 @@ function NewScheduleForm({
 
   const submitForm = form.handleSubmit((values) =>
     addSchedule.mutate(
-      { ...values, scheduleIndex },
+      { ...values, amendmentNotes, scheduleIndex },
       { onSuccess: handleAdded, onError: (error) => showFieldErrors(form, error) },
     ),
   );

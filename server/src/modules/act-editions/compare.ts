@@ -104,16 +104,35 @@ interface UndoneSchedule {
   pendingIndex: number | undefined;
 }
 
-/** Pairs by title. An imported schedule may have been renamed, so it also pairs by its index. */
-function findPendingSchedule(
+/** Copies of a title pair in order. If their counts differ, the exact title is preferred. */
+function findTitleMatch(
   act: ActRow,
   { schedules }: EditionContent,
   schedule: StoredSchedule,
 ): StoredSchedule | undefined {
-  const [titleMatch] = filterByScheduleKey(schedules, getScheduleKey(schedule));
+  const key = getScheduleKey(schedule);
+  const currentCopies = filterByScheduleKey(act.schedules, key);
+  const pendingCopies = filterByScheduleKey(schedules, key);
+  return pendingCopies.length === currentCopies.length
+    ? pendingCopies[currentCopies.indexOf(schedule)]
+    : (pendingCopies.find(({ title }) => title === schedule.title) ?? pendingCopies[0]);
+}
+
+function listImportedSchedules(schedules: StoredSchedule[]): StoredSchedule[] {
+  return schedules.filter(({ isAdded }) => !isAdded);
+}
+
+/** Pairs by title. An imported schedule may have been renamed, so it also pairs by its index. */
+function findPendingSchedule(
+  act: ActRow,
+  content: EditionContent,
+  schedule: StoredSchedule,
+): StoredSchedule | undefined {
+  const titleMatch = findTitleMatch(act, content, schedule);
   if (titleMatch || schedule.isAdded) return titleMatch;
-  const indexMatch = schedules[act.schedules.indexOf(schedule)];
-  if (!indexMatch || indexMatch.isAdded) return undefined;
+  const index = listImportedSchedules(act.schedules).indexOf(schedule);
+  const indexMatch = listImportedSchedules(content.schedules)[index];
+  if (!indexMatch) return undefined;
   const isPaired = filterByScheduleKey(act.schedules, getScheduleKey(indexMatch)).length > 0;
   return isPaired ? undefined : indexMatch;
 }

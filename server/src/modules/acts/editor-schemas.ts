@@ -132,6 +132,7 @@ const ScheduleWording = {
 
 export const NewSchedule = Type.Object({
   ...ScheduleWording,
+  amendmentNotes: NewSection.properties.amendmentNotes,
   scheduleIndex: Type.Optional(
     Type.Integer({ minimum: 0, maximum: MAX_SCHEDULE_INDEX, description: 'Defaults to the end.' }),
   ),

@@ -86,9 +86,14 @@ function createCorrectedSchedule({ title, text, ...fields }: StoredSchedule): St
 /** Refuses a title that is in use, so that a retry after a timeout adds no second copy. */
 export function addSchedule(
   schedules: StoredSchedule[],
-  { title, text, scheduleIndex = schedules.length }: NewSchedule,
+  { title, text, amendmentNotes = [], scheduleIndex = schedules.length }: NewSchedule,
 ): ScheduleEdit {
-  const added = createCorrectedSchedule({ title, text, amendmentNotes: [], isAdded: true });
+  const added = createCorrectedSchedule({
+    title,
+    text,
+    amendmentNotes: amendmentNotes.map(normalizeLine).filter(Boolean),
+    isAdded: true,
+  });
   if (filterByScheduleKey(schedules, getScheduleKey(added)).length > 0) {
     throw createFieldError('title', actMessages.duplicateSchedule);
   }
