@@ -73,6 +73,29 @@ test('one of two simultaneous renames is refused as stale', async () => {
   expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([200, 409]);
 });
 
+test('a rename is refused if another group has the title and the same file type', async () => {
+  const { pdf } = await createGroup();
+  const { url } = await createGroup();
+
+  const payload = { title: pdf.title.toUpperCase() };
+  const response = await app.inject({ method: 'PATCH', url, headers, payload });
+
+  expect(response.json().fieldErrors).toEqual({
+    title: 'Another form in this category has this title.',
+  });
+});
+
+test('a rename joins a PDF and a DOCX in one group', async () => {
+  const pdf = await createForm(app, { title: 'Last will', category: 'Court' });
+  const docx = await storeForm(app, null, { title: 'Will', category: 'Court' }, docxBytes);
+
+  const { forms } = await sendAs(app, editor, `PATCH /editor/form-groups/${pdf.id}`, {
+    title: 'Will',
+  });
+
+  expect(forms).toMatchObject([{ id: pdf.id }, { id: docx.id }]);
+});
+
 test('an upload replaces only the file of its type', async () => {
   const { pdf, docx } = await createGroup();
 

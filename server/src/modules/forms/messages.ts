@@ -1,5 +1,9 @@
 export const formMessages = {
   notFound: { en: 'This form is no longer available.', hi: 'यह फ़ॉर्म अब उपलब्ध नहीं है।' },
+  duplicateTitle: {
+    en: 'Another form in this category has this title.',
+    hi: 'इस कैटेगरी में इस शीर्षक का दूसरा फ़ॉर्म पहले से है।',
+  },
   unsupportedFile: {
     en: 'This is not a PDF or a Word (.docx) file.',
     hi: 'यह PDF या Word (.docx) फ़ाइल नहीं है।',
