@@ -1,6 +1,7 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { FORM_PAGE_SIZE } from '../constants/publishing';
+import { isNotFoundError } from '../services/api/ApiError';
 import { callApi, createUploadBody } from '../services/api/client';
 import { queryClient } from '../services/api/queryClient';
 import type { ResponseOf } from '../services/api/types';
@@ -35,11 +36,21 @@ export function useFormCategories(): string[] {
 }
 
 /** `id` is that of any of the form's files. */
-export async function fetchFormGroup(id: string): Promise<FormGroup> {
+async function fetchFormGroup(id: string): Promise<FormGroup> {
   const { forms } = await callApi('GET /editor/form-groups/{id}', { params: { id } });
   const [group] = listFormGroups(forms);
   if (!group) throw new Error(`The form group of id ${id} has no forms`);
   return group;
+}
+
+/** Falls back to the second file's id, because another editor may have deleted the first file. */
+export async function refetchFormGroup({ id, files }: FormGroup): Promise<FormGroup> {
+  try {
+    return await fetchFormGroup(id);
+  } catch (error) {
+    if (!isNotFoundError(error) || !files[1]) throw error;
+    return fetchFormGroup(files[1].id);
+  }
 }
 
 export function useFormGroup(formId: string | undefined): UseQueryResult<FormGroup> {
@@ -90,7 +101,10 @@ export async function deleteFormGroup(id: string): Promise<void> {
   invalidateForms();
 }
 
-export async function deleteFormFile(id: string): Promise<void> {
+/** Resolves to false, and deletes nothing, if `id` has become the only file of its group. */
+export async function deleteFormFile(id: string): Promise<boolean> {
+  const { files } = await fetchFormGroup(id);
+  if (files.length === 1) return false;
   await callApi('DELETE /editor/forms/{id}', { params: { id } });
   // A refetch would replace the revision that the open editor started from.
   queryClient.setQueriesData<FormGroup>(
@@ -98,4 +112,5 @@ export async function deleteFormFile(id: string): Promise<void> {
     (group) => group && listFormGroups(group.files.filter((file) => file.id !== id))[0],
   );
   invalidateForms();
+  return true;
 }

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { hasErrorCode } from '../services/api/ApiError';
+import { hasErrorCode, isNotFoundError } from '../services/api/ApiError';
 import { confirmOverwrite } from '../services/editConflicts';
 import { askConfirmation, showError, showSuccess } from '../stores/feedbackStore';
 import { useExclusiveMutation } from './useExclusiveMutation';
@@ -36,9 +36,9 @@ interface EditorialOptions<Values extends FieldValues, Item extends EditorialIte
   form: UseFormReturn<Values>;
   /** Undefined for a new item. */
   item: Item | undefined;
-  fetchItem: (id: string) => Promise<Item>;
+  refetchItem: (item: Item) => Promise<Item>;
   convertItem: (item: Item) => Values;
-  formatVersion: (values: Values, getLabel: LabelLookup) => string;
+  formatVersion: (values: Values, getLabel: LabelLookup, item: Item) => string;
   submitItem: (values: Values, options: SubmitOptions) => Promise<void>;
   deleteItem: (id: string) => Promise<void>;
   deleteTitle: string;
@@ -67,9 +67,9 @@ export function useEditorialActions<Values extends FieldValues, Item extends Edi
   const navigation = useNavigation();
   const getLabel = useReferenceLabel();
 
-  function formatVersion(values: Values, published: boolean): string {
-    const status = t(published ? 'blogs.editorial.published' : 'blogs.editorial.draft');
-    return `${status}\n${options.formatVersion(values, getLabel)}`;
+  function formatVersion(values: Values, version: Item): string {
+    const status = t(version.published ? 'blogs.editorial.published' : 'blogs.editorial.draft');
+    return `${status}\n${options.formatVersion(values, getLabel, version)}`;
   }
 
   async function submitValues({
@@ -84,10 +84,13 @@ export function useEditorialActions<Values extends FieldValues, Item extends Edi
         options.submitItem(values, { published, base: item, headers }),
       );
     } catch (error) {
-      if (!item || !hasErrorCode(error, 'stale_revision')) throw error;
-      const stored = await options.fetchItem(item.id);
-      const storedText = formatVersion(options.convertItem(stored), stored.published);
-      if (!(await confirmOverwrite(storedText, formatVersion(values, published)))) throw error;
+      // A form group still exists after the file with `item.id` is deleted.
+      const isConflict = hasErrorCode(error, 'stale_revision') || isNotFoundError(error);
+      if (!item || !isConflict) throw error;
+      const stored = await options.refetchItem(item);
+      const storedText = formatVersion(options.convertItem(stored), stored);
+      const editedText = formatVersion(values, { ...item, published });
+      if (!(await confirmOverwrite(storedText, editedText))) throw error;
       await options.submitItem(values, { published, base: stored });
     }
   }

@@ -4,7 +4,13 @@ import type { ActDetails } from '../hooks/useEditorActs';
 import type { SectionBody } from '../hooks/useEditorSections';
 import type { LabelLookup } from '../hooks/useReferenceData';
 import { formatTypedDate } from '../validation/acts';
-import { parseTags, type BlogValues, type LegalFormValues } from '../validation/publishing';
+import {
+  parseTags,
+  type BlogValues,
+  type EditorForm,
+  type LegalFormValues,
+} from '../validation/publishing';
+import { formatFileSize } from './formatFileSize';
 import { describeSectionLink, formatActTitle } from './sectionLinks';
 
 // Each function writes every editable field as text, so that two versions can be compared.
@@ -70,9 +76,17 @@ export function formatBlogVersion(blog: BlogValues, getLabel: LabelLookup): stri
   ].join('\n');
 }
 
-export function formatFormVersion(form: LegalFormValues, getLabel: LabelLookup): string {
+/** `newFiles` are those that another editor uploaded after the form was opened. */
+export function formatFormVersion(
+  form: LegalFormValues,
+  getLabel: LabelLookup,
+  newFiles: EditorForm[],
+): string {
+  const fileNames = newFiles.map(
+    ({ fileType, sizeBytes }) => `${fileType.toUpperCase()} · ${formatFileSize(sizeBytes)}`,
+  );
   return [
-    formatField(t('forms.editor.file'), form.file?.name),
+    ...[...fileNames, form.file?.name].map((name) => formatField(t('forms.editor.file'), name)),
     formatField(t('blogs.editorial.title'), form.title),
     formatField(t('forms.editor.category'), form.category),
     formatField(t('forms.editor.description'), form.description),

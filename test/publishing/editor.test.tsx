@@ -319,6 +319,42 @@ describe('forms', () => {
     expect(standIn.state.forms).toMatchObject([{ title: 'Memo of appearance', fileType: 'docx' }]);
   });
 
+  test('a form is saved after another editor deletes its first file', async () => {
+    const [, docx] = addFormPair();
+    await openEditor('EditorForms', /^Vakalatnama/);
+    await fillFields({ Title: 'Memo of appearance' });
+    standIn.state.forms = [docx];
+    await pressControl('Save');
+
+    await pressControl('Replace with mine');
+
+    await screen.findByText(/Everyone can see it/);
+    expect(docx.title).toBe('Memo of appearance');
+  });
+
+  test('a file is not deleted after another editor deletes the other file', async () => {
+    const [, docx] = addFormPair();
+    await openEditor('EditorForms', /^Vakalatnama/);
+    standIn.state.forms = [docx];
+    await pressControl('Remove Vakalatnama, DOCX');
+
+    await pressControl('Delete');
+
+    await screen.findByText(/^Someone else deleted the other file/);
+    expect(standIn.state.forms).toEqual([docx]);
+  });
+
+  test('a conflict shows the file that the other editor uploaded', async () => {
+    const form = addForm(standIn.state);
+    await openEditor('EditorForms', /^Vakalatnama/);
+    await pickFile('revised.pdf');
+    Object.assign(form, { fileId: 'replaced', sizeBytes: 9 * 1024, revision: 2 });
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('File: PDF · 9 KB')).toBeOnTheScreen();
+  });
+
   test('a draft file of a published form is marked', async () => {
     addFormPair()[1].published = false;
 

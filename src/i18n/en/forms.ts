@@ -42,6 +42,7 @@ export const forms = {
     deleteFileTitle: 'Delete the {{format}} file?',
     deleteFileMessage: '“{{title}}” keeps its other file. This cannot be undone.',
     fileDeleted: 'File deleted',
+    onlyFileKept: 'Someone else deleted the other file, so this one was kept.',
     fileHint: 'PDF or Word (.docx), up to {{max}} MB.',
     fileRequired: 'Choose a file.',
     fileTooLarge: 'This file is too large. The limit is {{max}} MB.',

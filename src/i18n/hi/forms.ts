@@ -44,6 +44,7 @@ export const forms: typeof english = {
     deleteFileTitle: '{{format}} फ़ाइल मिटा दें?',
     deleteFileMessage: '“{{title}}” की दूसरी फ़ाइल बनी रहेगी। मिटाई गई फ़ाइल वापस नहीं लाई जा सकती।',
     fileDeleted: 'फ़ाइल मिटा दी',
+    onlyFileKept: 'किसी और ने दूसरी फ़ाइल मिटा दी है, इसलिए यह फ़ाइल नहीं मिटाई।',
     fileHint: 'PDF या Word (.docx), {{max}} MB तक।',
     fileRequired: 'कोई फ़ाइल चुनें।',
     fileTooLarge: 'यह फ़ाइल बहुत बड़ी है। सीमा {{max}} MB है।',

@@ -78,7 +78,7 @@ function BlogEditor({ blog }: { blog: EditorBlog | undefined }): ReactElement {
     allowLeave,
     callIdempotently,
     item: blog && { ...blog, revision },
-    fetchItem: fetchEditorBlog,
+    refetchItem: ({ id }) => fetchEditorBlog(id),
     convertItem: getInitialValues,
     formatVersion: formatBlogVersion,
     submitItem: submitBlog,

@@ -7,7 +7,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import {
   deleteFormGroup,
-  fetchFormGroup,
+  refetchFormGroup,
   submitForm,
   useFormGroup,
 } from '../../hooks/useEditorForms';
@@ -17,7 +17,11 @@ import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { ScreenProps } from '../../navigation/types';
 import { formatFormVersion } from '../../utils/formatVersions';
 import type { FormGroup } from '../../utils/formGroups';
-import { legalFormSchema, type LegalFormValues } from '../../validation/publishing';
+import {
+  legalFormSchema,
+  type EditorForm,
+  type LegalFormValues,
+} from '../../validation/publishing';
 import { DuplicateFormNotice } from './publishing/DuplicateFormNotice';
 import { EditorialScreen } from './publishing/EditorialScreen';
 import { FormDetailFields } from './publishing/FormDetailFields';
@@ -42,14 +46,17 @@ function FormEditor({ storedForm }: { storedForm: FormGroup | undefined }): Reac
   const form = useValidatedForm<LegalFormValues>(legalFormSchema, getInitialValues(storedForm));
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
   const { callIdempotently } = useIdempotentCall();
+  const isNewUpload = ({ fileId }: EditorForm): boolean =>
+    !storedForm?.files.some((file) => file.fileId === fileId);
   const actions = useEditorialActions({
     form,
     allowLeave,
     callIdempotently,
     item: storedForm,
-    fetchItem: fetchFormGroup,
+    refetchItem: refetchFormGroup,
     convertItem: getInitialValues,
-    formatVersion: formatFormVersion,
+    formatVersion: (values, getLabel, { files }) =>
+      formatFormVersion(values, getLabel, files.filter(isNewUpload)),
     submitItem: (values, options) =>
       submitForm(values, options, setUploadedFraction).finally(() => setUploadedFraction(null)),
     deleteItem: deleteFormGroup,

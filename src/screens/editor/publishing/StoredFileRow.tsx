@@ -7,7 +7,7 @@ import { FormFileButton } from '../../../components/publishing/FormFileButton';
 import { AppText } from '../../../components/ui/AppText';
 import { Column, Row } from '../../../components/ui/Stack';
 import { deleteFormFile } from '../../../hooks/useEditorForms';
-import { showError, showSuccess } from '../../../stores/feedbackStore';
+import { showError, showSnackbar, showSuccess } from '../../../stores/feedbackStore';
 import type { FormGroup } from '../../../utils/formGroups';
 import type { EditorForm } from '../../../validation/publishing';
 import { DeleteButton } from '../acts/DeleteButton';
@@ -22,7 +22,10 @@ export function StoredFileRow({ group, file }: StoredFileRowProps): ReactElement
   const { t } = useTranslation();
   const deletion = useMutation({
     mutationFn: deleteFormFile,
-    onSuccess: () => showSuccess(t('forms.editor.fileDeleted')),
+    onSuccess: (isDeleted) =>
+      isDeleted
+        ? showSuccess(t('forms.editor.fileDeleted'))
+        : showSnackbar({ kind: 'error', text: t('forms.editor.onlyFileKept') }),
     onError: showError,
   });
   return (
