@@ -15,11 +15,11 @@ export interface FormDraft<Values, Params = unknown> {
   routeParams?: Params;
 }
 
-interface DraftOptions {
+interface DraftOptions<Values> {
   /** For a form without a revision check, whose other fields may be saved elsewhere meanwhile. */
   storesOnlyChanges?: boolean;
-  /** The field that holds what the changes are based on. It is stored although it never changes. */
-  baseFieldName?: string;
+  /** Selects the stored values to restore. By default all are restored. */
+  pickRestoredValues?: (values: Partial<Values>) => Partial<Values>;
   /** Stored with the values, for a list that reopens the form. They must be JSON. */
   routeParams?: object;
 }
@@ -42,7 +42,7 @@ function dismissDraftMessage(): void {
 export function useFormDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   key: string,
-  { storesOnlyChanges = false, baseFieldName, routeParams }: DraftOptions = {},
+  { storesOnlyChanges = false, pickRestoredValues, routeParams }: DraftOptions<Values> = {},
 ): DraftControls {
   const { reset, subscribe, getValues } = form;
   const deleteDraft = (): void => void saveDraft(key, undefined);
@@ -59,7 +59,8 @@ export function useFormDraft<Values extends FieldValues>(
       if (!draft) return;
       idempotencyKeyRef.current = draft.idempotencyKey;
       const savedValues = getValues();
-      const changedValues = pickChangedValues(draft.values, savedValues);
+      const restoredValues = pickRestoredValues?.(draft.values) ?? draft.values;
+      const changedValues = pickChangedValues(restoredValues, savedValues);
       if (Object.keys(changedValues).length === 0) return saveDraft(key, undefined);
       reset({ ...savedValues, ...changedValues }, { keepDefaultValues: true });
       function discardDraft(): void {
@@ -80,15 +81,12 @@ export function useFormDraft<Values extends FieldValues>(
       callback: ({ values, defaultValues, isDirty }) => {
         // The form mutates its values in place, so the store gets a copy.
         const draftValues = storesOnlyChanges
-          ? {
-              ...pickChangedValues(values, defaultValues),
-              ...(baseFieldName && { [baseFieldName]: values[baseFieldName] }),
-            }
+          ? pickChangedValues(values, defaultValues)
           : { ...values };
         void saveDraft(key, isDirty ? createDraft(draftValues) : undefined);
       },
     });
-  }, [key, storesOnlyChanges, baseFieldName, reset, subscribe, getValues, idempotencyKeyRef]);
+  }, [key, storesOnlyChanges, pickRestoredValues, reset, subscribe, getValues, idempotencyKeyRef]);
 
   // After a submit the message would cover the footer's error, and after unmount its action is dead.
   const { isSubmitting, submitCount } = form.formState;

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { askConfirmation } from '../stores/feedbackStore';
 import { pickChangedValues } from '../utils/pickChangedValues';
+import { splitParagraphs } from '../utils/splitParagraphs';
 
 /** Shows how the two versions differ, and asks. Equal versions need no question. */
 export async function confirmOverwrite(storedText: string, editedText: string): Promise<boolean> {
@@ -42,6 +43,8 @@ export async function confirmChanges<Values extends Record<string, unknown>>(
     (name) => name in otherChanges,
   );
   if (!hasConflict) return changes;
-  const editedText = formatVersion({ ...stored, ...changes });
-  return (await confirmOverwrite(formatVersion(stored), editedText)) ? changes : null;
+  // After a timeout, `stored` can be the server's normalized copy of these changes.
+  const formatText = (values: Values): string => splitParagraphs(formatVersion(values)).join('\n');
+  const editedText = formatText({ ...stored, ...changes });
+  return (await confirmOverwrite(formatText(stored), editedText)) ? changes : null;
 }

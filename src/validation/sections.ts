@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { array, boolean, mixed, object, string, type InferType } from 'yup';
 
 import type { EditorSection, SectionBody } from '../hooks/useEditorSections';
+import { pickChangedValues } from '../utils/pickChangedValues';
 import { createOptionalText, createRequiredText } from './fields';
 
 export const NOTICE_KINDS = ['struck_down', 'not_in_force', 'other'] as const;
@@ -48,6 +49,11 @@ export function convertSectionToValues(section: Partial<EditorSection>): Section
     amendmentNotes: section.amendmentNotes?.join('\n') ?? '',
     stateAmendments: section.stateAmendments ?? [],
   };
+}
+
+/** Returns `base` and the fields that differ from it, so that a draft reverts no other field. */
+export function pickEditedValues(values: Partial<SectionValues>): Partial<SectionValues> {
+  return pickChangedValues(values, convertSectionToValues({ ...values.base }));
 }
 
 export function convertValuesToSection(values: SectionFieldValues): SectionBody {

@@ -1,10 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { addAct, addFirstEdition } from '../../dev/standIn/actFactories';
 import { addEditor } from '../../dev/standIn/factories';
+import { navigationRef } from '../../src/navigation/actions';
+import { saveDraft } from '../../src/stores/draftStore';
 import { startSession } from '../../src/stores/sessionStore';
+import { convertSectionToBody, convertSectionToValues } from '../../src/validation/sections';
 import { expectAccessibleControls } from '../support/accessibility';
 import { createPickedFile } from '../support/deviceServices';
 import { fillFields, pressControl } from '../support/interactions';
+import { loseNextResponse } from '../support/loseNextResponse';
 import { failRoute, renderApp, services, standIn } from '../support/renderApp';
 import { renderEditorAct } from '../support/renderEditorAct';
 
@@ -46,6 +50,40 @@ test('a notice is saved on a section', async () => {
 
   await screen.findByText('Section saved');
   expect(items[0].notice).toEqual({ kind: 'struck_down', text: 'By a court in 2020.' });
+});
+
+test('a reworded suggested notice is restored without the suggestion', async () => {
+  const storedAct = await renderEditorAct();
+  await act(() =>
+    navigationRef.navigate('EditorSection', {
+      actId: storedAct.act.id,
+      sectionId: storedAct.items[0].id,
+      isEdition: false,
+      unitName: 'section',
+      suggestedNotice: { kind: 'struck_down', text: 'A footnote.' },
+    }),
+  );
+  await fillFields({ 'What readers must know': 'Struck down in 2018.' });
+  await pressControl('Back');
+  await pressControl('Finish later');
+
+  await pressControl('Section 1, Short title');
+
+  expect(await screen.findByDisplayValue('Struck down in 2018.')).toBeOnTheScreen();
+});
+
+test('a retry after a timeout is not a conflict if the server normalized the text', async () => {
+  const { items } = await renderEditorAct();
+  await pressControl('Section 1, Short title');
+  await fillFields({ Heading: 'Tenant’s duties', Text: 'Pay rent.\n\nGive notice.' });
+  loseNextResponse('PATCH /editor/acts/{id}/sections/{sectionId}');
+  await pressControl('Save');
+  await screen.findByText(/too long/);
+  Object.assign(items[0], { heading: "Tenant's duties", text: 'Pay rent.\nGive notice.' });
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Section saved')).toBeOnTheScreen();
 });
 
 test("a section's notes and state amendments are corrected", async () => {
@@ -153,6 +191,22 @@ describe('with another editor', () => {
     await restoreDraftAfterTheirChange();
 
     expect(screen.getByLabelText('Number')).toHaveDisplayValue('1A');
+  });
+
+  test('a draft of version 1.1.0 shows their change to another field', async () => {
+    const storedAct = await renderEditorAct();
+    const earlierSection = { number: '1A', heading: 'Short title' };
+    const values = {
+      ...convertSectionToValues({ ...earlierSection, heading: 'My heading' }),
+      base: convertSectionToBody(earlierSection),
+    };
+    const draftKey = `act/${storedAct.act.id}/${storedAct.items[0].id}`;
+    await saveDraft(draftKey, { values, idempotencyKey: 'key' });
+
+    await pressControl('Section 1, Short title');
+
+    await screen.findByDisplayValue('My heading');
+    expect(screen.getByLabelText('Number')).toHaveDisplayValue('1');
   });
 
   test("a restored draft's field that is set back to its first value is stored", async () => {

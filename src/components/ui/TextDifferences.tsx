@@ -2,8 +2,8 @@ import { diffArrays } from 'diff';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { normalizeLine } from '../../../server/src/shared/text-normalization';
 import { findWordDifferences } from '../../utils/findWordDifferences';
+import { splitParagraphs } from '../../utils/splitParagraphs';
 import { HighlightedText } from '../acts/HighlightedText';
 import { AppText } from './AppText';
 import { Divider } from './Card';
@@ -12,11 +12,6 @@ import { SectionTitle } from './SectionTitle';
 export interface TextComparison {
   oldVersion: { title: string; text: string };
   newVersion: { title: string; text: string };
-}
-
-/** Saving normalizes spaces and apostrophes, which is not a difference to show. */
-function splitParagraphs(text: string): string[] {
-  return text.split('\n').map(normalizeLine).filter(Boolean);
 }
 
 /** Returns the paragraphs that only `oldText` has, and those that only `newText` has. */

@@ -24,6 +24,7 @@ import {
   convertSectionToBody,
   convertSectionToValues,
   convertValuesToSection,
+  pickEditedValues,
   sectionSchema,
 } from '../../validation/sections';
 import { DeleteButton } from './acts/DeleteButton';
@@ -74,10 +75,7 @@ function SectionForm({
     base: convertSectionToBody({ ...section }),
   });
   const draftKey = `${isEdition ? 'edition' : 'act'}/${actId}/${sectionId ?? suggestedNumber ?? 'new'}`;
-  const { allowLeave } = useFormDraft(form, draftKey, {
-    storesOnlyChanges: true,
-    baseFieldName: 'base',
-  });
+  const { allowLeave } = useFormDraft(form, draftKey, { pickRestoredValues: pickEditedValues });
   const listTouchedNames = useTouchedNames(form, convertValuesToSection);
   const saveSection = useSaveSection(target);
   const deleteSection = useDeleteSection(target);
