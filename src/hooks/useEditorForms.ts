@@ -4,12 +4,15 @@ import { FORM_PAGE_SIZE } from '../constants/publishing';
 import { isNotFoundError } from '../services/api/ApiError';
 import { callApi, createUploadBody } from '../services/api/client';
 import { queryClient } from '../services/api/queryClient';
-import type { ResponseOf } from '../services/api/types';
+import type { BodyOf, ResponseOf } from '../services/api/types';
 import { listFormGroups, type FormGroup } from '../utils/formGroups';
+import { pickChangedValues } from '../utils/pickChangedValues';
 import type { LegalFormValues } from '../validation/publishing';
 import { EDITED_ITEM_OPTIONS, type SubmitOptions } from './useEditorial';
 import { invalidateForms } from './useForms';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+type FormChanges = BodyOf<'PATCH /editor/form-groups/{id}'>;
 
 export function useEditorFormList(
   searchText: string,
@@ -61,22 +64,24 @@ export function useFormGroup(formId: string | undefined): UseQueryResult<FormGro
   });
 }
 
+/** `revision` covers only the first file, so a detail that every file already has is not sent. */
+function pickFormChanges(details: FormChanges, { files, revision }: FormGroup): FormChanges {
+  return Object.assign({ revision }, ...files.map((file) => pickChangedValues(details, file)));
+}
+
 /** One request carries the file and the other values, so a failure saves neither. */
 export async function submitForm(
   { file, hasStoredFile, ...values }: LegalFormValues,
-  { published, base, headers }: SubmitOptions,
+  { published, base, headers }: SubmitOptions<FormGroup>,
   onUploadProgress: (fraction: number) => void,
 ): Promise<void> {
+  const details = { ...values, published };
+  const fields = base ? pickFormChanges(details, base) : details;
   if (file) {
-    const fields = Object.entries({
-      ...values,
-      published,
-      ...(base && { revision: base.revision }),
-    });
     // String() joins a list with commas, which is the form that the route takes.
     const body = createUploadBody(
       file,
-      Object.fromEntries(fields.map(([name, value]) => [name, String(value)])),
+      Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, String(value)])),
     );
     if (base)
       await callApi('PUT /editor/form-groups/{id}/file', {
@@ -88,7 +93,7 @@ export async function submitForm(
   } else if (base) {
     await callApi('PATCH /editor/form-groups/{id}', {
       params: { id: base.id },
-      body: { ...values, published, revision: base.revision },
+      body: fields,
     });
   } else {
     throw new Error('submitForm requires values.file when base is undefined');

@@ -21,10 +21,10 @@ interface EditorialItem extends ItemRevision {
   published: boolean;
 }
 
-export interface SubmitOptions {
+export interface SubmitOptions<Item = ItemRevision> {
   published: boolean;
   /** The revision to change. Without it, the call creates an item. */
-  base?: ItemRevision;
+  base?: Item;
   /** The headers of the call that creates an item. */
   headers?: Record<string, string>;
 }
@@ -39,7 +39,7 @@ interface EditorialOptions<Values extends FieldValues, Item extends EditorialIte
   refetchItem: (item: Item) => Promise<Item>;
   convertItem: (item: Item) => Values;
   formatVersion: (values: Values, getLabel: LabelLookup, item: Item) => string;
-  submitItem: (values: Values, options: SubmitOptions) => Promise<void>;
+  submitItem: (values: Values, options: SubmitOptions<Item>) => Promise<void>;
   deleteItem: (id: string) => Promise<void>;
   deleteTitle: string;
   /** From the screen's discard guard. */

@@ -355,6 +355,18 @@ describe('forms', () => {
     expect(await screen.findByText('File: PDF · 9 KB')).toBeOnTheScreen();
   });
 
+  test('a save does not publish a file that another editor has just unpublished', async () => {
+    const [, docx] = addFormPair();
+    await openEditor('EditorForms', /^Vakalatnama/);
+    await fillFields({ Title: 'Memo of appearance' });
+    docx.published = false;
+
+    await pressControl('Save');
+
+    await screen.findByText(/Everyone can see it/);
+    expect(docx).toMatchObject({ title: 'Memo of appearance', published: false });
+  });
+
   test('a draft file of a published form is marked', async () => {
     addFormPair()[1].published = false;
 

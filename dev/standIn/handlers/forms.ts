@@ -106,12 +106,17 @@ export const formHandlers: Handlers = {
   }),
 
   'PUT /editor/form-groups/{id}/file': ({ state, params, body }) => {
-    const upload = readUpload(body);
-    const { fileId, fileType, ...changes } = upload;
-    const forms = reviseGroup(state, params.id, changes);
+    const { fileId, fileType, ...fields } = readUpload(body);
+    const sentFields = Object.entries(fields).filter(
+      ([name]) => readFormField(body, name) !== undefined,
+    );
+    const forms = reviseGroup(state, params.id, Object.fromEntries(sentFields));
     const replacedForm = forms.find((form) => form.fileType === fileType);
     if (replacedForm) Object.assign(replacedForm, { fileId });
-    else linkAddedForm(state, forms, addForm(state, upload));
+    else {
+      const { id, fileUrl, ...details } = findById(forms, params.id);
+      linkAddedForm(state, forms, addForm(state, { ...details, fileId, fileType }));
+    }
     return { forms: findGroup(state, params.id) };
   },
 
