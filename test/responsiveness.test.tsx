@@ -25,7 +25,7 @@ jest.mock('../src/components/requests/MessageBubble', () => ({
 const ADVOCATE_NAME = 'Meera Kulkarni';
 const ADVOCATE_BIO = 'I appear in rent disputes.';
 const MESSAGE_TEXT = 'Please bring the agreement.';
-const ADVOCATE_SEARCH_LABEL = 'Name, court or your problem';
+const ADVOCATE_SEARCH_LABEL = 'Name, court or problem';
 
 interface PendingRequest {
   config: InternalAxiosRequestConfig;

@@ -7,7 +7,7 @@ import { pressAndroidBack } from '../support/backButton';
 import { fillFields, pressControl } from '../support/interactions';
 import { failRoute, renderApp, services, setSwitches, standIn } from '../support/renderApp';
 
-const SEARCH_FIELD = 'Name, court or your problem';
+const SEARCH_FIELD = 'Name, court or problem';
 
 describe('Advocate Search', () => {
   beforeEach(() => {

@@ -70,7 +70,7 @@ export function SearchField({
         returnKeyType="search"
         keyboardAppearance={keyboardAppearance}
         maxLength={maxLength}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.4}
         style={[styles.input, isBlocked && { color: hintColor }]}
       />
       {text !== '' && (

@@ -1,7 +1,7 @@
 export const directory = {
   title: 'Find an advocate',
   subtitle: 'Every profile is checked by an editor',
-  searchPlaceholder: 'Name, court or your problem',
+  searchPlaceholder: 'Name, court or problem',
   filters: 'Filters',
   showAdvocates: 'Show advocates',
   city: 'City',
