@@ -63,9 +63,12 @@ scenario('resubmission', async ({ api, app, page, logins, capture }) => {
   await expect(page.getByRole('button', { name: 'Undo decision' })).toBeVisible();
   await capture('review-revoked');
   await api.call('POST /me/profile/submit', { as: advocate });
-  for (const language of ['en', 'hi'] as const) {
+  for (const [language, reason] of [
+    ['en', 'suspended you from practice'],
+    ['hi', 'वकालत से निलंबित'],
+  ] as const) {
     await app.open({ signedInAs: logins.editor, screen: 'ProfileReview', params, language });
-    await expect(page.getByText('suspended you from practice')).toBeVisible();
+    await expect(page.getByText(reason)).toBeVisible();
     await capture(`review-resubmitted-${language}`, { small: true });
   }
 });
