@@ -36,6 +36,7 @@ test.each([
   ['The copy is free (Section 173(2)).', ['Section 173(2) = BNSS 173']],
   ['कॉपी मुफ़्त है (धारा १७३)।', ['धारा १७३ = BNSS 173']],
   ['See **section 19** of the Family Courts Act, 1984.', ['section 19 = FCA 19']],
+  ['See section 19 of the 1955 Hindu Marriage Act.', ['section 19 = HMA 19']],
   ['See section 19 HMA.', ['section 19 = HMA 19']],
   ['हिंदू विवाह अधिनियम की धारा 13 और धारा 19', ['धारा 13 = HMA 13', 'धारा 19 = HMA 19']],
   [
@@ -72,6 +73,9 @@ test.each([
   ['a section beside an unknown abbreviation', 'section 13 MCOCA. See FEMA section 173.'],
   ['a section of the replaced code, in lower case', 'section 482 crpc'],
   ['a section below a heading that names the replaced code', '## The CrPC\n\n- section 482'],
+  ['a section in the past tense', 'Quashing was section 482. चार्जशीट धारा 173 थी।'],
+  ['a section of an act with another year before it', 'the 2017 Hindu Marriage Act, section 13'],
+  ['a section beside a name in lower case', 'section 13 rent control act; arms act section 173'],
   ['a former section', 'the old section 482, यानी पुरानी धारा 173'],
   ['a section of an act that is named by its year', 'section 13 of the Act of 1954'],
   ['a section of another act, in a wrapped quotation', '> section 13\n> of the Rent Control Act'],

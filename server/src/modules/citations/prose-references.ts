@@ -58,8 +58,12 @@ const OWNER_BEFORE = /(?<!(?:इस|इसी) (?:कानून|अधिन�
 const ABBREVIATION = String.raw`(?:[A-Z][a-z]?\.?){2,}|(?:[\p{L}\p{M}]{1,3}\.){3,}`;
 const ABBREVIATION_AFTER = new RegExp(String.raw`^\s+(?:${ABBREVIATION})`, 'u');
 const ABBREVIATION_BEFORE = new RegExp(String.raw`${WORD_START}(?:${ABBREVIATION})\s+$`, 'u');
-/** "The old section 302" is a section of an earlier act. */
-const FORMER_BEFORE = /(?:\b(?:old|earlier|former|formerly|erstwhile)|पुरानी)\s+$/i;
+/** A name in lower case: "section 13 rent control act", "rent act section 13". */
+const LOWER_CASE_NAME_AFTER = /^(?:\s[a-z]+){1,5}\sact\b/;
+const LOWER_CASE_NAME_BEFORE = /\bact,?\s+$/;
+/** "The old section 302" and "murder was section 302" cite an earlier act. */
+const FORMER_BEFORE = /(?:\b(?:old|earlier|former|formerly|erstwhile|was|were)|पुरानी)\s+$/i;
+const FORMER_AFTER = /^\s+थी/;
 
 /** The last word of any act's name. "The Act" and "इस अधिनियम" name none. */
 const STATUTE_WORD =
@@ -82,12 +86,13 @@ function createNameFinder(actTitles: string[]): (paragraph: string) => ActName[]
     .sort((first, second) => second.length - first.length)
     .map(escapePattern);
   const pattern = new RegExp(
-    String.raw`${WORD_START}(${alternatives.join('|')}|${STATUTE_WORD})(?:(?:,| of)?\s\(?(\d{4}))?(?:${GLOSS})?${WORD_END}`,
+    String.raw`${WORD_START}(?:(\d{4})\s)?(${alternatives.join('|')}|${STATUTE_WORD})(?:(?:,| of)?\s\(?(\d{4}))?(?:${GLOSS})?${WORD_END}`,
     'gu',
   );
 
   return (paragraph) =>
-    [...paragraph.matchAll(pattern)].map(({ 0: text, 1: name = '', 2: year, index: start }) => {
+    [...paragraph.matchAll(pattern)].map((match) => {
+      const { 0: text, 1: leadingYear, 2: name = '', 3: year = leadingYear, index: start } = match;
       const [act, namesake] = acts.filter(
         (other) => other.names.includes(name) && (!year || other.year === Number(year)),
       );
@@ -109,8 +114,12 @@ function readStatedAct(paragraph: string, citation: Citation, names: ActName[]):
   if (next && GAP_BEFORE_NAME.test(after)) return next.act;
   if (previous && GAP_AFTER_NAME.test(before)) return previous.act;
   const namesOtherAct =
-    [OWNER_AFTER, ABBREVIATION_AFTER].some((pattern) => pattern.test(after)) ||
-    [OWNER_BEFORE, ABBREVIATION_BEFORE, FORMER_BEFORE].some((pattern) => pattern.test(before));
+    [OWNER_AFTER, ABBREVIATION_AFTER, LOWER_CASE_NAME_AFTER, FORMER_AFTER].some((pattern) =>
+      pattern.test(after),
+    ) ||
+    [OWNER_BEFORE, ABBREVIATION_BEFORE, LOWER_CASE_NAME_BEFORE, FORMER_BEFORE].some((pattern) =>
+      pattern.test(before),
+    );
   return namesOtherAct ? OTHER_ACT : null;
 }
 
