@@ -117,6 +117,19 @@ test('a wrong password requests no deletion', async () => {
   expect(standIn.state.deletionRequests).toEqual([]);
 });
 
+test('the deletion sheet stays open while its request is pending', async () => {
+  await renderAccount();
+  await pressControl('Request data deletion');
+  await fillFields({ 'Your password': TEST_PASSWORD });
+  await setSwitches({ delay: true });
+  await pressControl('Delete my data');
+  await screen.findByRole('button', { name: 'Delete my data', busy: true });
+
+  await pressControl('Close');
+
+  expect(screen.getByText('Delete your data?')).toBeOnTheScreen();
+});
+
 describe('the sign-out confirmation', () => {
   beforeEach(async () => {
     await renderAccount();

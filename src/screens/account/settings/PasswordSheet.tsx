@@ -36,6 +36,11 @@ export function PasswordSheet({
     onClose();
   }
 
+  function cancelAction(): void {
+    // A call that has been sent cannot be cancelled, and closing would suggest that it was.
+    if (!(isDestructive && mutation.isPending)) closeSheet();
+  }
+
   const submitForm = form.handleSubmit((values) =>
     mutation.mutate(values, {
       onSuccess: closeSheet,
@@ -46,7 +51,7 @@ export function PasswordSheet({
   return (
     <Sheet
       title={title}
-      onClose={closeSheet}
+      onClose={cancelAction}
       footer={
         <SubmitButton
           form={form}
