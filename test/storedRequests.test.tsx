@@ -15,7 +15,7 @@ import { fillFields, pressControl } from './support/interactions';
 import { relaunchApp } from './support/relaunchApp';
 import { failRoute, renderApp, services, setSwitches, standIn } from './support/renderApp';
 
-const PHONE = '+919876543210';
+const PHONE = '+919812345678';
 const MESSAGE = 'I have two receipts.';
 
 /** Opens a conversation from the advocate's Inbox. */
