@@ -52,7 +52,7 @@ test("a cited sub-section does not scroll its section's notice away", async ({
   app,
   page,
 }) => {
-  const { id, sections } = await publishAct(api, 'Sample Ferries Act');
+  const { id, sections } = await publishAct(api, 'Sample Ferry Fares Act');
   const sectionId = sections[0].id;
   await api.call('PATCH /editor/acts/{id}/sections/{sectionId}', {
     as: await api.getEditor(),
