@@ -35,7 +35,7 @@ export function SectionRow({
   ];
   return (
     <Touchable label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
-      <Row style={[styles.row, hasLargeText && styles.stacked]}>
+      <Row isStacked={hasLargeText} style={styles.row}>
         <AppText variant="label" color="primary" style={styles.number}>
           {number}
         </AppText>
@@ -57,6 +57,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   number: { minWidth: 40, marginTop: 2 },
 }));

@@ -49,11 +49,8 @@ export function SnackbarHost(): ReactElement | null {
   return (
     <Row
       role="status"
-      style={[
-        styles.snackbar,
-        hasLargeText && styles.stacked,
-        { bottom, pointerEvents: action ? 'auto' : 'none' },
-      ]}
+      isStacked={hasLargeText}
+      style={[styles.snackbar, { bottom, pointerEvents: action ? 'auto' : 'none' }]}
     >
       <Row fill={!hasLargeText}>
         <Icon {...KIND_ICONS[kind]} />
@@ -83,7 +80,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.snackbar,
     boxShadow: shadows.floating,
   },
-  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   text: { flex: 1, paddingVertical: SPACING.md },
   action: { maxWidth: '45%' },
 }));

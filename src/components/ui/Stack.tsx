@@ -13,17 +13,23 @@ export function Column({ gap, fill = false, style, ...props }: StackProps): Reac
   return <View {...props} style={[gap && { gap: SPACING[gap] }, fill && { flex: 1 }, style]} />;
 }
 
-/** Lays out its children side by side, centred vertically. */
+/** Lays out its children side by side, centred vertically, or with `isStacked` one below another. */
 export function Row({
   wrap = false,
+  isStacked = false,
   style,
   ...props
-}: StackProps & { wrap?: boolean }): ReactElement {
+}: StackProps & { wrap?: boolean; isStacked?: boolean }): ReactElement {
   return (
     <Column
       gap="sm"
       {...props}
-      style={[{ flexDirection: 'row', alignItems: 'center' }, wrap && { flexWrap: 'wrap' }, style]}
+      style={[
+        { flexDirection: 'row', alignItems: 'center' },
+        wrap && { flexWrap: 'wrap' },
+        style,
+        isStacked && { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+      ]}
     />
   );
 }

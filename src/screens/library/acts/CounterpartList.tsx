@@ -48,7 +48,7 @@ function CounterpartRow({
   const sides =
     counterpart.direction === 'new' ? { old: own, new: other } : { old: other, new: own };
   return (
-    <Row style={hasLargeText && styles.stacked}>
+    <Row isStacked={hasLargeText} style={hasLargeText && styles.stacked}>
       <Column fill={!hasLargeText}>
         <ListRow
           title={citation}
@@ -99,6 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.divider,
   },
-  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingBottom: SPACING.lg },
+  stacked: { paddingBottom: SPACING.lg },
   absence: { paddingVertical: SPACING.md },
 }));
