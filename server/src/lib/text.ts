@@ -18,3 +18,8 @@ export function findUnstorableText(value: unknown): string[] | undefined {
   }
   return undefined;
 }
+
+/** Makes every character of `text` match itself in a regular expression. */
+export function escapeRegExp(text: string): string {
+  return text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+}

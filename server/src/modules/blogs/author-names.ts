@@ -7,6 +7,7 @@ import { blogAuthorNames, blogs } from '../../db/schema/blogs.js';
 import { advocateProfiles } from '../../db/schema/profiles.js';
 import { getOnlyRow } from '../../db/rows.js';
 import { blogMessages } from './messages.js';
+import { escapeRegExp } from '../../lib/text.js';
 
 /** Records the editor's name if `authorName` contains it, so that erasure finds it after a rename. */
 export async function recordAuthorName(
@@ -41,7 +42,7 @@ async function listAccountNames(tx: Transaction, accountId: string): Promise<str
 function createNamePattern(names: string[]): RegExp {
   const alternatives = names
     .toSorted((first, second) => second.length - first.length)
-    .map((name) => name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
+    .map(escapeRegExp);
   return new RegExp(`(?<![\\p{L}\\p{M}])(${alternatives.join('|')})(?![\\p{L}\\p{M}])`, 'giu');
 }
 

@@ -1,3 +1,4 @@
+import { escapeRegExp } from '../../lib/text.js';
 import {
   findCitations,
   PROVISION,
@@ -73,10 +74,6 @@ const GLOSS = ', यानी [^,।]{1,60},';
 // The Constitution has no sections, so its name does not make a section number ambiguous.
 const KNOWN_NAMES = KNOWN_ACTS.flatMap((act) => (isConstitution(act.title) ? [] : act.shortNames));
 
-function escapePattern(text: string): string {
-  return text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
-}
-
 function createNameFinder(actTitles: string[]): (paragraph: string) => ActName[] {
   const acts = actTitles.map((title) => {
     const { name, year } = splitTitle(title);
@@ -84,7 +81,7 @@ function createNameFinder(actTitles: string[]): (paragraph: string) => ActName[]
   });
   const alternatives = [...acts.flatMap(({ names }) => names), ...KNOWN_NAMES]
     .sort((first, second) => second.length - first.length)
-    .map(escapePattern);
+    .map(escapeRegExp);
   const pattern = new RegExp(
     String.raw`${WORD_START}(?:(\d{4})\s)?(${alternatives.join('|')}|${STATUTE_WORD})(?:(?:,| of)?\s\(?(\d{4}))?(?:${GLOSS})?${WORD_END}`,
     'gu',
