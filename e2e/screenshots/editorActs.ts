@@ -125,3 +125,23 @@ scenario('mapping tables', async ({ app, page, logins, capture }) => {
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture('mappings-replace');
 });
+
+scenario('schedule conflict', async ({ api, app, page, logins, capture }) => {
+  const { id } = await publishAct(api, 'Sample Canals Act');
+  await api.call('POST /editor/acts/{id}/schedules', {
+    as: logins.editor,
+    params: { id },
+    body: { title: 'The Schedule', text: 'A boat pays ten rupees.' },
+  });
+  const params = { actId: id, scheduleIndex: 0, isEdition: false };
+  await app.open({ signedInAs: logins.editor, screen: 'EditorSchedule', params });
+  await page.getByRole('textbox', { name: 'Text' }).fill('A boat pays twenty rupees.');
+  await api.call('PATCH /editor/acts/{id}/schedules/{scheduleIndex}', {
+    as: logins.editor,
+    params: { id, scheduleIndex: '0' },
+    body: { text: 'A boat pays fifty rupees.' },
+  });
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Their version')).toBeVisible();
+  await capture('schedule-conflict', { small: true });
+});
